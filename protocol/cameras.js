@@ -1,0 +1,99 @@
+import { z } from 'zod'
+import { EventType } from './events.js'
+import { Id, Time, TimeZone, visibleName } from './fields.js'
+
+export const MOST_CAMERAS = 500
+
+export const CameraName = visibleName(30)
+export const Serial = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z0-9-]{4,32}$/, 'This is not a camera serial.')
+
+export const Capabilities = z.object({
+  microphone: z.boolean(),
+  speaker: z.boolean(),
+  wifi: z.boolean(),
+  light: z.boolean()
+})
+
+export const Camera = z.object({
+  id: Id,
+  serial: z.string(),
+  ownerId: Id,
+  ownerName: z.string(),
+  shared: z.boolean(),
+  name: z.string(),
+  groupId: Id.nullable(),
+  timeZone: z.string(),
+  model: z.string(),
+  firmwareVersion: z.string(),
+  capabilities: Capabilities,
+  online: z.boolean(),
+  /** False while the camera is connected but its video source has stopped. */
+  video: z.boolean(),
+  lastSeen: Time,
+  status: z.enum(['pairing', 'online', 'offline', 'updating', 'unbound']),
+  latestEvent: z
+    .object({
+      id: Id,
+      type: EventType,
+      startedAt: Time,
+      thumbnailUrl: z.string().nullable()
+    })
+    .nullable(),
+  unseenAlerts: z.int()
+})
+
+export const CameraPatch = z
+  .strictObject({
+    name: CameraName,
+    groupId: Id.nullable(),
+    timeZone: TimeZone
+  })
+  .partial()
+
+/** `token` is a pairing's token, or the setup code of a camera that is already connected. */
+export const BindBody = z.object({
+  serial: Serial,
+  token: z
+    .string('Enter the setup code.')
+    .trim()
+    .min(1, 'Enter the setup code.')
+    .max(64),
+  timeZone: TimeZone.optional()
+})
+
+export const NearbyCamera = z.object({ serial: z.string(), model: z.string() })
+
+/** Unbinding and `POST /cameras/:id/factory-reset` both take it as their query. */
+export const KeepEventsQuery = z.object({
+  keepEvents: z.stringbool(
+    'Say whether to keep the events: keepEvents=true or keepEvents=false.'
+  )
+})
+
+const VOLUME_RANGE = 'Volume is a whole number from 0 to 100.'
+const settings = {
+  rotation: z.literal([0, 180], 'Rotation is 0 or 180.'),
+  nightVision: z.enum(
+    ['auto', 'on', 'off'],
+    'Night vision is auto, on or off.'
+  ),
+  volume: z.int(VOLUME_RANGE).min(0, VOLUME_RANGE).max(100, VOLUME_RANGE),
+  indicatorLight: z.boolean()
+}
+export const CameraSettings = z.object({ cameraId: Id, ...settings })
+export const CameraSettingsPatch = z
+  .strictObject({ cameraId: Id, ...settings })
+  .partial()
+export const DEFAULT_SETTINGS = {
+  rotation: 0,
+  nightVision: 'auto',
+  volume: 80,
+  indicatorLight: true
+}
+
+export const Quality = z.enum(['SD', 'HD'], 'Quality is SD or HD.')
+export const MediaUrl = z.object({ url: z.string() })

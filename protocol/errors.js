@@ -1,0 +1,12 @@
+/** An error whose message is written for a person: the cause, then the remedy. */
+export class UserError extends Error {
+  name = 'UserError'
+}
+
+/** Texts that more than one part shows. */
+export const MESSAGES = {
+  otherAccount:
+    'This camera belongs to another account; the owner must unbind it first.',
+  cameraOffline: 'Camera offline',
+  someoneTalking: 'Someone else is talking'
+}

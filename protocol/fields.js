@@ -1,0 +1,44 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme'
+import { z } from 'zod'
+
+export const Id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.')
+export const Time = z.iso.datetime({ offset: true })
+
+const INVISIBLE =
+  /^[\s\u00ad\u180e\u200b-\u200f\u2060-\u2064\u2800\u3164\ufe00-\ufe0f]*$/
+const CONTROL = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u
+// The longest emoji takes 15 code units; only stacked marks need more.
+const UNITS_PER_CHARACTER = 32
+
+/** A trimmed, one-line name of 1 to `most` characters as a person counts them. */
+export const visibleName = (most) =>
+  z
+    .string('Enter a name.')
+    .trim()
+    .refine((name) => !INVISIBLE.test(name), {
+      error: 'Enter a name.',
+      abort: true
+    })
+    .refine(
+      (name) =>
+        name.length <= most * UNITS_PER_CHARACTER &&
+        countGraphemes(name) <= most,
+      `Use at most ${most} characters.`
+    )
+    .refine(
+      (name) => !CONTROL.test(name) && !/\p{Cs}/u.test(name),
+      'A name cannot hold line breaks or control characters.'
+    )
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }))
+  } catch {
+    return false
+  }
+}
+
+export const TimeZone = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Use an IANA time zone, such as Europe/London.')
