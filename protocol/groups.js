@@ -1,7 +1,66 @@
 import { z } from 'zod'
+import { MOST_CAMERAS } from './cameras.js'
 import { Id, Time, visibleName } from './fields.js'
 
-export const GroupName = visibleName(20)
+export const MOST_GROUPS = 100
+
+export const GROUP_ICONS = [
+  'folder',
+  'house',
+  'door',
+  'sofa',
+  'kitchen',
+  'bed',
+  'baby',
+  'garden',
+  'car',
+  'garage',
+  'office',
+  'pets',
+  'gate',
+  'shop',
+  'farm',
+  'building'
+]
+
+/** Equal for two names that differ only in case, Unicode form, spacing or unseen marks. */
+export const foldName = (name) =>
+  name
+    .normalize('NFKC')
+    // Down, up and down again takes ß, ẞ and SS to one spelling.
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .normalize('NFKC')
+    .replace(/\p{Cf}|\ufe0f/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+
+const BUILT_IN_TABS = ['all', 'no group']
+
+export const GroupName = visibleName(20).refine(
+  (name) => !BUILT_IN_TABS.includes(foldName(name)),
+  '“All” and “No group” are tabs on Home already. Choose another name.'
+)
+
+const GroupIcon = z.enum(GROUP_ICONS, 'Choose one of the listed icons.')
+
+const distinctIds = (most, things) =>
+  z
+    .array(Id, `Send a list of ${things}.`)
+    .max(most, `Send at most ${most} ${things}.`)
+    .refine(
+      (ids) => new Set(ids).size === ids.length,
+      `Name each of the ${things} once.`
+    )
+const CameraIds = distinctIds(MOST_CAMERAS, 'cameras')
+
+const SnoozedUntil = z.iso
+  .datetime({
+    offset: true,
+    error: 'Give the end of the snooze as an ISO time with its zone.'
+  })
+  .nullable()
 
 export const Group = z.object({
   id: Id,
@@ -11,3 +70,37 @@ export const Group = z.object({
   cameraIds: z.array(Id),
   snoozedUntil: Time.nullable()
 })
+
+/** With `id` and `position`, this also puts a deleted group back as it was. */
+export const GroupBody = z.strictObject({
+  id: z.uuid('A group id is a UUID.').toLowerCase().optional(),
+  name: GroupName,
+  icon: GroupIcon.optional(),
+  cameraIds: CameraIds.optional(),
+  snoozedUntil: SnoozedUntil.optional(),
+  position: z.int().min(0).optional()
+})
+
+export const GroupPatch = GroupBody.omit({ id: true, position: true }).partial()
+
+export const GroupOrderBody = z.strictObject({
+  groupIds: distinctIds(MOST_GROUPS, 'groups')
+})
+export const CameraOrderBody = z.strictObject({ cameraIds: CameraIds })
+export const MoveCamerasBody = z.strictObject({
+  cameraIds: CameraIds,
+  groupId: Id.nullable()
+})
+
+export const GroupDetectionBody = z.strictObject({
+  enabled: z.boolean('Say whether detection is on: enabled is true or false.')
+})
+
+/** `waiting`: saved, and the camera takes it when it is back online. */
+export const GroupDetectionResult = z.object({
+  cameraId: Id,
+  result: z.enum(['applied', 'waiting', 'not-owner', 'updating'])
+})
+
+export const isSnoozed = ({ snoozedUntil }, now) =>
+  Boolean(snoozedUntil) && Date.parse(snoozedUntil) > now

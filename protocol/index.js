@@ -1,5 +1,6 @@
 export * from './accounts.js'
 export * from './agent.js'
+export * from './arrangement.js'
 export * from './cameras.js'
 export * from './detection.js'
 export * from './errors.js'
