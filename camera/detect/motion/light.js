@@ -1,0 +1,80 @@
+import { localMean, quantile } from './grid.js'
+
+const BAND = 16
+const BANDS = 256 / BAND
+// A band of brightness that fills less of the picture may be a single object.
+const MIN_BAND_SHARE = 0.02
+const LIGHT_RADIUS = 5
+// Keeps the ratio of two nearly black areas from being noise.
+const BLACK_OFFSET = 8
+
+/** Points [before, after] on the curve that most of the picture followed. */
+function toneCurve(before, after) {
+  const bands = Array.from({ length: BANDS }, () => ({
+    count: 0,
+    sum: 0,
+    changes: new Uint32Array(512)
+  }))
+  for (let i = 0; i < before.length; i++) {
+    const band = bands[Math.floor(before[i] / BAND)]
+    band.count++
+    band.sum += before[i]
+    band.changes[Math.round(after[i] - before[i]) + 255]++
+  }
+  return bands
+    .filter(({ count }) => count >= before.length * MIN_BAND_SHARE)
+    .map(({ count, sum, changes }) => ({
+      level: sum / count,
+      change: quantile(changes, 0.5) - 255.5
+    }))
+}
+
+function changeAt(curve, level) {
+  const next = curve.findIndex((point) => point.level > level)
+  if (next === 0) return curve[0].change
+  if (next === -1) return curve.at(-1).change
+  const [low, high] = [curve[next - 1], curve[next]]
+  const along = (level - low.level) / (high.level - low.level)
+  return low.change + along * (high.change - low.change)
+}
+
+/** `before` as it would look with the exposure of `after`. */
+export function matchExposure(before, after) {
+  const curve = toneCurve(before, after)
+  const changes = Float32Array.from({ length: 256 }, (_, level) =>
+    changeAt(curve, level)
+  )
+  const matched = new Float32Array(before.length)
+  for (let i = 0; i < before.length; i++) {
+    matched[i] = before[i] + changes[Math.round(before[i])]
+  }
+  return matched
+}
+
+/** `before` under the light of `after`: lamps and clouds scale whole areas. */
+export function matchLighting(before, after, size) {
+  const was = localMean(before, size, LIGHT_RADIUS)
+  const is = localMean(after, size, LIGHT_RADIUS)
+  const matched = new Float32Array(before.length)
+  for (let i = 0; i < before.length; i++) {
+    const gain = (is[i] + BLACK_OFFSET) / (was[i] + BLACK_OFFSET)
+    matched[i] = (before[i] + BLACK_OFFSET) * gain - BLACK_OFFSET
+  }
+  return matched
+}
+
+/** The span from a picture's dark to its bright parts, in levels. */
+export function contrastOf(cells) {
+  const histogram = new Uint32Array(256)
+  for (let i = 0; i < cells.length; i++) histogram[Math.round(cells[i])]++
+  return quantile(histogram, 0.98) - quantile(histogram, 0.02)
+}
+
+/** The standard deviation of the noise, from the median difference. */
+export function noiseBetween(before, after) {
+  const histogram = new Uint32Array(256)
+  for (let i = 0; i < before.length; i++) {
+    histogram[Math.min(255, Math.floor(Math.abs(after[i] - before[i]) * 4))]++
+  }
+  return (quantile(histogram, 0.5) / 4) * 1.4826
+}

@@ -1,0 +1,76 @@
+import { localMean } from './grid.js'
+
+const MAX_SHIFT = 5
+const TILES = 4
+// Something that moves fills a few tiles; a shaken camera moves them all.
+const MIN_AGREEING_TILES = 6
+// A tile votes when its best shift fits clearly better than its average one.
+const CLEAR_FIT = 0.6
+
+function detail(cells, size) {
+  const means = localMean(cells, size, 2)
+  for (let i = 0; i < cells.length; i++) means[i] = cells[i] - means[i]
+  return means
+}
+
+function tileShift(before, after, columns, { left, right, top, bottom }) {
+  let best = { dx: 0, dy: 0, cost: Infinity }
+  let total = 0
+  for (let dy = -MAX_SHIFT; dy <= MAX_SHIFT; dy++) {
+    for (let dx = -MAX_SHIFT; dx <= MAX_SHIFT; dx++) {
+      const offset = dy * columns + dx
+      let cost = 0
+      for (let y = top; y < bottom; y += 2) {
+        const end = y * columns + right
+        for (let i = y * columns + left + (y & 2); i < end; i += 3) {
+          cost += Math.abs(after[i] - before[i - offset])
+        }
+      }
+      total += cost
+      if (cost < best.cost) best = { dx, dy, cost }
+    }
+  }
+  const average = total / (2 * MAX_SHIFT + 1) ** 2
+  return best.cost < average * CLEAR_FIT ? best : null
+}
+
+const edge = (n, length) =>
+  MAX_SHIFT + Math.floor((n * (length - 2 * MAX_SHIFT)) / TILES)
+
+const median = (values) => values.sort((a, b) => a - b)[values.length >> 1]
+
+/** How many cells the whole picture moved, or null if it stood still. */
+export function findShake(before, after, size) {
+  const { columns, rows } = size
+  const [was, is] = [detail(before, size), detail(after, size)]
+  const votes = []
+  for (let row = 0; row < TILES; row++) {
+    for (let column = 0; column < TILES; column++) {
+      const shift = tileShift(was, is, columns, {
+        left: edge(column, columns),
+        right: edge(column + 1, columns),
+        top: edge(row, rows),
+        bottom: edge(row + 1, rows)
+      })
+      if (shift) votes.push(shift)
+    }
+  }
+  const moved = votes.filter(({ dx, dy }) => dx || dy)
+  if (moved.length < MIN_AGREEING_TILES) return null
+  return {
+    dx: median(votes.map((vote) => vote.dx)),
+    dy: median(votes.map((vote) => vote.dy))
+  }
+}
+
+/** `before` moved by the shake; the edge that it uncovers comes from `after`. */
+export function followShake(before, after, { columns, rows }, { dx, dy }) {
+  const moved = after.slice()
+  const left = Math.max(0, dx)
+  const right = Math.min(columns, columns + dx)
+  for (let y = Math.max(0, dy); y < Math.min(rows, rows + dy); y++) {
+    const from = (y - dy) * columns - dx
+    moved.set(before.subarray(from + left, from + right), y * columns + left)
+  }
+  return moved
+}
