@@ -1,6 +1,21 @@
 import { z } from 'zod'
 import { Id, Time, TimeZone } from './fields.js'
 
+/** How events are cut, in ms. */
+export const EVENT_TIMING = {
+  preRoll: 5_000,
+  /** An event ends this long after its last detection. */
+  tail: 10_000,
+  /** A detection within this time of the last one resumes the event. */
+  merge: 60_000,
+  longest: 300_000
+}
+
+export const MOST_EVENTS_PER_PAGE = 500
+export const MOST_MARKERS = 5000
+export const MOST_CLIP_BYTES = 512 * 2 ** 20
+export const MOST_THUMBNAIL_BYTES = 200 * 2 ** 10
+
 export const EventType = z.enum(
   ['motion', 'human', 'sound'],
   'The type is motion, human or sound.'
@@ -11,30 +26,117 @@ export const Event = z.object({
   cameraId: Id,
   cameraName: z.string(),
   type: EventType,
+  /** The first detection. The clip begins about five seconds earlier. */
   startedAt: Time,
+  /** 0 until the event has ended. */
   durationSec: z.int(),
+  /** Changes when the picture does, so it serves as a cache key. Empty without one. */
   thumbnailKey: z.string(),
   thumbnailUrl: z.string().nullable(),
+  /** Changes when a resumed event gets a longer clip. */
   clipKey: z.string().nullable(),
   clipStatus: z.enum(['uploading', 'ready', 'failed'])
 })
 
-export const EventQuery = z
+export const EventMarker = Event.pick({
+  id: true,
+  type: true,
+  startedAt: true,
+  durationSec: true
+})
+
+export const EventFilter = z
   .object({
     cameraId: Id,
     groupId: Id,
     type: EventType,
-    day: z.iso.date(),
+    day: z.iso.date('Write the day as YYYY-MM-DD.'),
     tz: TimeZone
   })
   .partial()
 
-export const Alert = Event.extend({ silent: z.boolean(), missed: z.boolean() })
+const PAGE_SIZE = `The limit is a whole number from 1 to ${MOST_EVENTS_PER_PAGE}.`
+
+export const EventQuery = EventFilter.extend({
+  /** Begin with the newest event that started at or before this time. */
+  until: Time.optional(),
+  /** From the `Link` header of the page before. */
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}\.[\w-]{1,64}$/, 'This is not a page cursor.')
+    .optional(),
+  limit: z.coerce
+    .number(PAGE_SIZE)
+    .int(PAGE_SIZE)
+    .min(1, PAGE_SIZE)
+    .max(MOST_EVENTS_PER_PAGE, PAGE_SIZE)
+    .default(100)
+})
+
+/** `url` plays; `downloadUrl` serves the same bytes as an attachment named `fileName`. */
+export const ClipUrl = z.object({
+  url: z.string(),
+  downloadUrl: z.string(),
+  fileName: z.string(),
+  expiresAt: Time
+})
+
+/** `POST /events/seen` clears `unseenAlerts`, for every camera unless one of these narrows it. */
+export const SeenBody = EventFilter.pick({ cameraId: true, groupId: true })
+
+const delivery = {
+  /** When the server raised it. A phone keeps the latest for `CatchUp`. */
+  alertedAt: Time,
+  missed: z.boolean()
+}
+
+/** With `silent`, the notification of this event is updated without sounding. */
+export const Alert = Event.extend({ ...delivery, silent: z.boolean() })
 
 export const Notice = z.object({
   id: Id,
   kind: z.enum(['offline', 'clip-failed', 'test']),
   cameraId: Id,
   cameraName: z.string(),
-  at: Time
+  at: Time,
+  ...delivery
+})
+
+/**
+ * A phone emits `seen-alerts` with this on every connect: the latest `alertedAt` or
+ * `CaughtUp.until` that it holds, or null the first time.
+ */
+export const CatchUp = z.object({ until: Time.nullable() })
+
+/** The acknowledgement. Of `missed` alerts and notices, the newest 20 were just sent again. */
+export const CaughtUp = z.object({ until: Time, missed: z.int() })
+
+const seconds = z.coerce
+  .number()
+  .int()
+  .min(0)
+  .max(EVENT_TIMING.longest / 1000)
+
+/** What a camera puts to `/agent/events/:id`. A repeat changes nothing. */
+export const EventReport = z.object({
+  cameraId: Id,
+  type: EventType,
+  startedAt: z.int(),
+  durationSec: seconds,
+  /** A JPEG of the moment at which the event took this type. */
+  thumbnail: z
+    .base64()
+    .max(Math.ceil(MOST_THUMBNAIL_BYTES / 3) * 4)
+    .optional(),
+  /** The camera cannot deliver the clip. */
+  clipLost: z.boolean().default(false)
+})
+
+/** With `thumbnailWanted`, the store was down and the camera should repeat its report. */
+export const EventReceipt = z.object({ thumbnailWanted: z.boolean() })
+
+/** The query of `PUT /agent/events/:id/clip`. Only a higher version replaces a clip. */
+export const ClipUpload = z.object({
+  version: z.coerce.number().int().min(1).max(1000),
+  durationSec: seconds
 })
