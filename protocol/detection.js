@@ -1,26 +1,47 @@
 import { z } from 'zod'
 import { Id } from './fields.js'
 
-const share = z.number().min(0).max(1)
-export const Zone = z.object({ x: share, y: share, w: share, h: share })
+export const MOST_ZONES = 4
+export const MOST_RANGES = 50
+// Sums such as 0.7 + 0.1 + 0.2 miss 1 by a rounding error.
+const ROUNDING = 1e-6
 
-const ClockTime = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Write a time as HH:mm.')
+const BOUNDS = "A zone's x, y, w and h are numbers from 0 to 1."
+const Position = z.number(BOUNDS).min(0, BOUNDS).max(1, BOUNDS)
+const Extent = Position.refine(
+  (extent) => extent !== 0,
+  'A zone needs a width and a height.'
+)
+
+/** A rectangle in shares of the picture as it is shown, after rotation. */
+export const Zone = z
+  .object({ x: Position, y: Position, w: Extent, h: Extent }, BOUNDS)
+  .refine(
+    ({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + ROUNDING,
+    'A zone must lie inside the picture: x + w and y + h are at most 1.'
+  )
+
+const CLOCK = 'Write a time as HH:mm, from 00:00 to 23:59.'
+const ClockTime = z.string(CLOCK).regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK)
+const WEEKDAY = 'A weekday is a whole number from 0 (Sunday) to 6 (Saturday).'
+
 export const Schedule = z.object({
-  mode: z.enum(['always', 'custom']),
+  mode: z.enum(['always', 'custom'], 'A schedule is always or custom.'),
   ranges: z
     .array(
       z.object({
-        weekday: z.int().min(0).max(6),
+        weekday: z.int(WEEKDAY).min(0, WEEKDAY).max(6, WEEKDAY),
         start: ClockTime,
         end: ClockTime
       })
     )
-    .max(50)
+    .max(MOST_RANGES, `A schedule has at most ${MOST_RANGES} ranges.`)
 })
 
-export const Sensitivity = z.enum(['low', 'medium', 'high'])
+export const Sensitivity = z.enum(
+  ['low', 'medium', 'high'],
+  'Sensitivity is low, medium or high.'
+)
 
 /** What the owner decides and the camera applies. */
 export const DetectionRules = z.object({
@@ -28,7 +49,9 @@ export const DetectionRules = z.object({
   human: z.boolean(),
   sound: z.boolean(),
   sensitivity: Sensitivity,
-  zones: z.array(Zone).max(4, 'A camera has at most 4 zones.'),
+  zones: z
+    .array(Zone)
+    .max(MOST_ZONES, `A camera has at most ${MOST_ZONES} zones.`),
   schedule: Schedule
 })
 export const DetectionConfig = DetectionRules.extend({
@@ -55,3 +78,58 @@ export const turnZone = ({ x, y, w, h }) => ({
   w,
   h
 })
+
+/** Whether a point of the picture counts. With no zones, all of it does. */
+export const isWatched = (zones, x, y) =>
+  zones.length === 0 ||
+  zones.some(
+    (zone) =>
+      x >= zone.x && x <= zone.x + zone.w && y >= zone.y && y <= zone.y + zone.h
+  )
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
+const DAY = 24 * 60
+const WEEK = 7 * DAY
+
+const minuteOfDay = (time) =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
+
+// Building a formatter costs far more than using one.
+const clocks = new Map()
+
+function minuteOfWeek(epochMs, timeZone) {
+  if (!clocks.has(timeZone)) {
+    clocks.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        weekday: 'short',
+        hour: 'numeric',
+        minute: 'numeric',
+        hourCycle: 'h23'
+      })
+    )
+  }
+  const parts = clocks.get(timeZone).formatToParts(epochMs)
+  const { weekday, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value])
+  )
+  return WEEKDAYS.indexOf(weekday) * DAY + Number(hour) * 60 + Number(minute)
+}
+
+/** A range that ends at or before its start runs into the next day. */
+export const rangeMinutes = ({ start, end }) =>
+  (minuteOfDay(end) - minuteOfDay(start) + DAY) % DAY || DAY
+
+/**
+ * Whether the schedule is active at a moment, by the wall clock of `timeZone`.
+ * A range includes its start and not its end, and belongs to its start's day.
+ */
+export function isScheduled({ mode, ranges }, epochMs, timeZone) {
+  if (mode === 'always') return true
+  const now = minuteOfWeek(epochMs, timeZone)
+  return ranges.some((range) => {
+    const start = range.weekday * DAY + minuteOfDay(range.start)
+    return (now - start + WEEK) % WEEK < rangeMinutes(range)
+  })
+}
