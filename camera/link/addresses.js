@@ -1,0 +1,43 @@
+import { setTimeout as delay } from 'node:timers/promises'
+
+const HEAD_START_MS = 250
+const PROBE_MS = 3000
+
+export const isLoopback = (url) =>
+  /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname)
+
+/**
+ * Where the server may be, the enrolled address first. The device secret
+ * travels in plain HTTP only to the loopback address that was enrolled.
+ */
+export function knownAddresses(enrolled, announced = []) {
+  const secure = announced.filter(
+    (url) => url.startsWith('https://') && URL.canParse(url)
+  )
+  return [...new Set([enrolled, ...secure].map((url) => new URL(url).origin))]
+}
+
+/**
+ * The first address for which `probe(address, signal)` succeeds. They are
+ * tried side by side, so that silent ones don't hold up the one that works.
+ */
+export async function findServer(addresses, probe, signal) {
+  const race = new AbortController()
+  const end = () => race.abort()
+  const timer = setTimeout(end, PROBE_MS)
+  signal.addEventListener('abort', end)
+  const attempt = async (address, index) => {
+    if (index > 0) await delay(HEAD_START_MS, null, { signal: race.signal })
+    await probe(address, race.signal)
+    return address
+  }
+  try {
+    return await Promise.any(addresses.map(attempt))
+  } catch ({ errors: [error] }) {
+    throw error.name === 'AbortError' ? new Error('no answer') : error
+  } finally {
+    end()
+    clearTimeout(timer)
+    signal.removeEventListener('abort', end)
+  }
+}
