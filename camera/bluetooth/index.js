@@ -1,0 +1,69 @@
+import { fork } from 'node:child_process'
+import { existsSync, readdirSync } from 'node:fs'
+import { TOKEN_BYTES } from '#protocol'
+
+const ADAPTERS = '/sys/class/bluetooth'
+
+const hasRadio = (env) =>
+  Boolean(env.BLUETOOTH_HCI_SOCKET_UART_PORT) ||
+  (existsSync(ADAPTERS) && readdirSync(ADAPTERS).length > 0)
+
+/**
+ * Offers setup over Bluetooth while the camera is in pairing mode. The radio has a process
+ * of its own: bleno is native code, handles SIGINT itself and never clears its timers.
+ */
+export function startBluetooth({ setup, serial, log, env = process.env }) {
+  let radio = null
+  let sender = null
+
+  const answer = (connection, result) => {
+    if (radio?.connected) radio.send({ connection, result })
+  }
+
+  function receive({ connection, sealed }) {
+    if (!setup.receive(sealed)) return answer(connection, 'refused')
+    const token = Buffer.from(sealed.subarray(0, TOKEN_BYTES)).toString('hex')
+    sender = { connection, token }
+    answer(connection, 'heard')
+  }
+
+  function passOn({ token, status }) {
+    if (token === sender?.token) answer(sender.connection, status)
+  }
+
+  const warn = (cause) =>
+    log.warn(
+      `Bluetooth setup is off: ${cause}. QR and sound still work; docs/setup.md says how to set up the radio.`
+    )
+
+  function open() {
+    radio = fork(new URL('./radio.js', import.meta.url), [serial], {
+      env,
+      execArgv: [],
+      serialization: 'advanced',
+      stdio: 'ignore'
+    })
+    radio.on('message', (news) =>
+      news.problem ? warn(news.problem) : receive(news)
+    )
+    radio.on('error', (error) => warn(error.message))
+  }
+
+  function follow(pairing) {
+    if (pairing) {
+      if (!radio?.connected && hasRadio(env)) open()
+      return
+    }
+    if (radio?.connected) radio.disconnect()
+    sender = null
+  }
+
+  setup.on('pairing', follow).on('status', passOn)
+  follow(setup.pairing)
+  return {
+    stop() {
+      setup.off('pairing', follow).off('status', passOn)
+      follow(false)
+    }
+  }
+}
