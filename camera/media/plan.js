@@ -1,0 +1,96 @@
+// Decides what ffmpeg makes of a source.
+import { args, renamedOptions } from './ffmpeg.js'
+import { lookFilters } from './look.js'
+import { PCM_OUTPUT } from './pcm.js'
+import { liveInput } from './source.js'
+
+const LONGEST_SIDE = { HD: 1920, SD: 640, frames: 640 }
+const MOST_FPS = { HD: 30, SD: 20, frames: 10 }
+const PLAYABLE_PROFILES = ['Baseline', 'Constrained Baseline', 'Main', 'High']
+
+const turnOf = (video) =>
+  video.side_data_list?.find(({ rotation }) => rotation)?.rotation ?? 0
+const even = (length) => Math.max(2, 2 * Math.round(length / 2))
+
+function pixelShape(video) {
+  const [across, down] = (video.sample_aspect_ratio ?? '')
+    .split(':')
+    .map(Number)
+  return across && down ? across / down : 1
+}
+
+/** The size at which a stream is meant to be seen. */
+function shownSize(video) {
+  const size = { width: video.width * pixelShape(video), height: video.height }
+  return turnOf(video) % 180 ? { width: size.height, height: size.width } : size
+}
+
+function fit({ width, height }, longestSide, mostScale = 1) {
+  const scale = Math.min(mostScale, longestSide / Math.max(width, height))
+  return { width: even(width * scale), height: even(height * scale) }
+}
+
+/** Whether every phone and browser can play this stream as it is. */
+const playsEverywhere = (video) =>
+  video.codec_name === 'h264' &&
+  PLAYABLE_PROFILES.includes(video.profile) &&
+  /^yuvj?420p$/.test(video.pix_fmt) &&
+  !video.has_b_frames &&
+  !/^[tb]{2}$/.test(video.field_order) &&
+  !turnOf(video) &&
+  Math.abs(pixelShape(video) - 1) < 0.02 &&
+  video.width * video.height <= 4096 * 2160
+
+export function planFor(video, { transcode = false } = {}) {
+  const shown = shownSize(video)
+  const copy = !transcode && playsEverywhere(video)
+  return {
+    copy,
+    original: { width: video.width, height: video.height },
+    HD: fit(shown, LONGEST_SIDE.HD),
+    SD: fit(shown, LONGEST_SIDE.SD, 0.75),
+    frames: fit(shown, LONGEST_SIDE.frames)
+  }
+}
+
+/** Drops frames above a rate. The fps filter would hold each frame until the next one arrives. */
+const atMost = (fps) =>
+  `select='not(eq(floor(t*${fps}+0.25),floor(prev_selected_t*${fps}+0.25)))'`
+
+export const scaleTo = ({ width, height }) =>
+  `scale=${width}:${height}:flags=bilinear,setsar=1,format=yuv420p`
+
+const keepTiming = () => [renamedOptions().frameRateMode, 'passthrough']
+const flvTo = (pipe) =>
+  args`-flush_packets 1 -flvflags no_duration_filesize+no_metadata -f flv ${`pipe:${pipe}`}`
+
+export function encodeTo(pipe, quality, { width, height }) {
+  const large = width * height > 1280 * 720
+  const [preset, rate, keySeconds] =
+    quality === 'SD'
+      ? ['superfast', '500k', 1]
+      : [large ? 'ultrafast' : 'superfast', large ? '3000k' : '2000k', 2]
+  return args`${keepTiming()} -enc_time_base 1:1000 -c:v libx264 -preset ${preset} -tune zerolatency -coder cabac
+    -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -sc_threshold 0
+    -force_key_frames ${`expr:if(isnan(prev_forced_t),1,gte(t,prev_forced_t+${keySeconds}))`} ${flvTo(pipe)}`
+}
+
+/** One ffmpeg decodes once and writes HD, SD, raw frames and sound to descriptors 3 to 6. */
+export function captureArguments(source, plan, { look, sound }) {
+  const picture = `[0:${source.video.index}]`
+  const small = `${atMost(MOST_FPS.SD)},${scaleTo(plan.frames)},split[a][b];[a]${atMost(MOST_FPS.frames)}[frames];
+    [b]${scaleTo(plan.SD)},${lookFilters(look)}[sd]`
+  const graph = plan.copy
+    ? `${picture}${small}`
+    : `${picture}${atMost(MOST_FPS.HD)},${scaleTo(plan.HD)},split[c][d];[c]${lookFilters(look)}[hd];[d]${small}`
+  const hd = plan.copy
+    ? args`-map ${`0:${source.video.index}`} -c:v copy ${flvTo(3)}`
+    : args`-map [hd] ${encodeTo(3, 'HD', plan.HD)}`
+  // Each further decoding thread holds a frame back, so only heavy streams get more than one.
+  const heavy = source.video.width * source.video.height > 1920 * 1088
+  return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)} -filter_complex_threads 1 -filter_complex ${graph}
+    ${hd}
+    -map [sd] ${encodeTo(4, 'SD', plan.SD)}
+    -map [frames] ${keepTiming()} -enc_time_base 1:1000 -threads 1 -flush_packets 1 -f rawvideo pipe:5
+    ${sound ? args`-map ${`0:${source.audio.index}`} ${PCM_OUTPUT} pipe:6` : []}`
+}

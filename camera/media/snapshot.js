@@ -1,0 +1,47 @@
+import jpeg from 'jpeg-js'
+import { args, runFfmpeg } from './ffmpeg.js'
+import { writeFlv } from './flv.js'
+import { NIGHT_LUMA } from './look.js'
+
+const QUALITY = 80
+
+/** Makes a small JPEG from a raw frame, without starting a process. */
+export function smallSnapshot(
+  { width: fullWidth, height: fullHeight, yuv },
+  { width = fullWidth, night }
+) {
+  const step = fullWidth / width
+  const height = Math.max(1, Math.round(fullHeight / step))
+  const rgba = new Uint8ClampedArray(width * height * 4)
+  const blue = fullWidth * fullHeight
+  const red = blue * 1.25
+  for (let y = 0, out = 0; y < height; y++) {
+    const row = Math.min(fullHeight - 1, Math.floor(y * step))
+    for (let x = 0; x < width; x++, out += 4) {
+      const column = Math.floor(x * step)
+      const luma = yuv[row * fullWidth + column]
+      const chroma = (row >> 1) * (fullWidth >> 1) + (column >> 1)
+      const light = 1.164 * ((night ? NIGHT_LUMA[luma] : luma) - 16)
+      const u = night ? 0 : yuv[blue + chroma] - 128
+      const v = night ? 0 : yuv[red + chroma] - 128
+      rgba[out] = light + 1.596 * v
+      rgba[out + 1] = light - 0.392 * u - 0.813 * v
+      rgba[out + 2] = light + 2.017 * u
+    }
+  }
+  return jpeg.encode({ data: rgba, width, height }, QUALITY).data
+}
+
+/** Decodes HD frames, from their keyframe on, and makes a JPEG of the last. */
+export function largeSnapshot(frames, { width = Infinity }) {
+  const startedAt = frames[0].at
+  const last = (frames.at(-1).at - startedAt - 1) / 1000
+  const filters = `select='gte(t,${last})',scale=${Math.min(width, frames[0].format.width)}:-2`
+  return runFfmpeg(
+    args`-probesize 32 -copyts -f flv -i pipe:0 -vf ${filters} -frames:v 1 -q:v 3 -f mjpeg pipe:1`,
+    {
+      input: Buffer.concat(frames.map(writeFlv(startedAt))),
+      timeout: 10_000
+    }
+  )
+}

@@ -1,0 +1,76 @@
+import { resolve } from 'node:path'
+import { args, renamedOptions } from './ffmpeg.js'
+
+const NETWORK_TIMEOUT_US = 5_000_000
+const ADDRESS = /^[a-z][a-z0-9+.-]*:\/\//i
+const SOUND_CARD =
+  /^(default|pulse|pipewire|(plughw|hw|sysdefault|plug|dmix|dsnoop|front)(:.*)?)$/
+
+export const isSoundCard = (name) => SOUND_CARD.test(name)
+
+/** People paste passwords as they are, with the characters that end a URL's host part. */
+function escapePassword(address) {
+  if (URL.canParse(address)) return address
+  return address.replace(/(?<=:\/\/).*(?=@)/, (login) =>
+    login.replace(/[/?#]/g, encodeURIComponent)
+  )
+}
+
+function networkSource(typed) {
+  const address = escapePassword(typed).replace(ADDRESS, (scheme) =>
+    scheme.toLowerCase()
+  )
+  // Some cameras take their password in the path or the query, so only the host is ever shown.
+  const label = address
+    .replace(/(?<=:\/\/).*@/, '')
+    .replace(/(?<=:\/\/[^/?#]*)[/?#].*/, '')
+  const options = /^rtsps?:/.test(address)
+    ? args`-rtsp_transport tcp ${renamedOptions().rtspTimeout} ${NETWORK_TIMEOUT_US} -fpsprobesize 0`
+    : args`-rw_timeout ${NETWORK_TIMEOUT_US}`
+  return { kind: 'network', label, input: [...options, '-i', address], address }
+}
+
+/** Turns what a person gave as a source into its `kind`, ffmpeg's `input` options and a `label` that is safe to show. */
+export function describeSource(source) {
+  if (source.lavfi)
+    return {
+      kind: 'scene',
+      label: 'the generated scene',
+      input: args`-f lavfi -i ${source.lavfi}`
+    }
+  if (ADDRESS.test(source.trim())) return networkSource(source.trim())
+  if (isSoundCard(source))
+    return { kind: 'device', label: source, input: args`-f alsa -i ${source}` }
+  if (/^\/dev\/(video|v4l\/)/.test(source)) {
+    return {
+      kind: 'webcam',
+      label: source,
+      path: source,
+      input: args`-f v4l2 -i ${source}`
+    }
+  }
+  const path = resolve(source)
+  // A mistyped address is taken for a file name, and may still hold a password.
+  const label = source.replace(/^.*:.*@/, '…@')
+  return { kind: 'file', label, path, input: ['-i', `file:${path}`] }
+}
+
+/** The input options that make a source deliver in real time, for ever. */
+export function liveInput({ kind, input, still }) {
+  if (still)
+    return args`-re -f image2 -pattern_type none -loop 1 -framerate 10 ${input}`
+  if (kind === 'file') return args`-re -stream_loop -1 ${input}`
+  return kind === 'scene' ? ['-re', ...input] : input
+}
+
+/** ffmpeg's last complaint, without any address or password that it quotes. */
+export function lastComplaint(errors, { address } = {}) {
+  const lines = (address ? errors.replaceAll(address, '') : errors).split(
+    /[\r\n]+/
+  )
+  const line =
+    lines.findLast(
+      (text) => text.trim() && !/^(Enter command|Command reply)/.test(text)
+    ) ?? ''
+  return line.replace(/\S*:\/\/\S*|^\[.*? @ \w+\]/g, '').replace(/^[\s:]+/, '')
+}
