@@ -1,0 +1,90 @@
+// A camera's reply as sound: a chime for people, then a burst for the phone.
+import { chime, CHIME_MS } from './chimes.js'
+import { gatherEvidence } from './evidence.js'
+import { createListener, FRAMES_PER_SYMBOL, scoreTable } from './listen.js'
+import {
+  BURST,
+  openReply,
+  REPLY_BYTES,
+  REPLY_SLOTS,
+  replySlot,
+  sealReply
+} from './reply-format.js'
+import { baseTone, SAMPLE_RATE, soundingBins, SYMBOL_MS } from './slots.js'
+import { chord, fade, joinSymbols, withPeak } from './synthesis.js'
+import { likeliestMessage } from './viterbi.js'
+
+const STAGGER_MS = [0, 224, 448]
+const BURST_FRAMES = BURST.length * FRAMES_PER_SYMBOL
+const PILOT_SCORES = scoreTable(3)
+const LOCK_SCORE = 9
+
+/** The longest that a reply lasts, with the wait for its slot. */
+export const REPLY_MS = STAGGER_MS.at(-1) + CHIME_MS + BURST.length * SYMBOL_MS
+
+/** Starts with the silence that staggers its slot, so all slots start together. */
+export function encodeReply({ key, serial, status, slot = replySlot(serial) }) {
+  if (!(Number.isInteger(slot) && slot >= 0 && slot < REPLY_SLOTS)) {
+    throw new RangeError(`A reply's slot is 0 to ${REPLY_SLOTS - 1}.`)
+  }
+  const notes = chime(status).samples
+  const message = sealReply({ key, serial, status })
+  const waves = BURST.map((symbol) =>
+    withPeak(chord(soundingBins(symbol, message, slot)), 0.9)
+  )
+  const burst = fade(joinSymbols(waves), 4, 8)
+  const wait = (STAGGER_MS[slot % STAGGER_MS.length] * SAMPLE_RATE) / 1000
+  const samples = new Float32Array(wait + notes.length + burst.length)
+  samples.set(notes, wait)
+  samples.set(burst, wait + notes.length)
+  return { samples, sampleRate: SAMPLE_RATE }
+}
+
+function pilotScore(hearings, slot) {
+  let score = 0
+  for (const { symbol, levels } of hearings) {
+    for (const pilot of symbol.pilots) {
+      score += PILOT_SCORES[levels[pilot.firstBin + baseTone(pilot, slot)]]
+    }
+  }
+  return score
+}
+
+/**
+ * `push(samples)` returns `{ tag, status }` or null. Replies that end together
+ * come out of successive calls.
+ */
+export function createReplyDecoder(sampleRate, { key }) {
+  const listener = createListener(sampleRate, BURST_FRAMES, onFrame)
+  const restUntil = new Float64Array(REPLY_SLOTS)
+  const unread = []
+
+  function onFrame(now) {
+    const hearings = BURST.map((symbol, i) => ({
+      symbol,
+      levels: listener.levelsAt(
+        now - (BURST.length - 1 - i) * FRAMES_PER_SYMBOL
+      )
+    }))
+    for (let slot = 0; slot < REPLY_SLOTS; slot++) {
+      if (now < restUntil[slot]) continue
+      if (pilotScore(hearings, slot) < LOCK_SCORE) continue
+      const bytes = likeliestMessage(
+        gatherEvidence(hearings),
+        REPLY_BYTES,
+        slot
+      )
+      const reply = openReply(bytes, key)
+      if (!reply) continue
+      unread.push(reply)
+      restUntil[slot] = now + BURST_FRAMES / 2
+    }
+  }
+
+  return {
+    push(samples) {
+      listener.push(samples)
+      return unread.shift() ?? null
+    }
+  }
+}
