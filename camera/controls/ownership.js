@@ -1,0 +1,65 @@
+import { join } from 'node:path'
+import { createTurns } from '../inTurn.js'
+import { openStateFile } from '../stateFile.js'
+
+/**
+ * Carries out unbinding and factory resets. Both are read from the server's
+ * state, so a camera that was offline at the time catches up when it returns.
+ */
+export function followOwnership({
+  link,
+  media,
+  events,
+  wifi,
+  setup,
+  folder,
+  log
+}) {
+  const file = openStateFile(
+    join(folder, 'reset.json'),
+    { pending: false },
+    log
+  )
+  const inTurn = createTurns()
+  const queue = (job) =>
+    inTurn(job).catch((error) => log.error(`Could not reset: ${error.message}`))
+  let cameraId = link.state?.binding?.cameraId
+  let resetting = false
+
+  async function wipe() {
+    await media.clear()
+    await events.wipe()
+    log.info('Unbound: everything recorded here was erased')
+  }
+
+  async function forgetNetwork() {
+    await wifi.forget()
+    file.update({ pending: false })
+    log.info('Factory reset: the Wi-Fi network was forgotten')
+  }
+
+  // The server is told first, since the network is the only way to tell it.
+  async function reset() {
+    setup.beginPairing()
+    file.update({ pending: true })
+    await link.ask('reset-done', {})
+    await forgetNetwork()
+  }
+
+  function onState({ binding, factoryReset }) {
+    if (cameraId && cameraId !== binding?.cameraId) queue(wipe)
+    cameraId = binding?.cameraId
+    if (!factoryReset || binding || resetting) return
+    resetting = true
+    queue(reset).then(() => (resetting = false))
+  }
+
+  if (file.value.pending) queue(forgetNetwork)
+  link.on('state', onState)
+  return {
+    async stop() {
+      link.off('state', onState)
+      await queue(() => {})
+    }
+  }
+}

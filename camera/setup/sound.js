@@ -1,0 +1,29 @@
+import { createDecoder, TOKEN_BYTES } from '#protocol'
+import { SAMPLE_RATE } from '../media/pcm.js'
+import { startReplies } from './replies.js'
+
+const tokenOf = (sealed) =>
+  Buffer.from(sealed.subarray(0, TOKEN_BYTES)).toString('hex')
+
+/** Listens for setup tones during pairing mode, and answers through the speaker. */
+export function listenForTones({ media, setup, serial, log }) {
+  const replies = startReplies({ setup, speaker: media.speaker, serial, log })
+  let decoder = null
+
+  function onAudio(samples) {
+    if (!setup.pairing) return void (decoder = null)
+    decoder ??= createDecoder(SAMPLE_RATE)
+    const sealed = decoder.push(samples)
+    if (!sealed) return
+    replies.toneHeard(tokenOf(sealed), decoder.nextGapMs())
+    setup.receive(sealed)
+  }
+
+  media.on('audio', onAudio)
+  return {
+    stop() {
+      media.off('audio', onAudio)
+      replies.stop()
+    }
+  }
+}
