@@ -1,3 +1,4 @@
+import { isWatched } from '#protocol'
 import { SENSITIVITY } from '../sensitivity.js'
 import { findChanges } from './changes.js'
 import { gridSize, toGrid } from './grid.js'
@@ -13,11 +14,7 @@ function watchedCells({ columns, rows }, zones) {
   for (let row = 1; row < rows - 1; row++) {
     for (let column = 1; column < columns - 1; column++) {
       const [x, y] = [(column + 0.5) / columns, (row + 0.5) / rows]
-      watched[row * columns + column] =
-        !zones.length ||
-        zones.some(
-          (z) => x >= z.x && x <= z.x + z.w && y >= z.y && y <= z.y + z.h
-        )
+      watched[row * columns + column] = isWatched(zones, x, y)
     }
   }
   return watched

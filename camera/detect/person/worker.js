@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { parentPort, workerData } from 'node:worker_threads'
+import * as tf from '@tensorflow/tfjs-core'
+import '@tensorflow/tfjs-backend-wasm'
+import { createNetwork } from './network.js'
+import { readPeople } from './outputs.js'
+import { toInput } from './picture.js'
+
+async function loadNetwork(folder) {
+  const model = JSON.parse(await readFile(join(folder, 'nanodet.json'), 'utf8'))
+  const { buffer } = await readFile(join(folder, 'nanodet.bin'))
+  // Under Node, the backend reads its WebAssembly from its own package.
+  await tf.setBackend('wasm')
+  return createNetwork(
+    tf.io.decodeWeights(buffer, model.weightsManifest[0].weights)
+  )
+}
+
+const network = await loadNetwork(workerData.folder)
+
+parentPort.on('message', ({ frame, view }) => {
+  const { pixels, shape, covers } = toInput(frame, view)
+  const people = tf.tidy(() =>
+    network(tf.tensor4d(pixels, shape)).flatMap((output) => {
+      const [, rows, columns] = output.shape
+      return readPeople({ values: output.dataSync(), rows, columns }, covers)
+    })
+  )
+  parentPort.postMessage(people.sort((a, b) => b.score - a.score))
+})
