@@ -1,7 +1,7 @@
 // Turns audio into evidence: for each bin, how far it stands above its noise.
 import FFT from 'fft.js'
 import { createResampler } from './resample.js'
-import { BINS, LOW_BIN, SYMBOL, SYMBOL_MS } from './slots.js'
+import { BINS, LOW_BIN, SAMPLE_RATE, SYMBOL, SYMBOL_MS } from './slots.js'
 
 export const FRAMES_PER_SYMBOL = 4
 export const FRAME_MS = SYMBOL_MS / FRAMES_PER_SYMBOL
@@ -79,7 +79,7 @@ export function createListener(sampleRate, frameCount, onFrame) {
     echoes.set(energy, echoRow)
   }
 
-  const push = createResampler(sampleRate, (sample) => {
+  const push = createResampler(sampleRate, SAMPLE_RATE, (sample) => {
     audio[filled++] = sample
     if (filled < SYMBOL) return
     measure()

@@ -1,5 +1,3 @@
-import { SAMPLE_RATE } from './slots.js'
-
 const PHASES = 256
 const LOBES = 12
 
@@ -13,14 +11,14 @@ function createKernel(half, cutoff) {
   })
 }
 
-/** Returns push(samples), which calls onSample at the modem's own rate. */
-export function createResampler(sampleRate, onSample) {
+/** Returns push(samples), which calls onSample at the new rate. */
+export function createResampler(sampleRate, newRate, onSample) {
   if (!(sampleRate >= 8000 && sampleRate <= 96000)) {
     throw new RangeError(
       `The sample rate must be 8,000 to 96,000 Hz, not ${sampleRate}.`
     )
   }
-  const step = sampleRate / SAMPLE_RATE
+  const step = sampleRate / newRate
   const half = step === 1 ? 1 : Math.ceil(LOBES * Math.max(1, step))
   const taps = 2 * half
   const kernel = createKernel(half, Math.min(1, 1 / step))
