@@ -8,7 +8,7 @@ import { captureArguments } from './plan.js'
 import { lastComplaint } from './source.js'
 
 const STARTUP_MS = 20_000
-const FROZEN_MS = 5000
+const FROZEN_MS = 8000
 const LONGEST_KEY_INTERVAL_MS = 30_000
 const CHECK_MS = 500
 

@@ -12,7 +12,7 @@ import { Track } from './track.js'
 import { startVideo } from './video.js'
 
 export { ffmpegPath } from './ffmpeg.js'
-export { exportClip } from './recorder.js'
+export { exportClip } from './clip.js'
 export { probeSource }
 
 // Enough for a clip's five seconds of lead, and for the time that a detector takes to be sure.
@@ -32,11 +32,10 @@ class Media extends EventEmitter {
   #decoding = null
   #video
   #microphone
-  #log
 
   constructor({ source, probed, microphone, speaker, log }) {
     super()
-    this.#log = log
+
     this.capabilities = { microphone: !!microphone, speaker: !!speaker }
     this.speaker = createSpeaker(speaker, { log })
     const onSound = (pcm) => this.#onSound(pcm)
@@ -81,12 +80,11 @@ class Media extends EventEmitter {
     return this.#decoding
   }
 
-  record(folder, { preRollMs } = {}) {
-    return record(folder, {
+  record(write, { preRollMs } = {}) {
+    return record(write, {
       track: this.tracks.HD,
       sounds: this.#sounds,
-      preRollMs,
-      log: this.#log
+      preRollMs
     })
   }
 

@@ -1,5 +1,7 @@
+import { SOUND_RATE } from '#protocol'
+
 // All sound inside the agent is 16 kHz mono.
-export const SAMPLE_RATE = 16_000
+export const SAMPLE_RATE = SOUND_RATE
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000
 export const PCM_FORMAT = [
   '-f',

@@ -60,7 +60,9 @@ const atMost = (fps) =>
 export const scaleTo = ({ width, height }) =>
   `scale=${width}:${height}:flags=bilinear,setsar=1,format=yuv420p`
 
-const keepTiming = () => [renamedOptions().frameRateMode, 'passthrough']
+/** Output options that keep each frame's own time, adding and dropping none. */
+export const keepTiming = () =>
+  args`${renamedOptions().frameRateMode} passthrough -enc_time_base 1:1000`
 const flvTo = (pipe) =>
   args`-flush_packets 1 -flvflags no_duration_filesize+no_metadata -f flv ${`pipe:${pipe}`}`
 
@@ -70,7 +72,7 @@ export function encodeTo(pipe, quality, { width, height }) {
     quality === 'SD'
       ? ['superfast', '500k', 1]
       : [large ? 'ultrafast' : 'superfast', large ? '3000k' : '2000k', 2]
-  return args`${keepTiming()} -enc_time_base 1:1000 -c:v libx264 -preset ${preset} -tune zerolatency -coder cabac
+  return args`${keepTiming()} -c:v libx264 -preset ${preset} -tune zerolatency -coder cabac
     -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -sc_threshold 0
     -force_key_frames ${`expr:if(isnan(prev_forced_t),1,gte(t,prev_forced_t+${keySeconds}))`} ${flvTo(pipe)}`
 }
@@ -91,6 +93,6 @@ export function captureArguments(source, plan, { look, sound }) {
   return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
     -map [sd] ${encodeTo(4, 'SD', plan.SD)}
-    -map [frames] ${keepTiming()} -enc_time_base 1:1000 -threads 1 -flush_packets 1 -f rawvideo pipe:5
+    -map [frames] ${keepTiming()} -threads 1 -flush_packets 1 -f rawvideo pipe:5
     ${sound ? args`-map ${`0:${source.audio.index}`} ${PCM_OUTPUT} pipe:6` : []}`
 }

@@ -6,6 +6,7 @@ import { PCM_FORMAT, SAMPLE_RATE, SAMPLES_PER_MS } from './pcm.js'
 import { lastComplaint } from './source.js'
 
 const IDLE_MS = 30_000
+const FLUSH_MS = 150
 const RETRY_MS = 2000
 const WAV_HEADER = 44
 
@@ -84,7 +85,14 @@ function deviceSink(device, { log }) {
     player ??= open()
     player.stdin.write(pcm)
     clearTimeout(idle)
-    idle = setTimeout(close, IDLE_MS + pcm.length / 2 / SAMPLES_PER_MS)
+    const lastsMs = pcm.length / 2 / SAMPLES_PER_MS
+    idle = setTimeout(() => rest(lastsMs), FLUSH_MS)
+  }
+  // ffmpeg reads whole packets, so silence has to push the end of a sound out.
+  function rest(lastsMs) {
+    if (lastsMs)
+      player?.stdin.write(Buffer.alloc(FLUSH_MS * SAMPLES_PER_MS * 2))
+    idle = setTimeout(close, IDLE_MS + lastsMs)
   }
   return { write, close }
 }

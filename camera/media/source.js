@@ -1,7 +1,7 @@
 import { resolve } from 'node:path'
 import { args, renamedOptions } from './ffmpeg.js'
 
-const NETWORK_TIMEOUT_US = 5_000_000
+const NETWORK_TIMEOUT_US = 8_000_000
 const ADDRESS = /^[a-z][a-z0-9+.-]*:\/\//i
 const SOUND_CARD =
   /^(default|pulse|pipewire|(plughw|hw|sysdefault|plug|dmix|dsnoop|front)(:.*)?)$/
