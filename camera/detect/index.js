@@ -1,1 +1,2 @@
 export { createDetectors } from './detectors.js'
+export { detectFile } from './file.js'

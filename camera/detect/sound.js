@@ -1,6 +1,6 @@
+import { SAMPLE_RATE } from '../media/pcm.js'
 import { SENSITIVITY } from './sensitivity.js'
 
-const SAMPLE_RATE = 16_000
 const BLOCK = 512
 const BLOCK_MS = (1000 * BLOCK) / SAMPLE_RATE
 // Each octave has its own level, so a voice stands out over a fan's rumble.
