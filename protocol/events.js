@@ -13,7 +13,7 @@ export const EVENT_TIMING = {
 
 export const MOST_EVENTS_PER_PAGE = 500
 export const MOST_MARKERS = 5000
-export const MOST_CLIP_BYTES = 512 * 2 ** 20
+export const MOST_CLIP_BYTES = 2 ** 30
 export const MOST_THUMBNAIL_BYTES = 200 * 2 ** 10
 
 export const EventType = z.enum(
@@ -121,7 +121,7 @@ const seconds = z.coerce
 export const EventReport = z.object({
   cameraId: Id,
   type: EventType,
-  startedAt: z.int(),
+  startedAt: z.int().min(0),
   durationSec: seconds,
   /** A JPEG of the moment at which the event took this type. */
   thumbnail: z
@@ -132,8 +132,12 @@ export const EventReport = z.object({
   clipLost: z.boolean().default(false)
 })
 
-/** With `thumbnailWanted`, the store was down and the camera should repeat its report. */
-export const EventReceipt = z.object({ thumbnailWanted: z.boolean() })
+export const EventReceipt = z.object({
+  /** The store did not take the thumbnail, so the camera should repeat its report. */
+  thumbnailWanted: z.boolean(),
+  /** The version of the clip that the server has dealt with, or 0. */
+  clipVersion: z.int()
+})
 
 /** The query of `PUT /agent/events/:id/clip`. Only a higher version replaces a clip. */
 export const ClipUpload = z.object({

@@ -1,0 +1,90 @@
+import { hkdfSync, randomUUID } from 'node:crypto'
+import { mkdir, readdir, statfs } from 'node:fs/promises'
+import { parse } from 'node:path'
+import { Entry } from './entry.js'
+
+export const SPOOL_LIMITS = {
+  bytes: 2 * 2 ** 30,
+  events: 1000,
+  /** Left free on the disk, which a server may share. */
+  freeBytes: 128 * 2 ** 20
+}
+
+/** What goes first when room runs out: the oldest, those with a person last. */
+const leastValued = (entries) =>
+  entries.find(({ facts, open }) => !open && facts.type !== 'human') ??
+  entries[0]
+
+/** Events that the server does not hold in full yet, oldest first, encrypted on disk. */
+export async function openSpool({
+  folder,
+  secret,
+  log,
+  limits = SPOOL_LIMITS
+}) {
+  const key = Buffer.from(hkdfSync('sha256', secret, '', 'event spool', 32))
+  const place = { folder, key }
+  const complain = (error) =>
+    log.error(`Could not keep an event in ${folder}: ${error.message}`)
+
+  await mkdir(folder, { recursive: true, mode: 0o700 })
+  const files = (await readdir(folder))
+    .map((name) => parse(name))
+    .filter(({ ext }) => ['.notes', '.video'].includes(ext))
+  let entries = []
+  for (const id of new Set(files.map(({ name }) => name))) {
+    const entry = new Entry(place, id)
+    await entry.recover().catch((error) => {
+      if (error.code !== 'ENOENT') throw error
+    })
+    if (entry.facts.cameraId) entries.push(entry)
+    else await entry.remove()
+  }
+  entries.sort((a, b) => a.facts.order - b.facts.order)
+
+  async function remove(entry) {
+    entries = entries.filter((other) => other !== entry)
+    await entry.remove().catch(complain)
+  }
+
+  async function trim() {
+    while (entries.length > limits.events) {
+      log.warn('Too many events wait for the server; dropping an old one')
+      await remove(leastValued(entries))
+    }
+    const { bsize, bavail } = await statfs(folder)
+    const used = entries.reduce((sum, entry) => sum + entry.videoBytes, 0)
+    let excess = Math.max(
+      used - limits.bytes,
+      limits.freeBytes - bsize * bavail
+    )
+    while (excess > 0) {
+      const entry = leastValued(entries.filter((each) => each.videoBytes))
+      if (!entry) break
+      log.warn(`No room is left in ${folder}; dropping a clip that waits there`)
+      excess -= entry.videoBytes
+      await entry.dropClip()
+    }
+  }
+
+  return {
+    get entries() {
+      return entries
+    },
+
+    add(facts) {
+      const entry = new Entry(place, randomUUID())
+      const order = (entries.at(-1)?.facts.order ?? 0) + 1
+      entry.begin({ ...facts, order }, complain)
+      entries.push(entry)
+      return entry
+    },
+
+    remove,
+
+    /** Keeps within the limits. A dropped clip's event and thumbnail still reach the server. */
+    trim: () => trim().catch(complain),
+
+    close: () => Promise.all(entries.map((entry) => entry.close()))
+  }
+}
