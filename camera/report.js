@@ -1,18 +1,23 @@
 import { createRequire } from 'node:module'
+import { describeSource } from './media/source.js'
 
 export const VERSION = createRequire(import.meta.url)('../package.json').version
 
-function modelOf(source) {
-  if (source.lavfi) return 'Practice camera'
-  if (/^\s*[a-z]+:\/\//i.test(source)) return 'IP camera'
-  return source.startsWith('/dev/') ? 'Webcam' : 'Video file'
-}
+const MODELS = { network: 'IP camera', webcam: 'Webcam', file: 'Video file' }
 
 /** Keeps the server told what this camera is, what it has, and whether it has a picture. */
-export function reportToServer({ link, media, wifi, hook, setup, source }) {
+export function reportToServer({
+  link,
+  media,
+  wifi,
+  hook,
+  setup,
+  source,
+  model
+}) {
   const report = () =>
     link.report({
-      model: modelOf(source),
+      model: model ?? MODELS[describeSource(source).kind] ?? 'Camera',
       firmwareVersion: VERSION,
       capabilities: {
         ...media.capabilities,
