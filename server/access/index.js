@@ -1,0 +1,105 @@
+import { findSession, sessionById } from '../accounts/sessions.js'
+import { authenticateDevice } from '../devices/queries.js'
+import { HttpError, notFound } from '../http/errors.js'
+import { findCamera } from './queries.js'
+
+/** Decides who may do what, for routes, sockets, streams and files alike. */
+export function createAccess(services) {
+  const { db, grants, log } = services
+  const holders = new Set()
+
+  async function isStillAllowed({ session, camera, device }) {
+    if (device)
+      return Boolean(
+        await db
+          .selectFrom('devices')
+          .select('serial')
+          .where('serial', '=', device.serial)
+          .where('revoked', '=', 0)
+          .executeTakeFirst()
+      )
+    if (!(await sessionById(db, session.id))) return false
+    if (!camera) return true
+    const now = await findCamera(db, session.userId, camera.id, {
+      unbound: !camera.boundSerial
+    })
+    return now?.shareId === camera.shareId
+  }
+
+  async function review(holder) {
+    const allowed = await isStillAllowed(holder).catch((error) => {
+      log.warn(
+        `Ending a connection whose access could not be checked: ${error.message}`
+      )
+      return false
+    })
+    if (!allowed && holders.delete(holder)) holder.end()
+  }
+
+  const reviewAll = (matches) =>
+    Promise.all([...holders].filter(matches).map(review))
+
+  return {
+    async session(token) {
+      const session =
+        typeof token === 'string' && (await findSession(services, token))
+      if (!session) throw new HttpError(401, 'Sign in to go on.')
+      return session
+    },
+
+    /** A stranger learns nothing, not even that the camera exists. */
+    async camera(
+      userId,
+      cameraId,
+      { owner = false, unbound = false, trx = db, thing = 'camera' } = {}
+    ) {
+      const camera =
+        /^[\w-]+$/.test(cameraId ?? '') &&
+        (await findCamera(trx, userId, cameraId, { unbound }))
+      if (!camera) throw notFound(thing)
+      if (owner && camera.shareId)
+        throw new HttpError(403, "Only the camera's owner can do this.")
+      return camera
+    },
+
+    async device(serial, secret) {
+      const device = await authenticateDevice(services, serial, secret)
+      if (!device)
+        throw new HttpError(
+          401,
+          'This camera is not enrolled here, or has been revoked. Enrol it again.'
+        )
+      return device
+    },
+
+    async grant(kind, text, { unbound = false } = {}) {
+      const grant = grants.read(kind, text)
+      const session = grant && (await sessionById(db, grant.sessionId))
+      const camera =
+        session &&
+        (await findCamera(db, session.userId, grant.cameraId, { unbound }))
+      // A share that was revoked and made again does not bring old URLs back.
+      if (!camera || camera.shareId !== grant.shareId)
+        throw new HttpError(
+          403,
+          'This link has expired. Open the camera or event again in the app.'
+        )
+      return { session, camera, grant: grant.data }
+    },
+
+    /** Calls `end` as soon as this access is lost. Returns the function that lets go. */
+    hold({ session, camera, device }, end) {
+      const holder = { session, camera, device, end }
+      holders.add(holder)
+      // It may have been lost since it was checked.
+      review(holder)
+      return () => holders.delete(holder)
+    },
+
+    /** Call after committing anything that may take access from these users. */
+    recheck: (userIds) =>
+      reviewAll(({ session }) => userIds.includes(session?.userId)),
+    recheckDevices: (serials) =>
+      reviewAll(({ device }) => serials.includes(device?.serial))
+  }
+}

@@ -1,0 +1,66 @@
+/**
+ * The one rule of who may see a camera: its owner, and each person with an
+ * accepted share. Selects from `cameras`, with `shareId` null for the owner.
+ * `unbound` adds cameras that the user once owned and whose events they kept.
+ */
+export const visibleCameras = (db, userId, { unbound = false } = {}) =>
+  db
+    .selectFrom('cameras')
+    .leftJoin('shares', (join) =>
+      join
+        .onRef('shares.cameraId', '=', 'cameras.id')
+        .on('shares.inviteeId', '=', userId)
+        .on('shares.status', '=', 'accepted')
+    )
+    .where((eb) =>
+      eb.or([
+        eb('cameras.ownerId', '=', userId),
+        // As a subquery, both halves of the rule use an index.
+        eb(
+          'cameras.id',
+          'in',
+          eb
+            .selectFrom('shares as own')
+            .select('own.cameraId')
+            .where('own.inviteeId', '=', userId)
+            .where('own.status', '=', 'accepted')
+        )
+      ])
+    )
+    .$if(!unbound, (query) =>
+      query.where('cameras.boundSerial', 'is not', null)
+    )
+    .select(['cameras.id', 'shares.id as shareId'])
+
+export const findCamera = (db, userId, cameraId, options) =>
+  visibleCameras(db, userId, options)
+    .select([
+      'serial',
+      'boundSerial',
+      'cameras.ownerId',
+      'cameras.name',
+      'timeZone',
+      'settings',
+      'detection',
+      'updating',
+      'boundAt'
+    ])
+    .where('cameras.id', '=', cameraId)
+    .executeTakeFirst()
+
+/** The same rule from the camera's side: the ids of the users who may see it. */
+export async function viewersOf(db, cameraId) {
+  const rows = await db
+    .selectFrom('cameras')
+    .select('ownerId as userId')
+    .where('id', '=', cameraId)
+    .union(
+      db
+        .selectFrom('shares')
+        .select('inviteeId as userId')
+        .where('cameraId', '=', cameraId)
+        .where('status', '=', 'accepted')
+    )
+    .execute()
+  return rows.map((row) => row.userId)
+}

@@ -1,0 +1,40 @@
+import { announceUnbound, endBinding } from '../cameras/unbinding.js'
+
+/** Unbinds the user's cameras and erases everything of theirs. */
+export async function deleteAccount(services, user) {
+  const { db, hooks, access, phones } = services
+  const { ended, owners } = await db.transaction().execute(async (trx) => {
+    const cameras = await trx
+      .selectFrom('cameras')
+      .selectAll()
+      .where('ownerId', '=', user.id)
+      .execute()
+    const ended = []
+    for (const camera of cameras)
+      ended.push(await endBinding(services, trx, camera, { keepEvents: false }))
+
+    const invitations = await trx
+      .deleteFrom('shares')
+      .where('inviteeHash', '=', user.contactHash)
+      .returning('cameraId')
+      .execute()
+    const cameraIds = ['', ...invitations.map(({ cameraId }) => cameraId)]
+    const owners = await trx
+      .selectFrom('cameras')
+      .select('ownerId')
+      .distinct()
+      .where('id', 'in', cameraIds)
+      .execute()
+
+    await hooks.run('deleting-account', { trx, user })
+    await trx
+      .deleteFrom('attempts')
+      .where('contactHash', '=', user.contactHash)
+      .execute()
+    await trx.deleteFrom('users').where('id', '=', user.id).execute()
+    return { ended, owners: owners.map(({ ownerId }) => ownerId) }
+  })
+  await access.recheck([user.id])
+  for (const binding of ended) await announceUnbound(services, binding)
+  phones.changed(owners, ['shares'])
+}

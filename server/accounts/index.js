@@ -1,0 +1,158 @@
+import { z } from 'zod'
+import {
+  AccountPatch,
+  ChangePasswordBody,
+  DeleteAccountBody,
+  Session,
+  User
+} from '#protocol'
+import { HttpError, notFound } from '../http/errors.js'
+import { isoTime } from '../ids.js'
+import { deleteAccount } from './deletion.js'
+import { createPasswordCheck } from './guesses.js'
+import { hashPassword } from './passwords.js'
+import { sessionById, sessionsChanged } from './sessions.js'
+import { addSignInRoutes } from './signIn.js'
+import { presentUser, replacePassword, userById } from './users.js'
+
+const own = (summary, schema) => ({
+  config: { access: 'user' },
+  schema: { summary, ...schema }
+})
+
+export default async function accounts(app) {
+  const { services } = app
+  const { db, vault, phones, messages } = services
+  const checkPassword = createPasswordCheck()
+  addSignInRoutes(app, checkPassword)
+
+  const caller = (request) => userById(db, request.session.userId)
+
+  // A 403, because a 401 would sign the caller out.
+  async function retyped(request, field) {
+    const user = await caller(request)
+    if (
+      !(await checkPassword(
+        request,
+        user.contactHash,
+        request.body[field],
+        user.passwordHash
+      ))
+    )
+      throw new HttpError(403, 'That password is not right.', { field })
+    return user
+  }
+
+  async function endSession({ userId }, id, reply) {
+    const { numDeletedRows } = await db
+      .deleteFrom('sessions')
+      .where('id', '=', id)
+      .where('userId', '=', userId)
+      .executeTakeFirst()
+    if (!numDeletedRows) throw notFound('session')
+    await sessionsChanged(services, userId)
+    return reply.code(204).send()
+  }
+
+  app.post('/auth/logout', own('Sign out'), ({ session }, reply) =>
+    endSession(session, session.id, reply)
+  )
+
+  app.post(
+    '/auth/password',
+    own('Change the password, ending the other sessions', {
+      body: ChangePasswordBody
+    }),
+    async (request, reply) => {
+      const user = await retyped(request, 'currentPassword')
+      const passwordHash = await hashPassword(request.body.newPassword)
+      await db.transaction().execute(async (trx) => {
+        // Of two phones that change it at once, the one that was signed out loses.
+        if (!(await sessionById(trx, request.session.id)))
+          throw new HttpError(401, 'Sign in to go on.')
+        await replacePassword(trx, user, passwordHash, request.session.id)
+      })
+      await sessionsChanged(services, user.id)
+      return reply.code(204).send()
+    }
+  )
+
+  app.get(
+    '/sessions',
+    own('Where the account is signed in', {
+      response: { 200: z.array(Session) }
+    }),
+    async ({ session }) => {
+      const rows = await db
+        .selectFrom('sessions')
+        .selectAll()
+        .where('userId', '=', session.userId)
+        .orderBy('lastSeen', 'desc')
+        .execute()
+      return rows.map(({ id, userId, deviceLabel, lastSeen }) => ({
+        id,
+        userId,
+        deviceLabel: vault.open(deviceLabel),
+        lastSeen: isoTime(lastSeen),
+        current: id === session.id
+      }))
+    }
+  )
+
+  app.delete(
+    '/sessions/:id',
+    own('Sign one session out'),
+    ({ session, params }, reply) => endSession(session, params.id, reply)
+  )
+
+  app.get(
+    '/account',
+    own('The signed-in user', { response: { 200: User } }),
+    async (request) => presentUser(vault, await caller(request))
+  )
+
+  app.patch(
+    '/account',
+    own('Change the display name or alerts by e-mail', {
+      body: AccountPatch,
+      response: { 200: User }
+    }),
+    async (request) => {
+      const user = await caller(request)
+      const { displayName, emailAlerts } = request.body
+      if (
+        emailAlerts &&
+        messages.channelFor(vault.open(user.contact)) !== 'mail'
+      )
+        throw new HttpError(
+          409,
+          'Alerts by e-mail need an account with an e-mail address, and a server that can send mail.',
+          { field: 'emailAlerts' }
+        )
+      const changes = {
+        id: user.id,
+        displayName: displayName && vault.seal(displayName),
+        emailAlerts: emailAlerts === undefined ? undefined : Number(emailAlerts)
+      }
+      const saved = await db
+        .updateTable('users')
+        .set(changes)
+        .where('id', '=', user.id)
+        .returningAll()
+        .executeTakeFirstOrThrow()
+      phones.changed([user.id], ['account'])
+      return presentUser(vault, saved)
+    }
+  )
+
+  app.delete(
+    '/account',
+    own('Delete the account, its cameras and its clips', {
+      body: DeleteAccountBody
+    }),
+    async (request, reply) => {
+      await deleteAccount(services, await retyped(request, 'password'))
+      return reply.code(204).send()
+    }
+  )
+}

@@ -1,0 +1,149 @@
+import {
+  CodeSent,
+  ForgotBody,
+  LoginBody,
+  RegisterBody,
+  ResendBody,
+  ResetBody,
+  SignedIn,
+  VerifyBody
+} from '#protocol'
+import { HttpError } from '../http/errors.js'
+import { createLimit } from '../http/limits.js'
+import { createCodes } from './codes.js'
+import { hashPassword } from './passwords.js'
+import { createSession, sessionsChanged } from './sessions.js'
+import {
+  contactHash,
+  createUser,
+  replacePassword,
+  userByContact,
+  userById
+} from './users.js'
+
+/** The calls that lead to a session. */
+export function addSignInRoutes(app, checkPassword) {
+  const { services } = app
+  const { db, vault } = services
+  const codes = createCodes(services)
+  const calls = createLimit({
+    most: 300,
+    seconds: 60,
+    what: 'sign-in attempts'
+  })
+
+  const post = (url, summary, body, reply, handler) =>
+    app.post(
+      url,
+      {
+        config: { access: 'public' },
+        schema: { summary, body, response: { 200: reply } },
+        onRequest: async (request) => void (await calls.take(request.ip))
+      },
+      handler
+    )
+
+  const signIn = async (trx, user, { deviceLabel }) => ({
+    userId: user.id,
+    token: await createSession(services, trx, user.id, deviceLabel)
+  })
+
+  async function announce({ userId, token }) {
+    await sessionsChanged(services, userId)
+    return { token }
+  }
+
+  post(
+    '/auth/register',
+    'Start an account and send its code',
+    RegisterBody,
+    CodeSent,
+    async ({ body }) =>
+      codes.start('register', body.contact, {
+        passwordHash: await hashPassword(body.password),
+        displayName: body.displayName
+      })
+  )
+
+  post(
+    '/auth/resend',
+    'Replace a code with a new one',
+    ResendBody,
+    CodeSent,
+    ({ body }) => codes.resend(body)
+  )
+
+  post(
+    '/auth/verify',
+    'Confirm a new account and sign in',
+    VerifyBody,
+    SignedIn,
+    async ({ body }) =>
+      announce(
+        await codes.redeem('register', body, async (trx, details) => {
+          if (await userByContact(services, body.contact, trx)) return null
+          return signIn(
+            trx,
+            await createUser(services, trx, {
+              ...details,
+              contact: body.contact
+            }),
+            body
+          )
+        })
+      )
+  )
+
+  post('/auth/login', 'Sign in', LoginBody, SignedIn, async (request) => {
+    const { body } = request
+    const wrong = new HttpError(
+      401,
+      'The contact or the password is not right.',
+      { field: 'password' }
+    )
+    const user = await userByContact(services, body.contact)
+    if (
+      !(await checkPassword(
+        request,
+        contactHash(vault, body.contact),
+        body.password,
+        user?.passwordHash
+      ))
+    )
+      throw wrong
+    return announce(
+      await db.transaction().execute(async (trx) => {
+        // The password may have changed while it was being checked.
+        if ((await userById(trx, user.id))?.passwordHash !== user.passwordHash)
+          throw wrong
+        return signIn(trx, user, body)
+      })
+    )
+  })
+
+  post(
+    '/auth/forgot',
+    'Send a code for setting a new password',
+    ForgotBody,
+    CodeSent,
+    ({ body }) => codes.start('reset', body.contact)
+  )
+
+  post(
+    '/auth/reset',
+    'Set a new password with a code, ending every session',
+    ResetBody,
+    SignedIn,
+    async ({ body }) => {
+      const passwordHash = await hashPassword(body.newPassword)
+      return announce(
+        await codes.redeem('reset', body, async (trx) => {
+          const user = await userByContact(services, body.contact, trx)
+          if (!user) return null
+          await replacePassword(trx, user, passwordHash)
+          return signIn(trx, user, body)
+        })
+      )
+    }
+  )
+}

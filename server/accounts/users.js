@@ -1,0 +1,69 @@
+import { isEmail } from '#protocol'
+import { isoTime, newId } from '../ids.js'
+
+export const contactHash = (vault, contact) => vault.hash('contact', contact)
+
+export const userByContact = ({ db, vault }, contact, trx = db) =>
+  trx
+    .selectFrom('users')
+    .selectAll()
+    .where('contactHash', '=', contactHash(vault, contact))
+    .executeTakeFirst()
+
+export const userById = (db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
+
+export async function createUser(
+  { vault, hooks },
+  trx,
+  { contact, passwordHash, displayName }
+) {
+  const user = {
+    id: newId(),
+    contactHash: contactHash(vault, contact),
+    contact: vault.seal(contact),
+    displayName: vault.seal(
+      displayName ?? [...contact.split('@')[0]].slice(0, 40).join('')
+    ),
+    passwordHash,
+    createdAt: Date.now()
+  }
+  await trx.insertInto('users').values(user).execute()
+  await hooks.run('account-created', { trx, user })
+  return user
+}
+
+/** Sets the password, and ends every session but `keepSessionId` and every pending reset. */
+export async function replacePassword(
+  trx,
+  user,
+  passwordHash,
+  keepSessionId = ''
+) {
+  await trx
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', user.id)
+    .execute()
+  await trx
+    .deleteFrom('sessions')
+    .where('userId', '=', user.id)
+    .where('id', '!=', keepSessionId)
+    .execute()
+  await trx
+    .deleteFrom('attempts')
+    .where('contactHash', '=', user.contactHash)
+    .execute()
+}
+
+export function presentUser(vault, user) {
+  const contact = vault.open(user.contact)
+  return {
+    id: user.id,
+    email: isEmail(contact) ? contact : null,
+    phone: isEmail(contact) ? null : contact,
+    displayName: vault.open(user.displayName),
+    emailAlerts: Boolean(user.emailAlerts),
+    createdAt: isoTime(user.createdAt)
+  }
+}

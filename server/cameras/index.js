@@ -1,0 +1,150 @@
+import { z } from 'zod'
+import {
+  Camera,
+  CameraPatch,
+  CameraSettings,
+  CameraSettingsPatch,
+  DetectionConfig,
+  DetectionPatch,
+  KeepEventsQuery
+} from '#protocol'
+import { HttpError } from '../http/errors.js'
+import {
+  changeDetection,
+  changeSettings,
+  detectionOf,
+  settingsOf
+} from './configuration.js'
+import { describeCamera, listCameras } from './list.js'
+import { addSnapshotRoutes } from './snapshots.js'
+import { unbind } from './unbinding.js'
+
+const route = (access, summary, { reply, ...schema } = {}) => ({
+  config: { access },
+  schema: { summary, ...schema, ...(reply && { response: { 200: reply } }) }
+})
+
+export default async function cameras(app) {
+  const { services } = app
+  const { db, vault, access, hooks, links, phones } = services
+  addSnapshotRoutes(app)
+
+  app.get(
+    '/cameras',
+    route('user', "The caller's cameras, own and shared, in their order", {
+      reply: z.array(Camera)
+    }),
+    (request) => listCameras(services, request)
+  )
+
+  app.get(
+    '/cameras/:id',
+    route('viewer', 'One camera', { reply: Camera }),
+    (request) => describeCamera(services, request, request.camera.id)
+  )
+
+  app.patch(
+    '/cameras/:id',
+    route(
+      'viewer',
+      "Rename a camera or set its time zone (owner), or file it in one of the caller's groups",
+      { body: CameraPatch, reply: Camera }
+    ),
+    async (request) => {
+      const { userId } = request.session
+      const { id, serial } = request.camera
+      const { name, timeZone, groupId } = request.body
+      const owner = Boolean(name || timeZone)
+      await db.transaction().execute(async (trx) => {
+        await access.camera(userId, id, { owner, trx })
+        if (owner)
+          await trx
+            .updateTable('cameras')
+            .set({ name: name && vault.seal(name), timeZone })
+            .where('id', '=', id)
+            .execute()
+        if (groupId !== undefined)
+          await hooks.run('filing-camera', {
+            trx,
+            userId,
+            cameraId: id,
+            groupId
+          })
+      })
+      if (timeZone) await links.sendState(serial)
+      if (owner) await phones.cameraChanged(id, ['cameras', 'events'])
+      if (groupId !== undefined) phones.changed([userId], ['cameras', 'groups'])
+      return describeCamera(services, request, id)
+    }
+  )
+
+  const remove = (factoryReset) => async (request, reply) => {
+    await unbind(services, request, {
+      keepEvents: request.query.keepEvents,
+      factoryReset
+    })
+    return reply.code(204).send()
+  }
+  app.delete(
+    '/cameras/:id',
+    route('owner', 'Unbind a camera', { querystring: KeepEventsQuery }),
+    remove(false)
+  )
+  app.post(
+    '/cameras/:id/factory-reset',
+    route('owner', 'Unbind a camera and make it forget its network', {
+      querystring: KeepEventsQuery
+    }),
+    remove(true)
+  )
+
+  app.post(
+    '/cameras/:id/restart',
+    route('owner', 'Restart a camera'),
+    async ({ camera }, reply) => {
+      if (camera.updating)
+        throw new HttpError(
+          409,
+          'The camera is updating. It restarts by itself when it is done.'
+        )
+      await links.ask(camera.serial, 'restart')
+      return reply.code(204).send()
+    }
+  )
+
+  app.get(
+    '/cameras/:id/settings',
+    route('owner', "A camera's settings", { reply: CameraSettings }),
+    ({ camera }) => settingsOf(camera)
+  )
+
+  app.patch(
+    '/cameras/:id/settings',
+    route(
+      'owner',
+      'Change settings; an offline camera takes them when it returns',
+      { body: CameraSettingsPatch, reply: CameraSettings }
+    ),
+    ({ session, camera, body }) =>
+      changeSettings(services, session.userId, camera.id, body)
+  )
+
+  app.get(
+    '/cameras/:id/detection',
+    route('viewer', "What a camera detects, and the caller's push switch", {
+      reply: DetectionConfig
+    }),
+    ({ session, camera }) => detectionOf(db, session.userId, camera)
+  )
+
+  app.patch(
+    '/cameras/:id/detection',
+    route(
+      'viewer',
+      'Change detection; a family member may change only pushEnabled',
+      { body: DetectionPatch, reply: DetectionConfig }
+    ),
+    ({ session, camera, body }) =>
+      changeDetection(services, session.userId, camera.id, body)
+  )
+}

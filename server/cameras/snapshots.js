@@ -1,0 +1,53 @@
+import { MESSAGES, MediaUrl } from '#protocol'
+import { HttpError } from '../http/errors.js'
+
+export function addSnapshotRoutes(app) {
+  const { links, grants } = app.services
+  // Viewers who ask at the same time share one picture.
+  const pending = new Map()
+
+  async function send({ camera: { id, serial } }, reply) {
+    if (!pending.has(id))
+      pending.set(
+        id,
+        links.ask(serial, 'snapshot').finally(() => pending.delete(id))
+      )
+    const { jpeg } = await pending.get(id)
+    if (!Buffer.isBuffer(jpeg))
+      throw new HttpError(502, 'The camera sent no picture. Try again.')
+    return reply.type('image/jpeg').send(jpeg)
+  }
+
+  const schema = {
+    summary: 'The picture now, as a JPEG',
+    produces: ['image/jpeg']
+  }
+  app.get(
+    '/cameras/:id/snapshot',
+    { config: { access: 'viewer' }, schema },
+    send
+  )
+  app.get(
+    '/snapshots/:grant/snapshot.jpg',
+    { config: { access: 'grant', grant: 'snapshot' }, schema },
+    send
+  )
+
+  app.get(
+    '/cameras/:id/snapshot-url',
+    {
+      config: { access: 'viewer' },
+      schema: {
+        summary: 'A URL for the snapshot that needs no header',
+        response: { 200: MediaUrl }
+      }
+    },
+    ({ session, camera, origin }) => {
+      if (!links.reportOf(camera.serial))
+        throw new HttpError(409, MESSAGES.cameraOffline)
+      return {
+        url: `${origin}/snapshots/${grants.issue('snapshot', { session, camera })}/snapshot.jpg`
+      }
+    }
+  )
+}

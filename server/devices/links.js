@@ -1,0 +1,152 @@
+import { z } from 'zod'
+import { AgentReport, MESSAGES } from '#protocol'
+import { HttpError } from '../http/errors.js'
+import { admit, answer, limitEvents } from '../phones/io.js'
+import { boundCamera } from './queries.js'
+
+const REVOCATION_CHECK_MS = 1000
+
+/** The control sockets that cameras dial in on. */
+export function createLinks(services) {
+  const { io, db, access, phones, hooks, log } = services
+  const sockets = new Map()
+  const handlers = new Map()
+  let closing = false
+  const complain = (error) =>
+    closing || log.error(`A camera's link failed: ${error.stack}`)
+
+  async function sendState(serial) {
+    const socket = sockets.get(serial)
+    if (!socket) return
+    const turn = ++socket.data.turn
+    const row = await db
+      .selectFrom('devices')
+      .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
+      .select(['factoryReset', 'id', 'timeZone', 'settings', 'detection'])
+      .where('devices.serial', '=', serial)
+      .executeTakeFirstOrThrow()
+    // A later read has begun, and may finish first.
+    if (turn !== socket.data.turn) return
+    socket.emit('state', {
+      binding: row.id && {
+        cameraId: row.id,
+        timeZone: row.timeZone,
+        settings: JSON.parse(row.settings),
+        detection: JSON.parse(row.detection)
+      },
+      factoryReset: Boolean(row.factoryReset),
+      serverTime: Date.now(),
+      addresses: services.addresses
+    })
+  }
+
+  /** Stores what a camera last said, and tells its viewers and the hook. */
+  async function note(socket, hook) {
+    const { device, report } = socket.data
+    const { serial } = device
+    await db
+      .updateTable('devices')
+      .set({ report: JSON.stringify(report), lastSeen: Date.now() })
+      .where('serial', '=', serial)
+      .execute()
+      .catch(complain)
+    const camera = await boundCamera(db, serial)
+    await hooks.run(hook, { serial, camera, report })
+    if (camera) await phones.cameraChanged(camera.id)
+  }
+
+  async function identify({ serial, secret, report }) {
+    const device = await access.device(serial, secret)
+    const parsed = AgentReport.safeParse(report)
+    if (!parsed.success)
+      throw new HttpError(
+        400,
+        "The camera's report is not valid. Update its agent."
+      )
+    return { device, report: parsed.data, turn: 0 }
+  }
+
+  const agents = io.of('/agent').use(admit(identify, log))
+  agents.on('connection', (socket) => {
+    const { serial } = socket.data.device
+    const former = sockets.get(serial)
+    sockets.set(serial, socket)
+    former?.disconnect(true)
+    limitEvents(socket)
+    const release = access.hold(socket.data, () => socket.disconnect(true))
+
+    answer(socket, log, 'report', AgentReport, (report) => {
+      socket.data.report = report
+      return note(socket, 'camera-report')
+    })
+    answer(socket, log, 'reset-done', z.unknown(), async () => {
+      await db
+        .updateTable('devices')
+        .set({ factoryReset: 0 })
+        .where('serial', '=', serial)
+        .execute()
+      await sendState(serial)
+    })
+    for (const [event, { schema, handle }] of handlers)
+      answer(socket, log, event, schema, (payload) =>
+        handle(payload, { serial })
+      )
+
+    socket.on('disconnect', () => {
+      release()
+      if (sockets.get(serial) !== socket) return
+      sockets.delete(serial)
+      if (!closing) note(socket, 'camera-offline').catch(complain)
+    })
+    sendState(serial)
+      .then(() => note(socket, 'camera-online'))
+      .catch(complain)
+  })
+
+  // `smartcam revoke` is another process, so the database is the only way to hear of it.
+  const revocations = setInterval(async () => {
+    try {
+      const rows = await db
+        .selectFrom('devices')
+        .select('serial')
+        .where('revoked', '=', 1)
+        .execute()
+      if (rows.length)
+        await access.recheckDevices(rows.map(({ serial }) => serial))
+    } catch (error) {
+      log.debug(`Could not look for revoked cameras: ${error.message}`)
+    }
+  }, REVOCATION_CHECK_MS).unref()
+
+  return {
+    sendState,
+    /** What a connected camera last reported; undefined while it is offline. */
+    reportOf: (serial) => sockets.get(serial)?.data.report,
+    serials: () => [...sockets.keys()],
+    emit: (serial, event, payload) => sockets.get(serial)?.emit(event, payload),
+
+    /** Asks a camera and returns its acknowledgement. */
+    async ask(serial, event, payload = {}, timeoutMs = 10_000) {
+      const socket = sockets.get(serial)
+      if (!socket) throw new HttpError(409, MESSAGES.cameraOffline)
+      const reply = await socket
+        .timeout(timeoutMs)
+        .emitWithAck(event, payload)
+        .catch(() => {
+          throw new HttpError(504, 'The camera did not answer. Try again.')
+        })
+      if (reply?.error)
+        throw new HttpError(409, String(reply.error).slice(0, 300))
+      return reply ?? {}
+    },
+
+    /** Answers an event from cameras: `handle(payload, {serial})`. */
+    handle: (event, schema, handle) => handlers.set(event, { schema, handle }),
+    events: () => ['report', 'reset-done', ...handlers.keys()],
+
+    close() {
+      closing = true
+      clearInterval(revocations)
+    }
+  }
+}

@@ -1,0 +1,86 @@
+import helmet from '@fastify/helmet'
+import Fastify from 'fastify'
+import {
+  serializerCompiler,
+  validatorCompiler
+} from 'fastify-type-provider-zod'
+import { HttpError, errorHandler, notFound } from './errors.js'
+import { BODY_BYTES, JSON_DEPTH, nestsTooDeep } from './limits.js'
+import { routeUpgrades } from './upgrades.js'
+
+const SELF = "'self'"
+const PAGE_POLICY = {
+  defaultSrc: [SELF],
+  baseUri: [SELF],
+  formAction: [SELF],
+  frameAncestors: [SELF],
+  objectSrc: ["'none'"],
+  // react-native-web writes its styles into the page.
+  styleSrc: [SELF, "'unsafe-inline'"],
+  scriptSrc: [SELF, 'blob:'],
+  imgSrc: [SELF, 'data:', 'blob:'],
+  mediaSrc: [SELF, 'data:', 'blob:'],
+  connectSrc: [SELF, 'data:', 'blob:']
+}
+
+function parseJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error')
+  app.removeContentTypeParser('text/plain')
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      // Clients often label a call with no body as JSON.
+      if (!text) return done(null)
+      parse(request, text, (error, body) =>
+        nestsTooDeep(body)
+          ? done(
+              new HttpError(
+                400,
+                `The request nests deeper than ${JSON_DEPTH} levels.`
+              )
+            )
+          : done(error, body)
+      )
+    }
+  )
+}
+
+/** Fastify with the limits, headers and error format that every route shares. */
+export async function createHttp({ config, log }, https) {
+  const app = Fastify({
+    https,
+    bodyLimit: BODY_BYTES,
+    trustProxy: config.trustProxy.length > 0 && config.trustProxy,
+    forceCloseConnections: true,
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: errorHandler(log)
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(errorHandler(log))
+  app.setNotFoundHandler(() => {
+    throw notFound('address')
+  })
+  parseJson(app)
+  routeUpgrades(app)
+
+  app.decorateRequest('origin', {
+    /** Where this caller reaches the server. */
+    getter() {
+      return config.url ?? `${this.protocol}://${this.host}`
+    }
+  })
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store')
+    done()
+  })
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
+    // It would lock a browser out of the page that hands out the server's own certificate.
+    strictTransportSecurity: false,
+    // The phone's WebView loads clips from a page of its own.
+    crossOriginResourcePolicy: { policy: 'cross-origin' }
+  })
+  return app
+}

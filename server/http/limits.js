@@ -1,0 +1,31 @@
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js'
+import { HttpError } from './errors.js'
+
+export const BODY_BYTES = 128 * 1024
+export const JSON_DEPTH = 16
+
+/** Allows `most` uses of each key in `seconds`; `take` throws a 429 beyond that. */
+export function createLimit({ most, seconds, what = 'requests' }) {
+  const limiter = new RateLimiterMemory({ points: most, duration: seconds })
+  return {
+    take: (key) =>
+      limiter.consume(key).catch(({ msBeforeNext }) => {
+        const minutes = Math.ceil(msBeforeNext / 60_000)
+        throw new HttpError(
+          429,
+          `Too many ${what}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
+          {
+            headers: { 'retry-after': Math.ceil(msBeforeNext / 1000) }
+          }
+        )
+      }),
+    /** Gives a use back, so that only failures count. */
+    refund: (key) => limiter.reward(key)
+  }
+}
+
+export const nestsTooDeep = (value, depth = JSON_DEPTH) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 ||
+    Object.values(value).some((inner) => nestsTooDeep(inner, depth - 1)))

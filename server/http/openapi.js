@@ -1,0 +1,62 @@
+import swagger from '@fastify/swagger'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import { VERSION } from '../config.js'
+
+const ACCESS = {
+  public: ['Open to anyone.', []],
+  user: ['For anyone who is signed in.', [{ session: [] }]],
+  viewer: [
+    "For the camera's owner and those with an accepted share.",
+    [{ session: [] }]
+  ],
+  owner: [
+    "For the camera's owner. A family member gets 403.",
+    [{ session: [] }]
+  ],
+  grant: [
+    'The URL is the credential. It lasts 15 minutes, and no longer than the access behind it.',
+    []
+  ],
+  camera: ['For camera agents.', [{ camera: [] }]]
+}
+
+/** Describes every route, from its schemas and its access rule, at `/openapi.json`. */
+export async function describeApi(app) {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {
+        title: 'Smart Camera API',
+        version: VERSION,
+        description:
+          'Errors are `{ "message": … }`, with `field` where one input is at fault.'
+      },
+      components: {
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer' },
+          camera: {
+            type: 'apiKey',
+            in: 'header',
+            name: 'Authorization',
+            description: '`Camera <serial>:<secret>`'
+          }
+        }
+      }
+    },
+    transform(entry) {
+      const [description, security] = ACCESS[entry.route.config.access]
+      const schema = {
+        description,
+        security,
+        tags: [entry.url.split('/')[1]],
+        ...entry.schema
+      }
+      return jsonSchemaTransform({ ...entry, schema })
+    }
+  })
+  app.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { hide: true } },
+    () => app.swagger()
+  )
+}

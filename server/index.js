@@ -1,0 +1,47 @@
+import { createGrants } from './access/grants.js'
+import { guardRoutes } from './access/guard.js'
+import { createAccess } from './access/index.js'
+import { createLinks } from './devices/links.js'
+import { createHooks } from './hooks.js'
+import { createHttp } from './http/index.js'
+import { listen } from './http/listen.js'
+import { describeApi } from './http/openapi.js'
+import { createMessages } from './messages/index.js'
+import { modules } from './modules.js'
+import { createPhones } from './phones/index.js'
+import { createIo } from './phones/io.js'
+import { openStore } from './store.js'
+
+/** Starts the server. `options` are those of config.js, and `log`. */
+export async function startServer(options) {
+  const { close: closeStore, ...services } = await openStore(options)
+  const { config, vault } = services
+  let app
+
+  async function close() {
+    services.links?.close()
+    await app?.close()
+    await closeStore()
+  }
+
+  try {
+    app = await createHttp(services)
+    app.decorate('services', services)
+    services.hooks = createHooks()
+    services.messages = await createMessages(config)
+    services.grants = createGrants(vault)
+    services.access = createAccess(services)
+    services.io = createIo(app, services)
+    services.phones = createPhones(services)
+    services.links = createLinks(services)
+
+    guardRoutes(app)
+    await describeApi(app)
+    for (const module of modules) app.register(module)
+    await listen(app)
+    return { app, services, url: services.url, close }
+  } catch (error) {
+    await close()
+    throw error
+  }
+}

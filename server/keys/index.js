@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto'
+import { link, readFile, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { UserError } from '#protocol'
+import { createVault } from './vault.js'
+
+export const keyPath = ({ keyFile, data }) =>
+  keyFile ?? join(data, 'server.key')
+
+/** The vault for a key file, or null when there is no such file. */
+export async function readVault(path) {
+  let text
+  try {
+    text = (await readFile(path, 'utf8')).trim()
+  } catch (error) {
+    if (error.code === 'ENOENT') return null
+    throw new UserError(
+      `Cannot read the key file ${path} (${error.code}). Check its permissions.`
+    )
+  }
+  if (!/^[0-9a-f]{64}$/i.test(text))
+    throw new UserError(
+      `The key file ${path} is damaged. Put back your copy of it.`
+    )
+  return createVault(Buffer.from(text, 'hex'))
+}
+
+// Linking makes the file appear whole, and never replaces one that is there.
+async function createKey(path) {
+  const draft = `${path}.${process.pid}`
+  await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, {
+    mode: 0o600,
+    flush: true
+  })
+  await link(draft, path).finally(() => rm(draft))
+  return readVault(path)
+}
+
+/** Names a key without revealing it. */
+export const fingerprint = (vault) => vault.hash('key', 'fingerprint')
+
+/** Makes a key for a new database; otherwise insists on the key that the data was written with. */
+export const openVault = (db, config) =>
+  db.transaction().execute(async (trx) => {
+    const path = keyPath(config)
+    const expected = await trx
+      .selectFrom('meta')
+      .select('value')
+      .where('name', '=', 'key')
+      .executeTakeFirst()
+    const found = await readVault(path)
+    if (!expected) {
+      const vault = found ?? (await createKey(path))
+      await trx
+        .insertInto('meta')
+        .values({ name: 'key', value: fingerprint(vault) })
+        .execute()
+      return vault
+    }
+    if (!found)
+      throw new UserError(
+        `The key file ${path} is missing, and the stored data cannot be read without it. Put back your copy, or point to it with --key-file.`
+      )
+    if (fingerprint(found) !== expected.value)
+      throw new UserError(
+        `The key in ${path} is not the one that this data was encrypted with. Put back the right file, or point to it with --key-file.`
+      )
+    return found
+  })

@@ -1,0 +1,137 @@
+import {
+  DEFAULT_DETECTION,
+  DEFAULT_SETTINGS,
+  MESSAGES,
+  MOST_CAMERAS,
+  PairingToken
+} from '#protocol'
+import { visibleCameras } from '../access/queries.js'
+import { setupCodeHash } from '../devices/enrolment.js'
+import { boundCamera } from '../devices/queries.js'
+import { HttpError } from '../http/errors.js'
+import { createLimit } from '../http/limits.js'
+import { newId } from '../ids.js'
+import {
+  findPairing,
+  isAlive,
+  settle,
+  tokenHash,
+  verdictOf
+} from './queries.js'
+
+export async function ownPairing({ vault }, db, userId, token) {
+  const pairing = await findPairing(db, tokenHash(vault, token))
+  if (pairing?.userId !== userId)
+    throw new HttpError(404, 'There is no such pairing.')
+  if (!isAlive(pairing))
+    throw new HttpError(410, 'This setup has expired. Start again.')
+  return pairing
+}
+
+export async function createBinding(
+  { vault, hooks },
+  trx,
+  { serial, userId, timeZone, name }
+) {
+  const visible = await visibleCameras(trx, userId).execute()
+  if (visible.length >= MOST_CAMERAS)
+    throw new HttpError(
+      409,
+      `An account holds at most ${MOST_CAMERAS} cameras.`
+    )
+  const camera = {
+    id: newId(),
+    serial,
+    boundSerial: serial,
+    ownerId: userId,
+    name: vault.seal(name ?? `Camera ${serial.slice(-4)}`),
+    timeZone: timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+    settings: JSON.stringify(DEFAULT_SETTINGS),
+    detection: JSON.stringify(DEFAULT_DETECTION),
+    boundAt: Date.now()
+  }
+  await trx.insertInto('cameras').values(camera).execute()
+  // A reset that the camera never heard of must not undo this setup.
+  await trx
+    .updateTable('devices')
+    .set({ factoryReset: 0 })
+    .where('serial', '=', serial)
+    .execute()
+  await hooks.run('binding', { trx, camera })
+  return camera
+}
+
+/** Returns `bind(userId, {serial, token, timeZone})`, which gives `{camera, created}`. */
+export function createBinder(services) {
+  const { db, vault, links, phones } = services
+  const guesses = createLimit({
+    most: 10,
+    seconds: 15 * 60,
+    what: 'wrong setup codes'
+  })
+
+  async function provePairing(trx, userId, { serial, token }) {
+    const pairing = await ownPairing(services, trx, userId, token)
+    const verdict = await verdictOf(trx, pairing.tokenHash, serial)
+    if (!verdict)
+      throw new HttpError(
+        404,
+        'This camera has not received the setup message yet.'
+      )
+    if (verdict !== 'waiting')
+      throw new HttpError(
+        410,
+        'This setup was already used for this camera. Start again.'
+      )
+    await settle(trx, pairing.tokenHash, 'approved', serial)
+  }
+
+  async function proveSetupCode(trx, userId, { serial, token }) {
+    await guesses.take(userId)
+    const device = await trx
+      .selectFrom('devices')
+      .select('setupCodeHash')
+      .where('serial', '=', serial)
+      .where('revoked', '=', 0)
+      .executeTakeFirst()
+    if (device?.setupCodeHash !== setupCodeHash(vault, token))
+      throw new HttpError(
+        403,
+        'That setup code is not right for this camera.',
+        { field: 'token' }
+      )
+    await guesses.refund(userId)
+    if (!links.reportOf(serial))
+      throw new HttpError(
+        404,
+        'This camera is not connected. Start it, then try again.'
+      )
+  }
+
+  return async (userId, request) => {
+    const { serial, token, timeZone } = request
+    const paired = PairingToken.safeParse(token).success
+    const outcome = await db.transaction().execute(async (trx) => {
+      const bound = await boundCamera(trx, serial)
+      if (bound && bound.ownerId !== userId) {
+        const mine =
+          paired &&
+          (await findPairing(trx, tokenHash(vault, token)))?.userId === userId
+        if (mine) await settle(trx, tokenHash(vault, token), 'refused', serial)
+        return { verdict: mine && 'refused' }
+      }
+      await (paired ? provePairing : proveSetupCode)(trx, userId, request)
+      const camera =
+        bound ??
+        (await createBinding(services, trx, { serial, userId, timeZone }))
+      return { camera, created: !bound, verdict: paired && 'approved' }
+    })
+
+    if (outcome.verdict)
+      links.emit(serial, 'verdict', { token, verdict: outcome.verdict })
+    if (!outcome.camera) throw new HttpError(409, MESSAGES.otherAccount)
+    await links.sendState(serial)
+    phones.changed([userId], ['cameras', 'pairings'])
+    return outcome
+  }
+}
