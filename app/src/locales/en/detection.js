@@ -1,0 +1,73 @@
+export default {
+  title: 'Detection',
+  updating: 'Settings are read-only while the camera updates.',
+  cameraOffline:
+    'The camera is offline. It takes your changes when it reconnects.',
+  modes: {
+    title: 'What to detect',
+    motion: 'Motion',
+    motionHint: 'Anything that moves, including pets and cars',
+    human: 'Human',
+    humanHint: 'People. Turn Motion off to hear of nothing else',
+    sound: 'Sound',
+    soundHint: 'Voices, barking and other noises above the usual level',
+    noMicrophone: 'Unavailable: this camera has no microphone',
+    allOff: 'Everything is off, so this camera records no events.'
+  },
+  sensitivity: {
+    title: 'Sensitivity',
+    low: 'Low',
+    medium: 'Medium',
+    high: 'High',
+    lowHint: 'Large movements and loud sounds only.',
+    mediumHint: 'Right for most rooms and doorways.',
+    highHint: 'Small, distant or quiet things too, with more false alerts.'
+  },
+  zones: {
+    title: 'Zones',
+    whole: 'The whole picture is watched. Drag across it to draw a zone.',
+    some: 'Only movement inside a zone counts. Drag a zone to move it, or its corner to resize it.',
+    add: 'Add zone',
+    most: 'A camera has at most {{count}} zones.',
+    name: 'Zone {{number}}',
+    place: '{{left}}–{{right}}% across, {{top}}–{{bottom}}% down',
+    remove: 'Remove zone {{number}}',
+    picture: 'What the camera sees',
+    noPicture: 'The camera has no picture at the moment.',
+    move: 'Move',
+    size: 'Size',
+    left: 'Move left',
+    right: 'Move right',
+    up: 'Move up',
+    down: 'Move down',
+    narrower: 'Narrower',
+    wider: 'Wider',
+    shorter: 'Shorter',
+    taller: 'Taller'
+  },
+  schedule: {
+    title: 'Schedule',
+    always: 'Always',
+    custom: 'Weekly',
+    timeZone: 'Times are those of the camera’s time zone, {{timeZone}}.',
+    useTimeZone: 'Change it to {{timeZone}}',
+    add: 'Add time range',
+    edit: 'Time range',
+    remove: 'Remove {{days}}, {{times}}',
+    days: 'Days',
+    everyDay: 'Every day',
+    from: 'From',
+    to: 'To',
+    allDay: 'All day',
+    sameDay: '{{start}} to {{end}}',
+    overnight: '{{start}} to {{end}} the next day',
+    noDay: 'Choose at least one day.',
+    empty: 'Without a time range, nothing is detected.'
+  },
+  alerts: {
+    title: 'Your alerts',
+    push: 'Push notifications',
+    pushHint: 'For you only. Events are recorded either way',
+    test: 'Send a test alert'
+  }
+}

@@ -1,0 +1,62 @@
+export default {
+  title: 'Events',
+  types: { all: 'All', motion: 'Motion', human: 'Human', sound: 'Sound' },
+  type: 'Event type',
+  camera: 'Camera',
+  allCameras: 'All cameras',
+  group: 'Group',
+  allGroups: 'All groups',
+  day: 'Day',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  allDays: 'Show all days',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  summary: '{{type}} at {{camera}}, {{time}}',
+  ongoing: 'Happening now',
+  seconds: '{{seconds}} s',
+  minutes: '{{minutes}} min {{seconds}} s',
+  uploading: 'Uploading',
+  noClip: 'No clip',
+  more: 'Show earlier events',
+  timeline: {
+    label: 'Timeline',
+    count_zero: 'No events on this day',
+    count_one: '1 event on this day',
+    count_other: '{{count}} events on this day',
+    position: '{{type}}, {{time}}',
+    clockChange: 'The clocks change, so it has {{hours}} hours'
+  },
+  empty: {
+    title: 'No events yet',
+    description:
+      'When a camera notices motion, a person or a sound, its clip appears here.',
+    filteredTitle: 'No matching events',
+    filteredDescription: 'Try another day, type or camera.',
+    clear: 'Clear filters'
+  },
+  player: {
+    label: 'Playback',
+    clip: 'Clip',
+    thumbnail: 'Picture of the event',
+    choose: 'Choose an event',
+    chooseDescription: 'Its clip plays here.',
+    close: 'Close playback',
+    download: 'Download clip',
+    recording: 'Still recording. The clip plays here when the event ends.',
+    uploading: 'The clip is uploading and plays here in a moment.',
+    failed: 'The clip could not be saved. Only this picture remains.',
+    broken: 'The clip could not be played.',
+    gone: 'This event is no longer available',
+    goneDescription:
+      'It has expired, or its camera was removed or is no longer shared with you.'
+  },
+  library: {
+    saved: 'Saved to your photo library',
+    downloaded: 'Saved to your downloads',
+    denied: 'Allow access to your photos in the system settings to save this.',
+    refused: 'The server could not provide this file. Try again.',
+    failed:
+      'The photo library did not accept the file. Check that the phone has free space.'
+  }
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import { FieldFrame } from 'src/components/Input'
+import { TOUCH_SIZE, useColors, useScheme } from 'src/theme'
+
+// A year is typed digit by digit, and 0020 is not yet a choice.
+const FIRST_DAY = '2000-01-01'
+
+export default function DateTimeField({
+  label,
+  hideLabel,
+  mode,
+  value,
+  max,
+  onChange
+}) {
+  const colors = useColors()
+  const [unfinished, setUnfinished] = useState(null)
+
+  function onType({ target }) {
+    setUnfinished(target.validity.valid ? null : target.value)
+    if (target.validity.valid) onChange(target.value)
+  }
+
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel}>
+      <input
+        required
+        type={mode}
+        aria-label={label}
+        value={unfinished ?? value}
+        min={mode === 'date' ? FIRST_DAY : undefined}
+        max={max}
+        onChange={onType}
+        onBlur={() => setUnfinished(null)}
+        style={{
+          boxSizing: 'border-box',
+          width: '100%',
+          minHeight: TOUCH_SIZE + 2,
+          padding: '0 12px',
+          border: `1px solid ${colors.inputBorder}`,
+          borderRadius: 4,
+          background: 'none',
+          color: colors.heading,
+          colorScheme: useScheme(),
+          font: '16px system-ui, sans-serif'
+        }}
+      />
+    </FieldFrame>
+  )
+}
