@@ -1,0 +1,56 @@
+import { createApi } from '@reduxjs/toolkit/query/react'
+import { authHeaders, client, selectOrigin } from 'src/api/client'
+import { failure, fromAxios } from 'src/api/errors'
+import { serverAnswered, serverSilent } from 'src/store/connection'
+import { selectToken, signedOut } from 'src/store/session'
+
+/** Cache tags, and the topics of the socket's `changed` message. */
+export const TOPICS = [
+  'account',
+  'cameras',
+  'detection',
+  'events',
+  'firmware',
+  'groups',
+  'invites',
+  'pairings',
+  'sessions',
+  'settings',
+  'shares'
+]
+
+async function baseQuery(request, { dispatch, getState, signal, endpoint }) {
+  const token = selectToken(getState())
+  try {
+    const { data, headers } = await client({
+      baseURL: selectOrigin(getState()),
+      signal,
+      ...request,
+      headers: { ...authHeaders(token), ...request.headers }
+    })
+    dispatch(serverAnswered())
+    return { data, meta: { link: headers.link } }
+  } catch (thrown) {
+    const error = fromAxios(thrown)
+    if (signal.aborted) return { error }
+    dispatch(
+      typeof error.status === 'number' ? serverAnswered() : serverSilent()
+    )
+    // A late refusal of an earlier session must not end this one.
+    if (error.status === 401 && token && token === selectToken(getState())) {
+      dispatch(signedOut({ expired: true }))
+    }
+    // Our idea of the user's role was wrong; the fresh list hides the control.
+    if (error.status === 403 && endpoint !== 'cameras') {
+      dispatch(api.util.invalidateTags(['cameras']))
+    }
+    return { error }
+  }
+}
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: TOPICS,
+  catchSchemaFailure: () => failure('invalid'),
+  endpoints: () => ({})
+})

@@ -1,0 +1,61 @@
+import { Camera } from 'protocol'
+import { useMemo } from 'react'
+import { api } from 'src/api/api'
+import { failure } from 'src/api/errors'
+
+export const camerasApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    cameras: build.query({
+      query: () => ({ url: '/cameras' }),
+      responseSchema: Camera.array(),
+      providesTags: ['cameras']
+    }),
+    updateCamera: build.mutation({
+      query: ({ id, ...data }) => ({
+        url: `/cameras/${id}`,
+        method: 'PATCH',
+        data
+      }),
+      responseSchema: Camera,
+      invalidatesTags: ['cameras', 'groups']
+    }),
+    restartCamera: build.mutation({
+      query: (id) => ({ url: `/cameras/${id}/restart`, method: 'POST' })
+    }),
+    unbindCamera: build.mutation({
+      query: ({ id, keepEvents }) => ({
+        url: `/cameras/${id}`,
+        method: 'DELETE',
+        params: { keepEvents }
+      }),
+      invalidatesTags: ['cameras', 'groups', 'events']
+    }),
+    resetCamera: build.mutation({
+      query: ({ id, keepEvents }) => ({
+        url: `/cameras/${id}/factory-reset`,
+        method: 'POST',
+        params: { keepEvents }
+      }),
+      invalidatesTags: ['cameras', 'groups', 'events']
+    })
+  })
+})
+
+export const {
+  useCamerasQuery,
+  useUpdateCameraMutation,
+  useRestartCameraMutation,
+  useUnbindCameraMutation,
+  useResetCameraMutation
+} = camerasApi
+
+/** A query result for one camera. It fails with 404 once a fresh list lacks the camera. */
+export function useCamera(id) {
+  const list = useCamerasQuery()
+  return useMemo(() => {
+    const data = list.data?.find((camera) => camera.id === id)
+    const gone = !data && list.isSuccess && !list.isFetching
+    const error = gone ? { ...failure('noCamera'), status: 404 } : list.error
+    return { ...list, data, currentData: data, error, isError: Boolean(error) }
+  }, [list, id])
+}

@@ -1,0 +1,60 @@
+import { AppState } from 'react-native'
+import { api, TOPICS } from 'src/api/api'
+import 'src/api/cameras'
+import { selectOrigin } from 'src/api/client'
+import { onSocketEvent, openSocket } from 'src/api/socket'
+import { onNetworkChange } from 'src/platform/network'
+import { socketClosed, socketOpened } from 'src/store/connection'
+import { KEPT_LISTS } from 'src/store/persistence'
+import { selectToken } from 'src/store/session'
+
+export const POLL_MS = 5000
+
+/** Keeps one session's data fresh: by socket, and by polling while that is down. */
+export function keepInStep({ dispatch, getState }) {
+  const socket = openSocket(selectOrigin(getState()), selectToken(getState()))
+  const reload = (topics) => dispatch(api.util.invalidateTags(topics))
+
+  for (const name of Object.keys(KEPT_LISTS)) {
+    if (api.endpoints[name])
+      dispatch(api.endpoints[name].initiate(undefined, { forceRefetch: true }))
+  }
+
+  function poll() {
+    if (socket.connected) return
+    if (AppState.currentState !== 'background') reload(TOPICS)
+    // socket.io stops retrying once the server itself has refused or closed it.
+    if (!socket.active) socket.connect()
+  }
+  const timer = setInterval(poll, POLL_MS)
+  const appState = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && poll()
+  )
+
+  const stops = [
+    onSocketEvent('connect', () => {
+      dispatch(socketOpened())
+      reload(TOPICS)
+    }),
+    onSocketEvent('disconnect', () => {
+      dispatch(socketClosed())
+      // The answers tell a lost connection from an ended session.
+      reload(TOPICS)
+    }),
+    onSocketEvent('changed', ({ topics }) =>
+      reload(topics.filter((topic) => TOPICS.includes(topic)))
+    ),
+    // A socket on the former network would look alive until its ping timed out.
+    onNetworkChange(() => socket.disconnect().connect())
+  ]
+
+  return () => {
+    stops.forEach((stop) => stop())
+    clearInterval(timer)
+    appState.remove()
+    socket.disconnect()
+    dispatch(socketClosed())
+    dispatch(api.util.resetApiState())
+  }
+}

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent } from 'react'
+import { io } from 'socket.io-client'
+
+// Kept apart from the socket, so that listeners outlast sessions and reconnections.
+const listeners = new Set()
+let socket = null
+
+const announce = (name, ...values) =>
+  [...listeners]
+    .filter((listener) => listener.name === name)
+    .forEach(({ handler }) => handler(...values))
+
+/** Calls `handler` for each such event, `connect` and `disconnect` included, until the result is called. */
+export function onSocketEvent(name, handler) {
+  const listener = { name, handler }
+  listeners.add(listener)
+  return () => {
+    listeners.delete(listener)
+  }
+}
+
+export function useSocketEvent(name, handler) {
+  const latest = useEffectEvent(handler)
+  useEffect(() => onSocketEvent(name, latest), [name])
+}
+
+export const emitOnSocket = (name, ...values) => socket?.emit(name, ...values)
+
+/** Opens the app's one socket. It retries with backoff by itself. */
+export function openSocket(origin, token) {
+  const opened = io(origin, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 500,
+    reconnectionDelayMax: 5000
+  })
+  socket = opened
+  opened.onAny(announce)
+  for (const name of ['connect', 'disconnect', 'connect_error']) {
+    opened.on(name, (...values) => announce(name, ...values))
+  }
+  return opened
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next'
+import { authApi } from 'src/api/auth'
+import { useCall } from 'src/api/useCall'
+import { Form, SubmitButton, TextField } from 'src/components'
+import { ServerAddress } from 'src/components/Auth/serverAddress'
+import { fixedOrigin } from 'src/platform/origin'
+import { usePref } from 'src/store/prefs'
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
+
+/** A form that begins with the contact, and on phones with the server's address. */
+export default function AuthForm({
+  schema,
+  initialValues,
+  submitLabel,
+  onSubmit,
+  children
+}) {
+  const { t } = useTranslation()
+  const call = useCall()
+  const [address, setAddress] = usePref('serverAddress')
+
+  // No password goes to an address until it has answered as our server. On iOS
+  // this first call also raises the question about the local network.
+  async function adopt(server) {
+    try {
+      await call(authApi.endpoints.probeServer, server)
+    } catch ({ status }) {
+      const silent = status === 'offline' || status === 'timeout'
+      throw {
+        status,
+        message: t(silent ? 'auth.server.silent' : 'auth.server.other', {
+          server
+        })
+      }
+    }
+    setAddress(server)
+  }
+
+  async function submit({ server, ...values }) {
+    if (server) await adopt(server)
+    await onSubmit(values)
+  }
+
+  return (
+    <Form
+      schema={fixedOrigin ? schema : schema.extend({ server: ServerAddress })}
+      initialValues={{ server: address, contact: '', ...initialValues }}
+      onSubmit={submit}
+    >
+      {!fixedOrigin && (
+        <TextField
+          name="server"
+          label={t('auth.server.label')}
+          helper={t('auth.server.helper')}
+          inputMode="url"
+          {...VERBATIM}
+        />
+      )}
+      <TextField
+        name="contact"
+        label={t('auth.contact')}
+        inputMode="email"
+        autoComplete="username"
+        {...VERBATIM}
+      />
+      {children}
+      <SubmitButton pill variant="accent" label={submitLabel} />
+    </Form>
+  )
+}

@@ -1,0 +1,55 @@
+import { Center, Text } from '@gluestack-ui/themed'
+import { useField } from 'formik'
+import { useTranslation } from 'react-i18next'
+import { CodeField } from 'react-native-confirmation-code-field'
+import { FieldFrame } from 'src/components'
+
+const DIGITS = 6
+
+const cell = ({ index, symbol, isFocused }) => (
+  <Center
+    key={index}
+    aria-hidden
+    flex={1}
+    minHeight={52}
+    rounded="$sm"
+    borderWidth={isFocused ? 2 : 1}
+    borderColor={isFocused ? '$focus' : '$inputBorder'}
+  >
+    <Text size="2xl" color="$heading">
+      {symbol}
+    </Text>
+  </Center>
+)
+
+export default function CodeInput({ onComplete }) {
+  const { t } = useTranslation()
+  const [{ value }, { error, touched }, { setValue }] = useField('code')
+
+  async function change(text) {
+    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, DIGITS)
+    await setValue(code)
+    if (code.length === DIGITS && code !== value) onComplete?.()
+  }
+
+  return (
+    <FieldFrame
+      label={t('auth.code.label')}
+      error={touched ? error : undefined}
+    >
+      <CodeField
+        autoFocus
+        aria-label={t('auth.code.label')}
+        value={value}
+        onChangeText={change}
+        cellCount={DIGITS}
+        // Room for a pasted code with spaces around or inside it.
+        maxLength={32}
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        rootStyle={{ gap: 8 }}
+        renderCell={cell}
+      />
+    </FieldFrame>
+  )
+}

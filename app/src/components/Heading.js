@@ -1,0 +1,16 @@
+import { Text } from '@gluestack-ui/themed'
+
+const SIZES = { 1: 'xl', 2: 'md', 3: 'sm' }
+
+export default function Heading({ level = 2, ...props }) {
+  return (
+    <Text
+      role="heading"
+      aria-level={level}
+      bold
+      color="$heading"
+      size={SIZES[level]}
+      {...props}
+    />
+  )
+}

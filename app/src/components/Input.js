@@ -1,0 +1,120 @@
+import { Text, VStack } from '@gluestack-ui/themed'
+import { useId, useState } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
+import Icon from 'src/components/Icon'
+import { TOUCH_SIZE, useColors } from 'src/theme'
+
+/** The label above a field, and its error or helper below. */
+export function FieldFrame({
+  label,
+  hideLabel,
+  error,
+  helper,
+  hintId,
+  children
+}) {
+  return (
+    <VStack space="xs">
+      {!hideLabel && (
+        <Text size="sm" fontWeight="$medium" color="$heading">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text
+          id={hintId}
+          role="alert"
+          aria-live="polite"
+          size="sm"
+          color="$error"
+        >
+          {error}
+        </Text>
+      ) : (
+        Boolean(helper) && (
+          <Text id={hintId} size="sm" color="$muted">
+            {helper}
+          </Text>
+        )
+      )}
+    </VStack>
+  )
+}
+
+export default function Input({
+  label,
+  hideLabel,
+  error,
+  helper,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const colors = useColors()
+  const hintId = useId()
+  const [focused, setFocused] = useState(false)
+  const restingEdge = focused ? colors.focus : colors.inputBorder
+  return (
+    <FieldFrame {...{ label, hideLabel, error, helper, hintId }}>
+      <View
+        style={[
+          fieldBox,
+          { borderColor: error ? colors.error : restingEdge },
+          focused && {
+            boxShadow: `0 0 0 1px ${error ? colors.error : colors.focus}`
+          }
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon as={icon} size={16} color="muted" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || helper ? hintId : undefined}
+          accessibilityHint={error || helper}
+          placeholderTextColor={colors.muted}
+          style={[styles.input, { color: colors.heading }]}
+          onFocus={(event) => {
+            setFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setFocused(false)
+            onBlur?.(event)
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: TOUCH_SIZE,
+    borderWidth: 1,
+    borderRadius: 4,
+    flexDirection: 'row',
+    alignItems: 'center'
+  },
+  icon: { paddingLeft: 12 },
+  // The box around it shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 12,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid'
+  }
+})
+
+export const fieldBox = styles.box

@@ -1,0 +1,46 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { useState } from 'react'
+import IconButton from 'src/components/IconButton'
+import Row from 'src/components/Row'
+import Sheet from 'src/components/Sheet'
+
+export function MenuSheet({ items, ...sheet }) {
+  return (
+    <Sheet {...sheet}>
+      {items.filter(Boolean).map(({ label, onPress, ...item }) => (
+        <Row
+          key={label}
+          title={label}
+          mark={null}
+          onPress={() => {
+            sheet.onClose()
+            onPress()
+          }}
+          {...item}
+        />
+      ))}
+    </Sheet>
+  )
+}
+
+export function Menu({ label, title = label, items, ...props }) {
+  const [open, setOpen] = useState(false)
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={label}
+        onPress={() => setOpen(true)}
+        {...props}
+      />
+      {open && (
+        <MenuSheet
+          open
+          title={title}
+          items={items}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,104 @@
+import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
+import { useNavigation } from '@react-navigation/native'
+import { useContext, useLayoutEffect } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Heading from 'src/components/Heading'
+import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
+import { useWide } from 'src/theme'
+
+function Title({ title, description, action }) {
+  const wide = useWide()
+  const inner = useContext(IsInnerScreen)
+  return (
+    <HStack p="$4" space="sm" alignItems="center">
+      {/* On phones the header holds it. */}
+      {wide && inner && <BackButton style={{ marginLeft: -12 }} />}
+      <VStack flex={1}>
+        <Heading level={1}>{title}</Heading>
+        {Boolean(description) && (
+          <Text size="sm" color="$muted">
+            {description}
+          </Text>
+        )}
+      </VStack>
+      {action}
+    </HStack>
+  )
+}
+
+/** `footer` stays below the scrolling part; `floating` lies over its bottom right corner. */
+export default function Screen({
+  title,
+  description,
+  action,
+  narrow,
+  scroll = true,
+  padded = true,
+  footer,
+  floating,
+  children
+}) {
+  const navigation = useNavigation()
+  const { bottom } = useSafeAreaInsets()
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+
+  const column = [styles.column, narrow && styles.narrow]
+  const end = { paddingBottom: (footer ? 0 : bottom) + (floating ? 80 : 16) }
+  const content = (
+    <>
+      {Boolean(title) && (
+        <Title title={title} description={description} action={action} />
+      )}
+      <View
+        style={[scroll ? styles.grow : styles.fill, padded && styles.padded]}
+      >
+        {children}
+      </View>
+    </>
+  )
+  return (
+    <Box flex={1} bg="$page">
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, column, end]}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          <View
+            style={[styles.fill, column, !footer && { paddingBottom: bottom }]}
+          >
+            {content}
+          </View>
+        )}
+        {floating && (
+          <View
+            style={[styles.floating, { bottom: (footer ? 0 : bottom) + 16 }]}
+          >
+            {floating}
+          </View>
+        )}
+      </View>
+      {footer && (
+        <Box bg="$header" borderTopWidth={1} borderColor="$border">
+          <View style={[column, styles.footer, { paddingBottom: bottom + 12 }]}>
+            {footer}
+          </View>
+        </Box>
+      )}
+    </Box>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  narrow: { maxWidth: 720 },
+  padded: { paddingHorizontal: 16, gap: 20 },
+  floating: { position: 'absolute', right: 16 },
+  footer: { paddingHorizontal: 16, paddingTop: 12, gap: 8 }
+})

@@ -1,0 +1,71 @@
+import { Text } from '@gluestack-ui/themed'
+import { StyleSheet, View } from 'react-native'
+import Touchable from 'src/components/Touchable'
+import { TOUCH_SIZE, useColors } from 'src/theme'
+
+export default function Segmented({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  fill
+}) {
+  const colors = useColors()
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.group,
+        { borderColor: colors.inputBorder },
+        !fill && styles.snug
+      ]}
+    >
+      {options.map((option) => {
+        const checked = option.value === value
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={checked}
+            disabled={disabled || option.disabled}
+            onPress={() => checked || onChange(option.value)}
+            style={[
+              styles.segment,
+              checked && { backgroundColor: colors.primary }
+            ]}
+          >
+            <Text
+              size="sm"
+              bold
+              textAlign="center"
+              color={checked ? '$onPrimary' : '$link'}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: 4,
+    overflow: 'hidden'
+  },
+  snug: { alignSelf: 'flex-start' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: 12,
+    justifyContent: 'center'
+  }
+})

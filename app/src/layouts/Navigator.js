@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useSelector } from 'react-redux'
+import OwnerOnly from 'src/layouts/OwnerOnly'
+import SignedIn from 'src/layouts/SignedIn'
+import { routes } from 'src/routes'
+import { selectToken } from 'src/store/session'
+
+const Stack = createNativeStackNavigator()
+const entries = routes.filter((route) => route.menu)
+
+const ownerLayout = ({ route, children }) => (
+  <OwnerOnly cameraId={route.params.cameraId}>{children}</OwnerOnly>
+)
+
+const signedInLayout = ({ state, children }) => (
+  <SignedIn state={state} entries={entries}>
+    {children}
+  </SignedIn>
+)
+
+export default function Navigator() {
+  const signedIn = Boolean(useSelector(selectToken))
+  return (
+    <Stack.Navigator
+      // A link that was opened before sign-in is followed after it.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false }}
+      layout={signedIn ? signedInLayout : undefined}
+    >
+      {routes
+        .filter(({ signedOut = false }) => signedOut !== signedIn)
+        .map(({ name, view, ownerOnly }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={view}
+            layout={ownerOnly ? ownerLayout : undefined}
+          />
+        ))}
+    </Stack.Navigator>
+  )
+}

@@ -1,0 +1,106 @@
+import { Box, HStack } from '@gluestack-ui/themed'
+import MenuIcon from 'lucide-react-native/icons/menu'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from 'src/components'
+import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
+import Header from 'src/layouts/Header'
+import OfflineBanner from 'src/layouts/OfflineBanner'
+import Sidebar from 'src/layouts/Sidebar'
+import { openFromHome } from 'src/navigation'
+import Layer from 'src/platform/Layer'
+import { useWide } from 'src/theme'
+
+function Frame({ children }) {
+  const { top, left, right } = useSafeAreaInsets()
+  return (
+    <Box
+      flex={1}
+      bg="$header"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </Box>
+  )
+}
+
+function PhoneMenu({ onClose, ...sidebar }) {
+  const { t } = useTranslation()
+  return (
+    <Layer label={t('shell.menu')} onClose={onClose}>
+      <Frame>
+        <Header
+          role="none"
+          leading={
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          }
+        />
+        <Sidebar style={styles.phoneMenu} {...sidebar} />
+      </Frame>
+    </Layer>
+  )
+}
+
+/** `state` is the navigator's; `entries` are the routes that the menu lists. */
+export default function SignedIn({ state, entries, children }) {
+  const { t } = useTranslation()
+  const wide = useWide()
+  const [collapsed, setCollapsed] = useState(false)
+  const [menuOpen, setMenuOpen] = useState(false)
+
+  const inMenu = ({ name }) => entries.some((entry) => entry.name === name)
+  const inner = state.index > 1 || !inMenu(state.routes[state.index])
+  const sidebar = {
+    entries,
+    current: state.routes.findLast(inMenu)?.name,
+    onChoose(name) {
+      setMenuOpen(false)
+      openFromHome(name)
+    }
+  }
+  const menuButton = (
+    <IconButton
+      icon={MenuIcon}
+      label={t('shell.menu')}
+      aria-expanded={wide ? !collapsed : menuOpen}
+      onPress={() => (wide ? setCollapsed(!collapsed) : setMenuOpen(true))}
+    />
+  )
+
+  return (
+    <Frame>
+      {inner && !wide ? (
+        <Header leading={<BackButton />} trailing={menuButton} />
+      ) : (
+        <Header leading={menuButton} />
+      )}
+      <HStack flex={1}>
+        {wide && (
+          <Sidebar
+            collapsed={collapsed}
+            style={{ width: collapsed ? 80 : 260 }}
+            {...sidebar}
+          />
+        )}
+        <Box
+          role="main"
+          flex={1}
+          bg="$page"
+          $md-borderLeftWidth={1}
+          borderColor="$border"
+        >
+          <OfflineBanner />
+          <IsInnerScreen value={inner}>{children}</IsInnerScreen>
+        </Box>
+      </HStack>
+      {menuOpen && !wide && (
+        <PhoneMenu onClose={() => setMenuOpen(false)} {...sidebar} />
+      )}
+    </Frame>
+  )
+}
+
+const styles = StyleSheet.create({ phoneMenu: { flex: 1 } })

@@ -1,0 +1,32 @@
+export default {
+  appName: 'Smart Camera',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  online: 'Online',
+  offline: 'Offline',
+  openSettings: 'Open system settings',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  couldNotLoad: 'This could not be loaded',
+  errors: {
+    offline:
+      'The server cannot be reached. Check your connection and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    invalid:
+      'The app did not understand the server’s answer. Update both to the same version.',
+    unknown: 'Something went wrong. Try again.',
+    storage:
+      'This device could not save your sign-in and preferences. Free some space.',
+    noCamera: 'This camera is no longer in your account.'
+  }
+}

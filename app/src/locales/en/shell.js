@@ -1,0 +1,14 @@
+export default {
+  menu: 'Menu',
+  home: 'Home',
+  multiView: 'Multi-View',
+  events: 'Events',
+  groups: 'Groups',
+  account: 'Account',
+  offline:
+    'You are offline. Live view, talk and settings return when the server can be reached.',
+  ownerOnly: 'Only the owner can change this',
+  ownerOnlyWhy:
+    '{{owner}} shares {{camera}} with you. You can watch it live and play its events.',
+  watch: 'Watch live'
+}

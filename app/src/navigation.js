@@ -1,0 +1,12 @@
+import { createNavigationContainerRef } from '@react-navigation/native'
+
+/** For code outside the screens, such as the menu and notifications. */
+export const navigationRef = createNavigationContainerRef()
+
+/** Shows a screen with only Home behind it, so that screens do not pile up. */
+export function openFromHome(name, params) {
+  const [first] = navigationRef.getRootState().routes
+  const home = first.name === 'Home' ? first : { name: 'Home' }
+  const routes = name === 'Home' ? [home] : [home, { name, params }]
+  navigationRef.reset({ index: routes.length - 1, routes })
+}

@@ -1,0 +1,19 @@
+const FILL = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover'
+}
+
+export default function Picture({ uri, onError }) {
+  return (
+    <img
+      src={uri}
+      alt=""
+      loading="lazy"
+      draggable={false}
+      onError={onError}
+      style={FILL}
+    />
+  )
+}

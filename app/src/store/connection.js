@@ -1,0 +1,24 @@
+import { createSlice } from '@reduxjs/toolkit'
+import { useSelector } from 'react-redux'
+
+// "Online" means that our server answers. A home network may have no internet.
+export const connection = createSlice({
+  name: 'connection',
+  initialState: { online: true, socketUp: false },
+  reducers: {
+    serverAnswered(state) {
+      state.online = true
+    },
+    serverSilent(state) {
+      state.online = state.socketUp
+    },
+    socketOpened: () => ({ online: true, socketUp: true }),
+    socketClosed(state) {
+      state.socketUp = false
+    }
+  }
+})
+
+export const { serverAnswered, serverSilent, socketOpened, socketClosed } =
+  connection.actions
+export const useOnline = () => useSelector((state) => state.connection.online)

@@ -1,0 +1,27 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit'
+import { api } from 'src/api/api'
+import { keepInStep } from 'src/api/keepInStep'
+import { connection } from 'src/store/connection'
+import { persist } from 'src/store/persistence'
+import { prefs } from 'src/store/prefs'
+import { session } from 'src/store/session'
+import { verification } from 'src/store/verification'
+import { whileSignedIn } from 'src/store/whileSignedIn'
+
+const reducer = combineSlices(api, connection, prefs, session, verification)
+
+export function createStore() {
+  const store = configureStore({
+    reducer,
+    // Animation frames, the default, stop in the background, where alerts still run.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+    // Requests may carry pictures and sound.
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        api.middleware
+      )
+  })
+  whileSignedIn(store, keepInStep)
+  persist(store)
+  return store
+}

@@ -1,0 +1,34 @@
+import { useSyncExternalStore } from 'react'
+import uuid from 'react-native-uuid'
+import { messageOf } from 'src/api/errors'
+
+const MOST_SHOWN = 3
+
+let toasts = []
+const listeners = new Set()
+
+function publish(next) {
+  toasts = next
+  listeners.forEach((listener) => listener())
+}
+
+function subscribe(listener) {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+export const useToasts = () => useSyncExternalStore(subscribe, () => toasts)
+export const hideToast = (id) =>
+  publish(toasts.filter((toast) => toast.id !== id))
+export const clearToasts = () => publish([])
+
+/** A toast with the `id` of one on screen replaces it. */
+export function showToast({ id = uuid.v4(), tone = 'info', ...content }) {
+  const others = toasts.filter((toast) => toast.id !== id)
+  publish([...others, { id, tone, ...content }].slice(-MOST_SHOWN))
+}
+
+export function showError(error) {
+  const title = messageOf(error)
+  showToast({ id: title, title, tone: 'error' })
+}

@@ -1,0 +1,57 @@
+import { ForgotBody, ResetBody } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { authApi } from 'src/api/auth'
+import { useCall } from 'src/api/useCall'
+import { Button, PasswordField } from 'src/components'
+import AuthForm from 'src/components/Auth/AuthForm'
+import CodeForm from 'src/components/Auth/CodeForm'
+import SignedOut from 'src/layouts/SignedOut'
+
+export default function Forgot({ navigation }) {
+  const { t } = useTranslation()
+  const call = useCall()
+  const [sent, setSent] = useState(null)
+
+  async function ask({ contact }) {
+    setSent({
+      contact,
+      ...(await call(authApi.endpoints.forgotPassword, { contact }))
+    })
+  }
+
+  return (
+    <SignedOut
+      title={t('auth.reset.title')}
+      description={t(sent ? 'auth.reset.ifKnown' : 'auth.reset.how')}
+    >
+      {sent ? (
+        <CodeForm
+          sent={sent}
+          endpoint={authApi.endpoints.resetPassword}
+          schema={ResetBody}
+          initialValues={{ newPassword: '' }}
+          submitLabel={t('auth.reset.save')}
+        >
+          <PasswordField
+            name="newPassword"
+            label={t('auth.newPassword')}
+            helper={t('auth.passwordRule')}
+            autoComplete="new-password"
+          />
+        </CodeForm>
+      ) : (
+        <AuthForm
+          schema={ForgotBody}
+          submitLabel={t('auth.reset.send')}
+          onSubmit={ask}
+        />
+      )}
+      <Button
+        variant="link"
+        label={t('auth.backToSignIn')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </SignedOut>
+  )
+}

@@ -1,0 +1,31 @@
+import { VerifyBody } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { authApi } from 'src/api/auth'
+import { Button, Note } from 'src/components'
+import CodeForm from 'src/components/Auth/CodeForm'
+import SignedOut from 'src/layouts/SignedOut'
+
+export default function Verify({ navigation }) {
+  const { t } = useTranslation()
+  const sent = useSelector((state) => state.verification)
+  return (
+    <SignedOut title={t('auth.code.title')}>
+      {sent ? (
+        <CodeForm
+          sent={sent}
+          endpoint={authApi.endpoints.verify}
+          schema={VerifyBody}
+          submitLabel={t('auth.code.verify')}
+        />
+      ) : (
+        <Note>{t('auth.code.lost')}</Note>
+      )}
+      <Button
+        variant="link"
+        label={t('common.back')}
+        onPress={() => navigation.popTo('Register')}
+      />
+    </SignedOut>
+  )
+}
