@@ -36,6 +36,7 @@ const playsEverywhere = (video) =>
   PLAYABLE_PROFILES.includes(video.profile) &&
   /^yuvj?420p$/.test(video.pix_fmt) &&
   !video.has_b_frames &&
+  (video.is_avc !== 'true' || video.nal_length_size === '4') &&
   !/^[tb]{2}$/.test(video.field_order) &&
   !turnOf(video) &&
   Math.abs(pixelShape(video) - 1) < 0.02 &&

@@ -24,8 +24,8 @@ export function createSpeaker(destination, { log }) {
   const sink = destination ? openSink(destination, { log }) : null
   let busyUntil = -Infinity
 
-  function write(samples) {
-    sink?.write(toPcm(samples, speaker.volume / 100))
+  function write(samples, volume = speaker.volume) {
+    sink?.write(toPcm(samples, volume / 100))
     busyUntil =
       Math.max(busyUntil, performance.now()) + samples.length / SAMPLES_PER_MS
   }
@@ -38,8 +38,8 @@ export function createSpeaker(destination, { log }) {
     /** Gets the device ready for a sound that is about to come. */
     wake: () => sink?.write(Buffer.alloc(0)),
     /** Plays a whole sound, after any that is playing. */
-    async play(samples, sampleRate) {
-      write(await resample(samples, sampleRate))
+    async play(samples, sampleRate, { volume } = {}) {
+      write(await resample(samples, sampleRate), volume)
       await sleep(busyUntil - performance.now())
     },
     /** Plays the next 16 kHz block of live speech, unless it would come too late. */

@@ -12,6 +12,7 @@ export class Outflow {
   #acknowledged = 0
   #deadlines = []
   #skipping = new Set()
+  #replayedAt = -Infinity
 
   constructor(send, now = () => performance.now()) {
     this.#send = send
@@ -26,8 +27,9 @@ export class Outflow {
   replay([format, ...frames]) {
     const quality = format[1]
     const { behind } = this
+    this.#replayedAt = this.#now()
     for (const packet of behind ? [format] : [format, ...frames])
-      this.#write(packet, REPLAY_PATIENCE_MS)
+      this.#write(packet)
     if (behind || !frames.length) this.#skipping.add(quality)
     else this.#skipping.delete(quality)
   }
@@ -41,7 +43,7 @@ export class Outflow {
     }
     if (kind === PACKET.key) this.#skipping.delete(quality)
     if (kind !== PACKET.delta || !this.#skipping.has(quality))
-      this.#write(packet, LIVE_PATIENCE_MS)
+      this.#write(packet)
   }
 
   acknowledge(count) {
@@ -51,8 +53,13 @@ export class Outflow {
     ).length
   }
 
-  #write(packet, patience) {
-    this.#deadlines.push(this.#now() + patience)
+  #write(packet) {
+    this.#deadlines.push(
+      Math.max(
+        this.#now() + LIVE_PATIENCE_MS,
+        this.#replayedAt + REPLAY_PATIENCE_MS
+      )
+    )
     this.#send(packet)
   }
 }

@@ -1,0 +1,38 @@
+import { embedded, onMessage, send } from '../bridge.js'
+import { showControls } from './controls.js'
+import { createPlayer } from './player.js'
+
+const query = new URLSearchParams(location.search)
+const quality = query.get('quality') === 'SD' ? 'SD' : 'HD'
+
+/** The socket's URL says what to send, which saves a round trip before the first picture. */
+function address(watching) {
+  for (const [name, value] of Object.entries(watching)) query.set(name, value)
+  return `${location.origin.replace('http', 'ws')}${location.pathname}/socket?${query}`
+}
+
+// An iPhone opens a managed media source only with remote playback off. The poster hides Android's grey play icon.
+const video = Object.assign(document.createElement('video'), {
+  muted: true,
+  autoplay: true,
+  playsInline: true,
+  disableRemotePlayback: true,
+  disablePictureInPicture: true,
+  poster: 'data:,'
+})
+document.body.append(video)
+
+const player = createPlayer({
+  video,
+  address,
+  quality,
+  onState: embedded
+    ? (state) => send({ type: 'state', ...state })
+    : showControls({ quality, onChange: (change) => player.set(change) }),
+  onTalk: (change) => send({ type: 'talk', ...change })
+})
+
+onMessage(({ type, ...fields }) =>
+  type === 'talk' ? player.talk(fields.on) : player.set(fields)
+)
+send({ type: 'ready' })

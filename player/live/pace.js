@@ -1,0 +1,59 @@
+import { elapsed } from '../../protocol/live/packets.js'
+
+const USUAL_INTERVAL_MS = 50
+const LONGEST_INTERVAL_MS = 200
+const UNNOTICED_JITTER_MS = 80
+const MOST_CUSHION_MS = 500
+const JITTER_DECAY = 0.99
+const DRIFT_PER_FRAME_MS = 0.5
+const SETTLING_MS = 1500
+
+/**
+ * Decides how long each frame is shown. The player stays at the live edge by shortening frames, since seeking and
+ * changing the playback rate both make Safari rebuffer. It keeps a cushion only while frames arrive unevenly.
+ */
+export function createPace(leastCushionMs = 0) {
+  let edge = 0
+  let last = null
+  let interval = USUAL_INTERVAL_MS
+  let quickest = Infinity
+  let jitter = 0
+
+  function measure(time, now) {
+    const sinceEdge = elapsed(time, edge)
+    const transit = now - sinceEdge
+    quickest = Math.min(quickest + DRIFT_PER_FRAME_MS, transit)
+    // The first frames queue behind the replay, which says nothing about the link.
+    if (sinceEdge > SETTLING_MS) {
+      jitter = Math.max(
+        jitter * JITTER_DECAY,
+        Math.min(transit - quickest, MOST_CUSHION_MS + UNNOTICED_JITTER_MS)
+      )
+    }
+  }
+
+  return {
+    /** A stream starts; its frames before `time` are a replay. */
+    restart(time) {
+      edge = time
+      last = null
+      quickest = Infinity
+    },
+
+    /** `aheadMs` is how much video waits to be shown. */
+    durationOf(time, aheadMs, now) {
+      const step = last === null ? 0 : elapsed(time, last)
+      last = time
+      if (step > 1)
+        interval += (Math.min(step, LONGEST_INTERVAL_MS) - interval) / 4
+      if (elapsed(time, edge) < 0) return 1
+      measure(time, now)
+      const spare =
+        aheadMs - Math.max(leastCushionMs, jitter - UNNOTICED_JITTER_MS)
+      if (spare > 300) return 1
+      const factor =
+        spare > 100 ? 0.3 : spare > 10 ? 0.7 : spare < -20 ? 1.15 : 1
+      return Math.max(1, Math.round(interval * factor))
+    }
+  }
+}

@@ -1,0 +1,137 @@
+import { PACKET, readFormat } from '../../protocol/live/packets.js'
+import { connect } from './connection.js'
+import { createListening } from './listening.js'
+import { canShow, openScreen } from './screen.js'
+import { watchStalls } from './stalls.js'
+import { createTalk } from './talk.js'
+
+const CHECK_MS = 250
+const MOST_DECODE_FAILURES = 3
+const FORGIVE_AFTER_S = 5
+
+/**
+ * Plays one camera in `video`. `onState` gets `{ state, quality, slow }`, where `state` is connecting, playing, stalled,
+ * paused, offline, noVideo, unsupported, expired or tooMany.
+ */
+export function createPlayer({ video, address, quality, onState, onTalk }) {
+  const wanted = { quality, muted: true, active: true }
+  const listening = createListening()
+  const talk = createTalk({
+    send: (message) => connection?.send(message),
+    onChange(change) {
+      listening.duck(change.state !== 'idle')
+      onTalk(change)
+    }
+  })
+  let connection = null
+  let screen = null
+  let stalls = watchStalls(performance.now())
+  let trouble = null
+  let streaming = quality
+  let decodeFailures = 0
+  let position = 0
+  let reported
+
+  const watching = () => ({ quality: wanted.quality, sound: !wanted.muted })
+  const watch = () => connection?.send({ type: 'watch', ...watching() })
+  const awake = () => wanted.active && !document.hidden
+
+  function report() {
+    const now = performance.now()
+    const state = awake() ? (trouble ?? stalls.state(now)) : 'paused'
+    const next = {
+      state,
+      quality: streaming,
+      slow: awake() && !trouble && stalls.slow(now)
+    }
+    if (JSON.stringify(next) === JSON.stringify(reported)) return
+    reported = next
+    video.dataset.state = state
+    onState(next)
+  }
+
+  function disconnect(reason) {
+    talk.finish()
+    listening.stop()
+    connection?.close()
+    connection = null
+    trouble = reason
+    report()
+  }
+
+  function onPacket({ kind, quality, time, data }) {
+    if (kind === PACKET.sound) return wanted.muted || listening.play(data)
+    if (kind !== PACKET.format)
+      return screen?.show({ key: kind === PACKET.key, time, data })
+    const format = readFormat(data)
+    if (!canShow(format)) return disconnect('unsupported')
+    screen ??= openScreen(video)
+    screen.restart(format, time)
+    streaming = quality
+  }
+
+  function onMessage(message) {
+    if (message.type !== 'status') return talk.receive(message)
+    if (trouble && !message.trouble) stalls = watchStalls(performance.now())
+    trouble = message.trouble
+    report()
+  }
+
+  function reconnect() {
+    connection?.close()
+    talk.finish()
+    trouble = null
+    stalls = watchStalls(performance.now())
+    connection = connect({
+      address: () => address(watching()),
+      onOpen: watch,
+      onPacket,
+      onMessage,
+      onLost: () => talk.finish('offline'),
+      onRefused: disconnect
+    })
+    report()
+  }
+
+  function followVisibility() {
+    if (!awake()) disconnect(null)
+    else if (!connection) reconnect()
+  }
+
+  function check() {
+    if (video.currentTime !== position && video.currentTime && !video.seeking)
+      stalls.moved(performance.now())
+    position = video.currentTime
+    if (position > FORGIVE_AFTER_S) decodeFailures = 0
+    // A phone pauses video for calls and in the background. A refusal to play shows as a stall.
+    if (video.paused && connection && screen) video.play().catch(report)
+    report()
+  }
+
+  video.addEventListener('error', () => {
+    screen = null
+    if (++decodeFailures >= MOST_DECODE_FAILURES) disconnect('unsupported')
+    else if (connection) reconnect()
+  })
+  video.addEventListener('loadeddata', () => {
+    stalls.moved(performance.now())
+    report()
+  })
+  video.addEventListener('timeupdate', check)
+  setInterval(check, CHECK_MS)
+  document.addEventListener('visibilitychange', followVisibility)
+  followVisibility()
+
+  return {
+    talk: talk.set,
+    /** Takes any of `quality`, `muted` and `active`. */
+    set(changes) {
+      if (changes.quality && changes.quality !== wanted.quality)
+        stalls.forgive(performance.now())
+      Object.assign(wanted, changes)
+      if (wanted.muted) listening.stop()
+      followVisibility()
+      watch()
+    }
+  }
+}
