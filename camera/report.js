@@ -1,7 +1,5 @@
-import { createRequire } from 'node:module'
 import { describeSource } from './media/source.js'
-
-export const VERSION = createRequire(import.meta.url)('../package.json').version
+import { VERSION } from './version.js'
 
 const MODELS = { network: 'IP camera', webcam: 'Webcam', file: 'Video file' }
 

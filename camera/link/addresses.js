@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises'
+import { isLocalName, resolveLocalNames } from './localNames.js'
 
 const HEAD_START_MS = 250
 const PROBE_MS = 3000
@@ -15,6 +16,13 @@ export function knownAddresses(enrolled, announced = []) {
     (url) => url.startsWith('https://') && URL.canParse(url)
   )
   return [...new Set([enrolled, ...secure].map((url) => new URL(url).origin))]
+}
+
+/** An announced `.local` name is looked up only once the server is `lost`. */
+export async function addressesToTry([enrolled, ...announced], lost) {
+  const direct = announced.filter((url) => !isLocalName(new URL(url).hostname))
+  const resolved = lost ? await resolveLocalNames([enrolled, ...announced]) : []
+  return [...new Set([enrolled, ...direct, ...resolved])]
 }
 
 /**

@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { io } from 'socket.io-client'
 import { AgentState } from '#protocol'
 import { openStateFile } from '../stateFile.js'
-import { findServer, knownAddresses } from './addresses.js'
+import { addressesToTry, findServer, knownAddresses } from './addresses.js'
 import { createClock } from './clock.js'
 import { createTransport } from './transport.js'
 
@@ -77,13 +77,14 @@ export class Link extends EventEmitter {
     if (this.connected) this.socket.emit('report', this.#report)
   }
 
-  /** The server's answer to an event, or null when none came. */
+  /** The server's answer to an event, or null when none came or it was an error. */
   async ask(event, message) {
     if (!this.connected) return null
-    return this.socket
+    const answer = await this.socket
       .timeout(ANSWER_MS)
       .emitWithAck(event, message)
       .catch(() => null)
+    return answer?.error ? null : answer
   }
 
   http(method, path, options = {}) {
@@ -141,9 +142,13 @@ export class Link extends EventEmitter {
   }
 
   /** One connection, from finding the server to its end. Gives the reason for the end. */
-  async #dial(signal) {
+  async #dial(signal, lost) {
     const probe = this.#probe.bind(this)
-    this.#address = await findServer(this.#addresses(), probe, signal)
+    this.#address = await findServer(
+      await addressesToTry(this.#addresses(), lost),
+      probe,
+      signal
+    )
     signal.throwIfAborted()
     this.socket.io.uri = this.#address
     this.socket.io.opts.agent = this.#transport.agentFor(this.#address)
@@ -174,11 +179,12 @@ export class Link extends EventEmitter {
     let failures = 0
     let lastReason
     while (!signal.aborted) {
-      const { reason, wasConnected } = await this.#dial(signal).catch(
-        (error) => ({
-          reason: error.message || error.code
-        })
-      )
+      const { reason, wasConnected } = await this.#dial(
+        signal,
+        failures > 0
+      ).catch((error) => ({
+        reason: error.message || error.code
+      }))
       if (signal.aborted) break
       if (wasConnected || reason !== lastReason)
         this.#log.warn(

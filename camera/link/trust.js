@@ -1,7 +1,10 @@
 import { X509Certificate } from 'node:crypto'
+import { existsSync, readFileSync } from 'node:fs'
 import https from 'node:https'
+import { isIP } from 'node:net'
 import tls from 'node:tls'
 import { SERVER_NAME } from '#protocol'
+import { isLocalName } from './localNames.js'
 
 const DATE_ERRORS = ['CERT_NOT_YET_VALID', 'CERT_HAS_EXPIRED']
 const HANDSHAKE_MS = 4000
@@ -54,23 +57,32 @@ function isTrusted(socket, { host, authority, lastKnownTime }) {
   )
 }
 
+// Naming an authority makes Node drop its own, those of NODE_EXTRA_CA_CERTS included.
+function trustStore(authority) {
+  const extra = process.env.NODE_EXTRA_CA_CERTS
+  const extras = extra && existsSync(extra) ? [readFileSync(extra)] : []
+  return tls.createSecureContext({
+    ca: [authority, ...tls.rootCertificates, ...extras]
+  })
+}
+
 /**
- * An HTTPS agent that hands out a connection only once the server is verified:
- * against `authority` (PEM) or, without one, against the public roots. Trusting
- * the authority and not the certificate lets the server renew it.
+ * An HTTPS agent that hands out a connection only once the server is verified,
+ * against the home's `authority` (PEM) or the public ones. Trusting the authority
+ * and not the certificate lets the server renew it.
  */
 export function createVerifyingAgent({ authority, lastKnownTime }) {
-  const roots = authority && {
-    ca: authority,
-    checkServerIdentity: checkHomeName
-  }
+  const secureContext = authority && trustStore(authority)
   const agent = new https.Agent({ keepAlive: true })
   agent.createConnection = ({ host, port, servername }, done) => {
+    // Asked by this name, the server shows its own certificate and not the operator's.
+    const atHome = authority && (isIP(host) || isLocalName(host))
     const socket = tls.connect({
       host,
       port,
-      servername,
-      ...roots,
+      servername: atHome ? SERVER_NAME : servername,
+      secureContext,
+      checkServerIdentity: (_, peer) => checkHomeName(host, peer),
       rejectUnauthorized: false
     })
     const timer = setTimeout(

@@ -1,0 +1,81 @@
+import { join } from 'node:path'
+import { startBluetooth } from './bluetooth/index.js'
+import { answerCommands } from './controls/commands.js'
+import { createHook } from './controls/hook.js'
+import { followOwnership } from './controls/ownership.js'
+import { applySettings } from './controls/settings.js'
+import { cameraFolder } from './dataFolder.js'
+import { startEvents } from './events/index.js'
+import { startUpdates } from './firmware/index.js'
+import { readIdentity } from './identity.js'
+import { runRestartable } from './lifecycle.js'
+import { Link } from './link/index.js'
+import { startLive } from './live/index.js'
+import { reportToServer } from './report.js'
+import { Setup } from './setup/index.js'
+import { watchForCodes } from './setup/qr.js'
+import { listenForTones } from './setup/sound.js'
+import { openMedia } from './source.js'
+import { createWifi } from './wifi/index.js'
+
+/** Starts the modules in order. `use` registers each to be stopped, last first. */
+async function startModules(options, { use, restart }) {
+  const {
+    source,
+    mic,
+    speaker,
+    model,
+    bluetooth = true,
+    onState,
+    log
+  } = options
+  const identity = await readIdentity(options.identity)
+  const { serial, secret, homeKey, firmwareKey } = identity
+  const folder = await cameraFolder(options.data, serial)
+
+  const hook = await createHook(options.hook, log)
+  const wifi = await createWifi(options.wifi, { folder, log })
+  const link = use(new Link({ identity, folder, log }))
+  const setup = use(new Setup({ homeKey, link, wifi, folder, log }))
+  const media = use(
+    await openMedia({ source, mic, speaker, secret, folder, log })
+  )
+  const parts = { link, wifi, hook, setup, media, serial, folder, log }
+
+  use(reportToServer({ ...parts, source, model }))
+  use(applySettings(parts))
+  use(answerCommands({ ...parts, restart }))
+  use(watchForCodes(parts))
+  use(listenForTones(parts))
+  if (bluetooth) use(startBluetooth(parts))
+  use(await startLive(parts))
+  const events = use(
+    await startEvents({ ...parts, secret, folder: join(folder, 'events') })
+  )
+  use(followOwnership({ ...parts, events }))
+  use(startUpdates({ ...parts, firmwareKey, handOver: options.handOver }))
+
+  if (onState) link.on('state', onState)
+  link.start()
+  return { setup }
+}
+
+/**
+ * Runs the camera agent until `stop()`. It rejects with a UserError when an
+ * option is wrong. `beginPairing()` presses the setup button, and `receive(bytes)`
+ * takes a sealed setup message.
+ */
+export async function startCamera(options) {
+  let setup
+  // The setup button. The listener comes first, since an unhandled SIGUSR2 ends the process.
+  const onButton = () => setup?.beginPairing()
+  process.on('SIGUSR2', onButton)
+  const running = await runRestartable(async (controls) => {
+    setup = (await startModules(options, controls)).setup
+  }, options.log)
+  return {
+    beginPairing: onButton,
+    receive: (bytes) => setup.receive(bytes),
+    stop: () => running.stop().finally(() => process.off('SIGUSR2', onButton))
+  }
+}

@@ -1,0 +1,47 @@
+import { copyFileSync, renameSync } from 'node:fs'
+import { join } from 'node:path'
+import { startCamera } from '../index.js'
+import { makeFilms } from './film.js'
+import { SCENES } from './scenes.js'
+import { readPicture, readSound } from './senses.js'
+
+const SENSES = { picture: readPicture, sound: readSound }
+
+/**
+ * The real agent, looking at a drawn scene. `perceive('picture' | 'sound', bytes)`
+ * shows it a PNG or plays it a WAV, and gives whether that held a setup message.
+ */
+export async function startPracticeCamera({ scene, ...options }) {
+  const folder = join(options.data, `scene-${SCENES[scene].backdrop}`)
+  const films = await makeFilms(SCENES[scene], folder)
+  const source = join(folder, 'playing.mp4')
+  let playing
+
+  // The agent starts a replaced file from its beginning, so the visitor comes soon after adding.
+  function play(film) {
+    if (film === playing) return
+    copyFileSync((playing = film), `${source}.new`)
+    renameSync(`${source}.new`, source)
+  }
+
+  play(films.calm)
+  const camera = await startCamera({
+    ...options,
+    source,
+    model: 'Practice camera',
+    wifi: 'none',
+    bluetooth: false,
+    onState: ({ binding }) => play(binding ? films.story : films.calm)
+  })
+
+  async function perceive(sense, bytes) {
+    const messages = await SENSES[sense](bytes)
+    if (messages.length === 0) return false
+    // Nobody can press a practice camera's setup button, so being addressed counts as that.
+    camera.beginPairing()
+    messages.forEach(camera.receive)
+    return true
+  }
+
+  return { ...camera, perceive }
+}
