@@ -1,8 +1,21 @@
 import accounts from './accounts/index.js'
 import cameras from './cameras/index.js'
 import diagnostics from './diagnostics/index.js'
+import firmware from './firmware/index.js'
+import live from './live/index.js'
+import groups from './groups/index.js'
 import pages from './http/pages.js'
 import pairings from './pairings/index.js'
+import shares from './shares/index.js'
 
 /** The server's resources. Each is a Fastify plugin. */
-export const modules = [pages, accounts, diagnostics, pairings, cameras]
+export const modules = [
+  pages,
+  accounts,
+  diagnostics,
+  pairings,
+  cameras,
+  groups,
+  shares,
+  live
+]

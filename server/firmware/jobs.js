@@ -1,0 +1,166 @@
+import { FIRMWARE_STALL_MS, isNewer, isUpdating, MESSAGES } from '#protocol'
+import { boundCamera } from '../devices/queries.js'
+import { HttpError } from '../http/errors.js'
+import { newId } from '../ids.js'
+import { latestRelease } from './releases.js'
+
+const STALLED = 'The camera made no progress for 10 minutes.'
+
+const present = ({ cameraId, release, state, progress, reason }) => ({
+  cameraId,
+  targetVersion: release.version,
+  state,
+  progress,
+  reason
+})
+
+export async function findJob(db, cameraId) {
+  const row = await db
+    .selectFrom('firmwareJobs')
+    .selectAll()
+    .where('cameraId', '=', cameraId)
+    .executeTakeFirst()
+  return row && { ...row, release: JSON.parse(row.release) }
+}
+
+/** Each camera's latest update. A job and the camera's `updating` flag always change together. */
+export function createJobs({ config, db, access, links, phones }) {
+  async function save(trx, job) {
+    const row = { ...job, release: JSON.stringify(job.release) }
+    await trx
+      .insertInto('firmwareJobs')
+      .values(row)
+      .onConflict((conflict) => conflict.column('cameraId').doUpdateSet(row))
+      .execute()
+    const camera = await trx
+      .updateTable('cameras')
+      .set({ updating: Number(isUpdating(job)) })
+      .where('id', '=', job.cameraId)
+      .returning('ownerId')
+      .executeTakeFirstOrThrow()
+    return camera.ownerId
+  }
+
+  /** Stores what `decide(trx, job)` returns, if anything, and tells the phones. */
+  async function change(cameraId, decide) {
+    const { before, job, ownerId } = await db
+      .transaction()
+      .execute(async (trx) => {
+        const before = await findJob(trx, cameraId)
+        const job = await decide(trx, before)
+        return { before, job, ownerId: job && (await save(trx, job)) }
+      })
+    if (!job) return null
+    phones.emit([ownerId], 'firmware', present(job))
+    if (isUpdating(job) !== isUpdating(before))
+      await phones.cameraChanged(cameraId, ['cameras', 'firmware'])
+    return job
+  }
+
+  const order = (serial, { id, release }) =>
+    links.emit(serial, 'update', { id, release })
+
+  return {
+    async status({ id: cameraId, serial }) {
+      const device = await db
+        .selectFrom('devices')
+        .select('report')
+        .where('serial', '=', serial)
+        .executeTakeFirstOrThrow()
+      const version = (links.reportOf(serial) ?? JSON.parse(device.report))
+        .firmwareVersion
+      const [job, release] = await Promise.all([
+        findJob(db, cameraId),
+        latestRelease(config)
+      ])
+      const behind = release && isNewer(release.version, version)
+      const telling = behind
+        ? job?.state === 'failed' && job.release.version === release.version
+        : job?.state === 'done' && job.release.version === version
+      if (isUpdating(job) || telling) return { version, job: present(job) }
+      return {
+        version,
+        job: behind
+          ? present({
+              cameraId,
+              release,
+              state: 'available',
+              progress: 0,
+              reason: null
+            })
+          : null
+      }
+    },
+
+    /** Starting an update that is under way changes nothing. */
+    async start(userId, { id: cameraId, serial }) {
+      const release = await latestRelease(config)
+      const job = await change(cameraId, async (trx, current) => {
+        await access.camera(userId, cameraId, { owner: true, trx })
+        if (isUpdating(current)) return null
+        const report = links.reportOf(serial)
+        if (!report) throw new HttpError(409, MESSAGES.cameraOffline)
+        if (!release || !isNewer(release.version, report.firmwareVersion))
+          throw new HttpError(409, 'This camera is up to date.')
+        return {
+          cameraId,
+          id: newId(),
+          release,
+          state: 'downloading',
+          progress: 0,
+          reason: null,
+          advancedAt: Date.now()
+        }
+      })
+      if (job) order(serial, job)
+      return present(job ?? (await findJob(db, cameraId)))
+    },
+
+    /** Reminds a camera that has restarted, or lost its link, of its job. */
+    async resume({ id, serial }) {
+      const job = await findJob(db, id)
+      if (isUpdating(job)) order(serial, job)
+    },
+
+    async advance({ id, state, progress, reason = null }, { serial }) {
+      const camera = await boundCamera(db, serial)
+      const job =
+        camera &&
+        (await change(camera.id, (_trx, current) => {
+          if (current?.id !== id || !isUpdating(current)) return null
+          // A download that begins again is no progress until it passes its former mark.
+          const advancedAt =
+            progress > current.progress ? Date.now() : current.advancedAt
+          return {
+            ...current,
+            state,
+            reason,
+            advancedAt,
+            progress: Math.max(progress, current.progress)
+          }
+        }))
+      return { wanted: Boolean(job) }
+    },
+
+    async failStalled() {
+      const limit = Date.now() - FIRMWARE_STALL_MS
+      const rows = await db
+        .selectFrom('firmwareJobs')
+        .select('cameraId')
+        .where('state', 'in', ['downloading', 'installing'])
+        .where('advancedAt', '<', limit)
+        .execute()
+      for (const { cameraId } of rows)
+        await change(
+          cameraId,
+          (_trx, job) =>
+            isUpdating(job) &&
+            job.advancedAt < limit && {
+              ...job,
+              state: 'failed',
+              reason: STALLED
+            }
+        )
+    }
+  }
+}
