@@ -112,9 +112,9 @@ export function refusalOf(arrangement, change) {
   const creates = type === 'createGroup'
   const namedGroups = [creates ? null : id, groupId, ...groupIds]
   if (!holdsAll(arrangement.groups, namedGroups.filter(Boolean)))
-    return { status: 404, message: 'This group was not found.' }
+    return { status: 404, message: 'There is no such group.' }
   if (!holdsAll(arrangement.cameras, cameraIds))
-    return { status: 404, message: 'This camera was not found.' }
+    return { status: 404, message: 'There is no such camera.' }
   const conflict = name && nameConflict(arrangement, { id, name })
   if (conflict) return { status: 409, message: conflict }
   const grows = creates && !hasGroup(arrangement, id)

@@ -2,6 +2,8 @@ const required = (column) => column.notNull()
 const key = (column) => column.primaryKey()
 const partOf = (parent) => (column) =>
   column.notNull().references(parent).onDelete('cascade')
+const index = (db, name, table, columns) =>
+  db.schema.createIndex(name).on(table).columns(columns).execute()
 
 export async function up(db) {
   await db.schema
@@ -12,7 +14,10 @@ export async function up(db) {
     .addColumn('icon', 'text', required)
     .addColumn('position', 'integer', required)
     .addColumn('snoozedUntil', 'bigint')
+    // The other person's group that this one came from, by invitation.
+    .addColumn('sourceId', 'text')
     .execute()
+  await index(db, 'groups_owner', 'groups', ['ownerId'])
 
   await db.schema
     .createTable('placements')
@@ -23,6 +28,17 @@ export async function up(db) {
     )
     .addColumn('position', 'integer', required)
     .addPrimaryKeyConstraint('placements_key', ['userId', 'cameraId'])
+    .execute()
+  await index(db, 'placements_camera', 'placements', ['cameraId'])
+  await index(db, 'placements_group', 'placements', ['groupId'])
+
+  // What a camera detected before its group's detection was turned off.
+  await db.schema
+    .createTable('pausedDetection')
+    .addColumn('cameraId', 'text', (column) =>
+      partOf('cameras.id')(key(column))
+    )
+    .addColumn('modes', 'text', required)
     .execute()
 
   await db.schema
@@ -36,15 +52,12 @@ export async function up(db) {
     )
     .addColumn('status', 'text', required)
     .addColumn('createdAt', 'bigint', required)
+    // The owner's group as it was when shared. It may since have been renamed or deleted.
+    .addColumn('groupId', 'text')
+    .addColumn('groupName', 'text')
+    .addColumn('groupIcon', 'text')
+    .addUniqueConstraint('shares_once', ['cameraId', 'inviteeHash'])
     .execute()
-  await db.schema
-    .createIndex('shares_camera')
-    .on('shares')
-    .column('cameraId')
-    .execute()
-  await db.schema
-    .createIndex('shares_invitee')
-    .on('shares')
-    .columns(['inviteeId', 'cameraId'])
-    .execute()
+  await index(db, 'shares_invitee', 'shares', ['inviteeId', 'cameraId'])
+  await index(db, 'shares_contact', 'shares', ['inviteeHash'])
 }
