@@ -1,9 +1,14 @@
+import Folders from 'lucide-react-native/icons/folders'
+import House from 'lucide-react-native/icons/house'
 import UserRound from 'lucide-react-native/icons/user-round'
 import Account from 'src/views/Account/Account'
 import Forgot from 'src/views/Auth/Forgot'
 import Register from 'src/views/Auth/Register'
 import SignIn from 'src/views/Auth/SignIn'
 import Verify from 'src/views/Auth/Verify'
+import Groups from 'src/views/Groups/Groups'
+import Home from 'src/views/Home/Home'
+import Sharing from 'src/views/Sharing/Sharing'
 
 /**
  * Every screen. `path` is its address under /app/ in a browser. `menu` lists it
@@ -11,6 +16,24 @@ import Verify from 'src/views/Auth/Verify'
  * The first screen for each state, signed in or out, is where that state begins.
  */
 export const routes = [
+  {
+    name: 'Home',
+    path: '',
+    view: Home,
+    menu: { icon: House, label: 'shell.home' }
+  },
+  {
+    name: 'Groups',
+    path: 'groups',
+    view: Groups,
+    menu: { icon: Folders, label: 'shell.groups' }
+  },
+  {
+    name: 'Sharing',
+    path: 'cameras/:cameraId/sharing',
+    view: Sharing,
+    ownerOnly: true
+  },
   {
     name: 'Account',
     path: 'account',

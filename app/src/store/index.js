@@ -2,13 +2,21 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { api } from 'src/api/api'
 import { keepInStep } from 'src/api/keepInStep'
 import { connection } from 'src/store/connection'
+import { pendingChanges } from 'src/store/pendingChanges'
 import { persist } from 'src/store/persistence'
 import { prefs } from 'src/store/prefs'
 import { session } from 'src/store/session'
 import { verification } from 'src/store/verification'
 import { whileSignedIn } from 'src/store/whileSignedIn'
 
-const reducer = combineSlices(api, connection, prefs, session, verification)
+const reducer = combineSlices(
+  api,
+  connection,
+  pendingChanges,
+  prefs,
+  session,
+  verification
+)
 
 export function createStore() {
   const store = configureStore({

@@ -14,6 +14,7 @@ const PHONE_DEFAULTS = {
 const USER_DEFAULTS = {
   lastTab: null,
   multiView: null,
+  privateCameraIds: [],
   wifiName: '',
   alertsSeenUntil: null,
   diagnostics: false

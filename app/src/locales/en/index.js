@@ -2,6 +2,10 @@ import auth from 'src/locales/en/auth'
 import common from 'src/locales/en/common'
 import detection from 'src/locales/en/detection'
 import events from 'src/locales/en/events'
+import groups from 'src/locales/en/groups'
+import home from 'src/locales/en/home'
+import multiView from 'src/locales/en/multiView'
+import sharing from 'src/locales/en/sharing'
 import shell from 'src/locales/en/shell'
 
 export default {
@@ -9,5 +13,9 @@ export default {
   common,
   detection,
   events,
+  groups,
+  home,
+  multiView,
+  sharing,
   shell
 }

@@ -1,0 +1,43 @@
+import { Text, VStack } from '@gluestack-ui/themed'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, ChoiceRow } from 'src/components'
+import { useArrangement } from 'src/components/Groups/useArrangement'
+
+const PAGE = 40
+
+/** All the user's cameras as checkboxes, each with the group that it is in now. */
+export function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
+  const { t } = useTranslation()
+  const { cameras, groups } = useArrangement()
+  const [shown, setShown] = useState(PAGE)
+  const groupName = ({ groupId }) =>
+    groups.find(({ id }) => id === groupId)?.name ?? t('groups.noGroup')
+  return (
+    <>
+      <Text size="sm" color="$muted" px="$4" pb="$2">
+        {hint}
+      </Text>
+      {cameras.slice(0, shown).map((camera) => (
+        <ChoiceRow
+          key={camera.id}
+          multiple
+          title={camera.name}
+          description={groupName(camera)}
+          checked={isChecked(camera)}
+          onPress={() => onToggle(camera)}
+        />
+      ))}
+      <VStack p="$4" space="sm">
+        {shown < cameras.length && (
+          <Button
+            variant="outline"
+            label={t('groups.showMore')}
+            onPress={() => setShown(shown + PAGE)}
+          />
+        )}
+        <Button label={t('common.done')} onPress={onDone} />
+      </VStack>
+    </>
+  )
+}

@@ -1,0 +1,82 @@
+import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { useFormikContext } from 'formik'
+import { GROUP_ICONS, groupNamed } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton, TextField } from 'src/components'
+import { groupIcon } from 'src/components/Groups/groupIcons'
+import { useArrangement } from 'src/components/Groups/useArrangement'
+
+const USUAL_ROOMS = [
+  'door',
+  'sofa',
+  'garden',
+  'garage',
+  'kitchen',
+  'bed',
+  'baby',
+  'office'
+]
+const MOST_SUGGESTIONS = 4
+
+function Suggestions({ groupId }) {
+  const { t } = useTranslation()
+  const { setValues } = useFormikContext()
+  const arrangement = useArrangement()
+  const isFree = ({ name }) =>
+    (groupNamed(arrangement, name)?.id ?? groupId) === groupId
+  const rooms = USUAL_ROOMS.map((icon) => ({
+    icon,
+    name: t(`groups.icons.${icon}`)
+  })).filter(isFree)
+  return (
+    <HStack
+      role="group"
+      aria-label={t('groups.suggestions')}
+      flexWrap="wrap"
+      gap="$2"
+    >
+      {rooms.slice(0, MOST_SUGGESTIONS).map((room) => (
+        <Button
+          key={room.icon}
+          variant="outline"
+          pill
+          label={room.name}
+          onPress={() => setValues(room)}
+        />
+      ))}
+    </HStack>
+  )
+}
+
+/** A group's name and icon, inside a form. */
+export function GroupFields({ groupId, suggest }) {
+  const { t } = useTranslation()
+  const { values, setFieldValue } = useFormikContext()
+  return (
+    <VStack space="md">
+      <TextField
+        name="name"
+        label={t('groups.name')}
+        helper={t('groups.nameHelp')}
+        autoCapitalize="sentences"
+      />
+      {suggest && <Suggestions groupId={groupId} />}
+      <VStack space="xs" role="group" aria-label={t('groups.icon')}>
+        <Text size="sm" bold>
+          {t('groups.icon')}
+        </Text>
+        <HStack flexWrap="wrap">
+          {GROUP_ICONS.map((icon) => (
+            <IconButton
+              key={icon}
+              icon={groupIcon(icon)}
+              label={t('groups.iconNamed', { name: t(`groups.icons.${icon}`) })}
+              selected={values.icon === icon}
+              onPress={() => setFieldValue('icon', icon)}
+            />
+          ))}
+        </HStack>
+      </VStack>
+    </VStack>
+  )
+}

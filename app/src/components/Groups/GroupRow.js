@@ -1,0 +1,107 @@
+import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button, Icon, Menu, Touchable } from 'src/components'
+import { groupIcon } from 'src/components/Groups/groupIcons'
+import { formatSnoozeEnd, useSnoozed } from 'src/components/Groups/snooze'
+import { OnlineDot } from 'src/components/Home/OnlineDot'
+import { ShareOffers } from 'src/components/Sharing/ShareOffers'
+import { useOnline } from 'src/store/connection'
+
+function Members({ group, members, actions, onReorder }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  return (
+    <VStack px="$4" pb="$4" space="md">
+      {members.length > 0 && (
+        <VStack
+          role="list"
+          aria-label={t('groups.membersOf', group)}
+          space="sm"
+        >
+          {members.map((camera) => (
+            <HStack
+              key={camera.id}
+              role="listitem"
+              alignItems="center"
+              gap="$5"
+              pl="$1.5"
+            >
+              <OnlineDot online={camera.online} />
+              <Text flex={1}>{camera.name}</Text>
+            </HStack>
+          ))}
+        </VStack>
+      )}
+      <ShareOffers group={group} />
+      <HStack flexWrap="wrap" gap="$2">
+        <Button variant="outline" {...actions.members} />
+        {members.length > 1 && (
+          <Button
+            variant="outline"
+            icon={ArrowUpDown}
+            label={t('groups.order.cameras')}
+            disabled={!online}
+            onPress={onReorder}
+          />
+        )}
+      </HStack>
+    </VStack>
+  )
+}
+
+/** A group on the Groups screen; it opens to show its members. */
+export function GroupRow(props) {
+  const { group, members, expanded, actionsFor, onToggle, onReorder } = props
+  const { t } = useTranslation()
+  const snoozed = useSnoozed(group)
+  const actions = actionsFor(group, snoozed)
+  const summary = [
+    t('groups.cameraCount', { count: members.length }),
+    snoozed &&
+      t('groups.snooze.until', { time: formatSnoozeEnd(group.snoozedUntil) })
+  ]
+  return (
+    <VStack bg="$card" borderBottomWidth={1} borderColor="$border">
+      <HStack alignItems="center" pr="$2">
+        <Touchable
+          style={styles.head}
+          aria-expanded={expanded}
+          onPress={onToggle}
+        >
+          <Icon as={groupIcon(group.icon)} />
+          <VStack flex={1}>
+            <Text bold color="$heading">
+              {group.name}
+            </Text>
+            <Text size="sm" color="$muted">
+              {summary.filter(Boolean).join(' · ')}
+            </Text>
+          </VStack>
+          <Icon as={expanded ? ChevronUp : ChevronDown} color="muted" />
+        </Touchable>
+        <Menu
+          label={t('groups.menu', group)}
+          title={group.name}
+          items={Object.values(actions)}
+        />
+      </HStack>
+      {expanded && <Members {...{ group, members, actions, onReorder }} />}
+    </VStack>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingVertical: 12,
+    paddingLeft: 16,
+    paddingRight: 8
+  }
+})

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next'
+import { Button, Note } from 'src/components'
+import { formatSnoozeEnd } from 'src/components/Groups/snooze'
+import { useArrange } from 'src/components/Groups/useArrangement'
+import { useOnline } from 'src/store/connection'
+
+export function SnoozeNote({ group }) {
+  const { t } = useTranslation()
+  const arrange = useArrange()
+  const online = useOnline()
+  const end = () =>
+    arrange({ type: 'editGroup', id: group.id, snoozedUntil: null })
+  return (
+    <Note
+      tone="warning"
+      title={t('groups.snooze.until', {
+        time: formatSnoozeEnd(group.snoozedUntil)
+      })}
+      action={
+        <Button
+          variant="outline"
+          label={t('groups.snooze.end')}
+          disabled={!online}
+          onPress={end}
+        />
+      }
+    >
+      {t('groups.snooze.meanwhile')}
+    </Note>
+  )
+}

@@ -1,0 +1,90 @@
+import Clock from 'lucide-react-native/icons/clock'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Sunrise from 'lucide-react-native/icons/sunrise'
+import { Text, VStack } from '@gluestack-ui/themed'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Dialog, Note, Row, Sheet } from 'src/components'
+import {
+  formatSnoozeEnd,
+  inAnHour,
+  momentOf,
+  nextMorning
+} from 'src/components/Groups/snooze'
+import { useArrange } from 'src/components/Groups/useArrangement'
+import { clockOf, dayOf } from 'src/dates'
+import DateTimeField from 'src/platform/DateTimeField'
+
+function ChosenTime({ onChoose }) {
+  const { t } = useTranslation()
+  const [day, setDay] = useState(() => dayOf(inAnHour(new Date())))
+  const [clock, setClock] = useState(() => clockOf(inAnHour(new Date())))
+  const end = momentOf(day, clock)
+  const past = end <= new Date()
+  return (
+    <VStack space="lg">
+      <DateTimeField
+        label={t('groups.snooze.day')}
+        mode="date"
+        value={day}
+        onChange={setDay}
+      />
+      <DateTimeField
+        label={t('groups.snooze.time')}
+        mode="time"
+        value={clock}
+        onChange={setClock}
+      />
+      {past && <Note tone="error">{t('groups.snooze.past')}</Note>}
+      <Button
+        label={t('groups.snooze.start')}
+        disabled={past}
+        onPress={() => onChoose(end)}
+      />
+    </VStack>
+  )
+}
+
+export function SnoozeSheet({ group, onClose }) {
+  const { t } = useTranslation()
+  const arrange = useArrange()
+  const [choosing, setChoosing] = useState(false)
+  const title = t('groups.snooze.title', { name: group.name })
+  function snoozeUntil(end) {
+    onClose()
+    arrange({
+      type: 'editGroup',
+      id: group.id,
+      snoozedUntil: end.toISOString()
+    })
+  }
+  const preset = (name, icon, endFrom) => (
+    <Row
+      title={t(`groups.snooze.${name}`)}
+      icon={icon}
+      value={formatSnoozeEnd(endFrom(new Date()))}
+      onPress={() => snoozeUntil(endFrom(new Date()))}
+    />
+  )
+
+  if (choosing)
+    return (
+      <Dialog open title={title} onClose={onClose}>
+        <ChosenTime onChoose={snoozeUntil} />
+      </Dialog>
+    )
+  return (
+    <Sheet open title={title} onClose={onClose}>
+      <Text size="sm" color="$muted" px="$4" pb="$2">
+        {t('groups.snooze.meanwhile')}
+      </Text>
+      {preset('hour', Hourglass, inAnHour)}
+      {preset('morning', Sunrise, nextMorning)}
+      <Row
+        title={t('groups.snooze.chosen')}
+        icon={Clock}
+        onPress={() => setChoosing(true)}
+      />
+    </Sheet>
+  )
+}

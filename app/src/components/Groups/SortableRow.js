@@ -1,0 +1,58 @@
+import { HStack, Text } from '@gluestack-ui/themed'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import GripVertical from 'lucide-react-native/icons/grip-vertical'
+import { memo, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { Icon, IconButton } from 'src/components'
+
+/** A row that moves by its handle, or by two buttons for keyboards and screen readers. */
+export const SortableRow = memo(function SortableRow(props) {
+  const { id, name, icon, index, last, height, gestureFor, onMove } = props
+  const { t } = useTranslation()
+  const gesture = useMemo(() => gestureFor(id, index), [gestureFor, id, index])
+  return (
+    <HStack
+      bg="$card"
+      borderBottomWidth={1}
+      borderColor="$border"
+      alignItems="center"
+      pr="$2"
+      style={{ height }}
+    >
+      <GestureDetector gesture={gesture}>
+        <View testID={`handle-${name}`} style={styles.handle} aria-hidden>
+          <Icon as={GripVertical} color="muted" />
+        </View>
+      </GestureDetector>
+      {icon && <Icon as={icon} />}
+      <Text flex={1} px="$2" bold numberOfLines={2}>
+        {name}
+      </Text>
+      <IconButton
+        icon={ArrowUp}
+        label={t('groups.order.up', { name })}
+        disabled={index === 0}
+        onPress={() => onMove(id, index - 1)}
+      />
+      <IconButton
+        icon={ArrowDown}
+        label={t('groups.order.down', { name })}
+        disabled={last}
+        onPress={() => onMove(id, index + 1)}
+      />
+    </HStack>
+  )
+})
+
+const styles = StyleSheet.create({
+  handle: {
+    width: 48,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer'
+  }
+})

@@ -1,0 +1,44 @@
+import { isSnoozed } from 'protocol'
+import { useEffect, useState } from 'react'
+import { addDays, dayOf } from 'src/dates'
+
+const HOUR = 3_600_000
+const MORNING = '07:00'
+
+/** When this phone's clock shows `clock` (HH:mm) on `day` (YYYY-MM-DD). */
+export const momentOf = (day, clock) => new Date(`${day}T${clock}:00`)
+
+export const inAnHour = (now) => new Date(now.getTime() + HOUR)
+
+export function nextMorning(now) {
+  const today = momentOf(dayOf(now), MORNING)
+  return today > now ? today : momentOf(addDays(dayOf(now), 1), MORNING)
+}
+
+/** "7:00 AM" today, "Thu 7:00 AM" on another day, and the date too beyond this week. */
+export function formatSnoozeEnd(end, now = new Date()) {
+  const date = new Date(end)
+  const today = dayOf(date) === dayOf(now)
+  const far = date - now > 6 * 24 * HOUR
+  return date.toLocaleString(undefined, {
+    ...(!today && { weekday: 'short' }),
+    ...(far && { day: 'numeric', month: 'short' }),
+    hour: 'numeric',
+    minute: '2-digit'
+  })
+}
+
+/** Whether the group is snoozed. It turns false by itself, with no word from the server. */
+export function useSnoozed(group) {
+  const [wakeUps, setWakeUps] = useState(0)
+  const snoozed = Boolean(group) && isSnoozed(group, Date.now())
+  const until = snoozed ? group.snoozedUntil : null
+  useEffect(() => {
+    if (!until) return undefined
+    // A timer cannot wait for weeks, so a long snooze is checked every hour.
+    const wait = Math.min(Date.parse(until) - Date.now(), HOUR)
+    const timer = setTimeout(() => setWakeUps(wakeUps + 1), wait)
+    return () => clearTimeout(timer)
+  }, [until, wakeUps])
+  return snoozed
+}

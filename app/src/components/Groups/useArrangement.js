@@ -1,0 +1,36 @@
+import { useCallback } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { useCamerasQuery } from 'src/api/cameras'
+import { arrange, selectArrangement, useGroupsQuery } from 'src/api/groups'
+import { showError } from 'src/toasts'
+
+export const useArrangement = () => useSelector(selectArrangement)
+
+/** The arrangement as one query result, for `QueryState`. */
+export function useArrangementQuery() {
+  const queries = [useCamerasQuery(), useGroupsQuery()]
+  const data = useArrangement()
+  return {
+    ...(queries.find((query) => !query.data) ?? queries[0]),
+    data,
+    currentData: data,
+    refetch: () => Promise.all(queries.map((query) => query.refetch()))
+  }
+}
+
+/** Gives a function that makes a change, says why if it is refused, and resolves to whether it was saved. */
+export function useArrange() {
+  const dispatch = useDispatch()
+  return useCallback(
+    async (change) => {
+      try {
+        await dispatch(arrange(change))
+        return true
+      } catch (error) {
+        showError(error)
+        return false
+      }
+    },
+    [dispatch]
+  )
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native'
+import { useDeferredValue, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
+import { useGroupActions } from 'src/components/Groups/useGroupActions'
+import { AddCameraButton } from 'src/components/Home/AddCameraButton'
+import { CameraMenu } from 'src/components/Home/CameraMenu'
+import { MoveSheet } from 'src/components/Home/MoveSheet'
+import { SelectionBar } from 'src/components/Home/SelectionBar'
+import { TabPager } from 'src/components/Home/TabPager'
+import { ALL, searchCameras, tabsOf } from 'src/components/Home/tabs'
+import { TabScene } from 'src/components/Home/TabScene'
+import { TabStrip } from 'src/components/Home/TabStrip'
+import { Toolbar } from 'src/components/Home/Toolbar'
+import { useOpenTab } from 'src/components/Home/useOpenTab'
+import { toggled } from 'src/components/Groups/toggled'
+import { useOnline } from 'src/store/connection'
+import { useWide } from 'src/theme'
+
+/** Home for someone who has cameras: the tabs, their toolbar and the cards. */
+export function CameraBrowser({ arrangement }) {
+  const navigation = useNavigation()
+  const online = useOnline()
+  const wide = useWide()
+  const tabs = useMemo(() => tabsOf(arrangement), [arrangement])
+  const groupNames = useMemo(
+    () => new Map(arrangement.groups.map(({ id, name }) => [id, name])),
+    [arrangement.groups]
+  )
+  const [index, openTab] = useOpenTab(tabs)
+  const { actionsFor, dialog, openDialog } = useGroupActions()
+  const [typed, setTyped] = useState('')
+  const search = useDeferredValue(typed)
+  const [ordering, setOrdering] = useState(false)
+  const [picked, setPicked] = useState(null)
+  const [menuId, setMenuId] = useState(null)
+  const [menuOpen, setMenuOpen] = useState(false)
+  const [moving, setMoving] = useState(false)
+  const selection = online ? picked : null
+  const selecting = selection !== null
+
+  const handlers = useMemo(
+    () => ({
+      onPress: ({ id }) =>
+        selecting
+          ? setPicked((ids) => toggled(ids, id))
+          : navigation.navigate('Live', { cameraId: id }),
+      onMenu: ({ id }) => {
+        setMenuId(id)
+        setMenuOpen(true)
+      },
+      onAlerts: ({ id }) => navigation.navigate('Events', { cameraId: id }),
+      onFill: ({ id }) => openDialog({ name: 'members', id }),
+      onSearchAll: () => openTab(ALL)
+    }),
+    [selecting, navigation, openDialog, openTab]
+  )
+
+  const tab = tabs[index]
+  const subjectIds = selection ?? [menuId]
+  const subjects = arrangement.cameras.filter(({ id }) =>
+    subjectIds.includes(id)
+  )
+  const selectShown = () => {
+    const shown = searchCameras(tab.cameras, search).map(({ id }) => id)
+    setPicked([...new Set([...selection, ...shown])])
+  }
+
+  if (ordering && online)
+    return (
+      <CameraOrderPanel
+        cameras={tab.cameras}
+        onDone={() => setOrdering(false)}
+      />
+    )
+  return (
+    <View style={styles.fill}>
+      <TabStrip tabs={tabs} index={index} onSelect={openTab} />
+      {selecting ? (
+        <SelectionBar
+          count={subjects.length}
+          onSelectAll={selectShown}
+          onMove={() => setMoving(true)}
+          onCancel={() => setPicked(null)}
+        />
+      ) : (
+        <Toolbar
+          tab={tab}
+          search={typed}
+          onSearch={setTyped}
+          actionsFor={actionsFor}
+          onSelectMany={() => setPicked([])}
+          onReorder={() => setOrdering(true)}
+        />
+      )}
+      <TabPager
+        tabs={tabs}
+        index={index}
+        onSelect={openTab}
+        renderTab={(shown, width) => (
+          <TabScene
+            {...{ width, search, selection, handlers }}
+            tab={shown}
+            groupNames={shown.key === ALL ? groupNames : undefined}
+          />
+        )}
+      />
+      {!wide && !selecting && (
+        <View style={styles.floating}>
+          <AddCameraButton pill groupId={tab.group?.id} />
+        </View>
+      )}
+      {!selecting && subjects[0] && (
+        <CameraMenu
+          open={menuOpen}
+          camera={subjects[0]}
+          onMove={() => setMoving(true)}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+      <MoveSheet
+        open={moving}
+        cameras={subjects}
+        onMoved={() => setPicked(null)}
+        onClose={() => setMoving(false)}
+      />
+      {dialog}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floating: { position: 'absolute', right: 16, bottom: 16 }
+})

@@ -1,0 +1,103 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check-big'
+import Users from 'lucide-react-native/icons/users'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, Text, View } from 'react-native'
+import { Badge, Icon, IconButton, Touchable } from 'src/components'
+import { CameraPicture } from 'src/components/Home/CameraPicture'
+import { CameraStatus } from 'src/components/Home/CameraStatus'
+import { OnlineDot } from 'src/components/Home/OnlineDot'
+import { useColors } from 'src/theme'
+
+/**
+ * `selected` is undefined unless cameras are being selected. Plain views keep a
+ * tab of cards quick to draw.
+ */
+export const CameraCard = memo(function CameraCard(props) {
+  const { camera, groupName, selected, inset, onPress, onMenu, onAlerts } =
+    props
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { name, unseenAlerts: count } = camera
+  const selecting = selected !== undefined
+  const paint = {
+    backgroundColor: colors.card,
+    borderColor: selected ? colors.tab : colors.border
+  }
+  return (
+    <View
+      testID="camera-card"
+      style={[styles.card, inset && styles.inset, paint]}
+    >
+      <Touchable
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        onPress={() => onPress(camera)}
+      >
+        <CameraPicture camera={camera} />
+        <View style={styles.caption}>
+          <View style={styles.title}>
+            <OnlineDot online={camera.online} />
+            <Text
+              testID="camera-name"
+              numberOfLines={1}
+              style={[styles.name, { color: colors.heading }]}
+            >
+              {name}
+            </Text>
+          </View>
+          <CameraStatus camera={camera} />
+        </View>
+        <View style={styles.badges}>
+          {camera.shared && <Badge label={t('home.shared')} icon={Users} />}
+          {groupName && <Badge label={groupName} />}
+        </View>
+        {selecting && (
+          <View style={[styles.corner, styles.tick]}>
+            <Icon as={selected ? SquareCheck : Square} size={24} />
+          </View>
+        )}
+      </Touchable>
+      {!selecting && count > 0 && (
+        <Touchable
+          aria-label={t('home.newAlertsOn', { count, name })}
+          style={styles.alerts}
+          onPress={() => onAlerts(camera)}
+        >
+          <Badge tone="error" label={t('home.newAlerts', { count })} />
+        </Touchable>
+      )}
+      {!selecting && (
+        <View style={styles.corner}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('home.cameraMenu', { name })}
+            onPress={() => onMenu(camera)}
+          />
+        </View>
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { flex: 1, overflow: 'hidden', borderBottomWidth: 1 },
+  inset: { borderRadius: 6, borderWidth: 1 },
+  caption: { paddingVertical: 10, paddingLeft: 16, paddingRight: 56, gap: 2 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexShrink: 1, fontSize: 16, fontWeight: 'bold' },
+  badges: {
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    right: 96,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6
+  },
+  alerts: { position: 'absolute', top: 0, right: 0, padding: 10 },
+  corner: { position: 'absolute', right: 6, bottom: 8 },
+  tick: { padding: 10 }
+})

@@ -1,0 +1,39 @@
+import { FlatList, StyleSheet, View } from 'react-native'
+
+const NARROWEST_CARD = 290
+const GAP = 12
+
+/** One column from edge to edge on a phone, and inset columns where more fit. */
+export function CameraGrid({ cameras, width, header, empty, renderCard }) {
+  const columns = Math.max(1, Math.floor((width - 32) / NARROWEST_CARD))
+  const inset = columns > 1
+  const cell = inset
+    ? { width: `${100 / columns}%`, padding: GAP / 2 }
+    : styles.fullCell
+  return (
+    <FlatList
+      key={columns}
+      data={cameras}
+      numColumns={columns}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      columnWrapperStyle={inset ? styles.row : undefined}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) => (
+        <View style={cell}>{renderCard(item, inset)}</View>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // The last card can scroll clear of the floating Add button.
+  content: { paddingBottom: 88 },
+  row: { paddingHorizontal: 16 - GAP / 2 },
+  fullCell: { paddingBottom: 8 }
+})

@@ -1,0 +1,95 @@
+import BellOff from 'lucide-react-native/icons/bell-off'
+import VideoOff from 'lucide-react-native/icons/video-off'
+import { memo, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, Text, View } from 'react-native'
+import { Icon, Touchable } from 'src/components'
+import { groupIcon } from 'src/components/Groups/groupIcons'
+import { useSnoozed } from 'src/components/Groups/snooze'
+import { tabName } from 'src/components/Home/tabs'
+import { useColors } from 'src/theme'
+
+export const GroupTab = memo(function GroupTab({
+  tab,
+  open,
+  onSelect,
+  onShown
+}) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const ref = useRef(null)
+  const { group, offline, unseen } = tab
+  const snoozed = useSnoozed(group)
+  useEffect(() => {
+    if (open) onShown(ref.current)
+  }, [open, onShown])
+
+  const name = tabName(tab, t)
+  const spoken = [
+    name,
+    offline > 0 && t('home.offlineCount', { count: offline }),
+    unseen > 0 && t('home.unseenCount', { count: unseen }),
+    snoozed && t('home.snoozed')
+  ]
+  const color = open ? 'heading' : 'text'
+  return (
+    <Touchable
+      ref={ref}
+      role="tab"
+      aria-selected={open}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      tabIndex={open ? 0 : -1}
+      style={[styles.tab, { borderColor: open ? colors.tab : 'transparent' }]}
+      onPress={() => onSelect(tab.key)}
+    >
+      {group && <Icon as={groupIcon(group.icon)} size={16} color={color} />}
+      <Text
+        style={[styles.name, open && styles.bold, { color: colors[color] }]}
+      >
+        {name}
+      </Text>
+      {snoozed && <Icon as={BellOff} size={14} color="warning" />}
+      {offline > 0 && (
+        <View style={[styles.pill, { backgroundColor: colors.badge }]}>
+          <Icon as={VideoOff} size={12} color="heading" />
+          <Text style={[styles.count, { color: colors.heading }]}>
+            {offline}
+          </Text>
+        </View>
+      )}
+      {unseen > 0 && (
+        <View style={[styles.pill, { backgroundColor: colors.error }]}>
+          <Text style={[styles.count, { color: colors.card }]}>
+            {unseen > 99 ? '99+' : unseen}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  tab: {
+    minHeight: 48,
+    minWidth: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingTop: 3,
+    borderBottomWidth: 3
+  },
+  name: { fontSize: 14 },
+  bold: { fontWeight: 'bold' },
+  pill: {
+    minWidth: 18,
+    minHeight: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 5,
+    borderRadius: 9
+  },
+  count: { fontSize: 11, fontWeight: 'bold' }
+})

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native'
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Search from 'lucide-react-native/icons/search'
+import SquareCheck from 'lucide-react-native/icons/square-check-big'
+import X from 'lucide-react-native/icons/x'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button, IconButton, Input, Menu } from 'src/components'
+import { useSnoozed } from 'src/components/Groups/snooze'
+import { AddCameraButton } from 'src/components/Home/AddCameraButton'
+import { tabName } from 'src/components/Home/tabs'
+import { useOnline } from 'src/store/connection'
+import { useWide } from 'src/theme'
+
+export function Toolbar(props) {
+  const { tab, search, onSearch, actionsFor, onSelectMany, onReorder } = props
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const online = useOnline()
+  const wide = useWide()
+  const { group, cameras } = tab
+  const snoozed = useSnoozed(group)
+  const actions = group ? actionsFor(group, snoozed) : {}
+  const name = tabName(tab, t)
+
+  const multiView = {
+    icon: LayoutGrid,
+    label: t('multiView.title'),
+    disabled: !online,
+    onPress: () =>
+      navigation.navigate(
+        'MultiView',
+        group ? { groupId: group.id } : undefined
+      )
+  }
+  const items = [
+    cameras.length > 0 && {
+      icon: SquareCheck,
+      label: t('home.selectMany'),
+      disabled: !online,
+      onPress: onSelectMany
+    },
+    cameras.length > 1 && {
+      icon: ArrowUpDown,
+      label: t('groups.order.cameras'),
+      disabled: !online,
+      onPress: onReorder
+    },
+    ...Object.values(actions)
+  ]
+  return (
+    <View style={styles.bar}>
+      <View style={styles.searchRoom}>
+        <View style={styles.search}>
+          <Input
+            label={t('home.search')}
+            hideLabel
+            placeholder={t('home.searchHint')}
+            icon={Search}
+            value={search}
+            onChangeText={onSearch}
+            autoCorrect={false}
+            returnKeyType="search"
+            trailing={
+              search !== '' && (
+                <IconButton
+                  icon={X}
+                  label={t('home.clearSearch')}
+                  onPress={() => onSearch('')}
+                />
+              )
+            }
+          />
+        </View>
+      </View>
+      {actions.snooze && <IconButton {...actions.snooze} />}
+      {wide ? (
+        <View style={styles.buttons}>
+          <Button variant="outline" {...multiView} />
+          <AddCameraButton groupId={group?.id} />
+        </View>
+      ) : (
+        <IconButton {...multiView} />
+      )}
+      <Menu label={t('groups.menu', { name })} title={name} items={items} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    paddingLeft: 16,
+    paddingRight: 6
+  },
+  searchRoom: { flex: 1, paddingRight: 8 },
+  search: { maxWidth: 360 },
+  buttons: { flexDirection: 'row', gap: 8, paddingHorizontal: 8 }
+})

@@ -1,0 +1,46 @@
+import { foldName } from 'protocol'
+
+export const ALL = 'all'
+export const NO_GROUP = 'none'
+
+const tab = (key, cameras, group = null) => ({
+  key,
+  group,
+  cameras,
+  offline: cameras.filter(({ online }) => !online).length,
+  unseen: cameras.reduce((sum, { unseenAlerts }) => sum + unseenAlerts, 0)
+})
+
+/** "All", the groups in order, then "No group" when it would differ from "All" and hold something. */
+export function tabsOf({ groups, cameras }) {
+  const members = new Map(groups.map(({ id }) => [id, []]))
+  const loose = []
+  for (const camera of cameras)
+    (members.get(camera.groupId) ?? loose).push(camera)
+  const tabs = [
+    tab(ALL, cameras),
+    ...groups.map((group) => tab(group.id, members.get(group.id), group))
+  ]
+  if (loose.length > 0 && loose.length < cameras.length)
+    tabs.push(tab(NO_GROUP, loose))
+  return tabs
+}
+
+// Accents are left out, since people leave them out when they search.
+const searchable = (text) =>
+  foldName(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+
+/** The cameras whose names hold every word of `text`. */
+export function searchCameras(cameras, text) {
+  const words = searchable(text).split(' ')
+  return cameras.filter((camera) => {
+    const name = searchable(camera.name)
+    return words.every((word) => name.includes(word))
+  })
+}
+
+export const tabName = ({ key, group }, t) =>
+  group?.name ?? t(key === ALL ? 'home.all' : 'groups.noGroup')

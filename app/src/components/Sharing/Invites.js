@@ -1,0 +1,49 @@
+import { HStack } from '@gluestack-ui/themed'
+import { useTranslation } from 'react-i18next'
+import { useAnswerInviteMutation, useInvitesQuery } from 'src/api/shares'
+import { Button, Note } from 'src/components'
+import { useOnline } from 'src/store/connection'
+import { showError } from 'src/toasts'
+
+function InviteNote({ invite }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const [send, { isLoading, isSuccess, originalArgs }] =
+    useAnswerInviteMutation()
+  const { id, ownerName, groupName, cameras } = invite
+  const names = cameras.map(({ name }) => name).join(', ')
+  const busy = isLoading || isSuccess
+  const button = (answer, variant) => (
+    <Button
+      variant={variant}
+      label={t(`sharing.${answer}`)}
+      loading={busy && originalArgs.answer === answer}
+      disabled={busy || !online}
+      onPress={() => send({ id, answer }).unwrap().catch(showError)}
+    />
+  )
+  return (
+    <Note
+      tone="info"
+      title={t(groupName ? 'sharing.groupInvite' : 'sharing.cameraInvite', {
+        owner: ownerName,
+        name: groupName ?? names
+      })}
+      action={
+        <HStack gap="$2">
+          {button('accept', 'primary')}
+          {button('decline', 'outline')}
+        </HStack>
+      }
+    >
+      {t(groupName ? 'sharing.groupInviteHelp' : 'sharing.inviteHelp', {
+        names
+      })}
+    </Note>
+  )
+}
+
+export function Invites() {
+  const { data: invites = [] } = useInvitesQuery()
+  return invites.map((invite) => <InviteNote key={invite.id} invite={invite} />)
+}

@@ -1,0 +1,62 @@
+import Users from 'lucide-react-native/icons/users'
+import { isLiveShare } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useRevokeShareMutation } from 'src/api/shares'
+import { Button, ConfirmDialog, EmptyState, Row } from 'src/components'
+import { useOnline } from 'src/store/connection'
+
+export function ShareList({ camera, shares }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const [revoke] = useRevokeShareMutation()
+  const [revoking, setRevoking] = useState(null)
+  const listed = shares.filter(
+    ({ cameraId, status }) => cameraId === camera.id && status !== 'revoked'
+  )
+  if (!listed.length)
+    return (
+      <EmptyState
+        icon={Users}
+        title={t('sharing.nobody')}
+        description={t('sharing.nobodyHelp')}
+      />
+    )
+  return (
+    <>
+      {listed.map((share) => (
+        <Row
+          key={share.id}
+          title={share.inviteeContact}
+          description={t(`sharing.status.${share.status}`)}
+          trailing={
+            <Button
+              variant="outline"
+              label={t(
+                isLiveShare(share) ? 'sharing.revoke' : 'sharing.remove'
+              )}
+              disabled={!online}
+              onPress={() => setRevoking(share)}
+            />
+          }
+        />
+      ))}
+      {revoking && (
+        <ConfirmDialog
+          open
+          danger
+          title={t(`sharing.revokeTitle.${revoking.status}`)}
+          message={t(`sharing.revokeMessage.${revoking.status}`, {
+            contact: revoking.inviteeContact,
+            name: camera.name
+          })}
+          confirmLabel={t(
+            isLiveShare(revoking) ? 'sharing.revoke' : 'sharing.remove'
+          )}
+          onConfirm={() => revoke(revoking.id).unwrap()}
+          onClose={() => setRevoking(null)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,15 @@
+export default {
+  title: 'Multi-View',
+  show: 'Cameras to show',
+  all: 'All cameras',
+  byHand: 'Chosen by hand',
+  choose: 'Choose cameras',
+  chooseHelp: 'Four cameras play at a time. More come in pages.',
+  empty: 'No cameras to show',
+  emptyHelp: 'Pick a group that has cameras, or choose some by hand.',
+  open: 'Open {{name}}',
+  page: 'Page {{page}} of {{pages}}',
+  previous: 'Previous page',
+  next: 'Next page',
+  phoneOffline: 'Live video needs a connection'
+}
