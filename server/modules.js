@@ -15,6 +15,7 @@ export const modules = [
   diagnostics,
   pairings,
   cameras,
+  firmware,
   groups,
   shares,
   live

@@ -1,0 +1,43 @@
+import { FirmwareJob, FirmwareStatus } from 'protocol'
+import { useDispatch } from 'react-redux'
+import { api } from 'src/api/api'
+import { useSocketEvent } from 'src/api/socket'
+
+const firmwareApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    firmware: build.query({
+      query: (cameraId) => ({ url: `/cameras/${cameraId}/firmware` }),
+      responseSchema: FirmwareStatus,
+      providesTags: ['firmware']
+    }),
+    startUpdate: build.mutation({
+      query: (cameraId) => ({
+        url: `/cameras/${cameraId}/firmware`,
+        method: 'POST'
+      }),
+      responseSchema: FirmwareJob,
+      invalidatesTags: ['firmware', 'cameras']
+    })
+  })
+})
+
+export const { useStartUpdateMutation } = firmwareApi
+
+/** A camera's version and update, with progress from the socket. */
+export function useFirmware(cameraId) {
+  const dispatch = useDispatch()
+  useSocketEvent('firmware', (message) => {
+    const job = FirmwareJob.safeParse(message).data
+    if (job?.cameraId !== cameraId) return
+    dispatch(
+      firmwareApi.util.updateQueryData('firmware', cameraId, (status) => ({
+        ...status,
+        job
+      }))
+    )
+  })
+  // Nothing announces a newly published release, so each visit asks.
+  return firmwareApi.useFirmwareQuery(cameraId, {
+    refetchOnMountOrArgChange: true
+  })
+}

@@ -1,0 +1,89 @@
+import { Box, Text } from '@gluestack-ui/themed'
+import Cpu from 'lucide-react-native/icons/cpu'
+import { isUpdating } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { messageOf } from 'src/api/errors'
+import { useFirmware, useStartUpdateMutation } from 'src/api/firmware'
+import { Button, Note, Row } from 'src/components'
+import { useOnline } from 'src/store/connection'
+import { showError } from 'src/toasts'
+
+function ProgressBar({ label, percent }) {
+  return (
+    <Box
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      h="$2"
+      rounded="$full"
+      bg="$selected"
+      overflow="hidden"
+    >
+      <Box h="$2" bg="$primary" style={{ width: `${percent}%` }} />
+    </Box>
+  )
+}
+
+export default function FirmwareRow({ camera }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const { data, error } = useFirmware(camera.id)
+  const [startUpdate, { isLoading: starting }] = useStartUpdateMutation()
+  const job = data?.job
+  const failed = job?.state === 'failed'
+  const canStart = failed || job?.state === 'available'
+
+  function describe() {
+    if (!data) return error && messageOf(error)
+    if (!job) return t('firmware.upToDate')
+    return t(`firmware.${job.state}`, {
+      version: job.targetVersion,
+      progress: job.progress
+    })
+  }
+
+  const details = [
+    isUpdating(job) && (
+      <ProgressBar
+        key="progress"
+        label={t('firmware.progress')}
+        percent={job.progress}
+      />
+    ),
+    failed && (
+      <Note key="reason" tone="error">
+        {job.reason}
+      </Note>
+    ),
+    canStart && !camera.online && (
+      <Text key="offline" size="sm" color="$muted">
+        {t('firmware.needsOnline')}
+      </Text>
+    )
+  ].filter(Boolean)
+
+  return (
+    <Row
+      icon={Cpu}
+      title={t('firmware.title', {
+        version: data?.version ?? camera.firmwareVersion
+      })}
+      description={describe()}
+      trailing={
+        canStart && (
+          <Button
+            label={t(failed ? 'firmware.retry' : 'firmware.update')}
+            loading={starting}
+            disabled={!online || !camera.online}
+            onPress={() => startUpdate(camera.id).unwrap().catch(showError)}
+          />
+        )
+      }
+    >
+      {details.length > 0 && details}
+    </Row>
+  )
+}
