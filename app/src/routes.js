@@ -1,3 +1,4 @@
+import Film from 'lucide-react-native/icons/film'
 import Folders from 'lucide-react-native/icons/folders'
 import House from 'lucide-react-native/icons/house'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -6,6 +7,8 @@ import Forgot from 'src/views/Auth/Forgot'
 import Register from 'src/views/Auth/Register'
 import SignIn from 'src/views/Auth/SignIn'
 import Verify from 'src/views/Auth/Verify'
+import Detection from 'src/views/Detection/Detection'
+import Events from 'src/views/Events/Events'
 import Groups from 'src/views/Groups/Groups'
 import Home from 'src/views/Home/Home'
 import Sharing from 'src/views/Sharing/Sharing'
@@ -22,6 +25,13 @@ export const routes = [
     view: Home,
     menu: { icon: House, label: 'shell.home' }
   },
+  {
+    name: 'Events',
+    path: 'events',
+    view: Events,
+    menu: { icon: Film, label: 'shell.events' }
+  },
+  { name: 'Detection', path: 'cameras/:cameraId/detection', view: Detection },
   {
     name: 'Groups',
     path: 'groups',

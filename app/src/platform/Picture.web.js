@@ -5,7 +5,7 @@ const FILL = {
   objectFit: 'cover'
 }
 
-export default function Picture({ uri, onError }) {
+export default function Picture({ uri, onError, onSize }) {
   return (
     <img
       src={uri}
@@ -13,6 +13,9 @@ export default function Picture({ uri, onError }) {
       loading="lazy"
       draggable={false}
       onError={onError}
+      onLoad={({ target }) =>
+        onSize?.({ width: target.naturalWidth, height: target.naturalHeight })
+      }
       style={FILL}
     />
   )

@@ -5,11 +5,8 @@ export default {
     'The camera is offline. It takes your changes when it reconnects.',
   modes: {
     title: 'What to detect',
-    motion: 'Motion',
     motionHint: 'Anything that moves, including pets and cars',
-    human: 'Human',
     humanHint: 'People. Turn Motion off to hear of nothing else',
-    sound: 'Sound',
     soundHint: 'Voices, barking and other noises above the usual level',
     noMicrophone: 'Unavailable: this camera has no microphone',
     allOff: 'Everything is off, so this camera records no events.'

@@ -16,7 +16,6 @@ export default {
   ongoing: 'Happening now',
   seconds: '{{seconds}} s',
   minutes: '{{minutes}} min {{seconds}} s',
-  uploading: 'Uploading',
   noClip: 'No clip',
   more: 'Show earlier events',
   timeline: {
@@ -37,6 +36,7 @@ export default {
   },
   player: {
     label: 'Playback',
+    title: '{{type}} at {{camera}}',
     clip: 'Clip',
     thumbnail: 'Picture of the event',
     choose: 'Choose an event',

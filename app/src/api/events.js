@@ -1,0 +1,63 @@
+import { ClipUrl, Event, EventMarker } from 'protocol'
+import { api } from 'src/api/api'
+import { pagedQuery } from 'src/api/paging'
+import { deviceTimeZone } from 'src/dates'
+
+const PAGE_SIZE = 50
+
+const inOurZone = (filter) => ({
+  ...filter,
+  tz: filter.day && deviceTimeZone()
+})
+const clipRequest = ({ id }) => ({ url: `/events/${id}/clip-url` })
+
+export const eventsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    events: build.infiniteQuery(
+      pagedQuery({
+        query: (filter) => ({
+          url: '/events',
+          params: { ...inOurZone(filter), limit: PAGE_SIZE }
+        }),
+        schema: Event.array(),
+        providesTags: ['events']
+      })
+    ),
+    eventMarkers: build.query({
+      query: (filter) => ({
+        url: '/events/markers',
+        params: inOurZone(filter)
+      }),
+      responseSchema: EventMarker.array(),
+      providesTags: ['events']
+    }),
+    event: build.query({
+      query: (id) => ({ url: `/events/${encodeURIComponent(id)}` }),
+      responseSchema: Event,
+      providesTags: ['events']
+    }),
+    // Asked for by {id, clipKey}, and with no tag: only a new clip may interrupt the player.
+    clipUrl: build.query({
+      query: clipRequest,
+      responseSchema: ClipUrl,
+      keepUnusedDataFor: 0
+    }),
+    freshClipUrl: build.mutation({
+      query: clipRequest,
+      responseSchema: ClipUrl
+    }),
+    markEventsSeen: build.mutation({
+      query: (data) => ({ url: '/events/seen', method: 'POST', data }),
+      invalidatesTags: (result, error) => (error ? [] : ['cameras'])
+    })
+  })
+})
+
+export const {
+  useEventsInfiniteQuery,
+  useEventMarkersQuery,
+  useEventQuery,
+  useClipUrlQuery,
+  useFreshClipUrlMutation,
+  useMarkEventsSeenMutation
+} = eventsApi

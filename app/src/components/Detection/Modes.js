@@ -1,0 +1,56 @@
+import { Text, VStack } from '@gluestack-ui/themed'
+import { EventType, Sensitivity } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { Note, Section, Segmented, SwitchRow } from 'src/components'
+import { TYPE_LOOKS } from 'src/components/Events/eventLook'
+
+export default function Modes({ camera, config, disabled, onChange }) {
+  const { t } = useTranslation()
+  const isAvailable = (type) =>
+    type !== 'sound' || camera.capabilities.microphone
+  const isOn = (type) => config[type] && isAvailable(type)
+  return (
+    <>
+      <Section title={t('detection.modes.title')}>
+        {EventType.options.map((type) => (
+          <SwitchRow
+            key={type}
+            icon={TYPE_LOOKS[type].icon}
+            title={t(`events.types.${type}`)}
+            description={t(
+              isAvailable(type)
+                ? `detection.modes.${type}Hint`
+                : 'detection.modes.noMicrophone'
+            )}
+            value={isOn(type)}
+            disabled={disabled || !isAvailable(type)}
+            onChange={(on) => onChange(type, on)}
+          />
+        ))}
+        {!EventType.options.some(isOn) && (
+          <Note tone="warning" m="$4">
+            {t('detection.modes.allOff')}
+          </Note>
+        )}
+      </Section>
+      <Section title={t('detection.sensitivity.title')}>
+        <VStack p="$4" space="sm">
+          <Segmented
+            fill
+            label={t('detection.sensitivity.title')}
+            options={Sensitivity.options.map((value) => ({
+              value,
+              label: t(`detection.sensitivity.${value}`)
+            }))}
+            value={config.sensitivity}
+            disabled={disabled}
+            onChange={(value) => onChange('sensitivity', value)}
+          />
+          <Text size="sm" color="$muted">
+            {t(`detection.sensitivity.${config.sensitivity}Hint`)}
+          </Text>
+        </VStack>
+      </Section>
+    </>
+  )
+}

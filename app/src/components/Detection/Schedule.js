@@ -1,0 +1,144 @@
+import { VStack } from '@gluestack-ui/themed'
+import Globe from 'lucide-react-native/icons/globe'
+import Plus from 'lucide-react-native/icons/plus'
+import Trash from 'lucide-react-native/icons/trash'
+import { Schedule as ScheduleSchema } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useUpdateCameraMutation } from 'src/api/cameras'
+import { IconButton, Note, Row, Section, Segmented } from 'src/components'
+import RangeDialog from 'src/components/Detection/RangeDialog'
+import {
+  describeTimes,
+  groupRanges,
+  replaceGroup,
+  WEEK,
+  weekdayName
+} from 'src/components/Detection/weeklyRanges'
+import { deviceTimeZone } from 'src/dates'
+import { showError } from 'src/toasts'
+
+const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
+
+function RangeRow({ group, disabled, onEdit, onRemove }) {
+  const { t } = useTranslation()
+  const times = describeTimes(group, t)
+  const days =
+    group.weekdays.length === WEEK.length
+      ? t('detection.schedule.everyDay')
+      : group.weekdays
+          .map((weekday) => weekdayName(weekday, 'short'))
+          .join(', ')
+  return (
+    <Row
+      title={days}
+      description={times}
+      disabled={disabled}
+      onPress={onEdit}
+      trailing={
+        <IconButton
+          icon={Trash}
+          label={t('detection.schedule.remove', { days, times })}
+          disabled={disabled}
+          onPress={onRemove}
+        />
+      }
+    />
+  )
+}
+
+function TimeZoneRow({ camera, disabled }) {
+  const { t } = useTranslation()
+  const [updateCamera] = useUpdateCameraMutation()
+  const timeZone = deviceTimeZone()
+  if (timeZone === camera.timeZone) return null
+  return (
+    <Row
+      icon={Globe}
+      title={t('detection.schedule.useTimeZone', { timeZone })}
+      mark={null}
+      disabled={disabled}
+      onPress={() =>
+        updateCamera({ id: camera.id, timeZone }).unwrap().catch(showError)
+      }
+    />
+  )
+}
+
+export default function Schedule({ camera, schedule, disabled, onChange }) {
+  const { t } = useTranslation()
+  const [editing, setEditing] = useState(null)
+  const { mode, ranges } = schedule
+  const weekly = mode === 'custom'
+
+  function replace(removed, added) {
+    const { data, error } = ScheduleSchema.safeParse({
+      mode: 'custom',
+      ranges: replaceGroup(ranges, removed, added)
+    })
+    if (error) throw error.issues[0]
+    onChange(data)
+  }
+
+  function chooseMode(next) {
+    // An empty schedule would switch detection off, so the first range comes first.
+    if (next === 'custom' && !ranges.length) setEditing({ group: null })
+    else onChange({ mode: next, ranges })
+  }
+
+  return (
+    <Section
+      title={t('detection.schedule.title')}
+      description={
+        weekly
+          ? t('detection.schedule.timeZone', { timeZone: camera.timeZone })
+          : undefined
+      }
+    >
+      <VStack p="$4" space="md">
+        <Segmented
+          fill
+          label={t('detection.schedule.title')}
+          options={['always', 'custom'].map((value) => ({
+            value,
+            label: t(`detection.schedule.${value}`)
+          }))}
+          value={mode}
+          disabled={disabled}
+          onChange={chooseMode}
+        />
+        {weekly && !ranges.length && (
+          <Note tone="warning">{t('detection.schedule.empty')}</Note>
+        )}
+      </VStack>
+      {weekly && (
+        <>
+          {groupRanges(ranges).map((group) => (
+            <RangeRow
+              key={`${group.start}-${group.end}`}
+              group={group}
+              disabled={disabled}
+              onEdit={() => setEditing({ group })}
+              onRemove={() => replace(group, null)}
+            />
+          ))}
+          <Row
+            icon={Plus}
+            title={t('detection.schedule.add')}
+            mark={null}
+            disabled={disabled}
+            onPress={() => setEditing({ group: null })}
+          />
+          <TimeZoneRow camera={camera} disabled={disabled} />
+        </>
+      )}
+      {editing && (
+        <RangeDialog
+          group={editing.group ?? NIGHTS}
+          onSubmit={(group) => replace(editing.group, group)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Section>
+  )
+}

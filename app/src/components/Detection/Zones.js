@@ -1,0 +1,89 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { MOST_ZONES } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useZoneBackdropQuery } from 'src/api/detection'
+import { Button, Note, Row, Section } from 'src/components'
+import ZoneCanvas from 'src/components/Detection/ZoneCanvas'
+import { newZone } from 'src/components/Detection/zoneGeometry'
+import ZoneRow from 'src/components/Detection/ZoneRow'
+
+export default function Zones({ camera, zones, disabled, onChange }) {
+  const { t } = useTranslation()
+  const [selected, setSelected] = useState(null)
+  const [brokenUrl, setBrokenUrl] = useState(null)
+  // With `live` in the key, a camera that returns is asked again.
+  const backdrop = useZoneBackdropQuery({
+    id: camera.id,
+    live: camera.online && camera.video
+  })
+  const url = backdrop.data?.url
+  const full = zones.length >= MOST_ZONES
+
+  const put = (index, zone) =>
+    onChange(Object.assign([...zones], { [index]: zone }))
+
+  function add() {
+    put(zones.length, newZone(zones.length))
+    setSelected(zones.length)
+  }
+
+  function remove(index) {
+    onChange(zones.filter((zone, other) => other !== index))
+    setSelected(null)
+  }
+
+  return (
+    <Section
+      title={t('detection.zones.title')}
+      description={t(
+        zones.length ? 'detection.zones.some' : 'detection.zones.whole'
+      )}
+    >
+      <ZoneCanvas
+        url={url === brokenUrl ? undefined : url}
+        onChange={put}
+        onBroken={() => setBrokenUrl(url)}
+        {...{ zones, selected, full, disabled }}
+      />
+      {(backdrop.isError || url === brokenUrl) && (
+        <Note
+          mx="$4"
+          mb="$2"
+          action={
+            <Button
+              variant="outline"
+              label={t('common.retry')}
+              loading={backdrop.isFetching}
+              onPress={backdrop.refetch}
+            />
+          }
+        >
+          {t('detection.zones.noPicture')}
+        </Note>
+      )}
+      {zones.map((zone, index) => (
+        <ZoneRow
+          key={index}
+          zone={zone}
+          number={index + 1}
+          open={index === selected}
+          disabled={disabled}
+          onToggle={() => setSelected(index === selected ? null : index)}
+          onChange={(next) => put(index, next)}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      <Row
+        icon={Plus}
+        title={t('detection.zones.add')}
+        description={
+          full ? t('detection.zones.most', { count: MOST_ZONES }) : undefined
+        }
+        mark={null}
+        disabled={disabled || full}
+        onPress={add}
+      />
+    </Section>
+  )
+}

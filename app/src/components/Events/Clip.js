@@ -1,0 +1,119 @@
+import { Center, Text, VStack } from '@gluestack-ui/themed'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { useServer } from 'src/api/client'
+import { messageOf } from 'src/api/errors'
+import { useClipUrlQuery } from 'src/api/events'
+import { Button, Thumbnail } from 'src/components'
+import ClipVideo from 'src/platform/ClipVideo'
+import { useColors } from 'src/theme'
+
+/** The event's picture, with what keeps its clip from playing. */
+function Still({ event, waiting, message, onRetry }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  return (
+    <>
+      <Thumbnail
+        url={event.thumbnailUrl}
+        label={t('events.player.thumbnail')}
+        style={styles.picture}
+      />
+      {waiting && (
+        <Center style={StyleSheet.absoluteFill}>
+          <Center p="$3" rounded="$full" bg="$scrim">
+            <ActivityIndicator
+              size="large"
+              color={colors.white}
+              aria-label={t('common.loading')}
+            />
+          </Center>
+        </Center>
+      )}
+      {message && (
+        <VStack
+          bg="$scrim"
+          p="$2"
+          space="sm"
+          alignItems="center"
+          style={styles.caption}
+        >
+          <Text size="sm" color="$white" textAlign="center" aria-live="polite">
+            {message}
+          </Text>
+          {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+        </VStack>
+      )}
+    </>
+  )
+}
+
+/** A longer version of the clip, or a renewed URL, carries on where the last one was. */
+function ReadyClip({ event }) {
+  const { t } = useTranslation()
+  const { resolve } = useServer()
+  const {
+    data: clip,
+    error,
+    isFetching,
+    refetch
+  } = useClipUrlQuery({ id: event.id, clipKey: event.clipKey })
+  const [brokenUrl, setBrokenUrl] = useState()
+  const position = useRef(0)
+
+  function retry() {
+    refetch().then(() => setBrokenUrl(undefined))
+  }
+
+  function onError() {
+    setBrokenUrl(clip.url)
+    if (Date.parse(clip.expiresAt) < Date.now()) refetch()
+  }
+
+  if (clip && clip.url !== brokenUrl) {
+    return (
+      <ClipVideo
+        key={clip.url}
+        url={resolve(clip.url)}
+        label={t('events.player.clip')}
+        position={position}
+        onError={onError}
+      />
+    )
+  }
+  if (isFetching) return <Still waiting event={event} />
+  return (
+    <Still
+      event={event}
+      message={error ? messageOf(error) : t('events.player.broken')}
+      onRetry={retry}
+    />
+  )
+}
+
+/** Fills its parent. It plays only while `active`. */
+export default function Clip({ event, active }) {
+  const { t } = useTranslation()
+  if (event.clipStatus === 'failed')
+    return <Still event={event} message={t('events.player.failed')} />
+  if (event.clipStatus === 'uploading') {
+    return (
+      <Still
+        waiting
+        event={event}
+        message={t(
+          event.durationSec
+            ? 'events.player.uploading'
+            : 'events.player.recording'
+        )}
+      />
+    )
+  }
+  return active ? <ReadyClip event={event} /> : <Still event={event} />
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%' },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 }
+})

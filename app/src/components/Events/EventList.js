@@ -1,0 +1,125 @@
+import { Box, HStack } from '@gluestack-ui/themed'
+import Inbox from 'lucide-react-native/icons/inbox'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet } from 'react-native'
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Heading,
+  Loading
+} from 'src/components'
+import EventRow from 'src/components/Events/EventRow'
+import { addDays, dayOf, formatDay } from 'src/dates'
+
+function DayDivider({ day }) {
+  const { t } = useTranslation()
+  const today = dayOf(Date.now())
+  const names = {
+    [today]: t('events.today'),
+    [addDays(today, -1)]: t('events.yesterday')
+  }
+  return (
+    <HStack pt="$4" pb="$2" alignItems="center" space="sm">
+      <Heading size="xs" color="$muted">
+        {names[day] ?? formatDay(day)}
+      </Heading>
+      <Box flex={1} h={1} bg="$inputBorder" />
+    </HStack>
+  )
+}
+
+function NoEvents({ onClear }) {
+  const { t } = useTranslation()
+  if (!onClear)
+    return (
+      <EmptyState
+        icon={Inbox}
+        title={t('events.empty.title')}
+        description={t('events.empty.description')}
+      />
+    )
+  return (
+    <EmptyState
+      icon={Inbox}
+      title={t('events.empty.filteredTitle')}
+      description={t('events.empty.filteredDescription')}
+      action={
+        <Button
+          variant="outline"
+          label={t('events.empty.clear')}
+          onPress={onClear}
+        />
+      }
+    />
+  )
+}
+
+function Ending({ query, events, onClear }) {
+  const { t } = useTranslation()
+  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query
+  if (!events)
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} retrying={isFetching} />
+    ) : (
+      <Loading />
+    )
+  if (!events.length) return <NoEvents onClear={onClear} />
+  if (!hasNextPage) return null
+  return (
+    <Button
+      variant="outline"
+      label={t(query.isFetchNextPageError ? 'common.retry' : 'events.more')}
+      loading={query.isFetchingNextPage}
+      onPress={() => fetchNextPage()}
+    />
+  )
+}
+
+/** Rows under day dividers. `onClear` is given while a filter is on. */
+export default function EventList({
+  query,
+  events,
+  header,
+  selectedId,
+  onSelect,
+  onClear
+}) {
+  function renderItem({ item, index }) {
+    const day = dayOf(item.startedAt)
+    const isFirstOfDay =
+      index === 0 || day !== dayOf(events[index - 1].startedAt)
+    return (
+      <>
+        {isFirstOfDay && <DayDivider day={day} />}
+        <EventRow
+          event={item}
+          selected={item.id === selectedId}
+          onSelect={onSelect}
+        />
+      </>
+    )
+  }
+
+  return (
+    <FlatList
+      data={events ?? []}
+      renderItem={renderItem}
+      windowSize={7}
+      onEndReached={() =>
+        query.hasNextPage && !query.isError && query.fetchNextPage()
+      }
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <Ending query={query} events={events} onClear={onClear} />
+      }
+      contentContainerStyle={styles.content}
+      style={styles.list}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: 16, paddingBottom: 16 }
+})

@@ -1,0 +1,72 @@
+import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Badge, Thumbnail, Touchable } from 'src/components'
+import { describeLength, TYPE_LOOKS } from 'src/components/Events/eventLook'
+import { formatTime } from 'src/dates'
+import { useColors } from 'src/theme'
+
+function EventRow({ event, selected, onSelect }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { icon, tone } = TYPE_LOOKS[event.type]
+  const type = t(`events.types.${event.type}`)
+  const time = formatTime(event.startedAt)
+  return (
+    <Touchable
+      aria-label={t('events.summary', { type, camera: event.cameraName, time })}
+      aria-current={selected}
+      accessibilityState={{ selected }}
+      onPress={() => onSelect(event.id)}
+      style={[
+        styles.row,
+        {
+          backgroundColor: selected ? colors.selected : colors.card,
+          borderColor: selected ? colors.focus : colors.border
+        }
+      ]}
+    >
+      <Thumbnail
+        url={event.thumbnailUrl}
+        icon={icon}
+        style={styles.thumbnail}
+      />
+      <VStack flex={1} space="xs">
+        <Text bold color="$heading" numberOfLines={1}>
+          {event.cameraName}
+        </Text>
+        <HStack alignItems="center" space="sm" flexWrap="wrap">
+          <Badge label={type} icon={icon} tone={tone} />
+          {event.clipStatus === 'failed' && (
+            <Badge label={t('events.noClip')} />
+          )}
+        </HStack>
+      </VStack>
+      <VStack alignItems="flex-end" space="xs">
+        <Text size="sm" color="$heading">
+          {time}
+        </Text>
+        <Text size="xs" color="$muted">
+          {describeLength(event, t)}
+        </Text>
+      </VStack>
+    </Touchable>
+  )
+}
+
+export default memo(EventRow)
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 8,
+    paddingRight: 12,
+    marginBottom: 4,
+    borderWidth: 1,
+    borderRadius: 6
+  },
+  thumbnail: { width: 96 }
+})

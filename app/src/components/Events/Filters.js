@@ -1,0 +1,56 @@
+import { Box, HStack, VStack } from '@gluestack-ui/themed'
+import { EventType } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { useCamerasQuery } from 'src/api/cameras'
+import { useGroupsQuery } from 'src/api/groups'
+import { Picker, Segmented } from 'src/components'
+
+function Among({ label, all, items, ...choice }) {
+  const options = [
+    { value: undefined, label: all },
+    ...items.map(({ id, name }) => ({ value: id, label: name }))
+  ]
+  return (
+    <Box flex={1}>
+      <Picker hideLabel label={label} options={options} {...choice} />
+    </Box>
+  )
+}
+
+export default function Filters({ filter, onChange }) {
+  const { t } = useTranslation()
+  const { data: cameras = [] } = useCamerasQuery()
+  const { data: groups = [] } = useGroupsQuery()
+  return (
+    <VStack space="sm">
+      <Segmented
+        fill
+        label={t('events.type')}
+        options={[undefined, ...EventType.options].map((value) => ({
+          value,
+          label: t(`events.types.${value ?? 'all'}`)
+        }))}
+        value={filter.type}
+        onChange={(type) => onChange({ type })}
+      />
+      <HStack space="sm">
+        <Among
+          label={t('events.camera')}
+          all={t('events.allCameras')}
+          items={cameras}
+          value={filter.cameraId}
+          onChange={(cameraId) => onChange({ cameraId, groupId: undefined })}
+        />
+        {groups.length > 0 && (
+          <Among
+            label={t('events.group')}
+            all={t('events.allGroups')}
+            items={groups}
+            value={filter.groupId}
+            onChange={(groupId) => onChange({ groupId, cameraId: undefined })}
+          />
+        )}
+      </HStack>
+    </VStack>
+  )
+}

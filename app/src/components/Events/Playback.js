@@ -1,0 +1,149 @@
+import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { useIsFocused } from '@react-navigation/native'
+import Download from 'lucide-react-native/icons/download'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from 'react-native'
+import { useServer } from 'src/api/client'
+import { useFreshClipUrlMutation } from 'src/api/events'
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Heading,
+  IconButton,
+  Loading
+} from 'src/components'
+import Clip from 'src/components/Events/Clip'
+import { describeLength } from 'src/components/Events/eventLook'
+import { saveWithToast } from 'src/components/Events/saveWithToast'
+import { dayOf, formatDay, formatTime } from 'src/dates'
+import { TOUCH_SIZE, useColors } from 'src/theme'
+import { showError } from 'src/toasts'
+
+function DownloadButton({ event }) {
+  const { t } = useTranslation()
+  const { resolve } = useServer()
+  const { primary } = useColors()
+  const [freshClipUrl] = useFreshClipUrlMutation()
+  const [saving, setSaving] = useState(false)
+
+  async function download() {
+    setSaving(true)
+    const { data, error } = await freshClipUrl(event)
+    if (error) showError(error)
+    else
+      await saveWithToast({
+        url: resolve(data.downloadUrl),
+        kind: 'video',
+        name: data.fileName
+      })
+    setSaving(false)
+  }
+
+  if (saving)
+    return (
+      <ActivityIndicator
+        color={primary}
+        aria-label={t('common.loading')}
+        style={styles.saving}
+      />
+    )
+  return (
+    <IconButton
+      icon={Download}
+      label={t('events.player.download')}
+      onPress={download}
+    />
+  )
+}
+
+function Player({ event, tallest, onClose }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const focused = useIsFocused()
+  const { startedAt } = event
+  return (
+    <>
+      <View style={[styles.stage, { backgroundColor: colors.black }]}>
+        <View style={[styles.picture, { maxWidth: (tallest * 16) / 9 }]}>
+          <Clip event={event} active={focused} />
+        </View>
+      </View>
+      <HStack pl="$4" pr="$1" py="$2" alignItems="center">
+        <VStack flex={1}>
+          <Heading numberOfLines={1}>
+            {t('events.player.title', {
+              type: t(`events.types.${event.type}`),
+              camera: event.cameraName
+            })}
+          </Heading>
+          <Text size="xs" color="$muted">
+            {[
+              formatDay(dayOf(startedAt)),
+              formatTime(startedAt),
+              describeLength(event, t)
+            ].join(' · ')}
+          </Text>
+        </VStack>
+        {event.clipStatus === 'ready' && <DownloadButton event={event} />}
+        <IconButton
+          icon={X}
+          label={t('events.player.close')}
+          onPress={onClose}
+        />
+      </HStack>
+    </>
+  )
+}
+
+/** The chosen event. `share` is how much of the window's height its picture may take. */
+export default function Playback({ event, query, share, onClose }) {
+  const { t } = useTranslation()
+  const { height } = useWindowDimensions()
+  if ([400, 403, 404].includes(query.error?.status)) {
+    return (
+      <EmptyState
+        title={t('events.player.gone')}
+        description={t('events.player.goneDescription')}
+        action={
+          <Button
+            variant="outline"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        }
+      />
+    )
+  }
+  if (event)
+    return (
+      <Player
+        key={event.id}
+        event={event}
+        tallest={height * share}
+        onClose={onClose}
+      />
+    )
+  return query.error ? (
+    <ErrorState
+      error={query.error}
+      onRetry={query.refetch}
+      retrying={query.isFetching}
+    />
+  ) : (
+    <Loading />
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center' },
+  picture: { width: '100%', aspectRatio: 16 / 9 },
+  saving: { width: TOUCH_SIZE }
+})

@@ -1,0 +1,18 @@
+import Activity from 'lucide-react-native/icons/activity'
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import PersonStanding from 'lucide-react-native/icons/person-standing'
+
+export const TYPE_LOOKS = {
+  motion: { icon: Activity, tone: 'info' },
+  human: { icon: PersonStanding, tone: 'warning' },
+  sound: { icon: AudioLines, tone: 'success' }
+}
+
+export function describeLength({ durationSec, clipStatus }, t) {
+  if (!durationSec && clipStatus === 'uploading') return t('events.ongoing')
+  const minutes = Math.floor(durationSec / 60)
+  return t(minutes ? 'events.minutes' : 'events.seconds', {
+    minutes,
+    seconds: durationSec % 60
+  })
+}

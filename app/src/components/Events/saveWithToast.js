@@ -1,0 +1,18 @@
+import i18n from 'src/i18n'
+import { openSettings } from 'src/platform/permissions'
+import { saveToLibrary } from 'src/platform/photoLibrary'
+import { showError, showToast } from 'src/toasts'
+
+/** `saveToLibrary`, with its outcome shown. It never rejects. */
+export async function saveWithToast(file) {
+  try {
+    showToast({ tone: 'success', title: await saveToLibrary(file) })
+  } catch (error) {
+    if (error.status !== 'denied') return showError(error)
+    const action = {
+      label: i18n.t('common.openSettings'),
+      onPress: openSettings
+    }
+    showToast({ tone: 'warning', title: error.message, action })
+  }
+}

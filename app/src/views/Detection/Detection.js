@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next'
+import { useCamera } from 'src/api/cameras'
+import { useDetection } from 'src/api/detection'
+import { Note, QueryState, Screen } from 'src/components'
+import Modes from 'src/components/Detection/Modes'
+import OwnAlerts from 'src/components/Detection/OwnAlerts'
+import Schedule from 'src/components/Detection/Schedule'
+import Zones from 'src/components/Detection/Zones'
+import { useOnline } from 'src/store/connection'
+
+function Rules({ camera, config, online, change }) {
+  const { t } = useTranslation()
+  const updating = camera.status === 'updating'
+  const shared = { camera, disabled: updating || !online }
+  return (
+    <>
+      {updating && <Note>{t('detection.updating')}</Note>}
+      {!updating && !camera.online && (
+        <Note>{t('detection.cameraOffline')}</Note>
+      )}
+      <Modes {...shared} config={config} onChange={change} />
+      <Zones
+        {...shared}
+        zones={config.zones}
+        onChange={(zones) => change('zones', zones)}
+      />
+      <Schedule
+        {...shared}
+        schedule={config.schedule}
+        onChange={(schedule) => change('schedule', schedule)}
+      />
+    </>
+  )
+}
+
+function Settings({ camera }) {
+  const online = useOnline()
+  const [query, change] = useDetection(camera.id)
+  return (
+    <QueryState query={query}>
+      {(config) => (
+        <>
+          {!camera.shared && <Rules {...{ camera, config, online, change }} />}
+          <OwnAlerts
+            camera={camera}
+            pushEnabled={config.pushEnabled}
+            disabled={!online}
+            onChange={(on) => change('pushEnabled', on)}
+          />
+        </>
+      )}
+    </QueryState>
+  )
+}
+
+export default function Detection({ route }) {
+  const { t } = useTranslation()
+  const query = useCamera(route.params.cameraId)
+  return (
+    <Screen narrow title={t('detection.title')} description={query.data?.name}>
+      <QueryState query={query}>
+        {(camera) => <Settings key={camera.id} camera={camera} />}
+      </QueryState>
+    </Screen>
+  )
+}
