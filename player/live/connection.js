@@ -6,6 +6,13 @@ const RETRY_MS = [100, 500, 1000, 2000, 4000]
 // The server speaks at least every two seconds, so a longer silence is a dead connection.
 const SILENCE_MS = 8000
 
+/** A browser does not say why a socket was refused, but the page's own address gets the same answer. */
+const hasExpired = () =>
+  fetch(location.href, { method: 'HEAD' }).then(
+    ({ status }) => [401, 403, 404, 410].includes(status),
+    () => false
+  )
+
 /** A viewer's socket, which comes back by itself until `close()` or a refusal. `address()` gives its URL. */
 export function connect({
   address,
@@ -29,6 +36,7 @@ export function connect({
 
   function close() {
     clearTimeout(timer)
+    timer = null
     if (!socket) return
     socket.onopen = socket.onmessage = socket.onclose = null
     socket.close()
@@ -37,15 +45,18 @@ export function connect({
 
   function lost({ code }) {
     close()
-    const refusal = Object.keys(STREAM_CLOSED).find(
-      (name) => STREAM_CLOSED[name] === code
-    )
-    if (refusal) return onRefused(refusal)
-    timer = setTimeout(
+    if (code === STREAM_CLOSED.expired) return onRefused('expired')
+    if (code === STREAM_CLOSED.tooMany) return onRefused('tooMany')
+    const retry = setTimeout(
       open,
       RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)]
     )
+    timer = retry
     onLost()
+    if (failures > 1)
+      hasExpired().then(
+        (expired) => expired && timer === retry && onRefused('expired')
+      )
   }
 
   function expectMore() {

@@ -1,2 +1,2 @@
-/** Why the server closes a viewer's socket. Any other code is a lost connection, and worth another try. */
-export const STREAM_CLOSED = { expired: 4401, tooMany: 4429 }
+/** Why the server closes a viewer's socket. After any code but `expired` and `tooMany`, the player tries again. */
+export const STREAM_CLOSED = { invalid: 4400, expired: 4403, tooMany: 4429 }

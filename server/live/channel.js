@@ -1,0 +1,117 @@
+import { countPackets, PACKET, QUALITIES, unpack } from '#protocol'
+import { Replay } from './replay.js'
+
+// Long enough for a page to open its socket, or for a viewer to come back from another screen.
+const LINGER_MS = 3000
+const CALL_AGAIN_MS = 5000
+
+/** One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload. */
+export class Channel {
+  viewers = new Set()
+  #upload = null
+  #replays = {}
+  #wanted = {}
+  #lingerUntil = {}
+  #calledAt = -Infinity
+  #call
+
+  constructor(call) {
+    this.#call = call
+  }
+
+  get idle() {
+    return (
+      !this.viewers.size && !QUALITIES.some((quality) => this.#wanted[quality])
+    )
+  }
+
+  /** Starts the upload for a viewer who is about to arrive. */
+  expect(quality) {
+    this.#lingerUntil[quality] = performance.now() + LINGER_MS
+    this.update()
+  }
+
+  /** Adds a viewer, or changes what it gets. */
+  watch(viewer, { quality, sound }) {
+    const former = viewer.quality
+    Object.assign(viewer, { quality, sound })
+    this.viewers.add(viewer)
+    if (former !== quality && this.#replays[quality])
+      viewer.flow.replay(this.#replays[quality].packets())
+    this.update()
+  }
+
+  leave(viewer) {
+    this.viewers.delete(viewer)
+    this.expect(viewer.quality)
+  }
+
+  /** Brings the upload in line with who is watching. */
+  update({ callNow = false } = {}) {
+    const now = performance.now()
+    const viewers = [...this.viewers]
+    const wanted = { sound: viewers.some(({ sound }) => sound) }
+    for (const quality of QUALITIES) {
+      wanted[quality] =
+        this.#lingerUntil[quality] > now ||
+        viewers.some((viewer) => viewer.quality === quality)
+      if (!wanted[quality]) delete this.#replays[quality]
+    }
+    const changed = Object.keys(wanted).some(
+      (name) => wanted[name] !== this.#wanted[name]
+    )
+    this.#wanted = wanted
+    if (changed) this.toCamera({ type: 'want', ...wanted })
+    if (
+      this.#upload ||
+      this.idle ||
+      (!callNow && now - this.#calledAt < CALL_AGAIN_MS)
+    )
+      return
+    this.#calledAt = now
+    this.#call()
+  }
+
+  attach(socket) {
+    this.hangUp()
+    this.#upload = socket
+    const count = countPackets((ack) => socket.send(JSON.stringify(ack)))
+    socket.on('message', (bytes, binary) => {
+      if (!binary || this.#upload !== socket) return
+      count()
+      this.#receive(bytes)
+    })
+    socket.on('close', () => this.#upload === socket && this.hangUp())
+    this.toCamera({ type: 'want', ...this.#wanted })
+  }
+
+  hangUp() {
+    this.#upload?.terminate()
+    this.#upload = null
+    this.#replays = {}
+  }
+
+  toCamera(message) {
+    this.#upload?.send(
+      message instanceof Uint8Array ? message : JSON.stringify(message)
+    )
+  }
+
+  #receive(bytes) {
+    const packet = unpack(bytes)
+    if (!packet || packet.kind === PACKET.opus) return
+    const { kind, quality } = packet
+    if (kind === PACKET.sound) {
+      for (const viewer of this.viewers)
+        if (viewer.sound) viewer.flow.offer(bytes)
+    } else if (kind === PACKET.format && this.#wanted[quality]) {
+      this.#replays[quality] = new Replay(bytes)
+      for (const viewer of this.viewers)
+        if (viewer.quality === quality) viewer.flow.replay([bytes])
+    } else if (this.#replays[quality]) {
+      this.#replays[quality].add(bytes, packet)
+      for (const viewer of this.viewers)
+        if (viewer.quality === quality) viewer.flow.offer(bytes)
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { Channel } from './channel.js'
+
+const TICK_MS = 1000
+
+/** The cameras that are being watched. One that nobody watches costs nothing here. */
+export function createChannels({ links, hooks }) {
+  const open = new Map()
+
+  function troubleOf(serial) {
+    const report = links.reportOf(serial)
+    if (!report) return 'offline'
+    return report.video ? null : 'noVideo'
+  }
+
+  // Sent on every tick too, so that a player can tell a dead connection from a quiet one.
+  function announce({ channel, serial }) {
+    for (const viewer of channel.viewers)
+      viewer.tell({ type: 'status', trouble: troubleOf(serial) })
+  }
+
+  function drop(id) {
+    open.get(id)?.channel.hangUp()
+    open.delete(id)
+  }
+
+  let ticks = 0
+  const timer = setInterval(() => {
+    ticks++
+    for (const [id, entry] of open) {
+      entry.channel.update()
+      if (entry.channel.idle) drop(id)
+      else if (ticks % 2) announce(entry)
+    }
+  }, TICK_MS).unref()
+
+  for (const name of ['camera-online', 'camera-report', 'camera-offline']) {
+    hooks.on(name, ({ camera }) => {
+      const entry = open.get(camera?.id)
+      if (!entry) return
+      if (name !== 'camera-report') entry.channel.hangUp()
+      entry.channel.update({ callNow: name === 'camera-online' })
+      announce(entry)
+    })
+  }
+  hooks.on('unbound', ({ camera }) => drop(camera.id))
+
+  return {
+    troubleOf,
+    find: (id) => open.get(id)?.channel,
+    of({ id, serial }) {
+      if (!open.has(id))
+        open.set(id, {
+          serial,
+          channel: new Channel(() => links.emit(serial, 'live'))
+        })
+      return open.get(id).channel
+    },
+    close: () => clearInterval(timer)
+  }
+}

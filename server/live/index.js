@@ -1,0 +1,104 @@
+import { z } from 'zod'
+import { MediaUrl, MESSAGES, Quality } from '#protocol'
+import { viewersOf } from '../access/queries.js'
+import { HttpError } from '../http/errors.js'
+import { createChannels } from './channels.js'
+import { pageNamed, sendPage } from './pages.js'
+import { createPeers } from './peers.js'
+import { createTalk } from './talk.js'
+import { serveViewers } from './viewer.js'
+
+const LARGEST_FRAME_BYTES = 8 * 2 ** 20
+const StreamQuery = z.object({ quality: Quality.default('HD') })
+const STREAM_GRANT = { access: 'grant', grant: 'stream' }
+
+export default async function live(app) {
+  const { config, db, grants, links, phones, log } = app.services
+  await pageNamed('live')
+  const channels = createChannels(app.services)
+  const peers = createPeers(() => {
+    const { address, port } = app.server.address()
+    return { address, port: config.talkPort ?? port }
+  })
+  const announce = (cameraId, talking) =>
+    viewersOf(db, cameraId)
+      .then((userIds) => phones.emit(userIds, 'talk', { cameraId, talking }))
+      .catch((error) => log.debug(`Could not announce talk: ${error.message}`))
+  const talk = createTalk({ links, peers, announce, log })
+  app.addHook('onClose', async () => channels.close())
+
+  app.get(
+    '/cameras/:id/stream',
+    {
+      config: { access: 'viewer' },
+      schema: {
+        summary: 'The URL of a page that plays the camera live',
+        querystring: StreamQuery,
+        response: { 200: MediaUrl }
+      }
+    },
+    ({ session, camera, origin, query }) => {
+      if (!links.reportOf(camera.serial))
+        throw new HttpError(409, MESSAGES.cameraOffline)
+      return {
+        url: `${origin}/live/${grants.issue('stream', { session, camera })}?quality=${query.quality}`
+      }
+    }
+  )
+
+  app.get(
+    '/live/:grant',
+    {
+      config: STREAM_GRANT,
+      schema: {
+        summary: 'The live player',
+        querystring: StreamQuery,
+        produces: ['text/html']
+      }
+    },
+    ({ camera, query }, reply) => {
+      channels.of(camera).expect(query.quality)
+      return sendPage(reply, 'live')
+    }
+  )
+
+  app.socketRoute(
+    '/live/:grant/socket',
+    {
+      config: STREAM_GRANT,
+      schema: {
+        summary: "A viewer's video, sound and talk",
+        querystring: StreamQuery.extend({
+          sound: z.stringbool().default(false)
+        })
+      }
+    },
+    serveViewers({ channels, talk })
+  )
+
+  app.socketRoute(
+    '/agent/live',
+    {
+      config: { access: 'camera' },
+      schema: { summary: "A watched camera's upload" },
+      maxPayload: LARGEST_FRAME_BYTES
+    },
+    (socket, { device }) => {
+      const channel = channels.find(device.cameraId)
+      if (channel) channel.attach(socket)
+      else socket.close()
+    }
+  )
+
+  app.get(
+    '/player/listen',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "The page that listens for a camera's reply during setup",
+        produces: ['text/html']
+      }
+    },
+    (_request, reply) => sendPage(reply, 'listen')
+  )
+}

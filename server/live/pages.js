@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
+import { fileURLToPath } from 'node:url'
+import { build, stop } from 'esbuild'
+
+const PLAYER = new URL('../../player/', import.meta.url)
+const TITLES = { live: 'Live video', listen: 'Listening for the camera' }
+const pages = {}
+
+const hashOf = (text) =>
+  `'sha256-${createHash('sha256').update(text).digest('base64')}'`
+
+async function buildPage(name) {
+  const style = await readFile(new URL('page.css', PLAYER), 'utf8')
+  const { outputFiles } = await build({
+    entryPoints: [fileURLToPath(new URL(`${name}/main.js`, PLAYER))],
+    bundle: true,
+    minify: true,
+    write: false,
+    logLevel: 'silent',
+    target: ['safari16', 'chrome90']
+  })
+  const script = outputFiles[0].text
+  return {
+    html: Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
+<meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
+<style>${style}</style><body><script>${script}</script>`),
+    policy: `default-src 'none'; script-src ${hashOf(script)} blob:; style-src ${hashOf(style)}; img-src data:; media-src blob:; connect-src 'self'; base-uri 'none'; frame-ancestors 'self'`
+  }
+}
+
+/** A page of player/ as one document, so that it opens in one round trip. It is bundled once in a process. */
+export function pageNamed(name) {
+  // One after another, because the bundler's process is ended after each.
+  pages[name] ??= Promise.allSettled(Object.values(pages)).then(() =>
+    buildPage(name).finally(stop)
+  )
+  return pages[name]
+}
+
+export async function sendPage(reply, name) {
+  const { html, policy } = await pageNamed(name)
+  return reply
+    .type('text/html; charset=utf-8')
+    .header('content-security-policy', policy)
+    .send(html)
+}

@@ -1,0 +1,41 @@
+import { elapsed, pack, PACKET, unpack } from '#protocol'
+
+const MOST_BYTES = 16 * 2 ** 20
+const MOST_FRAMES = 2000
+// Older pictures are not the present, and are not shown as it.
+const FRESH_MS = 2000
+
+/** One stream's packets since its last keyframe, from which a new viewer starts at once. */
+export class Replay {
+  #format
+  #frames = []
+  #bytes = 0
+  #edge
+  #heardAt = performance.now()
+
+  constructor(formatPacket) {
+    this.#format = unpack(formatPacket)
+    this.#edge = this.#format.time
+  }
+
+  add(bytes, { kind, time }) {
+    this.#heardAt = performance.now()
+    if (elapsed(time, this.#edge) > 0) this.#edge = time
+    const full = this.#bytes > MOST_BYTES || this.#frames.length > MOST_FRAMES
+    if (kind === PACKET.key || full) {
+      this.#frames = []
+      this.#bytes = 0
+    }
+    if (kind !== PACKET.key && !this.#frames.length) return
+    this.#frames.push(bytes)
+    this.#bytes += bytes.length
+  }
+
+  packets() {
+    const fresh = performance.now() - this.#heardAt < FRESH_MS
+    return [
+      pack({ ...this.#format, time: this.#edge }),
+      ...(fresh ? this.#frames : [])
+    ]
+  }
+}
