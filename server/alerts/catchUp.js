@@ -1,0 +1,51 @@
+import { visibleCameras } from '../access/queries.js'
+import { eventById } from '../events/queries.js'
+import { isoTime } from '../ids.js'
+import { deliver } from './delivery.js'
+import { alertTime } from './raising.js'
+
+const MOST_RESENT = 20
+
+/** Sends a phone that was away what it has missed and its user has not seen elsewhere. */
+export async function catchUp(
+  services,
+  { until },
+  { session: { userId }, socket }
+) {
+  const { db } = services
+  const now = alertTime()
+  if (!until) return { until: isoTime(now), missed: 0 }
+
+  const missed = db
+    .selectFrom('alerts')
+    .where('userId', '=', userId)
+    .where('seen', '=', 0)
+    .where('snoozed', '=', 0)
+    .where('alertedAt', '>', Date.parse(until))
+    .where(
+      'cameraId',
+      'in',
+      visibleCameras(db, userId).clearSelect().select('cameras.id')
+    )
+  const { count } = await missed
+    .select((eb) => eb.fn.countAll().as('count'))
+    .executeTakeFirst()
+  const alerts = await missed
+    .selectAll()
+    .orderBy('alertedAt', 'desc')
+    .limit(MOST_RESENT)
+    .execute()
+
+  const newest = alerts.find(({ eventId }) => eventId)
+  for (const alert of alerts.reverse()) {
+    const event = alert.eventId && (await eventById(db, alert.eventId))
+    if (alert.eventId && !event) continue
+    await deliver(services, [socket], {
+      alert,
+      event,
+      missed: true,
+      silent: alert !== newest
+    })
+  }
+  return { until: isoTime(now), missed: count }
+}

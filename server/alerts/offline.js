@@ -1,0 +1,58 @@
+import { listenersOf } from './raising.js'
+
+const OFFLINE_MS = 120_000
+
+/** Tells a camera's viewers when it has been offline for two minutes, once for each outage. */
+export function watchOffline(app, notify) {
+  const { services } = app
+  const { db, hooks, links, config, log } = services
+  const timers = new Map()
+  const bound = db
+    .selectFrom('cameras')
+    .innerJoin('devices', 'devices.serial', 'cameras.boundSerial')
+
+  async function report(serial) {
+    const camera = await bound
+      .select(['id', 'lastSeen'])
+      .where('boundSerial', '=', serial)
+      .executeTakeFirst()
+    if (!camera || links.reportOf(serial)) return
+    const snoozers = await services.groups.snoozedUserIds(camera.id)
+    const userIds = (await listenersOf(db, camera.id)).filter(
+      (userId) => !snoozers.includes(userId)
+    )
+    await notify(userIds, {
+      cameraId: camera.id,
+      kind: 'offline',
+      unlessSince: camera.lastSeen
+    })
+  }
+
+  function forget({ serial }) {
+    clearTimeout(timers.get(serial))
+    timers.delete(serial)
+  }
+
+  function expect({ serial }) {
+    forget({ serial })
+    const overdue = () =>
+      report(serial).catch((error) =>
+        log.warn(`Could not report an offline camera: ${error.message}`)
+      )
+    timers.set(
+      serial,
+      setTimeout(overdue, config.offlineNoticeMs ?? OFFLINE_MS)
+    )
+  }
+
+  hooks.on('camera-offline', expect)
+  hooks.on(
+    'camera-online',
+    ({ serial }) => links.reportOf(serial) && forget({ serial })
+  )
+  // Cameras get the same two minutes to find a server that has just started.
+  app.addHook('onReady', async () =>
+    (await bound.select('cameras.serial').execute()).forEach(expect)
+  )
+  app.addHook('onClose', async () => timers.forEach(clearTimeout))
+}

@@ -1,0 +1,126 @@
+import { ClipUrl, Event } from '#protocol'
+import { GRANT_LIFE_MS } from '../access/grants.js'
+import { addChore } from '../chores.js'
+import { HttpError } from '../http/errors.js'
+import { isoTime } from '../ids.js'
+import { clipFileName } from './fileName.js'
+import { createIntake } from './intake.js'
+import { addListRoutes } from './listing.js'
+import { addMediaRoutes } from './media.js'
+import { presentEvent } from './present.js'
+import { eventById } from './queries.js'
+import { addUploadRoutes } from './uploads.js'
+
+/** After this a missing clip shows as failed. It still turns ready if it comes. */
+const PATIENCE_MS = 86_400_000
+
+const NOT_READY = {
+  uploading: 'The clip is still uploading.',
+  failed: 'The clip of this event could not be saved.'
+}
+
+const failUploads = (db) =>
+  db
+    .updateTable('events')
+    .set({ clipStatus: 'failed' })
+    .where('clipStatus', '=', 'uploading')
+
+export default async function events(app) {
+  const { services } = app
+  const { db, vault, grants, hooks } = services
+  services.events = createIntake(services)
+  addUploadRoutes(app, services.events)
+  addListRoutes(app)
+  addMediaRoutes(app)
+
+  app.decorateRequest('event', null)
+  async function cameraOf(request) {
+    request.event = /^[\w-]+$/.test(request.params.id)
+      ? await eventById(db, request.params.id)
+      : null
+    return request.event?.cameraId
+  }
+  const route = (summary, reply) => ({
+    config: { access: 'viewer', cameraOf, unbound: true, thing: 'event' },
+    schema: { summary, response: { 200: reply } }
+  })
+
+  app.get(
+    '/events/:id',
+    route('One event', Event),
+    ({ event, session, origin, camera }) =>
+      presentEvent(grants, event, {
+        session,
+        origin,
+        camera,
+        cameraName: vault.open(camera.name)
+      })
+  )
+
+  app.get(
+    '/events/:id/clip-url',
+    route(
+      "A URL of the event's clip, valid for 15 minutes; 409 until it is ready",
+      ClipUrl
+    ),
+    ({ event, session, origin, camera }) => {
+      if (!event.clipKey) throw new HttpError(409, NOT_READY[event.clipStatus])
+      const url = `${origin}/clips/${grants.issue('clip', { session, camera, data: event.clipKey })}/clip.mp4`
+      return {
+        url,
+        downloadUrl: `${url}?download=1`,
+        fileName: clipFileName(
+          vault.open(camera.name),
+          event.startedAt,
+          camera.timeZone
+        ),
+        expiresAt: isoTime(Date.now() + GRANT_LIFE_MS)
+      }
+    }
+  )
+
+  app.delete(
+    '/cameras/:id/events',
+    {
+      config: { access: 'owner', unbound: true },
+      schema: { summary: 'Delete the kept events of an unbound camera' }
+    },
+    async ({ session, camera }, reply) => {
+      if (camera.boundSerial)
+        throw new HttpError(
+          409,
+          'This camera is still in use. Unbind it to delete its events.'
+        )
+      await db.deleteFrom('cameras').where('id', '=', camera.id).execute()
+      services.storage.tidy()
+      services.phones.changed([session.userId], ['events'])
+      return reply.code(204).send()
+    }
+  )
+
+  // An unbound camera wipes what it has not sent.
+  hooks.on('unbinding', ({ trx, camera }) =>
+    failUploads(trx).where('cameraId', '=', camera.id).execute()
+  )
+
+  addChore(app, { what: 'tidy events', everyMs: 3_600_000 }, async () => {
+    await failUploads(db)
+      .where('startedAt', '<', Date.now() - PATIENCE_MS)
+      .execute()
+    // An unbound camera is kept only to name its events.
+    await db
+      .deleteFrom('cameras')
+      .where('boundSerial', 'is', null)
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('events')
+              .select('events.id')
+              .whereRef('cameraId', '=', 'cameras.id')
+          )
+        )
+      )
+      .execute()
+  })
+}

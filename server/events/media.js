@@ -1,0 +1,126 @@
+import { Readable } from 'node:stream'
+import contentDisposition from 'content-disposition'
+import parseRange from 'range-parser'
+import { z } from 'zod'
+import { HttpError, notFound } from '../http/errors.js'
+import { ObjectMissing, StoreDown } from '../storage/errors.js'
+import { clipFileName } from './fileName.js'
+
+/** The one range that a request asks for, or undefined for the whole. */
+function wantedRange({ range, 'if-range': ifRange }, { size, etag }) {
+  if (!range || (ifRange && ifRange !== etag)) return undefined
+  // A suffix longer than the file means all of it, which the parser would refuse.
+  const header = range.replace(
+    /^bytes=-(\d+)$/,
+    (_, last) => `bytes=-${Math.min(last, size)}`
+  )
+  const ranges = parseRange(size, header, { combine: true })
+  if (ranges === -1)
+    throw new HttpError(416, 'That range lies beyond the end of the file.', {
+      headers: { 'content-range': `bytes */${size}` }
+    })
+  return ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined
+}
+
+/** Thumbnails and clips. A grant names one stored object, so its URL always serves the same bytes. */
+export function addMediaRoutes(app) {
+  const { db, vault, storage, log } = app.services
+
+  async function findObject({ grant, camera }, thing) {
+    const object = await db
+      .selectFrom('objects')
+      .innerJoin('events', 'events.id', 'objects.eventId')
+      .select(['name', 'size', 'startedAt'])
+      .where('name', '=', grant)
+      .where('cameraId', '=', camera.id)
+      .executeTakeFirst()
+    if (!object) throw notFound(thing)
+    return { ...object, thing, etag: `"${object.name}"` }
+  }
+
+  async function open(object, range) {
+    try {
+      const stream = await storage.read(object, range)
+      return stream.on(
+        'error',
+        (error) =>
+          error.code === 'ERR_STREAM_PREMATURE_CLOSE' ||
+          log.warn(`Could not read a ${object.thing}: ${error.message}`)
+      )
+    } catch (error) {
+      log.warn(`Could not read a ${object.thing}: ${error.message}`)
+      if (error instanceof ObjectMissing) throw notFound(object.thing)
+      if (error instanceof StoreDown)
+        throw new HttpError(
+          503,
+          'The clip store cannot be reached. Try again in a moment.'
+        )
+      throw error
+    }
+  }
+
+  async function send(request, reply, object, headers) {
+    const { size, etag } = object
+    if (request.headers['if-none-match'] === etag)
+      return reply
+        .code(304)
+        .headers({ ...headers, etag })
+        .send()
+    const part = wantedRange(request.headers, object)
+    const { start, end } = part ?? { start: 0, end: size - 1 }
+    const body =
+      request.method === 'HEAD'
+        ? Readable.from([])
+        : await open(object, { start, end })
+    if (part)
+      reply.code(206).header('content-range', `bytes ${start}-${end}/${size}`)
+    return reply
+      .headers({
+        ...headers,
+        etag,
+        'accept-ranges': 'bytes',
+        'content-length': end + 1 - start
+      })
+      .send(body)
+  }
+
+  const route = (grant, schema) => ({
+    config: { access: 'grant', grant, unbound: true },
+    schema
+  })
+
+  app.get(
+    '/thumbnails/:grant',
+    route('thumbnail', { summary: "An event's thumbnail, as JPEG" }),
+    async (request, reply) =>
+      // A phone may keep the picture, but must ask each time whether it may still show it.
+      send(request, reply, await findObject(request, 'thumbnail'), {
+        'content-type': 'image/jpeg',
+        'cache-control': 'private, no-cache'
+      })
+  )
+
+  const querystring = z.object({ download: z.string().optional() })
+  app.get(
+    '/clips/:grant/clip.mp4',
+    route('clip', { summary: 'A clip, as MP4 with byte ranges', querystring }),
+    async (request, reply) => {
+      const { camera, query } = request
+      const clip = await findObject(request, 'clip')
+      const name = clipFileName(
+        vault.open(camera.name),
+        clip.startedAt,
+        camera.timeZone
+      )
+      const disposition = contentDisposition(name, {
+        type: query.download ? 'attachment' : 'inline',
+        // Node would mangle Latin-1 here; the exact name travels in `filename*`.
+        fallback: name.replace(/[^ -~]/gu, '_')
+      })
+      return send(request, reply, clip, {
+        'content-type': 'video/mp4',
+        'content-disposition': disposition
+      })
+    }
+  )
+}

@@ -1,0 +1,65 @@
+import { DateTime } from 'luxon'
+
+export const eventById = (db, id) =>
+  db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst()
+
+export const updateEvent = (trx, id, changes) =>
+  trx
+    .updateTable('events')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+
+/** A day lasts 23 or 25 hours when the clocks change. */
+function dayBounds(day, zone) {
+  const start = DateTime.fromISO(day, { zone }).startOf('day')
+  return [start, start.plus({ days: 1 }).startOf('day')].map(Number)
+}
+
+/** The events of these cameras that pass the filter, newest first. */
+export function eventsMatching(
+  db,
+  cameraIds,
+  { type, day, tz, until, cursor }
+) {
+  let query = db
+    .selectFrom('events')
+    .where('cameraId', 'in', ['', ...cameraIds])
+  if (type) query = query.where('type', '=', type)
+  if (day) {
+    const [from, to] = dayBounds(day, tz)
+    query = query.where('startedAt', '>=', from).where('startedAt', '<', to)
+  }
+  if (until) query = query.where('startedAt', '<=', Date.parse(until))
+  if (cursor) {
+    const [time, id] = cursor.split('.')
+    query = query
+      .where('startedAt', '<=', Number(time))
+      .where((eb) => eb('startedAt', '<', Number(time)).or('id', '<', id))
+  }
+  return query.orderBy('startedAt', 'desc').orderBy('id', 'desc')
+}
+
+export const cursorAfter = ({ startedAt, id }) => `${startedAt}.${id}`
+
+export const latestEvents = (db, cameraIds) =>
+  db
+    .selectFrom('events')
+    .select(['id', 'cameraId', 'type', 'startedAt', 'thumbnailKey'])
+    .where('id', 'in', (eb) =>
+      eb
+        .selectFrom('cameras')
+        .where('cameras.id', 'in', cameraIds)
+        .select((each) =>
+          each
+            .selectFrom('events as own')
+            .select('own.id')
+            .whereRef('own.cameraId', '=', 'cameras.id')
+            .orderBy('own.startedAt', 'desc')
+            .orderBy('own.id', 'desc')
+            .limit(1)
+            .as('id')
+        )
+    )
+    .execute()
