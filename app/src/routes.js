@@ -7,10 +7,12 @@ import Forgot from 'src/views/Auth/Forgot'
 import Register from 'src/views/Auth/Register'
 import SignIn from 'src/views/Auth/SignIn'
 import Verify from 'src/views/Auth/Verify'
+import CameraSettings from 'src/views/CameraSettings/CameraSettings'
 import Detection from 'src/views/Detection/Detection'
 import Events from 'src/views/Events/Events'
 import Groups from 'src/views/Groups/Groups'
 import Home from 'src/views/Home/Home'
+import Live from 'src/views/Live/Live'
 import Sharing from 'src/views/Sharing/Sharing'
 
 /**
@@ -31,6 +33,7 @@ export const routes = [
     view: Events,
     menu: { icon: Film, label: 'shell.events' }
   },
+  { name: 'Live', path: 'cameras/:cameraId', view: Live },
   { name: 'Detection', path: 'cameras/:cameraId/detection', view: Detection },
   {
     name: 'Groups',
@@ -42,6 +45,12 @@ export const routes = [
     name: 'Sharing',
     path: 'cameras/:cameraId/sharing',
     view: Sharing,
+    ownerOnly: true
+  },
+  {
+    name: 'CameraSettings',
+    path: 'cameras/:cameraId/settings',
+    view: CameraSettings,
     ownerOnly: true
   },
   {

@@ -7,6 +7,9 @@ const PHONE_DEFAULTS = {
   serverAddress: '',
   deviceId: null,
   quality: 'HD',
+  muted: false,
+  backgroundAlerts: true,
+  askedToNotify: false,
   setupMethod: null
 }
 
@@ -17,7 +20,8 @@ const USER_DEFAULTS = {
   privateCameraIds: [],
   wifiName: '',
   alertsSeenUntil: null,
-  diagnostics: false
+  diagnostics: false,
+  crashReport: null
 }
 
 export const prefs = createSlice({

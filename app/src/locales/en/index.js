@@ -1,22 +1,30 @@
+import account from 'src/locales/en/account'
+import alerts from 'src/locales/en/alerts'
 import auth from 'src/locales/en/auth'
+import cameraSettings from 'src/locales/en/cameraSettings'
 import common from 'src/locales/en/common'
 import detection from 'src/locales/en/detection'
 import events from 'src/locales/en/events'
 import firmware from 'src/locales/en/firmware'
 import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
+import live from 'src/locales/en/live'
 import multiView from 'src/locales/en/multiView'
 import sharing from 'src/locales/en/sharing'
 import shell from 'src/locales/en/shell'
 
 export default {
+  account,
+  alerts,
   auth,
+  cameraSettings,
   common,
   detection,
   events,
   firmware,
   groups,
   home,
+  live,
   multiView,
   sharing,
   shell

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import Film from 'lucide-react-native/icons/film'
+import Radar from 'lucide-react-native/icons/radar'
+import Settings from 'lucide-react-native/icons/settings'
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import { useTranslation } from 'react-i18next'
+import { Row, Section } from 'src/components'
+import { useOnline } from 'src/store/connection'
+
+const OWNER_LINKS = [
+  { screen: 'Events', icon: Film },
+  { screen: 'Detection', icon: Radar },
+  { screen: 'Sharing', icon: UserPlus },
+  { screen: 'CameraSettings', icon: Settings }
+]
+const FAMILY_LINKS = [OWNER_LINKS[0], { ...OWNER_LINKS[1], label: 'alerts' }]
+
+export default function CameraLinks({ camera }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const online = useOnline()
+  return (
+    <Section>
+      {(camera.shared ? FAMILY_LINKS : OWNER_LINKS).map(
+        ({ screen, icon, label = screen }) => (
+          <Row
+            key={screen}
+            icon={icon}
+            title={t(`live.links.${label}`)}
+            disabled={!online}
+            onPress={() => navigation.navigate(screen, { cameraId: camera.id })}
+          />
+        )
+      )}
+    </Section>
+  )
+}

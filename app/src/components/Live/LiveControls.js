@@ -1,0 +1,51 @@
+import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import { useTranslation } from 'react-i18next'
+import Control from 'src/components/Live/Control'
+import SnapshotButton from 'src/components/Live/SnapshotButton'
+import TalkButton from 'src/components/Live/TalkButton'
+import TalkProblem from 'src/components/Live/TalkProblem'
+
+function hintsFor({ microphone, speaker }, talk) {
+  if (!speaker) return [microphone ? 'missing.speaker' : 'missing.both']
+  const hint = talk.state === 'idle' ? 'talk.hint' : 'talk.stopHint'
+  return microphone ? [hint] : [hint, 'missing.microphone']
+}
+
+/** `reachable` is whether the camera can be heard and spoken to; `hasPicture`, whether it can be photographed. */
+export default function LiveControls({
+  camera,
+  reachable,
+  hasPicture,
+  muted,
+  onMute,
+  talk
+}) {
+  const { t } = useTranslation()
+  const { microphone, speaker } = camera.capabilities
+  const silent = muted || !microphone
+  return (
+    <VStack space="md">
+      <HStack justifyContent="center" space="md">
+        <Control
+          icon={silent ? VolumeX : Volume2}
+          label={t(muted ? 'live.unmute' : 'live.mute')}
+          disabled={!reachable || !microphone}
+          onPress={() => onMute(!muted)}
+        />
+        <TalkButton talk={talk} disabled={!reachable || !speaker} />
+        <SnapshotButton camera={camera} disabled={!hasPicture} />
+      </HStack>
+      {talk.problem ? (
+        <TalkProblem problem={talk.problem} />
+      ) : (
+        <Text size="sm" color="$muted" textAlign="center">
+          {hintsFor(camera.capabilities, talk)
+            .map((hint) => t(`live.${hint}`))
+            .join(' ')}
+        </Text>
+      )}
+    </VStack>
+  )
+}

@@ -1,0 +1,111 @@
+import { Text } from '@gluestack-ui/themed'
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Button, Note } from 'src/components'
+import CameraLinks from 'src/components/Live/CameraLinks'
+import CameraPlayer from 'src/components/Live/CameraPlayer'
+import LiveControls from 'src/components/Live/LiveControls'
+import { useTalk } from 'src/components/Live/useTalk'
+import { usePref } from 'src/store/prefs'
+import { useColors, useWide } from 'src/theme'
+
+const WITH_PICTURE = ['playing', 'stalled']
+const REACHABLE = [...WITH_PICTURE, 'noVideo']
+// The header, the title and the controls stay in view with the picture.
+const AROUND_PICTURE = 300
+const LEAST_PICTURE_HEIGHT = 240
+
+function LiveMark() {
+  const { t } = useTranslation()
+  const colors = useColors()
+  return (
+    <View style={[styles.mark, { backgroundColor: colors.scrim }]}>
+      <View style={[styles.dot, { backgroundColor: colors.online }]} />
+      <Text size="2xs" bold color="$white" textTransform="uppercase">
+        {t('live.live')}
+      </Text>
+    </View>
+  )
+}
+
+export default function LivePanel({ camera, quality, onQuality }) {
+  const { t } = useTranslation()
+  const wide = useWide()
+  const focused = useIsFocused()
+  const { height } = useWindowDimensions()
+  const [muted, setMuted] = usePref('muted')
+  const [{ state, slow }, setStatus] = useState({ state: 'connecting' })
+  const reachable = REACHABLE.includes(state)
+  const talk = useTalk(camera.id, reachable)
+  const maxWidth =
+    (Math.max(LEAST_PICTURE_HEIGHT, height - AROUND_PICTURE) * 16) / 9
+
+  return (
+    <View
+      style={[
+        styles.column,
+        { maxWidth: maxWidth + (wide ? 32 : 0) },
+        wide && styles.padded
+      ]}
+    >
+      <View style={wide && styles.rounded}>
+        <CameraPlayer
+          detailed
+          cameraId={camera.id}
+          quality={quality}
+          muted={muted || !camera.capabilities.microphone}
+          active={focused}
+          talking={talk.on}
+          onState={(next, details) => setStatus({ state: next, ...details })}
+          onTalk={talk.onChange}
+        />
+        {state === 'playing' && <LiveMark />}
+      </View>
+      <View style={[styles.column, !wide && styles.padded]}>
+        {slow && quality === 'HD' && (
+          <Note
+            tone="warning"
+            title={t('live.slow.title')}
+            action={
+              <Button
+                label={t('live.slow.action')}
+                onPress={() => onQuality('SD')}
+              />
+            }
+          >
+            {t('live.slow.text')}
+          </Note>
+        )}
+        <LiveControls
+          camera={camera}
+          reachable={reachable}
+          hasPicture={WITH_PICTURE.includes(state)}
+          muted={muted}
+          onMute={setMuted}
+          talk={talk}
+        />
+        <CameraLinks camera={camera} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', gap: 16 },
+  padded: { paddingHorizontal: 16 },
+  rounded: { borderRadius: 8, overflow: 'hidden' },
+  mark: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6
+  },
+  dot: { width: 8, height: 8, borderRadius: 4 }
+})

@@ -1,0 +1,66 @@
+import { Text } from '@gluestack-ui/themed'
+import VideoOff from 'lucide-react-native/icons/video-off'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { Button, Icon } from 'src/components'
+import { useColors } from 'src/theme'
+
+const WAITING = ['connecting', 'stalled']
+const RETRYABLE = ['offline', 'unsupported', 'tooMany', 'failed']
+
+/** Lies over the picture whenever that is not live. Without `onRetry` it is a tile's short form. */
+export default function PlayerStatus({ state, onRetry }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  if (state === 'playing' || state === 'paused') return null
+  const waiting = WAITING.includes(state)
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.cover, { backgroundColor: colors.scrim }]}
+    >
+      {waiting ? (
+        <ActivityIndicator aria-hidden color={colors.white} />
+      ) : (
+        <Icon
+          as={state === 'phoneOffline' ? WifiOff : VideoOff}
+          color="white"
+        />
+      )}
+      <Text
+        size={onRetry ? 'md' : 'xs'}
+        bold={!waiting}
+        color="$white"
+        textAlign="center"
+      >
+        {t(`live.state.${state}`)}
+      </Text>
+      {onRetry && !waiting && (
+        <Text size="sm" color="$white" textAlign="center">
+          {t(`live.remedy.${state}`)}
+        </Text>
+      )}
+      {onRetry && RETRYABLE.includes(state) && (
+        <Button
+          label={t('common.retry')}
+          onPress={onRetry}
+          style={styles.retry}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    padding: 8,
+    gap: 4,
+    alignItems: 'center',
+    justifyContent: 'center'
+  },
+  retry: { marginTop: 4 }
+})

@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react'
+import { useSocketEvent } from 'src/api/socket'
+import { requestPermission } from 'src/platform/permissions'
+
+const PERMISSION_PROBLEMS = {
+  denied: 'denied',
+  blocked: 'denied',
+  unavailable: 'noMicrophone'
+}
+const IDLE = { state: 'idle', on: false }
+
+/**
+ * The talk button's side of talking. `on` tells the player to open the microphone, `onChange` takes the player's
+ * answers, and `state` is idle, starting or talking. The microphone closes whenever talk is not `possible`.
+ */
+export function useTalk(cameraId, possible) {
+  const [talk, setTalk] = useState(IDLE)
+  const turn = useRef(0)
+
+  function stop() {
+    turn.current++
+    setTalk(({ problem }) => ({ ...IDLE, problem }))
+  }
+
+  async function start() {
+    const mine = ++turn.current
+    setTalk({ state: 'starting', on: false })
+    const problem =
+      PERMISSION_PROBLEMS[
+        await requestPermission('microphone').catch(() => 'unavailable')
+      ]
+    // Answering the system's question means letting go of the button, and a refusal is still worth explaining.
+    if (problem) setTalk({ ...IDLE, problem })
+    else if (mine === turn.current) setTalk({ state: 'starting', on: true })
+  }
+
+  function onChange({ state, problem }) {
+    setTalk((now) => {
+      if (problem) return { ...IDLE, problem }
+      return now.on && state === 'talking' ? { ...now, state } : now
+    })
+  }
+
+  useEffect(() => {
+    if (!possible) stop()
+  }, [possible])
+
+  useSocketEvent('talk', (message) => {
+    if (message.cameraId === cameraId && !message.talking)
+      setTalk((now) => (now.problem === 'busy' ? IDLE : now))
+  })
+
+  return { ...talk, start, stop, onChange }
+}

@@ -1,0 +1,67 @@
+export default {
+  title: 'Live View',
+  picture: 'Live video from {{name}}',
+  live: 'Live',
+  quality: 'Video quality',
+  sd: 'SD',
+  hd: 'HD',
+  mute: 'Mute',
+  unmute: 'Unmute',
+  snapshot: 'Snapshot',
+  state: {
+    connecting: 'Connecting…',
+    stalled: 'Waiting for video…',
+    paused: 'Paused',
+    offline: 'Camera offline',
+    phoneOffline: 'No connection',
+    noVideo: 'Video stopped',
+    unsupported: 'Cannot play this video',
+    tooMany: 'Too many streams',
+    failed: 'The video could not be loaded'
+  },
+  remedy: {
+    offline: 'Check its power and Wi-Fi.',
+    phoneOffline: 'Live video returns when the server can be reached.',
+    noVideo:
+      'The camera is connected, but its video source has stopped. It resumes by itself.',
+    unsupported:
+      'It needs H.264 playback: iOS 17.1 or later, or a current browser.',
+    tooMany: 'Close live video on another device.',
+    failed: 'Check your connection.'
+  },
+  slow: {
+    title: 'The video keeps stalling',
+    text: 'SD needs much less of your connection.',
+    action: 'Switch to SD'
+  },
+  missing: {
+    microphone: 'This camera has no microphone, so there is no sound.',
+    speaker: 'This camera has no speaker, so you cannot talk through it.',
+    both: 'This camera has no microphone or speaker, so there is no sound and you cannot talk through it.'
+  },
+  talk: {
+    idle: 'Talk',
+    starting: 'Starting…',
+    talking: 'Talking',
+    hint: 'Hold Talk to speak, or tap it to keep the microphone on.',
+    stopHint: 'Your microphone is on. Let go, or tap again, to stop.',
+    denied: 'Microphone access is off',
+    deniedPhone:
+      'To talk, allow the microphone for this app in system settings.',
+    deniedBrowser:
+      'To talk, allow the microphone in this site’s settings, beside the address bar.',
+    busy: 'Someone else is talking',
+    insecure: 'Talk needs the server’s HTTPS address.',
+    noMicrophone: 'No microphone is available on this device.',
+    noSpeaker: 'This camera has no speaker.',
+    offline: 'Talk ended because the connection was lost.',
+    failed: 'The microphone stopped. Try again.'
+  },
+  links: {
+    Events: 'Playback',
+    Detection: 'Detection',
+    alerts: 'Alerts',
+    Sharing: 'Sharing',
+    CameraSettings: 'Settings'
+  }
+}
