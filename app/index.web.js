@@ -1,6 +1,10 @@
 import { AppRegistry } from 'react-native'
 import App from 'src/App'
+import { openWhenReady } from 'src/navigation'
+import { onNotificationTap } from 'src/platform/notifications'
 import { createStore } from 'src/store'
+
+onNotificationTap(openWhenReady)
 
 AppRegistry.registerComponent('main', () => App)
 AppRegistry.runApplication('main', {

@@ -10,3 +10,20 @@ export function openFromHome(name, params) {
   const routes = name === 'Home' ? [home] : [home, { name, params }]
   navigationRef.reset({ index: routes.length - 1, routes })
 }
+
+let waiting = null
+
+/** The navigation container calls this whenever its screens may have changed. */
+export function openWaitingScreen() {
+  if (!waiting || !navigationRef.isReady()) return
+  const { name, params } = waiting
+  if (!navigationRef.getRootState().routeNames.includes(name)) return
+  waiting = null
+  openFromHome(name, params)
+}
+
+/** Opens `{name, params}` now, or once the app has started and is signed in. */
+export function openWhenReady(screen) {
+  waiting = screen
+  openWaitingScreen()
+}

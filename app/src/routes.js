@@ -3,6 +3,8 @@ import Folders from 'lucide-react-native/icons/folders'
 import House from 'lucide-react-native/icons/house'
 import UserRound from 'lucide-react-native/icons/user-round'
 import Account from 'src/views/Account/Account'
+import AddCamera from 'src/views/AddCamera/AddCamera'
+import NameCamera from 'src/views/AddCamera/NameCamera'
 import Forgot from 'src/views/Auth/Forgot'
 import Register from 'src/views/Auth/Register'
 import SignIn from 'src/views/Auth/SignIn'
@@ -58,6 +60,13 @@ export const routes = [
     path: 'account',
     view: Account,
     menu: { icon: UserRound, label: 'shell.account' }
+  },
+  { name: 'AddCamera', path: 'add', view: AddCamera },
+  {
+    name: 'NameCamera',
+    path: 'cameras/:cameraId/name',
+    view: NameCamera,
+    ownerOnly: true
   },
   { name: 'SignIn', path: 'sign-in', view: SignIn, signedOut: true },
   { name: 'Register', path: 'register', view: Register, signedOut: true },

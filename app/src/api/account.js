@@ -1,5 +1,6 @@
 import { ServerInfo, Session, User } from 'protocol'
 import { api } from 'src/api/api'
+import { showAtOnce } from 'src/api/optimistic'
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -17,6 +18,27 @@ export const accountApi = api.injectEndpoints({
       query: () => ({ url: '/sessions' }),
       responseSchema: Session.array(),
       providesTags: ['sessions']
+    }),
+    updateAccount: build.mutation({
+      query: (data) => ({ url: '/account', method: 'PATCH', data }),
+      responseSchema: User,
+      onQueryStarted: (changes, lifecycle) =>
+        showAtOnce(lifecycle, 'account', undefined, changes),
+      invalidatesTags: ['account']
+    }),
+    changePassword: build.mutation({
+      query: (data) => ({ url: '/auth/password', method: 'POST', data }),
+      invalidatesTags: ['sessions']
+    }),
+    endSession: build.mutation({
+      query: (id) => ({ url: `/sessions/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['sessions']
+    }),
+    deleteAccount: build.mutation({
+      query: (data) => ({ url: '/account', method: 'DELETE', data })
+    }),
+    reportCrash: build.mutation({
+      query: (data) => ({ url: '/diagnostics', method: 'POST', data })
     })
   })
 })

@@ -5,12 +5,12 @@ export const failure = (status) => ({
   message: i18n.t(`common.errors.${status}`)
 })
 
-/** Turns what axios throws into `{status, message}`. */
+/** Turns what axios throws into `{status, message, field}`. */
 export function fromAxios({ response, code }) {
   if (!response) return failure(code === 'ETIMEDOUT' ? 'timeout' : 'offline')
   const { status, data } = response
   if (typeof data?.message === 'string')
-    return { status, message: data.message }
+    return { status, message: data.message, field: data.field }
   // A proxy answers like this for a server that is down.
   if (status >= 502) return failure('offline')
   return { ...failure('unknown'), status }

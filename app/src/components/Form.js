@@ -2,7 +2,7 @@ import { VStack } from '@gluestack-ui/themed'
 import { Formik, setIn, useField, useFormikContext } from 'formik'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import { useState } from 'react'
+import { createContext, useContext, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import Button from 'src/components/Button'
@@ -19,39 +19,62 @@ function errorsOf(schema, values) {
   )
 }
 
+/** The names of the fields that show their own errors. */
+const Fields = createContext(null)
+
+/** A field's value and error, be it the schema's or the server's. */
+export function useFormField(name) {
+  const fields = useContext(Fields)
+  const { status } = useFormikContext()
+  const [{ value }, { error, touched }, helpers] = useField(name)
+  useEffect(() => {
+    fields.add(name)
+    return () => void fields.delete(name)
+  }, [fields, name])
+  const refused = status?.field === name && status.values[name] === value
+  return {
+    ...helpers,
+    value,
+    error: (touched && error) || (refused ? status.message : undefined)
+  }
+}
+
 export function Form({ schema, onSubmit, children, ...props }) {
+  const [fields] = useState(() => new Set())
+
   async function submit(values, helpers) {
     helpers.setStatus(undefined)
     try {
       await onSubmit(schema.parse(values), helpers)
     } catch (error) {
-      helpers.setStatus(error)
+      helpers.setStatus({ ...error, message: messageOf(error), values })
     }
   }
 
   return (
-    <Formik
-      validate={(values) => errorsOf(schema, values)}
-      onSubmit={submit}
-      {...props}
-    >
-      {(form) => (
-        <VStack space="lg">
-          {typeof children === 'function' ? children(form) : children}
-        </VStack>
-      )}
-    </Formik>
+    <Fields value={fields}>
+      <Formik
+        validate={(values) => errorsOf(schema, values)}
+        onSubmit={submit}
+        {...props}
+      >
+        {(form) => (
+          <VStack space="lg">
+            {typeof children === 'function' ? children(form) : children}
+          </VStack>
+        )}
+      </Formik>
+    </Fields>
   )
 }
 
 export function TextField({ name, ...props }) {
   const { submitForm, isSubmitting } = useFormikContext()
-  const [{ value }, { error, touched }, { setValue, setTouched }] =
-    useField(name)
+  const { value, error, setValue, setTouched } = useFormField(name)
   return (
     <Input
       value={value}
-      error={touched ? error : undefined}
+      error={error}
       onChangeText={(text) => setValue(text)}
       // Leaving a field empty is no mistake until the form is sent.
       onBlur={() => value && setTouched(true)}
@@ -84,9 +107,12 @@ export function PasswordField(props) {
 export function SubmitButton({ label, ...props }) {
   const { t } = useTranslation()
   const { submitForm, isSubmitting, status: error } = useFormikContext()
+  const fields = useContext(Fields)
   return (
     <>
-      {error && <Note tone="error">{messageOf(error)}</Note>}
+      {error && !fields.has(error.field) && (
+        <Note tone="error">{error.message}</Note>
+      )}
       <Button
         label={error?.status === 'timeout' ? t('common.retry') : label}
         loading={isSubmitting}

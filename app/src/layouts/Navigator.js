@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSelector } from 'react-redux'
+import CrashGuard from 'src/layouts/CrashGuard'
 import OwnerOnly from 'src/layouts/OwnerOnly'
 import SignedIn from 'src/layouts/SignedIn'
 import { routes } from 'src/routes'
@@ -8,8 +9,12 @@ import { selectToken } from 'src/store/session'
 const Stack = createNativeStackNavigator()
 const entries = routes.filter((route) => route.menu)
 
+const screenLayout = ({ children }) => <CrashGuard>{children}</CrashGuard>
+
 const ownerLayout = ({ route, children }) => (
-  <OwnerOnly cameraId={route.params.cameraId}>{children}</OwnerOnly>
+  <CrashGuard>
+    <OwnerOnly cameraId={route.params.cameraId}>{children}</OwnerOnly>
+  </CrashGuard>
 )
 
 const signedInLayout = ({ state, children }) => (
@@ -34,7 +39,7 @@ export default function Navigator() {
             key={name}
             name={name}
             component={view}
-            layout={ownerOnly ? ownerLayout : undefined}
+            layout={ownerOnly ? ownerLayout : screenLayout}
           />
         ))}
     </Stack.Navigator>

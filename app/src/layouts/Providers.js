@@ -13,7 +13,7 @@ import {
 import { Provider, useSelector } from 'react-redux'
 import Toasts from 'src/components/Toasts'
 import i18n from 'src/i18n'
-import { navigationRef } from 'src/navigation'
+import { navigationRef, openWaitingScreen } from 'src/navigation'
 import { ThemeProvider, useColors, useScheme } from 'src/theme'
 
 const documentTitle = {
@@ -40,6 +40,8 @@ function Window({ children, ...navigation }) {
           ref={navigationRef}
           theme={theme}
           documentTitle={documentTitle}
+          onReady={openWaitingScreen}
+          onStateChange={openWaitingScreen}
           {...navigation}
         >
           {children}

@@ -12,6 +12,7 @@ import OfflineBanner from 'src/layouts/OfflineBanner'
 import Sidebar from 'src/layouts/Sidebar'
 import { openFromHome } from 'src/navigation'
 import Layer from 'src/platform/Layer'
+import { useAlertAccess } from 'src/push/useAlertAccess'
 import { useWide } from 'src/theme'
 
 function Frame({ children }) {
@@ -50,6 +51,7 @@ export default function SignedIn({ state, entries, children }) {
   const wide = useWide()
   const [collapsed, setCollapsed] = useState(false)
   const [menuOpen, setMenuOpen] = useState(false)
+  useAlertAccess()
 
   const inMenu = ({ name }) => entries.some((entry) => entry.name === name)
   const inner = state.index > 1 || !inMenu(state.routes[state.index])

@@ -15,7 +15,8 @@ function systemPermissions(name) {
     return {
       microphone: [IOS.MICROPHONE],
       bluetooth: [IOS.BLUETOOTH],
-      photos: [IOS.PHOTO_LIBRARY_ADD_ONLY]
+      // Add-only is not enough: camera-roll reads back what it has saved.
+      photos: [IOS.PHOTO_LIBRARY]
     }[name]
   }
   return {

@@ -1,6 +1,9 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { api } from 'src/api/api'
 import { keepInStep } from 'src/api/keepInStep'
+import { reportCrashes } from 'src/diagnostics/crashReports'
+import { showAlerts } from 'src/push/alerts'
+import { createSocketChannel } from 'src/push/socketChannel'
 import { connection } from 'src/store/connection'
 import { pendingChanges } from 'src/store/pendingChanges'
 import { persist } from 'src/store/persistence'
@@ -18,7 +21,7 @@ const reducer = combineSlices(
   verification
 )
 
-export function createStore() {
+export function createStore({ pushChannel } = {}) {
   const store = configureStore({
     reducer,
     // Animation frames, the default, stop in the background, where alerts still run.
@@ -29,7 +32,10 @@ export function createStore() {
         api.middleware
       )
   })
+  const channel = pushChannel ?? createSocketChannel(store)
   whileSignedIn(store, keepInStep)
+  whileSignedIn(store, () => showAlerts(store, channel))
+  whileSignedIn(store, reportCrashes)
   persist(store)
   return store
 }

@@ -9,8 +9,7 @@ const PHONE_DEFAULTS = {
   quality: 'HD',
   muted: false,
   backgroundAlerts: true,
-  askedToNotify: false,
-  setupMethod: null
+  askedToNotify: false
 }
 
 // Forgotten at sign-out.
@@ -19,6 +18,7 @@ const USER_DEFAULTS = {
   multiView: null,
   privateCameraIds: [],
   wifiName: '',
+  pendingSetup: null,
   alertsSeenUntil: null,
   diagnostics: false,
   crashReport: null

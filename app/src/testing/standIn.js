@@ -96,6 +96,10 @@ function cameraRoutes(server) {
     '/cameras/:id/settings',
     taking(protocol.CameraSettingsPatch, update('settings'))
   )
+  server.get('/cameras/:id/firmware', ({ db }, { params }) => ({
+    version: db.cameras.find(params.id).firmwareVersion,
+    job: null
+  }))
   server.get('/groups', ({ db }) => db.groups)
   server.get('/invites', () => [])
   server.get('/events', ({ db }, { queryParams: { cameraId, type } }) =>

@@ -29,6 +29,7 @@ export default function AuthForm({
       const silent = status === 'offline' || status === 'timeout'
       throw {
         status,
+        field: 'server',
         message: t(silent ? 'auth.server.silent' : 'auth.server.other', {
           server
         })

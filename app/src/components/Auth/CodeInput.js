@@ -1,8 +1,8 @@
 import { Center, Text } from '@gluestack-ui/themed'
-import { useField } from 'formik'
 import { useTranslation } from 'react-i18next'
 import { CodeField } from 'react-native-confirmation-code-field'
 import { FieldFrame } from 'src/components'
+import { useFormField } from 'src/components/Form'
 
 const DIGITS = 6
 
@@ -24,7 +24,7 @@ const cell = ({ index, symbol, isFocused }) => (
 
 export default function CodeInput({ onComplete }) {
   const { t } = useTranslation()
-  const [{ value }, { error, touched }, { setValue }] = useField('code')
+  const { value, error, setValue } = useFormField('code')
 
   async function change(text) {
     const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, DIGITS)
@@ -33,10 +33,7 @@ export default function CodeInput({ onComplete }) {
   }
 
   return (
-    <FieldFrame
-      label={t('auth.code.label')}
-      error={touched ? error : undefined}
-    >
+    <FieldFrame label={t('auth.code.label')} error={error}>
       <CodeField
         autoFocus
         aria-label={t('auth.code.label')}

@@ -10,6 +10,7 @@ import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
 import live from 'src/locales/en/live'
 import multiView from 'src/locales/en/multiView'
+import setup from 'src/locales/en/setup'
 import sharing from 'src/locales/en/sharing'
 import shell from 'src/locales/en/shell'
 
@@ -26,6 +27,7 @@ export default {
   home,
   live,
   multiView,
+  setup,
   sharing,
   shell
 }

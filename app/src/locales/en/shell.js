@@ -10,5 +10,7 @@ export default {
   ownerOnly: 'Only the owner can change this',
   ownerOnlyWhy:
     '{{owner}} shares {{camera}} with you. You can watch it live and play its events.',
+  crashed: 'This screen ran into a problem',
+  crashedWhy: 'Your cameras and recordings are not affected.',
   watch: 'Watch live'
 }

@@ -1,21 +1,25 @@
 import { useTranslation } from 'react-i18next'
 import { useAccountQuery } from 'src/api/account'
-import { QueryState, Row, Screen, Section } from 'src/components'
+import { QueryState, Screen } from 'src/components'
+import AlertOptions from 'src/components/Account/AlertOptions'
+import DeviceOptions from 'src/components/Account/DeviceOptions'
+import Leaving from 'src/components/Account/Leaving'
+import Profile from 'src/components/Account/Profile'
+import ServerFacts from 'src/components/Account/ServerFacts'
+import Sessions from 'src/components/Account/Sessions'
 
 export default function Account() {
   const { t } = useTranslation()
   return (
     <Screen narrow title={t('shell.account')}>
       <QueryState query={useAccountQuery()}>
-        {(user) => (
-          <Section>
-            <Row
-              title={user.displayName}
-              description={user.email ?? user.phone}
-            />
-          </Section>
-        )}
+        {(user) => <Profile user={user} />}
       </QueryState>
+      <AlertOptions />
+      <DeviceOptions />
+      <Sessions />
+      <ServerFacts />
+      <Leaving />
     </Screen>
   )
 }

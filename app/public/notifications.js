@@ -1,0 +1,25 @@
+// The service worker behind the browser app's notifications. It caches nothing.
+
+function addressOf({ name, params = {} }) {
+  return name === 'Live'
+    ? `/app/cameras/${params.cameraId}`
+    : `/app/events?${new URLSearchParams(params)}`
+}
+
+async function open(screen) {
+  const tabs = await self.clients.matchAll({
+    type: 'window',
+    includeUncontrolled: true
+  })
+  const tab = tabs.find(({ url }) => url.startsWith(self.registration.scope))
+  if (!tab) return self.clients.openWindow(addressOf(screen))
+  tab.postMessage(screen)
+  return tab.focus()
+}
+
+self.addEventListener('install', () => self.skipWaiting())
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close()
+  event.waitUntil(open(event.notification.data))
+})

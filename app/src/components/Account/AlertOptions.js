@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppState } from 'react-native'
+import { accountApi, useAccountQuery, useInfoQuery } from 'src/api/account'
+import { useCall } from 'src/api/useCall'
+import { Button, Row, Section, SwitchRow } from 'src/components'
+import { backgroundKind } from 'src/platform/notifications'
+import {
+  checkPermission,
+  openSettings,
+  requestPermission
+} from 'src/platform/permissions'
+import { useOnline } from 'src/store/connection'
+import { usePref } from 'src/store/prefs'
+import { showError } from 'src/toasts'
+
+function NotificationsRow() {
+  const { t } = useTranslation()
+  const [status, setStatus] = useState()
+
+  useEffect(() => {
+    const check = () =>
+      checkPermission('notifications').then(setStatus, showError)
+    check()
+    // The user may be coming back from system settings.
+    const subscription = AppState.addEventListener('change', check)
+    return () => subscription.remove()
+  }, [])
+
+  const ask = () =>
+    requestPermission('notifications').then(setStatus, showError)
+  const blocked = status === 'blocked'
+  return (
+    <Row
+      title={t('account.notifications')}
+      description={
+        status &&
+        t(
+          `account.permission.${blocked && !openSettings ? 'blockedInBrowser' : status}`
+        )
+      }
+      trailing={
+        status === 'denied' && (
+          <Button variant="outline" label={t('alerts.allow')} onPress={ask} />
+        )
+      }
+    >
+      {blocked && openSettings && (
+        <Button
+          variant="outline"
+          label={t('common.openSettings')}
+          onPress={() => openSettings().catch(showError)}
+        />
+      )}
+    </Row>
+  )
+}
+
+function BackgroundRow() {
+  const { t } = useTranslation()
+  const [wanted, setWanted] = usePref('backgroundAlerts')
+  const text = {
+    title: t('account.background.title'),
+    description: t(`account.background.${backgroundKind}`)
+  }
+  return backgroundKind === 'android' ? (
+    <SwitchRow {...text} value={wanted} onChange={setWanted} />
+  ) : (
+    <Row {...text} />
+  )
+}
+
+function EmailRow() {
+  const { t } = useTranslation()
+  const call = useCall()
+  const online = useOnline()
+  const { data: user } = useAccountQuery()
+  const { data: info } = useInfoQuery()
+  if (!user || !info) return null
+  const title = t('account.emailAlerts')
+  if (!user.email)
+    return <Row title={title} description={t('account.needsEmail')} />
+  if (!info.mail)
+    return <Row title={title} description={t('account.needsMail')} />
+  return (
+    <SwitchRow
+      title={title}
+      description={t('account.emailAlertsTo', { email: user.email })}
+      value={user.emailAlerts}
+      disabled={!online}
+      onChange={(emailAlerts) =>
+        call(accountApi.endpoints.updateAccount, { emailAlerts }).catch(
+          showError
+        )
+      }
+    />
+  )
+}
+
+export default function AlertOptions() {
+  const { t } = useTranslation()
+  return (
+    <Section title={t('account.alerts')}>
+      <NotificationsRow />
+      <BackgroundRow />
+      <EmailRow />
+    </Section>
+  )
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next'
+import { format } from 'timeago.js'
+import { accountApi, useSessionsQuery } from 'src/api/account'
+import { useCall } from 'src/api/useCall'
+import { Badge, Button, QueryState, Row, Section } from 'src/components'
+import { useOnline } from 'src/store/connection'
+import { showError } from 'src/toasts'
+
+function SessionRow({ session: { id, current, deviceLabel, lastSeen } }) {
+  const { t } = useTranslation()
+  const call = useCall()
+  const online = useOnline()
+  const device = deviceLabel || t('account.unknownDevice')
+  if (current)
+    return (
+      <Row
+        title={device}
+        trailing={<Badge label={t('account.thisDevice')} />}
+      />
+    )
+  return (
+    <Row
+      title={device}
+      // A server whose clock runs ahead would otherwise give "in a minute".
+      description={t('account.lastSeen', {
+        time: format(Math.min(Date.parse(lastSeen), Date.now()))
+      })}
+      trailing={
+        <Button
+          variant="outline"
+          label={t('account.signOut')}
+          aria-label={t('account.signOutDevice', { device })}
+          disabled={!online}
+          onPress={() =>
+            call(accountApi.endpoints.endSession, id).catch(showError)
+          }
+        />
+      }
+    />
+  )
+}
+
+export default function Sessions() {
+  const { t } = useTranslation()
+  const sessions = useSessionsQuery(undefined, {
+    refetchOnMountOrArgChange: true
+  })
+  return (
+    <Section
+      title={t('account.sessions')}
+      description={t('account.sessionsWhy')}
+    >
+      <QueryState query={sessions}>
+        {(list) =>
+          [...list]
+            .sort((a, b) => b.current - a.current)
+            .map((session) => <SessionRow key={session.id} session={session} />)
+        }
+      </QueryState>
+    </Section>
+  )
+}

@@ -1,0 +1,54 @@
+export default {
+  title: 'Camera Settings',
+  updating: 'The camera is updating. Settings are read-only until it is done.',
+  offline: 'The camera is offline. It takes your changes when it returns.',
+
+  name: 'Name',
+  rename: 'Rename camera',
+  detection: 'Detection',
+  detectionWhy: 'What raises an alert, where and when.',
+  sharing: 'Sharing',
+  sharingWhy: 'Who else can watch.',
+  wifi: 'Change Wi-Fi',
+  wifiWhy: 'Move it to another network. Its events stay.',
+  noWifi: 'This camera has no Wi-Fi that the app can change.',
+
+  controls: 'Picture and sound',
+  rotation: 'Rotation',
+  rotationWhy: 'Use 180° if it hangs upside down.',
+  nightVision: 'Night vision',
+  nightVisionWhy: 'A brighter, grey picture in the dark.',
+  night: { auto: 'Auto', on: 'On', off: 'Off' },
+  volume: 'Speaker volume',
+  noSpeaker: 'This camera has no speaker.',
+  light: 'Indicator light',
+  noLight: 'This camera has no light that the app can switch.',
+
+  about: 'About this camera',
+  model: 'Model',
+  serial: 'Serial',
+
+  restart: {
+    title: 'Restart',
+    question: 'Restart {{name}}?',
+    why: 'Live view and detection pause until it is back.',
+    done: '{{name}} is restarting'
+  },
+  unbind: {
+    title: 'Unbind',
+    question: 'Unbind {{name}}?',
+    why: 'It leaves your account, with its settings and its shares. It stays on its network, ready to be added again.',
+    done: '{{name}} was unbound'
+  },
+  reset: {
+    title: 'Factory reset',
+    question: 'Reset {{name}}?',
+    why: 'It leaves your account, with its settings and its shares, and forgets its Wi-Fi. A camera that is offline forgets it when it next connects.',
+    done: '{{name}} was reset'
+  },
+  events: 'Its events',
+  keepEvents: 'Keep its events',
+  keepEventsWhy: 'Only you can still play them.',
+  deleteEvents: 'Delete its events',
+  deleteEventsWhy: 'Its clips are erased for good.'
+}

@@ -1,0 +1,67 @@
+import { Alert, CaughtUp, Notice } from 'protocol'
+import { emitOnSocket, onSocketEvent } from 'src/api/socket'
+import { prefsChanged } from 'src/store/prefs'
+import { selectToken } from 'src/store/session'
+
+const MOST_SHOWN_SINGLY = 3
+
+/**
+ * A PushChannel delivers alerts, by whatever means:
+ *
+ * - `register(token)` starts delivery for a session, and returns the way to stop it.
+ * - `onMessage(handler)` gives `handler` each `{alert}`, `{notice}` or
+ *   `{missed: count}`, and returns the way to stop that.
+ *
+ * This one runs over the app's socket. On each connection it tells the server how
+ * far it had got, and is sent what it missed.
+ */
+export function createSocketChannel({ dispatch, getState }) {
+  const handlers = new Set()
+  const deliver = (message) => handlers.forEach((handler) => handler(message))
+  const seenUntil = () => getState().prefs.alertsSeenUntil
+
+  function register(token) {
+    // What has been sent again, until the server says that this was all.
+    let backlog = null
+
+    function advance(time) {
+      if (time > (seenUntil() ?? ''))
+        dispatch(prefsChanged({ alertsSeenUntil: time }))
+    }
+
+    function catchUp() {
+      const resent = (backlog = [])
+      emitOnSocket('seen-alerts', { until: seenUntil() }, (reply) => {
+        const { data } = CaughtUp.safeParse(reply)
+        if (!data || token !== selectToken(getState())) return
+        backlog = null
+        if (data.missed > MOST_SHOWN_SINGLY) deliver({ missed: data.missed })
+        else resent.forEach(deliver)
+        advance(data.until)
+      })
+    }
+
+    const listen = (name, schema) =>
+      onSocketEvent(name, (payload) => {
+        const { data } = schema.safeParse(payload)
+        if (!data) return
+        if (data.missed && backlog) backlog.push({ [name]: data })
+        else deliver({ [name]: data })
+        if (!backlog) advance(data.alertedAt)
+      })
+
+    const stops = [
+      onSocketEvent('connect', catchUp),
+      listen('alert', Alert),
+      listen('notice', Notice)
+    ]
+    return () => stops.forEach((stop) => stop())
+  }
+
+  function onMessage(handler) {
+    handlers.add(handler)
+    return () => handlers.delete(handler)
+  }
+
+  return { register, onMessage }
+}

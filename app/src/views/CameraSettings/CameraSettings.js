@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { useCamera } from 'src/api/cameras'
+import { useSettingsQuery } from 'src/api/settings'
+import { Note, QueryState, Row, Screen, Section } from 'src/components'
+import Controls from 'src/components/CameraSettings/Controls'
+import FirmwareRow from 'src/components/Firmware/FirmwareRow'
+import General from 'src/components/CameraSettings/General'
+import Maintenance from 'src/components/CameraSettings/Maintenance'
+import { useOnline } from 'src/store/connection'
+
+function Sections({ camera }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
+  const settings = useSettingsQuery(camera.id)
+  const online = useOnline()
+  const updating = camera.status === 'updating'
+  const shared = { camera, disabled: updating || !online }
+
+  return (
+    <>
+      {updating && <Note>{t('updating')}</Note>}
+      {online && camera.status === 'offline' && (
+        <Note tone="warning">{t('offline')}</Note>
+      )}
+      <General {...shared} />
+      <QueryState query={settings}>
+        {(data) => <Controls settings={data} {...shared} />}
+      </QueryState>
+      <Section title={t('about')}>
+        <Row title={t('model')} value={camera.model} />
+        <Row title={t('serial')} value={camera.serial} />
+        <FirmwareRow camera={camera} />
+      </Section>
+      <Maintenance {...shared} />
+    </>
+  )
+}
+
+export default function CameraSettings({ route }) {
+  const { t } = useTranslation()
+  const camera = useCamera(route.params.cameraId)
+  return (
+    <Screen
+      narrow
+      title={t('cameraSettings.title')}
+      description={camera.data?.name}
+    >
+      <QueryState query={camera}>
+        {(data) => <Sections camera={data} />}
+      </QueryState>
+    </Screen>
+  )
+}
