@@ -8,6 +8,7 @@ import live from './live/index.js'
 import groups from './groups/index.js'
 import pages from './http/pages.js'
 import pairings from './pairings/index.js'
+import practice from './practice/index.js'
 import shares from './shares/index.js'
 import storage from './storage/index.js'
 import welcome from './tls/welcome.js'
@@ -21,6 +22,7 @@ export const modules = [
   pairings,
   cameras,
   firmware,
+  practice,
   groups,
   shares,
   storage,

@@ -1,6 +1,8 @@
-/** Starts the agent of this copy of the code: a practice camera if there is a `scene`. */
+import { sceneOf } from '../practice/scenes.js'
+
+/** Starts the agent of this copy of the code. It is loaded only now, since a launcher may never need it. */
 export async function startAgent(options) {
-  if (options.scene === undefined)
-    return (await import('../index.js')).startCamera(options)
-  return (await import('../practice/index.js')).startPracticeCamera(options)
+  if (sceneOf(options.source))
+    return (await import('../practice/index.js')).startPracticeCamera(options)
+  return (await import('../index.js')).startCamera(options)
 }

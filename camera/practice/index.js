@@ -2,7 +2,7 @@ import { copyFileSync, renameSync } from 'node:fs'
 import { join } from 'node:path'
 import { startCamera } from '../index.js'
 import { makeFilms } from './film.js'
-import { SCENES } from './scenes.js'
+import { sceneOf } from './scenes.js'
 import { readPicture, readSound } from './senses.js'
 
 const SENSES = { picture: readPicture, sound: readSound }
@@ -11,9 +11,10 @@ const SENSES = { picture: readPicture, sound: readSound }
  * The real agent, looking at a drawn scene. `perceive('picture' | 'sound', bytes)`
  * shows it a PNG or plays it a WAV, and gives whether that held a setup message.
  */
-export async function startPracticeCamera({ scene, ...options }) {
-  const folder = join(options.data, `scene-${SCENES[scene].backdrop}`)
-  const films = await makeFilms(SCENES[scene], folder)
+export async function startPracticeCamera(options) {
+  const scene = sceneOf(options.source)
+  const folder = join(options.data, `scene-${scene.backdrop}`)
+  const films = await makeFilms(scene, folder)
   const source = join(folder, 'playing.mp4')
   let playing
 
@@ -35,7 +36,10 @@ export async function startPracticeCamera({ scene, ...options }) {
   })
 
   async function perceive(sense, bytes) {
-    const messages = await SENSES[sense](bytes)
+    const messages = await SENSES[sense](bytes).catch((error) => {
+      options.log.debug(`Could not read the ${sense}: ${error.message}`)
+      return []
+    })
     if (messages.length === 0) return false
     // Nobody can press a practice camera's setup button, so being addressed counts as that.
     camera.beginPairing()

@@ -25,3 +25,7 @@ export const SCENES = [
     resident: { picture: 'butterfly', x: 500, y: 256 }
   }
 ]
+
+/** The scene that a source such as `practice:1` names; undefined for any other source. */
+export const sceneOf = (source) =>
+  SCENES[/^practice:(\d)$/.exec(source)?.[1] - 1]

@@ -1,0 +1,70 @@
+import { DEFAULTS } from '../../server/config.js'
+import { stopOnExit } from '../lifetime.js'
+import { logLevel, option } from '../options.js'
+
+async function runCamera({ logLevel, ...options }) {
+  const [{ launchCamera }, { createLog }] = await Promise.all([
+    import('../../camera/firmware/launcher.js'),
+    import('../log.js')
+  ])
+  const camera = await launchCamera({
+    ...options,
+    log: createLog(logLevel, 'camera')
+  })
+  stopOnExit(camera.stop)
+  // The server shows pictures and plays sounds to its practice cameras this way.
+  process.on('message', async ({ id, sense, bytes }) => {
+    const answer = await camera.call('perceive', sense, bytes).then(
+      (found) => ({ found }),
+      (error) => ({ error: error.message })
+    )
+    if (process.connected) process.send({ id, ...answer })
+  })
+}
+
+export default (program) =>
+  program
+    .command('camera')
+    .description(
+      'run the agent that makes a smart camera of a webcam or an RTSP camera'
+    )
+    .addOption(
+      option(
+        '--identity <file>',
+        'the file from smartcam enroll'
+      ).makeOptionMandatory()
+    )
+    .addOption(
+      option(
+        '--source <source>',
+        'a device, an RTSP URL, or a file, which loops'
+      ).makeOptionMandatory()
+    )
+    .addOption(
+      option(
+        '--mic <source>',
+        "an ALSA device, URL or file (default: the source's own sound)"
+      )
+    )
+    .addOption(
+      option('--speaker <destination>', 'an ALSA device or a WAV file')
+    )
+    .addOption(
+      option(
+        '--wifi <how>',
+        'nmcli, none, or a program (default: nmcli where there is a Wi-Fi device)'
+      )
+    )
+    .addOption(
+      option(
+        '--hook <program>',
+        "a program that drives the board's light and infrared"
+      )
+    )
+    .addOption(
+      option('--data <dir>', "the camera's own folder", {
+        fallback: DEFAULTS.data
+      })
+    )
+    .addOption(logLevel())
+    .action(runCamera)

@@ -1,0 +1,42 @@
+import { resolve } from 'node:path'
+import { addStoreOptions, option } from '../options.js'
+import { withStore } from '../store.js'
+
+async function publish(folder, { as: wanted, ...options }) {
+  const [{ PACKAGE_ROOT, packRelease }, { publishRelease }] = await Promise.all(
+    [
+      import('../../camera/firmware/archive.js'),
+      import('../../server/firmware/releases.js')
+    ]
+  )
+  const root = folder ? resolve(folder) : PACKAGE_ROOT
+  const { version, size } = await withStore(options, async (store) =>
+    publishRelease(
+      store,
+      await packRelease(root, wanted?.trim().replace(/^v/i, ''))
+    )
+  )
+  console.log(
+    `Published version ${version} (${(size / 1024 ** 2).toFixed(1)} MB). Owners of older cameras can press Update in Camera Settings.`
+  )
+}
+
+export default (program) =>
+  addStoreOptions(
+    program
+      .command('publish')
+      .description(
+        'sign a release of the camera agent and offer it to the cameras'
+      )
+  )
+    .argument(
+      '[folder]',
+      'a smartcam package to take the agent from (default: this one)'
+    )
+    .addOption(
+      option(
+        '--as <version>',
+        "the release's version, such as 1.2.0 (default: the package's)"
+      )
+    )
+    .action(publish)

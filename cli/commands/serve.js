@@ -1,0 +1,177 @@
+import { isIP } from 'node:net'
+import { InvalidArgumentError } from 'commander'
+import { DEFAULTS } from '../../server/config.js'
+import { isLoopback } from '../../server/http/addresses.js'
+import { stopOnExit } from '../lifetime.js'
+import {
+  addStoreOptions,
+  listenPort,
+  logLevel,
+  many,
+  option,
+  origin,
+  port,
+  positive,
+  s3,
+  secretUrl
+} from '../options.js'
+
+const GB = 1024 ** 3
+
+function proxies(text) {
+  const list = text.split(',').map((item) => item.trim())
+  if (list.every((item) => isIP(item.replace(/\/\d+$/, '')))) return list
+  throw new InvalidArgumentError(
+    'Give addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24.'
+  )
+}
+
+/** Whether only this machine can reach the server, as far as the options tell. */
+const isPrivate = ({ host, url, trustProxy }) =>
+  isLoopback(host) && !url && !trustProxy
+
+async function serve(
+  { camera: sources = [], retentionGb, logLevel, ...options },
+  command
+) {
+  if (options.practice && !isPrivate(options))
+    command.error(
+      'The practice camera runs only on loopback, with no proxy. Leave out --practice, or --host, --url and --trust-proxy.'
+    )
+  if (
+    options.url?.startsWith('http:') &&
+    !isLoopback(new URL(options.url).hostname)
+  )
+    command.error(
+      'Plain HTTP is for loopback only. Give --url an https:// address.'
+    )
+  // `npm start` asks for this, so that a newcomer has a camera to try.
+  options.practice ??=
+    command.parent.getOptionValue('newcomer') &&
+    isPrivate(options) &&
+    !sources.length
+
+  const [{ startServer }, { createLog }, { greeting }] = await Promise.all([
+    import('../../server/index.js'),
+    import('../log.js'),
+    import('../greeting.js')
+  ])
+  const server = await startServer({
+    ...options,
+    retentionBytes: Math.round(retentionGb * GB),
+    log: createLog(logLevel)
+  })
+  const running = []
+  const lines = await greeting(server.services)
+  stopOnExit(async () => {
+    await Promise.all(running.map((part) => part.stop()))
+    await server.close()
+  })
+
+  if (sources.length) {
+    const { startSources } = await import('../sources.js')
+    const started = await startSources(server.services, sources)
+    running.push(...started.agents)
+    lines.push(
+      ...started.lines,
+      'To add it, choose Add in the app, then the cameras on this network.'
+    )
+  }
+  if (options.practice) {
+    const { startPractice } = await import('../practice.js')
+    running.push(await startPractice(server.services))
+    lines.push('A practice camera is waiting. Choose Add in the app to try it.')
+  }
+  console.log(lines.join('\n'))
+}
+
+export default (program) =>
+  addStoreOptions(
+    program.command('serve').description('run the server and the browser app')
+  )
+    .addOption(listenPort())
+    .addOption(
+      option(
+        '--host <address>',
+        'address to listen on; 0.0.0.0 serves the whole home, over TLS',
+        { fallback: DEFAULTS.host }
+      )
+    )
+    .addOption(
+      option(
+        '--camera <source>',
+        'also run a camera on a device, RTSP URL or file; repeat for more',
+        { parse: many }
+      )
+    )
+    .addOption(option('--practice', 'run a practice camera (loopback only)'))
+    .addOption(
+      option(
+        '--url <url>',
+        'the address that people open, when a proxy or a domain name leads here',
+        { parse: origin }
+      )
+    )
+    .addOption(
+      option(
+        '--trust-proxy <addresses>',
+        'believe forwarded headers from these proxies (comma-separated)',
+        { parse: proxies }
+      )
+    )
+    .addOption(
+      option(
+        '--tls-cert <file>',
+        "your own certificate chain, in place of the server's"
+      )
+    )
+    .addOption(option('--tls-key <file>', 'its private key'))
+    .addOption(
+      option(
+        '--talk-port <n>',
+        'UDP port for talking (default: the same number as --port)',
+        { parse: port }
+      )
+    )
+    .addOption(
+      option(
+        '--smtp <url>',
+        'send codes and alerts by mail: smtps://USER:PASSWORD@host',
+        { parse: secretUrl('--smtp', ['smtps', 'smtp']) }
+      )
+    )
+    .addOption(option('--mail-from <address>', 'the sender of that mail'))
+    .addOption(
+      option(
+        '--sms-gateway <url>',
+        'send codes to phone numbers by POSTing {"to","text"} here',
+        { parse: secretUrl('--sms-gateway', ['https', 'http']) }
+      )
+    )
+    .addOption(
+      option(
+        '--open-registration',
+        'send codes to anyone, not just to the first account and invited people'
+      )
+    )
+    .addOption(s3())
+    .addOption(
+      option('--retention-days <n>', 'how long events are kept', {
+        parse: positive,
+        fallback: DEFAULTS.retentionDays
+      })
+    )
+    .addOption(
+      option('--retention-gb <n>', 'how much room clips may take', {
+        parse: positive,
+        fallback: DEFAULTS.retentionBytes / GB
+      })
+    )
+    .addOption(
+      option(
+        '--web-root <dir>',
+        'the built browser app (default: the one in this package)'
+      )
+    )
+    .addOption(logLevel())
+    .action(serve)

@@ -1,0 +1,94 @@
+import { existsSync } from 'node:fs'
+import { createTurns } from '../camera/inTurn.js'
+import { SCENES } from '../camera/practice/scenes.js'
+import { boundCamera } from '../server/devices/queries.js'
+import { identityPath, localIdentity, runAgent } from './agents.js'
+
+const ANSWER_MS = 30_000
+const nameOf = (scene) => `practice-${scene + 1}`
+
+/** Asks an agent through its message channel; `cli/commands/camera.js` answers. */
+function createAsker() {
+  let asked = 0
+  return (agent, question) =>
+    new Promise((resolve) => {
+      const id = ++asked
+      const onMessage = (answer) => answer.id === id && finish(answer)
+      const timer = setTimeout(finish, ANSWER_MS, {
+        error: 'The practice camera did not answer. Try again.'
+      }).unref()
+      function finish(answer) {
+        clearTimeout(timer)
+        agent.off('message', onMessage)
+        resolve(answer)
+      }
+      agent.on('message', onMessage).send({ id, ...question })
+    })
+}
+
+/** Runs each practice camera that has been added, and one more that waits to be. */
+export async function startPractice(services) {
+  const { db, hooks, log } = services
+  const inTurn = createTurns()
+  const ask = createAsker()
+  const identities = []
+  const agents = new Map()
+  let waiting = null
+  let stopped = false
+
+  const identityOf = async (scene) =>
+    (identities[scene] ??= await localIdentity(services, nameOf(scene)))
+
+  async function isAdded(scene) {
+    if (!existsSync(identityPath(services, nameOf(scene)))) return false
+    const { serial } = await identityOf(scene)
+    // A transaction waits for the one that is adding the camera.
+    return Boolean(
+      await db.transaction().execute((trx) => boundCamera(trx, serial))
+    )
+  }
+
+  async function arrange() {
+    if (stopped) return
+    waiting = null
+    for (const scene of SCENES.keys()) {
+      const added = await isAdded(scene)
+      if (!added) waiting ??= scene
+      if (!added && waiting !== scene) {
+        await agents.get(scene)?.stop()
+        agents.delete(scene)
+      } else if (!agents.has(scene)) {
+        agents.set(
+          scene,
+          runAgent(services, await identityOf(scene), {
+            SOURCE: `practice:${scene + 1}`
+          })
+        )
+      }
+    }
+  }
+
+  const rearrange = () =>
+    void inTurn(arrange).catch((error) =>
+      log.error(`Could not start a practice camera: ${error.message}`)
+    )
+  hooks.on('binding', rearrange)
+  hooks.on('unbound', rearrange)
+  await inTurn(arrange)
+
+  services.practice = {
+    waiting: () => inTurn(() => identities[waiting]),
+    perceive: async (sense, bytes) => {
+      const agent = await inTurn(() => agents.get(waiting))
+      return agent ? ask(agent, { sense, bytes }) : { found: false }
+    }
+  }
+  return {
+    stop() {
+      stopped = true
+      return inTurn(() =>
+        Promise.all([...agents.values()].map((agent) => agent.stop()))
+      )
+    }
+  }
+}

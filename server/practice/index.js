@@ -1,0 +1,79 @@
+import { z } from 'zod'
+import { isDirectLoopback } from '../http/addresses.js'
+import { HttpError, notFound } from '../http/errors.js'
+import { createLimit } from '../http/limits.js'
+
+const MOST_BYTES = 8 * 1024 ** 2
+const SENSES = {
+  picture: {
+    type: 'image/png',
+    summary: 'Show a picture to the practice camera that waits',
+    refusal: 'The practice camera found no QR code in this picture.'
+  },
+  sound: {
+    type: 'audio/wav',
+    summary: 'Play a sound to the practice camera that waits',
+    refusal: 'The practice camera heard no setup tone in this sound.'
+  }
+}
+
+/**
+ * Lets the browser reach the practice camera, which has no lens or microphone.
+ * Whoever runs those cameras sets `services.practice` to `{waiting(), perceive(sense, bytes)}`.
+ */
+export default async function practice(app) {
+  const { services } = app
+  const config = { access: 'user' }
+  const attempts = createLimit({
+    most: 60,
+    seconds: 60,
+    what: 'pictures and sounds'
+  })
+
+  app.addHook('onRequest', async (request) => {
+    if (!services.practice || !isDirectLoopback(request.raw))
+      throw notFound('address')
+  })
+
+  async function waiting() {
+    const camera = await services.practice.waiting()
+    if (!camera)
+      throw new HttpError(404, 'All four practice cameras have been added.')
+    return camera
+  }
+
+  const Waiting = z.object({ serial: z.string(), setupCode: z.string() })
+  app.get(
+    '/practice',
+    {
+      config,
+      schema: {
+        summary: 'The practice camera that waits to be added',
+        response: { 200: Waiting }
+      }
+    },
+    waiting
+  )
+
+  for (const [sense, { type, summary, refusal }] of Object.entries(SENSES)) {
+    app.addContentTypeParser(
+      type,
+      { parseAs: 'buffer', bodyLimit: MOST_BYTES },
+      async (_request, body) => body
+    )
+    app.post(
+      `/practice/${sense}`,
+      { config, bodyLimit: MOST_BYTES, schema: { summary, consumes: [type] } },
+      async ({ session, body }, reply) => {
+        if (!Buffer.isBuffer(body))
+          throw new HttpError(415, `Send the ${sense} as ${type}.`)
+        await attempts.take(session.userId)
+        await waiting()
+        const { found, error } = await services.practice.perceive(sense, body)
+        if (error) throw new HttpError(503, error)
+        if (!found) throw new HttpError(422, refusal)
+        return reply.code(204).send()
+      }
+    )
+  }
+}
