@@ -11,6 +11,7 @@ import { modules } from './modules.js'
 import { createPhones } from './phones/index.js'
 import { createIo } from './phones/io.js'
 import { openStore } from './store.js'
+import { openTls } from './tls/index.js'
 
 /** Starts the server. `options` are those of config.js, and `log`. */
 export async function startServer(options) {
@@ -19,12 +20,13 @@ export async function startServer(options) {
   let app
 
   async function close() {
-    services.links?.close()
+    for (const part of ['links', 'tls', 'discovery']) services[part]?.close()
     await app?.close()
     await closeStore()
   }
 
   try {
+    services.tls = await openTls(services)
     app = await createHttp(services)
     app.decorate('services', services)
     services.hooks = createHooks()

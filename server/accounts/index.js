@@ -7,6 +7,7 @@ import {
   User
 } from '#protocol'
 import { HttpError, notFound } from '../http/errors.js'
+import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { deleteAccount } from './deletion.js'
 import { createPasswordCheck } from './guesses.js'
@@ -14,11 +15,6 @@ import { hashPassword } from './passwords.js'
 import { sessionById, sessionsChanged } from './sessions.js'
 import { addSignInRoutes } from './signIn.js'
 import { presentUser, replacePassword, userById } from './users.js'
-
-const own = (summary, schema) => ({
-  config: { access: 'user' },
-  schema: { summary, ...schema }
-})
 
 export default async function accounts(app) {
   const { services } = app
@@ -54,13 +50,13 @@ export default async function accounts(app) {
     return reply.code(204).send()
   }
 
-  app.post('/auth/logout', own('Sign out'), ({ session }, reply) =>
+  app.post('/auth/logout', route('user', 'Sign out'), ({ session }, reply) =>
     endSession(session, session.id, reply)
   )
 
   app.post(
     '/auth/password',
-    own('Change the password, ending the other sessions', {
+    route('user', 'Change the password, ending the other sessions', {
       body: ChangePasswordBody
     }),
     async (request, reply) => {
@@ -79,8 +75,8 @@ export default async function accounts(app) {
 
   app.get(
     '/sessions',
-    own('Where the account is signed in', {
-      response: { 200: z.array(Session) }
+    route('user', 'Where the account is signed in', {
+      reply: z.array(Session)
     }),
     async ({ session }) => {
       const rows = await db
@@ -101,21 +97,21 @@ export default async function accounts(app) {
 
   app.delete(
     '/sessions/:id',
-    own('Sign one session out'),
+    route('user', 'Sign one session out'),
     ({ session, params }, reply) => endSession(session, params.id, reply)
   )
 
   app.get(
     '/account',
-    own('The signed-in user', { response: { 200: User } }),
+    route('user', 'The signed-in user', { reply: User }),
     async (request) => presentUser(vault, await caller(request))
   )
 
   app.patch(
     '/account',
-    own('Change the display name or alerts by e-mail', {
+    route('user', 'Change the display name or alerts by e-mail', {
       body: AccountPatch,
-      response: { 200: User }
+      reply: User
     }),
     async (request) => {
       const user = await caller(request)
@@ -147,7 +143,7 @@ export default async function accounts(app) {
 
   app.delete(
     '/account',
-    own('Delete the account, its cameras and its clips', {
+    route('user', 'Delete the account, its cameras and its clips', {
       body: DeleteAccountBody
     }),
     async (request, reply) => {

@@ -9,6 +9,7 @@ import {
   KeepEventsQuery
 } from '#protocol'
 import { HttpError } from '../http/errors.js'
+import { route } from '../http/route.js'
 import {
   changeDetection,
   changeSettings,
@@ -18,11 +19,6 @@ import {
 import { describeCamera, listCameras } from './list.js'
 import { addSnapshotRoutes } from './snapshots.js'
 import { unbind } from './unbinding.js'
-
-const route = (access, summary, { reply, ...schema } = {}) => ({
-  config: { access },
-  schema: { summary, ...schema, ...(reply && { response: { 200: reply } }) }
-})
 
 export default async function cameras(app) {
   const { services } = app

@@ -1,4 +1,5 @@
 import { visibleCameras } from '../access/queries.js'
+import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 
@@ -30,14 +31,12 @@ function present({ vault, links }, row, ownerName) {
 /** The caller's cameras in their own order, or just `cameraId`, in a fixed number of queries. */
 export async function listCameras(services, { session, origin }, cameraId) {
   const { db, vault, hooks } = services
-  const rows = await visibleCameras(db, session.userId)
+  const rows = await inUsersOrder(
+    visibleCameras(db, session.userId),
+    session.userId
+  )
     .innerJoin('devices', 'devices.serial', 'cameras.serial')
     .innerJoin('users', 'users.id', 'cameras.ownerId')
-    .leftJoin('placements', (join) =>
-      join
-        .onRef('placements.cameraId', '=', 'cameras.id')
-        .on('placements.userId', '=', session.userId)
-    )
     .select([
       'cameras.serial',
       'cameras.ownerId',
@@ -46,13 +45,9 @@ export async function listCameras(services, { session, origin }, cameraId) {
       'updating',
       'report',
       'lastSeen',
-      'displayName',
-      'placements.groupId'
+      'displayName'
     ])
     .$if(Boolean(cameraId), (query) => query.where('cameras.id', '=', cameraId))
-    .orderBy('placements.position', (order) => order.asc().nullsLast())
-    .orderBy('boundAt')
-    .orderBy('cameras.id')
     .execute()
 
   const sealedNames = new Map(rows.map((row) => [row.ownerId, row.displayName]))

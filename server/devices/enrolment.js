@@ -1,5 +1,6 @@
 import { createPublicKey, randomBytes, randomInt } from 'node:crypto'
 import { UserError } from '#protocol'
+import { openAuthority } from '../tls/authority.js'
 
 // Crockford's alphabet, which leaves out the letters that people misread.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
@@ -34,15 +35,23 @@ const FIRST_REPORT = {
   video: false
 }
 
+/** The part of an identity that says where the server is and how to know it. */
+export const serverDetails = async (store, server, authority) => ({
+  server,
+  authority:
+    authority ??
+    (server.startsWith('https:') ? (await openAuthority(store)).root : null)
+})
+
 /** Registers a new camera and returns its identity. Only hashes of its secrets stay here. */
-export async function enroll({ db, vault }, { server, authority = null }) {
+export async function enroll(store, { server, authority }) {
+  const { db, vault } = store
   const identity = {
     serial: `SC-${randomLetters(8)}`,
     setupCode: `${randomLetters(4)}-${randomLetters(4)}`,
     secret: randomBytes(32).toString('hex'),
     homeKey: vault.homeKey,
-    server,
-    authority,
+    ...(await serverDetails(store, server, authority)),
     firmwareKey: createPublicKey(vault.firmwareSigner).export({
       type: 'spki',
       format: 'pem'

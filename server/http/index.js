@@ -47,9 +47,9 @@ function parseJson(app) {
 }
 
 /** Fastify with the limits, headers and error format that every route shares. */
-export async function createHttp({ config, log }, https) {
+export async function createHttp({ config, log, tls }) {
   const app = Fastify({
-    https,
+    https: tls?.options,
     bodyLimit: BODY_BYTES,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
     forceCloseConnections: true,

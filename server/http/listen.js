@@ -1,5 +1,7 @@
 import { UserError } from '#protocol'
-import { urlFor } from './addresses.js'
+import { answerToLocalName } from '../tls/discovery.js'
+import { localName, reachableAddresses } from '../tls/names.js'
+import { isLoopback, urlFor } from './addresses.js'
 
 const REMEDIES = {
   EADDRINUSE: ({ port }) =>
@@ -12,16 +14,45 @@ const REMEDIES = {
     `The name ${host} is unknown. Use --host 0.0.0.0 to listen on every address.`
 }
 
-/** Opens the port, and sets `services.url` and `services.addresses`. */
+/** Opens the port, and sets the server's `url`, `localUrl` and `addresses`. */
 export async function listen(app) {
   const { services } = app
-  const { config } = services
-  services.addresses = []
+  const { config, tls, vault } = services
+  const at = (host) =>
+    urlFor(
+      tls ? 'https' : 'http',
+      host,
+      app.server.address()?.port ?? config.port
+    )
+  const exposed = !isLoopback(config.host)
+  const onLoopback = at.bind(
+    null,
+    ['0.0.0.0', '::'].includes(config.host) ? '127.0.0.1' : config.host
+  )
+
+  // Getters, because the machine's addresses can change while it runs.
+  Object.defineProperties(services, {
+    localUrl: { get: onLoopback },
+    url: {
+      get: () =>
+        config.url ?? reachableAddresses(config.host).map(at)[0] ?? onLoopback()
+    },
+    addresses: {
+      get: () =>
+        [
+          config.url ?? [],
+          exposed
+            ? [...reachableAddresses(config.host), localName(vault)].map(at)
+            : []
+        ].flat()
+    }
+  })
+
   await app.listen({ host: config.host, port: config.port }).catch((error) => {
     throw REMEDIES[error.code]
       ? new UserError(REMEDIES[error.code](config))
       : error
   })
-  services.url =
-    config.url ?? urlFor('http', config.host, app.server.address().port)
+  tls?.keepFresh(app.server)
+  if (exposed) services.discovery = await answerToLocalName(services)
 }

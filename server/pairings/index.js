@@ -12,6 +12,7 @@ import {
 } from '#protocol'
 import { describeCamera } from '../cameras/list.js'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { createBinder, ownPairing } from './binding.js'
 import { settle, tokenHash } from './queries.js'
@@ -19,11 +20,6 @@ import { answerCameras } from './reports.js'
 
 // A camera that crashed just as it was approved can still learn so when it returns.
 const REMEMBER_MS = 30 * 24 * 3_600_000
-
-const own = (summary, schema) => ({
-  config: { access: 'user' },
-  schema: { summary, ...schema }
-})
 
 export default async function pairings(app) {
   const { services } = app
@@ -34,7 +30,7 @@ export default async function pairings(app) {
 
   app.post(
     '/pairings',
-    own('Start adding a camera', { response: { 201: Pairing } }),
+    route('user', 'Start adding a camera', { response: { 201: Pairing } }),
     async ({ session }, reply) => {
       await starts.take(session.userId)
       const token = randomBytes(TOKEN_BYTES).toString('hex')
@@ -62,8 +58,8 @@ export default async function pairings(app) {
 
   app.get(
     '/pairings/:token',
-    own('The cameras that have reported this token', {
-      response: { 200: PairingStatus }
+    route('user', 'The cameras that have reported this token', {
+      reply: PairingStatus
     }),
     async ({ session, params }) => {
       const pairing = await ownPairing(
@@ -91,7 +87,8 @@ export default async function pairings(app) {
 
   app.delete(
     '/pairings/:token',
-    own(
+    route(
+      'user',
       'End a pairing; cameras that were not bound return to their former network'
     ),
     async ({ session, params: { token } }, reply) => {
@@ -112,8 +109,8 @@ export default async function pairings(app) {
 
   app.get(
     '/cameras/nearby',
-    own('Connected cameras that nobody has added', {
-      response: { 200: z.array(NearbyCamera) }
+    route('user', 'Connected cameras that nobody has added', {
+      reply: z.array(NearbyCamera)
     }),
     async () => {
       const rows = await db
@@ -132,7 +129,7 @@ export default async function pairings(app) {
 
   app.post(
     '/cameras/bind',
-    own('Add a camera, or approve new Wi-Fi for an owned one', {
+    route('user', 'Add a camera, or approve new Wi-Fi for an owned one', {
       body: BindBody,
       response: { 200: Camera, 201: Camera }
     }),

@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs'
+import { probeSource } from '../camera/media/probe.js'
+import { describeSource } from '../camera/media/source.js'
+import { boundCamera } from '../server/devices/queries.js'
+import { identityPath, localIdentity, runAgent } from './agents.js'
+
+/** A source stays the same camera when its password changes. */
+function nameOf({ vault }, source) {
+  const { address, path, label } = describeSource(source)
+  return vault
+    .hash('source', address?.replace(/(?<=:\/\/).*@/, '') ?? path ?? label)
+    .replace(/\W/g, '')
+    .slice(0, 16)
+}
+
+/** Enrols and runs a camera for each `--camera`. Returns the agents, and a line about each. */
+export async function startSources(services, sources) {
+  const named = new Map(
+    sources.map((source) => [nameOf(services, source), source])
+  )
+  // A camera that has worked before may merely be off; its agent keeps trying.
+  const untried = [...named].filter(
+    ([name]) => !existsSync(identityPath(services, name))
+  )
+  await Promise.all(untried.map(([, source]) => probeSource(source)))
+
+  const agents = []
+  const lines = []
+  for (const [name, source] of named) {
+    const identity = await localIdentity(services, name)
+    const about = `Camera ${identity.serial} (${describeSource(source).label})`
+    const added = await boundCamera(services.db, identity.serial)
+    lines.push(
+      `${about}${added ? ', already added,' : ''} has the setup code ${identity.setupCode}`
+    )
+    agents.push(runAgent(services, identity, { SOURCE: source }))
+  }
+  return { agents, lines }
+}

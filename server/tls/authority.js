@@ -1,0 +1,26 @@
+import { currentNames, limitsFor, localName } from './names.js'
+
+/** The home's certificate authority, made at first need and kept encrypted in the database. */
+export const openAuthority = (store) =>
+  store.db.transaction().execute(async (trx) => {
+    const { vault } = store
+    const kept = await trx
+      .selectFrom('meta')
+      .select('value')
+      .where('name', '=', 'authority')
+      .executeTakeFirst()
+    if (kept) return JSON.parse(vault.open(kept.value))
+    const { createAuthority } = await import('./certificates.js')
+    const authority = await createAuthority(
+      localName(vault).slice(9, 17),
+      limitsFor(currentNames(store))
+    )
+    await trx
+      .insertInto('meta')
+      .values({
+        name: 'authority',
+        value: vault.seal(JSON.stringify(authority))
+      })
+      .execute()
+    return authority
+  })

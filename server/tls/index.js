@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises'
+import { createSecureContext } from 'node:tls'
+import { SERVER_NAME, UserError } from '#protocol'
+import { isLoopback } from '../http/addresses.js'
+import { openAuthority } from './authority.js'
+import { currentNames, hostOf, isWithin } from './names.js'
+
+const CHECK_MS = 2000
+const RENEW_MS = 30 * 86_400_000
+
+async function readOperatorCertificate({ tlsCert, tlsKey }) {
+  if (!tlsCert || !tlsKey)
+    throw new UserError(
+      '--tls-cert and --tls-key go together. Give both, or neither.'
+    )
+  try {
+    const pair = {
+      cert: await readFile(tlsCert, 'utf8'),
+      key: await readFile(tlsKey, 'utf8')
+    }
+    createSecureContext(pair)
+    return pair
+  } catch (error) {
+    throw new UserError(
+      `Cannot use the certificate ${tlsCert} with the key ${tlsKey} (${error.reason ?? error.code}). Give PEM files that belong together.`
+    )
+  }
+}
+
+/**
+ * The server's certificates, or null for plain HTTP on loopback. Its own is renewed
+ * monthly and whenever an address changes; the operator's is read again when it changes.
+ */
+export async function openTls(store) {
+  const { config, log } = store
+  const operated = Boolean(config.tlsCert || config.tlsKey)
+  if (!operated && isLoopback(config.host)) return null
+  const authority = await openAuthority(store)
+  const { issueServerCertificate } = await import('./certificates.js')
+  if (
+    !operated &&
+    config.url &&
+    !config.trustProxy.length &&
+    !isWithin(authority.limits, hostOf(config.url))
+  )
+    throw new UserError(
+      `The server's own authority was made before it had the name ${hostOf(config.url)}, and cannot vouch for it. Give a certificate with --tls-cert and --tls-key, or leave --url out.`
+    )
+
+  let own, timer
+  async function currentPair() {
+    const names = currentNames(store).filter((name) =>
+      isWithin(authority.limits, name)
+    )
+    if (
+      own?.names !== names.join() ||
+      Math.abs(Date.now() - own.issuedAt) > RENEW_MS
+    ) {
+      const pair = await issueServerCertificate(authority, names)
+      own = {
+        pair,
+        context: createSecureContext(pair),
+        names: names.join(),
+        issuedAt: Date.now()
+      }
+    }
+    return operated ? readOperatorCertificate(config) : own.pair
+  }
+  let shown = await currentPair()
+
+  return {
+    root: authority.root,
+    operated,
+    options: {
+      ...shown,
+      // Cameras ask for this name, so they are not affected by the operator's certificate.
+      SNICallback: (name, done) =>
+        done(null, name === SERVER_NAME ? own.context : undefined)
+    },
+    keepFresh(server) {
+      let complaint
+      timer = setInterval(async () => {
+        try {
+          const pair = await currentPair()
+          if (pair.cert !== shown.cert) server.setSecureContext((shown = pair))
+        } catch ({ message }) {
+          if (message !== complaint) log.warn((complaint = message))
+        }
+      }, CHECK_MS).unref()
+    },
+    close: () => clearInterval(timer)
+  }
+}

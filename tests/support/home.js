@@ -1,0 +1,157 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { newId } from '../../server/ids.js'
+import {
+  PASSWORD,
+  apiClient,
+  connectSocket,
+  testStores,
+  until
+} from '../../server/testing.js'
+import { defer, runSmartcam, startSmartcam, tempFolder } from './processes.js'
+
+const flags = (options) =>
+  Object.entries(options).flatMap(([name, value]) =>
+    value === undefined ? [] : [`--${name}`, value]
+  )
+const escapeRegExp = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+
+/** The newest verification code that a server has printed for a contact. */
+export function printedCode(program, contact) {
+  const pattern = new RegExp(
+    `code for ${escapeRegExp(contact)}: (\\d{6})`,
+    'gi'
+  )
+  return until(() => [...program.output.matchAll(pattern)].at(-1)?.[1], {
+    what: `a code for ${contact}`
+  })
+}
+
+/** A real `smartcam serve` on a free port and an empty folder, with what tests do to one. */
+export async function startHome(t, { args = [], env } = {}) {
+  const folder = await tempFolder(t)
+  const data = join(folder, 'server')
+  const { database, s3 } = await testStores()
+  const storeArgs = flags({ data, database })
+  const home = { folder, data, storeArgs }
+
+  home.start = async () => {
+    const port = home.url ? new URL(home.url).port : 0
+    home.server = startSmartcam(
+      t,
+      ['serve', ...storeArgs, ...flags({ port, s3 }), ...args],
+      { env }
+    )
+    home.url = (await home.server.waitFor(/Open (\S+)\/app\//))[1]
+    Object.assign(home, apiClient(home.url))
+  }
+  await home.start()
+
+  async function signedIn(contact, { token }) {
+    const client = apiClient(home.url, `Bearer ${token}`)
+    async function connect() {
+      const socket = await connectSocket(home.url, { token })
+      defer(t, () => socket.close())
+      return socket
+    }
+    return {
+      ...client,
+      id: (await client.ok.get('/account')).id,
+      contact,
+      password: PASSWORD,
+      token,
+      connect
+    }
+  }
+
+  async function enroll({ server = home.url } = {}) {
+    const path = join(folder, `${newId()}.json`)
+    const { code, output } = await runSmartcam(t, [
+      'enroll',
+      '--server',
+      server,
+      '--out',
+      path,
+      ...storeArgs
+    ])
+    if (code) throw new Error(output)
+    return { ...JSON.parse(await readFile(path, 'utf8')), path }
+  }
+
+  /** A real `smartcam camera`. Options are its flags; `start` runs it again, with changes. */
+  async function agent({ identity, env, ...options }) {
+    identity ??= await enroll()
+    const { serial, setupCode } = identity
+    const made = { identity, serial, setupCode, data: join(folder, serial) }
+    made.start = (changes) =>
+      (made.program = startSmartcam(
+        t,
+        [
+          'camera',
+          ...flags({
+            identity: identity.path,
+            data: made.data,
+            wifi: 'none',
+            ...options,
+            ...changes
+          })
+        ],
+        { env }
+      ))
+    made.start()
+    return made
+  }
+
+  return Object.assign(home, {
+    enroll,
+    agent,
+    code: (contact) => printedCode(home.server, contact),
+
+    async restart(signal) {
+      await home.server.stop(signal)
+      await home.start()
+    },
+
+    async user(contact = `${newId().slice(0, 8)}@example.com`) {
+      await home.ok.post('/auth/register', { contact, password: PASSWORD })
+      return signedIn(
+        contact,
+        await home.ok.post('/auth/verify', {
+          contact,
+          code: await home.code(contact)
+        })
+      )
+    },
+
+    /** Another session of the same account. */
+    signIn: async ({ contact }) =>
+      signedIn(
+        contact,
+        await home.ok.post('/auth/login', { contact, password: PASSWORD })
+      ),
+
+    /** A Camera with its running `agent`, added by `owner` and sending video. */
+    async camera(owner, { name = 'Front door', ...options }) {
+      const running = await agent(options)
+      const { serial, setupCode: token } = running
+      const wait = (check) =>
+        until(check, { timeout: 90_000, every: 100 }).catch((cause) => {
+          throw new Error(
+            `The camera did not come up:\n${running.program.output}`,
+            { cause }
+          )
+        })
+      await wait(async () =>
+        (await owner.ok.get('/cameras/nearby')).some(
+          (nearby) => nearby.serial === serial
+        )
+      )
+      const { id } = await owner.ok.post('/cameras/bind', { serial, token })
+      await wait(async () => (await owner.ok.get(`/cameras/${id}`)).video)
+      return {
+        ...(await owner.ok.patch(`/cameras/${id}`, { name })),
+        agent: running
+      }
+    }
+  })
+}
