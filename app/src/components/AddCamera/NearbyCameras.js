@@ -1,0 +1,74 @@
+import Cctv from 'lucide-react-native/icons/cctv'
+import { BindBody } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useNearbyCamerasQuery } from 'src/api/pairings'
+import { FormDialog, QueryState, Row, Section, TextField } from 'src/components'
+
+const POLL_MS = 3000
+
+/** Cameras that already reach the server. The setup code proves whose they are. */
+export default function NearbyCameras({ practice, add, onAdded }) {
+  const { t } = useTranslation()
+  const nearby = useNearbyCamerasQuery(undefined, {
+    pollingInterval: POLL_MS,
+    refetchOnMountOrArgChange: true
+  })
+  const [serial, setSerial] = useState(null)
+  const isPractice = serial === practice?.serial
+
+  const list = (cameras) =>
+    cameras.length ? (
+      cameras.map((camera) => (
+        <Row
+          key={camera.serial}
+          icon={Cctv}
+          title={camera.model}
+          description={camera.serial}
+          onPress={() => setSerial(camera.serial)}
+        />
+      ))
+    ) : (
+      <Row
+        title={t('setup.nearby.none')}
+        description={t('setup.nearby.noneHelp')}
+      />
+    )
+
+  return (
+    <>
+      <Section
+        title={t('setup.nearby.title')}
+        description={t('setup.nearby.description')}
+      >
+        <QueryState query={nearby}>{list}</QueryState>
+      </Section>
+      {serial && (
+        <FormDialog
+          open
+          title={t('setup.nearby.add', { serial })}
+          submitLabel={t('setup.nearby.submit')}
+          schema={BindBody}
+          initialValues={{
+            serial,
+            token: isPractice ? practice.setupCode : ''
+          }}
+          onSubmit={async (values) => onAdded([await add(values)])}
+          onClose={() => setSerial(null)}
+        >
+          <TextField
+            name="token"
+            label={t('setup.nearby.code')}
+            helper={t(
+              isPractice ? 'setup.practice.code' : 'setup.nearby.codeHelp'
+            )}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus
+          />
+        </FormDialog>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,68 @@
+import { Center, Text, VStack } from '@gluestack-ui/themed'
+import { toByteArray } from 'base64-js'
+import { useEffect, useMemo, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import QRCode from 'react-native-qrcode-svg'
+import PracticeHandOver from 'src/components/AddCamera/PracticeHandOver'
+import { useForeground } from 'src/components/AddCamera/useForeground'
+import { brighten } from 'src/platform/screen'
+
+const LARGEST = 400
+// Four modules of the smallest code, which is 25 wide.
+const MARGIN = 4 / 25
+
+export default function QrSender({ sealed, practice, offerPractice }) {
+  const { t } = useTranslation()
+  const { width, height } = useWindowDimensions()
+  const foreground = useForeground()
+  const drawing = useRef(null)
+  const segments = useMemo(() => [{ mode: 'byte', data: sealed }], [sealed])
+  const size = Math.floor(Math.min(width - 32, height * 0.45, LARGEST))
+
+  useEffect(() => {
+    if (!foreground) return
+    const brightened = brighten?.()
+    return () => {
+      brightened?.then((undo) => undo())
+    }
+  }, [foreground])
+
+  const picture = () =>
+    new Promise((resolve) => drawing.current.toDataURL(resolve)).then(
+      toByteArray
+    )
+  const handOver = (
+    <PracticeHandOver kind="picture" getBytes={picture} chosen={practice} />
+  )
+
+  return (
+    <>
+      {practice && handOver}
+      <VStack space="md">
+        <Center
+          role="img"
+          aria-label={t('setup.qr.picture')}
+          alignSelf="center"
+          rounded="$lg"
+          overflow="hidden"
+        >
+          <QRCode
+            value={segments}
+            size={size}
+            quietZone={size * MARGIN}
+            color="#000000"
+            backgroundColor="#ffffff"
+            getRef={drawing}
+          />
+        </Center>
+        {!practice && (
+          <Text size="sm" textAlign="center">
+            {t(brighten ? 'setup.qr.hold' : 'setup.qr.holdAndBrighten')}
+          </Text>
+        )}
+      </VStack>
+      {!practice && offerPractice && handOver}
+    </>
+  )
+}

@@ -1,0 +1,75 @@
+import { Center, HStack, Text, VStack } from '@gluestack-ui/themed'
+import Circle from 'lucide-react-native/icons/circle'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
+import { Icon, Section } from 'src/components'
+import { useColors } from 'src/theme'
+
+const STAGES_DONE = { heard: 2, connected: 4 }
+
+const asClock = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+
+function Stage({ label, state, trailing }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const done = state === 'done'
+  return (
+    <HStack role="listitem" space="md" alignItems="center">
+      <Center w="$5" h="$5" role="img" aria-label={t(`setup.stages.${state}`)}>
+        {state === 'current' ? (
+          <ActivityIndicator aria-hidden size="small" color={colors.primary} />
+        ) : (
+          <Icon
+            as={done ? CircleCheck : Circle}
+            color={done ? 'success' : 'offline'}
+          />
+        )}
+      </Center>
+      <Text
+        flex={1}
+        bold={state === 'current'}
+        color={
+          { done: '$success', current: '$heading', later: '$muted' }[state]
+        }
+      >
+        {label}
+      </Text>
+      {state === 'current' && trailing}
+    </HStack>
+  )
+}
+
+/** The four stages of one camera's setup, each turning green in turn. */
+export default function Stages({ method, ssid, status, secondsLeft }) {
+  const { t } = useTranslation()
+  const done = STAGES_DONE[status] ?? 0
+  const labels = [
+    t(`setup.${method}.sending`),
+    t(`setup.${method}.received`),
+    t('setup.stages.joining', { ssid }),
+    t('setup.stages.connected')
+  ]
+  const stateAt = (index) =>
+    index < done ? 'done' : index === done ? 'current' : 'later'
+  const clock = (
+    <Text role="timer" aria-live="off" size="sm" color="$muted">
+      {t('setup.stages.left', { time: asClock(secondsLeft) })}
+    </Text>
+  )
+  return (
+    <Section>
+      <VStack role="list" aria-live="polite" p="$4" space="md">
+        {labels.map((label, index) => (
+          <Stage
+            key={index}
+            label={label}
+            state={stateAt(index)}
+            trailing={clock}
+          />
+        ))}
+      </VStack>
+    </Section>
+  )
+}

@@ -1,0 +1,109 @@
+import { Text } from '@gluestack-ui/themed'
+import { useFormikContext } from 'formik'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { messageOf } from 'src/api/errors'
+import { Note, PasswordField, SubmitButton, TextField } from 'src/components'
+import QrInstead from 'src/components/AddCamera/QrInstead'
+import SoundAdvice from 'src/components/AddCamera/SoundAdvice'
+import { nameHint, passwordHint } from 'src/components/AddCamera/wifiHints'
+
+const FIELD_AT_FAULT = { 'not-found': 'ssid', 'wrong-password': 'password' }
+// A keyboard must not correct these, and a password manager must not keep them as a sign-in.
+const VERBATIM = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  textContentType: 'none'
+}
+
+function Failure({ failure: { reason, error } }) {
+  const { t } = useTranslation()
+  return (
+    <Note tone="error" title={t(`setup.failures.${reason}.title`)}>
+      {error ? messageOf(error) : t(`setup.failures.${reason}.advice`)}
+    </Note>
+  )
+}
+
+/** The Wi-Fi form. A failed attempt comes back to it, with the reason and the field to correct. */
+export default function WifiStep({
+  method,
+  practice,
+  changing,
+  failure,
+  microphone,
+  onUseQr
+}) {
+  const { t } = useTranslation()
+  const { values } = useFormikContext()
+  const [tried] = useState(values)
+  const passwordField = useRef(null)
+
+  function guidance(name, hint, usual) {
+    const atFault = FIELD_AT_FAULT[failure?.reason] === name
+    const warning = hint && (
+      <Text size="sm" color="$warning">
+        {t(`setup.wifi.hints.${hint}`)}
+      </Text>
+    )
+    return {
+      autoFocus: atFault,
+      helper: warning || usual,
+      ...(atFault &&
+        values[name] === tried[name] && {
+          error: [
+            t(`setup.wifi.check.${name}`),
+            hint && t(`setup.wifi.hints.${hint}`)
+          ]
+            .filter(Boolean)
+            .join(' ')
+        })
+    }
+  }
+
+  return (
+    <>
+      {failure && <Failure failure={failure} />}
+      {!failure && (practice || changing) && (
+        <Note>
+          {t(practice ? 'setup.practice.form' : 'setup.change.pressButton')}
+        </Note>
+      )}
+      <TextField
+        name="ssid"
+        label={t('setup.wifi.name')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordField.current?.focus()}
+        {...VERBATIM}
+        {...guidance('ssid', nameHint(values.ssid), t('setup.wifi.nameHelp'))}
+      />
+      <PasswordField
+        ref={passwordField}
+        name="password"
+        label={t('setup.wifi.password')}
+        returnKeyType="go"
+        {...VERBATIM}
+        {...guidance(
+          'password',
+          passwordHint(values.password),
+          t('setup.wifi.passwordHelp')
+        )}
+      />
+      {method === 'sound' && !practice && (
+        <SoundAdvice offerSeveral={!changing} />
+      )}
+      <SubmitButton
+        label={failure ? t('common.retry') : t(`setup.${method}.start`)}
+      />
+      {failure && method !== 'qr' && <QrInstead onPress={onUseQr} />}
+      {method !== 'bluetooth' && !practice && microphone !== false && (
+        <Text size="sm" color="$muted">
+          {t('setup.wifi.microphone')}
+        </Text>
+      )}
+    </>
+  )
+}

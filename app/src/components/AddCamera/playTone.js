@@ -1,0 +1,40 @@
+import { LISTENING_GAPS, SETUP_TONE_MS, setupWavBase64 } from 'protocol'
+import { wait } from 'src/components/AddCamera/wait'
+import { loadSound, playsWhileListening } from 'src/platform/sound'
+import { raiseVolume } from 'src/platform/volume'
+
+const GAP_MS = LISTENING_GAPS[0].endMs - LISTENING_GAPS[0].startMs
+
+/** The stretches of the file to play. Between them the microphone has the audio to itself. */
+function stretches() {
+  const gaps = playsWhileListening ? [] : LISTENING_GAPS
+  const starts = [0, ...gaps.map((gap) => gap.endMs)]
+  return starts.map((from, index) => ({
+    from,
+    to: gaps[index]?.startMs ?? SETUP_TONE_MS
+  }))
+}
+
+/**
+ * Plays the setup tone, and resolves when its last repeat has had time to be answered, or
+ * when `signal` aborts. `onMicrophone(free)` says when the phone may listen.
+ */
+export async function playTone(sealed, { signal, onMicrophone }) {
+  const sound = await loadSound(setupWavBase64(sealed))
+  const restoreVolume = await raiseVolume?.()
+  try {
+    for (const { from, to } of stretches()) {
+      if (signal.aborted) return
+      onMicrophone(playsWhileListening)
+      const stop = await sound.play(from)
+      await wait(to - from, signal)
+      stop()
+      onMicrophone(true)
+      await wait(GAP_MS, signal)
+    }
+  } finally {
+    restoreVolume?.()
+    onMicrophone(true)
+    await sound.unload()
+  }
+}

@@ -1,0 +1,65 @@
+import { sealSetup } from 'protocol'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { endPairing, startPairing } from 'src/api/pairings'
+import { useCall } from 'src/api/useCall'
+import { usePref } from 'src/store/prefs'
+
+export const WAIT_MS = 120_000
+
+/**
+ * One attempt at a time, each with a fresh pairing. Its token and deadline are stored, so
+ * the wait outlasts a reload, or the system closing the app. The key and the sealed message
+ * stay in memory.
+ */
+export function useSetup(cameraId) {
+  const call = useCall()
+  const [stored, store] = usePref('pendingSetup')
+  const [, rememberName] = usePref('wifiName')
+  const [attempt, setAttempt] = useState(() =>
+    stored?.deadline > Date.now() && stored.cameraId === cameraId
+      ? stored
+      : null
+  )
+  const [failure, setFailure] = useState(null)
+
+  // This sends waiting cameras back at once. Should it fail, the pairing expires soon anyway.
+  const release = useEffectEvent((token) =>
+    call(endPairing, token).catch(() => null)
+  )
+
+  useEffect(() => {
+    if (!attempt) return
+    const { token, deadline, method, several } = attempt
+    store({ token, deadline, method, several, cameraId })
+    return () => {
+      store(null)
+      release(token)
+    }
+  }, [attempt, cameraId, store])
+
+  function end(reason = null) {
+    setAttempt(null)
+    setFailure(reason)
+  }
+
+  async function begin(way, { ssid, password, several }) {
+    try {
+      const { token, key } = await call(startPairing)
+      const sealed = sealSetup({ token, key, ssid, password })
+      setFailure(null)
+      setAttempt({
+        ...way,
+        several: several && way.method === 'sound',
+        token,
+        key,
+        sealed,
+        deadline: Date.now() + WAIT_MS
+      })
+      if (!way.practice) rememberName(ssid)
+    } catch (error) {
+      end({ reason: 'server', error })
+    }
+  }
+
+  return { attempt, failure, begin, end }
+}

@@ -1,0 +1,4 @@
+export function startTimer(callback, ms) {
+  const id = setTimeout(callback, ms)
+  return () => clearTimeout(id)
+}

@@ -1,0 +1,37 @@
+import { Platform } from 'react-native'
+import BlobUtil from 'react-native-blob-util'
+import Sound from 'react-native-sound'
+import uuid from 'react-native-uuid'
+
+/** On iOS, the WebView's microphone and the player take the audio session from each other. */
+export const playsWhileListening = Platform.OS !== 'ios'
+
+const openPlayer = (path) =>
+  new Promise((resolve, reject) => {
+    const player = new Sound(path, '', (error) =>
+      error ? reject(new Error(error.message)) : resolve(player)
+    )
+  })
+
+/**
+ * Takes a WAV file in base64. `play(fromMs)` resolves, once it sounds, to a function that
+ * stops it. Each play has its own player, since iOS restarts a paused one whenever the
+ * audio route changes, as it does when the microphone opens.
+ */
+export async function loadSound(base64) {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${uuid.v4()}.wav`
+  await BlobUtil.fs.writeFile(path, base64, 'base64')
+  return {
+    async play(fromMs = 0) {
+      // Plays through the loudspeaker despite the silent switch, and quiets other apps.
+      Sound.setCategory('Playback', false)
+      const player = await openPlayer(path)
+      player
+        .setVolume(1)
+        .setCurrentTime(fromMs / 1000)
+        .play()
+      return () => player.stop().release()
+    },
+    unload: () => BlobUtil.fs.unlink(path)
+  }
+}
