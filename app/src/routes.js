@@ -1,6 +1,7 @@
 import Film from 'lucide-react-native/icons/film'
 import Folders from 'lucide-react-native/icons/folders'
 import House from 'lucide-react-native/icons/house'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import UserRound from 'lucide-react-native/icons/user-round'
 import Account from 'src/views/Account/Account'
 import AddCamera from 'src/views/AddCamera/AddCamera'
@@ -15,6 +16,7 @@ import Events from 'src/views/Events/Events'
 import Groups from 'src/views/Groups/Groups'
 import Home from 'src/views/Home/Home'
 import Live from 'src/views/Live/Live'
+import MultiView from 'src/views/MultiView/MultiView'
 import Sharing from 'src/views/Sharing/Sharing'
 
 /**
@@ -28,6 +30,12 @@ export const routes = [
     path: '',
     view: Home,
     menu: { icon: House, label: 'shell.home' }
+  },
+  {
+    name: 'MultiView',
+    path: 'multi',
+    view: MultiView,
+    menu: { icon: LayoutGrid, label: 'shell.multiView' }
   },
   {
     name: 'Events',

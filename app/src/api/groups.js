@@ -1,5 +1,5 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit'
-import { Group, GroupDetectionResult, applyChange } from 'protocol'
+import { Group, GroupDetectionResult, MediaUrl, applyChange } from 'protocol'
 import { api } from 'src/api/api'
 import { camerasApi } from 'src/api/cameras'
 import { changeBegan, changeEnded } from 'src/store/pendingChanges'
@@ -24,6 +24,11 @@ export const groupsApi = api.injectEndpoints({
       responseSchema: Group.array(),
       providesTags: ['groups']
     }),
+    cardSnapshot: build.query({
+      query: (id) => ({ url: `/cameras/${id}/snapshot-url` }),
+      responseSchema: MediaUrl,
+      keepUnusedDataFor: 300
+    }),
     saveChange: build.mutation({
       query: ({ type, ...change }) => ROUTES[type](change)
     }),
@@ -39,7 +44,11 @@ export const groupsApi = api.injectEndpoints({
   })
 })
 
-export const { useGroupsQuery, useSwitchGroupDetectionMutation } = groupsApi
+export const {
+  useGroupsQuery,
+  useCardSnapshotQuery,
+  useSwitchGroupDetectionMutation
+} = groupsApi
 
 const { cameras } = camerasApi.endpoints
 const { groups, saveChange } = groupsApi.endpoints

@@ -1,11 +1,17 @@
 import Video from 'lucide-react-native/icons/video'
 import VideoOff from 'lucide-react-native/icons/video-off'
+import { useCardSnapshotQuery } from 'src/api/groups'
 import { Thumbnail } from 'src/components'
 
+/** The latest event's thumbnail, or what the camera sees now if it has had no event. */
 export function CameraPicture({ camera }) {
+  const thumbnail = camera.latestEvent?.thumbnailUrl
+  const { currentData: snapshot } = useCardSnapshotQuery(camera.id, {
+    skip: Boolean(thumbnail) || !camera.online || !camera.video
+  })
   return (
     <Thumbnail
-      url={camera.latestEvent?.thumbnailUrl ?? null}
+      url={thumbnail ?? snapshot?.url ?? null}
       icon={camera.online ? Video : VideoOff}
       style={{ borderRadius: 0, opacity: camera.online ? 1 : 0.45 }}
     />

@@ -10,6 +10,5 @@ export default {
   open: 'Open {{name}}',
   page: 'Page {{page}} of {{pages}}',
   previous: 'Previous page',
-  next: 'Next page',
-  phoneOffline: 'Live video needs a connection'
+  next: 'Next page'
 }
