@@ -112,3 +112,9 @@ export const s3 = () =>
     'keep clips in an S3-compatible bucket: https://KEY:SECRET@host/bucket',
     { parse: secretUrl('--s3', ['https', 'http']) }
   )
+
+export const webRoot = () =>
+  option(
+    '--web-root <dir>',
+    'the built browser app (default: the one in this package)'
+  )

@@ -5,7 +5,7 @@ import { boundCamera } from '../server/devices/queries.js'
 import { identityPath, localIdentity, runAgent } from './agents.js'
 
 const ANSWER_MS = 30_000
-const nameOf = (scene) => `practice-${scene + 1}`
+export const nameOf = (scene) => `practice-${scene + 1}`
 
 /** Asks an agent through its message channel; `cli/commands/camera.js` answers. */
 function createAsker() {

@@ -1,11 +1,14 @@
 import { Command } from 'commander'
 import { VERSION } from '../server/config.js'
+import backup from './commands/backup.js'
 import camera from './commands/camera.js'
 import cameras from './commands/cameras.js'
+import demo from './commands/demo.js'
 import detect from './commands/detect.js'
 import diagnostics from './commands/diagnostics.js'
 import enroll from './commands/enroll.js'
 import publish from './commands/publish.js'
+import restore from './commands/restore.js'
 import revoke from './commands/revoke.js'
 import serve from './commands/serve.js'
 import { readSwitches } from './options.js'
@@ -13,12 +16,15 @@ import { readSwitches } from './options.js'
 // Each command imports its part only when it runs, so the agent never loads the server.
 const COMMANDS = [
   serve,
+  demo,
   enroll,
   camera,
   detect,
   cameras,
   revoke,
   publish,
+  backup,
+  restore,
   diagnostics
 ]
 

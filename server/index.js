@@ -4,7 +4,7 @@ import { createAccess } from './access/index.js'
 import { createLinks } from './devices/links.js'
 import { createHooks } from './hooks.js'
 import { createHttp } from './http/index.js'
-import { listen } from './http/listen.js'
+import { addAddresses, listen } from './http/listen.js'
 import { describeApi } from './http/openapi.js'
 import { createMessages } from './messages/index.js'
 import { modules } from './modules.js'
@@ -29,6 +29,7 @@ export async function startServer(options) {
     services.tls = await openTls(services)
     app = await createHttp(services)
     app.decorate('services', services)
+    addAddresses(app)
     services.hooks = createHooks()
     services.messages = await createMessages(config)
     services.grants = createGrants(vault)
@@ -40,6 +41,8 @@ export async function startServer(options) {
     guardRoutes(app)
     await describeApi(app)
     for (const module of modules) app.register(module)
+    await app.ready()
+    await config.beforeListening?.(services)
     await listen(app)
     return { app, services, url: services.url, close }
   } catch (error) {

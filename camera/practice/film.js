@@ -7,10 +7,13 @@ import { args, runFfmpeg } from '../media/ffmpeg.js'
 const FPS = 15
 // The resident takes this long to circle, so that the pieces join without a jump.
 const CALM_SECONDS = 4
-const VISIT_SECONDS = 8
+export const VISIT_SECONDS = 8
 // A first visit after 8 s leaves time to name the camera. The rest outlasts the
 // minute within which events merge, so that each visit makes an alert of its own.
 const STORY = ['calm', 'calm', 'visit', ...Array(26).fill('calm')]
+
+export const filmsFolder = (data, scene) =>
+  join(data, `scene-${scene.backdrop}`)
 
 let painter
 
@@ -52,6 +55,7 @@ function animation({ visitor, resident }, visiting) {
 export async function makeFilms(scene, folder) {
   const films = {
     calm: join(folder, 'calm.mp4'),
+    visit: join(folder, 'visit.mp4'),
     story: join(folder, 'story.mp4')
   }
   if (existsSync(folder)) return films

@@ -1,7 +1,7 @@
 import { copyFileSync, renameSync } from 'node:fs'
 import { join } from 'node:path'
 import { startCamera } from '../index.js'
-import { makeFilms } from './film.js'
+import { filmsFolder, makeFilms } from './film.js'
 import { sceneOf } from './scenes.js'
 import { readPicture, readSound } from './senses.js'
 
@@ -13,7 +13,7 @@ const SENSES = { picture: readPicture, sound: readSound }
  */
 export async function startPracticeCamera(options) {
   const scene = sceneOf(options.source)
-  const folder = join(options.data, `scene-${scene.backdrop}`)
+  const folder = filmsFolder(options.data, scene)
   const films = await makeFilms(scene, folder)
   const source = join(folder, 'playing.mp4')
   let playing

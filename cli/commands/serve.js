@@ -13,7 +13,8 @@ import {
   port,
   positive,
   s3,
-  secretUrl
+  secretUrl,
+  webRoot
 } from '../options.js'
 
 const GB = 1024 ** 3
@@ -167,11 +168,6 @@ export default (program) =>
         fallback: DEFAULTS.retentionBytes / GB
       })
     )
-    .addOption(
-      option(
-        '--web-root <dir>',
-        'the built browser app (default: the one in this package)'
-      )
-    )
+    .addOption(webRoot())
     .addOption(logLevel())
     .action(serve)

@@ -14,8 +14,8 @@ const REMEDIES = {
     `The name ${host} is unknown. Use --host 0.0.0.0 to listen on every address.`
 }
 
-/** Opens the port, and sets the server's `url`, `localUrl` and `addresses`. */
-export async function listen(app) {
+/** Gives the services their `url`, `localUrl` and `addresses`. */
+export function addAddresses(app) {
   const { services } = app
   const { config, tls, vault } = services
   const at = (host) =>
@@ -47,12 +47,17 @@ export async function listen(app) {
         ].flat()
     }
   })
+}
 
+export async function listen(app) {
+  const { services } = app
+  const { config, tls } = services
   await app.listen({ host: config.host, port: config.port }).catch((error) => {
     throw REMEDIES[error.code]
       ? new UserError(REMEDIES[error.code](config))
       : error
   })
   tls?.keepFresh(app.server)
-  if (exposed) services.discovery = await answerToLocalName(services)
+  if (!isLoopback(config.host))
+    services.discovery = await answerToLocalName(services)
 }

@@ -1,0 +1,33 @@
+import { resolve } from 'node:path'
+import { addStoreOptions, s3 } from '../options.js'
+import { withStore } from '../store.js'
+
+export default (program) =>
+  addStoreOptions(
+    program
+      .command('backup')
+      .description(
+        'copy accounts, cameras, events and clips, also while the server runs; the key is left out'
+      )
+  )
+    .addOption(s3())
+    .argument('<folder>', 'a new folder')
+    .action(async (folder, options) => {
+      const [{ backUp }, { keyPath }] = await Promise.all([
+        import('../../server/backup/index.js'),
+        import('../../server/keys/index.js')
+      ])
+      const { copied, missing } = await withStore(options, (store) =>
+        backUp(store, folder)
+      )
+      console.log(
+        `Backed up to ${resolve(folder)}, with ${copied} clips and thumbnails.`
+      )
+      if (missing.length)
+        console.log(
+          `${missing.length} more were not found. They may have just expired; if they are in an S3 store, give --s3.`
+        )
+      console.log(
+        `The backup cannot be read without the key, which is not in it. Keep a copy of ${resolve(keyPath(options))} in another safe place.`
+      )
+    })
