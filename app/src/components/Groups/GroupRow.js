@@ -15,7 +15,7 @@ function Members({ group, members, actions, onReorder }) {
   const { t } = useTranslation()
   const online = useOnline()
   return (
-    <VStack px="$4" pb="$4" space="md">
+    <VStack p="$4" pt="$2" space="md">
       {members.length > 0 && (
         <VStack
           role="list"

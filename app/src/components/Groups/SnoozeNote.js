@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off'
 import { useTranslation } from 'react-i18next'
 import { Button, Note } from 'src/components'
 import { formatSnoozeEnd } from 'src/components/Groups/snooze'
@@ -13,6 +14,7 @@ export function SnoozeNote({ group }) {
   return (
     <Note
       tone="warning"
+      icon={BellOff}
       title={t('groups.snooze.until', {
         time: formatSnoozeEnd(group.snoozedUntil)
       })}

@@ -1,4 +1,4 @@
-import { HStack, Text } from '@gluestack-ui/themed'
+import { Box, HStack, Text } from '@gluestack-ui/themed'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import GripVertical from 'lucide-react-native/icons/grip-vertical'
@@ -28,9 +28,11 @@ export const SortableRow = memo(function SortableRow(props) {
         </View>
       </GestureDetector>
       {icon && <Icon as={icon} />}
-      <Text flex={1} px="$2" bold numberOfLines={2}>
-        {name}
-      </Text>
+      <Box flex={1} px="$2">
+        <Text bold numberOfLines={2}>
+          {name}
+        </Text>
+      </Box>
       <IconButton
         icon={ArrowUp}
         label={t('groups.order.up', { name })}

@@ -24,20 +24,12 @@ export const GroupTab = memo(function GroupTab({
     if (open) onShown(ref.current)
   }, [open, onShown])
 
-  const name = tabName(tab, t)
-  const spoken = [
-    name,
-    offline > 0 && t('home.offlineCount', { count: offline }),
-    unseen > 0 && t('home.unseenCount', { count: unseen }),
-    snoozed && t('home.snoozed')
-  ]
   const color = open ? 'heading' : 'text'
   return (
     <Touchable
       ref={ref}
       role="tab"
       aria-selected={open}
-      aria-label={spoken.filter(Boolean).join(', ')}
       tabIndex={open ? 0 : -1}
       style={[styles.tab, { borderColor: open ? colors.tab : 'transparent' }]}
       onPress={() => onSelect(tab.key)}
@@ -46,11 +38,19 @@ export const GroupTab = memo(function GroupTab({
       <Text
         style={[styles.name, open && styles.bold, { color: colors[color] }]}
       >
-        {name}
+        {tabName(tab, t)}
       </Text>
-      {snoozed && <Icon as={BellOff} size={14} color="warning" />}
+      {snoozed && (
+        <View role="img" aria-label={t('home.snoozed')}>
+          <Icon as={BellOff} size={14} color="warning" />
+        </View>
+      )}
       {offline > 0 && (
-        <View style={[styles.pill, { backgroundColor: colors.badge }]}>
+        <View
+          role="img"
+          aria-label={t('home.offlineCount', { count: offline })}
+          style={[styles.pill, { backgroundColor: colors.badge }]}
+        >
           <Icon as={VideoOff} size={12} color="heading" />
           <Text style={[styles.count, { color: colors.heading }]}>
             {offline}
@@ -58,7 +58,11 @@ export const GroupTab = memo(function GroupTab({
         </View>
       )}
       {unseen > 0 && (
-        <View style={[styles.pill, { backgroundColor: colors.error }]}>
+        <View
+          role="img"
+          aria-label={t('home.unseenCount', { count: unseen })}
+          style={[styles.pill, { backgroundColor: colors.error }]}
+        >
           <Text style={[styles.count, { color: colors.card }]}>
             {unseen > 99 ? '99+' : unseen}
           </Text>

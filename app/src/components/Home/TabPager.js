@@ -1,24 +1,28 @@
 import { useDeferredValue, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { TabView } from 'react-native-tab-view'
 
-/** Swipes between `tabs`. Only the open tab, its neighbours and the first are drawn. */
+// A phone's pager moves before JavaScript hears of the swipe, so it needs the neighbours drawn ahead.
+const DRAWS_AHEAD = Platform.OS !== 'web'
+
+/** Swipes between `tabs`. Only the open tab and its neighbours are ever drawn. */
 export function TabPager({ tabs, index, onSelect, renderTab }) {
-  const [swiping, setSwiping] = useState(false)
-  // The neighbours are needed for a swipe, so they can wait until the open tab is on screen.
+  const [dragging, setDragging] = useState(false)
+  const [sliding, setSliding] = useState(false)
+  // The neighbours can wait until the open tab is on screen.
   const settled = useDeferredValue(index)
 
   function renderScene({ route, layout }) {
     const place = tabs.indexOf(route)
     const open = place === index
-    const kept = place === 0 || Math.abs(place - settled) <= 1
-    if (!open && !kept) return null
+    const near = (DRAWS_AHEAD || sliding) && Math.abs(place - settled) <= 1
+    if (!open && !near) return null
     return (
       <View
         role="tabpanel"
         inert={!open}
         // A swipe by mouse would otherwise end as a click on the card under it.
-        style={[styles.scene, swiping && styles.untouchable]}
+        style={[styles.scene, dragging && styles.untouchable]}
       >
         {renderTab(route, layout.width)}
       </View>
@@ -33,8 +37,12 @@ export function TabPager({ tabs, index, onSelect, renderTab }) {
       animationEnabled={false}
       keyboardDismissMode="on-drag"
       onIndexChange={(next) => onSelect(tabs[next].key)}
-      onSwipeStart={() => setSwiping(true)}
-      onSwipeEnd={() => setSwiping(false)}
+      onSwipeStart={() => {
+        setDragging(true)
+        setSliding(true)
+      }}
+      onSwipeEnd={() => setDragging(false)}
+      onTabSelect={() => setSliding(false)}
     />
   )
 }

@@ -37,7 +37,7 @@ function Empty({ tab, search, handlers }) {
         description={t('home.emptyGroupHelp')}
         action={
           <Button
-            label={t('groups.actions.members')}
+            label={t('home.fillGroup')}
             disabled={!online}
             onPress={() => handlers.onFill(tab.group)}
           />

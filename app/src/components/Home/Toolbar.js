@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import Bell from 'lucide-react-native/icons/bell'
+import BellOff from 'lucide-react-native/icons/bell-off'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Search from 'lucide-react-native/icons/search'
 import SquareCheck from 'lucide-react-native/icons/square-check-big'
@@ -74,7 +76,10 @@ export function Toolbar(props) {
           />
         </View>
       </View>
-      {actions.snooze && <IconButton {...actions.snooze} />}
+      {/* The bell shows how things are, where the menu shows what would happen. */}
+      {group && (
+        <IconButton {...actions.snooze} icon={snoozed ? BellOff : Bell} />
+      )}
       {wide ? (
         <View style={styles.buttons}>
           <Button variant="outline" {...multiView} />

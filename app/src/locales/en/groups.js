@@ -43,7 +43,7 @@ export default {
     events: 'Show events',
     detection: 'Detection on or off',
     share: 'Share group',
-    members: 'Choose cameras',
+    members: 'Add or remove cameras',
     edit: 'Rename or change icon',
     delete: 'Delete group'
   },

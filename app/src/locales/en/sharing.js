@@ -37,9 +37,10 @@ export default {
     'Cameras that join the group later are not shared unless you say so.',
   groupOthers: 'Cameras that others share with you are left out.',
   groupPeople: 'Already shared with {{people}}.',
-  offer_one: 'This group is shared with {{people}}, but {{name}} is not.',
+  offer_one:
+    '{{name}} is in a shared group, but is not shared with {{people}}.',
   offer_other:
-    'This group is shared with {{people}}, but {{count}} of its cameras are not.',
+    '{{count}} cameras in this shared group are not shared with {{people}}.',
   share: 'Share',
   keepPrivate: 'Keep private',
   cameraInvite: '{{owner}} invites you to {{name}}',
