@@ -37,7 +37,7 @@ export async function packRelease(root, version) {
   const { create } = await import('tar')
   const stage = await mkdtemp(join(tmpdir(), 'smartcam-release-'))
   try {
-    const filter = (path) => !/(\.test|\/testing)\.js$/.test(path)
+    const filter = (path) => !/(\.test\.js|\/testing(\.js)?)$/.test(path)
     for (const part of PARTS)
       await cp(join(root, part), join(stage, part), {
         recursive: true,

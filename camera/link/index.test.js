@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import test from 'node:test'
+import { enroll, revoke } from '../../server/devices/enrolment.js'
+import {
+  recordingLog,
+  startLink,
+  startRelay,
+  startTestServer,
+  until
+} from '../testing/index.js'
+import { Link } from './index.js'
+
+const up = (link) => until(() => link.connected)
+
+test('the link returns after a server restart, and keeps its state for an offline start', async (t) => {
+  const server = await startTestServer(t)
+  const { link, identity, folder } = await startLink(t, server)
+  await up(link)
+  const owner = await server.user()
+  const { id } = await owner.ok.post('/cameras/bind', {
+    serial: identity.serial,
+    token: identity.setupCode
+  })
+  await until(() => link.state.binding)
+
+  await Promise.all([once(link, 'connect'), server.restart()])
+  assert.equal(
+    new Link({ identity, folder, log: recordingLog() }).state.binding.cameraId,
+    id
+  )
+})
+
+test('a silently cut link is given up with its requests, and dialled again', async (t) => {
+  const server = await startTestServer(t)
+  const relay = await startRelay(t, server.url)
+  const { link } = await startLink(t, server, { address: relay.url })
+  await up(link)
+
+  relay.cut()
+  await Promise.all([
+    assert.rejects(link.http('GET', '/health')),
+    once(link, 'disconnect')
+  ])
+  assert.equal(await link.ask('check-token', {}), null)
+  relay.mend()
+  await up(link)
+  assert.deepEqual(await (await link.http('GET', '/health')).json(), {
+    ok: true
+  })
+})
+
+test("the server's time is used, whatever the camera's clock says or does", async (t) => {
+  const server = await startTestServer(t)
+  const { link } = await startLink(t, server)
+  await up(link)
+  const serverTime = Date.parse('2040-01-01T00:00Z')
+  server.services.io.of('/agent').emit('state', { ...link.state, serverTime })
+  await until(() => link.state.serverTime === serverTime)
+  t.mock.method(Date, 'now', () => 0)
+  assert.ok(link.now() >= serverTime && link.now() < serverTime + 60_000)
+})
+
+test('a revoked camera says why it cannot connect, without its secret', async (t) => {
+  const server = await startTestServer(t)
+  const identity = await enroll(server.services, { server: server.url })
+  await revoke(server.services, identity.serial)
+  const { link, log } = await startLink(t, server, { identity })
+  await until(() => log.text.includes('revoked'))
+  assert.equal(link.connected, false)
+  assert.ok(!log.text.includes(identity.secret))
+})

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict'
+import { EventEmitter } from 'node:events'
+import test from 'node:test'
+import { createPairingMode } from './mode.js'
+
+function start(t, { binding = null, connected = true }) {
+  t.mock.timers.enable({ apis: ['setTimeout'] })
+  const link = Object.assign(new EventEmitter(), {
+    connected,
+    state: { binding }
+  })
+  let on = false
+  const mode = createPairingMode({ link, onChange: (next) => (on = next) })
+  function after(minutes) {
+    for (let minute = 0; minute < minutes; minute++) t.mock.timers.tick(60_000)
+    return on
+  }
+  return { link, mode, after }
+}
+
+test('an unbound camera pairs for 30 minutes, and again when its button is pressed', (t) => {
+  const { link, mode, after } = start(t, {})
+  assert.deepEqual([after(29), after(1)], [true, false])
+  link.emit('state', { binding: null })
+  assert.equal(after(0), false)
+  mode.begin()
+  assert.deepEqual([after(29), after(1)], [true, false])
+})
+
+test('unbinding begins it, binding ends it, and a change of settings does neither', (t) => {
+  const { link, mode, after } = start(t, { binding: {} })
+  assert.equal(after(0), false)
+  link.emit('state', { binding: null })
+  assert.equal(after(1), true)
+  link.emit('state', { binding: {} })
+  assert.equal(after(0), false)
+  mode.begin()
+  link.emit('state', { binding: {} })
+  assert.equal(after(1), true)
+})
+
+test('ten minutes without the server begin it, for as long as that lasts', (t) => {
+  const { link, after } = start(t, { binding: {}, connected: false })
+  assert.equal(after(9), false)
+  link.emit('connect')
+  link.emit('disconnect')
+  assert.deepEqual([after(9), after(1), after(100)], [false, true, true])
+  link.emit('connect')
+  assert.equal(after(30), false)
+})
