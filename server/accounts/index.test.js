@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict'
+import test from 'node:test'
+import { addEvent, storedObjects } from '../events/testing.js'
+import { PASSWORD, startTestServer, until } from '../testing.js'
+
+test('changing the password ends the other sessions and their sockets', async (t) => {
+  const server = await startTestServer(t)
+  const x = await server.user()
+  const y = await server.signIn(x)
+  const [socketX, socketY] = [await x.connect(), await y.connect()]
+  const change = (currentPassword) =>
+    x.post('/auth/password', { currentPassword, newPassword: 'new-secret-7' })
+
+  assert.equal((await change('wrong-pass-1')).status, 403)
+  assert.equal((await y.get('/cameras')).status, 200)
+  assert.equal((await change(PASSWORD)).status, 204)
+  assert.equal((await y.get('/cameras')).status, 401)
+  await until(() => socketY.disconnected)
+  assert.ok(socketX.connected)
+  assert.equal((await x.ok.get('/sessions')).length, 1)
+})
+
+test('a user can end their own sessions and nobody else can', async (t) => {
+  const server = await startTestServer(t)
+  const [x, stranger] = [await server.user(), await server.user()]
+  const y = await server.signIn(x)
+  const { id } = (await x.ok.get('/sessions')).find(({ current }) => !current)
+  assert.equal((await stranger.delete(`/sessions/${id}`)).status, 404)
+  await x.ok.delete(`/sessions/${id}`)
+  await x.ok.post('/auth/logout')
+  for (const phone of [x, y])
+    assert.equal((await phone.get('/account')).status, 401)
+})
+
+test('deleting an account unbinds its cameras and leaves no row or clip of it', async (t) => {
+  const server = await startTestServer(t)
+  const [owner, member] = [await server.user(), await server.user()]
+  const camera = await server.camera(owner)
+  const share = await owner.ok.post(`/cameras/${camera.id}/shares`, {
+    inviteeContact: member.contact
+  })
+  await member.ok.post(`/shares/${share.id}/accept`)
+  await owner.ok.post('/groups', { name: 'Outside' })
+  await owner.ok.post('/diagnostics', {
+    deviceId: 'a',
+    platform: 'ios',
+    message: 'Crash'
+  })
+  await addEvent(camera, { clip: Buffer.from('clip') })
+
+  assert.equal(
+    (await owner.delete('/account', { password: 'wrong-pass-1' })).status,
+    403
+  )
+  await owner.ok.delete('/account', { password: PASSWORD })
+
+  assert.deepEqual(await member.ok.get('/cameras'), [])
+  await until(() => camera.device.state().binding === null)
+  assert.deepEqual(await storedObjects(server), [])
+  const { db } = server.services
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = JSON.stringify(await db.selectFrom(name).selectAll().execute())
+    assert.ok(!rows.includes(owner.id) && !rows.includes(camera.id), name)
+  }
+})
+
+test('alerts by e-mail are refused on a server that cannot send mail', async (t) => {
+  const user = await (await startTestServer(t)).user()
+  assert.equal(
+    (await user.patch('/account', { emailAlerts: true })).status,
+    409
+  )
+  assert.equal(
+    (await user.ok.patch('/account', { displayName: ' Nana ' })).displayName,
+    'Nana'
+  )
+})

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { json, text } from 'node:stream/consumers'
+import test from 'node:test'
+import pino from 'pino'
+import { SMTPServer } from 'smtp-server'
+import { PASSWORD, startTestServer, until } from '../testing.js'
+
+async function listening(t, server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  t.after(() => server.close())
+  return `127.0.0.1:${server.address().port}`
+}
+
+const register = (server, contact) =>
+  server.ok.post('/auth/register', { contact, password: PASSWORD })
+
+test('codes are mailed to the first account and to invited people; the rest go to the console', async (t) => {
+  const mail = new Map()
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, { envelope }, done) =>
+      text(stream).then(
+        (body) => (mail.set(envelope.rcptTo[0].address, body), done())
+      )
+  })
+  const server = await startTestServer(t, {
+    smtp: `smtp://${await listening(t, smtp.server)}`
+  })
+  const codeFor = (contact) =>
+    until(() => /code is (\d{6})/.exec(mail.get(contact))?.[1])
+
+  assert.equal((await register(server, 'first@example.com')).delivery, 'mail')
+  await server.ok.post('/auth/verify', {
+    contact: 'first@example.com',
+    code: await codeFor('first@example.com')
+  })
+  assert.deepEqual(server.printed, [])
+
+  const owner = await server.user()
+  await owner.ok.post(`/cameras/${(await server.camera(owner)).id}/shares`, {
+    inviteeContact: 'invited@example.com'
+  })
+  const replies = [
+    await register(server, 'stranger@example.com'),
+    await register(server, 'invited@example.com')
+  ]
+  await codeFor('invited@example.com')
+  assert.ok(replies.every(({ invitedOnly }) => invitedOnly))
+  assert.ok(!mail.has('stranger@example.com'))
+  assert.match(
+    server.printed.join(),
+    /^Verification code for stranger@example.com: \d{6}$/
+  )
+})
+
+test('a text goes to the gateway, and to the console when the gateway refuses', async (t) => {
+  const calls = []
+  const gateway = createServer(async (request, response) => {
+    calls.push({
+      ...(await json(request)),
+      authorization: request.headers.authorization
+    })
+    response.writeHead(calls.length > 1 ? 500 : 200).end()
+  })
+  const logged = []
+  const server = await startTestServer(t, {
+    smsGateway: `http://home:p%40ss@${await listening(t, gateway)}/send`,
+    log: pino({}, { write: (line) => logged.push(line) })
+  })
+
+  assert.equal((await register(server, '+44 20 7946 0123')).delivery, 'sms')
+  const call = await until(() => calls[0])
+  assert.equal(call.to, '+442079460123')
+  assert.equal(call.authorization, `Basic ${btoa('home:p@ss')}`)
+  assert.match(call.text, /code is \d{6}/)
+
+  await register(server, '+442079460124')
+  assert.match(await until(() => server.printed[0]), /\+442079460124: \d{6}/)
+  assert.match(logged.join(), /SMS gateway did not take a message \(500\)/)
+  assert.doesNotMatch(logged.join(), /7946/)
+})

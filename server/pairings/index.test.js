@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict'
+import test from 'node:test'
+import { MESSAGES, openSetup, sealSetup } from '#protocol'
+import { startTestServer, until } from '../testing.js'
+
+async function scene(t) {
+  const server = await startTestServer(t)
+  return {
+    server,
+    a: await server.user(),
+    b: await server.user(),
+    device: await server.device()
+  }
+}
+
+/** A pairing of `user` that `device` has reported. */
+async function heard(user, device) {
+  const { token } = await user.ok.post('/pairings')
+  const say = (event) => device.socket.emitWithAck(event, { token })
+  assert.deepEqual(await say('pair'), { verdict: 'waiting' })
+  return {
+    token,
+    say,
+    bind: (as = user) =>
+      as.post('/cameras/bind', {
+        serial: device.serial,
+        token,
+        timeZone: 'Asia/Tokyo'
+      })
+  }
+}
+
+test("a pairing's key seals what the home's cameras can open", async (t) => {
+  const { a, device } = await scene(t)
+  const pairing = await a.ok.post('/pairings')
+  assert.equal(
+    openSetup(
+      sealSetup({ ...pairing, ssid: 'Home', password: '' }),
+      device.homeKey
+    ).token,
+    pairing.token
+  )
+})
+
+test('only its creator reads or binds a token, once for each camera that reported it', async (t) => {
+  const { server, a, b, device } = await scene(t)
+  const { token, bind, say } = await heard(a, device)
+  const silent = await server.device()
+
+  assert.equal((await b.get(`/pairings/${token}`)).status, 404)
+  assert.equal((await bind(b)).status, 404)
+  assert.equal(
+    (await a.post('/cameras/bind', { serial: silent.serial, token })).status,
+    404
+  )
+  assert.deepEqual(
+    (await a.ok.get(`/pairings/${token}`)).cameras.map(({ serial }) => serial),
+    [device.serial]
+  )
+
+  const replies = await Promise.all([bind(), bind()])
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 410])
+  assert.equal(
+    (await until(() => device.state().binding)).timeZone,
+    'Asia/Tokyo'
+  )
+  assert.deepEqual(await say('check-token'), { valid: false })
+
+  await server.restart()
+  await device.connect()
+  assert.deepEqual(await say('withdraw'), { verdict: 'approved' })
+})
+
+test('a bound camera is refused to another account, and only changes Wi-Fi for its owner', async (t) => {
+  const { a, b, device } = await scene(t)
+  const { body: camera } = await (await heard(a, device)).bind()
+
+  const theirs = await heard(b, device)
+  for (const reply of [
+    await theirs.bind(),
+    await b.post('/cameras/bind', {
+      serial: device.serial,
+      token: device.setupCode
+    })
+  ])
+    assert.deepEqual(
+      [reply.status, reply.body.message],
+      [409, MESSAGES.otherAccount]
+    )
+  assert.deepEqual(await theirs.say('pair'), { verdict: 'refused' })
+  assert.deepEqual(await b.ok.get('/cameras'), [])
+
+  const again = await (await heard(a, device)).bind()
+  assert.deepEqual([again.status, again.body.id], [200, camera.id])
+})
+
+test('a token that was withdrawn, cancelled or has expired binds nothing', async (t) => {
+  const { a, device } = await scene(t)
+  const [withdrawn, cancelled, expired] = [
+    await heard(a, device),
+    await heard(a, device),
+    await heard(a, device)
+  ]
+  await withdrawn.say('withdraw')
+  assert.equal((await withdrawn.bind()).status, 410)
+  await a.ok.delete(`/pairings/${cancelled.token}`)
+  assert.equal((await cancelled.bind()).status, 410)
+  assert.deepEqual(await until(() => device.socket.received('verdict')[0]), {
+    token: cancelled.token,
+    verdict: 'refused'
+  })
+
+  const later = Date.now() + 181_000
+  t.mock.method(Date, 'now', () => later)
+  assert.equal((await expired.bind()).status, 410)
+  assert.deepEqual(await a.ok.get('/cameras'), [])
+})
+
+test('a nearby camera takes its setup code however it is typed, and guesses are limited', async (t) => {
+  const { a, b, device } = await scene(t)
+  const { serial, setupCode } = device
+  assert.deepEqual(await a.ok.get('/cameras/nearby'), [
+    { serial, model: 'Test camera' }
+  ])
+
+  const statuses = []
+  for (let guess = 0; guess < 11; guess++)
+    statuses.push(
+      (await b.post('/cameras/bind', { serial, token: 'UUUU-UUUU' })).status
+    )
+  assert.deepEqual(statuses, [...Array(10).fill(403), 429])
+
+  await a.ok.post('/cameras/bind', {
+    serial: serial.toLowerCase(),
+    token: ` ${setupCode.toLowerCase().replace('-', ' ').replaceAll('0', 'o')} `
+  })
+  assert.deepEqual(await a.ok.get('/cameras/nearby'), [])
+})
