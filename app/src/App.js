@@ -3,7 +3,7 @@ import Providers from 'src/layouts/Providers'
 import { routes } from 'src/routes'
 
 const linking = {
-  prefixes: ['smartcam://'],
+  prefixes: [],
   config: {
     path: 'app',
     initialRouteName: 'Home',

@@ -1,6 +1,6 @@
 import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
 import { useNavigation } from '@react-navigation/native'
-import { useContext, useLayoutEffect } from 'react'
+import { useContext, useLayoutEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Heading from 'src/components/Heading'
@@ -27,7 +27,10 @@ function Title({ title, description, action }) {
   )
 }
 
-/** `footer` stays below the scrolling part; `floating` lies over its bottom right corner. */
+/**
+ * `footer` stays below the scrolling part, and `floating` lies over its bottom
+ * right corner. A new `scrollKey` scrolls back to the top.
+ */
 export default function Screen({
   title,
   description,
@@ -37,11 +40,17 @@ export default function Screen({
   padded = true,
   footer,
   floating,
+  scrollKey,
   children
 }) {
   const navigation = useNavigation()
   const { bottom } = useSafeAreaInsets()
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+
+  const scroller = useRef()
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false })
+  }, [scrollKey])
 
   const column = [styles.column, narrow && styles.narrow]
   const end = { paddingBottom: (footer ? 0 : bottom) + (floating ? 80 : 16) }
@@ -62,6 +71,7 @@ export default function Screen({
       <View style={styles.fill}>
         {scroll ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, column, end]}
           >

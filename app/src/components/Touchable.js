@@ -3,10 +3,11 @@ import { Pressable } from 'react-native'
 // In a browser, Pressable answers Space only as a button.
 const SPACE_ROLES = ['checkbox', 'radio', 'switch', 'tab']
 
-function opacityOf({ pressed, hovered }, dimmed) {
-  if (dimmed) return 0.45
-  if (pressed) return 0.6
-  return hovered ? 0.94 : 1
+function feedback({ pressed, hovered }, dimmed) {
+  if (dimmed) return { opacity: 0.45 }
+  if (pressed) return { opacity: 0.6 }
+  // A tint under the label, which keeps its contrast.
+  return hovered && { boxShadow: 'inset 0 0 0 999px #64748b1f' }
 }
 
 export default function Touchable({
@@ -30,7 +31,7 @@ export default function Touchable({
       onPress={onPress}
       onKeyDown={pressOnSpace}
       style={(state) => [
-        { opacity: opacityOf(state, dimmed) },
+        feedback(state, dimmed),
         typeof style === 'function' ? style(state) : style
       ]}
       {...props}

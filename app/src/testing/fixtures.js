@@ -31,7 +31,7 @@ export const info = ServerInfo.parse({
   demo: false,
   practice: false,
   mail: true,
-  retention: { days: 30, bytes: 20e9 }
+  retention: { days: 30, bytes: 20 * 2 ** 30 }
 })
 
 export const aCamera = (fields) =>

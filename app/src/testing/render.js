@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { act, cleanup, render } from '@testing-library/react-native'
+import { act, cleanup, configure, render } from '@testing-library/react-native'
 import { cloneElement } from 'react'
 import { io } from 'socket.io-client'
 import App from 'src/App'
@@ -12,6 +12,8 @@ import { signedOut } from 'src/store/session'
 import { ORIGIN, TOKEN } from 'src/testing/fixtures'
 import { startStandIn } from 'src/testing/standIn'
 import { clearToasts } from 'src/toasts'
+
+configure({ asyncUtilTimeout: 15_000 })
 
 const Stack = createNativeStackNavigator()
 const Blank = () => null

@@ -4,7 +4,7 @@ import { useServer } from 'src/api/client'
 import { Row, Section } from 'src/components'
 
 function formatSize(bytes) {
-  const [unit, size] = bytes >= 1e9 ? ['GB', 1e9] : ['MB', 1e6]
+  const [unit, size] = bytes >= 2 ** 30 ? ['GB', 2 ** 30] : ['MB', 2 ** 20]
   return `${Number((bytes / size).toFixed(1)).toLocaleString()} ${unit}`
 }
 

@@ -45,6 +45,8 @@ export default function CodeInput({ onComplete }) {
         keyboardType="number-pad"
         autoComplete="one-time-code"
         rootStyle={{ gap: 8 }}
+        // Safari zooms in on a smaller font.
+        textInputStyle={{ color: 'transparent', fontSize: 16 }}
         renderCell={cell}
       />
     </FieldFrame>

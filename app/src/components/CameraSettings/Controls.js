@@ -21,7 +21,7 @@ function VolumeRow({ title, value, disabled, onChange }) {
     <Row title={title} value={`${sliding ?? value}%`}>
       <Slider
         label={title}
-        value={sliding ?? value}
+        value={value}
         disabled={disabled}
         onSlide={setSliding}
         onChange={letGo}

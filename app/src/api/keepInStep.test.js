@@ -1,0 +1,117 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import NetInfo from '@react-native-community/netinfo'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { AxiosError } from 'axios'
+import { Response } from 'miragejs'
+import { io } from 'socket.io-client'
+import { client } from 'src/api/client'
+import { POLL_MS } from 'src/api/keepInStep'
+import { press } from 'src/testing/actions'
+import { ORIGIN, seeds, TOKEN } from 'src/testing/fixtures'
+import { renderApp } from 'src/testing/render'
+import { refusal } from 'src/testing/standIn'
+
+const { adapter } = client.defaults
+const failWith = (code) =>
+  (client.defaults.adapter = () => Promise.reject(new AxiosError('', code)))
+const mend = () => (client.defaults.adapter = adapter)
+const intervals = jest.spyOn(global, 'setInterval')
+const poll = () =>
+  act(async () =>
+    intervals.mock.calls.findLast(([, ms]) => ms === POLL_MS)[0]()
+  )
+
+afterEach(mend)
+
+test('a change announced on the socket reloads its topic', async () => {
+  const { server, socket } = await renderApp()
+  expect(io).toHaveBeenLastCalledWith(
+    ORIGIN,
+    expect.objectContaining({ auth: { token: TOKEN } })
+  )
+  await socket.open()
+  await screen.findByText('Porch')
+  server.db.cameras.update('porch', { name: 'Gate' })
+  await socket.receive('changed', { topics: ['cameras', 'something-newer'] })
+  await screen.findByText('Gate')
+})
+
+test('while the socket is down, the data is polled', async () => {
+  const { server } = await renderApp()
+  await screen.findByText('Porch')
+  server.db.cameras.update('porch', { name: 'Gate' })
+  await poll()
+  await screen.findByText('Gate')
+})
+
+test('offline, the kept list shows under a banner, which goes when the server returns', async () => {
+  const { cameras, groups } = seeds()
+  failWith('ERR_NETWORK')
+  await renderApp({
+    stored: { cameras: [{ ...cameras[0], name: 'Kept' }], groups }
+  })
+  await screen.findByText(/You are offline/)
+  expect(screen.getByText('Kept')).toBeOnTheScreen()
+
+  mend()
+  await poll()
+  await screen.findByText('Porch')
+  expect(screen.queryByText(/You are offline/)).toBeNull()
+})
+
+test('a damaged kept list is ignored', async () => {
+  await renderApp({ stored: { cameras: [{ id: 7 }] } })
+  await screen.findByText('Porch')
+})
+
+test('a call that takes 15 seconds ends in Retry', async () => {
+  expect(client.defaults.timeout).toBe(15_000)
+  failWith('ETIMEDOUT')
+  await renderApp()
+  await screen.findByText(/took too long/)
+  mend()
+  await press('Retry')
+  await screen.findByText('Porch')
+})
+
+test.each([
+  ['a reply that breaks its schema', [{ id: 'porch' }], /did not understand/],
+  [
+    "a proxy's error page",
+    new Response(502, {}, '<h1>Bad Gateway</h1>'),
+    /cannot be reached/
+  ]
+])('%s gets a plain message', async (_, reply, message) => {
+  await renderApp({ before: (server) => server.get('/cameras', () => reply) })
+  await screen.findByText(message)
+})
+
+test('a 401 leads to Sign in and empties the phone', async () => {
+  const { server, socket } = await renderApp({
+    prefs: { wifiName: 'Maple House' }
+  })
+  await socket.open()
+  await screen.findByText('Porch')
+  expect(await AsyncStorage.getItem('smartcam.cameras')).toContain('Porch')
+
+  server.get('/cameras', () => refusal(401, 'Sign in to go on.'))
+  await socket.drop()
+  await screen.findByText(/This device was signed out/)
+  await waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).toEqual(['smartcam.prefs'])
+  )
+  expect(await AsyncStorage.getItem('smartcam.prefs')).not.toContain(
+    'Maple House'
+  )
+})
+
+test("a new network gets a new connection, and NetInfo's own check of the internet is off", async () => {
+  await renderApp()
+  const [listener] = NetInfo.addEventListener.mock.lastCall
+  const { connect } = io.mock.results.at(-1).value
+  listener({ type: 'wifi' })
+  expect(connect).not.toHaveBeenCalled()
+  listener({ type: 'cellular' })
+  expect(connect).toHaveBeenCalledTimes(1)
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false)
+})

@@ -1,0 +1,88 @@
+import notifee, { AndroidForegroundServiceType } from '@notifee/react-native'
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification'
+import { readFileSync } from 'node:fs'
+import { Platform } from 'react-native'
+import {
+  keepAlive,
+  showNotification,
+  stopKeepingAlive
+} from 'src/platform/notifications'
+
+const CONTENT = {
+  id: 'walk',
+  title: 'Motion at <b>R&D',
+  body: '09:30',
+  picture: 'https://home.test/walk.jpg',
+  screen: { name: 'Events' }
+}
+const readAndroid = (path) =>
+  readFileSync(`${__dirname}/../../android/app/src/main/${path}`, 'utf8')
+
+/** What notifee would hand to the system, after its own checks. */
+const lastDisplayed = () =>
+  validateNotification(notifee.displayNotification.mock.lastCall[0])
+
+async function shown(changes) {
+  expect(await showNotification({ ...CONTENT, ...changes })).toBe(true)
+  return lastDisplayed()
+}
+
+if (Platform.OS === 'android') {
+  test('an alert sounds, shows its picture, opens the app, and keeps names as text', async () => {
+    const { title, android } = await shown()
+    expect(title).toBe('Motion at &#60;b&#62;R&#38;D')
+    expect(android).toMatchObject({
+      channelId: 'alerts',
+      onlyAlertOnce: false,
+      style: { picture: CONTENT.picture },
+      pressAction: { launchActivity: 'default' }
+    })
+    expect(readAndroid(`res/drawable/${android.smallIcon}.xml`)).toContain(
+      '<vector'
+    )
+  })
+
+  test('an update is silent, whether or not the first was dismissed', async () => {
+    notifee.getDisplayedNotifications.mockResolvedValueOnce([{ id: 'walk' }])
+    expect((await shown({ silent: true })).android).toMatchObject({
+      channelId: 'alerts',
+      onlyAlertOnce: true
+    })
+    notifee.getDisplayedNotifications.mockResolvedValueOnce([])
+    expect((await shown({ silent: true })).android.channelId).toBe('updates')
+  })
+
+  test('the service has the type that the manifest declares, and runs until it is stopped', async () => {
+    await keepAlive({ title: 'Listening', body: 'For alerts' })
+    expect(lastDisplayed().android).toMatchObject({
+      asForegroundService: true,
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE
+      ]
+    })
+    expect(readAndroid('AndroidManifest.xml')).toContain(
+      'foregroundServiceType="connectedDevice"'
+    )
+
+    const task = notifee.registerForegroundService.mock.lastCall[0]()
+    await stopKeepingAlive()
+    await task
+    expect(notifee.stopForegroundService).toHaveBeenCalled()
+  })
+} else {
+  test('an alert sounds and shows its picture; an update is silent', async () => {
+    expect(await shown()).toMatchObject({
+      title: CONTENT.title,
+      ios: { sound: 'default', attachments: [{ url: CONTENT.picture }] }
+    })
+    const { ios } = await shown({ silent: true })
+    expect(ios.sound).toBeUndefined()
+    expect(ios.interruptionLevel).toBe('passive')
+  })
+}
+
+test('a notice needs no picture', async () => {
+  expect(JSON.stringify(await shown({ picture: null }))).not.toContain(
+    'walk.jpg'
+  )
+})

@@ -1,0 +1,150 @@
+import notifee, { EventType } from '@notifee/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import {
+  checkNotifications,
+  requestNotifications
+} from 'react-native-permissions'
+import { openWhenReady } from 'src/navigation'
+import { onNotificationTap } from 'src/platform/notifications'
+import { signedOut } from 'src/store/session'
+import { press } from 'src/testing/actions'
+import { ORIGIN, seeds } from 'src/testing/fixtures'
+import { anAlert, createLocalPushChannel } from 'src/testing/localPushChannel'
+import { renderApp } from 'src/testing/render'
+
+const EARLIER = '2026-03-14T08:00:00.000Z'
+const LATER = '2026-03-14T10:00:00.000Z'
+const WALK = { name: 'Events', params: { eventId: 'walk' } }
+
+const displayed = () =>
+  notifee.displayNotification.mock.calls.map(([notification]) => notification)
+const alertsShown = () => displayed().filter(({ data }) => data)
+const titles = () => alertsShown().map(({ title }) => title)
+const catchUps = (socket) =>
+  socket.sent().filter(([name]) => name === 'seen-alerts')
+const acknowledge = (socket, reply) =>
+  act(async () => catchUps(socket).at(-1)[2](reply))
+
+beforeEach(() => {
+  jest.clearAllMocks()
+  checkNotifications.mockResolvedValue({ status: 'granted' })
+})
+
+test('an alert becomes a notification, and a tap opens its event', async () => {
+  const { socket, currentRoute } = await renderApp()
+  onNotificationTap(openWhenReady)
+  await socket.receive('alert', anAlert())
+  await waitFor(() => expect(titles()).toEqual(['Motion at Porch']))
+  expect(JSON.stringify(alertsShown())).toContain(`${ORIGIN}/media/walk.jpg`)
+
+  const [onEvent] = notifee.onBackgroundEvent.mock.lastCall
+  await act(() =>
+    onEvent({
+      type: EventType.PRESS,
+      detail: { notification: alertsShown()[0] }
+    })
+  )
+  expect(currentRoute()).toMatchObject(WALK)
+})
+
+test('a tap that starts the app opens its event once the screens exist', async () => {
+  const notification = { data: { screen: JSON.stringify(WALK) } }
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification })
+  onNotificationTap(openWhenReady)
+  if (Platform.OS === 'ios')
+    await notifee.onForegroundEvent.mock.lastCall[0]({
+      type: EventType.PRESS,
+      detail: { notification }
+    })
+  const { currentRoute } = await renderApp()
+  await waitFor(() => expect(currentRoute()).toMatchObject(WALK))
+})
+
+test('with notifications blocked, the alert shows inside the app', async () => {
+  checkNotifications.mockResolvedValue({ status: 'blocked' })
+  const pushChannel = createLocalPushChannel()
+  const { currentRoute } = await renderApp({ storeOptions: { pushChannel } })
+  await act(async () => pushChannel.emit({ alert: anAlert() }))
+  await act(async () =>
+    pushChannel.emit({ alert: anAlert({ type: 'human', silent: true }) })
+  )
+  await screen.findByText('Person at Porch')
+  expect(screen.queryByText('Motion at Porch')).toBeNull()
+  await press('View')
+  expect(currentRoute()).toMatchObject(WALK)
+})
+
+test('signing out ends delivery and clears the notifications', async () => {
+  const pushChannel = createLocalPushChannel({ everyMs: 50 })
+  const { store } = await renderApp({ storeOptions: { pushChannel } })
+  await waitFor(() => expect(titles()).toContain('Motion at Porch'))
+  await act(async () => store.dispatch(signedOut()))
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled()
+  await act(async () => pushChannel.emit({ alert: anAlert({ type: 'sound' }) }))
+  expect(titles()).not.toContain('Sound at Porch')
+})
+
+test('a phone that reconnects is shown what it missed, and remembers how far it got', async () => {
+  const { socket } = await renderApp({ prefs: { alertsSeenUntil: EARLIER } })
+  await socket.open()
+  await socket.receive('alert', anAlert({ missed: true }))
+  await socket.receive('notice', {
+    id: 'n',
+    kind: 'offline',
+    cameraId: 'garage',
+    cameraName: 'Garage',
+    at: LATER,
+    alertedAt: LATER,
+    missed: true
+  })
+  await acknowledge(socket, { until: LATER, missed: 2 })
+  await waitFor(() =>
+    expect(titles()).toEqual(['Motion at Porch', 'Garage is offline'])
+  )
+
+  await socket.drop()
+  await socket.open()
+  expect(catchUps(socket).map(([, { until }]) => until)).toEqual([
+    EARLIER,
+    LATER
+  ])
+})
+
+test('a catch-up that is cut off is asked for again from the same point', async () => {
+  const { socket } = await renderApp({ prefs: { alertsSeenUntil: EARLIER } })
+  await socket.open()
+  await socket.receive('alert', anAlert({ alertedAt: LATER }))
+  await socket.drop()
+  await socket.open()
+  expect(catchUps(socket).at(-1)[1]).toEqual({ until: EARLIER })
+})
+
+test('many missed alerts sound once', async () => {
+  const { socket } = await renderApp({ prefs: { alertsSeenUntil: EARLIER } })
+  await socket.open()
+  for (const id of 'abcde')
+    await socket.receive('alert', anAlert({ id, missed: true }))
+  await acknowledge(socket, { until: LATER, missed: 31 })
+  await waitFor(() =>
+    expect(titles()).toEqual(['31 alerts while you were away'])
+  )
+})
+
+test('nothing is asked or started until there is a camera', async () => {
+  checkNotifications.mockResolvedValue({ status: 'denied' })
+  const { server, socket } = await renderApp({
+    before: (server) => server.db.cameras.remove()
+  })
+  await screen.findByText('No cameras yet')
+  expect(requestNotifications).not.toHaveBeenCalled()
+  expect(displayed()).toEqual([])
+
+  server.db.cameras.insert(seeds().cameras[0])
+  await socket.receive('changed', { topics: ['cameras'] })
+  await waitFor(() => expect(requestNotifications).toHaveBeenCalledTimes(1))
+  const services = displayed().filter(
+    ({ android }) => android?.asForegroundService
+  )
+  expect(services).toHaveLength(Platform.OS === 'android' ? 1 : 0)
+})
