@@ -18,12 +18,19 @@ export const readVolume =
       }
     : null
 
+// One sound may start before another has ended, and must not take full volume for the user's own.
+let holders = 0
+let usersVolume
+
 /** Turns an Android phone fully up, and resolves to a function that undoes it. Elsewhere null. */
 export const raiseVolume =
   Platform.OS === 'android'
     ? async () => {
-        const former = await systemVolume()
+        if (holders++ === 0) usersVolume = systemVolume()
+        const former = await usersVolume
         system.setSystemVolume(1)
-        return () => system.setSystemVolume(former)
+        return () => {
+          if (--holders === 0) system.setSystemVolume(former)
+        }
       }
     : null

@@ -96,6 +96,7 @@ export default function Attempt({
         <Stages
           {...{ method, ssid, secondsLeft }}
           status={cameras[0]?.status}
+          idle={!sending || tone.state !== 'playing'}
         />
       )}
       <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />

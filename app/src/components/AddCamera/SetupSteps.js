@@ -87,6 +87,7 @@ export default function SetupSteps({ camera, groupId }) {
   return (
     <Screen
       narrow
+      scrollKey={attempt ?? way}
       title={t(camera ? 'setup.change.title' : 'setup.title')}
       description={subject.filter(Boolean).join(' · ')}
     >

@@ -42,11 +42,11 @@ function Stage({ label, state, trailing }) {
 }
 
 /** The four stages of one camera's setup, each turning green in turn. */
-export default function Stages({ method, ssid, status, secondsLeft }) {
+export default function Stages({ method, ssid, status, idle, secondsLeft }) {
   const { t } = useTranslation()
   const done = STAGES_DONE[status] ?? 0
   const labels = [
-    t(`setup.${method}.sending`),
+    t(idle && !done ? 'setup.stages.waiting' : `setup.${method}.sending`),
     t(`setup.${method}.received`),
     t('setup.stages.joining', { ssid }),
     t('setup.stages.connected')

@@ -41,26 +41,25 @@ export default function WifiStep({
   const [tried] = useState(values)
   const passwordField = useRef(null)
 
-  function guidance(name, hint, usual) {
+  function guidance(name, hint) {
     const atFault = FIELD_AT_FAULT[failure?.reason] === name
-    const warning = hint && (
-      <Text size="sm" color="$warning">
-        {t(`setup.wifi.hints.${hint}`)}
-      </Text>
-    )
-    return {
-      autoFocus: atFault,
-      helper: warning || usual,
-      ...(atFault &&
-        values[name] === tried[name] && {
-          error: [
-            t(`setup.wifi.check.${name}`),
-            hint && t(`setup.wifi.hints.${hint}`)
-          ]
-            .filter(Boolean)
-            .join(' ')
-        })
+    const remark = hint ? t(`setup.wifi.hints.${hint}`) : ''
+    if (atFault && values[name] === tried[name]) {
+      return {
+        autoFocus: true,
+        error: `${t(`setup.wifi.check.${name}`)} ${remark}`.trim()
+      }
     }
+    // Every password is short while it is being typed, so that is no warning.
+    if (hint && hint !== 'short')
+      return {
+        helper: (
+          <Text size="sm" color="$warning">
+            {remark}
+          </Text>
+        )
+      }
+    return { helper: remark || t(`setup.wifi.help.${name}`) }
   }
 
   return (
@@ -78,7 +77,7 @@ export default function WifiStep({
         submitBehavior="submit"
         onSubmitEditing={() => passwordField.current?.focus()}
         {...VERBATIM}
-        {...guidance('ssid', nameHint(values.ssid), t('setup.wifi.nameHelp'))}
+        {...guidance('ssid', nameHint(values.ssid))}
       />
       <PasswordField
         ref={passwordField}
@@ -86,11 +85,7 @@ export default function WifiStep({
         label={t('setup.wifi.password')}
         returnKeyType="go"
         {...VERBATIM}
-        {...guidance(
-          'password',
-          passwordHint(values.password),
-          t('setup.wifi.passwordHelp')
-        )}
+        {...guidance('password', passwordHint(values.password))}
       />
       {method === 'sound' && !practice && (
         <SoundAdvice offerSeveral={!changing} />

@@ -3,6 +3,8 @@ import { wait } from 'src/components/AddCamera/wait'
 import { loadSound, playsWhileListening } from 'src/platform/sound'
 import { raiseVolume } from 'src/platform/volume'
 
+// The gap ends with this much for the microphone to close in. Every reply is over by then.
+const CLOSING_MS = 150
 const GAP_MS = LISTENING_GAPS[0].endMs - LISTENING_GAPS[0].startMs
 
 /** The stretches of the file to play. Between them the microphone has the audio to itself. */
@@ -25,16 +27,16 @@ export async function playTone(sealed, { signal, onMicrophone }) {
   try {
     for (const { from, to } of stretches()) {
       if (signal.aborted) return
-      onMicrophone(playsWhileListening)
       const stop = await sound.play(from)
       await wait(to - from, signal)
       stop()
       onMicrophone(true)
-      await wait(GAP_MS, signal)
+      await wait(GAP_MS - CLOSING_MS, signal)
+      onMicrophone(playsWhileListening)
+      await wait(CLOSING_MS, signal)
     }
   } finally {
     restoreVolume?.()
-    onMicrophone(true)
     await sound.unload()
   }
 }

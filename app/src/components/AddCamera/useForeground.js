@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
@@ -9,5 +10,8 @@ function subscribe(listener) {
 const isInFront = () =>
   !['background', 'inactive'].includes(AppState.currentState)
 
-/** False during a call, and while the user is in another app or tab. */
-export const useForeground = () => useSyncExternalStore(subscribe, isInFront)
+/** False during a call, and while the user is in another app, tab or screen. */
+export function useForeground() {
+  const focused = useIsFocused()
+  return useSyncExternalStore(subscribe, isInFront) && focused
+}

@@ -12,11 +12,13 @@ export default {
   },
   wifi: {
     name: 'Network name',
-    nameHelp:
-      'Exactly as it is spelled. Many cameras can only join 2.4 GHz networks.',
+
     password: 'Wi-Fi password',
-    passwordHelp:
-      'Leave it empty for an open network. It is sent encrypted, and the app never stores it.',
+    help: {
+      ssid: 'Exactly as it is spelled. Many cameras can only join 2.4 GHz networks.',
+      password:
+        'Leave it empty for an open network. It is sent encrypted, and the app never stores it.'
+    },
     microphone:
       'The camera answers with a short chime. The app uses the microphone to hear it, and records nothing.',
     check: {
@@ -104,6 +106,7 @@ export default {
     received: 'Received by the camera'
   },
   stages: {
+    waiting: 'Waiting for the camera',
     joining: 'Joining “{{ssid}}”',
     connected: 'Connected',
     left: '{{time}} left',

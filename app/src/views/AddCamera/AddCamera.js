@@ -1,14 +1,18 @@
 import { useRoute } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
-import { QueryState } from 'src/components'
+import { QueryState, Screen } from 'src/components'
 import SetupSteps from 'src/components/AddCamera/SetupSteps'
 import OwnerOnly from 'src/layouts/OwnerOnly'
 
 function ChangeWifi({ cameraId }) {
+  const { t } = useTranslation()
+  const query = useCamera(cameraId)
+  if (query.data) return <SetupSteps camera={query.data} />
   return (
-    <QueryState query={useCamera(cameraId)}>
-      {(camera) => <SetupSteps camera={camera} />}
-    </QueryState>
+    <Screen narrow title={t('setup.change.title')}>
+      <QueryState query={query} />
+    </Screen>
   )
 }
 

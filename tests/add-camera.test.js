@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { watchSpeaker } from './setup/air.js'
+import { filmScreen, scriptedWifi, waitingCamera } from './setup/cameras.js'
+import {
+  button,
+  LONGEST,
+  nameCamera,
+  sees,
+  seesOnline,
+  startSetup
+} from './setup/screens.js'
+import { assertAccessible, openApp, startHome } from './support/index.js'
+
+test('a newcomer adds practice cameras by QR code, by sound and from the list, typing only names', async (t) => {
+  const home = await startHome(t, { args: ['--practice'] })
+  const page = await openApp(t, home, { user: await home.user() })
+
+  await button(page, 'Add camera').click()
+  await sees(page, 'No camera at hand?')
+  await assertAccessible(page)
+  await button(page, 'Try with QR code').click()
+  await button(page, 'Show QR code').click()
+  await button(page, 'Show it to the practice camera').click()
+  await sees(page, 'Camera connected')
+  await assertAccessible(page)
+  await nameCamera(page, 'Porch')
+  await seesOnline(page, 'Porch')
+
+  const speaker = await watchSpeaker(page)
+  const handed = []
+  await page.route('**/practice/sound', (route) => {
+    handed.push(route.request().postDataBuffer())
+    return route.continue()
+  })
+  await button(page, 'Add camera').click()
+  await button(page, 'Try with sound').click()
+  await button(page, 'Play sound').click()
+  await nameCamera(page, 'Garden')
+  await seesOnline(page, 'Garden')
+  assert.ok(
+    handed[0].equals(await speaker.next()),
+    'it hears the very file that was played'
+  )
+  await speaker.silent()
+
+  await button(page, 'Add camera').click()
+  await button(page, /^Practice camera/).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Add camera' })
+    .click()
+  await nameCamera(page, 'Hall')
+  await seesOnline(page, 'Hall')
+  assert.deepEqual(page.errors, [])
+})
+
+test('a connected camera is added with its setup code, by keyboard, into the group that was open', async (t) => {
+  const home = await startHome(t)
+  const user = await home.user()
+  const group = await user.ok.post('/groups', { name: 'Farm' })
+  const page = await openApp(t, home, {
+    user,
+    path: `add?groupId=${group.id}`,
+    size: 'desktop'
+  })
+  await sees(page, 'No camera is waiting')
+  const { serial, setupCode } = await waitingCamera(t, home, user)
+
+  await button(page, new RegExp(serial)).press('Enter')
+  const code = page.getByLabel('Setup code')
+  await code.fill('AAAA-BBBB')
+  await code.press('Enter')
+  await sees(page, 'That setup code is not right')
+  await assertAccessible(page)
+  assert.deepEqual(await user.ok.get('/cameras'), [])
+
+  await code.fill(` ${setupCode.toLowerCase()} `)
+  await code.press('Enter')
+  await page.getByLabel('Camera name').fill("Nana's Porch")
+  await page.keyboard.press('Enter')
+  await seesOnline(page, "Nana's Porch")
+  assert.equal((await user.ok.get('/cameras'))[0].groupId, group.id)
+})
+
+test('the longest details arrive by QR code, and the wait outlasts a reload', async (t) => {
+  const [home, wifi] = await Promise.all([
+    startHome(t),
+    scriptedWifi(t, LONGEST)
+  ])
+  const page = await openApp(t, home, { user: await home.user(), path: 'add' })
+  await startSetup(page, 'QR code', LONGEST)
+  const source = await filmScreen(t, page)
+  await page.reload()
+  await sees(page, 'Still waiting for the camera')
+
+  await home.agent({ source, wifi: wifi.path })
+  await nameCamera(page, 'Attic')
+  await seesOnline(page, 'Attic')
+  assert.deepEqual(await wifi.tried(), [LONGEST])
+})

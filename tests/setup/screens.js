@@ -1,0 +1,48 @@
+// What a person does on the Add Camera screens.
+const START = {
+  'QR code': 'Show QR code',
+  'Sound wave': 'Play sound',
+  Bluetooth: 'Send to camera'
+}
+
+export const HOUSE = { ssid: 'Maple House', password: 'tulip-river-42' }
+
+export const LONGEST = {
+  ssid: '🏠'.repeat(8),
+  password: '0123456789abcdef'.repeat(4)
+}
+export const OPEN = { ssid: 'Shed-IoT', password: '' }
+
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' })
+export const passwordField = (page) =>
+  page.getByLabel('Wi-Fi password', { exact: true })
+export const qrCode = (page) => page.getByRole('img', { name: 'Setup QR code' })
+export const sees = (page, text) =>
+  page.getByText(text).first().waitFor({ timeout: 90_000 })
+
+export const chooseMethod = (page, method) =>
+  button(page, new RegExp(`^${method}`)).click()
+
+export async function fillWifi(page, { ssid, password }) {
+  await page.getByLabel('Network name').fill(ssid)
+  await passwordField(page).fill(password)
+}
+
+export async function startSetup(page, method, wifi = HOUSE) {
+  await chooseMethod(page, method)
+  await fillWifi(page, wifi)
+  await button(page, START[method]).click()
+}
+
+export async function nameCamera(page, name, save = 'Save') {
+  await page.getByLabel('Camera name').fill(name, { timeout: 120_000 })
+  await button(page, save).click()
+}
+
+export const seesOnline = (page, name) =>
+  page
+    .getByTestId('camera-card')
+    .filter({ hasText: name })
+    .getByRole('img', { name: 'Online' })
+    .waitFor()
