@@ -28,7 +28,10 @@ fi
 work=$(mktemp -d)
 weed_pid=
 stop() {
-  [ -z "$weed_pid" ] || { kill -KILL "$weed_pid"; wait "$weed_pid"; } 2>/dev/null || true
+  if [ -n "$weed_pid" ]; then
+    { kill -KILL "$weed_pid" && wait "$weed_pid"; } 2>/dev/null || true
+    rm -f /tmp/seaweedfs-{"master-grpc-$master_rpc","volume-grpc-$volume_rpc","filer-grpc-$filer_rpc","s3-grpc-$s3_rpc"}.sock
+  fi
   [ ! -f "$work/pg/data/postmaster.pid" ] ||
     as_postgres "$(postgres_bin)/pg_ctl" -s -D "$work/pg/data" -m immediate stop
   rm -rf "$work"
@@ -66,14 +69,12 @@ JSON
 weed_pid=$!
 
 put() {
-  curl -sf -m 20 --noproxy '*' -o /dev/null -X PUT --data-binary "$2" -H 'content-type: text/plain' \
+  curl -sf -m 60 --noproxy '*' -o /dev/null -X PUT --data-binary "$2" -H 'content-type: text/plain' \
     --aws-sigv4 aws:amz:us-east-1:s3 -u "smartcam:$secret" \
     -H 'x-amz-content-sha256: UNSIGNED-PAYLOAD' "http://127.0.0.1:$s3/$1"
 }
-# Small objects are kept inline, so only a larger one shows that the volumes are up.
-head -c 300000 /dev/zero >"$work/probe"
 tries=0
-until put clips '' || true; put clips/ready "@$work/probe"; do
+until put clips '' || true; put clips/ready yes; do
   if ! kill -0 "$weed_pid" || ((++tries > 120)); then
     tail -n 20 "$work/weed/log" >&2
     echo 'SeaweedFS did not start.' >&2
@@ -81,6 +82,9 @@ until put clips '' || true; put clips/ready "@$work/probe"; do
   fi
   sleep 0.5
 done
+
+# A new SeaweedFS takes one object at once, and holds the next for 15 seconds.
+put clips/warm yes
 
 export SMARTCAM_TEST_DATABASE=postgres://smartcam:$secret@127.0.0.1:$pg/postgres
 export SMARTCAM_TEST_S3=http://smartcam:$secret@127.0.0.1:$s3/clips

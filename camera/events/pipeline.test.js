@@ -2,14 +2,9 @@ import assert from 'node:assert/strict'
 import { cp, readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
+import { tempFolder, until } from '../testing/index.js'
 import { SPOOL_LIMITS } from './spool.js'
-import {
-  boundState,
-  scriptedLink,
-  startScripted,
-  tempFolder,
-  until
-} from './testing.js'
+import { boundState, scriptedLink, startScripted } from './testing.js'
 
 const YEAR = 365 * 86_400_000
 const pictureOf = ({ thumbnail }) => thumbnail && atob(thumbnail)

@@ -5,8 +5,8 @@ import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { tempFolder } from '../testing/index.js'
 import { readLog, SealedLog } from './sealedLog.js'
-import { tempFolder } from './testing.js'
 
 const key = randomBytes(32)
 const read = (...args) => Readable.from(readLog(...args)).toArray()

@@ -1,21 +1,14 @@
 import { EventEmitter } from 'node:events'
-import { mkdtemp, rm, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { writeFile } from 'node:fs/promises'
 import { Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
 import pino from 'pino'
 import { DEFAULT_DETECTION, EventReport } from '#protocol'
+import { defer, tempFolder } from '../testing/index.js'
 import { startPipeline } from './pipeline.js'
 
-export const log = pino({ level: 'silent' })
-export const secret = 'ab'.repeat(32)
-
-export async function tempFolder(t) {
-  const folder = await mkdtemp(join(tmpdir(), 'smartcam-'))
-  t.after(() => rm(folder, { recursive: true, maxRetries: 5 }))
-  return folder
-}
+const log = pino({ level: 'silent' })
+const secret = 'ab'.repeat(32)
 
 export const boundState = (cameraId = 'porch', detection = {}) => ({
   serverTime: 0,
@@ -89,10 +82,10 @@ export async function startScripted(t, options = {}) {
     configure: (rules) => (detectors.rules = rules),
     stop: () => (detectors.rules = null)
   })
-  t.after(() => pipeline.stop())
   const folder = options.folder ?? (await tempFolder(t))
   const parts = { media, link, detectors, exportClip, limits }
   const pipeline = await startPipeline({ ...parts, folder, secret, log })
+  defer(t, pipeline.stop)
   return {
     ...pipeline,
     link,
@@ -103,13 +96,5 @@ export async function startScripted(t, options = {}) {
       detectedAt = began - secondsAgo * 1000
       detectors.emit('detection', { type, at: detectedAt })
     }
-  }
-}
-
-export async function until(check) {
-  const deadline = Date.now() + 30000
-  while (!(await check())) {
-    if (Date.now() > deadline) throw new Error(`Timed out: ${check}`)
-    await new Promise((resolve) => setTimeout(resolve, 20))
   }
 }

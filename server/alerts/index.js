@@ -2,6 +2,7 @@ import { CatchUp, SeenBody } from '#protocol'
 import { addChore } from '../chores.js'
 import { camerasInScope } from '../events/scope.js'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 import { catchUp } from './catchUp.js'
 import { addMailing } from './mail.js'
 import { watchOffline } from './offline.js'
@@ -64,14 +65,11 @@ export default async function alerts(app) {
 
   app.post(
     '/events/seen',
-    {
-      config: { access: 'user' },
-      schema: {
-        summary:
-          "Clear the caller's unseen alerts: all, or those of a camera or group",
-        body: SeenBody.nullish()
-      }
-    },
+    route(
+      'user',
+      "Clear the caller's unseen alerts: all, or those of a camera or group",
+      { body: SeenBody.nullish() }
+    ),
     async ({ session: { userId }, body }, reply) => {
       const cameras = await camerasInScope(services, userId, body ?? {})
       const { numUpdatedRows } = await unseen(db.updateTable('alerts'), userId)
@@ -85,13 +83,10 @@ export default async function alerts(app) {
 
   app.post(
     '/cameras/:id/test-alert',
-    {
-      config: { access: 'viewer' },
-      schema: {
-        summary:
-          "Send a test notice to the caller's phones, and by e-mail if they get alerts that way"
-      }
-    },
+    route(
+      'viewer',
+      "Send a test notice to the caller's phones, and by e-mail if they get alerts that way"
+    ),
     async ({ session: { userId }, camera }, reply) => {
       await tests.take(userId)
       await notify([userId], { cameraId: camera.id, kind: 'test', seen: 1 })

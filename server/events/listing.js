@@ -6,15 +6,11 @@ import {
   EventQuery,
   MOST_MARKERS
 } from '#protocol'
+import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { presentEvent, thumbnailUrl } from './present.js'
 import { cursorAfter, eventsMatching, latestEvents } from './queries.js'
 import { camerasInScope } from './scope.js'
-
-const listRoute = (summary, querystring, item) => ({
-  config: { access: 'user' },
-  schema: { summary, querystring, response: { 200: z.array(item) } }
-})
 
 export function addListRoutes(app) {
   const { services } = app
@@ -22,17 +18,17 @@ export function addListRoutes(app) {
 
   async function search({ session, query }) {
     const cameras = await camerasInScope(services, session.userId, query)
-    const tz = query.tz ?? cameras[0]?.timeZone ?? 'UTC'
+    const tz = query.tz ?? ((query.cameraId && cameras[0]?.timeZone) || 'UTC')
     const ids = cameras.map(({ id }) => id)
     return { cameras, matching: eventsMatching(db, ids, { ...query, tz }) }
   }
 
   app.get(
     '/events',
-    listRoute(
+    route(
+      'user',
       'Events, newest first, paged by a Link header. Without tz, day is in the zone of cameraId, or else UTC',
-      EventQuery,
-      Event
+      { querystring: EventQuery, reply: z.array(Event) }
     ),
     async (request, reply) => {
       const { session, origin, query } = request
@@ -65,10 +61,10 @@ export function addListRoutes(app) {
 
   app.get(
     '/events/markers',
-    listRoute(
+    route(
+      'user',
       `The newest ${MOST_MARKERS} events in brief, for a timeline`,
-      EventFilter,
-      EventMarker
+      { querystring: EventFilter, reply: z.array(EventMarker) }
     ),
     async (request) => {
       const { matching } = await search(request)

@@ -39,3 +39,14 @@ export async function addEvent(camera, { clip, ...report } = {}) {
     throw new Error(`The event was refused with ${status}: ${body.message}`)
   return id
 }
+
+export const clipOf = async (user, id) =>
+  user.ok.get((await user.ok.get(`/events/${id}/clip-url`)).url)
+
+/** The names of the objects that a test server still keeps once it has tidied up. */
+export async function storedObjects({ services }) {
+  await services.storage.tidy()
+  return (await services.db.selectFrom('objects').select('name').execute()).map(
+    ({ name }) => name
+  )
+}

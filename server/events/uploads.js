@@ -9,19 +9,12 @@ import {
 } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 import { gone } from './intake.js'
 
 const STALL_MS = 60_000
 
-const route = (summary, schema) => ({
-  config: { access: 'camera' },
-  schema: {
-    summary,
-    params: z.object({ id: Id }),
-    response: { 200: EventReceipt },
-    ...schema
-  }
-})
+const schemas = { params: z.object({ id: Id }), reply: EventReceipt }
 
 /** The calls by which a camera delivers its events. */
 export function addUploadRoutes(app, intake) {
@@ -31,9 +24,14 @@ export function addUploadRoutes(app, intake) {
   app.put(
     '/agent/events/:id',
     {
-      ...route('Report an event, or its growth. A repeat changes nothing', {
-        body: EventReport
-      }),
+      ...route(
+        'camera',
+        'Report an event, or its growth. A repeat changes nothing',
+        {
+          ...schemas,
+          body: EventReport
+        }
+      ),
       bodyLimit: 2 * MOST_THUMBNAIL_BYTES
     },
     ({ device, params, body }) => {
@@ -52,7 +50,8 @@ export function addUploadRoutes(app, intake) {
 
     clips.put(
       '/agent/events/:id/clip',
-      route("Upload a version of an event's clip, as video/mp4", {
+      route('camera', "Upload a version of an event's clip, as video/mp4", {
+        ...schemas,
         querystring: ClipUpload
       }),
       async ({ device, params, query, headers, raw }) => {

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict'
+import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { buffer } from 'node:stream/consumers'
+import { test } from 'node:test'
+import {
+  addEvent,
+  clipOf,
+  reportEvent,
+  storedObjects,
+  uploadClip
+} from '../events/testing.js'
+import { startTestServer, until } from '../testing.js'
+
+/** A bucket in memory whose `state` is up, refusing or silent. */
+async function startBucket(t) {
+  const bucket = { state: 'up', objects: new Map() }
+  const server = createServer(async (request, response) => {
+    if (bucket.state === 'refusing') return request.socket.destroy()
+    if (bucket.state === 'silent') return
+    if (request.method === 'PUT')
+      bucket.objects.set(request.url, await buffer(request))
+    if (request.method === 'DELETE') bucket.objects.delete(request.url)
+    response.end(
+      request.method === 'GET' ? bucket.objects.get(request.url) : undefined
+    )
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  t.after(() => server.close().closeAllConnections())
+  return Object.assign(bucket, {
+    s3: `http://key:secret@127.0.0.1:${server.address().port}/clips`
+  })
+}
+
+async function start(t, s3) {
+  const server = await startTestServer(t, { s3 })
+  const owner = await server.user()
+  return { server, owner, camera: await server.camera(owner) }
+}
+
+test('while the store is down alerts go out, and the camera is told to keep its clip', async (t) => {
+  const bucket = await startBucket(t)
+  const { owner, camera } = await start(t, bucket.s3)
+  const phone = await owner.connect()
+  for (bucket.state of ['silent', 'refusing']) {
+    const { id, body } = await reportEvent(camera, { id: bucket.state })
+    assert.equal(body.thumbnailWanted, true)
+    await until(() => phone.received('alert').some((alert) => alert.id === id))
+  }
+  const id = 'refusing'
+  const clip = randomBytes(3_000_000)
+  assert.equal((await uploadClip(camera, id, clip)).status, 503)
+  assert.equal((await owner.ok.get(`/events/${id}`)).clipStatus, 'uploading')
+
+  bucket.state = 'up'
+  assert.equal((await reportEvent(camera, { id })).body.thumbnailWanted, false)
+  await uploadClip(camera, id, clip)
+  assert.ok(clip.equals(await clipOf(owner, id)))
+  assert.ok((await owner.ok.get(`/events/${id}`)).thumbnailUrl)
+  assert.equal(phone.received('alert').length, 2)
+})
+
+test('what is deleted while the store is down is erased when it returns', async (t) => {
+  const bucket = await startBucket(t)
+  const { server, owner, camera } = await start(t, bucket.s3)
+  const id = await addEvent(camera, { clip: Buffer.from('clip') })
+  bucket.state = 'refusing'
+  const { url } = await owner.ok.get(`/events/${id}/clip-url`)
+  assert.equal((await server.get(url)).status, 503)
+  await owner.ok.delete(`/cameras/${camera.id}?keepEvents=false`)
+  assert.equal((await storedObjects(server)).length, 2)
+
+  bucket.state = 'up'
+  assert.deepEqual([await storedObjects(server), bucket.objects.size], [[], 0])
+})
+
+test('clips from before a move to S3 still play, and new ones go to the bucket', async (t) => {
+  const bucket = await startBucket(t)
+  const { server, owner, camera } = await start(t, undefined)
+  const old = await addEvent(camera, { clip: Buffer.from('on disk') })
+  await server.restart({ s3: bucket.s3 })
+  assert.equal(String(await clipOf(owner, old)), 'on disk')
+  await addEvent(camera, { clip: Buffer.from('in the bucket') })
+  assert.equal(bucket.objects.size, 2)
+})
