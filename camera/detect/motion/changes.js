@@ -3,13 +3,16 @@ import {
   contrastOf,
   matchExposure,
   matchLighting,
-  noiseBetween
+  medianDifference
 } from './light.js'
 import { findShake, followShake } from './shake.js'
 
 const FULL_CONTRAST = 160
 const MIN_CONTRAST_SHARE = 0.35
-const NOISE_SIGMAS = 3.5
+// Noise stays under this many times its median: three and a half sigmas.
+const NOISE_PEAK = 5.2
+// Undoing a change of exposure is rough, the more so the larger it was.
+const EXPOSURE_DOUBT = 1
 // How far, in cells, an edge may drift without counting as a change.
 const DRIFT = { steady: 0.5, shaken: 1 }
 // Matching the light also absorbs part of a real change.
@@ -59,10 +62,11 @@ export function findChanges(before, after, { size, watched, levels }) {
   const aligned = shake ? followShake(before, after, size, shake) : before
   const exposed = matchExposure(aligned, after)
   const lit = matchLighting(exposed, after, size)
-  const noise = NOISE_SIGMAS * noiseBetween(lit, after)
-  const threshold = Math.max(visible, noise)
+  const noise = NOISE_PEAK * medianDifference(lit, after)
+  const doubt = EXPOSURE_DOUBT * medianDifference(aligned, exposed)
+  const threshold = Math.max(visible, noise) + doubt
   clearExplained(mask, exposed, after, columns, threshold, drift)
-  const lower = Math.max(visible * AFTER_LIGHTING, noise)
+  const lower = Math.max(visible * AFTER_LIGHTING, noise) + doubt
   clearExplained(mask, lit, after, columns, lower, drift)
   return findBlobs(mask, size)
 }

@@ -7,6 +7,8 @@ import { gridSize, toGrid } from './grid.js'
 const REFERENCE_MS = 1500
 // Steps further apart than this belong to different movements.
 const STEP_GAP_MS = 1300
+// In a zone too small for the usual patch, this much of the zone will do.
+const SMALL_ZONE_SHARE = 0.1
 
 /** The cells inside any zone, less the rim, whose neighbours are unknown. */
 function watchedCells({ columns, rows }, zones) {
@@ -29,6 +31,9 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
   const { levels, area, steps } = SENSITIVITY[sensitivity].motion
   const size = gridSize({ width, height })
   const watched = watchedCells(size, zones)
+  const watchedShare =
+    watched.reduce((sum, cell) => sum + cell, 0) / watched.length
+  const leastArea = Math.min(area, watchedShare * SMALL_ZONE_SHARE)
   let reference = null
   let run = 0
   let lastStepAt = -Infinity
@@ -38,7 +43,7 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
     const cells = toGrid(frame, size)
     reference ??= { cells, at: frame.at }
     const blobs = findChanges(reference.cells, cells, { size, watched, levels })
-    const stepped = blobs.length > 0 && blobs[0].area >= area
+    const stepped = blobs.length > 0 && blobs[0].area >= leastArea
     if (stepped || frame.at - reference.at >= REFERENCE_MS) {
       reference = { cells, at: frame.at }
     }

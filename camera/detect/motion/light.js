@@ -70,11 +70,10 @@ export function contrastOf(cells) {
   return quantile(histogram, 0.98) - quantile(histogram, 0.02)
 }
 
-/** The standard deviation of the noise, from the median difference. */
-export function noiseBetween(before, after) {
+export function medianDifference(before, after) {
   const histogram = new Uint32Array(256)
   for (let i = 0; i < before.length; i++) {
     histogram[Math.min(255, Math.floor(Math.abs(after[i] - before[i]) * 4))]++
   }
-  return (quantile(histogram, 0.5) / 4) * 1.4826
+  return quantile(histogram, 0.5) / 4
 }

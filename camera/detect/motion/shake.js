@@ -1,9 +1,7 @@
 import { localMean } from './grid.js'
 
-const MAX_SHIFT = 5
+const MAX_SHIFT = 8
 const TILES = 4
-// Something that moves fills a few tiles; a shaken camera moves them all.
-const MIN_AGREEING_TILES = 6
 // A tile votes when its best shift fits clearly better than its average one.
 const CLEAR_FIT = 0.6
 
@@ -20,9 +18,9 @@ function tileShift(before, after, columns, { left, right, top, bottom }) {
     for (let dx = -MAX_SHIFT; dx <= MAX_SHIFT; dx++) {
       const offset = dy * columns + dx
       let cost = 0
-      for (let y = top; y < bottom; y += 2) {
+      for (let y = top; y < bottom; y += 3) {
         const end = y * columns + right
-        for (let i = y * columns + left + (y & 2); i < end; i += 3) {
+        for (let i = y * columns + left + (y % 4); i < end; i += 4) {
           cost += Math.abs(after[i] - before[i - offset])
         }
       }
@@ -39,6 +37,14 @@ const edge = (n, length) =>
 
 const median = (values) => values.sort((a, b) => a - b)[values.length >> 1]
 
+const span = (values) => Math.max(...values) - Math.min(...values) + 1
+
+/** Something that moves fills a part of the picture; a shake reaches across it. */
+const spansPicture = (tiles) =>
+  tiles.length > TILES &&
+  span(tiles.map(({ row }) => row)) + span(tiles.map(({ column }) => column)) >=
+    2 * TILES - 1
+
 /** How many cells the whole picture moved, or null if it stood still. */
 export function findShake(before, after, size) {
   const { columns, rows } = size
@@ -52,11 +58,10 @@ export function findShake(before, after, size) {
         top: edge(row, rows),
         bottom: edge(row + 1, rows)
       })
-      if (shift) votes.push(shift)
+      if (shift) votes.push({ ...shift, row, column })
     }
   }
-  const moved = votes.filter(({ dx, dy }) => dx || dy)
-  if (moved.length < MIN_AGREEING_TILES) return null
+  if (!spansPicture(votes.filter(({ dx, dy }) => dx || dy))) return null
   return {
     dx: median(votes.map((vote) => vote.dx)),
     dy: median(votes.map((vote) => vote.dy))

@@ -8,6 +8,11 @@ const LEAST_OVERLAP = 0.4
 const MOST_PATCHES = 4
 // Two sightings within three looks make a person.
 const LOOKS_REMEMBERED = 3
+// The model is surer of itself than it should be in close-ups, which lack the
+// surroundings, and takes an animal for a person now and then. Each of these
+// doubts raises the score that a sighting needs.
+const DOUBT = 0.1
+const ANIMAL_MS = 10_000
 
 // The time between looks. Fruitless ones slow down, so that a fire or a
 // ticking clock does not keep a core busy.
@@ -23,6 +28,7 @@ export function createPersonDetector({ model, sensitivity }) {
   let misses = 0
   let lastLook = { at: -Infinity, view: WHOLE_FRAME }
   let lastStepAt = -Infinity
+  let animalAt = -Infinity
   let looking = false
 
   const confirmed = () => sightings.filter(Boolean).length >= 2
@@ -35,31 +41,34 @@ export function createPersonDetector({ model, sensitivity }) {
 
   /** Stays with a view that worked; otherwise the whole frame and close-ups take turns. */
   function nextView(frame) {
-    const person = sightings.at(-1)
-    if (person)
-      return lastLook.view === WHOLE_FRAME
-        ? WHOLE_FRAME
-        : closeUp(person, frame)
-    if (misses % 2 === 0) return WHOLE_FRAME
+    const { view, candidate } = lastLook
+    const wasWhole = view === WHOLE_FRAME
+    const whole = sightings.at(-1) ? wasWhole : !wasWhole
+    if (whole || !sightings.length) return WHOLE_FRAME
     const latest = patches.filter(({ at }) => at === patches.at(-1).at)
-    return closeUp(latest[(misses >> 1) % latest.length], frame)
+    return closeUp(candidate ?? latest[(misses >> 1) % latest.length], frame)
   }
 
   async function look(frame) {
+    const { at } = frame
     const moved = patches
-    lastLook = { at: frame.at, view: nextView(frame) }
+    const view = nextView(frame)
     looking = true
-    const people = await model.findPeople(frame, lastLook.view).finally(() => {
+    const figures = await model.findFigures(frame, view).finally(() => {
       looking = false
     })
-    const person = people.find(
-      (box) =>
-        box.score >= score &&
-        moved.some((patch) => overlap(box, patch) >= LEAST_OVERLAP)
+    const movers = figures.filter((figure) =>
+      moved.some((patch) => overlap(figure, patch) >= LEAST_OVERLAP)
     )
-    sightings = [...sightings, person].slice(-LOOKS_REMEMBERED)
-    misses = person ? 0 : misses + 1
-    return Boolean(person) && confirmed()
+    if (movers.some(({ kind }) => kind === 'animal')) animalAt = at
+    const doubts = [view !== WHOLE_FRAME, at - animalAt < ANIMAL_MS]
+    const needed = score + DOUBT * doubts.filter(Boolean).length
+    const candidate = movers.find(({ kind }) => kind === 'person')
+    const seen = candidate?.score >= needed
+    lastLook = { at, view, candidate }
+    sightings = [...sightings, seen].slice(-LOOKS_REMEMBERED)
+    misses = seen ? 0 : misses + 1
+    return seen && confirmed()
   }
 
   /** Takes a frame and its motion; resolves to whether it shows a person. */

@@ -23,8 +23,8 @@ export function createModel(folder) {
       workerData: { folder },
       execArgv: []
     })
-    worker.on('message', (people) => {
-      waiting.shift().resolve(people)
+    worker.on('message', (figures) => {
+      waiting.shift().resolve(figures)
       if (!waiting.length) worker.unref()
     })
     worker.on('error', (error) => {
@@ -33,8 +33,8 @@ export function createModel(folder) {
     })
   }
 
-  /** The people in the part `view` of a frame, the likeliest first. */
-  async function findPeople({ width, height, yuv }, view) {
+  /** The people and animals in the part `view` of a frame, the likeliest first. */
+  async function findFigures({ width, height, yuv }, view) {
     if (!worker) start()
     const frame = { width, height, yuv: new Uint8Array(yuv) }
     worker.ref()
@@ -42,7 +42,7 @@ export function createModel(folder) {
     return new Promise((resolve, reject) => waiting.push({ resolve, reject }))
   }
 
-  return { findPeople }
+  return { findFigures }
 }
 
 /** Cameras that run in one process share one copy. */

@@ -1,9 +1,17 @@
+// The classes are COCO's: person first, and bird to giraffe from 14 to 23.
 const CLASSES = 80
+const isAnimal = (index) => index >= 14 && index <= 23
 const BINS = 11
 const CHANNELS = CLASSES + 4 * BINS
-const LEAST_SCORE = 0.25
+const LEAST_SCORE = 0.35
 
 const sigmoid = (logit) => 1 / (1 + Math.exp(-logit))
+
+function likeliestClass(cell) {
+  let best = 0
+  for (let i = 1; i < CLASSES; i++) if (cell[i] > cell[best]) best = i
+  return best
+}
 
 /** A box's side is given as odds over its distance from the cell, in cells. */
 function distance(cell, side) {
@@ -14,27 +22,28 @@ function distance(cell, side) {
 }
 
 /**
- * The people in one of the network's outputs, as boxes in the frame with a
- * `score`. A cell that looks more like a dog or a bear than a person has none.
+ * What one of the network's outputs shows, as boxes in the frame with a `kind`,
+ * person or animal, and a `score`.
  */
-export function readPeople({ values, rows, columns }, covers) {
+export function readFigures({ values, rows, columns }, covers) {
   const [cellWidth, cellHeight] = [covers.w / columns, covers.h / rows]
-  const people = []
+  const figures = []
   for (let i = 0; i < rows * columns; i++) {
-    const score = sigmoid(values[i * CHANNELS])
-    if (score < LEAST_SCORE) continue
     const cell = values.subarray(i * CHANNELS, (i + 1) * CHANNELS)
-    if (Math.max(...cell.subarray(1, CLASSES)) > cell[0]) continue
+    const best = likeliestClass(cell)
+    const score = sigmoid(cell[best])
+    if (score < LEAST_SCORE || !(best === 0 || isAnimal(best))) continue
     const [left, top, right, bottom] = [0, 1, 2, 3].map((side) =>
       distance(cell, side)
     )
-    people.push({
+    figures.push({
+      kind: best === 0 ? 'person' : 'animal',
+      score,
       x: covers.x + ((i % columns) + 0.5 - left) * cellWidth,
       y: covers.y + (Math.floor(i / columns) + 0.5 - top) * cellHeight,
       w: (left + right) * cellWidth,
-      h: (top + bottom) * cellHeight,
-      score
+      h: (top + bottom) * cellHeight
     })
   }
-  return people
+  return figures
 }

@@ -4,7 +4,7 @@ import { parentPort, workerData } from 'node:worker_threads'
 import * as tf from '@tensorflow/tfjs-core'
 import '@tensorflow/tfjs-backend-wasm'
 import { createNetwork } from './network.js'
-import { readPeople } from './outputs.js'
+import { readFigures } from './outputs.js'
 import { toInput } from './picture.js'
 
 async function loadNetwork(folder) {
@@ -21,11 +21,11 @@ const network = await loadNetwork(workerData.folder)
 
 parentPort.on('message', ({ frame, view }) => {
   const { pixels, shape, covers } = toInput(frame, view)
-  const people = tf.tidy(() =>
+  const figures = tf.tidy(() =>
     network(tf.tensor4d(pixels, shape)).flatMap((output) => {
       const [, rows, columns] = output.shape
-      return readPeople({ values: output.dataSync(), rows, columns }, covers)
+      return readFigures({ values: output.dataSync(), rows, columns }, covers)
     })
   )
-  parentPort.postMessage(people.sort((a, b) => b.score - a.score))
+  parentPort.postMessage(figures.sort((a, b) => b.score - a.score))
 })

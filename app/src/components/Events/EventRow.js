@@ -11,11 +11,9 @@ function EventRow({ event, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
   const { icon, tone } = TYPE_LOOKS[event.type]
-  const type = t(`events.types.${event.type}`)
-  const time = formatTime(event.startedAt)
   return (
     <Touchable
-      aria-label={t('events.summary', { type, camera: event.cameraName, time })}
+      testID="event-row"
       aria-current={selected}
       accessibilityState={{ selected }}
       onPress={() => onSelect(event.id)}
@@ -37,7 +35,11 @@ function EventRow({ event, selected, onSelect }) {
           {event.cameraName}
         </Text>
         <HStack alignItems="center" space="sm" flexWrap="wrap">
-          <Badge label={type} icon={icon} tone={tone} />
+          <Badge
+            label={t(`events.types.${event.type}`)}
+            icon={icon}
+            tone={tone}
+          />
           {event.clipStatus === 'failed' && (
             <Badge label={t('events.noClip')} />
           )}
@@ -45,7 +47,7 @@ function EventRow({ event, selected, onSelect }) {
       </VStack>
       <VStack alignItems="flex-end" space="xs">
         <Text size="sm" color="$heading">
-          {time}
+          {formatTime(event.startedAt)}
         </Text>
         <Text size="xs" color="$muted">
           {describeLength(event, t)}

@@ -12,7 +12,6 @@ export default {
   allDays: 'Show all days',
   today: 'Today',
   yesterday: 'Yesterday',
-  summary: '{{type}} at {{camera}}, {{time}}',
   ongoing: 'Happening now',
   seconds: '{{seconds}} s',
   minutes: '{{minutes}} min {{seconds}} s',

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { film, room, withBox } from '../testing.js'
+import { createMotionDetector } from './index.js'
+
+const LEFT = { x: 0, y: 0, w: 0.5, h: 1 }
+
+/** When motion first fires, in ms, or null. */
+function firstMotion(
+  scene,
+  { sensitivity = 'medium', zones = [], ...filming } = {}
+) {
+  let detector
+  for (const frame of film(scene, filming)) {
+    detector ??= createMotionDetector({ ...frame, sensitivity, zones })
+    if (detector.push(frame).moving) return frame.at
+  }
+  return null
+}
+
+const walker = (start, box, background) => (time) =>
+  withBox({ x: start + 0.15 * time, ...box }, background)
+const relit = (scene, light) => (time) => (x, y) =>
+  light(scene(time)(x, y), time, x, y)
+const shaken = (scene) => (time) => (x, y) =>
+  scene(time)(x + 0.015 * Math.sin(23 * time), y + 0.02 * Math.sin(31 * time))
+const still = () => room
+const swinging = (level, time) => level * (1 + 0.4 * Math.sin(4 * time))
+
+test('a walker raises motion within half a second', () => {
+  assert.ok(firstMotion(walker(0.1)) <= 500 && firstMotion(walker(0.1)) > 0)
+})
+
+const MOVING = {
+  'a slow walker': [
+    (time) => withBox({ x: 0.1 + 0.02 * time }),
+    { seconds: 4 }
+  ],
+  'a walker filmed once a second': [walker(0.1), { fps: 1, seconds: 5 }],
+  'a walker in the dark': [relit(walker(0.1), (level) => 16 + level / 6), {}],
+  'a walker while the camera shakes': [shaken(walker(0.1)), {}],
+  'a walker while the exposure swings': [relit(walker(0.1), swinging), {}],
+  'a walker in an upright picture': [walker(0.1), { width: 180, height: 320 }],
+  'a large shape before a blank wall': [
+    walker(0.1, { y: 0, w: 0.3, h: 1 }, () => 128),
+    {}
+  ],
+  'a walker inside the zone': [walker(0.1), { zones: [LEFT] }],
+  'a walker through a tiny zone, at low sensitivity': [
+    (time) => withBox({ x: 0.2 + 0.1 * Math.sin(6 * time) }),
+    {
+      zones: [{ x: 0.22, y: 0.5, w: 0.05, h: 0.05 }],
+      sensitivity: 'low',
+      seconds: 4
+    }
+  ]
+}
+for (const [name, [scene, options]] of Object.entries(MOVING)) {
+  test(`${name} raises motion`, () =>
+    assert.notEqual(firstMotion(scene, options), null))
+}
+
+const lamp = (x, y) => Math.exp(-12 * ((x - 0.3) ** 2 + (y - 0.4) ** 2))
+const STILL = {
+  'heavy sensor noise': [still, { noise: 60 }],
+  'a swinging exposure': [relit(still, swinging), {}],
+  'the lights going off and on': [
+    relit(still, (level, time) => (time % 1 < 0.5 ? level : level / 8)),
+    {}
+  ],
+  'a lamp fading up': [
+    relit(
+      still,
+      (level, time, x, y) => level * (0.5 + Math.min(1, time) * lamp(x, y))
+    ),
+    {}
+  ],
+  'a shaking camera': [shaken(still), {}],
+  'a cut to another picture': [
+    (time) => (time < 1 ? room : (x, y) => room(y, x)),
+    {}
+  ],
+  'a ticking clock in the corner': [
+    (time) =>
+      withBox({
+        x: 0.9,
+        y: 0.05,
+        w: 0.015,
+        h: 0.04,
+        level: Math.floor(time) % 2 ? 250 : 20
+      }),
+    { seconds: 5 }
+  ],
+  'a walker outside the zone': [walker(0.55), { zones: [LEFT] }],
+  'a walker outside the zone who changes the exposure': [
+    relit(walker(0.55), swinging),
+    { zones: [LEFT] }
+  ]
+}
+for (const [name, [scene, options]] of Object.entries(STILL)) {
+  test(`${name} raises none`, () =>
+    assert.equal(firstMotion(scene, options), null))
+}
+
+test('the higher the sensitivity, the smaller the thing that counts', () => {
+  const heeded = (side) =>
+    ['low', 'medium', 'high'].filter((sensitivity) =>
+      firstMotion(walker(0.1, { w: side, h: (side * 16) / 9, level: 250 }), {
+        sensitivity
+      })
+    )
+  assert.deepEqual(heeded(0.1), ['low', 'medium', 'high'])
+  assert.deepEqual(heeded(0.03), ['medium', 'high'])
+  assert.deepEqual(heeded(0.017), ['high'])
+})
+
+test('frames of any size and content give patches inside the picture', () => {
+  const side = fc.integer({ min: 1, max: 100 }).map((half) => 2 * half)
+  const isSound = (width, height, seed) => {
+    const detector = createMotionDetector({
+      width,
+      height,
+      sensitivity: 'high',
+      zones: []
+    })
+    const scene = (time) => (x, y) =>
+      128 + 200 * Math.sin(seed * x * y + 30 * time)
+    return [...film(scene, { width, height, seconds: 0.3 })]
+      .flatMap((frame) => detector.push(frame).blobs)
+      .every(({ x, y, w, h }) => x >= 0 && y >= 0 && x + w <= 1 && y + h <= 1)
+  }
+  fc.assert(fc.property(side, side, fc.nat(200), isSound), {
+    seed: 3,
+    numRuns: 60
+  })
+})
