@@ -1,9 +1,9 @@
 import { equalBytes } from '@noble/ciphers/utils.js'
-import { gatherEvidence } from './evidence.js'
+import { countBits, gatherEvidence } from './evidence.js'
 import { CHECK_BYTES, checksum, GAP_MS, PHRASE } from './format.js'
 import { createListener, FRAME_MS, FRAMES_PER_SYMBOL } from './listen.js'
 import { createTracker, CYCLE_FRAMES } from './tracker.js'
-import { likeliestMessage } from './viterbi.js'
+import { searchMessages } from './viterbi.js'
 
 const HISTORY_FRAMES = 30_000 / FRAME_MS
 const RECENT_FRAMES = 1600 / FRAME_MS
@@ -11,36 +11,44 @@ const REST_FRAMES = 960 / FRAME_MS
 const LEAD_IN_FRAMES = FRAMES_PER_SYMBOL
 const RETRY_GROWTH = 0.08
 const MAX_RETRY_FRAMES = 60
+const WORTH_TRYING = 0.6 // bits of evidence per bit of message
+const TRIES = 100
 const LAST_FRAME = (PHRASE.length - 1) * FRAMES_PER_SYMBOL
 
 const placeInCycle = (frame, origin) =>
   (frame - origin + CYCLE_FRAMES) % CYCLE_FRAMES
 
 /** Every symbol heard in a chain of runs since frame `oldest`, newest first. */
-function listHearings(lastRun, oldest, levelsAt) {
+function listHearings(lastRun, oldest, frameAt) {
   const hearings = []
   for (let run = lastRun; run && run.to >= oldest; run = run.before) {
     // A lock begins at the first clear pilot, which may be a symbol late.
     const from = Math.max(oldest, run.from - (run.before ? 0 : LEAD_IN_FRAMES))
     for (let frame = run.to; frame >= from; frame -= FRAMES_PER_SYMBOL) {
       const symbol = PHRASE[placeInCycle(frame, run.origin) / FRAMES_PER_SYMBOL]
-      if (symbol) hearings.push({ symbol, frame, levels: levelsAt(frame) })
+      if (symbol) hearings.push({ symbol, at: frame, frame: frameAt(frame) })
     }
     if (run.to - run.from > HISTORY_FRAMES) run.before = null
   }
   return hearings
 }
 
+function openMessage(message) {
+  const payload = message.slice(0, -CHECK_BYTES)
+  const check = message.subarray(-CHECK_BYTES)
+  return equalBytes(checksum(payload), check) ? payload : null
+}
+
 function readPayload(hearings, length) {
-  const evidence = gatherEvidence(hearings)
-  let bits = 0
-  for (const slot of evidence.keys()) bits += Math.log2(slot.choices)
-  if (bits < 8.4 * (length + CHECK_BYTES)) return null
-  const message = likeliestMessage(evidence, length + CHECK_BYTES, length)
-  const payload = message.slice(0, length)
-  return equalBytes(checksum(payload), message.subarray(length))
-    ? payload
-    : null
+  const byteCount = length + CHECK_BYTES
+  const evidence = gatherEvidence(hearings, length)
+  if (countBits(evidence) < WORTH_TRYING * 8 * byteCount) return null
+  return searchMessages(evidence, {
+    byteCount,
+    variant: length,
+    tries: TRIES,
+    open: openMessage
+  })
 }
 
 /**
@@ -63,19 +71,19 @@ export function createDecoder(sampleRate) {
 
   function attempt({ length, run }, now) {
     const oldest = Math.max(restUntil, now - HISTORY_FRAMES + 1)
-    const all = listHearings(run, oldest, listener.levelsAt)
+    const all = listHearings(run, oldest, listener.frameAt)
     const span = all.length * FRAMES_PER_SYMBOL
     retryAt = now + Math.min(MAX_RETRY_FRAMES, RETRY_GROWTH * span)
     // Older evidence may belong to an abandoned tone of the same length.
     const isFreshLook = span > 2 * RECENT_FRAMES && ++attempts % 3 === 0
-    const recent = ({ frame }) => now - frame < RECENT_FRAMES
+    const recent = ({ at }) => now - at < RECENT_FRAMES
     return readPayload(isFreshLook ? all.filter(recent) : all, length)
   }
 
   function onFrame(now) {
     frames = now
     if (now < restUntil) return
-    const lock = tracker.track(listener.levelsAt(now), now)
+    const lock = tracker.track(listener.frameAt(now), now)
     const payload = lock && now >= retryAt && attempt(lock, now)
     if (!payload) return
     const isRepeat =

@@ -10,37 +10,49 @@ import {
   REPEATS
 } from './format.js'
 import { SAMPLE_RATE, soundingBins, SYMBOL } from './slots.js'
-import { addNotes, chord, fade, joinSymbols, withPeak } from './synthesis.js'
+import {
+  addNotes,
+  amplified,
+  chord,
+  evenChord,
+  fade,
+  joinSymbols,
+  saturate,
+  withPeak
+} from './synthesis.js'
 
 const SOFT_SYMBOLS = 16
-const SOFT_PEAK = 0.78
-const TUNE_LEVEL = 0.2
+const SOFT_PEAK = 0.72
+const SWELL_GAINS = { first: 0.42, step: 0.06, last: 0.9 }
+const FULL_GAIN = 2.2
+
 // A rising D major chord, below the bins that carry data.
 const TUNE = [
-  [587, 0, 260],
-  [740, 260, 260],
-  [880, 520, 500]
+  [587, 0, 256],
+  [740, 256, 256],
+  [880, 512, 512]
 ]
-const SWELL_DRIVE = [0.4, 1]
-const FULL_DRIVE = 1.5
+const SOFT_TUNE_LEVEL = 0.24
+const FULL_TUNE_LEVEL = 0.7
 
-/** Rounds off the peaks. Their distortion spreads thinly over all bins. */
-function driven(wave, drive) {
-  const out = new Float32Array(SYMBOL)
-  for (let i = 0; i < SYMBOL; i++) {
-    const x = wave[i] * drive
-    out[i] = x > 1.5 ? 1 : x < -1.5 ? -1 : x - (4 / 27) * x * x * x
-  }
-  return out
+function renderOpening(symbols) {
+  const { first, step, last } = SWELL_GAINS
+  const soft = symbols
+    .slice(0, SOFT_SYMBOLS)
+    .map((bins) => withPeak(evenChord(bins), SOFT_PEAK))
+  const swell = symbols
+    .slice(SOFT_SYMBOLS)
+    .map((bins, i) => amplified(chord(bins), Math.min(last, first + i * step)))
+  const samples = joinSymbols([...soft, ...swell])
+  saturate(samples.subarray(SOFT_SYMBOLS * SYMBOL))
+  return fade(addNotes(samples, TUNE, SOFT_TUNE_LEVEL), 50, 150)
 }
 
-function renderOpening(chords) {
-  const [from, to] = SWELL_DRIVE
-  const waves = chords.map((wave, i) => {
-    if (i < SOFT_SYMBOLS) return withPeak(wave, SOFT_PEAK)
-    return driven(wave, Math.min(to, from + 0.1 * (i - SOFT_SYMBOLS)))
-  })
-  return addNotes(fade(joinSymbols(waves), 40, 120), TUNE, TUNE_LEVEL)
+function renderPhrase(symbols) {
+  const samples = joinSymbols(
+    symbols.map((bins) => amplified(chord(bins), FULL_GAIN))
+  )
+  return fade(saturate(addNotes(samples, TUNE, FULL_TUNE_LEVEL)), 80, 80)
 }
 
 /** The two pieces of which the whole tone is made. */
@@ -49,13 +61,12 @@ export function renderPieces(bytes) {
     throw new RangeError(`A setup tone carries 1 to ${MAX_BYTES} bytes.`)
   }
   const message = concatBytes(bytes, checksum(bytes))
-  const chords = PHRASE.map((symbol) =>
-    chord(soundingBins(symbol, message, bytes.length))
+  const symbols = PHRASE.map((symbol) =>
+    soundingBins(symbol, message, bytes.length)
   )
-  const loud = chords.map((wave) => driven(wave, FULL_DRIVE))
   return {
-    opening: renderOpening(chords.slice(-OPENING_SYMBOLS)),
-    phrase: fade(joinSymbols(loud), 60, 60)
+    opening: renderOpening(symbols.slice(-OPENING_SYMBOLS)),
+    phrase: renderPhrase(symbols)
   }
 }
 

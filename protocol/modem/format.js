@@ -9,7 +9,7 @@ export const checksum = (payload) => sha256(payload).subarray(0, CHECK_BYTES)
 const run = (symbols, tones) => Array(symbols).fill(tones)
 
 // Many tones are quick in a quiet room; few tones are sturdy in a loud one.
-const OPENING_TONES = [...run(16, 48), ...run(16, 24)]
+const OPENING_TONES = [...run(10, 48), ...run(8, 24), ...run(14, 12)]
 const PHRASE_TONES = [...run(46, 12), ...OPENING_TONES]
 
 /** One phrase. The tone opens with a soft rendering of its last symbols. */

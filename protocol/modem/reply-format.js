@@ -4,7 +4,7 @@ import { hmac } from '@noble/hashes/hmac.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js'
 import { REPLY_STATUSES } from '../setup.js'
-import { layOutSymbols, NARROW_BINS } from './slots.js'
+import { layOutSymbols } from './slots.js'
 
 const TAG_LETTERS = 4
 const BODY_BYTES = 3
@@ -14,7 +14,7 @@ export const REPLY_BYTES = BODY_BYTES + MAC_BYTES
 /** Each slot has its own tones, so that bursts which overlap can be told apart. */
 export const REPLY_SLOTS = 24
 export const BURST = layOutSymbols(Array(9).fill(5), {
-  bins: NARROW_BINS,
+  bins: 160, // up to 3.5 kHz, for speakers fed by G.711
   pilotShare: 1 / 4
 })
 

@@ -1,7 +1,7 @@
 // A camera's reply as sound: a chime for people, then a burst for the phone.
 import { chime, CHIME_MS } from './chimes.js'
-import { gatherEvidence } from './evidence.js'
-import { createListener, FRAMES_PER_SYMBOL, scoreTable } from './listen.js'
+import { gatherEvidence, pilotScore } from './evidence.js'
+import { createListener, FRAMES_PER_SYMBOL } from './listen.js'
 import {
   BURST,
   openReply,
@@ -10,14 +10,14 @@ import {
   replySlot,
   sealReply
 } from './reply-format.js'
-import { baseTone, SAMPLE_RATE, soundingBins, SYMBOL_MS } from './slots.js'
+import { SAMPLE_RATE, soundingBins, SYMBOL_MS } from './slots.js'
 import { chord, fade, joinSymbols, withPeak } from './synthesis.js'
-import { likeliestMessage } from './viterbi.js'
+import { searchMessages } from './viterbi.js'
 
 const STAGGER_MS = [0, 224, 448]
 const BURST_FRAMES = BURST.length * FRAMES_PER_SYMBOL
-const PILOT_SCORES = scoreTable(3)
-const LOCK_SCORE = 9
+const LOCK_SCORE = 0.6
+const TRIES = 16
 
 /** The longest that a reply lasts, with the wait for its slot. */
 export const REPLY_MS = STAGGER_MS.at(-1) + CHIME_MS + BURST.length * SYMBOL_MS
@@ -40,16 +40,6 @@ export function encodeReply({ key, serial, status, slot = replySlot(serial) }) {
   return { samples, sampleRate: SAMPLE_RATE }
 }
 
-function pilotScore(hearings, slot) {
-  let score = 0
-  for (const { symbol, levels } of hearings) {
-    for (const pilot of symbol.pilots) {
-      score += PILOT_SCORES[levels[pilot.firstBin + baseTone(pilot, slot)]]
-    }
-  }
-  return score
-}
-
 /**
  * `push(samples)` returns `{ tag, status }` or null. Replies that end together
  * come out of successive calls.
@@ -62,19 +52,17 @@ export function createReplyDecoder(sampleRate, { key }) {
   function onFrame(now) {
     const hearings = BURST.map((symbol, i) => ({
       symbol,
-      levels: listener.levelsAt(
-        now - (BURST.length - 1 - i) * FRAMES_PER_SYMBOL
-      )
+      frame: listener.frameAt(now - (BURST.length - 1 - i) * FRAMES_PER_SYMBOL)
     }))
     for (let slot = 0; slot < REPLY_SLOTS; slot++) {
       if (now < restUntil[slot]) continue
       if (pilotScore(hearings, slot) < LOCK_SCORE) continue
-      const bytes = likeliestMessage(
-        gatherEvidence(hearings),
-        REPLY_BYTES,
-        slot
-      )
-      const reply = openReply(bytes, key)
+      const reply = searchMessages(gatherEvidence(hearings, slot), {
+        byteCount: REPLY_BYTES,
+        variant: slot,
+        tries: TRIES,
+        open: (bytes) => openReply(bytes, key)
+      })
       if (!reply) continue
       unread.push(reply)
       restUntil[slot] = now + BURST_FRAMES / 2

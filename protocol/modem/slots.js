@@ -4,7 +4,7 @@ export const SYMBOL = 1024 // samples, so bins are 15.625 Hz apart
 export const SYMBOL_MS = 64
 export const LOW_BIN = 64 // 1 kHz
 export const BINS = 384 // up to 7 kHz
-export const NARROW_BINS = 160 // up to 3.5 kHz, which telephone audio carries
+export const NARROW_BINS = 176 // up to 3.75 kHz, which telephone audio carries
 export const WINDOW = 12 // message bits that decide one tone
 
 const GOLDEN = (Math.sqrt(5) - 1) / 2

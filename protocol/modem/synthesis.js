@@ -3,31 +3,68 @@ import FFT from 'fft.js'
 import { LOW_BIN, SAMPLE_RATE, scramble, SYMBOL } from './slots.js'
 
 const fft = new FFT(SYMBOL)
+const CREST = 1.5
+const PUSH = 10
 const EDGE = 64 // samples over which one symbol melts into the next
 const RISE = Float32Array.from(
   { length: EDGE },
   (_, i) => Math.sin((Math.PI * (i + 0.5)) / (2 * EDGE)) ** 2
 )
 
-/** One period of the sum of these bins, with the power of a full-scale sine. */
-export function chord(bins) {
-  // A real transform of (cos + sin) parts gives tones of any phase at half
-  // the cost of a complex one.
-  const parts = new Float64Array(SYMBOL)
-  const scale = 0.5 / Math.sqrt(bins.length)
-  for (const bin of bins) {
-    const phase = scramble(bin, bins[0])
-    parts[LOW_BIN + bin] = scale * (Math.cos(phase) + Math.sin(phase))
-    parts[SYMBOL - LOW_BIN - bin] = scale * (Math.cos(phase) - Math.sin(phase))
-  }
-  const out = new Float64Array(2 * SYMBOL)
-  fft.realTransform(out, parts)
-  const wave = new Float32Array(SYMBOL)
+const spectrum = new Float64Array(2 * SYMBOL)
+
+/** The Hartley transform, which is its own inverse and needs no complex numbers. */
+function hartley(values) {
+  fft.realTransform(spectrum, values)
+  const out = new Float32Array(SYMBOL)
   for (let i = 0; i <= SYMBOL / 2; i++) {
-    wave[i] = out[2 * i] - out[2 * i + 1]
-    wave[(SYMBOL - i) % SYMBOL] = out[2 * i] + out[2 * i + 1]
+    out[i] = spectrum[2 * i] - spectrum[2 * i + 1]
+    out[(SYMBOL - i) % SYMBOL] = spectrum[2 * i] + spectrum[2 * i + 1]
   }
-  return wave
+  return out
+}
+
+function sumTones(bins, phaseOf) {
+  const parts = new Float32Array(SYMBOL)
+  const scale = Math.sqrt(0.5 / bins.length)
+  for (const bin of bins) {
+    const phase = phaseOf(LOW_BIN + bin)
+    parts[LOW_BIN + bin] = scale * Math.sin(phase)
+    parts[SYMBOL - LOW_BIN - bin] = scale * Math.cos(phase)
+  }
+  return hartley(parts)
+}
+
+/** One period of the sum of these bins, with the power of a full-scale sine. */
+export const chord = (bins) => sumTones(bins, (at) => scramble(at, bins[0]))
+
+/**
+ * The same tones with their phases pushed away from the highest peaks. At a
+ * given peak they are 2 dB stronger, with no clipping.
+ */
+export function evenChord(bins) {
+  const wave = chord(bins)
+  for (let i = 0; i < SYMBOL; i++) {
+    if (wave[i] > CREST) wave[i] -= PUSH * (wave[i] - CREST)
+    else if (wave[i] < -CREST) wave[i] -= PUSH * (wave[i] + CREST)
+  }
+  const parts = hartley(wave)
+  return sumTones(bins, (at) => Math.atan2(parts[at], parts[SYMBOL - at]))
+}
+
+export function amplified(wave, gain) {
+  const out = new Float32Array(wave.length)
+  for (let i = 0; i < wave.length; i++) out[i] = wave[i] * gain
+  return out
+}
+
+/** Rounds off the peaks, in place. The distortion spreads thinly over all bins. */
+export function saturate(samples) {
+  for (let i = 0; i < samples.length; i++) {
+    const x = samples[i]
+    samples[i] = x > 1.5 ? 1 : x < -1.5 ? -1 : x - (4 / 27) * x * x * x
+  }
+  return samples
 }
 
 /** Scales a wave so that its highest sample is `peak`. */
@@ -37,10 +74,7 @@ export function withPeak(wave, peak) {
     if (wave[i] > highest) highest = wave[i]
     else if (-wave[i] > highest) highest = -wave[i]
   }
-  const gain = peak / highest
-  const out = new Float32Array(wave.length)
-  for (let i = 0; i < wave.length; i++) out[i] = wave[i] * gain
-  return out
+  return amplified(wave, peak / highest)
 }
 
 /** Strings waves together without clicks. */

@@ -1,13 +1,15 @@
 // Finds the tone's place in its cycle, and its length, from the pilots alone.
 import { CYCLE_SYMBOLS, MAX_BYTES, PHRASE } from './format.js'
-import { FRAMES_PER_SYMBOL, scoreTable } from './listen.js'
-import { baseTone, BINS } from './slots.js'
+import { createScoreTables } from './levels.js'
+import { FRAMES_PER_SYMBOL, GROUP } from './listen.js'
+import { baseTone, BINS, NARROW_BINS } from './slots.js'
 
 export const CYCLE_FRAMES = CYCLE_SYMBOLS * FRAMES_PER_SYMBOL
 
 // Scores are log odds against noise.
-const SCORES = scoreTable(2)
-const LOCK_SCORE = 13
+const pilotScores = createScoreTables(1, 6)
+const MAX_CALM = 0.6
+const LOCK_SCORE = 12
 const JUMP_COST = 10
 const LEAD_CAP = 40 // or a tone long gone would hide a new one
 const FORGETTING = 0.02 // per frame
@@ -18,6 +20,20 @@ function listPilotBins({ pilots }) {
   return new Uint16Array(MAX_BYTES * pilots.length).map((_, i) => {
     const slot = pilots[i % pilots.length]
     return slot.firstBin + baseTone(slot, 1 + Math.floor(i / pilots.length))
+  })
+}
+
+function scoreBins({ levels, floors }, scores) {
+  // An empty high band must not make all of the low band look noisy.
+  const usualFloor = Math.max(
+    floors.reduce((a, b) => a + b) / floors.length,
+    Math.min(...floors.subarray(0, NARROW_BINS / GROUP - 2))
+  )
+  floors.forEach((floor, group) => {
+    const table = pilotScores(Math.min(MAX_CALM, usualFloor - floor))
+    for (let bin = group * GROUP; bin < (group + 1) * GROUP; bin++) {
+      scores[bin] = table[levels[bin]]
+    }
   })
 }
 
@@ -82,8 +98,8 @@ export function createTracker() {
   }
 
   /** Takes one frame. Returns `{ length, run }` when a likely symbol ends there. */
-  function track(levels, now) {
-    for (let bin = 0; bin < BINS; bin++) binScores[bin] = SCORES[levels[bin]]
+  function track(frame, now) {
+    scoreBins(frame, binScores)
     // This row is a whole symbol old, so no sound is ever counted twice.
     const leader = leaders[now % FRAMES_PER_SYMBOL]
     topScores.fill(floor)
