@@ -1,5 +1,4 @@
 import { Box, Text } from '@gluestack-ui/themed'
-import Cpu from 'lucide-react-native/icons/cpu'
 import { isUpdating } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
@@ -67,7 +66,6 @@ export default function FirmwareRow({ camera }) {
 
   return (
     <Row
-      icon={Cpu}
       title={t('firmware.title', {
         version: data?.version ?? camera.firmwareVersion
       })}
