@@ -11,8 +11,14 @@ const ACCESS_ENDED = 4403
  */
 export function routeUpgrades(app) {
   const upgrades = new WeakMap()
+  // Sockets are cut, not closed in turn: a peer may be gone, and the rest reconnect by themselves.
+  const open = new Set()
+  app.addHook('preClose', async () =>
+    open.forEach((socket) => socket.destroy())
+  )
 
   app.server.on('upgrade', (request, socket, head) => {
+    open.add(socket.once('close', () => open.delete(socket)))
     if (request.url.startsWith('/socket.io/')) return
     socket.on('error', () => socket.destroy())
     upgrades.set(request, head)
@@ -25,10 +31,11 @@ export function routeUpgrades(app) {
   app.decorate(
     'socketRoute',
     function (url, { maxPayload = 64 * 1024, config, ...options }, onSocket) {
-      const sockets = new WebSocketServer({ noServer: true, maxPayload })
-      this.addHook('preClose', async () =>
-        sockets.clients.forEach((socket) => socket.terminate())
-      )
+      const sockets = new WebSocketServer({
+        noServer: true,
+        clientTracking: false,
+        maxPayload
+      })
       this.get(
         url,
         {

@@ -10,7 +10,7 @@ const SIZES = {
 }
 
 /** Chromium with a fake microphone, which can reach this machine and nothing else. */
-export async function launchBrowser(t, args = []) {
+export async function launchBrowser(t, args = [], options) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -25,7 +25,8 @@ export async function launchBrowser(t, args = []) {
       '--use-fake-device-for-media-stream',
       '--autoplay-policy=no-user-gesture-required',
       ...args
-    ]
+    ],
+    ...options
   })
   defer(t, () => browser.close())
   return browser

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict'
+import { spawnSync } from 'node:child_process'
+import { readdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import test from 'node:test'
+import {
+  ROOT,
+  openApp,
+  startProgram,
+  tempFolder
+} from '../../tests/support/index.js'
+import { doMainJob } from '../../tests/support/mainJob.js'
+
+// As in a user's own shell, without what `npm test` has put in the environment.
+const env = {
+  ...Object.fromEntries(
+    Object.keys(process.env)
+      .filter((name) => /^(npm_|SMARTCAM_)/.test(name))
+      .map((name) => [name, undefined])
+  ),
+  JOBS: 'max'
+}
+
+async function npm(t, cwd, ...args) {
+  const program = startProgram(t, 'npm', [...args, '--prefer-offline'], {
+    cwd,
+    env
+  })
+  assert.equal(await program.finished(), 0, program.output)
+}
+
+async function runsTheMainJob(t, smartcam, packages) {
+  const installed = await readdir(packages)
+  assert.deepEqual(
+    installed.filter((name) => /^(react|expo|vite|metro)/.test(name)),
+    []
+  )
+  const server = startProgram(
+    t,
+    smartcam,
+    ['serve', '--practice', '--port', '0'],
+    { cwd: await tempFolder(t), env }
+  )
+  const [, url] = await server.waitFor(/Open (\S+)\/app\//)
+  await doMainJob(await openApp(t, { url }), server)
+  assert.doesNotMatch(server.output, /WARN|ERROR/)
+}
+
+test("npm pack's file installs globally and runs the main job", async (t) => {
+  const folder = await tempFolder(t)
+  await npm(t, ROOT, 'pack', '--pack-destination', folder)
+  const [file] = await readdir(folder)
+  await npm(t, folder, 'install', '--global', '--prefix', folder, `./${file}`)
+  await runsTheMainJob(
+    t,
+    join(folder, 'bin/smartcam'),
+    join(folder, 'lib/node_modules/smartcam/node_modules')
+  )
+})
+
+test('a git URL installs into an empty project and runs the main job', async (t) => {
+  const folder = await tempFolder(t)
+  await writeFile(join(folder, 'package.json'), '{}')
+  await npm(t, folder, 'install', `git+file://${ROOT}`)
+  await runsTheMainJob(
+    t,
+    join(folder, 'node_modules/.bin/smartcam'),
+    join(folder, 'node_modules')
+  )
+})
+
+test('systemd accepts both units', () => {
+  const units = ['server', 'camera'].map((name) =>
+    join(ROOT, `deploy/smartcam-${name}.service`)
+  )
+  const { status, stderr } = spawnSync(
+    'systemd-analyze',
+    ['verify', ...units],
+    { encoding: 'utf8' }
+  )
+  assert.deepEqual(
+    [status, stderr.split('\n').filter((line) => line.includes('smartcam'))],
+    [0, []]
+  )
+})

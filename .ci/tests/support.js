@@ -1,0 +1,37 @@
+import { execFileSync } from 'node:child_process'
+import { mkdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { findChromium } from '../../scripts/programs.js'
+import { launchBrowser, tempFolder } from '../../tests/support/index.js'
+
+export const sh = (command, ...args) =>
+  execFileSync(command, args, { encoding: 'utf8' })
+
+/** Chromium with `authority` installed as a phone would have it, started through `prefix`. */
+export async function trustingBrowser(t, authority, prefix = []) {
+  const home = await tempFolder(t)
+  const store = join(home, '.pki/nssdb')
+  await mkdir(store, { recursive: true })
+  await writeFile(join(home, 'authority.pem'), authority)
+  sh(
+    'certutil',
+    '-d',
+    `sql:${store}`,
+    '-A',
+    '-t',
+    'C,,',
+    '-n',
+    'home',
+    '-i',
+    join(home, 'authority.pem')
+  )
+  const executablePath = join(home, 'chromium')
+  await writeFile(
+    executablePath,
+    `#!/bin/sh\nHOME=${home} exec ${prefix.join(' ')} ${findChromium()} "$@"\n`,
+    { mode: 0o755 }
+  )
+  const ownHosts =
+    '--host-resolver-rules=MAP *.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE 192.168.77.*'
+  return launchBrowser(t, [ownHosts], { executablePath })
+}
