@@ -1,3 +1,4 @@
+import { mock } from 'node:test'
 import { startTestServer } from '../testing.js'
 
 export const namesOf = (items) => items.map(({ name }) => name)
@@ -16,4 +17,12 @@ export async function startHousehold(t, names = []) {
     relative.ok.post(`/shares/${(await invite(cameraId)).id}/accept`)
   const cameraIds = cameras.map(({ id }) => id)
   return { server, owner, relative, cameras, cameraIds, invite, share }
+}
+
+/** How many statements the server runs while `work` does. */
+export async function countQueries(server, work) {
+  const executor = server.services.db.getExecutor()
+  const spy = mock.method(executor, 'executeQuery')
+  await work().finally(() => spy.mock.restore())
+  return spy.mock.callCount()
 }

@@ -1,6 +1,13 @@
-import { useCallback, useEffect, useRef, useState } from 'react'
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState
+} from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
 const NO_ROW = -1
 const EDGE = 48
@@ -21,7 +28,14 @@ export function useDrag({ rowHeight, count, onDrop }) {
   const scrollTravel = useSharedValue(0)
   const ref = useRef(null)
   const viewport = useRef({ offset: 0, height: 0 })
-  const [dragging, setDragging] = useState(false)
+  // A new object at each start and end, so that even the shortest drag is drawn.
+  const [drawn, setDrawn] = useState({ dragging: false })
+  const { dragging } = drawn
+
+  // A dropped row stays where it was held until the new order is drawn.
+  useLayoutEffect(() => {
+    if (!drawn.dragging) from.value = NO_ROW
+  }, [drawn, from])
 
   useEffect(() => {
     if (!dragging) return undefined
@@ -37,41 +51,32 @@ export function useDrag({ rowHeight, count, onDrop }) {
       if (next === offset) return
       scrollTravel.value += next - offset
       viewport.current.offset = next
-      ref.current.scrollToOffset({ offset: next, animated: false })
+      ref.current?.scrollToOffset({ offset: next, animated: false })
     }, 16)
     return () => clearInterval(timer)
   }, [dragging, count, rowHeight, from, fingerTravel, scrollTravel])
 
   const gestureFor = useCallback(
-    (id, index) => {
-      // The row moves under the finger, so travel is measured on the screen.
-      let startY = 0
-      return Gesture.Pan()
+    (id, index) =>
+      Gesture.Pan()
         .withTestId(`drag-${id}`)
-        .runOnJS(true)
+        // The handle takes the touch at once, before the list can scroll with it.
         .minDistance(0)
-        .onBegin(({ absoluteY }) => {
-          startY = absoluteY
-        })
         .onStart(() => {
           fingerTravel.value = 0
           scrollTravel.value = 0
           from.value = index
-          setDragging(true)
+          scheduleOnRN(setDrawn, { dragging: true })
         })
-        .onUpdate(({ absoluteY }) => {
-          fingerTravel.value = absoluteY - startY
+        .onUpdate(({ translationY }) => {
+          fingerTravel.value = translationY
         })
-        .onEnd(({ absoluteY }, completed) => {
-          const travel = absoluteY - startY + scrollTravel.value
+        .onEnd(({ translationY }, completed) => {
+          const travel = translationY + scrollTravel.value
           const to = landingIndex(index, travel, rowHeight, count)
-          if (completed && to !== index) onDrop(id, to)
-        })
-        .onFinalize(() => {
-          from.value = NO_ROW
-          setDragging(false)
-        })
-    },
+          if (completed && to !== index) scheduleOnRN(onDrop, id, to)
+          scheduleOnRN(setDrawn, { dragging: false })
+        }),
     [rowHeight, count, onDrop, from, fingerTravel, scrollTravel]
   )
 

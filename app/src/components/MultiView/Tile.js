@@ -30,6 +30,7 @@ export function Tile({ camera }) {
       <View style={styles.caption}>
         <OnlineDot online={camera.online} />
         <Text
+          testID="tile-name"
           numberOfLines={1}
           style={[styles.name, { color: colors.heading }]}
         >

@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { camerasApi } from 'src/api/cameras'
+import {
+  aShare,
+  fromMenu,
+  press,
+  renderHousehold,
+  sees,
+  textsOf
+} from 'src/components/Groups/testing'
+import { serverSilent } from 'src/store/connection'
+import { aCamera, aGroup } from 'src/testing/fixtures'
+import { refusal } from 'src/testing/standIn'
+import Home from 'src/views/Home/Home'
+
+const open = (options) => renderHousehold(<Home />, options)
+const seesCards = (names) => sees('camera-name', names)
+const onFarm = { prefs: { lastTab: 'farm' } }
+
+test('with no cameras it offers to add one', async () => {
+  const { currentRoute } = await open({ holds: { cameras: [] } })
+  await screen.findByText('No cameras yet')
+  await press('Add camera')
+  expect(currentRoute().name).toBe('AddCamera')
+})
+
+test('a card shows its state and opens Live View', async () => {
+  const { currentRoute } = await open()
+  await seesCards(['Attic', 'Barn', 'Cottage'])
+  expect(screen.getAllByLabelText('Offline')).toHaveLength(1)
+  expect(screen.getAllByText('Shared')).toHaveLength(1)
+  expect(screen.getAllByLabelText('2 new alerts')).toHaveLength(2)
+  fireEvent.press(screen.getByText('Attic'))
+  expect(currentRoute()).toMatchObject({
+    name: 'Live',
+    params: { cameraId: 'attic' }
+  })
+})
+
+test('the open tab is remembered, and a new camera starts in it', async () => {
+  const { store, currentRoute } = await open(onFarm)
+  await seesCards(['Attic', 'Barn'])
+  await press(/Town/, 'tab')
+  await screen.findByText('Town has no cameras')
+  expect(store.getState().prefs.lastTab).toBe('town')
+  await press('Add camera')
+  expect(currentRoute().params).toEqual({ groupId: 'town' })
+})
+
+test('a move shows at once, and goes back with the reason when it is refused', async () => {
+  let answer
+  const { server, settled } = await open(onFarm)
+  server.post(
+    '/cameras/move',
+    () => new Promise((resolve) => (answer = resolve))
+  )
+  await fromMenu('Attic', 'Move to group')
+  await press('Town', 'radio')
+  expect(textsOf('camera-name')).toEqual(['Barn'])
+
+  await waitFor(() => expect(answer).toBeDefined())
+  answer(refusal(507, 'The disk is full.'))
+  await screen.findByText('The disk is full.')
+  await settled()
+  expect(textsOf('camera-name')).toEqual(['Attic', 'Barn'])
+})
+
+test("a reload during a save shows the other phone's change and keeps this one", async () => {
+  let answer
+  const { server, held, store, settled } = await open(onFarm)
+  server.post(
+    '/cameras/move',
+    () => new Promise((resolve) => (answer = resolve))
+  )
+  await fromMenu('Attic', 'Move to group')
+  await press('Town', 'radio')
+  held.cameras[2].groupId = 'farm'
+  await act(async () =>
+    store.dispatch(
+      camerasApi.endpoints.cameras.initiate(undefined, { forceRefetch: true })
+    )
+  )
+  await seesCards(['Barn', 'Cottage'])
+
+  held.cameras[0].groupId = 'town'
+  answer({})
+  await settled()
+  expect(textsOf('camera-name')).toEqual(['Barn', 'Cottage'])
+})
+
+test('selected cameras move in one call', async () => {
+  const { server, settled } = await open()
+  await fromMenu('All', 'Select cameras to move')
+  await press(/Attic/, 'checkbox')
+  await press(/Cottage/, 'checkbox')
+  await press('Move')
+  await press('Town', 'radio')
+  await screen.findByText('Moved 2 cameras to Town')
+  await settled()
+  expect(server.calls('POST', '/cameras/move').map(({ body }) => body)).toEqual(
+    [{ cameraIds: ['attic', 'cottage'], groupId: 'town' }]
+  )
+})
+
+test('a camera that joins a shared group is offered, and can be kept private', async () => {
+  const { server } = await open({
+    ...onFarm,
+    holds: { shares: [aShare({ groupId: 'farm' })] }
+  })
+  await screen.findByText(/Barn is in a shared group/)
+  await press('Keep private')
+  expect(screen.queryByText(/Barn is in a shared group/)).toBeNull()
+  expect(server.calls('POST', '/groups/farm/shares')).toEqual([])
+})
+
+test('a snooze lasts an hour, and one tap ends it', async () => {
+  const { held, settled } = await open(onFarm)
+  await press('Snooze alerts')
+  await press(/For 1 hour/)
+  await settled()
+  const minutes =
+    (Date.parse(held.groups[0].snoozedUntil) - Date.now()) / 60_000
+  expect(minutes).toBeGreaterThan(55)
+  expect(minutes).toBeLessThanOrEqual(60)
+  expect(screen.getByLabelText('snoozed')).toBeTruthy()
+  await press('End snooze')
+  await settled()
+  expect(held.groups[0].snoozedUntil).toBeNull()
+})
+
+test("a shared camera's menu has none of the owner's controls", async () => {
+  await open()
+  await press('More for Cottage')
+  await screen.findByText('Leave this camera')
+  expect(screen.queryByText(/^(Settings|Sharing|Rename)$/)).toBeNull()
+})
+
+test('an invitation can be declined', async () => {
+  const cameras = [{ id: 'dock', name: 'Dock' }]
+  const invite = aShare({ ownerName: 'Gran', groupName: 'Lake', cameras })
+  const { server, held } = await open({
+    holds: { cameras: [], invites: [invite] }
+  })
+  server.post('/shares/share/decline', () => held.invites.pop())
+  await screen.findByText('Gran invites you to the group Lake')
+  await press('Decline')
+  await waitFor(() => expect(screen.queryByText(/Gran invites/)).toBeNull())
+})
+
+test('preferences forget the cameras and groups that are gone', async () => {
+  const multiView = { source: 'gone', cameraIds: ['attic', 'gone'] }
+  const { store } = await open({
+    prefs: { lastTab: 'gone', multiView, privateCameraIds: ['gone'] }
+  })
+  await seesCards(['Attic', 'Barn', 'Cottage'])
+  expect(store.getState().prefs).toMatchObject({
+    lastTab: 'all',
+    multiView: { source: 'all', cameraIds: ['attic'] },
+    privateCameraIds: []
+  })
+})
+
+test('offline, the tabs come from the cache and cannot be changed', async () => {
+  const never = () => new Promise(() => undefined)
+  const { store } = await open({
+    ...onFarm,
+    stored: {
+      cameras: [aCamera({ id: 'loft', name: 'Loft', groupId: 'farm' })],
+      groups: [aGroup({ id: 'farm', name: 'Farm' })]
+    },
+    before: (server) =>
+      ['/cameras', '/groups', '/invites', '/shares'].forEach((path) =>
+        server.get(path, never)
+      )
+  })
+  await seesCards(['Loft'])
+  act(() => void store.dispatch(serverSilent()))
+  fireEvent.press(screen.getByRole('button', { name: 'More for Farm' }))
+  for (const name of ['Delete group', 'Share group', 'Add camera'])
+    expect(screen.getByRole('button', { name })).toBeDisabled()
+})
