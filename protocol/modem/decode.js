@@ -6,7 +6,10 @@ import { createTracker, CYCLE_FRAMES } from './tracker.js'
 import { searchMessages } from './viterbi.js'
 
 const HISTORY_FRAMES = 30_000 / FRAME_MS
-const RECENT_FRAMES = 1600 / FRAME_MS
+// Attempts take turns at looking back this far, because older evidence may
+// belong to an abandoned tone of the same length.
+const LOOK_BACK_MS = [Infinity, Infinity, 1600, Infinity, Infinity, 8000]
+const LATE_FRAMES = 320 / FRAME_MS // a gap that began this lately is still usable
 const REST_FRAMES = 960 / FRAME_MS
 const LEAD_IN_FRAMES = FRAMES_PER_SYMBOL
 const RETRY_GROWTH = 0.08
@@ -28,7 +31,7 @@ function listHearings(lastRun, oldest, frameAt) {
       const symbol = PHRASE[placeInCycle(frame, run.origin) / FRAMES_PER_SYMBOL]
       if (symbol) hearings.push({ symbol, at: frame, frame: frameAt(frame) })
     }
-    if (run.to - run.from > HISTORY_FRAMES) run.before = null
+    if (run.from <= oldest) run.before = null // or the chain grows for ever
   }
   return hearings
 }
@@ -74,10 +77,11 @@ export function createDecoder(sampleRate) {
     const all = listHearings(run, oldest, listener.frameAt)
     const span = all.length * FRAMES_PER_SYMBOL
     retryAt = now + Math.min(MAX_RETRY_FRAMES, RETRY_GROWTH * span)
-    // Older evidence may belong to an abandoned tone of the same length.
-    const isFreshLook = span > 2 * RECENT_FRAMES && ++attempts % 3 === 0
-    const recent = ({ at }) => now - at < RECENT_FRAMES
-    return readPayload(isFreshLook ? all.filter(recent) : all, length)
+    const lookBack = LOOK_BACK_MS[attempts++ % LOOK_BACK_MS.length] / FRAME_MS
+    return readPayload(
+      all.filter(({ at }) => now - at < lookBack),
+      length
+    )
   }
 
   function onFrame(now) {
@@ -104,8 +108,8 @@ export function createDecoder(sampleRate) {
     },
     nextGapMs() {
       if (!last) return null
-      const ahead = (last.phraseEnd - frames) % CYCLE_FRAMES
-      return FRAME_MS * ((ahead + CYCLE_FRAMES) % CYCLE_FRAMES)
+      const sinceGap = (frames - last.phraseEnd + CYCLE_FRAMES) % CYCLE_FRAMES
+      return sinceGap <= LATE_FRAMES ? 0 : FRAME_MS * (CYCLE_FRAMES - sinceGap)
     }
   }
 }

@@ -1,6 +1,6 @@
 // Finds the tone's place in its cycle, and its length, from the pilots alone.
 import { CYCLE_SYMBOLS, MAX_BYTES, PHRASE } from './format.js'
-import { createScoreTables } from './levels.js'
+import { createScoreTables, scoreTable } from './levels.js'
 import { FRAMES_PER_SYMBOL, GROUP } from './listen.js'
 import { baseTone, BINS, NARROW_BINS } from './slots.js'
 
@@ -9,8 +9,12 @@ export const CYCLE_FRAMES = CYCLE_SYMBOLS * FRAMES_PER_SYMBOL
 // Scores are log odds against noise.
 const pilotScores = createScoreTables(1, 6)
 const MAX_CALM = 0.6
+const EMPTY_BAND_DEPTH = 5 // nepers: 22 dB
+const EMPTY_BAND_SCORES = scoreTable(0.25, 6)
 const LOCK_SCORE = 12
 const JUMP_COST = 10
+const SLIP_COST = 5 // for a jump as short as a dropped buffer
+const SLIP_FRAMES = 6
 const LEAD_CAP = 40 // or a tone long gone would hide a new one
 const FORGETTING = 0.02 // per frame
 
@@ -24,13 +28,16 @@ function listPilotBins({ pilots }) {
 }
 
 function scoreBins({ levels, floors }, scores) {
-  // An empty high band must not make all of the low band look noisy.
-  const usualFloor = Math.max(
-    floors.reduce((a, b) => a + b) / floors.length,
-    Math.min(...floors.subarray(0, NARROW_BINS / GROUP - 2))
-  )
+  // Telephone-grade audio has an empty high band. That must neither make the
+  // low band look noisy, nor count against the pilots that belong there.
+  const calmestLow = Math.min(...floors.subarray(0, NARROW_BINS / GROUP - 2))
+  const meanFloor = floors.reduce((a, b) => a + b) / floors.length
+  const usualFloor = Math.max(meanFloor, calmestLow)
   floors.forEach((floor, group) => {
-    const table = pilotScores(Math.min(MAX_CALM, usualFloor - floor))
+    const table =
+      floor < calmestLow - EMPTY_BAND_DEPTH
+        ? EMPTY_BAND_SCORES
+        : pilotScores(Math.min(MAX_CALM, usualFloor - floor))
     for (let bin = group * GROUP; bin < (group + 1) * GROUP; bin++) {
       scores[bin] = table[levels[bin]]
     }
@@ -53,6 +60,7 @@ export function createTracker() {
   const runBefore = Array(scores.length).fill(null)
   const leaders = Array.from({ length: FRAMES_PER_SYMBOL }, () => ({
     scores: new Float64Array(MAX_BYTES),
+    origins: new Int32Array(MAX_BYTES),
     runs: Array(MAX_BYTES).fill(null)
   }))
   const binScores = new Float64Array(BINS)
@@ -65,7 +73,9 @@ export function createTracker() {
     const count = bins.length / MAX_BYTES
     let guess = origin * MAX_BYTES
     for (let i = 0, at = 0; i < MAX_BYTES; i++, guess++) {
-      const jump = leader.scores[i] - JUMP_COST
+      const slip = Math.abs(leader.origins[i] - origin)
+      const isSlip = slip <= SLIP_FRAMES || slip >= CYCLE_FRAMES - SLIP_FRAMES
+      const jump = leader.scores[i] - (isSlip ? SLIP_COST : JUMP_COST)
       const fresh = jump > floor ? jump : floor
       if (scores[guess] <= fresh) {
         scores[guess] = fresh
@@ -91,9 +101,10 @@ export function createTracker() {
   function electLeaders(leader, previous, now) {
     for (let i = 0; i < MAX_BYTES; i++) {
       const fading = previous.scores[i] - FORGETTING
-      const isNew = topScores[i] > Math.max(fading, floor + JUMP_COST)
+      const isNew = topScores[i] > Math.max(fading, floor + SLIP_COST)
       leader.scores[i] = isNew ? topScores[i] : fading
       leader.runs[i] = isNew ? runOf(topGuesses[i], now) : previous.runs[i]
+      leader.origins[i] = leader.runs[i]?.origin ?? 0
     }
   }
 
