@@ -3,6 +3,8 @@ import { args, renamedOptions } from './ffmpeg.js'
 
 const NETWORK_TIMEOUT_US = 8_000_000
 const ADDRESS = /^[a-z][a-z0-9+.-]*:\/\//i
+// A host and a path come straight after any login, so an @ further on belongs to the path.
+const PLAIN_START = /^\w+:\/\/([^/?#]*@)?[\w-]+(\.[\w-]+)+(:\d+)?\//
 const SOUND_CARD =
   /^(default|pulse|pipewire|(plughw|hw|sysdefault|plug|dmix|dsnoop|front)(:.*)?)$/
 
@@ -10,7 +12,7 @@ export const isSoundCard = (name) => SOUND_CARD.test(name)
 
 /** People paste passwords as they are, with the characters that end a URL's host part. */
 function escapePassword(address) {
-  if (URL.canParse(address)) return address
+  if (PLAIN_START.test(address)) return address
   return address.replace(/(?<=:\/\/).*(?=@)/, (login) =>
     login.replace(/[/?#]/g, encodeURIComponent)
   )
@@ -21,9 +23,8 @@ function networkSource(typed) {
     scheme.toLowerCase()
   )
   // Some cameras take their password in the path or the query, so only the host is ever shown.
-  const label = address
-    .replace(/(?<=:\/\/).*@/, '')
-    .replace(/(?<=:\/\/[^/?#]*)[/?#].*/, '')
+  const { protocol, host } = URL.parse(address) ?? {}
+  const label = host ? `${protocol}//${host}` : 'that address'
   const options = /^rtsps?:/.test(address)
     ? args`-rtsp_transport tcp ${renamedOptions().rtspTimeout} ${NETWORK_TIMEOUT_US} -fpsprobesize 0`
     : args`-rw_timeout ${NETWORK_TIMEOUT_US}`

@@ -1,33 +1,30 @@
 import { STREAM_CLOSED } from '../../protocol/live/closing.js'
 import { countPackets } from '../../protocol/live/flow.js'
-import { unpack } from '../../protocol/live/packets.js'
+import { PACKET, unpack } from '../../protocol/live/packets.js'
+import { readSeries } from '../../protocol/live/series.js'
 
 const RETRY_MS = [100, 500, 1000, 2000, 4000]
 // The server speaks at least every two seconds, so a longer silence is a dead connection.
 const SILENCE_MS = 8000
+const REFUSED = [401, 403, 404, 410]
 
-/** A browser does not say why a socket was refused, but the page's own address gets the same answer. */
-const hasExpired = () =>
-  fetch(location.href, { method: 'HEAD' }).then(
-    ({ status }) => [401, 403, 404, 410].includes(status),
-    () => false
-  )
-
-/** A viewer's socket, which comes back by itself until `close()` or a refusal. `address()` gives its URL. */
-export function connect({
-  address,
-  onOpen,
-  onPacket,
-  onMessage,
-  onLost,
-  onRefused
-}) {
-  let socket
+/**
+ * One attempt. The opening frames are fetched while the socket connects; the socket then carries on after the last of
+ * them. `onEnd` gets the reason if the server refused.
+ */
+function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
+  const { quality } = wanted()
+  const abort = new AbortController()
+  const fetching = fetch(`${url}/opening?quality=${quality}`, {
+    signal: abort.signal
+  })
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`)
+  const count = countPackets(send)
+  let watching = false
   let timer
-  let failures = 0
 
   function send(message) {
-    if (socket?.readyState !== WebSocket.OPEN) return false
+    if (socket.readyState !== WebSocket.OPEN) return false
     socket.send(
       message instanceof Uint8Array ? message : JSON.stringify(message)
     )
@@ -36,52 +33,98 @@ export function connect({
 
   function close() {
     clearTimeout(timer)
-    timer = null
-    if (!socket) return
-    socket.onopen = socket.onmessage = socket.onclose = null
+    abort.abort()
     socket.close()
-    socket = null
   }
 
-  function lost({ code }) {
+  function end(refusal) {
+    if (abort.signal.aborted) return
     close()
-    if (code === STREAM_CLOSED.expired) return onRefused('expired')
-    if (code === STREAM_CLOSED.tooMany) return onRefused('tooMany')
-    const retry = setTimeout(
-      open,
-      RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)]
-    )
-    timer = retry
-    onLost()
-    if (failures > 1)
-      hasExpired().then(
-        (expired) => expired && timer === retry && onRefused('expired')
-      )
+    onEnd(refusal)
   }
 
   function expectMore() {
     clearTimeout(timer)
-    timer = setTimeout(() => lost({}), SILENCE_MS)
+    timer = setTimeout(end, SILENCE_MS)
   }
 
-  function open() {
-    const opened = new WebSocket(address())
-    const count = countPackets((ack) => socket === opened && send(ack))
-    socket = Object.assign(opened, {
-      binaryType: 'arraybuffer',
-      onopen: onOpen,
-      onclose: lost
+  async function playOpening() {
+    const response = await fetching
+    if (!response.ok)
+      return end(REFUSED.includes(response.status) ? 'expired' : undefined)
+    let last
+    const push = readSeries((bytes) => onPacket((last = unpack(bytes))))
+    const reader = response.body.getReader()
+    for (let read; !(read = await reader.read()).done;) push(read.value)
+    return last?.kind === PACKET.format ? undefined : last?.time
+  }
+
+  const opened = new Promise((resolve) => (socket.onopen = resolve))
+  const opening = playOpening().catch(() => end())
+  Promise.all([opening, opened]).then(([after]) => {
+    watching = send({
+      type: 'watch',
+      ...wanted(),
+      ...(wanted().quality === quality && { after })
     })
-    socket.onmessage = ({ data }) => {
-      failures = 0
-      expectMore()
-      if (typeof data === 'string') return onMessage(JSON.parse(data))
-      count()
-      onPacket(unpack(new Uint8Array(data)))
-    }
+  })
+
+  socket.binaryType = 'arraybuffer'
+  socket.onmessage = ({ data }) => {
     expectMore()
+    if (typeof data === 'string') return onMessage(JSON.parse(data))
+    count()
+    onPacket(unpack(new Uint8Array(data)))
+  }
+  socket.onclose = ({ code }) => {
+    if (code === STREAM_CLOSED.expired) end('expired')
+    else if (code === STREAM_CLOSED.tooMany) end('tooMany')
+    // A browser does not say why a socket was refused, but the fetch does.
+    else
+      fetching.then(
+        ({ ok }) => ok && end(),
+        () => end()
+      )
+  }
+  expectMore()
+  return {
+    send,
+    close,
+    watch: () => watching && send({ type: 'watch', ...wanted() })
+  }
+}
+
+/** A viewer's connection, which comes back by itself until `close()` or a refusal. `watch()` sends `wanted()` anew. */
+export function connect({ onMessage, onLost, onRefused, ...options }) {
+  let current
+  let retry
+  let failures = 0
+
+  function open() {
+    current = attempt({
+      ...options,
+      onMessage(message) {
+        failures = 0
+        onMessage(message)
+      },
+      onEnd(refusal) {
+        if (refusal) return onRefused(refusal)
+        retry = setTimeout(
+          open,
+          RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)]
+        )
+        onLost()
+      }
+    })
   }
 
   open()
-  return { send, close }
+  return {
+    send: (message) => current.send(message),
+    watch: () => current.watch(),
+    close() {
+      clearTimeout(retry)
+      current.close()
+    }
+  }
 }

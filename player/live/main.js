@@ -5,12 +5,6 @@ import { createPlayer } from './player.js'
 const query = new URLSearchParams(location.search)
 const quality = query.get('quality') === 'SD' ? 'SD' : 'HD'
 
-/** The socket's URL says what to send, which saves a round trip before the first picture. */
-function address(watching) {
-  for (const [name, value] of Object.entries(watching)) query.set(name, value)
-  return `${location.origin.replace('http', 'ws')}${location.pathname}/socket?${query}`
-}
-
 // An iPhone opens a managed media source only with remote playback off. The poster hides Android's grey play icon.
 const video = Object.assign(document.createElement('video'), {
   muted: true,
@@ -24,7 +18,7 @@ document.body.append(video)
 
 const player = createPlayer({
   video,
-  address,
+  url: location.origin + location.pathname,
   quality,
   onState: embedded
     ? (state) => send({ type: 'state', ...state })

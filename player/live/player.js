@@ -1,7 +1,7 @@
 import { PACKET, readFormat } from '../../protocol/live/packets.js'
 import { connect } from './connection.js'
 import { createListening } from './listening.js'
-import { canShow, openScreen } from './screen.js'
+import { canShow, hasMediaSource, openScreen } from './screen.js'
 import { watchStalls } from './stalls.js'
 import { createTalk } from './talk.js'
 
@@ -13,7 +13,7 @@ const FORGIVE_AFTER_S = 5
  * Plays one camera in `video`. `onState` gets `{ state, quality, slow }`, where `state` is connecting, playing, stalled,
  * paused, offline, noVideo, unsupported, expired or tooMany.
  */
-export function createPlayer({ video, address, quality, onState, onTalk }) {
+export function createPlayer({ video, url, quality, onState, onTalk }) {
   const wanted = { quality, muted: true, active: true }
   const listening = createListening()
   const talk = createTalk({
@@ -32,8 +32,6 @@ export function createPlayer({ video, address, quality, onState, onTalk }) {
   let position = 0
   let reported
 
-  const watching = () => ({ quality: wanted.quality, sound: !wanted.muted })
-  const watch = () => connection?.send({ type: 'watch', ...watching() })
   const awake = () => wanted.active && !document.hidden
 
   function report() {
@@ -83,8 +81,8 @@ export function createPlayer({ video, address, quality, onState, onTalk }) {
     trouble = null
     stalls = watchStalls(performance.now())
     connection = connect({
-      address: () => address(watching()),
-      onOpen: watch,
+      url,
+      wanted: () => ({ quality: wanted.quality, sound: !wanted.muted }),
       onPacket,
       onMessage,
       onLost: () => talk.finish('offline'),
@@ -104,7 +102,8 @@ export function createPlayer({ video, address, quality, onState, onTalk }) {
     position = video.currentTime
     if (position > FORGIVE_AFTER_S) decodeFailures = 0
     // A phone pauses video for calls and in the background. A refusal to play shows as a stall.
-    if (video.paused && connection && screen) video.play().catch(report)
+    if (video.paused && connection && video.readyState)
+      video.play().catch(report)
     report()
   }
 
@@ -121,6 +120,8 @@ export function createPlayer({ video, address, quality, onState, onTalk }) {
   setInterval(check, CHECK_MS)
   document.addEventListener('visibilitychange', followVisibility)
   followVisibility()
+  // Opened while the socket connects, rather than after it.
+  if (hasMediaSource) screen = openScreen(video)
 
   return {
     talk: talk.set,
@@ -131,7 +132,7 @@ export function createPlayer({ video, address, quality, onState, onTalk }) {
       Object.assign(wanted, changes)
       if (wanted.muted) listening.stop()
       followVisibility()
-      watch()
+      connection?.watch()
     }
   }
 }

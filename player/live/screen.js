@@ -8,7 +8,9 @@ const SAFARI_CUSHION_MS = 200
 
 const Source = window.MediaSource ?? window.ManagedMediaSource
 
-export const canShow = (format) => !!Source?.isTypeSupported(mimeType(format))
+export const hasMediaSource = Boolean(Source)
+export const canShow = (format) =>
+  hasMediaSource && Source.isTypeSupported(mimeType(format))
 
 /** Feeds one `<video>` through a media source. A new format continues the same timeline, so it never goes black. */
 export function openScreen(video) {
@@ -18,6 +20,7 @@ export function openScreen(video) {
   let buffer
   let type
   let format = null
+  let current = ''
   let frames = []
   let sequence = 0
   let end = 0
@@ -69,9 +72,12 @@ export function openScreen(video) {
   return {
     /** Frames before `edge` are run through at once. */
     restart(next, edge) {
+      pace.restart(edge)
+      // A header makes the decoder wait for a keyframe, which a stream that only carries on does not bring.
+      if (String(next.avcC) === current) return
+      current = String(next.avcC)
       format = next
       frames = []
-      pace.restart(edge)
     },
 
     show({ key, time, data }) {

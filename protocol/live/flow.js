@@ -23,14 +23,17 @@ export class Outflow {
     return this.#deadlines[0] < this.#now()
   }
 
-  /** Sends a format and the frames since its keyframe. A receiver that is behind gets only the format. */
-  replay([format, ...frames]) {
+  /**
+   * Sends a format and the frames since its keyframe, or those that the receiver lacks when `continued`.
+   * A receiver that is behind gets only the format.
+   */
+  replay([format, ...frames], { continued = false } = {}) {
     const quality = format[1]
     const { behind } = this
     this.#replayedAt = this.#now()
     for (const packet of behind ? [format] : [format, ...frames])
       this.#write(packet)
-    if (behind || !frames.length) this.#skipping.add(quality)
+    if (behind || !(frames.length || continued)) this.#skipping.add(quality)
     else this.#skipping.delete(quality)
   }
 

@@ -7,7 +7,12 @@ const Ack = message('ack', { count: z.int().min(0) })
 
 export const ViewerMessage = z.discriminatedUnion('type', [
   Ack,
-  message('watch', { quality: Quality, sound: z.boolean() }),
+  // `after` is the time of the last frame that the viewer already has.
+  message('watch', {
+    quality: Quality,
+    sound: z.boolean(),
+    after: z.int().optional()
+  }),
   message('talk', { on: z.boolean() }),
   message('offer', { sdp: z.string().max(16_000) })
 ])

@@ -32,18 +32,17 @@ export class Channel {
   }
 
   /** Adds a viewer, or changes what it gets. */
-  watch(viewer, { quality, sound }) {
+  watch(viewer, { quality, sound, after }) {
     const former = viewer.quality
     Object.assign(viewer, { quality, sound })
     this.viewers.add(viewer)
-    if (former !== quality && this.#replays[quality])
-      viewer.flow.replay(this.#replays[quality].packets())
+    if (former !== quality) this.#replays[quality]?.sendTo(viewer.flow, after)
     this.update()
   }
 
   leave(viewer) {
-    this.viewers.delete(viewer)
-    this.expect(viewer.quality)
+    if (this.viewers.delete(viewer) && viewer.quality)
+      this.expect(viewer.quality)
   }
 
   /** Brings the upload in line with who is watching. */

@@ -15,7 +15,7 @@ export function createChannels({ links, hooks }) {
   // Sent on every tick too, so that a player can tell a dead connection from a quiet one.
   function announce({ channel, serial }) {
     for (const viewer of channel.viewers)
-      viewer.tell({ type: 'status', trouble: troubleOf(serial) })
+      viewer.tell?.({ type: 'status', trouble: troubleOf(serial) })
   }
 
   function drop(id) {

@@ -2,15 +2,20 @@ import { z } from 'zod'
 import { MediaUrl, MESSAGES, Quality } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { HttpError } from '../http/errors.js'
+import { route } from '../http/route.js'
 import { createChannels } from './channels.js'
+import { openingOf } from './opening.js'
 import { pageNamed, sendPage } from './pages.js'
 import { createPeers } from './peers.js'
 import { createTalk } from './talk.js'
 import { serveViewers } from './viewer.js'
 
 const LARGEST_FRAME_BYTES = 8 * 2 ** 20
-const StreamQuery = z.object({ quality: Quality.default('HD') })
-const STREAM_GRANT = { access: 'grant', grant: 'stream' }
+const querystring = z.object({ quality: Quality.default('HD') })
+const granted = (summary, schema) => ({
+  config: { access: 'grant', grant: 'stream' },
+  schema: { summary, ...schema }
+})
 
 export default async function live(app) {
   const { config, db, grants, links, phones, log } = app.services
@@ -29,14 +34,10 @@ export default async function live(app) {
 
   app.get(
     '/cameras/:id/stream',
-    {
-      config: { access: 'viewer' },
-      schema: {
-        summary: 'The URL of a page that plays the camera live',
-        querystring: StreamQuery,
-        response: { 200: MediaUrl }
-      }
-    },
+    route('viewer', 'The URL of a page that plays the camera live', {
+      querystring,
+      reply: MediaUrl
+    }),
     ({ session, camera, origin, query }) => {
       if (!links.reportOf(camera.serial))
         throw new HttpError(409, MESSAGES.cameraOffline)
@@ -48,39 +49,35 @@ export default async function live(app) {
 
   app.get(
     '/live/:grant',
-    {
-      config: STREAM_GRANT,
-      schema: {
-        summary: 'The live player',
-        querystring: StreamQuery,
-        produces: ['text/html']
-      }
-    },
+    granted('The live player', { querystring, produces: ['text/html'] }),
     ({ camera, query }, reply) => {
       channels.of(camera).expect(query.quality)
       return sendPage(reply, 'live')
     }
   )
 
+  app.get(
+    '/live/:grant/opening',
+    granted('The frames since the last keyframe', {
+      querystring,
+      produces: ['application/octet-stream']
+    }),
+    ({ camera, query }, reply) =>
+      reply
+        .type('application/octet-stream')
+        .send(openingOf(channels.of(camera), query.quality))
+  )
+
   app.socketRoute(
     '/live/:grant/socket',
-    {
-      config: STREAM_GRANT,
-      schema: {
-        summary: "A viewer's video, sound and talk",
-        querystring: StreamQuery.extend({
-          sound: z.stringbool().default(false)
-        })
-      }
-    },
+    granted("A viewer's video, sound and talk"),
     serveViewers({ channels, talk })
   )
 
   app.socketRoute(
     '/agent/live',
     {
-      config: { access: 'camera' },
-      schema: { summary: "A watched camera's upload" },
+      ...route('camera', "A watched camera's upload"),
       maxPayload: LARGEST_FRAME_BYTES
     },
     (socket, { device }) => {
@@ -92,13 +89,9 @@ export default async function live(app) {
 
   app.get(
     '/player/listen',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: "The page that listens for a camera's reply during setup",
-        produces: ['text/html']
-      }
-    },
+    route('public', "The page that listens for a camera's reply during setup", {
+      produces: ['text/html']
+    }),
     (_request, reply) => sendPage(reply, 'listen')
   )
 }

@@ -40,6 +40,8 @@ export function pageNamed(name) {
 
 export async function sendPage(reply, name) {
   const { html, policy } = await pageNamed(name)
+  // These pages open no window, and the header would cost them a new browser process.
+  reply.raw.removeHeader('cross-origin-opener-policy')
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', policy)

@@ -31,11 +31,12 @@ export class Replay {
     this.#bytes += bytes.length
   }
 
-  packets() {
+  /** Starts a viewer's flow: after the frame at time `after` if that is still here, else from the keyframe. */
+  sendTo(flow, after) {
+    const format = pack({ ...this.#format, time: this.#edge })
+    const had = this.#frames.findIndex((frame) => unpack(frame).time === after)
     const fresh = performance.now() - this.#heardAt < FRESH_MS
-    return [
-      pack({ ...this.#format, time: this.#edge }),
-      ...(fresh ? this.#frames : [])
-    ]
+    const frames = fresh || had >= 0 ? this.#frames.slice(had + 1) : []
+    flow.replay([format, ...frames], { continued: had >= 0 })
   }
 }

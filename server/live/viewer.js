@@ -15,7 +15,7 @@ export function serveViewers({ channels, talk }) {
     return count
   }
 
-  return (socket, { camera, session, query }) => {
+  return (socket, { camera, session }) => {
     socket.on('close', () => countStream(session.userId, -1))
     if (countStream(session.userId, 1) > MOST_STREAMS_A_USER)
       return socket.close(STREAM_CLOSED.tooMany)
@@ -63,6 +63,6 @@ export function serveViewers({ channels, talk }) {
     })
 
     viewer.tell({ type: 'status', trouble: channels.troubleOf(camera.serial) })
-    channel.watch(viewer, query)
+    channel.watch(viewer, {})
   }
 }

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { rename } from 'node:fs/promises'
+import { test } from 'node:test'
+import { until } from '../../tests/support/index.js'
+import { args } from './ffmpeg.js'
+import { largeSnapshot } from './snapshot.js'
+import {
+  coloursOf,
+  H264,
+  isGrey,
+  isRed,
+  makeFile,
+  makeScene,
+  scene,
+  startMedia
+} from './testing.js'
+
+const sizeOf = ({ width, height }) => `${width}x${height}`
+const sizes = async (media) => [
+  ...['HD', 'SD'].map((quality) =>
+    sizeOf(media.tracks[quality].current()[0].format)
+  ),
+  sizeOf((await once(media, 'frame'))[0])
+]
+
+/** Waits until the picture passes `check` in HD, in SD and in a thumbnail. */
+const shows = (media, check) =>
+  until(async () => {
+    const pictures = [
+      media.snapshot(),
+      largeSnapshot(media.tracks.SD.current(), {}),
+      media.snapshot({ width: 160 })
+    ]
+    return (
+      await Promise.all(pictures.map(async (jpeg) => coloursOf(await jpeg)))
+    ).every(check)
+  })
+
+test('playable H.264 is passed through, and a source without sound runs on past its loop', async (t) => {
+  const media = await startMedia(t, {
+    source: await makeScene(
+      t,
+      "Nana's 100%d [porch].mp4",
+      H264,
+      scene('1280x720')
+    )
+  })
+  const startedAt = media.tracks.HD.oldestAt
+  await until(() => media.tracks.HD.current().at(-1).at > startedAt + 2500)
+  assert.deepEqual(await sizes(media), ['1280x720', '640x360', '640x360'])
+  assert.deepEqual(media.capabilities, { microphone: false, speaker: false })
+  assert.match(media.lines.join('\n'), /^Passing through h264 [^\n]*$/)
+})
+
+for (const [name, codec] of [
+  ['passed-through', H264],
+  ['transcoded', args`-c:v mjpeg`]
+]) {
+  test(`rotation and night vision change a ${name} picture without restarting it`, async (t) => {
+    const media = await startMedia(t, {
+      source: await makeScene(t, 'scene.mkv', codec)
+    })
+    media.configure({ rotation: 180, nightVision: 'off' })
+    await shows(media, ({ top, bottom }) => isRed(bottom) && top[0] < 60)
+    const [{ yuv, rotation }] = await once(media, 'frame')
+    assert.ok(
+      rotation === 180 && yuv[0] < 65,
+      'detectors see the turned picture'
+    )
+
+    media.configure({ nightVision: 'on' })
+    await shows(
+      media,
+      ({ top, bottom }) => isGrey(bottom) && top[0] > 90 && bottom[0] > top[0]
+    )
+    assert.ok(
+      (await once(media, 'frame'))[0].yuv[0] < 65,
+      'detectors see no brightening'
+    )
+
+    media.configure({ rotation: 0, nightVision: 'off' })
+    await shows(media, ({ top }) => isRed(top))
+    assert.equal(media.lines.length, 1)
+  })
+}
+
+test('night vision turns itself on in the dark', async (t) => {
+  const media = await startMedia(t, {
+    source: { lavfi: 'color=0x101018:s=160x120:r=10' }
+  })
+  assert.deepEqual(await once(media, 'night'), [true])
+  await shows(media, ({ top }) => isGrey(top) && top[0] > 50)
+})
+
+test('a tall still picture is a source, and replacing the file shows the new one', async (t) => {
+  const picture = (graph) =>
+    makeFile(t, 'screen.png', args`-f lavfi -i ${graph} -frames:v 1`)
+  const source = await picture(`${scene('390x844')},scale=391:845`)
+  const media = await startMedia(t, { source })
+  await until(() => media.tracks.SD.current().length)
+  assert.deepEqual(await sizes(media), ['390x846', '292x634', '296x640'])
+  await rename(await picture(`${scene()},vflip`), source)
+  await shows(media, ({ bottom }) => isRed(bottom))
+})
+
+test('sound comes at 16 kHz from the source, or from the microphone in its place', async (t) => {
+  const source = await makeFile(
+    t,
+    'scene.mp4',
+    args`-f lavfi -i ${scene()} -f lavfi -i sine=500:r=48000 -t 2`,
+    H264
+  )
+  const mic = await makeFile(
+    t,
+    'mic.wav',
+    args`-f lavfi -i sine=2000:r=44100 -ac 2 -t 2`
+  )
+  for (const [options, hertz] of [
+    [{ source }, 500],
+    [{ source, mic }, 2000]
+  ]) {
+    const media = await startMedia(t, options)
+    assert.ok(media.capabilities.microphone)
+    await until(async () => {
+      const [samples] = await once(media, 'audio')
+      const cycles = samples.filter(
+        (sample, i) => sample >= 0 && samples[i - 1] < 0
+      ).length
+      return Math.abs((cycles * 16_000) / samples.length - hertz) <= 25
+    })
+  }
+})

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { followClock } from './clock.js'
+import { Track } from './track.js'
+
+function filled(count, { keepMs, data = Buffer.alloc(1), keyEvery = 2 } = {}) {
+  const track = new Track(keepMs)
+  for (let second = 0; second < count; second++)
+    track.push({ key: second % keyEvery === 0, at: second * 1000, data })
+  return track
+}
+const seconds = (frames) => frames.map(({ at }) => at / 1000)
+
+test('a track keeps its last seconds, from a keyframe', () => {
+  const track = filled(20, { keepMs: 4000 })
+  assert.deepEqual(seconds(track.current()), [18, 19])
+  assert.deepEqual(seconds(track.since(17_000)), [16, 17, 18, 19])
+  assert.equal(track.since(0)[0].at, 14_000)
+})
+
+test('after an interruption or a wipe it waits for a keyframe', () => {
+  for (const method of ['interrupt', 'clear']) {
+    const track = filled(2)
+    track[method]()
+    track.push({ key: false, at: 2000, data: Buffer.alloc(1) })
+    assert.deepEqual(track.current(), [])
+    track.push({ key: true, at: 3000, data: Buffer.alloc(1) })
+    assert.deepEqual(seconds(track.current()), [3])
+  }
+})
+
+test('a stream without keyframes cannot fill the memory', () => {
+  assert.deepEqual(
+    filled(40, { data: Buffer.alloc(2 ** 20), keyEvery: 1000 }).since(0),
+    []
+  )
+})
+
+test("a source's times keep their spacing through a burst, and restart after a jump", () => {
+  const place = followClock()
+  const placed = [
+    [0, 1000],
+    [50, 1400],
+    [100, 1400],
+    [150, 9000],
+    [0, 12_000]
+  ].map(([time, now]) => Math.floor(place(time, now)))
+  assert.deepEqual(placed, [1000, 1050, 1101, 9000, 12_000])
+})
