@@ -93,7 +93,7 @@ export async function startAir(t) {
   const start = performance.now()
   let sent = 0
   let waiting = new Float32Array()
-  const timer = setInterval(() => {
+  function catchUp() {
     const block = new Float32Array(
       Math.floor(((performance.now() - start) * RATE) / 1000) - sent
     )
@@ -101,7 +101,8 @@ export async function startAir(t) {
     waiting = waiting.subarray(block.length)
     sent += block.length
     for (const ear of ears) ear.write(pcmOf(block))
-  }, TICK_MS)
+  }
+  const timer = setInterval(catchUp, TICK_MS)
   defer(t, () => {
     clearInterval(timer)
     server.close().closeAllConnections()
@@ -109,7 +110,11 @@ export async function startAir(t) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}/air.wav`,
-    play: ({ samples }) => void (waiting = samples),
+    play({ samples }) {
+      // Time that has already passed stays silent.
+      catchUp()
+      waiting = samples
+    },
     quiet: () => until(() => !waiting.length, { timeout: 60_000 })
   }
 }

@@ -33,6 +33,7 @@ async function startRadio() {
   const air = new EventEmitter()
   let settings = {}
   let wire
+  let frame = Buffer.alloc(0)
   let lastHandle = 0x3f
 
   const send = (...bytes) =>
@@ -46,7 +47,11 @@ async function startRadio() {
       event(0x0e, 1, ...u16(head), 0, ...(RETURNS[head] ?? []))
     } else {
       event(0x13, 1, ...u16(head & 0xfff), 1, 0)
-      air.emit(`data ${head & 0xfff}`, packet.subarray(9))
+      // A frame longer than a buffer comes in fragments.
+      frame = Buffer.concat([frame, packet.subarray(5)])
+      if (frame.length < 4 + frame.readUInt16LE(0)) return
+      air.emit(`data ${head & 0xfff}`, frame.subarray(4))
+      frame = Buffer.alloc(0)
     }
   }
 
@@ -88,8 +93,8 @@ async function startRadio() {
               air.off('lost', lost)
               resolve(reply)
             })
-            const frame = [...u16(pdu.length), ...u16(4), ...pdu]
-            send(DATA, ...u16(handle | 0x2000), ...u16(frame.length), ...frame)
+            const data = [...u16(pdu.length), ...u16(4), ...pdu]
+            send(DATA, ...u16(handle | 0x2000), ...u16(data.length), ...data)
           }),
         close: () => event(0x05, 0, ...u16(handle), 0x13)
       })
