@@ -43,9 +43,13 @@ export default function Sheet({ open, title, onClose, children }) {
   return (
     <Layer label={title} onClose={() => onClose()}>
       <GestureHandlerRootView style={{ flex: 1 }}>
+        {/* Takes the first focus: a browser would scroll to a control that is still rising. */}
+        <View tabIndex={-1} />
         <Backdrop onPress={() => onClose()} />
         <BottomSheet
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

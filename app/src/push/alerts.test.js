@@ -26,6 +26,11 @@ const catchUps = (socket) =>
 const acknowledge = (socket, reply) =>
   act(async () => catchUps(socket).at(-1)[2](reply))
 
+async function expectEventOpen(currentRoute) {
+  await screen.findAllByText(/Person/)
+  expect(currentRoute()).toMatchObject(WALK)
+}
+
 beforeEach(() => {
   jest.clearAllMocks()
   checkNotifications.mockResolvedValue({ status: 'granted' })
@@ -45,7 +50,7 @@ test('an alert becomes a notification, and a tap opens its event', async () => {
       detail: { notification: alertsShown()[0] }
     })
   )
-  expect(currentRoute()).toMatchObject(WALK)
+  await expectEventOpen(currentRoute)
 })
 
 test('a tap that starts the app opens its event once the screens exist', async () => {
@@ -58,7 +63,7 @@ test('a tap that starts the app opens its event once the screens exist', async (
       detail: { notification }
     })
   const { currentRoute } = await renderApp()
-  await waitFor(() => expect(currentRoute()).toMatchObject(WALK))
+  await expectEventOpen(currentRoute)
 })
 
 test('with notifications blocked, the alert shows inside the app', async () => {
@@ -72,7 +77,7 @@ test('with notifications blocked, the alert shows inside the app', async () => {
   await screen.findByText('Person at Porch')
   expect(screen.queryByText('Motion at Porch')).toBeNull()
   await press('View')
-  expect(currentRoute()).toMatchObject(WALK)
+  await expectEventOpen(currentRoute)
 })
 
 test('signing out ends delivery and clears the notifications', async () => {

@@ -102,6 +102,7 @@ function cameraRoutes(server) {
   }))
   server.get('/groups', ({ db }) => db.groups)
   server.get('/invites', () => [])
+  server.get('/shares', () => [])
   server.get('/events', ({ db }, { queryParams: { cameraId, type } }) =>
     db.events.where({ ...(cameraId && { cameraId }), ...(type && { type }) })
   )
@@ -122,6 +123,11 @@ export function startStandIn() {
   server.db.loadData(seeds())
   accountRoutes(server)
   cameraRoutes(server)
+  // Left unanswered, a call would look like a lost connection.
+  for (const verb of ['get', 'post', 'put', 'patch', 'delete'])
+    server[verb]('/*path', () =>
+      refusal(404, 'The stand-in has no such route.')
+    )
   server.calls = (method, path) =>
     server.pretender.handledRequests
       .filter(

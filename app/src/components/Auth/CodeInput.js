@@ -1,10 +1,14 @@
 import { Center, Text } from '@gluestack-ui/themed'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CodeField } from 'react-native-confirmation-code-field'
 import { FieldFrame } from 'src/components'
 import { useFormField } from 'src/components/Form'
 
 const DIGITS = 6
+
+const digitsOf = (text) =>
+  text.normalize('NFKC').replace(/\D/g, '').slice(0, DIGITS)
 
 const cell = ({ index, symbol, isFocused }) => (
   <Center
@@ -26,11 +30,9 @@ export default function CodeInput({ onComplete }) {
   const { t } = useTranslation()
   const { value, error, setValue } = useFormField('code')
 
-  async function change(text) {
-    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, DIGITS)
-    await setValue(code)
-    if (code.length === DIGITS && code !== value) onComplete?.()
-  }
+  useEffect(() => {
+    if (value.length === DIGITS) onComplete?.()
+  }, [value, onComplete])
 
   return (
     <FieldFrame label={t('auth.code.label')} error={error}>
@@ -38,7 +40,7 @@ export default function CodeInput({ onComplete }) {
         autoFocus
         aria-label={t('auth.code.label')}
         value={value}
-        onChangeText={change}
+        onChangeText={(text) => setValue(digitsOf(text))}
         cellCount={DIGITS}
         // Room for a pasted code with spaces around or inside it.
         maxLength={32}
