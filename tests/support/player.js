@@ -1,5 +1,8 @@
 // The player page on its own, with the test in the app's place.
+import { join } from 'node:path'
 import { until } from '../../server/testing.js'
+import { ffmpeg } from './media.js'
+import { tempFolder } from './processes.js'
 
 function actAsApp() {
   window.told = []
@@ -51,4 +54,40 @@ export async function openPlayer(context, url, { udp = true } = {}) {
       { timeout: 60_000, what: JSON.stringify(fields) }
     )
   return page
+}
+
+export const H264 = [
+  '-c:v',
+  'libx264',
+  '-preset',
+  'ultrafast',
+  '-g',
+  10,
+  '-pix_fmt',
+  'yuv420p'
+]
+
+/** Four seconds of a test pattern, with the lavfi sound `audio` if one is given. */
+export async function makeSource(
+  t,
+  {
+    size = '320x180',
+    codec = H264,
+    audio,
+    graph = `testsrc=s=${size}:r=10`
+  } = {}
+) {
+  const path = join(await tempFolder(t), 'source.mkv')
+  await ffmpeg(
+    '-f',
+    'lavfi',
+    '-i',
+    graph,
+    audio ? ['-f', 'lavfi', '-i', audio, '-c:a', 'aac'] : [],
+    '-t',
+    4,
+    codec,
+    path
+  )
+  return path
 }

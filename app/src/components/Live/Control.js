@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     maxWidth: 112,
     alignItems: 'center',
     gap: 4,
+    paddingVertical: 4,
+    borderRadius: 8,
     userSelect: 'none'
   },
   slot: { height: 72, justifyContent: 'center' },

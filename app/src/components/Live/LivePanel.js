@@ -16,6 +16,7 @@ const REACHABLE = [...WITH_PICTURE, 'noVideo']
 // The header, the title and the controls stay in view with the picture.
 const AROUND_PICTURE = 300
 const LEAST_PICTURE_HEIGHT = 240
+const SIDE_BY_SIDE = 1200
 
 function LiveMark() {
   const { t } = useTranslation()
@@ -34,7 +35,8 @@ export default function LivePanel({ camera, quality, onQuality }) {
   const { t } = useTranslation()
   const wide = useWide()
   const focused = useIsFocused()
-  const { height } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
+  const beside = width >= SIDE_BY_SIDE
   const [muted, setMuted] = usePref('muted')
   const [{ state, slow }, setStatus] = useState({ state: 'connecting' })
   const reachable = REACHABLE.includes(state)
@@ -45,12 +47,11 @@ export default function LivePanel({ camera, quality, onQuality }) {
   return (
     <View
       style={[
-        styles.column,
-        { maxWidth: maxWidth + (wide ? 32 : 0) },
+        beside ? styles.row : [styles.column, { maxWidth }],
         wide && styles.padded
       ]}
     >
-      <View style={wide && styles.rounded}>
+      <View style={[wide && styles.rounded, beside && styles.main]}>
         <CameraPlayer
           detailed
           cameraId={camera.id}
@@ -63,7 +64,9 @@ export default function LivePanel({ camera, quality, onQuality }) {
         />
         {state === 'playing' && <LiveMark />}
       </View>
-      <View style={[styles.column, !wide && styles.padded]}>
+      <View
+        style={[beside ? styles.side : styles.column, !wide && styles.padded]}
+      >
         {slow && quality === 'HD' && (
           <Note
             tone="warning"
@@ -94,6 +97,9 @@ export default function LivePanel({ camera, quality, onQuality }) {
 
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', gap: 16 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 16 },
+  main: { flex: 1 },
+  side: { width: 280, gap: 16 },
   padded: { paddingHorizontal: 16 },
   rounded: { borderRadius: 8, overflow: 'hidden' },
   mark: {

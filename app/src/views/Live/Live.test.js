@@ -1,0 +1,140 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor
+} from '@testing-library/react-native'
+import { AppState } from 'react-native'
+import { openSettings, requestMultiple } from 'react-native-permissions'
+import { api } from 'src/api/api'
+import { serverSilent } from 'src/store/connection'
+import { ORIGIN } from 'src/testing/fixtures'
+import { renderScreen } from 'src/testing/render'
+import Live from 'src/views/Live/Live'
+
+const mockPosted = []
+jest.mock('react-native-webview', () =>
+  require('src/testing/fakeWebView').fakeWebView((text) =>
+    mockPosted.push(JSON.parse(text))
+  )
+)
+
+const posted = (type) => mockPosted.findLast((message) => message.type === type)
+const button = (name) => screen.getByRole('button', { name })
+const pageSays = (message) =>
+  act(async () =>
+    screen
+      .getByTestId('webview')
+      .props.onMessage({ nativeEvent: { data: JSON.stringify(message) } })
+  )
+
+function open(cameraId = 'porch') {
+  let count = 0
+  mockPosted.length = 0
+  return renderScreen(<Live />, {
+    params: { cameraId },
+    before: (server) =>
+      server.get('/cameras/:id/stream', (_, { queryParams }) => ({
+        url: `https://public.test/live/${++count}?quality=${queryParams.quality}`
+      }))
+  })
+}
+
+async function play(cameraId) {
+  const view = await open(cameraId)
+  await screen.findByTestId('webview')
+  await pageSays({ type: 'ready' })
+  await pageSays({ type: 'state', state: 'playing' })
+  return view
+}
+const pageUrl = () => screen.getByTestId('webview').props.source.uri
+
+test('switches quality and mutes inside the one page, and renews a link that has expired', async () => {
+  await play()
+  await pageSays({ type: 'state', state: 'stalled', slow: true })
+  expect(screen.queryByText('Live')).toBeNull()
+  fireEvent.press(button('Switch to SD'))
+  fireEvent.press(button('Mute'))
+  expect(posted('set')).toEqual({
+    type: 'set',
+    quality: 'SD',
+    muted: true,
+    active: true
+  })
+  expect(pageUrl()).toBe(`${ORIGIN}/live/1?quality=HD`)
+  await pageSays({ type: 'state', state: 'expired' })
+  await waitFor(() => expect(pageUrl()).toBe(`${ORIGIN}/live/2?quality=SD`))
+})
+
+test('pauses in the background, which also closes the microphone', async () => {
+  await play()
+  fireEvent.press(button('Talk'))
+  await waitFor(() => expect(posted('talk').on).toBe(true))
+  const moveTo = (state) =>
+    act(async () => {
+      AppState.currentState = state
+      AppState.addEventListener.mock.calls.forEach(
+        ([name, listener]) => name === 'change' && listener(state)
+      )
+    })
+  await moveTo('background')
+  expect(posted('set').active).toBe(false)
+  await pageSays({ type: 'state', state: 'paused' })
+  await moveTo('active')
+  expect([posted('set').active, posted('talk').on]).toEqual([true, false])
+})
+
+test('a tap turns talk on until the next, and a hold until it is let go', async () => {
+  await play()
+  await userEvent.press(button('Talk'))
+  await pageSays({ type: 'talk', state: 'talking' })
+  expect(posted('talk').on).toBe(true)
+  await userEvent.press(button('Talking'))
+  expect(posted('talk').on).toBe(false)
+
+  fireEvent(button('Talk'), 'pressIn')
+  await waitFor(() => expect(posted('talk').on).toBe(true))
+  fireEvent(button('Starting…'), 'pressOut')
+  await waitFor(() => expect(posted('talk').on).toBe(false))
+})
+
+test('a denied microphone leads to system settings', async () => {
+  await play()
+  requestMultiple.mockResolvedValueOnce({ microphone: 'blocked' })
+  fireEvent.press(button('Talk'))
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Open system settings' })
+  )
+  expect(openSettings).toHaveBeenCalled()
+  expect(posted('talk').on).toBe(false)
+})
+
+test('a family member has Playback, and no Settings or Sharing', async () => {
+  const { currentRoute } = await play('cottage')
+  expect(screen.queryByText(/^(Settings|Sharing)$/)).toBeNull()
+  fireEvent.press(button('Playback'))
+  expect(currentRoute()).toMatchObject({
+    name: 'Events',
+    params: { cameraId: 'cottage' }
+  })
+})
+
+test('an offline camera offers Retry, which finds it again', async () => {
+  const { server } = await open('garage')
+  await screen.findByText('Camera offline')
+  server.db.cameras.update('garage', { online: true, status: 'online' })
+  await userEvent.press(button('Retry'))
+  await screen.findByTestId('webview')
+})
+
+test('an offline phone has no video, talk or settings', async () => {
+  const { store } = await play()
+  await act(async () => {
+    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()))
+    store.dispatch(serverSilent())
+  })
+  expect(screen.queryByTestId('webview')).toBeNull()
+  for (const name of ['Talk', 'Snapshot', 'Settings'])
+    expect(button(name)).toBeDisabled()
+})
