@@ -9,7 +9,7 @@ const OCTAVES_HZ = [350, 700, 1400, 2800]
 // The room's level is what the quieter part of the last seconds stayed under.
 // Steady noise becomes the room's level; speech and barking, which pause, do not.
 const ROOM_BLOCKS = Math.round(4000 / BLOCK_MS)
-const ROOM_SHARE = 0.25
+const ROOM_SHARE = 0.15
 const LEARNING_BLOCKS = Math.round(500 / BLOCK_MS)
 // Clicks and drips are shorter than this.
 const LOUD_BLOCKS = 3

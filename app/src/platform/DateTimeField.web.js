@@ -42,7 +42,7 @@ export default function DateTimeField({
           background: 'none',
           color: colors.heading,
           colorScheme: useScheme(),
-          font: '16px system-ui, sans-serif'
+          font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
         }}
       />
     </FieldFrame>

@@ -11,25 +11,36 @@ function detail(cells, size) {
   return means
 }
 
-function tileShift(before, after, columns, { left, right, top, bottom }) {
+function misfit(before, after, columns, { left, right, top, bottom }, offset) {
+  let cost = 0
+  for (let y = top; y < bottom; y += 3) {
+    const end = y * columns + right
+    for (let i = y * columns + left + (y % 4); i < end; i += 4) {
+      cost += Math.abs(after[i] - before[i - offset])
+    }
+  }
+  return cost
+}
+
+/** The shift within `reach` that clearly fits a tile best, or null. */
+function bestShift(before, after, columns, tile, reach) {
   let best = { dx: 0, dy: 0, cost: Infinity }
   let total = 0
-  for (let dy = -MAX_SHIFT; dy <= MAX_SHIFT; dy++) {
-    for (let dx = -MAX_SHIFT; dx <= MAX_SHIFT; dx++) {
-      const offset = dy * columns + dx
-      let cost = 0
-      for (let y = top; y < bottom; y += 3) {
-        const end = y * columns + right
-        for (let i = y * columns + left + (y % 4); i < end; i += 4) {
-          cost += Math.abs(after[i] - before[i - offset])
-        }
-      }
+  for (let dy = -reach; dy <= reach; dy++) {
+    for (let dx = -reach; dx <= reach; dx++) {
+      const cost = misfit(before, after, columns, tile, dy * columns + dx)
       total += cost
       if (cost < best.cost) best = { dx, dy, cost }
     }
   }
-  const average = total / (2 * MAX_SHIFT + 1) ** 2
+  const average = total / (2 * reach + 1) ** 2
   return best.cost < average * CLEAR_FIT ? best : null
+}
+
+/** Most tiles plainly stood still, which spares them the wide search. */
+function tileShift(...tile) {
+  const near = bestShift(...tile, 1)
+  return near && !near.dx && !near.dy ? near : bestShift(...tile, MAX_SHIFT)
 }
 
 const edge = (n, length) =>

@@ -1,6 +1,7 @@
 // These run on the UI thread while a finger drags, hence the 'worklet' marks.
 
 const SMALLEST = 0.05
+const NEAR_EDGE = 0.04
 
 function clamp(value, least, most) {
   'worklet'
@@ -22,16 +23,21 @@ export function resizeZone({ x, y, w, h }, dx, dy) {
   return moveZone({ x, y, w: size.w, h: size.h }, 0, 0)
 }
 
+/** A finger cannot land on the very edge, so near it counts as on it. */
+function snap(share) {
+  'worklet'
+  if (share < NEAR_EDGE) return 0
+  return share > 1 - NEAR_EDGE ? 1 : clamp(share, 0, 1)
+}
+
 /** The zone that a drag from one point to another draws. */
 export function zoneBetween(from, to) {
   'worklet'
-  const x = clamp(Math.min(from.x, to.x), 0, 1)
-  const y = clamp(Math.min(from.y, to.y), 0, 1)
-  return resizeZone(
-    { x, y, w: 0, h: 0 },
-    Math.max(from.x, to.x) - x,
-    Math.max(from.y, to.y) - y
-  )
+  const x = snap(Math.min(from.x, to.x))
+  const y = snap(Math.min(from.y, to.y))
+  const w = snap(Math.max(from.x, to.x)) - x
+  const h = snap(Math.max(from.y, to.y)) - y
+  return resizeZone({ x, y, w, h }, 0, 0)
 }
 
 /** A place for the next zone that leaves the others within reach. */

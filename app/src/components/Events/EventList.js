@@ -120,6 +120,6 @@ export default function EventList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, minWidth: 320 },
   content: { paddingHorizontal: 16, paddingBottom: 16 }
 })

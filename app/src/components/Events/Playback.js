@@ -79,10 +79,7 @@ function Player({ event, tallest, onClose }) {
       <HStack pl="$4" pr="$1" py="$2" alignItems="center">
         <VStack flex={1}>
           <Heading numberOfLines={1}>
-            {t('events.player.title', {
-              type: t(`events.types.${event.type}`),
-              camera: event.cameraName
-            })}
+            {t(`alerts.event.${event.type}`, { camera: event.cameraName })}
           </Heading>
           <Text size="xs" color="$muted">
             {[

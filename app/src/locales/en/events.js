@@ -35,7 +35,6 @@ export default {
   },
   player: {
     label: 'Playback',
-    title: '{{type}} at {{camera}}',
     clip: 'Clip',
     thumbnail: 'Picture of the event',
     choose: 'Choose an event',

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import CirclePlay from 'lucide-react-native/icons/circle-play'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useEventQuery, useEventsInfiniteQuery } from 'src/api/events'
 import { EmptyState, Screen } from 'src/components'
 import DayCard from 'src/components/Events/DayCard'
@@ -21,15 +21,8 @@ const NO_FILTER = {
   type: undefined,
   day: undefined
 }
-const BESIDE = {
-  flex: 1.3,
-  alignSelf: 'flex-start',
-  mr: '$4',
-  rounded: '$lg',
-  borderWidth: 1,
-  overflow: 'hidden'
-}
-const ABOVE = { mb: '$2', borderBottomWidth: 1 }
+const CARD = { rounded: '$lg', borderWidth: 1, overflow: 'hidden' }
+const BAND = { mb: '$2', borderBottomWidth: 1 }
 
 export default function Events({ route, navigation }) {
   const { t } = useTranslation()
@@ -55,50 +48,60 @@ export default function Events({ route, navigation }) {
   }
 
   const sideBySide = width > height
-  const header = (
-    <VStack space="sm">
-      <Filters filter={filter} onChange={changeFilter} />
-      <DayCard
-        day={day ?? dayOf(event?.startedAt ?? Date.now())}
-        filter={filter}
-        selectedId={eventId}
-        onChange={changeFilter}
-        onSelect={select}
-      />
-    </VStack>
+  const dayCard = (
+    <DayCard
+      day={day ?? dayOf(event?.startedAt ?? Date.now())}
+      filter={filter}
+      selectedId={eventId}
+      onChange={changeFilter}
+      onSelect={select}
+    />
+  )
+  const playback = Boolean(eventId) && (
+    <Playback
+      event={event}
+      query={chosen}
+      share={sideBySide ? 0.5 : 0.3}
+      onClose={() => select(undefined)}
+    />
   )
 
+  // Turning the phone changes styles only, so the clip plays on and the list keeps its place.
   return (
     <Screen title={t('events.title')} scroll={false} padded={false}>
       <Box flex={1} flexDirection={sideBySide ? 'row-reverse' : 'column'}>
-        {(sideBySide || Boolean(eventId)) && (
-          <Box
-            role="region"
-            aria-label={t('events.player.label')}
-            bg="$card"
-            borderColor="$border"
-            {...(sideBySide ? BESIDE : ABOVE)}
-          >
-            {eventId ? (
-              <Playback
-                event={event}
-                query={chosen}
-                share={sideBySide ? 0.55 : 0.3}
-                onClose={() => select(undefined)}
-              />
-            ) : (
-              <EmptyState
-                icon={CirclePlay}
-                title={t('events.player.choose')}
-                description={t('events.player.chooseDescription')}
-              />
-            )}
-          </Box>
-        )}
+        <ScrollView
+          style={sideBySide ? styles.beside : styles.above}
+          contentContainerStyle={sideBySide && styles.stack}
+        >
+          {(sideBySide || playback) && (
+            <Box
+              role="region"
+              aria-label={t('events.player.label')}
+              bg="$card"
+              borderColor="$border"
+              {...(sideBySide ? CARD : BAND)}
+            >
+              {playback || (
+                <EmptyState
+                  icon={CirclePlay}
+                  title={t('events.player.choose')}
+                  description={t('events.player.chooseDescription')}
+                />
+              )}
+            </Box>
+          )}
+          {sideBySide && dayCard}
+        </ScrollView>
         <EventList
           query={list}
           events={events}
-          header={header}
+          header={
+            <VStack space="sm">
+              <Filters filter={filter} onChange={changeFilter} />
+              {!sideBySide && dayCard}
+            </VStack>
+          }
           selectedId={eventId}
           onSelect={select}
           onClear={
@@ -111,3 +114,9 @@ export default function Events({ route, navigation }) {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  beside: { flexGrow: 1.3, flexBasis: 0 },
+  above: { flexGrow: 0, maxHeight: '60%' },
+  stack: { gap: 12, paddingRight: 16, paddingBottom: 16 }
+})

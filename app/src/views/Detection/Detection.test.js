@@ -1,0 +1,184 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { DEFAULT_DETECTION, DetectionPatch } from 'protocol'
+import { State } from 'react-native-gesture-handler'
+import {
+  fireGestureHandler,
+  getByGestureTestId
+} from 'react-native-gesture-handler/jest-utils'
+import { renderScreen } from 'src/testing/render'
+import { refusal } from 'src/testing/standIn'
+import Detection from 'src/views/Detection/Detection'
+
+const ZONE = { x: 0.1, y: 0.1, w: 0.3, h: 0.3 }
+
+async function open({
+  cameraId = 'porch',
+  camera = {},
+  refuse,
+  ...rules
+} = {}) {
+  const config = { ...DEFAULT_DETECTION, cameraId, pushEnabled: true, ...rules }
+  const view = await renderScreen(<Detection />, {
+    params: { cameraId },
+    before(server) {
+      server.db.cameras.update(cameraId, camera)
+      server.get('/cameras/:id/detection', () => config)
+      server.patch('/cameras/:id/detection', (schema, { requestBody }) =>
+        refuse
+          ? refusal(409, refuse)
+          : Object.assign(config, DetectionPatch.parse(JSON.parse(requestBody)))
+      )
+      server.get('/cameras/:id/snapshot-url', ({ db }) =>
+        db.cameras.find(cameraId).online
+          ? { url: 'https://home.test/snapshot.jpg' }
+          : refusal(409, 'Camera offline')
+      )
+      server.post('/cameras/:id/test-alert', () => ({}))
+    }
+  })
+  await screen.findByText('Push notifications')
+  return {
+    ...view,
+    saved: (expected) => waitFor(() => expect(config).toMatchObject(expected))
+  }
+}
+
+const control = (role, name) => screen.getByRole(role, { name })
+const press = (role, name) => fireEvent.press(control(role, name))
+
+/** Drags on a picture of 400 by 200. */
+async function drag(gesture, ...points) {
+  fireEvent(screen.getByLabelText('What the camera sees'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 200 } }
+  })
+  const [from, to] = points.map(([x, y]) => ({
+    x,
+    y,
+    absoluteX: x,
+    absoluteY: y
+  }))
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(gesture), [
+      { state: State.BEGAN, ...from },
+      { state: State.ACTIVE, ...to },
+      { state: State.END, ...to }
+    ])
+  )
+}
+
+test('switches and sensitivity show at once and are saved, the last tap winning', async () => {
+  const { saved } = await open()
+  press('switch', /^Sound/)
+  press('switch', /^Motion/)
+  press('radio', 'Low')
+  press('radio', 'High')
+  expect(control('switch', /^Motion/)).not.toBeChecked()
+  await saved({ motion: false, human: true, sound: true, sensitivity: 'high' })
+  expect(control('radio', 'High')).toBeChecked()
+})
+
+test('a refused change is taken back, with the reason', async () => {
+  await open({ refuse: 'The camera is updating.' })
+  press('switch', /^Motion/)
+  await screen.findByText('The camera is updating.')
+  await waitFor(() => expect(control('switch', /^Motion/)).toBeChecked())
+})
+
+test('sound is unavailable without a microphone', async () => {
+  await open({
+    sound: true,
+    camera: {
+      capabilities: {
+        microphone: false,
+        speaker: false,
+        wifi: true,
+        light: false
+      }
+    }
+  })
+  const sound = control('switch', /no microphone/)
+  expect(sound).toBeDisabled()
+  expect(sound).not.toBeChecked()
+})
+
+test('zones are drawn, moved and resized by dragging', async () => {
+  const { saved } = await open()
+  await drag('draw-zone', [200, 100], [40, 20])
+  await saved({ zones: [{ x: 0.1, y: 0.1, w: 0.4, h: 0.4 }] })
+  await drag('move-zone-1', [100, 50], [140, 50])
+  await saved({ zones: [{ x: 0.2, y: 0.1, w: 0.4, h: 0.4 }] })
+  await drag('resize-zone-1', [240, 100], [900, 120])
+  await saved({ zones: [{ x: 0.2, y: 0.1, w: 0.8, h: 0.5 }] })
+})
+
+test('buttons do the same, up to four zones', async () => {
+  const { saved } = await open({ zones: [ZONE, ZONE, ZONE] })
+  press('button', 'Add zone')
+  expect(control('button', /at most 4 zones/)).toBeDisabled()
+  press('button', 'Move left')
+  press('button', 'Shorter')
+  press('button', 'Remove zone 1')
+  await saved({ zones: [ZONE, ZONE, { x: 0.5, y: 0.55, w: 0.35, h: 0.3 }] })
+})
+
+test('an offline camera has no picture, and its zones can still be changed', async () => {
+  const { saved } = await open({ cameraId: 'garage', zones: [ZONE] })
+  await screen.findByText('The camera has no picture at the moment.')
+  press('button', 'Remove zone 1')
+  await saved({ zones: [] })
+})
+
+test('a weekly schedule begins with its first range, which needs a day', async () => {
+  const { saved, server } = await open()
+  press('radio', 'Weekly')
+  screen
+    .getAllByRole('checkbox')
+    .forEach((day) =>
+      fireEvent.press(screen.getByLabelText(day.props.accessibilityLabel))
+    )
+  await screen.findByText('Choose at least one day.')
+  expect(server.calls('PATCH', '/cameras/porch/detection')).toEqual([])
+
+  press('checkbox', 'Saturday')
+  press('button', 'Save')
+  await saved({
+    schedule: {
+      mode: 'custom',
+      ranges: [{ weekday: 6, start: '22:00', end: '06:00' }]
+    }
+  })
+  await screen.findByText(/time zone, UTC/)
+})
+
+test('ranges with the same times share a row, and losing the last one is warned of', async () => {
+  const ranges = [0, 1].map((weekday) => ({
+    weekday,
+    start: '00:00',
+    end: '00:00'
+  }))
+  const { saved } = await open({ schedule: { mode: 'custom', ranges } })
+  press('button', 'Remove Mon, Sun, All day')
+  await saved({ schedule: { ranges: [] } })
+  expect(
+    screen.getByText('Without a time range, nothing is detected.')
+  ).toBeTruthy()
+})
+
+test('the rules are read-only during an update', async () => {
+  await open({ camera: { status: 'updating' } })
+  expect(control('switch', /^Motion/)).toBeDisabled()
+  expect(control('button', 'Add zone')).toBeDisabled()
+  expect(control('switch', /^Push/)).toBeEnabled()
+})
+
+test('a family member has only their own push switch and the test alert', async () => {
+  const { saved, server } = await open({ cameraId: 'cottage' })
+  expect(screen.getAllByRole('switch')).toHaveLength(1)
+  expect(screen.queryByText('Zones')).toBeNull()
+  press('switch', /^Push/)
+  press('button', 'Send a test alert')
+  await saved({ pushEnabled: false })
+  await waitFor(() =>
+    expect(server.calls('POST', '/cameras/cottage/test-alert')).toHaveLength(1)
+  )
+})

@@ -1,0 +1,203 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from '@testing-library/react-native'
+import { Response } from 'miragejs'
+import { dayOf, deviceTimeZone } from 'src/dates'
+import { saveToLibrary } from 'src/platform/photoLibrary'
+import { anEvent, ORIGIN } from 'src/testing/fixtures'
+import { renderScreen } from 'src/testing/render'
+import { refusal } from 'src/testing/standIn'
+import Events from 'src/views/Events/Events'
+
+jest.mock('src/platform/photoLibrary')
+
+const open = (params, change) =>
+  renderScreen(<Events />, {
+    params,
+    before(server) {
+      server.get('/events/markers', ({ db }, { queryParams }) =>
+        db.events.where(({ startedAt }) => dayOf(startedAt) === queryParams.day)
+      )
+      server.get('/events/:id/clip-url', ({ db }, { params: { id } }) => ({
+        url: `/clips/${db.events.find(id).clipKey}`,
+        downloadUrl: `/downloads/${id}`,
+        fileName: 'Porch.mp4',
+        expiresAt: '2099-01-01T00:00:00.000Z'
+      }))
+      server.post('/events/seen', ({ db }) =>
+        db.cameras.update({ unseenAlerts: 0 })
+      )
+      change?.(server)
+    }
+  })
+
+const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }))
+const player = () =>
+  screen.UNSAFE_queryAllByProps({ allowsFullscreenVideo: true })[0]
+const playing = (clip) =>
+  waitFor(() =>
+    expect(player()?.props.source.html).toContain(`${ORIGIN}/clips/${clip}`)
+  )
+const listed = (...types) =>
+  waitFor(() =>
+    expect(
+      screen
+        .queryAllByTestId('event-row')
+        .map(
+          (row) =>
+            within(row).getByText(/^(Motion|Human|Sound)$/).props.children
+        )
+    ).toEqual(types)
+  )
+
+async function changeEvent({ server, socket }, id, changes) {
+  server.db.events.update(id, changes)
+  await socket.receive('changed', { topics: ['events'] })
+}
+
+test('the list spans several days, and narrows by type and camera', async () => {
+  await open()
+  await listed('Human', 'Sound', 'Motion')
+  press('radio', 'Sound')
+  await listed('Sound')
+  press('button', 'Camera: All cameras')
+  press('radio', 'Garage')
+  await screen.findByText('No matching events')
+  press('button', 'Clear filters')
+  await listed('Human', 'Sound', 'Motion')
+})
+
+test("a group replaces the camera, and a day is asked for in the phone's time zone", async () => {
+  const { server } = await open({ cameraId: 'garage', eventId: 'car' })
+  await playing('car.mp4')
+  press('button', 'Group: All groups')
+  press('radio', 'Outside')
+  press('button', 'Next day')
+  const day = dayOf('2026-03-14T18:00Z')
+  await waitFor(() =>
+    expect(server.calls('GET', '/events').at(-1).query).toEqual({
+      groupId: 'outside',
+      day,
+      tz: deviceTimeZone(),
+      limit: '50'
+    })
+  )
+})
+
+test('earlier events are fetched by the link that the server gave', async () => {
+  await open({}, (server) =>
+    server.get('/events', (schema, { queryParams: { cursor } }) =>
+      cursor
+        ? [anEvent({ id: 'older', type: 'sound' })]
+        : new Response(
+            200,
+            { link: `<${ORIGIN}/events?cursor=1.a>; rel="next"` },
+            [anEvent({ id: 'newer' })]
+          )
+    )
+  )
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Show earlier events' })
+  )
+  await listed('Motion', 'Sound')
+  expect(screen.queryByText('Show earlier events')).toBeNull()
+})
+
+test('an alert opens its event, which waits for its clip and then plays it', async () => {
+  const view = await open({ eventId: 'walk' }, ({ db }) =>
+    db.events.update('walk', { clipStatus: 'uploading', clipKey: null })
+  )
+  await screen.findByText(/The clip is uploading/)
+  expect(screen.getByText('Person at Porch')).toBeTruthy()
+  expect(screen.queryByLabelText('Download clip')).toBeNull()
+  await changeEvent(view, 'walk', { clipStatus: 'ready', clipKey: 'first.mp4' })
+  await playing('first.mp4')
+})
+
+test('other changes leave the player alone, and a longer clip carries on in place', async () => {
+  const view = await open({ eventId: 'walk' })
+  await playing('walk.mp4')
+  player().props.onMessage({ nativeEvent: { data: '6' } })
+  await changeEvent(view, 'walk', { durationSec: 75 })
+  await screen.findAllByText(/1 min 15 s/)
+  expect(view.server.calls('GET', '/events/walk/clip-url')).toHaveLength(1)
+  await changeEvent(view, 'walk', { clipKey: 'longer.mp4' })
+  await playing('longer.mp4')
+  expect(player().props.source.html).toContain('"from":6')
+})
+
+test('a failed clip leaves the thumbnail alone', async () => {
+  await open({ eventId: 'walk' }, ({ db }) =>
+    db.events.update('walk', { clipStatus: 'failed' })
+  )
+  await screen.findByText(/The clip could not be saved/)
+  expect(screen.getByLabelText('Picture of the event')).toBeTruthy()
+  expect(player()).toBeUndefined()
+})
+
+test('a clip that will not play can be tried again', async () => {
+  await open({ eventId: 'walk' })
+  await playing('walk.mp4')
+  fireEvent(player(), 'error')
+  await screen.findByText('The clip could not be played.')
+  press('button', 'Retry')
+  await playing('walk.mp4')
+})
+
+test('an event that is deleted while open stops playing', async () => {
+  const { server, socket } = await open({ eventId: 'walk' })
+  await playing('walk.mp4')
+  server.db.events.remove('walk')
+  await socket.receive('changed', { topics: ['events'] })
+  await screen.findByText('This event is no longer available')
+  expect(player()).toBeUndefined()
+})
+
+test('a screen reader steps along the timeline', async () => {
+  await open({ eventId: 'bark' })
+  await screen.findByText('2 events on this day')
+  fireEvent(screen.getByLabelText('Timeline'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' }
+  })
+  await playing('walk.mp4')
+})
+
+test('a download goes to the photo library, and a denied one leads to the settings', async () => {
+  await open({ eventId: 'walk' })
+  saveToLibrary
+    .mockResolvedValueOnce('Saved')
+    .mockRejectedValueOnce({ status: 'denied', message: 'Allow access' })
+  fireEvent.press(await screen.findByLabelText('Download clip'))
+  await screen.findByText('Saved')
+  expect(saveToLibrary).toHaveBeenCalledWith({
+    url: `${ORIGIN}/downloads/walk`,
+    kind: 'video',
+    name: 'Porch.mp4'
+  })
+  fireEvent.press(await screen.findByLabelText('Download clip'))
+  await screen.findByRole('button', { name: 'Open system settings' })
+})
+
+test('the alerts of the cameras on show are marked as seen', async () => {
+  const { server } = await open({ cameraId: 'porch' }, ({ db }) =>
+    db.cameras.update('porch', { unseenAlerts: 2 })
+  )
+  await waitFor(() =>
+    expect(
+      server.calls('POST', '/events/seen').map(({ body }) => body)
+    ).toEqual([{ cameraId: 'porch' }])
+  )
+})
+
+test('a list that fails offers Retry', async () => {
+  const { server } = await open({}, (each) =>
+    each.get('/events', () => refusal(500, 'The database is busy.'))
+  )
+  await screen.findByText('The database is busy.')
+  server.get('/events', () => [])
+  press('button', 'Retry')
+  await screen.findByText('No events yet')
+})

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
+import { test } from 'node:test'
+import { addEvent } from '../server/events/testing.js'
+import { startTestServer } from '../server/testing.js'
+import { eventRows, rowLines } from './detection/screens.js'
+import {
+  assertAccessible,
+  makeVideo,
+  openApp,
+  until,
+  waitForPicture
+} from './support/index.js'
+
+// These servers run in this process, so that scripted cameras can report any past.
+const { SMARTCAM_WEB_ROOT: webRoot } = process.env
+const WEB_ROOT = webRoot ? { webRoot } : {}
+
+test('the day the clocks go back has 25 hours, and each 01:30 opens its own clip', async (t) => {
+  const [first, second] = await Promise.all(
+    [2, 3].map(async (seconds) => readFile(await makeVideo(t, { seconds })))
+  )
+  // The server keeps recent events only, so it and the page live on the next day.
+  const now = Date.parse('2026-11-02T12:00Z')
+  const ahead = now - Date.now()
+  const realNow = Date.now
+  t.mock.method(Date, 'now', () => realNow() + ahead)
+  const server = await startTestServer(t, WEB_ROOT)
+  const owner = await server.user()
+  const camera = await server.camera(owner, { name: 'Porch' })
+  const clips = {
+    '11-01T05:30': first,
+    '11-01T06:30': second,
+    '11-02T04:30': first,
+    '11-02T05:10': first
+  }
+  for (const [time, clip] of Object.entries(clips)) {
+    await addEvent(camera, { startedAt: Date.parse(`2026-${time}Z`), clip })
+  }
+
+  const page = await openApp(t, server, {
+    user: owner,
+    path: 'events',
+    locale: 'en-US',
+    timezoneId: 'America/New_York'
+  })
+  await page.clock.setFixedTime(now)
+  await page.reload()
+  await page.getByLabel('Day', { exact: true }).fill('2026-11-01')
+  await page
+    .getByText('3 events on this day. The clocks change, so it has 25 hours')
+    .waitFor()
+  await until(async () => (await eventRows(page).count()) === 3)
+  assert.deepEqual(
+    (await rowLines(page)).map(([, , time]) => time),
+    ['11:30:00 PM EST', '1:30:00 AM EST', '1:30:00 AM EDT']
+  )
+
+  const timeline = page.getByRole('slider', { name: 'Timeline' })
+  async function playingSeconds(zone) {
+    const playback = page.getByRole('region', { name: 'Playback' })
+    await playback.getByText(zone).waitFor()
+    await waitForPicture(playback)
+    return playback.locator('video').evaluate((video) => video.duration)
+  }
+  const { width } = await timeline.boundingBox()
+  await timeline.click({ position: { x: (width * 2.5) / 25, y: 10 } })
+  assert.equal(await playingSeconds('AM EST'), 3)
+  await timeline.press('ArrowLeft')
+  assert.equal(await playingSeconds('AM EDT'), 2)
+  await assertAccessible(page)
+  assert.deepEqual(page.errors, [])
+})
+
+test('a long list loads as it is scrolled, and a link opens an event beyond its first page', async (t) => {
+  const server = await startTestServer(t, WEB_ROOT)
+  const owner = await server.user()
+  const camera = await server.camera(owner, { name: 'Porch' })
+  const report = (minutes, type) =>
+    addEvent(camera, {
+      type,
+      startedAt: Date.now() - minutes * 60_000,
+      durationSec: 12,
+      clipLost: true
+    })
+  const oldest = await report(500, 'sound')
+  for (let minutes = 2; minutes < 60; minutes++) await report(minutes, 'motion')
+
+  const page = await openApp(t, server, {
+    user: owner,
+    path: `events?eventId=${oldest}`,
+    size: 'desktop'
+  })
+  await page.getByRole('heading', { name: 'Sound at Porch' }).waitFor()
+  await page.getByText('The clip could not be saved').waitFor()
+  await eventRows(page).first().hover()
+  await until(
+    async () => {
+      await page.mouse.wheel(0, 1500)
+      return (await rowLines(page)).some(([, type]) => type === 'SOUND')
+    },
+    { every: 100 }
+  )
+  assert.deepEqual(page.errors, [])
+})
