@@ -54,9 +54,7 @@ test('9. A family member has no settings, while live view and playback work', as
     { timeout: 180_000, every: 250, what: 'a clip' }
   )
   await button(page, 'Playback').click()
-  await button(page, /at Porch/)
-    .last()
-    .click()
+  await page.getByTestId('event-row').last().click()
   await waitForPicture(page)
 
   await page.goto(`${home.url}/app/cameras/${id}/settings`)

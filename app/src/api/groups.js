@@ -27,7 +27,7 @@ export const groupsApi = api.injectEndpoints({
     cardSnapshot: build.query({
       query: (id) => ({ url: `/cameras/${id}/snapshot-url` }),
       responseSchema: MediaUrl,
-      keepUnusedDataFor: 300
+      keepUnusedDataFor: 120
     }),
     saveChange: build.mutation({
       query: ({ type, ...change }) => ROUTES[type](change)

@@ -4,11 +4,14 @@ import { useCamerasQuery } from 'src/api/cameras'
 import { arrange, selectArrangement, useGroupsQuery } from 'src/api/groups'
 import { showError } from 'src/toasts'
 
+// The URLs of cameras' pictures last fifteen minutes, and Home may stay open for days.
+export const RENEW_URLS = { pollingInterval: 5 * 60_000 }
+
 export const useArrangement = () => useSelector(selectArrangement)
 
 /** The arrangement as one query result, for `QueryState`. */
 export function useArrangementQuery() {
-  const queries = [useCamerasQuery(), useGroupsQuery()]
+  const queries = [useCamerasQuery(undefined, RENEW_URLS), useGroupsQuery()]
   const data = useArrangement()
   return {
     ...(queries.find((query) => !query.data) ?? queries[0]),
