@@ -9,8 +9,19 @@ export const checksum = (payload) => sha256(payload).subarray(0, CHECK_BYTES)
 const run = (symbols, tones) => Array(symbols).fill(tones)
 
 // Many tones are quick in a quiet room; few tones are sturdy in a loud one.
-const OPENING_TONES = [...run(10, 48), ...run(8, 24), ...run(14, 12)]
-const PHRASE_TONES = [...run(46, 12), ...OPENING_TONES]
+// Quick symbols flank the gaps, for cameras that begin to listen there.
+const OPENING_TONES = [
+  ...run(10, 48),
+  ...run(8, 24),
+  ...run(8, 12),
+  ...run(6, 24)
+]
+const PHRASE_TONES = [
+  ...run(4, 48),
+  ...run(2, 24),
+  ...run(40, 12),
+  ...OPENING_TONES
+]
 
 /** One phrase. The tone opens with a soft rendering of its last symbols. */
 export const PHRASE = layOutSymbols(PHRASE_TONES, {

@@ -7,5 +7,6 @@ export {
   SETUP_TONE_MS
 } from './format.js'
 export { REPLY_SLOTS, replySlot, replyTag } from './reply-format.js'
-export { createReplyDecoder, encodeReply, REPLY_MS } from './reply.js'
+export { encodeReply, REPLY_MS } from './reply-encode.js'
+export { createReplyDecoder } from './reply.js'
 export { setupWav, setupWavBase64, soundWav } from './wav.js'

@@ -1,71 +1,75 @@
-// A camera's reply as sound: a chime for people, then a burst for the phone.
-import { chime, CHIME_MS } from './chimes.js'
+// The phone's ear for replies. It needs nothing of the setup tone, so it can be
+// bundled on its own.
 import { gatherEvidence, pilotScore } from './evidence.js'
+import { toLevel } from './levels.js'
 import { createListener, FRAMES_PER_SYMBOL } from './listen.js'
-import {
-  BURST,
-  openReply,
-  REPLY_BYTES,
-  REPLY_SLOTS,
-  replySlot,
-  sealReply
-} from './reply-format.js'
-import { SAMPLE_RATE, soundingBins, SYMBOL_MS } from './slots.js'
-import { chord, fade, joinSymbols, withPeak } from './synthesis.js'
+import { BURST, openReply, REPLY_BYTES, REPLY_SLOTS } from './reply-format.js'
+import { soundingBins } from './slots.js'
 import { searchMessages } from './viterbi.js'
 
-const STAGGER_MS = [0, 224, 448]
 const BURST_FRAMES = BURST.length * FRAMES_PER_SYMBOL
 const LOCK_SCORE = 0.6
 const TRIES = 16
+const UNKNOWN_LEVEL = toLevel(2) // speaks neither for a tone nor against it
+const SMEAR_FRAMES = { before: 3, after: 6 }
 
-/** The longest that a reply lasts, with the wait for its slot. */
-export const REPLY_MS = STAGGER_MS.at(-1) + CHIME_MS + BURST.length * SYMBOL_MS
-
-/** Starts with the silence that staggers its slot, so all slots start together. */
-export function encodeReply({ key, serial, status, slot = replySlot(serial) }) {
-  if (!(Number.isInteger(slot) && slot >= 0 && slot < REPLY_SLOTS)) {
-    throw new RangeError(`A reply's slot is 0 to ${REPLY_SLOTS - 1}.`)
-  }
-  const notes = chime(status).samples
-  const message = sealReply({ key, serial, status })
-  const waves = BURST.map((symbol) =>
-    withPeak(chord(soundingBins(symbol, message, slot)), 0.9)
-  )
-  const burst = fade(joinSymbols(waves), 4, 8)
-  const wait = (STAGGER_MS[slot % STAGGER_MS.length] * SAMPLE_RATE) / 1000
-  const samples = new Float32Array(wait + notes.length + burst.length)
-  samples.set(notes, wait)
-  samples.set(burst, wait + notes.length)
-  return { samples, sampleRate: SAMPLE_RATE }
-}
+const frameOfSymbol = (end, index) =>
+  end - (BURST.length - 1 - index) * FRAMES_PER_SYMBOL
 
 /**
  * `push(samples)` returns `{ tag, status }` or null. Replies that end together
  * come out of successive calls.
  */
 export function createReplyDecoder(sampleRate, { key }) {
-  const listener = createListener(sampleRate, BURST_FRAMES, onFrame)
-  const restUntil = new Float64Array(REPLY_SLOTS)
+  const listener = createListener(sampleRate, 3 * BURST_FRAMES, onFrame)
+  const lastEnd = Array(REPLY_SLOTS).fill(-Infinity)
   const unread = []
 
-  function onFrame(now) {
-    const hearings = BURST.map((symbol, i) => ({
+  /** Blanks a burst that has been read, to uncover fainter ones beneath it. */
+  function blank(bytes, slot, end, now) {
+    BURST.forEach((symbol, index) => {
+      const bins = soundingBins(symbol, bytes, slot)
+      const centre = frameOfSymbol(end, index)
+      const last = Math.min(now, centre + SMEAR_FRAMES.after)
+      for (let at = centre - SMEAR_FRAMES.before; at <= last; at++) {
+        const { levels } = listener.frameAt(at)
+        for (const bin of bins) {
+          for (let near = bin - 1; near <= bin + 1; near++) {
+            levels[near] = Math.min(levels[near], UNKNOWN_LEVEL)
+          }
+        }
+      }
+    })
+  }
+
+  /** Reads one burst that ends at this frame, and tells whether there was one. */
+  function readBurst(end, now) {
+    const hearings = BURST.map((symbol, index) => ({
       symbol,
-      frame: listener.frameAt(now - (BURST.length - 1 - i) * FRAMES_PER_SYMBOL)
+      frame: listener.frameAt(frameOfSymbol(end, index))
     }))
     for (let slot = 0; slot < REPLY_SLOTS; slot++) {
-      if (now < restUntil[slot]) continue
+      if (Math.abs(end - lastEnd[slot]) < BURST_FRAMES / 2) continue
       if (pilotScore(hearings, slot) < LOCK_SCORE) continue
-      const reply = searchMessages(gatherEvidence(hearings, slot), {
+      const bytes = searchMessages(gatherEvidence(hearings, slot), {
         byteCount: REPLY_BYTES,
         variant: slot,
         tries: TRIES,
-        open: (bytes) => openReply(bytes, key)
+        open: (candidate) => openReply(candidate, key) && candidate
       })
-      if (!reply) continue
-      unread.push(reply)
-      restUntil[slot] = now + BURST_FRAMES / 2
+      if (!bytes) continue
+      unread.push(openReply(bytes, key))
+      lastEnd[slot] = end
+      blank(bytes, slot, end, now)
+      return true
+    }
+    return false
+  }
+
+  function onFrame(now) {
+    for (let end = now; end <= now; end++) {
+      // Bursts that overlapped this one get another chance.
+      if (readBurst(end, now)) end = now - BURST_FRAMES
     }
   }
 
