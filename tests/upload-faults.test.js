@@ -4,30 +4,13 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { startRelay } from '../camera/testing/network.js'
 import { until } from '../server/testing.js'
+import { startBusyCamera } from './events/camera.js'
 import { allReady, eventsWhen, playClip, spooled } from './events/clips.js'
 import { startTrap } from './events/trap.js'
-import { startHome } from './support/home.js'
-import { makeVideo } from './support/media.js'
 
 const ROUNDS = 20
 const STAGES = ['body', 'sent', 'reply']
 const YEAR = 365 * 86_400_000
-
-/** A camera that sees constant movement, and reaches its server through `startBetween`. */
-async function start(t, startBetween, env) {
-  const home = await startHome(t)
-  const owner = await home.user()
-  const between = await startBetween(t, home.url)
-  const identity = await home.enroll({ server: between.url })
-  const source = await makeVideo(t, { moves: 'whole' })
-  const camera = await home.camera(owner, { identity, source, env })
-  const detect = (rules) =>
-    owner.ok.patch(`/cameras/${camera.id}/detection`, rules)
-  await detect({ human: false })
-  const crashAgent = () =>
-    camera.agent.program.stop('SIGKILL').then(() => camera.agent.start())
-  return { home, owner, between, camera, detect, crashAgent }
-}
 
 test('kill -9 of server and camera during uploads loses and doubles nothing', async (t) => {
   const {
@@ -37,7 +20,7 @@ test('kill -9 of server and camera during uploads loses and doubles nothing', as
     camera,
     detect,
     crashAgent
-  } = await start(t, startTrap)
+  } = await startBusyCamera(t, startTrap)
   // Each life of the camera makes one event, and the next life uploads its clip.
   let lives = 1
   const newEvent = () => eventsWhen(owner, ({ length }) => length >= lives)
@@ -96,7 +79,7 @@ test('a camera with a wrong clock and a cut link delivers its events at their tr
     camera,
     detect,
     crashAgent
-  } = await start(t, startRelay, env)
+  } = await startBusyCamera(t, startRelay, env)
   await eventsWhen(owner, ({ length }) => length === 1)
   const phone = await owner.connect()
   const marks = [began]

@@ -61,11 +61,15 @@ export function addListRoutes(app) {
 
   app.get(
     '/events/markers',
-    route(
-      'user',
-      `The newest ${MOST_MARKERS} events in brief, for a timeline`,
-      { querystring: EventFilter, reply: z.array(EventMarker) }
-    ),
+    {
+      ...route(
+        'user',
+        `The newest ${MOST_MARKERS} events in brief, for a timeline`,
+        { querystring: EventFilter, reply: z.array(EventMarker) }
+      ),
+      // Checking thousands of our own rows would take longer than finding them.
+      serializerCompiler: () => JSON.stringify
+    },
     async (request) => {
       const { matching } = await search(request)
       const events = await matching

@@ -72,10 +72,15 @@ export function createRetention(db, { days, bytes }) {
       .execute()
     while (usedBytes > bytes * AIM && cameras.length && !signal.aborted) {
       const [largest, second] = cameras.sort((a, b) => b.bytes - a.bytes)
-      const lead = Math.max(1, largest.bytes - (second?.bytes ?? 0))
+      const excess = usedBytes - bytes * AIM
+      // Down to the runner-up, or by an even share when they are level.
+      const step = Math.max(
+        largest.bytes - (second?.bytes ?? 0),
+        excess / cameras.length
+      )
       const { chosen, freed } = await oldestOf(
         largest.cameraId,
-        Math.min(usedBytes - bytes * AIM, lead)
+        Math.min(excess, step)
       )
       if (chosen.length) await remove(chosen, touched)
       else cameras.shift()
