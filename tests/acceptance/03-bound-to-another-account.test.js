@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { MESSAGES } from '#protocol'
 import { inRoom, startAir, watchSpeaker } from '../setup/air.js'
 import { filmScreen, pressSetupButton, scriptedWifi } from '../setup/cameras.js'
-import { button, HOUSE, sees, startSetup } from '../setup/screens.js'
+import { button, OPEN, sees, startSetup } from '../setup/screens.js'
 import {
   assertAccessible,
   makeVideo,
@@ -16,7 +16,7 @@ test('3. Adding a serial that is bound to another account shows the message and 
   const [home, air, wifi] = await Promise.all([
     startHome(t),
     startAir(t),
-    scriptedWifi(t, HOUSE)
+    scriptedWifi(t, OPEN)
   ])
   const [a, b] = [await home.user(), await home.user()]
   const source = await makeVideo(t, { seconds: 2 })
@@ -42,16 +42,17 @@ test('3. Adding a serial that is bound to another account shows the message and 
   // By sound.
   await pressSetupButton(agent)
   const speaker = await watchSpeaker(page)
-  await startSetup(page, 'Sound wave')
+  await startSetup(page, 'Sound wave', OPEN)
   air.play(inRoom(await speaker.next()))
-  await isRefused([HOUSE, 'forget'])
+  await isRefused([OPEN, 'forget'])
   await assertAccessible(page)
 
   // By QR code.
-  await button(page, 'Use a QR code instead').click()
+  await button(page, 'Back').click()
+  await startSetup(page, 'QR code', OPEN)
   const film = await filmScreen(t, page)
   await agent.program.stop()
   await agent.start({ source: film }).waitFor(/Connected/i)
   await pressSetupButton(agent)
-  await isRefused([HOUSE, 'forget', HOUSE, 'forget'])
+  await isRefused([OPEN, 'forget', OPEN, 'forget'])
 })

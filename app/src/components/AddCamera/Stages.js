@@ -45,8 +45,9 @@ function Stage({ label, state, trailing }) {
 export default function Stages({ method, ssid, status, idle, secondsLeft }) {
   const { t } = useTranslation()
   const done = STAGES_DONE[status] ?? 0
+  const unsent = idle ? 'setup.stages.waiting' : `setup.${method}.sending`
   const labels = [
-    t(idle && !done ? 'setup.stages.waiting' : `setup.${method}.sending`),
+    t(done ? `setup.${method}.sent` : unsent),
     t(`setup.${method}.received`),
     t('setup.stages.joining', { ssid }),
     t('setup.stages.connected')

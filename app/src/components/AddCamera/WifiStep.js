@@ -9,6 +9,8 @@ import SoundAdvice from 'src/components/AddCamera/SoundAdvice'
 import { nameHint, passwordHint } from 'src/components/AddCamera/wifiHints'
 
 const FIELD_AT_FAULT = { 'not-found': 'ssid', 'wrong-password': 'password' }
+// After any other failure the message had arrived, so sending it differently would not help.
+const UNDELIVERED = ['timeout', 'link']
 // A keyboard must not correct these, and a password manager must not keep them as a sign-in.
 const VERBATIM = {
   autoCapitalize: 'none',
@@ -40,6 +42,7 @@ export default function WifiStep({
   const { values } = useFormikContext()
   const [tried] = useState(values)
   const passwordField = useRef(null)
+  const undelivered = UNDELIVERED.includes(failure?.reason)
 
   function guidance(name, hint) {
     const atFault = FIELD_AT_FAULT[failure?.reason] === name
@@ -87,13 +90,13 @@ export default function WifiStep({
         {...VERBATIM}
         {...guidance('password', passwordHint(values.password))}
       />
-      {method === 'sound' && !practice && (
+      {method === 'sound' && !practice && (!failure || undelivered) && (
         <SoundAdvice offerSeveral={!changing} />
       )}
       <SubmitButton
         label={failure ? t('common.retry') : t(`setup.${method}.start`)}
       />
-      {failure && method !== 'qr' && <QrInstead onPress={onUseQr} />}
+      {undelivered && method !== 'qr' && <QrInstead onPress={onUseQr} />}
       {method !== 'bluetooth' && !practice && microphone !== false && (
         <Text size="sm" color="$muted">
           {t('setup.wifi.microphone')}

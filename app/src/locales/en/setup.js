@@ -45,6 +45,7 @@ export default {
     holdAndBrighten:
       'Turn the brightness up, and hold this 15 to 30 cm from the lens until the camera chimes.',
     sending: 'Showing the code',
+    sent: 'Code shown',
     received: 'Read by the camera'
   },
   sound: {
@@ -74,6 +75,7 @@ export default {
     unheard: 'Nothing was heard from the camera',
     unheardAdvice: `Move closer, turn the volume up, disconnect headphones and quiet the room. ${PAIRING_MODE}`,
     sending: 'Playing the sound',
+    sent: 'Sound played',
     received: 'Heard by the camera'
   },
   bluetooth: {
@@ -103,6 +105,7 @@ export default {
     },
     stayClose: 'Stay close to {{name}} until it has connected.',
     sending: 'Sending over Bluetooth',
+    sent: 'Sent over Bluetooth',
     received: 'Received by the camera'
   },
   stages: {
