@@ -1,0 +1,3713 @@
+openapi: 3.1.0
+info:
+  title: Smart Camera API
+  version: 0.1.0
+  description: 'Errors are `{ "message": … }`, with `field` where one input is at fault.'
+components:
+  securitySchemes:
+    session:
+      type: http
+      scheme: bearer
+    camera:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: '`Camera <serial>:<secret>`'
+  schemas: {}
+paths:
+  /health:
+    get:
+      summary: Whether the server is ready
+      tags:
+        - health
+      description: Open to anyone.
+      security: &a1 []
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  ok:
+                    type: boolean
+                    enum:
+                      - true
+                required:
+                  - ok
+                additionalProperties: false
+  /info:
+    get:
+      summary: What this server offers
+      tags:
+        - info
+      description: Open to anyone.
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  name:
+                    type: string
+                    enum:
+                      - smartcam
+                  version:
+                    type: string
+                  demo:
+                    type: boolean
+                  practice:
+                    type: boolean
+                  mail:
+                    type: boolean
+                  retention:
+                    type: object
+                    properties:
+                      days:
+                        type: number
+                      bytes:
+                        type: number
+                    required:
+                      - days
+                      - bytes
+                    additionalProperties: false
+                required:
+                  - name
+                  - version
+                  - demo
+                  - practice
+                  - mail
+                  - retention
+                additionalProperties: false
+  /auth/register:
+    post:
+      summary: Start an account and send its code
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                password:
+                  type: string
+                  maxLength: 256
+                displayName:
+                  type: string
+              required:
+                - contact
+                - password
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  attempt:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  delivery:
+                    type: string
+                    enum:
+                      - mail
+                      - sms
+                      - console
+                  invitedOnly:
+                    type: boolean
+                required:
+                  - attempt
+                  - delivery
+                  - invitedOnly
+                additionalProperties: false
+  /auth/resend:
+    post:
+      summary: Replace a code with a new one
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                attempt:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+              required:
+                - contact
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  attempt:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  delivery:
+                    type: string
+                    enum:
+                      - mail
+                      - sms
+                      - console
+                  invitedOnly:
+                    type: boolean
+                required:
+                  - attempt
+                  - delivery
+                  - invitedOnly
+                additionalProperties: false
+  /auth/verify:
+    post:
+      summary: Confirm a new account and sign in
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 32
+                  pattern: ^\d{6}$
+                attempt:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+                deviceLabel:
+                  type: string
+                  maxLength: 100
+              required:
+                - contact
+                - code
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                required:
+                  - token
+                additionalProperties: false
+  /auth/login:
+    post:
+      summary: Sign in
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                deviceLabel:
+                  type: string
+                  maxLength: 100
+              required:
+                - contact
+                - password
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                required:
+                  - token
+                additionalProperties: false
+  /auth/forgot:
+    post:
+      summary: Send a code for setting a new password
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+              required:
+                - contact
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  attempt:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  delivery:
+                    type: string
+                    enum:
+                      - mail
+                      - sms
+                      - console
+                  invitedOnly:
+                    type: boolean
+                required:
+                  - attempt
+                  - delivery
+                  - invitedOnly
+                additionalProperties: false
+  /auth/reset:
+    post:
+      summary: Set a new password with a code, ending every session
+      tags:
+        - auth
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 32
+                  pattern: ^\d{6}$
+                attempt:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+                deviceLabel:
+                  type: string
+                  maxLength: 100
+                newPassword:
+                  type: string
+                  maxLength: 256
+              required:
+                - contact
+                - code
+                - newPassword
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                required:
+                  - token
+                additionalProperties: false
+  /auth/logout:
+    post:
+      summary: Sign out
+      tags:
+        - auth
+      description: For anyone who is signed in.
+      security: &a2
+        - session: []
+      responses:
+        '200':
+          description: Default Response
+  /auth/password:
+    post:
+      summary: Change the password, ending the other sessions
+      tags:
+        - auth
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                currentPassword:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                newPassword:
+                  type: string
+                  maxLength: 256
+              required:
+                - currentPassword
+                - newPassword
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /sessions:
+    get:
+      summary: Where the account is signed in
+      tags:
+        - sessions
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    userId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    deviceLabel:
+                      type: string
+                    lastSeen:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    current:
+                      type: boolean
+                  required:
+                    - id
+                    - userId
+                    - deviceLabel
+                    - lastSeen
+                    - current
+                  additionalProperties: false
+  /sessions/{id}:
+    delete:
+      summary: Sign one session out
+      tags:
+        - sessions
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /account:
+    get:
+      summary: The signed-in user
+      tags:
+        - account
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  phone:
+                    type:
+                      - string
+                      - 'null'
+                  email:
+                    type:
+                      - string
+                      - 'null'
+                  displayName:
+                    type: string
+                  emailAlerts:
+                    type: boolean
+                  createdAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - id
+                  - phone
+                  - email
+                  - displayName
+                  - emailAlerts
+                  - createdAt
+                additionalProperties: false
+    patch:
+      summary: Change the display name or alerts by e-mail
+      tags:
+        - account
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                displayName:
+                  type: string
+                emailAlerts:
+                  type: boolean
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  phone:
+                    type:
+                      - string
+                      - 'null'
+                  email:
+                    type:
+                      - string
+                      - 'null'
+                  displayName:
+                    type: string
+                  emailAlerts:
+                    type: boolean
+                  createdAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - id
+                  - phone
+                  - email
+                  - displayName
+                  - emailAlerts
+                  - createdAt
+                additionalProperties: false
+    delete:
+      summary: Delete the account, its cameras and its clips
+      tags:
+        - account
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+              required:
+                - password
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /diagnostics:
+    post:
+      summary: Store a crash report
+      tags:
+        - diagnostics
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                deviceId:
+                  type: string
+                  maxLength: 100
+                platform:
+                  type: string
+                  maxLength: 100
+                message:
+                  type: string
+                  maxLength: 2000
+                stack:
+                  type: string
+                  maxLength: 16000
+              required:
+                - deviceId
+                - platform
+                - message
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /pairings:
+    post:
+      summary: Start adding a camera
+      tags:
+        - pairings
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '201':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                    pattern: ^[0-9a-f]{16}$
+                  key:
+                    type: string
+                    pattern: ^[0-9a-f]{64}$
+                  expiresAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - token
+                  - key
+                  - expiresAt
+                additionalProperties: false
+  /pairings/{token}:
+    get:
+      summary: The cameras that have reported this token
+      tags:
+        - pairings
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: token
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  cameras:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        serial:
+                          type: string
+                        model:
+                          type: string
+                      required:
+                        - serial
+                        - model
+                      additionalProperties: false
+                required:
+                  - cameras
+                additionalProperties: false
+    delete:
+      summary: End a pairing; cameras that were not bound return to their former network
+      tags:
+        - pairings
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: token
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/nearby:
+    get:
+      summary: Connected cameras that nobody has added
+      tags:
+        - cameras
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    serial:
+                      type: string
+                    model:
+                      type: string
+                  required:
+                    - serial
+                    - model
+                  additionalProperties: false
+  /cameras/bind:
+    post:
+      summary: Add a camera, or approve new Wi-Fi for an owned one
+      tags:
+        - cameras
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                serial:
+                  type: string
+                  pattern: ^[A-Z0-9-]{4,32}$
+                token:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                timeZone:
+                  type: string
+                  maxLength: 64
+              required:
+                - serial
+                - token
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        type: boolean
+                      speaker:
+                        type: boolean
+                      wifi:
+                        type: boolean
+                      light:
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+        '201':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        type: boolean
+                      speaker:
+                        type: boolean
+                      wifi:
+                        type: boolean
+                      light:
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+  /cameras/{id}/snapshot:
+    get:
+      summary: The picture now, as a JPEG
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: &a3
+        - session: []
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /snapshots/{grant}/snapshot.jpg:
+    get:
+      summary: The picture now, as a JPEG
+      tags:
+        - snapshots
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: &a6 []
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/snapshot-url:
+    get:
+      summary: A URL for the snapshot that needs no header
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                required:
+                  - url
+                additionalProperties: false
+  /cameras:
+    get:
+      summary: The caller's cameras, own and shared, in their order
+      tags:
+        - cameras
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    serial:
+                      type: string
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerName:
+                      type: string
+                    shared:
+                      type: boolean
+                    name:
+                      type: string
+                    groupId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    timeZone:
+                      type: string
+                    model:
+                      type: string
+                    firmwareVersion:
+                      type: string
+                    capabilities:
+                      type: object
+                      properties:
+                        microphone:
+                          type: boolean
+                        speaker:
+                          type: boolean
+                        wifi:
+                          type: boolean
+                        light:
+                          type: boolean
+                      required:
+                        - microphone
+                        - speaker
+                        - wifi
+                        - light
+                      additionalProperties: false
+                    online:
+                      type: boolean
+                    video:
+                      type: boolean
+                    lastSeen:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    status:
+                      type: string
+                      enum:
+                        - pairing
+                        - online
+                        - offline
+                        - updating
+                        - unbound
+                    latestEvent:
+                      anyOf:
+                        - type: object
+                          properties:
+                            id:
+                              type: string
+                              pattern: ^[\w-]{1,64}$
+                            type:
+                              type: string
+                              enum:
+                                - motion
+                                - human
+                                - sound
+                            startedAt:
+                              type: string
+                              format: date-time
+                              pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                            thumbnailUrl:
+                              type:
+                                - string
+                                - 'null'
+                          required:
+                            - id
+                            - type
+                            - startedAt
+                            - thumbnailUrl
+                          additionalProperties: false
+                        - type: 'null'
+                    unseenAlerts:
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
+                  required:
+                    - id
+                    - serial
+                    - ownerId
+                    - ownerName
+                    - shared
+                    - name
+                    - groupId
+                    - timeZone
+                    - model
+                    - firmwareVersion
+                    - capabilities
+                    - online
+                    - video
+                    - lastSeen
+                    - status
+                    - latestEvent
+                    - unseenAlerts
+                  additionalProperties: false
+  /cameras/{id}:
+    get:
+      summary: One camera
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        type: boolean
+                      speaker:
+                        type: boolean
+                      wifi:
+                        type: boolean
+                      light:
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+    patch:
+      summary:
+        Rename a camera or set its time zone (owner), or file it in one of the
+        caller's groups
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                groupId:
+                  anyOf:
+                    - type: string
+                      pattern: ^[\w-]{1,64}$
+                    - type: 'null'
+                timeZone:
+                  type: string
+                  maxLength: 64
+              additionalProperties: false
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        type: boolean
+                      speaker:
+                        type: boolean
+                      wifi:
+                        type: boolean
+                      light:
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+    delete:
+      summary: Unbind a camera
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: keepEvents
+          required: true
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      security: &a4
+        - session: []
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/factory-reset:
+    post:
+      summary: Unbind a camera and make it forget its network
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: keepEvents
+          required: true
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      security: *a4
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/restart:
+    post:
+      summary: Restart a camera
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/settings:
+    get:
+      summary: A camera's settings
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  rotation:
+                    type: number
+                    enum:
+                      - 0
+                      - 180
+                  nightVision:
+                    type: string
+                    enum:
+                      - auto
+                      - on
+                      - off
+                  volume:
+                    type: integer
+                    minimum: 0
+                    maximum: 100
+                  indicatorLight:
+                    type: boolean
+                required:
+                  - cameraId
+                  - rotation
+                  - nightVision
+                  - volume
+                  - indicatorLight
+                additionalProperties: false
+    patch:
+      summary: Change settings; an offline camera takes them when it returns
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                cameraId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+                rotation:
+                  type: number
+                  enum:
+                    - 0
+                    - 180
+                nightVision:
+                  type: string
+                  enum:
+                    - auto
+                    - on
+                    - off
+                volume:
+                  type: integer
+                  minimum: 0
+                  maximum: 100
+                indicatorLight:
+                  type: boolean
+              additionalProperties: false
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  rotation:
+                    type: number
+                    enum:
+                      - 0
+                      - 180
+                  nightVision:
+                    type: string
+                    enum:
+                      - auto
+                      - on
+                      - off
+                  volume:
+                    type: integer
+                    minimum: 0
+                    maximum: 100
+                  indicatorLight:
+                    type: boolean
+                required:
+                  - cameraId
+                  - rotation
+                  - nightVision
+                  - volume
+                  - indicatorLight
+                additionalProperties: false
+  /cameras/{id}/detection:
+    get:
+      summary: What a camera detects, and the caller's push switch
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  motion:
+                    type: boolean
+                  human:
+                    type: boolean
+                  sound:
+                    type: boolean
+                  sensitivity:
+                    type: string
+                    enum:
+                      - low
+                      - medium
+                      - high
+                  zones:
+                    maxItems: 4
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        x:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        y:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        w:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        h:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                      required:
+                        - x
+                        - y
+                        - w
+                        - h
+                      additionalProperties: false
+                  schedule:
+                    type: object
+                    properties:
+                      mode:
+                        type: string
+                        enum:
+                          - always
+                          - custom
+                      ranges:
+                        maxItems: 50
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            weekday:
+                              type: integer
+                              minimum: 0
+                              maximum: 6
+                            start:
+                              type: string
+                              pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                            end:
+                              type: string
+                              pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                          required:
+                            - weekday
+                            - start
+                            - end
+                          additionalProperties: false
+                    required:
+                      - mode
+                      - ranges
+                    additionalProperties: false
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  pushEnabled:
+                    type: boolean
+                required:
+                  - motion
+                  - human
+                  - sound
+                  - sensitivity
+                  - zones
+                  - schedule
+                  - cameraId
+                  - pushEnabled
+                additionalProperties: false
+    patch:
+      summary: Change detection; a family member may change only pushEnabled
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                motion:
+                  type: boolean
+                human:
+                  type: boolean
+                sound:
+                  type: boolean
+                sensitivity:
+                  type: string
+                  enum:
+                    - low
+                    - medium
+                    - high
+                zones:
+                  maxItems: 4
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      x:
+                        type: number
+                        minimum: 0
+                        maximum: 1
+                      y:
+                        type: number
+                        minimum: 0
+                        maximum: 1
+                      w:
+                        type: number
+                        minimum: 0
+                        maximum: 1
+                      h:
+                        type: number
+                        minimum: 0
+                        maximum: 1
+                    required:
+                      - x
+                      - y
+                      - w
+                      - h
+                schedule:
+                  type: object
+                  properties:
+                    mode:
+                      type: string
+                      enum:
+                        - always
+                        - custom
+                    ranges:
+                      maxItems: 50
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          weekday:
+                            type: integer
+                            minimum: 0
+                            maximum: 6
+                          start:
+                            type: string
+                            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                          end:
+                            type: string
+                            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                        required:
+                          - weekday
+                          - start
+                          - end
+                  required:
+                    - mode
+                    - ranges
+                cameraId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+                pushEnabled:
+                  type: boolean
+              additionalProperties: false
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  motion:
+                    type: boolean
+                  human:
+                    type: boolean
+                  sound:
+                    type: boolean
+                  sensitivity:
+                    type: string
+                    enum:
+                      - low
+                      - medium
+                      - high
+                  zones:
+                    maxItems: 4
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        x:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        y:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        w:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                        h:
+                          type: number
+                          minimum: 0
+                          maximum: 1
+                      required:
+                        - x
+                        - y
+                        - w
+                        - h
+                      additionalProperties: false
+                  schedule:
+                    type: object
+                    properties:
+                      mode:
+                        type: string
+                        enum:
+                          - always
+                          - custom
+                      ranges:
+                        maxItems: 50
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            weekday:
+                              type: integer
+                              minimum: 0
+                              maximum: 6
+                            start:
+                              type: string
+                              pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                            end:
+                              type: string
+                              pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                          required:
+                            - weekday
+                            - start
+                            - end
+                          additionalProperties: false
+                    required:
+                      - mode
+                      - ranges
+                    additionalProperties: false
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  pushEnabled:
+                    type: boolean
+                required:
+                  - motion
+                  - human
+                  - sound
+                  - sensitivity
+                  - zones
+                  - schedule
+                  - cameraId
+                  - pushEnabled
+                additionalProperties: false
+  /cameras/{id}/firmware:
+    get:
+      summary: A camera's version, and its update if there is one
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  version:
+                    type: string
+                  job:
+                    anyOf:
+                      - type: object
+                        properties:
+                          cameraId:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          targetVersion:
+                            type: string
+                          state:
+                            type: string
+                            enum:
+                              - available
+                              - downloading
+                              - installing
+                              - done
+                              - failed
+                          progress:
+                            type: integer
+                            minimum: 0
+                            maximum: 100
+                          reason:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - cameraId
+                          - targetVersion
+                          - state
+                          - progress
+                          - reason
+                        additionalProperties: false
+                      - type: 'null'
+                required:
+                  - version
+                  - job
+                additionalProperties: false
+    post:
+      summary: Update an online camera, or try again
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  targetVersion:
+                    type: string
+                  state:
+                    type: string
+                    enum:
+                      - available
+                      - downloading
+                      - installing
+                      - done
+                      - failed
+                  progress:
+                    type: integer
+                    minimum: 0
+                    maximum: 100
+                  reason:
+                    type:
+                      - string
+                      - 'null'
+                required:
+                  - cameraId
+                  - targetVersion
+                  - state
+                  - progress
+                  - reason
+                additionalProperties: false
+  /agent/firmware:
+    get:
+      summary: The archive of this camera's running update
+      tags:
+        - agent
+      description: For camera agents.
+      security: &a5
+        - camera: []
+      responses:
+        '200':
+          description: Default Response
+  /practice:
+    get:
+      summary: The practice camera that waits to be added
+      tags:
+        - practice
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  serial:
+                    type: string
+                  setupCode:
+                    type: string
+                required:
+                  - serial
+                  - setupCode
+                additionalProperties: false
+  /practice/picture:
+    post:
+      summary: Show a picture to the practice camera that waits
+      tags:
+        - practice
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /practice/sound:
+    post:
+      summary: Play a sound to the practice camera that waits
+      tags:
+        - practice
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /groups:
+    get:
+      summary: The caller's groups, in their order
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    name:
+                      type: string
+                    icon:
+                      type: string
+                    cameraIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                    snoozedUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                  required:
+                    - id
+                    - ownerId
+                    - name
+                    - icon
+                    - cameraIds
+                    - snoozedUntil
+                  additionalProperties: false
+    post:
+      summary: Create a group, or put a deleted one back
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                name:
+                  type: string
+                icon:
+                  type: string
+                  enum:
+                    - folder
+                    - house
+                    - door
+                    - sofa
+                    - kitchen
+                    - bed
+                    - baby
+                    - garden
+                    - car
+                    - garage
+                    - office
+                    - pets
+                    - gate
+                    - shop
+                    - farm
+                    - building
+                cameraIds:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                snoozedUntil:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
+                position:
+                  type: integer
+                  minimum: 0
+                  maximum: 9007199254740991
+              required:
+                - name
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  name:
+                    type: string
+                  icon:
+                    type: string
+                  cameraIds:
+                    type: array
+                    items:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                  snoozedUntil:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                required:
+                  - id
+                  - ownerId
+                  - name
+                  - icon
+                  - cameraIds
+                  - snoozedUntil
+                additionalProperties: false
+  /groups/{id}:
+    patch:
+      summary: Change a group's name, icon, members or snooze
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                icon:
+                  type: string
+                  enum:
+                    - folder
+                    - house
+                    - door
+                    - sofa
+                    - kitchen
+                    - bed
+                    - baby
+                    - garden
+                    - car
+                    - garage
+                    - office
+                    - pets
+                    - gate
+                    - shop
+                    - farm
+                    - building
+                cameraIds:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                snoozedUntil:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
+              additionalProperties: false
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  name:
+                    type: string
+                  icon:
+                    type: string
+                  cameraIds:
+                    type: array
+                    items:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                  snoozedUntil:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                required:
+                  - id
+                  - ownerId
+                  - name
+                  - icon
+                  - cameraIds
+                  - snoozedUntil
+                additionalProperties: false
+    delete:
+      summary: Delete a group; its cameras move to no group
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /groups/order:
+    put:
+      summary: Order the named groups among themselves
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                groupIds:
+                  maxItems: 100
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+              required:
+                - groupIds
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    name:
+                      type: string
+                    icon:
+                      type: string
+                    cameraIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                    snoozedUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                  required:
+                    - id
+                    - ownerId
+                    - name
+                    - icon
+                    - cameraIds
+                    - snoozedUntil
+                  additionalProperties: false
+  /cameras/order:
+    put:
+      summary: Order the named cameras among themselves
+      tags:
+        - cameras
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                cameraIds:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+              required:
+                - cameraIds
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    name:
+                      type: string
+                    icon:
+                      type: string
+                    cameraIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                    snoozedUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                  required:
+                    - id
+                    - ownerId
+                    - name
+                    - icon
+                    - cameraIds
+                    - snoozedUntil
+                  additionalProperties: false
+  /cameras/move:
+    post:
+      summary: Move cameras to a group, or to none; all of them or none
+      tags:
+        - cameras
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                cameraIds:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                groupId:
+                  anyOf:
+                    - type: string
+                      pattern: ^[\w-]{1,64}$
+                    - type: 'null'
+              required:
+                - cameraIds
+                - groupId
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    name:
+                      type: string
+                    icon:
+                      type: string
+                    cameraIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                    snoozedUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                  required:
+                    - id
+                    - ownerId
+                    - name
+                    - icon
+                    - cameraIds
+                    - snoozedUntil
+                  additionalProperties: false
+  /groups/{id}/detection:
+    put:
+      summary: Turn detection on or off for the caller's own cameras in a group
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                enabled:
+                  type: boolean
+              required:
+                - enabled
+              additionalProperties: false
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    result:
+                      type: string
+                      enum:
+                        - applied
+                        - waiting
+                        - not-owner
+                        - updating
+                  required:
+                    - cameraId
+                    - result
+                  additionalProperties: false
+  /shares:
+    get:
+      summary: The shares of all the caller's own cameras
+      tags:
+        - shares
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    inviteeContact:
+                      type: string
+                    inviteeId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    status:
+                      type: string
+                      enum:
+                        - pending
+                        - accepted
+                        - declined
+                        - revoked
+                    createdAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    groupId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                  required:
+                    - id
+                    - cameraId
+                    - ownerId
+                    - inviteeContact
+                    - inviteeId
+                    - status
+                    - createdAt
+                    - groupId
+                  additionalProperties: false
+  /cameras/{id}/shares:
+    get:
+      summary: A camera's shares
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    inviteeContact:
+                      type: string
+                    inviteeId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    status:
+                      type: string
+                      enum:
+                        - pending
+                        - accepted
+                        - declined
+                        - revoked
+                    createdAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    groupId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                  required:
+                    - id
+                    - cameraId
+                    - ownerId
+                    - inviteeContact
+                    - inviteeId
+                    - status
+                    - createdAt
+                    - groupId
+                  additionalProperties: false
+    post:
+      summary: Invite someone, with or without an account, to a camera
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                inviteeContact:
+                  type: string
+                  maxLength: 254
+              required:
+                - inviteeContact
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  inviteeContact:
+                    type: string
+                  inviteeId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  status:
+                    type: string
+                    enum:
+                      - pending
+                      - accepted
+                      - declined
+                      - revoked
+                  createdAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                required:
+                  - id
+                  - cameraId
+                  - ownerId
+                  - inviteeContact
+                  - inviteeId
+                  - status
+                  - createdAt
+                  - groupId
+                additionalProperties: false
+  /groups/{id}/shares:
+    post:
+      summary: Invite someone to the caller's own cameras in a group
+      tags:
+        - groups
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                inviteeContact:
+                  type: string
+                  maxLength: 254
+                cameraIds:
+                  minItems: 1
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+              required:
+                - inviteeContact
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    inviteeContact:
+                      type: string
+                    inviteeId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    status:
+                      type: string
+                      enum:
+                        - pending
+                        - accepted
+                        - declined
+                        - revoked
+                    createdAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    groupId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                  required:
+                    - id
+                    - cameraId
+                    - ownerId
+                    - inviteeContact
+                    - inviteeId
+                    - status
+                    - createdAt
+                    - groupId
+                  additionalProperties: false
+  /shares/{id}:
+    delete:
+      summary: Revoke a share or an invitation
+      tags:
+        - shares
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/leave:
+    post:
+      summary: Give up a camera that is shared with the caller
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /invites:
+    get:
+      summary: The caller's open invitations
+      tags:
+        - invites
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    inviteeContact:
+                      type: string
+                    inviteeId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    status:
+                      type: string
+                      enum:
+                        - pending
+                        - accepted
+                        - declined
+                        - revoked
+                    createdAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    ownerName:
+                      type: string
+                    groupName:
+                      type:
+                        - string
+                        - 'null'
+                    cameras:
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          name:
+                            type: string
+                        required:
+                          - id
+                          - name
+                        additionalProperties: false
+                  required:
+                    - id
+                    - cameraId
+                    - ownerId
+                    - inviteeContact
+                    - inviteeId
+                    - status
+                    - createdAt
+                    - ownerName
+                    - groupName
+                    - cameras
+                  additionalProperties: false
+  /shares/{id}/accept:
+    post:
+      summary: 'Answer an invitation: accept all its cameras'
+      tags:
+        - shares
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  inviteeContact:
+                    type: string
+                  inviteeId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  status:
+                    type: string
+                    enum:
+                      - pending
+                      - accepted
+                      - declined
+                      - revoked
+                  createdAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - id
+                  - cameraId
+                  - ownerId
+                  - inviteeContact
+                  - inviteeId
+                  - status
+                  - createdAt
+                additionalProperties: false
+  /shares/{id}/decline:
+    post:
+      summary: 'Answer an invitation: decline all its cameras'
+      tags:
+        - shares
+      description: For anyone who is signed in.
+      security: *a2
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  inviteeContact:
+                    type: string
+                  inviteeId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  status:
+                    type: string
+                    enum:
+                      - pending
+                      - accepted
+                      - declined
+                      - revoked
+                  createdAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - id
+                  - cameraId
+                  - ownerId
+                  - inviteeContact
+                  - inviteeId
+                  - status
+                  - createdAt
+                additionalProperties: false
+  /agent/events/{id}:
+    put:
+      summary: Report an event, or its growth. A repeat changes nothing
+      tags:
+        - agent
+      description: For camera agents.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                cameraId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+                type:
+                  type: string
+                  enum:
+                    - motion
+                    - human
+                    - sound
+                startedAt:
+                  type: integer
+                  minimum: 0
+                  maximum: 9007199254740991
+                durationSec:
+                  type: integer
+                  minimum: 0
+                  maximum: 300
+                thumbnail:
+                  type: string
+                  maxLength: 273068
+                  format: byte
+                  pattern: ^$|^(?:[0-9a-zA-Z+/]{4})*(?:(?:[0-9a-zA-Z+/]{2}==)|(?:[0-9a-zA-Z+/]{3}=))?$
+                clipLost:
+                  default: false
+                  type: boolean
+              required:
+                - cameraId
+                - type
+                - startedAt
+                - durationSec
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: path
+          name: id
+          required: true
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  thumbnailWanted:
+                    type: boolean
+                  clipVersion:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - thumbnailWanted
+                  - clipVersion
+                additionalProperties: false
+  /events:
+    get:
+      summary:
+        Events, newest first, paged by a Link header. Without tz, day is in the
+        zone of cameraId, or else UTC
+      tags:
+        - events
+      description: For anyone who is signed in.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: query
+          name: cameraId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: query
+          name: groupId
+          required: false
+        - schema:
+            type: string
+            enum:
+              - motion
+              - human
+              - sound
+          in: query
+          name: type
+          required: false
+        - schema:
+            type: string
+            format: date
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+          in: query
+          name: day
+          required: false
+        - schema:
+            type: string
+            maxLength: 64
+          in: query
+          name: tz
+          required: false
+        - schema:
+            type: string
+            format: date-time
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+          in: query
+          name: until
+          required: false
+        - schema:
+            type: string
+            pattern: ^\d{1,15}\.[\w-]{1,64}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            default: 100
+            type: integer
+            minimum: 1
+            maximum: 500
+          in: query
+          name: limit
+          required: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraName:
+                      type: string
+                    type:
+                      type: string
+                      enum:
+                        - motion
+                        - human
+                        - sound
+                    startedAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    durationSec:
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
+                    thumbnailKey:
+                      type: string
+                    thumbnailUrl:
+                      type:
+                        - string
+                        - 'null'
+                    clipKey:
+                      type:
+                        - string
+                        - 'null'
+                    clipStatus:
+                      type: string
+                      enum:
+                        - uploading
+                        - ready
+                        - failed
+                  required:
+                    - id
+                    - cameraId
+                    - cameraName
+                    - type
+                    - startedAt
+                    - durationSec
+                    - thumbnailKey
+                    - thumbnailUrl
+                    - clipKey
+                    - clipStatus
+                  additionalProperties: false
+  /events/markers:
+    get:
+      summary: The newest 5000 events in brief, for a timeline
+      tags:
+        - events
+      description: For anyone who is signed in.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: query
+          name: cameraId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: query
+          name: groupId
+          required: false
+        - schema:
+            type: string
+            enum:
+              - motion
+              - human
+              - sound
+          in: query
+          name: type
+          required: false
+        - schema:
+            type: string
+            format: date
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+          in: query
+          name: day
+          required: false
+        - schema:
+            type: string
+            maxLength: 64
+          in: query
+          name: tz
+          required: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    type:
+                      type: string
+                      enum:
+                        - motion
+                        - human
+                        - sound
+                    startedAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    durationSec:
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
+                  required:
+                    - id
+                    - type
+                    - startedAt
+                    - durationSec
+                  additionalProperties: false
+  /thumbnails/{grant}:
+    get:
+      summary: An event's thumbnail, as JPEG
+      tags:
+        - thumbnails
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: *a6
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /clips/{grant}/clip.mp4:
+    get:
+      summary: A clip, as MP4 with byte ranges
+      tags:
+        - clips
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: download
+          required: false
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      security: *a6
+      responses:
+        '200':
+          description: Default Response
+  /events/{id}:
+    get:
+      summary: One event
+      tags:
+        - events
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraName:
+                    type: string
+                  type:
+                    type: string
+                    enum:
+                      - motion
+                      - human
+                      - sound
+                  startedAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  durationSec:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  thumbnailKey:
+                    type: string
+                  thumbnailUrl:
+                    type:
+                      - string
+                      - 'null'
+                  clipKey:
+                    type:
+                      - string
+                      - 'null'
+                  clipStatus:
+                    type: string
+                    enum:
+                      - uploading
+                      - ready
+                      - failed
+                required:
+                  - id
+                  - cameraId
+                  - cameraName
+                  - type
+                  - startedAt
+                  - durationSec
+                  - thumbnailKey
+                  - thumbnailUrl
+                  - clipKey
+                  - clipStatus
+                additionalProperties: false
+  /events/{id}/clip-url:
+    get:
+      summary: A URL of the event's clip, valid for 15 minutes; 409 until it is ready
+      tags:
+        - events
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                  downloadUrl:
+                    type: string
+                  fileName:
+                    type: string
+                  expiresAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - url
+                  - downloadUrl
+                  - fileName
+                  - expiresAt
+                additionalProperties: false
+  /cameras/{id}/events:
+    delete:
+      summary: Delete the kept events of an unbound camera
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /agent/events/{id}/clip:
+    put:
+      summary: Upload a version of an event's clip, as video/mp4
+      tags:
+        - agent
+      description: For camera agents.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+          in: query
+          name: version
+          required: true
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 300
+          in: query
+          name: durationSec
+          required: true
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: path
+          name: id
+          required: true
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  thumbnailWanted:
+                    type: boolean
+                  clipVersion:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - thumbnailWanted
+                  - clipVersion
+                additionalProperties: false
+  /events/seen:
+    post:
+      summary: "Clear the caller's unseen alerts: all, or those of a camera or group"
+      tags:
+        - events
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              anyOf:
+                - type: object
+                  properties:
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    groupId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                - type: 'null'
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/test-alert:
+    post:
+      summary:
+        Send a test notice to the caller's phones, and by e-mail if they get
+        alerts that way
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/stream:
+    get:
+      summary: The URL of a page that plays the camera live
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      parameters:
+        - schema:
+            default: HD
+            type: string
+            enum:
+              - SD
+              - HD
+          in: query
+          name: quality
+          required: false
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      security: *a3
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                required:
+                  - url
+                additionalProperties: false
+  /live/{grant}:
+    get:
+      summary: The live player
+      tags:
+        - live
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      parameters:
+        - schema:
+            default: HD
+            type: string
+            enum:
+              - SD
+              - HD
+          in: query
+          name: quality
+          required: false
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      security: *a6
+      responses:
+        '200':
+          description: Default Response
+  /live/{grant}/opening:
+    get:
+      summary: The frames since the last keyframe
+      tags:
+        - live
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      parameters:
+        - schema:
+            default: HD
+            type: string
+            enum:
+              - SD
+              - HD
+          in: query
+          name: quality
+          required: false
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      security: *a6
+      responses:
+        '200':
+          description: Default Response
+  /live/{grant}/socket:
+    get:
+      summary: A viewer's video, sound and talk
+      tags:
+        - live
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: *a6
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /agent/live:
+    get:
+      summary: A watched camera's upload
+      tags:
+        - agent
+      description: For camera agents.
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+  /player/listen:
+    get:
+      summary: The page that listens for a camera's reply during setup
+      tags:
+        - player
+      description: Open to anyone.
+      security: *a1
+      responses:
+        '200':
+          description: Default Response

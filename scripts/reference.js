@@ -1,0 +1,51 @@
+// The pages that are written from the code. `npm run docs` writes them; a test keeps them true.
+import { format, resolveConfig } from 'prettier'
+import { createProgram } from '../cli/program.js'
+import { startTestServer } from '../server/testing.js'
+
+const cell = (text) =>
+  text.replaceAll('|', '\\|').replace(/\S*(:\/\/|\{")\S*/g, '`$&`')
+
+function describeCommand(command) {
+  const rows = command.options.map(
+    ({ flags, envVar, description, defaultValue, mandatory }) => {
+      const note = mandatory
+        ? ' (required)'
+        : defaultValue === undefined
+          ? ''
+          : ` (default: ${defaultValue})`
+      return `| \`${flags}\` | \`${envVar}\` | ${cell(description + note)} |`
+    }
+  )
+  const sentence = (text) => `${text[0].toUpperCase()}${text.slice(1)}.`
+  const operands = command.registeredArguments.map(
+    (each) => `\`${each.name()}\` is ${each.description}.`
+  )
+  return [
+    `## smartcam ${[command.name(), ...command.registeredArguments.map((each) => each.name().toUpperCase())].join(' ')}`,
+    [sentence(command.description()), ...operands].join(' '),
+    ['| Option | Variable | Meaning |', '|-|-|-|', ...rows].join('\n')
+  ].join('\n\n')
+}
+
+const COMMANDS_INTRO = `# Commands
+
+Every option can be set by its variable instead, which also keeps a password off the command line. A switch's variable takes \`true\` or \`false\`; \`SMARTCAM_CAMERA\` takes one source a line. \`FFMPEG_PATH\` names an ffmpeg that is not on \`PATH\`.`
+
+/** A map from each page's path to its text. */
+export async function referencePages(t) {
+  const server = await startTestServer(t)
+  const pages = {
+    'docs/commands.md': [
+      COMMANDS_INTRO,
+      ...createProgram().commands.map(describeCommand)
+    ].join('\n\n'),
+    'docs/openapi.yaml': server.app.swagger({ yaml: true })
+  }
+  for (const [filepath, text] of Object.entries(pages))
+    pages[filepath] = await format(text, {
+      ...(await resolveConfig(filepath)),
+      filepath
+    })
+  return pages
+}
