@@ -17,7 +17,7 @@ export async function endBinding(
     .where('cameraId', '=', camera.id)
     .where('status', 'in', ['pending', 'accepted'])
     .execute()
-  await hooks.run('unbinding', { trx, camera, keepEvents })
+  await hooks.run('unbinding', { trx, camera, keepEvents, factoryReset })
 
   if (keepEvents) {
     for (const table of ['shares', 'placements', 'pushMutes'])

@@ -28,6 +28,18 @@ export default async function pairings(app) {
   const starts = createLimit({ most: 600, seconds: 3600, what: 'setups' })
   answerCameras(services)
 
+  // A camera that has yet to hear that it was approved must not keep the network after a reset.
+  services.hooks.on(
+    'unbinding',
+    ({ trx, camera, factoryReset }) =>
+      factoryReset &&
+      trx
+        .updateTable('pairingReports')
+        .set({ verdict: 'refused' })
+        .where('serial', '=', camera.serial)
+        .execute()
+  )
+
   app.post(
     '/pairings',
     route('user', 'Start adding a camera', { response: { 201: Pairing } }),

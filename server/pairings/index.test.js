@@ -136,3 +136,12 @@ test('a nearby camera takes its setup code however it is typed, and guesses are 
   })
   assert.deepEqual(await a.ok.get('/cameras/nearby'), [])
 })
+
+test('a factory reset takes back an approval that the camera has not heard yet', async (t) => {
+  const { a, device } = await scene(t)
+  const { bind, say } = await heard(a, device)
+  await a.ok.post(
+    `/cameras/${(await bind()).body.id}/factory-reset?keepEvents=false`
+  )
+  assert.deepEqual(await say('pair'), { verdict: 'refused' })
+})
