@@ -25,7 +25,8 @@ export async function startPipeline(parts) {
 
   function discard(entries) {
     if (entries.some((entry) => entry.open)) recorder.cut()
-    return Promise.all(entries.map(spool.remove))
+    const exported = entries.length > 0 && clipFiles.release()
+    return Promise.all([exported, ...entries.map(spool.remove)])
   }
 
   function follow(state) {

@@ -128,6 +128,19 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.equal(ids(link.reports.slice(before).filter(pictureOf)).size, 2)
   })
 
+  test('a server whose database has no room is asked again later, and nothing is lost', async (t) => {
+    const refused = new Set()
+    const refuse = (_id, version) =>
+      !refused.has(version) && refused.add(version) && 507
+    const { link, see, folder } = await startScripted(t, {
+      link: scriptedLink({ refuse })
+    })
+    see('motion', 100)
+    await until(() => link.clips.length)
+    await emptied(folder)
+    assert.equal(refused.size, 2)
+  })
+
   test('a clip that is always refused holds up no other', async (t) => {
     let refused
     const refuse = (id, version) => version && (refused ??= id) === id && 413

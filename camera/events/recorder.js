@@ -5,7 +5,7 @@ import { Cutter } from './cutter.js'
 const TICK_MS = 250
 const TICKS_PER_SAVE = 4
 /** The longest that an alert waits for its picture. */
-const THUMBNAIL_MS = 500
+const THUMBNAIL_MS = 1500
 
 /** Turns detections into entries of the spool, and calls `onChange` when one has news. */
 export function startRecorder({ media, spool, eventTime, onChange, log }) {

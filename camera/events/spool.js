@@ -6,7 +6,7 @@ import { Entry } from './entry.js'
 export const SPOOL_LIMITS = {
   bytes: 2 * 2 ** 30,
   events: 1000,
-  /** Left free on the disk, which a server may share. */
+  /** Left free on the disk, which a server may share; a tenth of a smaller one. */
   freeBytes: 128 * 2 ** 20
 }
 
@@ -52,12 +52,10 @@ export async function openSpool({
       log.warn('Too many events wait for the server; dropping an old one')
       await remove(leastValued(entries))
     }
-    const { bsize, bavail } = await statfs(folder)
+    const { bsize, blocks, bavail } = await statfs(folder)
     const used = entries.reduce((sum, entry) => sum + entry.videoBytes, 0)
-    let excess = Math.max(
-      used - limits.bytes,
-      limits.freeBytes - bsize * bavail
-    )
+    const reserve = Math.min(limits.freeBytes, (bsize * blocks) / 10)
+    let excess = Math.max(used - limits.bytes, reserve - bsize * bavail)
     while (excess > 0) {
       const entry = leastValued(entries.filter((each) => each.videoBytes))
       if (!entry) break

@@ -1,13 +1,14 @@
 import { Readable } from 'node:stream'
-import { EventReceipt, MOST_CLIP_BYTES } from '#protocol'
+import { setTimeout as delay } from 'node:timers/promises'
+import { MOST_CLIP_BYTES } from '#protocol'
+import { createCalls } from './calls.js'
 import { createLane, ServerAway } from './lane.js'
 
 const REPORT_MS = 30_000
 const CLIP_MS = 3_600_000
 const EXPORT_TRIES = 4
 const READ_BYTES = 2 ** 18
-const GONE = 410
-const NO_ROOM = 507
+const STOP_WAIT_MS = 2000
 
 const seconds = ({ durationMs }) => Math.round(durationMs / 1000)
 const news = ({ facts, clipLost }) =>
@@ -32,40 +33,12 @@ async function* contents({ file, size }) {
  * of their own, so they never wait behind a clip or for a store that is down.
  */
 export function startUploader({ link, spool, eventTime, clipFiles, log }) {
-  const requests = new Set()
-  let stopped = false
+  const calls = createCalls(link)
 
-  async function send(path, { limitMs, ...request }) {
-    const control = new AbortController()
-    const timer = setTimeout(() => control.abort(), limitMs)
-    requests.add(control)
-    try {
-      if (stopped) throw new Error('the camera is stopping')
-      const { signal } = control
-      const response = await link.http('PUT', path, { ...request, signal })
-      if (response.status === 200)
-        return { status: 200, answer: await response.json() }
-      response.body.resume()
-      return { status: response.status }
-    } catch (error) {
-      throw new ServerAway(error.message)
-    } finally {
-      clearTimeout(timer)
-      requests.delete(control)
-    }
-  }
-
-  /** The receipt, or null when the server wants no more of this. */
   async function put(entry, path, request) {
-    const { status, answer } = await send(
-      `/agent/events/${entry.id}${path}`,
-      request
-    )
-    if (status === 200) return EventReceipt.parse(answer)
-    if (status === GONE) await spool.remove(entry)
-    if (status === GONE || status === NO_ROOM) return null
-    const Failure = status === 429 || status > 500 ? ServerAway : Error
-    throw new Failure(`the server answered with status ${status}`)
+    const receipt = await calls.put(entry.id + path, request)
+    if (!receipt) await spool.remove(entry)
+    return receipt
   }
 
   async function report(entry, withPicture) {
@@ -93,6 +66,8 @@ export function startUploader({ link, spool, eventTime, clipFiles, log }) {
       if (clip.size <= MOST_CLIP_BYTES) return clip
       throw new Error('it is larger than the server takes')
     } catch (error) {
+      // The recording is sound, and room may be made.
+      if (/no space left/i.test(error.message)) throw error
       entry.sent.exportTries = (entry.sent.exportTries ?? 0) + 1
       if (entry.sent.exportTries < EXPORT_TRIES) throw error
       log.error(`Giving up a clip: ${error.message}`)
@@ -147,10 +122,12 @@ export function startUploader({ link, spool, eventTime, clipFiles, log }) {
   return {
     wake,
     async stop() {
-      stopped = true
-      for (const control of requests) control.abort()
-      await Promise.all(lanes.map((each) => each.stop()))
-      await clipFiles.release()
+      calls.stop()
+      const idle = Promise.all(lanes.map((each) => each.stop())).then(
+        clipFiles.release
+      )
+      // A long clip that is being encoded is made again at the next start.
+      await Promise.race([idle, delay(STOP_WAIT_MS, null, { ref: false })])
     }
   }
 }

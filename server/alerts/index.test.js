@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { Alert, Notice } from '#protocol'
 import { addEvent, reportEvent } from '../events/testing.js'
 import { startHousehold } from '../groups/testing.js'
-import { startTestServer, until } from '../testing.js'
+import { REPORT, startTestServer, until } from '../testing.js'
 
 const catchUp = (phone, until = null) =>
   phone.timeout(30_000).emitWithAck('seen-alerts', { until })
@@ -175,12 +175,9 @@ test('a camera that stays offline raises one notice for each outage, restarts in
 
   gone.device.socket.close()
   await until(() => names(phone).length === 1)
+  const changes = phone.received('changed').length
   await gone.device.connect()
-  await until(
-    async () =>
-      Date.parse((await owner.ok.get(`/cameras/${gone.id}`)).lastSeen) >
-      Date.parse(phone.received('notice')[0].alertedAt)
-  )
+  await until(() => phone.received('changed').length > changes)
   gone.device.socket.close()
   await until(() => names(phone).length === 2)
 
@@ -194,4 +191,14 @@ test('a camera that stays offline raises one notice for each outage, restarts in
     'Gone offline',
     `${witness.name} offline`
   ])
+})
+
+test('a connected camera whose source has died counts as offline', async (t) => {
+  const server = await startTestServer(t, { offlineNoticeMs: 200 })
+  const owner = await server.user()
+  const camera = await server.camera(owner)
+  const phone = await owner.connect()
+  camera.device.socket.emit('report', { ...REPORT, video: false })
+  const notice = await until(() => phone.received('notice')[0])
+  assert.deepEqual([notice.kind, notice.cameraId], ['offline', camera.id])
 })

@@ -2,7 +2,10 @@ import { listenersOf } from './raising.js'
 
 const OFFLINE_MS = 120_000
 
-/** Tells a camera's viewers when it has been offline for two minutes, once for each outage. */
+/**
+ * Tells a camera's viewers when it has been offline for two minutes, once for each outage.
+ * An agent whose source is dead counts as offline: that is how an unplugged IP camera looks.
+ */
 export function watchOffline(app, notify) {
   const { services } = app
   const { db, hooks, links, config, log } = services
@@ -16,7 +19,7 @@ export function watchOffline(app, notify) {
       .select(['id', 'lastSeen'])
       .where('boundSerial', '=', serial)
       .executeTakeFirst()
-    if (!camera || links.reportOf(serial)) return
+    if (!camera) return
     const snoozers = await services.groups.snoozedUserIds(camera.id)
     const userIds = (await listenersOf(db, camera.id)).filter(
       (userId) => !snoozers.includes(userId)
@@ -28,31 +31,27 @@ export function watchOffline(app, notify) {
     })
   }
 
-  function forget({ serial }) {
-    clearTimeout(timers.get(serial))
-    timers.delete(serial)
-  }
-
-  function expect({ serial }) {
-    forget({ serial })
-    const overdue = () =>
-      report(serial).catch((error) =>
-        log.warn(`Could not report an offline camera: ${error.message}`)
+  function review({ serial }) {
+    if (links.reportOf(serial)?.video) {
+      clearTimeout(timers.get(serial))
+      timers.delete(serial)
+    } else if (!timers.has(serial)) {
+      const overdue = () =>
+        report(serial).catch((error) =>
+          log.warn(`Could not report an offline camera: ${error.message}`)
+        )
+      timers.set(
+        serial,
+        setTimeout(overdue, config.offlineNoticeMs ?? OFFLINE_MS).unref()
       )
-    timers.set(
-      serial,
-      setTimeout(overdue, config.offlineNoticeMs ?? OFFLINE_MS)
-    )
+    }
   }
 
-  hooks.on('camera-offline', expect)
-  hooks.on(
-    'camera-online',
-    ({ serial }) => links.reportOf(serial) && forget({ serial })
-  )
+  for (const change of ['online', 'report', 'offline'])
+    hooks.on(`camera-${change}`, review)
   // Cameras get the same two minutes to find a server that has just started.
   app.addHook('onReady', async () =>
-    (await bound.select('cameras.serial').execute()).forEach(expect)
+    (await bound.select('cameras.serial').execute()).forEach(review)
   )
   app.addHook('onClose', async () => timers.forEach(clearTimeout))
 }

@@ -1,6 +1,6 @@
 import { addChore } from '../chores.js'
 import { DEFAULTS } from '../config.js'
-import { StoreFull } from './errors.js'
+import { ObjectMissing, StoreFull } from './errors.js'
 import { createObjects } from './objects.js'
 import { createRetention } from './retention.js'
 import { storeFor } from './stores.js'
@@ -8,7 +8,7 @@ import { storeFor } from './stores.js'
 /** Offers `services.storage`, and keeps what it holds within the retention limits. */
 export default async function storage(app) {
   const { services } = app
-  const { config, db, hooks, phones } = services
+  const { config, db, hooks, phones, log } = services
   const store = storeFor(config)
   const objects = createObjects(services, store)
 
@@ -39,6 +39,17 @@ export default async function storage(app) {
     }
   )
   hooks.on('unbound', () => void erase())
+
+  // A wrong bucket or key should show at the start, not at the first event.
+  if (config.s3)
+    store.read('never-stored').then(
+      (stream) => stream.destroy(),
+      (error) =>
+        error instanceof ObjectMissing ||
+        log.warn(
+          `${error.message}. Clips wait on the cameras until the store works; check its address, bucket and keys.`
+        )
+    )
 
   services.storage = {
     retention: limits,

@@ -57,6 +57,11 @@ export function createObjects({ db, vault }, store) {
           sealedSize(size)
         )
         return await use(name)
+      } catch (error) {
+        // Cameras retry every few seconds, so a long outage would pile up names to erase.
+        if (error.untouched)
+          await db.deleteFrom('objects').where('name', '=', name).execute()
+        throw error
       } finally {
         arriving.delete(name)
       }

@@ -4,6 +4,8 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { buffer } from 'node:stream/consumers'
 import { test } from 'node:test'
+import { recordingLog } from '../../camera/testing/index.js'
+import { freePort } from '../../tests/support/processes.js'
 import {
   addEvent,
   clipOf,
@@ -83,4 +85,18 @@ test('clips from before a move to S3 still play, and new ones go to the bucket',
   assert.equal(String(await clipOf(owner, old)), 'on disk')
   await addEvent(camera, { clip: Buffer.from('in the bucket') })
   assert.equal(bucket.objects.size, 2)
+})
+
+test('a store that cannot be reached is reported at the start, and retries leave nothing to erase', async (t) => {
+  const log = recordingLog()
+  const server = await startTestServer(t, {
+    s3: `http://key:hush@127.0.0.1:${await freePort()}/clips`,
+    log
+  })
+  await until(() => /ECONNREFUSED.*Clips wait/.test(log.text))
+  const camera = await server.camera(await server.user())
+  const id = await addEvent(camera)
+  assert.equal((await uploadClip(camera, id, Buffer.from('clip'))).status, 503)
+  assert.deepEqual(await storedObjects(server), [])
+  assert.doesNotMatch(log.text, /hush/)
 })

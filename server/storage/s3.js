@@ -7,13 +7,19 @@ import { UserError } from '#protocol'
 import { ObjectMissing, StoreDown, StoreFull } from './errors.js'
 
 const SILENCE_MS = 15_000
+const UNREACHED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/
 const FULL = /Quota|StorageFull|InsufficientStorage/i
 
 function parseAddress(address) {
   try {
     const url = new URL(address)
     const folder = url.pathname.replace(/\/+$/, '')
-    if (/^https?:$/.test(url.protocol) && url.username && url.password)
+    if (
+      /^https?:$/.test(url.protocol) &&
+      url.username &&
+      url.password &&
+      folder
+    )
       return {
         base: url.origin + folder,
         signing: {
@@ -39,7 +45,7 @@ async function refusal(response) {
   if (code === 'NoSuchKey') return new ObjectMissing(message)
   return response.statusCode === 507 || FULL.test(code)
     ? new StoreFull(message)
-    : new StoreDown(message)
+    : new StoreDown(message, { untouched: response.statusCode < 500 })
 }
 
 /** Objects in an S3-compatible bucket, addressed as `https://KEY:SECRET@host/bucket/prefix`. */
@@ -58,7 +64,11 @@ export function s3Store(address) {
     })
     const response = await new Promise((resolve, reject) => {
       const down = (cause) =>
-        reject(new StoreDown(`The S3 store failed: ${cause.message}`))
+        reject(
+          new StoreDown(`The S3 store failed: ${cause.message || cause.code}`, {
+            untouched: UNREACHED.test(cause.code)
+          })
+        )
       async function* watchedBody() {
         try {
           yield* body

@@ -101,6 +101,7 @@ test('S3: a wrong address is explained without its secret', () => {
     's3://a:hush@host/b',
     'https://a:hush/x@host/b',
     'https://host/b',
+    'https://a:hush@host/',
     'https://a:hush%@host/b'
   ])
     assert.throws(
