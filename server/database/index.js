@@ -13,6 +13,7 @@ import {
   SqliteDriver
 } from 'kysely'
 import { UserError } from '#protocol'
+import { reuseStatements } from './statements.js'
 
 export const sqlitePath = (data) => path.join(data, 'smartcam.db')
 
@@ -29,6 +30,7 @@ async function sqlite(file) {
     'secure_delete = FAST'
   ])
     database.pragma(pragma)
+  reuseStatements(database)
   const driver = Object.assign(new SqliteDriver({ database }), {
     beginTransaction: (connection) =>
       connection.executeQuery(CompiledQuery.raw('begin immediate'))

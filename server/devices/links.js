@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
 import { AgentReport, MESSAGES } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { boundCamera } from './queries.js'
+import { createSightings } from './sightings.js'
 
 const REVOCATION_CHECK_MS = 1000
 
@@ -11,6 +13,7 @@ export function createLinks(services) {
   const { io, db, access, phones, hooks, log } = services
   const sockets = new Map()
   const handlers = new Map()
+  const saveSighting = createSightings(db)
   let closing = false
   const complain = (error) =>
     closing || log.error(`A camera's link failed: ${error.stack}`)
@@ -44,12 +47,7 @@ export function createLinks(services) {
   async function note(socket, hook) {
     const { device, report } = socket.data
     const { serial } = device
-    await db
-      .updateTable('devices')
-      .set({ report: JSON.stringify(report), lastSeen: Date.now() })
-      .where('serial', '=', serial)
-      .execute()
-      .catch(complain)
+    await saveSighting(serial, report).catch(complain)
     const camera = await boundCamera(db, serial)
     await hooks.run(hook, { serial, camera, report })
     if (camera) await phones.cameraChanged(camera.id)
@@ -76,6 +74,8 @@ export function createLinks(services) {
     const release = access.hold(socket.data, () => socket.disconnect(true))
 
     answer(socket, log, 'report', AgentReport, (report) => {
+      // An agent repeats its report as soon as it has connected.
+      if (isDeepStrictEqual(report, socket.data.report)) return
       socket.data.report = report
       return note(socket, 'camera-report')
     })

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { createSecureContext } from 'node:tls'
+import { isDeepStrictEqual } from 'node:util'
 import { SERVER_NAME, UserError } from '#protocol'
 import { isLoopback } from '../http/addresses.js'
 import { openAuthority } from './authority.js'
@@ -8,7 +9,7 @@ import { currentNames, hostOf, isWithin } from './names.js'
 const CHECK_MS = 2000
 const RENEW_MS = 30 * 86_400_000
 
-async function readOperatorCertificate({ tlsCert, tlsKey }) {
+async function readOperatorCertificate({ tlsCert, tlsKey }, known) {
   if (!tlsCert || !tlsKey)
     throw new UserError(
       '--tls-cert and --tls-key go together. Give both, or neither.'
@@ -18,7 +19,7 @@ async function readOperatorCertificate({ tlsCert, tlsKey }) {
       cert: await readFile(tlsCert, 'utf8'),
       key: await readFile(tlsKey, 'utf8')
     }
-    createSecureContext(pair)
+    if (!isDeepStrictEqual(pair, known)) createSecureContext(pair)
     return pair
   } catch (error) {
     throw new UserError(
@@ -48,7 +49,7 @@ export async function openTls(store) {
     )
 
   let own, timer
-  async function currentPair() {
+  async function currentPair(known) {
     const names = currentNames(store).filter((name) =>
       isWithin(authority.limits, name)
     )
@@ -64,7 +65,7 @@ export async function openTls(store) {
         issuedAt: Date.now()
       }
     }
-    return operated ? readOperatorCertificate(config) : own.pair
+    return operated ? readOperatorCertificate(config, known) : own.pair
   }
   let shown = await currentPair()
 
@@ -81,7 +82,7 @@ export async function openTls(store) {
       let complaint
       timer = setInterval(async () => {
         try {
-          const pair = await currentPair()
+          const pair = await currentPair(shown)
           if (pair.cert !== shown.cert) server.setSecureContext((shown = pair))
         } catch ({ message }) {
           if (message !== complaint) log.warn((complaint = message))

@@ -1,0 +1,33 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
+/**
+ * Returns `save(serial, report)`, which stores what a camera last said and when. Cameras
+ * come and go in crowds, so calls that arrive together share one write to the disk.
+ */
+export function createSightings(db) {
+  const waiting = new Map()
+  let written = null
+
+  async function write() {
+    await nextTurn()
+    const sightings = [...waiting]
+    waiting.clear()
+    written = null
+    await db.transaction().execute(async (trx) => {
+      for (const [serial, columns] of sightings)
+        await trx
+          .updateTable('devices')
+          .set(columns)
+          .where('serial', '=', serial)
+          .execute()
+    })
+  }
+
+  return (serial, report) => {
+    waiting.set(serial, {
+      report: JSON.stringify(report),
+      lastSeen: Date.now()
+    })
+    return (written ??= write())
+  }
+}
