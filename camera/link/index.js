@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events'
 import { join } from 'node:path'
+import { finished } from 'node:stream/promises'
 import { setTimeout as delay } from 'node:timers/promises'
 import { io } from 'socket.io-client'
 import { AgentState } from '#protocol'
@@ -137,7 +138,8 @@ export class Link extends EventEmitter {
       `${address}/health`,
       { signal }
     )
-    body.resume()
+    // Once read to its end, this connection carries the socket, which spares a TLS handshake.
+    await finished(body.resume())
     if (status !== 200) throw new Error(`it answered with status ${status}`)
   }
 

@@ -74,6 +74,8 @@ function trustStore(authority) {
 export function createVerifyingAgent({ authority, lastKnownTime }) {
   const secureContext = authority && trustStore(authority)
   const agent = new https.Agent({ keepAlive: true })
+  // All are verified alike, so any call may use a connection that another has left open.
+  agent.getName = ({ host, port }) => `${host}:${port}`
   agent.createConnection = ({ host, port, servername }, done) => {
     // Asked by this name, the server shows its own certificate and not the operator's.
     const atHome = authority && (isIP(host) || isLocalName(host))

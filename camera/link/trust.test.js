@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import { createServer } from 'node:https'
 import test from 'node:test'
+import { WebSocketServer } from 'ws'
 import { SERVER_NAME } from '#protocol'
 import {
   createAuthority,
@@ -54,6 +55,26 @@ async function visit(
 test("every certificate of the home's authority is trusted, at any address", async (t) => {
   assert.equal(await visit(t, await issue(t, home)), '200')
   assert.equal(await visit(t, await issue(t, home)), '200')
+})
+
+test('a socket takes over the connection of the call before it', async (t) => {
+  let handshakes = 0
+  const server = createServer(await issue(t, home), (_request, response) =>
+    response.end('{}')
+  )
+  server.on('secureConnection', () => handshakes++)
+  new WebSocketServer({ server })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const url = `https://127.0.0.1:${server.address().port}/`
+  const transport = createTransport({
+    authority: home.root,
+    lastKnownTime: () => 0
+  })
+  await (await transport.request('GET', url)).json()
+  await once(transport.openSocket(url), 'open')
+  transport.dropAll()
+  server.close()
+  assert.equal(handshakes, 1)
 })
 
 test('nothing is sent to a server of another authority or name', async (t) => {
