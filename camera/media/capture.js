@@ -20,7 +20,7 @@ export function readVideo(size, toClock, onFrame) {
   let format
   return readFlv(({ key, time, shownAt, data, avcC }) => {
     if (format?.avcC !== avcC) format = { ...size, avcC }
-    onFrame({ key, at: toClock(time), data, format }, shownAt)
+    onFrame({ key, at: toClock(time), data, format }, { time, shownAt })
   })
 }
 
@@ -42,15 +42,17 @@ export function startCapture(
   let quietMs = FROZEN_MS - STARTUP_MS
   let keyAt = performance.now()
   let lastShownAt = -Infinity
+  let reorders = false
 
   function end(why) {
     outcome ??= why
     return ffmpeg.stop()
   }
 
-  function onOriginal(frame, shownAt) {
+  function onOriginal(frame, { time, shownAt }) {
+    reorders ||= shownAt !== time
     if (frame.key) keyAt = frame.at
-    else if (shownAt < lastShownAt)
+    else if (reorders && shownAt < lastShownAt)
       end({ reason: 'its frames come out of order', transcode: true })
     lastShownAt = shownAt
     if (!outcome) onVideo('HD', frame)

@@ -33,22 +33,21 @@ class Media extends EventEmitter {
   #video
   #microphone
 
-  constructor({ source, probed, microphone, speaker, log }) {
+  constructor({ source, mic, speaker, probed, log }) {
     super()
 
-    this.capabilities = { microphone: !!microphone, speaker: !!speaker }
+    this.capabilities = { microphone: !!mic, speaker: !!speaker }
     this.speaker = createSpeaker(speaker, { log })
     const onSound = (pcm) => this.#onSound(pcm)
     this.#microphone =
-      microphone && startMicrophone(microphone, { onSound, log })
+      mic && startMicrophone(mic, { probed: probed.mic, onSound, log })
     this.#video = startVideo({
       source,
-      probed,
+      probed: probed.source,
       tracks: this.tracks,
       look: this.#look,
-      sound: !microphone,
-      onProbe: ({ audio }) =>
-        (this.capabilities.microphone = !!(microphone || audio)),
+      sound: !mic,
+      onProbe: ({ audio }) => (this.capabilities.microphone = !!(mic || audio)),
       onPicture: (picture) => this.#onPicture(picture),
       onSound,
       onLost: () => this.#setHealth(false),
@@ -89,7 +88,7 @@ class Media extends EventEmitter {
   }
 
   clear() {
-    Object.values(this.tracks).forEach((track) => track.clear())
+    this.#video.clear()
     this.#sounds.recent = []
   }
 
@@ -154,17 +153,13 @@ class Media extends EventEmitter {
   }
 }
 
-/** Throws a UserError for a source that cannot be used, unless `patient`, which keeps trying the video instead. */
-export async function createMedia({
-  source,
-  mic,
-  speaker,
-  patient = false,
-  log
-}) {
-  const [probed, microphone] = await Promise.all([
-    patient ? null : probeSource(source),
-    mic && probeMicrophone(mic)
-  ])
-  return new Media({ source, probed, microphone, speaker, log })
+/** Throws a UserError for a source or microphone that cannot be used, unless `patient`, which keeps trying instead. */
+export async function createMedia({ patient = false, ...options }) {
+  const [source, mic] = patient
+    ? []
+    : await Promise.all([
+        probeSource(options.source),
+        options.mic && probeMicrophone(options.mic)
+      ])
+  return new Media({ ...options, probed: { source, mic } })
 }

@@ -19,6 +19,16 @@ function pixelShape(video) {
   return across && down ? across / down : 1
 }
 
+/** The encoder shares out its bits by this. A stream that names no rate is reported at its clock's 90,000. */
+function frameRate(video) {
+  const rates = [video.avg_frame_rate, video.r_frame_rate].map((rate = '') =>
+    rate.split('/').reduce((a, b) => a / b)
+  )
+  return Math.round(
+    rates.find((rate) => rate >= 1 && rate <= 120) ?? MOST_FPS.SD
+  )
+}
+
 /** The size at which a stream is meant to be seen. */
 function shownSize(video) {
   const size = { width: video.width * pixelShape(video), height: video.height }
@@ -47,6 +57,7 @@ export function planFor(video, { transcode = false } = {}) {
   const copy = !transcode && playsEverywhere(video)
   return {
     copy,
+    fps: frameRate(video),
     original: { width: video.width, height: video.height },
     HD: fit(shown, LONGEST_SIDE.HD),
     SD: fit(shown, LONGEST_SIDE.SD, 0.75),
@@ -67,14 +78,15 @@ export const keepTiming = () =>
 const flvTo = (pipe) =>
   args`-flush_packets 1 -flvflags no_duration_filesize+no_metadata -f flv ${`pipe:${pipe}`}`
 
-export function encodeTo(pipe, quality, { width, height }) {
+export function encodeTo(pipe, quality, plan) {
+  const { width, height } = plan[quality]
   const large = width * height > 1280 * 720
   const [preset, rate, keySeconds] =
     quality === 'SD'
       ? ['superfast', '500k', 1]
       : [large ? 'ultrafast' : 'superfast', large ? '3000k' : '2000k', 2]
   return args`${keepTiming()} -c:v libx264 -preset ${preset} -tune zerolatency -coder cabac
-    -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -sc_threshold 0
+    -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -x264-params ${`scenecut=0:fps=${Math.min(plan.fps, MOST_FPS[quality])}`}
     -force_key_frames ${`expr:if(isnan(prev_forced_t),1,gte(t,prev_forced_t+${keySeconds}))`} ${flvTo(pipe)}`
 }
 
@@ -88,12 +100,12 @@ export function captureArguments(source, plan, { look, sound }) {
     : `${picture}${atMost(MOST_FPS.HD)},${scaleTo(plan.HD)},split[c][d];[c]${lookFilters(look)}[hd];[d]${small}`
   const hd = plan.copy
     ? args`-map ${`0:${source.video.index}`} -c:v copy ${flvTo(3)}`
-    : args`-map [hd] ${encodeTo(3, 'HD', plan.HD)}`
+    : args`-map [hd] ${encodeTo(3, 'HD', plan)}`
   // Each further decoding thread holds a frame back, so only heavy streams get more than one.
   const heavy = source.video.width * source.video.height > 1920 * 1088
   return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
-    -map [sd] ${encodeTo(4, 'SD', plan.SD)}
+    -map [sd] ${encodeTo(4, 'SD', plan)}
     -map [frames] ${keepTiming()} -threads 1 -flush_packets 1 -f rawvideo pipe:5
     ${sound ? args`-map ${`0:${source.audio.index}`} ${PCM_OUTPUT} pipe:6` : []}`
 }

@@ -37,6 +37,12 @@ test('a turned or squeezed picture gets its true shape', () => {
   )
 })
 
+test('a frame rate that makes no sense is replaced by a usual one', () => {
+  const fpsOf = (r_frame_rate) =>
+    planFor({ ...PLAIN, avg_frame_rate: '0/0', r_frame_rate }).fps
+  assert.deepEqual(['30000/1001', '90000/1'].map(fpsOf), [30, 20])
+})
+
 test('any size gives even sizes within the limits', () => {
   const side = fc.integer({ min: 1, max: 8192 })
   const property = fc.property(side, side, (width, height) => {

@@ -11,7 +11,8 @@ const RETRY_MS = 1000
  * Feeds the HD track from a source's own H.264: untouched while the look is plain, and through a second ffmpeg
  * otherwise. Changing the look therefore never lets go of the source.
  */
-export function createRestyler({ original, output, size, look, log }) {
+export function createRestyler({ original, output, plan, look, log }) {
+  const size = plan.HD
   let encoder = null
   let notBefore = 0
 
@@ -24,7 +25,7 @@ export function createRestyler({ original, output, size, look, log }) {
     const filters = `select='gte(t,${from})',${scaleTo(size)},${lookFilters(look)}`
     const ffmpeg =
       startFfmpeg(args`-probesize 32 -analyzeduration 0 -fpsprobesize 0 -threads 1 -copyts -f flv -i pipe:0
-      -filter_threads 1 -vf ${filters} ${encodeTo(1, 'HD', size)}`)
+      -filter_threads 1 -vf ${filters} ${encodeTo(1, 'HD', plan)}`)
     const toFlv = writeFlv(startedAt)
     const started = {
       ...ffmpeg,

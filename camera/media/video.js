@@ -31,7 +31,7 @@ export function startVideo({
       (quality === 'HD' && plan.copy ? original : tracks[quality]).push(frame)
     const restyler =
       plan.copy &&
-      createRestyler({ original, output: tracks.HD, size: plan.HD, look, log })
+      createRestyler({ original, output: tracks.HD, plan, look, log })
     const capture = startCapture(found, plan, {
       look,
       sound: sound && !!found.audio,
@@ -67,6 +67,8 @@ export function startVideo({
 
   return {
     stop,
+    clear: () =>
+      [original, tracks.HD, tracks.SD].forEach((track) => track.clear()),
     setLook(next) {
       look = next
       for (const part of running) part.setLook(next)

@@ -6,6 +6,7 @@ const UNNOTICED_JITTER_MS = 80
 const MOST_CUSHION_MS = 500
 const JITTER_DECAY = 0.99
 const DRIFT_PER_FRAME_MS = 0.5
+const LATE_MS = 1500
 const SETTLING_MS = 1500
 
 /**
@@ -18,27 +19,33 @@ export function createPace(leastCushionMs = 0) {
   let interval = USUAL_INTERVAL_MS
   let quickest = Infinity
   let jitter = 0
+  let lateness = 0
 
   function measure(time, now) {
     const sinceEdge = elapsed(time, edge)
-    const transit = now - sinceEdge
+    const transit = now - Math.max(0, sinceEdge)
     quickest = Math.min(quickest + DRIFT_PER_FRAME_MS, transit)
+    lateness = transit - quickest
     // The first frames queue behind the replay, which says nothing about the link.
     if (sinceEdge > SETTLING_MS) {
       jitter = Math.max(
         jitter * JITTER_DECAY,
-        Math.min(transit - quickest, MOST_CUSHION_MS + UNNOTICED_JITTER_MS)
+        Math.min(lateness, MOST_CUSHION_MS + UNNOTICED_JITTER_MS)
       )
     }
   }
 
   return {
     /** A stream starts; its frames before `time` are a replay. */
-    restart(time) {
+    restart(time, now) {
       edge = time
       last = null
-      quickest = Infinity
+      quickest = now
+      lateness = 0
     },
+
+    /** Whether frames trickle in so slowly that they show the past. */
+    isLate: () => lateness > LATE_MS,
 
     /** `aheadMs` is how much video waits to be shown. */
     durationOf(time, aheadMs, now) {
@@ -46,8 +53,8 @@ export function createPace(leastCushionMs = 0) {
       last = time
       if (step > 1)
         interval += (Math.min(step, LONGEST_INTERVAL_MS) - interval) / 4
-      if (elapsed(time, edge) < 0) return 1
       measure(time, now)
+      if (elapsed(time, edge) < 0) return 1
       const spare =
         aheadMs - Math.max(leastCushionMs, jitter - UNNOTICED_JITTER_MS)
       if (spare > 300) return 1

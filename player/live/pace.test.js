@@ -5,7 +5,7 @@ import { createPace } from './pace.js'
 /** Plays 20 fps through a link that adds `lateness(frame)` ms. Gives, for each frame, its wait and the freeze before it. */
 function play(frames, lateness) {
   const pace = createPace()
-  pace.restart(0)
+  pace.restart(0, 0)
   let now = 0
   let ahead = 0
   return Array.from({ length: frames }, (_, frame) => {
@@ -21,10 +21,26 @@ const most = (frames, name) => Math.max(...frames.map((frame) => frame[name]))
 
 test('replayed frames take a millisecond each', () => {
   const pace = createPace()
-  pace.restart(100)
+  pace.restart(100, 0)
   assert.deepEqual(
     [0, 50, 100].map((time) => pace.durationOf(time, 0, 0)),
     [1, 1, 50]
+  )
+})
+
+test('frames that keep coming, but ever later, count as late until one is on time', () => {
+  const pace = createPace()
+  pace.restart(0, 0)
+  const lateAfter = ([time, now]) =>
+    pace.durationOf(time, 0, now) && pace.isLate()
+  assert.deepEqual(
+    [
+      [-900, 1000],
+      [50, 1200],
+      [100, 2000],
+      [4000, 4100]
+    ].map(lateAfter),
+    [false, false, true, false]
   )
 })
 

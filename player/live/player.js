@@ -97,8 +97,8 @@ export function createPlayer({ video, url, quality, onState, onTalk }) {
   }
 
   function check() {
-    if (video.currentTime !== position && video.currentTime && !video.seeking)
-      stalls.moved(performance.now())
+    const advanced = video.currentTime > position && !video.seeking
+    if (advanced && !screen?.isLate()) stalls.moved(performance.now())
     position = video.currentTime
     if (position > FORGIVE_AFTER_S) decodeFailures = 0
     // A phone pauses video for calls and in the background. A refusal to play shows as a stall.

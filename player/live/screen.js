@@ -70,9 +70,11 @@ export function openScreen(video) {
   video.src = URL.createObjectURL(source)
 
   return {
+    isLate: pace.isLate,
+
     /** Frames before `edge` are run through at once. */
     restart(next, edge) {
-      pace.restart(edge)
+      pace.restart(edge, performance.now())
       // A header makes the decoder wait for a keyframe, which a stream that only carries on does not bring.
       if (String(next.avcC) === current) return
       current = String(next.avcC)

@@ -4,6 +4,7 @@ import { Replay } from './replay.js'
 // Long enough for a page to open its socket, or for a viewer to come back from another screen.
 const LINGER_MS = 3000
 const CALL_AGAIN_MS = 5000
+const MOST_SPEECH_BYTES = 64 * 1024
 
 /** One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload. */
 export class Channel {
@@ -91,9 +92,13 @@ export class Channel {
   }
 
   toCamera(message) {
-    this.#upload?.send(
-      message instanceof Uint8Array ? message : JSON.stringify(message)
-    )
+    this.#upload?.send(JSON.stringify(message))
+  }
+
+  /** Speech that the camera cannot take now is not worth hearing later. */
+  speak(packet) {
+    if (this.#upload?.bufferedAmount < MOST_SPEECH_BYTES)
+      this.#upload.send(packet)
   }
 
   #receive(bytes) {

@@ -20,7 +20,8 @@ export function openingOf(channel, quality) {
 
   function send(packet) {
     if (!body.writable) return
-    body.write(Buffer.concat([lengthOf(packet), packet]))
+    body.write(lengthOf(packet))
+    body.write(packet)
     const { kind, time } = unpack(packet)
     if (kind === PACKET.format) edge = time
     else if (elapsed(time, edge) >= 0) finish()

@@ -41,7 +41,7 @@ export function createTalk({
     // WebRTC would otherwise outlast a socket whose access has ended.
     if (!viewer.connected()) return end(viewer)
     timer.refresh()
-    viewer.channel.toCamera(packet)
+    viewer.channel.speak(packet)
   }
 
   return {

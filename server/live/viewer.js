@@ -2,6 +2,8 @@ import { Outflow, readMessage, STREAM_CLOSED, ViewerMessage } from '#protocol'
 
 const MOST_STREAMS_A_USER = 128
 const MOST_MESSAGES_A_SECOND = 500
+// Only a viewer that acknowledges what it has not read gets this far.
+const MOST_UNREAD_BYTES = 32 * 2 ** 20
 const SILENCE_MS = 30_000
 
 /** Returns the handler of viewers' sockets. */
@@ -24,7 +26,11 @@ export function serveViewers({ channels, talk }) {
     const viewer = {
       camera,
       channel,
-      flow: new Outflow((packet) => socket.send(packet)),
+      flow: new Outflow((packet) =>
+        socket.bufferedAmount > MOST_UNREAD_BYTES
+          ? socket.terminate()
+          : socket.send(packet)
+      ),
       tell: (message) => socket.send(JSON.stringify(message)),
       connected: () => socket.readyState === socket.OPEN
     }
