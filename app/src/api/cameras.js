@@ -41,13 +41,7 @@ export const camerasApi = api.injectEndpoints({
   })
 })
 
-export const {
-  useCamerasQuery,
-  useUpdateCameraMutation,
-  useRestartCameraMutation,
-  useUnbindCameraMutation,
-  useResetCameraMutation
-} = camerasApi
+export const { useCamerasQuery, useUpdateCameraMutation } = camerasApi
 
 /** A query result for one camera. It fails with 404 once a fresh list lacks the camera. */
 export function useCamera(id) {

@@ -1,6 +1,5 @@
 import { AppState } from 'react-native'
 import { api, TOPICS } from 'src/api/api'
-import 'src/api/cameras'
 import { selectOrigin } from 'src/api/client'
 import { onSocketEvent, openSocket } from 'src/api/socket'
 import { onNetworkChange } from 'src/platform/network'
@@ -16,8 +15,7 @@ export function keepInStep({ dispatch, getState }) {
   const reload = (topics) => dispatch(api.util.invalidateTags(topics))
 
   for (const name of Object.keys(KEPT_LISTS)) {
-    if (api.endpoints[name])
-      dispatch(api.endpoints[name].initiate(undefined, { forceRefetch: true }))
+    dispatch(api.endpoints[name].initiate(undefined, { forceRefetch: true }))
   }
 
   function poll() {
@@ -27,10 +25,10 @@ export function keepInStep({ dispatch, getState }) {
     if (!socket.active) socket.connect()
   }
   const timer = setInterval(poll, POLL_MS)
-  const appState = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && poll()
-  )
+  const appState = AppState.addEventListener('change', (state) => {
+    // Picture URLs expire while the app is away.
+    if (state === 'active') reload(TOPICS)
+  })
 
   const stops = [
     onSocketEvent('connect', () => {

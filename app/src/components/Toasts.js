@@ -9,6 +9,7 @@ import Icon from 'src/components/Icon'
 import IconButton from 'src/components/IconButton'
 import { TONE_ICONS } from 'src/components/Note'
 import Thumbnail from 'src/components/Thumbnail'
+import { useWide } from 'src/theme'
 import { hideToast, useToasts } from 'src/toasts'
 
 const READ_MS = 5000
@@ -64,13 +65,10 @@ function Toast({ toast }) {
 }
 
 export default function Toasts() {
-  const { bottom } = useSafeAreaInsets()
+  // On phones they stay clear of a floating button or a footer.
+  const bottom = useSafeAreaInsets().bottom + (useWide() ? 16 : 80)
   return (
-    <View
-      role="status"
-      testID="toasts"
-      style={[styles.stack, { bottom: bottom + 80 }]}
-    >
+    <View role="status" testID="toasts" style={[styles.stack, { bottom }]}>
       {useToasts().map((toast) => (
         <Toast key={toast.id} toast={toast} />
       ))}

@@ -7,7 +7,7 @@ export default function Layer({ label, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      accessibilityLabel={label}
       onRequestClose={onClose}
     >
       {children}

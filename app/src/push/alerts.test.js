@@ -139,6 +139,7 @@ test('many missed alerts sound once', async () => {
 test('nothing is asked or started until there is a camera', async () => {
   checkNotifications.mockResolvedValue({ status: 'denied' })
   const { server, socket } = await renderApp({
+    prefs: { askedToNotify: false },
     before: (server) => server.db.cameras.remove()
   })
   await screen.findByText('No cameras yet')
@@ -148,6 +149,8 @@ test('nothing is asked or started until there is a camera', async () => {
   server.db.cameras.insert(seeds().cameras[0])
   await socket.receive('changed', { topics: ['cameras'] })
   await waitFor(() => expect(requestNotifications).toHaveBeenCalledTimes(1))
+  if (Platform.OS === 'ios')
+    await screen.findByText(/An iPhone suspends the app/)
   const services = displayed().filter(
     ({ android }) => android?.asForegroundService
   )

@@ -2,8 +2,10 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
+import { openFromHome } from 'src/navigation'
 import {
   askingNeedsTap,
+  backgroundKind,
   keepAlive,
   stopKeepingAlive
 } from 'src/platform/notifications'
@@ -15,23 +17,39 @@ const anyCamera = {
   selectFromResult: ({ data }) => ({ hasCamera: data?.length > 0 })
 }
 
-function useFirstAsk(hasCamera) {
+const ask = () => requestPermission('notifications').catch(showError)
+
+/** Asks for notifications, and says what this kind of device cannot do. */
+async function introduceAlerts(t) {
+  const undecided = (await checkPermission('notifications')) === 'denied'
+  const body = t(`account.background.${backgroundKind}`)
+  if (undecided && askingNeedsTap) {
+    showToast({
+      title: t('alerts.offer'),
+      body,
+      action: { label: t('alerts.allow'), onPress: ask }
+    })
+  } else if (undecided) {
+    await ask()
+  }
+  if (backgroundKind === 'ios') {
+    const action = {
+      label: t('alerts.options'),
+      onPress: () => openFromHome('Account')
+    }
+    showToast({ title: t('alerts.iosLimit'), body, action })
+  }
+}
+
+function useIntroduction(hasCamera) {
   const { t } = useTranslation()
-  const [asked, setAsked] = usePref('askedToNotify')
+  const [done, setDone] = usePref('askedToNotify')
 
   useEffect(() => {
-    if (!hasCamera || asked) return
-    setAsked(true)
-    const ask = () => requestPermission('notifications').catch(showError)
-    checkPermission('notifications').then((status) => {
-      if (status !== 'denied') return
-      if (!askingNeedsTap) return ask()
-      showToast({
-        title: t('alerts.offer'),
-        action: { label: t('alerts.allow'), onPress: ask }
-      })
-    }, showError)
-  }, [hasCamera, asked, setAsked, t])
+    if (!hasCamera || done) return
+    setDone(true)
+    introduceAlerts(t).catch(showError)
+  }, [hasCamera, done, setDone, t])
 }
 
 function useKeepAlive(hasCamera) {
@@ -59,6 +77,6 @@ function useKeepAlive(hasCamera) {
 /** Once there is a camera that could raise an alert, gets what the system needs to deliver it. */
 export function useAlertAccess() {
   const { hasCamera } = useCamerasQuery(undefined, anyCamera)
-  useFirstAsk(hasCamera)
+  useIntroduction(hasCamera)
   useKeepAlive(hasCamera)
 }

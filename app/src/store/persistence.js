@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Camera, Group } from 'protocol'
 import uuid from 'react-native-uuid'
 import { api } from 'src/api/api'
+import 'src/api/cameras'
+import 'src/api/groups'
 import { prefsChanged } from 'src/store/prefs'
 import { selectToken, sessionRestored } from 'src/store/session'
 import { showToast } from 'src/toasts'
@@ -44,8 +46,7 @@ async function keptLists() {
   const entries = []
   for (const [endpointName, schema] of Object.entries(KEPT_LISTS)) {
     const { data: value } = schema.safeParse(await read(endpointName))
-    if (value && api.endpoints[endpointName])
-      entries.push({ endpointName, value })
+    if (value) entries.push({ endpointName, value })
   }
   return entries
 }

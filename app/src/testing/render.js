@@ -44,7 +44,7 @@ async function start(
   { signedIn = true, prefs, stored, before, storeOptions } = {}
 ) {
   const values = {
-    prefs: { serverAddress: ORIGIN, ...prefs },
+    prefs: { serverAddress: ORIGIN, askedToNotify: true, ...prefs },
     token: signedIn ? TOKEN : null,
     ...stored
   }

@@ -22,6 +22,8 @@ export default {
   missed: '{{count}} alerts while you were away',
   missedBody: 'They are listed in Events.',
   offer: 'Get alerts while this tab is in the background?',
+  iosLimit: 'Alerts need the app to be open',
+  options: 'Options',
   allow: 'Allow',
   watching: 'Listening for alerts',
   watchingBody: 'You can turn this off under Account.',

@@ -1,11 +1,9 @@
 export default {
   appName: 'Smart Camera',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
-  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
