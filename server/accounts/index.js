@@ -125,9 +125,11 @@ export default async function accounts(app) {
           'Alerts by e-mail need an account with an e-mail address, and a server that can send mail.',
           { field: 'emailAlerts' }
         )
+      // The name is always set, because an update must set something.
       const changes = {
-        id: user.id,
-        displayName: displayName && vault.seal(displayName),
+        displayName: displayName
+          ? vault.seal(displayName)
+          : (eb) => eb.ref('displayName'),
         emailAlerts: emailAlerts === undefined ? undefined : Number(emailAlerts)
       }
       const saved = await db
