@@ -1,16 +1,24 @@
 import { Text, VStack } from '@gluestack-ui/themed'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ChoiceRow } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
+import { useStableCallback } from 'src/components/Groups/useStableCallback'
 
 const PAGE = 40
+
+const CameraChoice = memo(function CameraChoice({ id, onToggle, ...row }) {
+  return <ChoiceRow multiple onPress={() => onToggle(id)} {...row} />
+})
 
 /** All the user's cameras as checkboxes, each with the group that it is in now. */
 export function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
   const { t } = useTranslation()
   const { cameras, groups } = useArrangement()
   const [shown, setShown] = useState(PAGE)
+  const toggle = useStableCallback((id) =>
+    onToggle(cameras.find((camera) => camera.id === id))
+  )
   const groupName = ({ groupId }) =>
     groups.find(({ id }) => id === groupId)?.name ?? t('groups.noGroup')
   return (
@@ -19,13 +27,13 @@ export function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
         {hint}
       </Text>
       {cameras.slice(0, shown).map((camera) => (
-        <ChoiceRow
+        <CameraChoice
           key={camera.id}
-          multiple
+          id={camera.id}
           title={camera.name}
           description={groupName(camera)}
           checked={isChecked(camera)}
-          onPress={() => onToggle(camera)}
+          onToggle={toggle}
         />
       ))}
       <VStack p="$4" space="sm">

@@ -1,18 +1,12 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  useState
-} from 'react'
+import { createContext, useContext, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, FlatList, useWindowDimensions } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { Button, Heading } from 'src/components'
 import { SortableRow } from 'src/components/Groups/SortableRow'
 import { useDrag, useDragStyle } from 'src/components/Groups/useDrag'
+import { useStableCallback } from 'src/components/Groups/useStableCallback'
 
 const ROW_HEIGHT = 60
 const DragContext = createContext(null)
@@ -33,27 +27,22 @@ export function ReorderPanel({ title, items, onReorder, onDone }) {
   const { fontScale } = useWindowDimensions()
   const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, fontScale))
   const [lastMove, setLastMove] = useState(null)
-  const latest = useRef(null)
-  useEffect(() => {
-    latest.current = { items, onReorder }
-  })
 
-  const move = useCallback(
-    (id, to) => {
-      const { items, onReorder } = latest.current
-      const ids = items.map((item) => item.id)
-      const from = ids.indexOf(id)
-      if (from < 0) return
-      ids.splice(to, 0, ...ids.splice(from, 1))
-      onReorder(ids.slice(Math.min(from, to), Math.max(from, to) + 1))
-      const { name } = items[from]
-      const total = ids.length
-      const said = t('groups.order.moved', { name, place: to + 1, total })
-      setLastMove(said)
-      AccessibilityInfo.announceForAccessibility(said)
-    },
-    [t]
-  )
+  const move = useStableCallback((id, to) => {
+    const ids = items.map((item) => item.id)
+    const from = ids.indexOf(id)
+    if (from < 0) return
+    ids.splice(to, 0, ...ids.splice(from, 1))
+    onReorder(ids.slice(Math.min(from, to), Math.max(from, to) + 1))
+    const { name } = items[from]
+    const said = t('groups.order.moved', {
+      name,
+      place: to + 1,
+      total: ids.length
+    })
+    setLastMove(said)
+    AccessibilityInfo.announceForAccessibility(said)
+  })
   const count = items.length
   const { list, drag, gestureFor } = useDrag({ rowHeight, count, onDrop: move })
 

@@ -6,19 +6,14 @@ import { StyleSheet, Text, View } from 'react-native'
 import { Icon, Touchable } from 'src/components'
 import { groupIcon } from 'src/components/Groups/groupIcons'
 import { useSnoozed } from 'src/components/Groups/snooze'
-import { tabName } from 'src/components/Home/tabs'
 import { useColors } from 'src/theme'
 
-export const GroupTab = memo(function GroupTab({
-  tab,
-  open,
-  onSelect,
-  onShown
-}) {
+export const GroupTab = memo(function GroupTab(props) {
+  const { tabKey, name, group, offline, unseen, open, onSelect, onShown } =
+    props
   const { t } = useTranslation()
   const colors = useColors()
   const ref = useRef(null)
-  const { group, offline, unseen } = tab
   const snoozed = useSnoozed(group)
   useEffect(() => {
     if (open) onShown(ref.current)
@@ -32,13 +27,13 @@ export const GroupTab = memo(function GroupTab({
       aria-selected={open}
       tabIndex={open ? 0 : -1}
       style={[styles.tab, { borderColor: open ? colors.tab : 'transparent' }]}
-      onPress={() => onSelect(tab.key)}
+      onPress={() => onSelect(tabKey)}
     >
       {group && <Icon as={groupIcon(group.icon)} size={16} color={color} />}
       <Text
         style={[styles.name, open && styles.bold, { color: colors[color] }]}
       >
-        {tabName(tab, t)}
+        {name}
       </Text>
       {snoozed && (
         <View role="img" aria-label={t('home.snoozed')}>

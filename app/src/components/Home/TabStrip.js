@@ -109,7 +109,11 @@ export function TabStrip({ tabs, index, onSelect }) {
           {tabs.map((tab, place) => (
             <GroupTab
               key={tab.key}
-              tab={tab}
+              tabKey={tab.key}
+              name={tabName(tab, t)}
+              group={tab.group}
+              offline={tab.offline}
+              unseen={tab.unseen}
               open={place === index}
               onSelect={onSelect}
               onShown={onShown}
