@@ -26,7 +26,7 @@ export function readVideo(size, toClock, onFrame) {
 
 /**
  * One run of ffmpeg on a source. `ended` resolves with `{ reason }`, plus `transcode` when the stream turned out not to
- * be playable as it is, or `replaced` when the file was.
+ * be playable as it is, or with `{ again }` when a file needs opening anew.
  */
 export function startCapture(
   source,
@@ -39,6 +39,8 @@ export function startCapture(
   })
   const [hd, sd, pictures, pcm] = ffmpeg.pipes
   let outcome
+  let firstAt
+  let lastAt
   let quietMs = FROZEN_MS - STARTUP_MS
   let keyAt = performance.now()
   let lastShownAt = -Infinity
@@ -61,6 +63,8 @@ export function startCapture(
   function onRaw(yuv) {
     const at = performance.now()
     quietMs = 0
+    firstAt ??= at
+    lastAt = at
     if (plan.copy && at - keyAt > LONGEST_KEY_INTERVAL_MS)
       end({ reason: 'its keyframes are rare', transcode: true })
     if (!outcome) onPicture({ at, ...plan.frames, yuv })
@@ -85,8 +89,7 @@ export function startCapture(
   const watchdog = setInterval(() => {
     quietMs += CHECK_MS
     if (quietMs > FROZEN_MS) end({ reason: 'it stopped sending pictures' })
-    if (versionOf(source) !== version)
-      end({ reason: 'the file changed', replaced: true })
+    if (versionOf(source) !== version) end({ again: true })
   }, CHECK_MS)
 
   return {
@@ -94,6 +97,9 @@ export function startCapture(
     stop: () => end({ reason: 'stopped' }),
     ended: ffmpeg.ended.then(({ errors }) => {
       clearInterval(watchdog)
+      // ffmpeg cannot rewind every kind of file, and such a one is simply opened anew.
+      if (source.kind === 'file' && lastAt - firstAt > CHECK_MS)
+        outcome ??= { again: true }
       return outcome ?? { reason: lastComplaint(errors, source) || 'it ended' }
     })
   }

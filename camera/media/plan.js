@@ -103,9 +103,12 @@ export function captureArguments(source, plan, { look, sound }) {
     : args`-map [hd] ${encodeTo(3, 'HD', plan)}`
   // Each further decoding thread holds a frame back, so only heavy streams get more than one.
   const heavy = source.video.width * source.video.height > 1920 * 1088
-  return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)} -filter_complex_threads 1 -filter_complex ${graph}
+  // A file's sound loops on its own: when its length differs from the picture's, one loop for both races or stalls.
+  const soundApart = sound && source.kind === 'file'
+  return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)}
+    ${soundApart ? liveInput(source) : []} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
     -map [sd] ${encodeTo(4, 'SD', plan)}
     -map [frames] ${keepTiming()} -threads 1 -flush_packets 1 -f rawvideo pipe:5
-    ${sound ? args`-map ${`0:${source.audio.index}`} ${PCM_OUTPUT} pipe:6` : []}`
+    ${sound ? args`-map ${`${soundApart ? 1 : 0}:${source.audio.index}`} ${PCM_OUTPUT} pipe:6` : []}`
 }

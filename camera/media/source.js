@@ -60,7 +60,7 @@ export function describeSource(source) {
 export function liveInput({ kind, input, still }) {
   if (still)
     return args`-re -f image2 -pattern_type none -loop 1 -framerate 10 ${input}`
-  if (kind === 'file') return args`-re -stream_loop -1 ${input}`
+  if (kind === 'file') return args`-re -fflags +genpts -stream_loop -1 ${input}`
   return kind === 'scene' ? ['-re', ...input] : input
 }
 

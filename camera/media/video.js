@@ -51,7 +51,7 @@ export function startVideo({
     if (outcome.transcode)
       log.info(`Transcoding ${found.label}, because ${outcome.reason}.`)
     transcode ||= !!outcome.transcode
-    if (outcome.transcode || outcome.replaced) return null
+    if (outcome.transcode || outcome.again) return null
     throw new Error(`${found.label}: ${outcome.reason}`)
   }
 

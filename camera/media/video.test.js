@@ -4,7 +4,31 @@ import { copyFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { startProgram, tempFolder, until } from '../../tests/support/index.js'
-import { makeScene, startMedia } from './testing.js'
+import { args } from './ffmpeg.js'
+import { H264, makeFile, scene, makeScene, startMedia } from './testing.js'
+
+for (const [name, sound] of [
+  ['short-sound.mp4', args`-f lavfi -i sine=d=0.2`],
+  ['no-times.avi', []],
+  ['bare.h264', []]
+]) {
+  test(`${name} loops no faster than real time, and without complaint`, async (t) => {
+    const source = await makeFile(
+      t,
+      name,
+      args`-f lavfi -i ${`${scene()},trim=0:1`}`,
+      sound,
+      H264
+    )
+    const startedAt = performance.now()
+    const media = await startMedia(t, { source })
+    let frames = 0
+    media.tracks.HD.on('frame', () => frames++)
+    await until(() => frames >= 80)
+    assert.ok(performance.now() - startedAt > 2500)
+    assert.doesNotMatch(media.lines.join(), /tried again/)
+  })
+}
 
 test('a source that is missing or damaged is tried until it works, and each cause is logged once', async (t) => {
   const source = join(await tempFolder(t), 'later.mp4')
