@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, cleanup, configure, render } from '@testing-library/react-native'
 import { cloneElement } from 'react'
 import { io } from 'socket.io-client'
+import { api } from 'src/api/api'
 import App from 'src/App'
 import Providers from 'src/layouts/Providers'
 import { navigationRef } from 'src/navigation'
@@ -13,6 +14,12 @@ import { ORIGIN, TOKEN } from 'src/testing/fixtures'
 import { startStandIn } from 'src/testing/standIn'
 import { clearToasts } from 'src/toasts'
 
+// Replies of the stand-in arrive on its own timers, and tests wait for what they
+// show. React would warn about each one that comes between two waits.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false
+})
+
 configure({ asyncUtilTimeout: 15_000 })
 
 const Stack = createNativeStackNavigator()
@@ -22,6 +29,7 @@ let running
 afterEach(async () => {
   cleanup()
   running?.store.dispatch(signedOut())
+  running?.store.dispatch(api.util.resetApiState())
   running?.server.shutdown()
   running = undefined
   clearToasts()

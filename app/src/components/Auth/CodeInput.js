@@ -31,7 +31,10 @@ export default function CodeInput({ onComplete }) {
   const { value, error, setValue } = useFormField('code')
 
   useEffect(() => {
-    if (value.length === DIGITS) onComplete?.()
+    if (value.length < DIGITS || !onComplete) return
+    // On phones, Formik takes in the new value in an effect that runs after this one.
+    const timer = setTimeout(onComplete)
+    return () => clearTimeout(timer)
   }, [value, onComplete])
 
   return (
