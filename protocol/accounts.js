@@ -128,3 +128,6 @@ export const DiagnosticsBody = z.strictObject({
   message: z.string().max(2000),
   stack: z.string().max(16000).optional()
 })
+
+/** The same socket.io server, pinging once a minute, so that a phone in the background can rest its radio. */
+export const IDLE_SOCKET_PATH = '/socket.io-idle/'
