@@ -1,5 +1,5 @@
 import { GroupBody, nameConflict } from 'protocol'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import uuid from 'react-native-uuid'
 import { useDispatch } from 'react-redux'
@@ -7,6 +7,7 @@ import { arrange } from 'src/api/groups'
 import { FormDialog } from 'src/components'
 import { GroupFields } from 'src/components/Groups/GroupFields'
 import { useArrangement } from 'src/components/Groups/useArrangement'
+import { showError } from 'src/toasts'
 
 const formSchema = (arrangement, id) =>
   GroupBody.superRefine(({ name }, context) => {
@@ -29,12 +30,25 @@ export function GroupDialog({ group, onSaved, onClose }) {
     () => group ?? { id: uuid.v4(), name: '', icon: 'folder' }
   )
 
+  const closed = useRef(false)
+
+  function close() {
+    if (!closed.current) onClose()
+    closed.current = true
+  }
+
   async function save(values) {
     const change = group
       ? { type: 'editGroup', id, ...editedFields(values, { name, icon }) }
       : { type: 'createGroup', id, ...values }
-    await dispatch(arrange(change))
-    onSaved?.({ id, ...values })
+    try {
+      await dispatch(arrange(change))
+    } catch (error) {
+      // The form shows the reason, unless it was closed during a slow save.
+      if (closed.current) showError(error)
+      throw error
+    }
+    if (!closed.current) onSaved?.({ id, ...values })
   }
 
   return (
@@ -45,7 +59,7 @@ export function GroupDialog({ group, onSaved, onClose }) {
       initialValues={{ name, icon }}
       schema={formSchema(arrangement, id)}
       onSubmit={save}
-      onClose={onClose}
+      onClose={close}
     >
       <GroupFields groupId={id} suggest={!group} />
     </FormDialog>

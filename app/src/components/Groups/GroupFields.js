@@ -3,7 +3,7 @@ import { useFormikContext } from 'formik'
 import { GROUP_ICONS, groupNamed } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton, TextField } from 'src/components'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 
 const USUAL_ROOMS = [

@@ -3,20 +3,20 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Folder from 'lucide-react-native/icons/folder'
 import Plus from 'lucide-react-native/icons/plus'
 import { membersOf } from 'protocol'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import { Button, EmptyState } from 'src/components'
 import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
 import { GroupDialog } from 'src/components/Groups/GroupDialog'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { GroupRow } from 'src/components/Groups/GroupRow'
 import { ReorderPanel } from 'src/components/Groups/ReorderPanel'
 import { useArrange } from 'src/components/Groups/useArrangement'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
 import { useOnline } from 'src/store/connection'
 
-export function GroupList({ arrangement }) {
+export const GroupList = memo(function GroupList({ arrangement }) {
   const { t } = useTranslation()
   const online = useOnline()
   const arrange = useArrange()
@@ -105,4 +105,4 @@ export function GroupList({ arrangement }) {
       )}
     </Box>
   )
-}
+})

@@ -5,6 +5,7 @@ import { AccessibilityInfo, FlatList, useWindowDimensions } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { Button, Heading } from 'src/components'
 import { SortableRow } from 'src/components/Groups/SortableRow'
+import { useBackKey } from 'src/components/Groups/useBackKey'
 import { useDrag, useDragStyle } from 'src/components/Groups/useDrag'
 import { useStableCallback } from 'src/components/Groups/useStableCallback'
 
@@ -43,6 +44,7 @@ export function ReorderPanel({ title, items, onReorder, onDone }) {
     setLastMove(said)
     AccessibilityInfo.announceForAccessibility(said)
   })
+  useBackKey(onDone)
   const count = items.length
   const { list, drag, gestureFor } = useDrag({ rowHeight, count, onDrop: move })
 

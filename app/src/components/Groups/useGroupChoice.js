@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GroupDialog } from 'src/components/Groups/GroupDialog'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 
 // Neither can be an id.

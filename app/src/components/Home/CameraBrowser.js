@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { memo, useDeferredValue, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
@@ -18,7 +18,7 @@ import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
 
 /** Home for someone who has cameras: the tabs, their toolbar and the cards. */
-export function CameraBrowser({ arrangement }) {
+export const CameraBrowser = memo(function CameraBrowser({ arrangement }) {
   const navigation = useNavigation()
   const online = useOnline()
   const wide = useWide()
@@ -45,6 +45,7 @@ export function CameraBrowser({ arrangement }) {
         selecting
           ? setPicked((ids) => toggled(ids, id))
           : navigation.navigate('Live', { cameraId: id }),
+      onHold: ({ id }) => online && setPicked((ids) => toggled(ids ?? [], id)),
       onMenu: ({ id }) => {
         setMenuId(id)
         setMenuOpen(true)
@@ -53,7 +54,7 @@ export function CameraBrowser({ arrangement }) {
       onFill: ({ id }) => openDialog({ name: 'members', id }),
       onSearchAll: () => openTab(ALL)
     }),
-    [selecting, navigation, openDialog, openTab]
+    [selecting, online, navigation, openDialog, openTab]
   )
 
   const tab = tabs[index]
@@ -127,7 +128,7 @@ export function CameraBrowser({ arrangement }) {
       {dialog}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -16,8 +16,8 @@ import { useColors } from 'src/theme'
  * tab of cards quick to draw.
  */
 export const CameraCard = memo(function CameraCard(props) {
-  const { camera, groupName, selected, inset, onPress, onMenu, onAlerts } =
-    props
+  const { camera, groupName, selected, inset, handlers } = props
+  const { onPress, onHold, onMenu, onAlerts } = handlers
   const { t } = useTranslation()
   const colors = useColors()
   const { name, unseenAlerts: count } = camera
@@ -35,6 +35,7 @@ export const CameraCard = memo(function CameraCard(props) {
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
         onPress={() => onPress(camera)}
+        onLongPress={() => onHold(camera)}
       >
         <CameraPicture camera={camera} />
         <View style={styles.caption}>

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 const NARROWEST_CARD = 290
@@ -5,7 +6,10 @@ const GAP = 12
 
 /** One column from edge to edge on a phone, and inset columns where more fit. */
 export function CameraGrid({ cameras, width, header, empty, renderCard }) {
-  const columns = Math.max(1, Math.floor((width - 32) / NARROWEST_CARD))
+  const fitting = Math.max(1, Math.floor((width - 32) / NARROWEST_CARD))
+  const [columns, setColumns] = useState(fitting)
+  // In a browser the width is zero while another screen covers Home, and the list must keep its place.
+  if (width > 0 && fitting !== columns) setColumns(fitting)
   const inset = columns > 1
   const cell = inset
     ? { width: `${100 / columns}%`, padding: GAP / 2 }
@@ -13,6 +17,7 @@ export function CameraGrid({ cameras, width, header, empty, renderCard }) {
   return (
     <FlatList
       key={columns}
+      style={styles.list}
       data={cameras}
       numColumns={columns}
       initialNumToRender={3}
@@ -32,6 +37,8 @@ export function CameraGrid({ cameras, width, header, empty, renderCard }) {
 }
 
 const styles = StyleSheet.create({
+  // Otherwise a browser takes the swipe to the previous tab for its own Back.
+  list: { touchAction: 'pan-y pinch-zoom' },
   // The last card can scroll clear of the floating Add button.
   content: { paddingBottom: 88 },
   row: { paddingHorizontal: 16 - GAP / 2 },

@@ -4,7 +4,7 @@ import { memo, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { Icon, Touchable } from 'src/components'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { useColors } from 'src/theme'
 

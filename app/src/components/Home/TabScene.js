@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, EmptyState } from 'src/components'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { SnoozeNote } from 'src/components/Groups/SnoozeNote'
 import { CameraCard } from 'src/components/Home/CameraCard'
@@ -77,9 +77,7 @@ export const TabScene = memo(function TabScene(props) {
           groupName={groupNames?.get(camera.groupId)}
           selected={selection?.includes(camera.id)}
           inset={inset}
-          onPress={handlers.onPress}
-          onMenu={handlers.onMenu}
-          onAlerts={handlers.onAlerts}
+          handlers={handlers}
         />
       )}
     />

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button, IconButton, PickerSheet, Row } from 'src/components'
 import { GroupDialog } from 'src/components/Groups/GroupDialog'
-import { groupIcon } from 'src/components/Groups/groupIcons'
+import { groupIcon } from 'src/components/Groups/icons'
 import { GroupTab } from 'src/components/Home/GroupTab'
 import { ALL, tabName } from 'src/components/Home/tabs'
 import { useOnline } from 'src/store/connection'
@@ -27,6 +27,7 @@ function useStripScroll(tabs, index, onSelect) {
     state.current.tab = tab
     if (state.current.byKeyboard) tab.focus()
     state.current.byKeyboard = false
+    if (!state.current.width) return
     tab?.measureLayout(row.current, (x, _, width) =>
       scroller.current?.scrollTo({ x: x + (width - state.current.width) / 2 })
     )

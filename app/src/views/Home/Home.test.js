@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 import { camerasApi } from 'src/api/cameras'
 import {
   aShare,
@@ -100,6 +101,21 @@ test('selected cameras move in one call', async () => {
   expect(server.calls('POST', '/cameras/move').map(({ body }) => body)).toEqual(
     [{ cameraIds: ['attic', 'cottage'], groupId: 'town' }]
   )
+})
+
+test("holding a card selects it, and Android's Back key ends the selection", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener')
+  await open()
+  const card = await screen.findByText('Attic')
+  listen.mockClear()
+  fireEvent(card, 'longPress')
+  expect(screen.getByRole('checkbox', { name: /Attic/ })).toBeChecked()
+
+  const android = Platform.OS === 'android'
+  expect(listen).toHaveBeenCalledTimes(android ? 1 : 0)
+  if (android) act(() => void expect(listen.mock.calls[0][1]()).toBe(true))
+  else await press('Stop selecting')
+  expect(screen.queryByRole('checkbox')).toBeNull()
 })
 
 test('a camera that joins a shared group is offered, and can be kept private', async () => {
