@@ -82,6 +82,15 @@ test('the model rests while nothing moves inside the zones', async () => {
   assert.equal(camera.looks.length, 0)
 })
 
+test('a camera that stays still loads the model with one look, which raises nothing', async () => {
+  const camera = start({}, { sees: person })
+  assert.deepEqual(await camera.show(() => room, { fps: 1, seconds: 40 }), [])
+  assert.deepEqual(
+    camera.looks.map(({ at }) => at),
+    [15_000]
+  )
+})
+
 test('a poster beside something that moves is no person', async () => {
   assert.deepEqual(
     await start({ motion: false }, { sees: person }).show(pacing(0.7)),

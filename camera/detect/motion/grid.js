@@ -32,27 +32,33 @@ export function toGrid({ width, height, yuv }, { columns, rows }) {
   return cells
 }
 
-function meanAlong(cells, lines, lineStep, length, step, radius) {
-  const means = new Float32Array(cells.length)
-  const totals = new Float32Array(length + 1)
-  for (let line = 0; line < lines; line++) {
-    const first = line * lineStep
-    for (let n = 0; n < length; n++) {
-      totals[n + 1] = totals[n] + cells[first + n * step]
+/** The mean of the square around each cell, from a table of running totals. */
+export function localMean(cells, { columns, rows }, radius) {
+  const stride = columns + 1
+  const totals = new Float64Array(stride * (rows + 1))
+  for (let y = 0, i = 0; y < rows; y++) {
+    for (let x = 1, sum = 0; x <= columns; x++) {
+      sum += cells[i++]
+      totals[(y + 1) * stride + x] = totals[y * stride + x] + sum
     }
-    for (let n = 0; n < length; n++) {
-      const from = Math.max(0, n - radius)
-      const to = Math.min(length, n + radius + 1)
-      means[first + n * step] = (totals[to] - totals[from]) / (to - from)
+  }
+  const means = new Float32Array(cells.length)
+  for (let y = 0, i = 0; y < rows; y++) {
+    const top = Math.max(0, y - radius)
+    const bottom = Math.min(rows, y + radius + 1)
+    const [above, below] = [top * stride, bottom * stride]
+    for (let x = 0; x < columns; x++) {
+      const left = Math.max(0, x - radius)
+      const right = Math.min(columns, x + radius + 1)
+      const sum =
+        totals[below + right] -
+        totals[below + left] -
+        totals[above + right] +
+        totals[above + left]
+      means[i++] = sum / ((right - left) * (bottom - top))
     }
   }
   return means
-}
-
-/** The mean of the square around each cell. */
-export function localMean(cells, { columns, rows }, radius) {
-  const across = meanAlong(cells, rows, columns, columns, 1, radius)
-  return meanAlong(across, columns, 1, rows, columns, radius)
 }
 
 /** The value below which `share` of a histogram's samples lie, in bins. */

@@ -19,6 +19,8 @@ const ANIMAL_MS = 10_000
 const PACE_MS = { eager: 200, following: 500, moving: 700, stirring: 5000 }
 const EAGER_LOOKS = 8
 const NEW_MOVEMENT_MS = 3000
+// A look at the still scene loads the model, so that the first visitor does not wait for that.
+const WARM_UP_AFTER_MS = 15_000
 
 /** Decides when and where the model looks, and when it has seen a person. */
 export function createPersonDetector({ model, sensitivity }) {
@@ -29,6 +31,7 @@ export function createPersonDetector({ model, sensitivity }) {
   let lastLook = { at: -Infinity, view: WHOLE_FRAME }
   let lastStepAt = -Infinity
   let animalAt = -Infinity
+  let warmUpAt
   let looking = false
 
   const confirmed = () => sightings.filter(Boolean).length >= 2
@@ -53,6 +56,7 @@ export function createPersonDetector({ model, sensitivity }) {
     const { at } = frame
     const moved = patches
     const view = nextView(frame)
+    warmUpAt = Infinity
     looking = true
     const figures = await model.findFigures(frame, view).finally(() => {
       looking = false
@@ -83,8 +87,9 @@ export function createPersonDetector({ model, sensitivity }) {
       lastStepAt = at
     }
     if (!patches.length) sightings = []
-    if (!patches.length || looking || at - lastLook.at < pause(at)) return false
-    return look(frame)
+    warmUpAt ??= at + WARM_UP_AFTER_MS
+    const due = patches.length > 0 && at - lastLook.at >= pause(at)
+    return !looking && (due || at >= warmUpAt) && look(frame)
   }
 
   return { push }
