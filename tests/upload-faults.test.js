@@ -3,10 +3,12 @@ import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { startRelay } from '../camera/testing/network.js'
+import { startBucket } from '../server/storage/testing.js'
 import { until } from '../server/testing.js'
 import { startBusyCamera } from './events/camera.js'
 import { allReady, eventsWhen, playClip, spooled } from './events/clips.js'
 import { startTrap } from './events/trap.js'
+import { makeVideo, startHome } from './support/index.js'
 
 const ROUNDS = 20
 const STAGES = ['body', 'sent', 'reply']
@@ -112,4 +114,26 @@ test('a camera with a wrong clock and a cut link delivers its events at their tr
     assert.ok((await playClip(home, owner, id)) > 0)
   }
   assert.equal(phone.received('alert').length, 2)
+})
+
+test('while the clip store is down the alert goes out, and picture and clip follow', async (t) => {
+  const bucket = await startBucket(t)
+  bucket.state = 'refusing'
+  const home = await startHome(t, { args: ['--s3', bucket.s3] })
+  const owner = await home.user()
+  const phone = await owner.connect()
+  const source = await makeVideo(t, { moves: 'whole' })
+  const camera = await home.camera(owner, { source })
+  const { id, thumbnailUrl } = await until(() => phone.received('alert')[0], {
+    timeout: 90_000
+  })
+  assert.equal(thumbnailUrl, null)
+  await camera.agent.program.stop()
+  await camera.agent.start().waitFor(/the store is down/)
+
+  bucket.state = 'up'
+  const events = await eventsWhen(owner, (list) => allReady(list.slice(-1)))
+  assert.equal(events.at(-1).id, id)
+  assert.equal((await home.get(events.at(-1).thumbnailUrl)).status, 200)
+  assert.ok((await playClip(home, owner, id)) > 0)
 })

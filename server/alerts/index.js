@@ -54,11 +54,15 @@ export default async function alerts(app) {
   )
 
   hooks.on('listing-cameras', async ({ session, cameras }) => {
-    const rows = await unseen(db.selectFrom('alerts'), session.userId)
-      .select((eb) => ['cameraId', eb.fn.countAll().as('count')])
-      .groupBy('cameraId')
+    const count = unseen(db.selectFrom('alerts'), session.userId)
+      .whereRef('cameraId', '=', 'cameras.id')
+      .select(db.fn.countAll().as('count'))
+    const rows = await db
+      .selectFrom('cameras')
+      .select(['id', count.as('count')])
+      .where('id', 'in', ['', ...cameras.map(({ id }) => id)])
       .execute()
-    const counts = new Map(rows.map(({ cameraId, count }) => [cameraId, count]))
+    const counts = new Map(rows.map((row) => [row.id, row.count]))
     for (const camera of cameras)
       camera.unseenAlerts = counts.get(camera.id) ?? 0
   })

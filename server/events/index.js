@@ -92,7 +92,7 @@ export default async function events(app) {
           'This camera is still in use. Unbind it to delete its events.'
         )
       await db.deleteFrom('cameras').where('id', '=', camera.id).execute()
-      services.storage.tidy()
+      services.storage.erase()
       services.phones.changed([session.userId], ['events'])
       return reply.code(204).send()
     }

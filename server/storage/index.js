@@ -55,6 +55,7 @@ export default async function storage(app) {
     retention: limits,
     attach: objects.attach,
     read: objects.read,
+    erase,
     /** Applies retention and erases what is due, now. */
     tidy: () => expire().then(erase),
 

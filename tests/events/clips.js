@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process'
+import { statSync } from 'node:fs'
 import { readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
@@ -26,11 +27,15 @@ export async function playClip(home, user, id) {
   return [...stdout.matchAll(/out_time_us=(\d+)/g)].at(-1)[1] / 1e6
 }
 
-/** The names of the files in an agent's spool. */
-export const spooled = async ({ data }) =>
-  (await readdir(data, { recursive: true })).filter((name) =>
-    /\.(notes|video)$/.test(name)
+/** The names of the files in an agent's spool that hold something. */
+export async function spooled({ data }) {
+  const names = await readdir(data, { recursive: true })
+  const holdsBytes = (name) =>
+    statSync(join(data, name), { throwIfNoEntry: false })?.size
+  return names.filter(
+    (name) => /\.(notes|video)$/.test(name) && holdsBytes(name)
   )
+}
 
 /** Waits until the user's events pass `check`, and gives them, newest first. */
 export const eventsWhen = (user, check) =>
