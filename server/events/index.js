@@ -3,12 +3,13 @@ import { GRANT_LIFE_MS } from '../access/grants.js'
 import { addChore } from '../chores.js'
 import { HttpError } from '../http/errors.js'
 import { isoTime } from '../ids.js'
+import { acceptClips } from './clips.js'
 import { clipFileName } from './fileName.js'
-import { createIntake } from './intake.js'
 import { addListRoutes } from './listing.js'
 import { addMediaRoutes } from './media.js'
 import { presentEvent } from './present.js'
 import { eventById } from './queries.js'
+import { acceptReports } from './reports.js'
 import { addUploadRoutes } from './uploads.js'
 
 /** After this a missing clip shows as failed. It still turns ready if it comes. */
@@ -28,7 +29,10 @@ const failUploads = (db) =>
 export default async function events(app) {
   const { services } = app
   const { db, vault, grants, hooks } = services
-  services.events = createIntake(services)
+  services.events = {
+    report: acceptReports(services),
+    storeClip: acceptClips(services)
+  }
   addUploadRoutes(app, services.events)
   addListRoutes(app)
   addMediaRoutes(app)

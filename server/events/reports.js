@@ -1,0 +1,117 @@
+import { setTimeout as delay } from 'node:timers/promises'
+import { HttpError } from '../http/errors.js'
+import { StoreFull } from '../storage/errors.js'
+import { announce, ownEvent, receipt } from './intake.js'
+import { updateEvent } from './queries.js'
+
+/** The longest that an alert waits for a slow store to take its thumbnail. */
+const THUMBNAIL_WAIT_MS = 1500
+
+const upgrades = (event, { type }) => type === 'human' && event.type !== 'human'
+const wantsPicture = (event, { type }) =>
+  !event?.thumbnailKey || upgrades({ type: event.thumbnailType }, { type })
+
+/** An event only ever grows, so reports may come twice or out of order. */
+function merged(event, report) {
+  const ready = event.clipStatus === 'ready'
+  return {
+    type: upgrades(event, report) ? report.type : event.type,
+    // A ready event grows together with its clip.
+    durationSec:
+      ready && !report.clipLost
+        ? event.durationSec
+        : Math.max(event.durationSec, report.durationSec),
+    clipStatus: report.clipLost && !ready ? 'failed' : event.clipStatus
+  }
+}
+
+/** Gives the function that takes an EventReport, and raises its alert. */
+export function acceptReports(services) {
+  const { db, storage, phones, log } = services
+
+  async function save(trx, id, report, picture) {
+    const { cameraId, type } = report
+    const before = await ownEvent(trx, cameraId, id)
+    // The camera corrects its own clock; the future can only be a mistake.
+    const startedAt = Math.min(report.startedAt, Date.now())
+    const known =
+      before ??
+      (await trx
+        .insertInto('events')
+        .values({ id, cameraId, type, startedAt, clipStatus: 'uploading' })
+        .returningAll()
+        .executeTakeFirst())
+    const changes = merged(known, report)
+    if (picture && wantsPicture(known, report)) {
+      await storage.attach(trx, picture, {
+        eventId: id,
+        replaces: known.thumbnailKey
+      })
+      Object.assign(changes, { thumbnailKey: picture, thumbnailType: type })
+    }
+    const changed = Object.entries(changes).some(
+      ([field, value]) => known[field] !== value
+    )
+    return {
+      before,
+      event: changed ? await updateEvent(trx, id, changes) : known,
+      changed: changed || !before
+    }
+  }
+
+  async function apply(id, report, { picture, alert }) {
+    const { cameraId } = report
+    const alerting = alert && (await services.alerts.prepare(cameraId))
+    const { before, event, changed } = await db
+      .transaction()
+      .execute(async (trx) => {
+        const saved = await save(trx, id, report, picture)
+        if (alerting && saved.event.type !== saved.before?.type)
+          await alerting.raise(trx, saved)
+        return saved
+      })
+    if (alerting) await alerting.deliver()
+    if (
+      alert &&
+      event.clipStatus === 'failed' &&
+      before?.clipStatus !== 'failed'
+    )
+      await services.alerts.clipFailed(cameraId)
+    if (changed) await announce(phones, cameraId)
+    return event
+  }
+
+  /** The event with its picture; or, without it, whether the store is worth another try. */
+  async function applyWithPicture(id, report, alert) {
+    const jpeg = Buffer.from(report.thumbnail, 'base64')
+    const stored = storage
+      .add({ body: [jpeg], size: jpeg.length }, (picture) =>
+        apply(id, report, { picture, alert })
+      )
+      .then(
+        (event) => ({ event }),
+        (error) => {
+          if (!(error instanceof HttpError))
+            log.warn(`Could not store a thumbnail: ${error.message}`)
+          return { thumbnailWanted: !(error instanceof StoreFull) }
+        }
+      )
+    return Promise.race([
+      stored,
+      delay(THUMBNAIL_WAIT_MS, { thumbnailWanted: true }, { ref: false })
+    ])
+  }
+
+  return async (id, report, { alert = true, admitNew } = {}) => {
+    const known = await ownEvent(db, report.cameraId, id)
+    if (!known) await admitNew?.()
+    const tried =
+      report.thumbnail && wantsPicture(known, report)
+        ? await applyWithPicture(id, report, alert)
+        : {}
+    return receipt(
+      tried.event ?? (await apply(id, report, { alert })),
+      tried.thumbnailWanted
+    )
+  }
+}
