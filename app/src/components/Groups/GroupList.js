@@ -3,28 +3,35 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Folder from 'lucide-react-native/icons/folder'
 import Plus from 'lucide-react-native/icons/plus'
 import { membersOf } from 'protocol'
-import { memo, useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
-import { Button, EmptyState } from 'src/components'
+import { Button, EmptyState, MenuSheet } from 'src/components'
 import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
 import { GroupDialog } from 'src/components/Groups/GroupDialog'
 import { groupIcon } from 'src/components/Groups/icons'
 import { GroupRow } from 'src/components/Groups/GroupRow'
 import { ReorderPanel } from 'src/components/Groups/ReorderPanel'
+import { useSnoozed } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
+import { useShowLast } from 'src/components/Groups/useShowLast'
 import { useOnline } from 'src/store/connection'
 
 export const GroupList = memo(function GroupList({ arrangement }) {
   const { t } = useTranslation()
   const online = useOnline()
   const arrange = useArrange()
-  const { actionsFor, dialog } = useGroupActions()
+  const { actionsFor, dialog, openMembers } = useGroupActions()
   const [creating, setCreating] = useState(false)
   const [expandedId, setExpandedId] = useState(null)
   const [ordering, setOrdering] = useState(null)
+  const [menuId, setMenuId] = useState(null)
+  const orderCameras = useCallback(() => setOrdering('cameras'), [])
   const { groups } = arrangement
+  const menuGroup = groups.find(({ id }) => id === menuId)
+  const snoozed = useSnoozed(menuGroup)
+  const { list, showLast } = useShowLast()
   const done = () => setOrdering(null)
 
   if (online && ordering === 'groups')
@@ -73,6 +80,7 @@ export const GroupList = memo(function GroupList({ arrangement }) {
     <Box flex={1}>
       {groups.length > 0 && toolbar}
       <FlatList
+        {...list}
         data={groups}
         initialNumToRender={14}
         ListEmptyComponent={
@@ -86,20 +94,30 @@ export const GroupList = memo(function GroupList({ arrangement }) {
         renderItem={({ item: group }) => (
           <GroupRow
             group={group}
-            members={membersOf(arrangement, group.id)}
+            count={membersOf(arrangement, group.id).length}
             expanded={group.id === expandedId}
-            actionsFor={actionsFor}
-            onToggle={() =>
-              setExpandedId(group.id === expandedId ? null : group.id)
-            }
-            onReorder={() => setOrdering('cameras')}
+            onToggle={setExpandedId}
+            onMenu={setMenuId}
+            onFill={openMembers}
+            onReorder={orderCameras}
           />
         )}
       />
+      {menuGroup && (
+        <MenuSheet
+          open
+          title={menuGroup.name}
+          items={Object.values(actionsFor(menuGroup, snoozed))}
+          onClose={() => setMenuId(null)}
+        />
+      )}
       {dialog}
       {creating && (
         <GroupDialog
-          onSaved={({ id }) => setExpandedId(id)}
+          onSaved={({ id }) => {
+            setExpandedId(id)
+            showLast()
+          }}
           onClose={() => setCreating(false)}
         />
       )}

@@ -2,18 +2,24 @@ import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import { membersOf } from 'protocol'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Button, Icon, Menu, Touchable } from 'src/components'
+import { Button, Icon, IconButton, Touchable } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { formatSnoozeEnd, useSnoozed } from 'src/components/Groups/snooze'
+import { useArrangement } from 'src/components/Groups/useArrangement'
 import { OnlineDot } from 'src/components/Home/OnlineDot'
 import { ShareOffers } from 'src/components/Sharing/ShareOffers'
 import { useOnline } from 'src/store/connection'
 
-function Members({ group, members, actions, onReorder }) {
+function Members({ group, onFill, onReorder }) {
   const { t } = useTranslation()
   const online = useOnline()
+  const members = membersOf(useArrangement(), group.id)
   return (
     <VStack p="$4" pt="$2" space="md">
       {members.length > 0 && (
@@ -38,14 +44,20 @@ function Members({ group, members, actions, onReorder }) {
       )}
       <ShareOffers group={group} />
       <HStack flexWrap="wrap" gap="$2">
-        <Button variant="outline" {...actions.members} />
+        <Button
+          variant="outline"
+          icon={ListChecks}
+          label={t('groups.actions.members')}
+          disabled={!online}
+          onPress={() => onFill(group)}
+        />
         {members.length > 1 && (
           <Button
             variant="outline"
             icon={ArrowUpDown}
             label={t('groups.order.cameras')}
             disabled={!online}
-            onPress={onReorder}
+            onPress={() => onReorder()}
           />
         )}
       </HStack>
@@ -54,13 +66,12 @@ function Members({ group, members, actions, onReorder }) {
 }
 
 /** A group on the Groups screen; it opens to show its members. */
-export function GroupRow(props) {
-  const { group, members, expanded, actionsFor, onToggle, onReorder } = props
+export const GroupRow = memo(function GroupRow(props) {
+  const { group, count, expanded, onToggle, onMenu, onFill, onReorder } = props
   const { t } = useTranslation()
   const snoozed = useSnoozed(group)
-  const actions = actionsFor(group, snoozed)
   const summary = [
-    t('groups.cameraCount', { count: members.length }),
+    t('groups.cameraCount', { count }),
     snoozed &&
       t('groups.snooze.until', { time: formatSnoozeEnd(group.snoozedUntil) })
   ]
@@ -70,7 +81,7 @@ export function GroupRow(props) {
         <Touchable
           style={styles.head}
           aria-expanded={expanded}
-          onPress={onToggle}
+          onPress={() => onToggle(expanded ? null : group.id)}
         >
           <Icon as={groupIcon(group.icon)} />
           <VStack flex={1}>
@@ -83,16 +94,16 @@ export function GroupRow(props) {
           </VStack>
           <Icon as={expanded ? ChevronUp : ChevronDown} color="muted" />
         </Touchable>
-        <Menu
+        <IconButton
+          icon={Ellipsis}
           label={t('groups.menu', group)}
-          title={group.name}
-          items={Object.values(actions)}
+          onPress={() => onMenu(group.id)}
         />
       </HStack>
-      {expanded && <Members {...{ group, members, actions, onReorder }} />}
+      {expanded && <Members {...{ group, onFill, onReorder }} />}
     </VStack>
   )
-}
+})
 
 const styles = StyleSheet.create({
   head: {

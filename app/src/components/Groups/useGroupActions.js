@@ -8,7 +8,7 @@ import Radar from 'lucide-react-native/icons/radar'
 import Trash from 'lucide-react-native/icons/trash'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { membersOf } from 'protocol'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 import { selectArrangement } from 'src/api/groups'
@@ -70,6 +70,10 @@ export function useGroupActions() {
   const deleteGroup = useDeleteGroup()
   const online = useOnline()
   const [opened, setOpened] = useState(null)
+  const openMembers = useCallback(
+    ({ id }) => setOpened({ name: 'members', id }),
+    []
+  )
 
   function actionsFor(group, snoozed) {
     const { id } = group
@@ -105,5 +109,5 @@ export function useGroupActions() {
   const dialog = group && (
     <Opened group={group} onClose={() => setOpened(null)} />
   )
-  return { actionsFor, dialog, openDialog: setOpened }
+  return { actionsFor, dialog, openMembers }
 }

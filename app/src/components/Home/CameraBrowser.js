@@ -28,7 +28,7 @@ export const CameraBrowser = memo(function CameraBrowser({ arrangement }) {
     [arrangement.groups]
   )
   const [index, openTab] = useOpenTab(tabs)
-  const { actionsFor, dialog, openDialog } = useGroupActions()
+  const { actionsFor, dialog, openMembers } = useGroupActions()
   const [typed, setTyped] = useState('')
   const search = useDeferredValue(typed)
   const [ordering, setOrdering] = useState(false)
@@ -51,10 +51,10 @@ export const CameraBrowser = memo(function CameraBrowser({ arrangement }) {
         setMenuOpen(true)
       },
       onAlerts: ({ id }) => navigation.navigate('Events', { cameraId: id }),
-      onFill: ({ id }) => openDialog({ name: 'members', id }),
+      onFill: openMembers,
       onSearchAll: () => openTab(ALL)
     }),
-    [selecting, online, navigation, openDialog, openTab]
+    [selecting, online, navigation, openMembers, openTab]
   )
 
   const tab = tabs[index]
