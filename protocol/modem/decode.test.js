@@ -104,7 +104,7 @@ test('a second message is heard after a first, or after an abandoned one', () =>
       second
     ])
     assert.deepEqual(
-      hear(tone(bytes, 4, 4.45), silence(1), tone(second, 0, 2.1)),
+      hear(tone(bytes, 4.5, 4.95), silence(1), tone(second, 0, 2.1)),
       [second]
     )
   }
