@@ -111,7 +111,7 @@ test('a second message is heard after a first, or after an abandoned one', () =>
 })
 
 test('scraps too short to read alone add up, whatever the pauses between', () => {
-  const scraps = [4.1, 4.5, 4.9, 5.3].map((from) =>
+  const scraps = [4.5, 4.9, 5.3, 5.7].map((from) =>
     tone(bytes, from, from + 0.4)
   )
   for (const scrap of scraps) assert.deepEqual(hear(scrap, silence(1)), [])
