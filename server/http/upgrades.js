@@ -1,6 +1,6 @@
 import { ServerResponse } from 'node:http'
 import { WebSocketServer } from 'ws'
-import { IDLE_SOCKET_PATH } from '#protocol'
+import { isForSocketIo } from '../phones/io.js'
 import { HttpError } from './errors.js'
 
 /** The close code of a socket whose access has ended. */
@@ -20,12 +20,7 @@ export function routeUpgrades(app) {
 
   app.server.on('upgrade', (request, socket, head) => {
     open.add(socket.once('close', () => open.delete(socket)))
-    if (
-      ['/socket.io/', IDLE_SOCKET_PATH].some((path) =>
-        request.url.startsWith(path)
-      )
-    )
-      return
+    if (isForSocketIo(request)) return
     socket.on('error', () => socket.destroy())
     upgrades.set(request, head)
     const response = new ServerResponse(request)
