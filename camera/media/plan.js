@@ -90,6 +90,15 @@ export function encodeTo(pipe, quality, plan) {
     -force_key_frames ${`expr:if(isnan(prev_forced_t),1,gte(t,prev_forced_t+${keySeconds}))`} ${flvTo(pipe)}`
 }
 
+/**
+ * Each further thread holds a decoded frame back. A second is still worth it for full HD that is passed through,
+ * which then leaves without waiting for the decoder.
+ */
+function decodingThreads({ original: { width, height }, copy, fps }) {
+  if (width * height > 1920 * 1088) return 3
+  return copy && width * height > 1280 * 720 && fps >= 15 ? 2 : 1
+}
+
 /** One ffmpeg decodes once and writes HD, SD, raw frames and sound to descriptors 3 to 6. */
 export function captureArguments(source, plan, { look, sound }) {
   const picture = `[0:${source.video.index}]`
@@ -101,11 +110,9 @@ export function captureArguments(source, plan, { look, sound }) {
   const hd = plan.copy
     ? args`-map ${`0:${source.video.index}`} -c:v copy ${flvTo(3)}`
     : args`-map [hd] ${encodeTo(3, 'HD', plan)}`
-  // Each further decoding thread holds a frame back, so only heavy streams get more than one.
-  const heavy = source.video.width * source.video.height > 1920 * 1088
   // A file's sound loops on its own: when its length differs from the picture's, one loop for both races or stalls.
   const soundApart = sound && source.kind === 'file'
-  return args`-nostats -threads ${heavy ? 3 : 1} ${liveInput(source)}
+  return args`-nostats -threads ${decodingThreads(plan)} ${liveInput(source)}
     ${soundApart ? liveInput(source) : []} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
     -map [sd] ${encodeTo(4, 'SD', plan)}

@@ -1,7 +1,7 @@
 import { STREAM_CLOSED } from '../../protocol/live/closing.js'
 import { countPackets } from '../../protocol/live/flow.js'
-import { PACKET, unpack } from '../../protocol/live/packets.js'
-import { readSeries } from '../../protocol/live/series.js'
+import { unpack } from '../../protocol/live/packets.js'
+import { playOpening } from './opening.js'
 
 const RETRY_MS = [100, 500, 1000, 2000, 4000]
 // The server speaks at least every two seconds, so a longer silence is a dead connection.
@@ -20,6 +20,7 @@ function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
   })
   const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`)
   const count = countPackets(send)
+  let early = []
   let watching = false
   let timer
 
@@ -48,33 +49,38 @@ function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
     timer = setTimeout(end, SILENCE_MS)
   }
 
-  async function playOpening() {
-    const response = await fetching
-    if (!response.ok)
-      return end(REFUSED.includes(response.status) ? 'expired' : undefined)
-    let last
-    const push = readSeries((bytes) => onPacket((last = unpack(bytes))))
-    const reader = response.body.getReader()
-    for (let read; !(read = await reader.read()).done;) push(read.value)
-    return last?.kind === PACKET.format ? undefined : last?.time
-  }
-
   const opened = new Promise((resolve) => (socket.onopen = resolve))
-  const opening = playOpening().catch(() => end())
-  Promise.all([opening, opened]).then(([after]) => {
+  async function watchAfter(after) {
+    await opened
     watching = send({
       type: 'watch',
       ...wanted(),
       ...(wanted().quality === quality && { after })
     })
-  })
+  }
 
+  async function open() {
+    const response = await fetching
+    if (!response.ok)
+      return end(REFUSED.includes(response.status) ? 'expired' : undefined)
+    const whole = await playOpening(response.body, {
+      onPacket,
+      onStart: watchAfter
+    })
+    if (!whole) return end()
+    for (const packet of early) onPacket(packet)
+    early = null
+  }
+
+  open().catch(() => end())
   socket.binaryType = 'arraybuffer'
   socket.onmessage = ({ data }) => {
     expectMore()
     if (typeof data === 'string') return onMessage(JSON.parse(data))
     count()
-    onPacket(unpack(new Uint8Array(data)))
+    const packet = unpack(new Uint8Array(data))
+    if (early) early.push(packet)
+    else onPacket(packet)
   }
   socket.onclose = ({ code }) => {
     if (code === STREAM_CLOSED.expired) end('expired')

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { useCamera } from 'src/api/cameras'
 import PlayerPage from 'src/components/Live/PlayerPage'
 import PlayerStatus from 'src/components/Live/PlayerStatus'
-import { useForeground } from 'src/components/Live/useForeground'
 import { useStream } from 'src/components/Live/useStream'
+import { useAppState } from 'src/platform/appState'
 import { useOnline } from 'src/store/connection'
 import { useColors } from 'src/theme'
 
@@ -34,7 +34,8 @@ export default function CameraPlayer({
   const { t } = useTranslation()
   const colors = useColors()
   const online = useOnline()
-  const foreground = useForeground()
+  // An iPhone is `inactive` behind a permission prompt, which should not stop the video.
+  const foreground = useAppState() !== 'background'
   const { data: camera, refetch } = useCamera(cameraId)
   const stream = useStream({
     cameraId,
