@@ -219,6 +219,15 @@ const STEPS = {
       return
     share.status = 'ended'
     forget(to, cameraId)
+    // What an ended share leaves behind shows only when the camera comes back.
+    const { api } = world.owners.get(cameraId)
+    const again = { inviteeContact: to.api.contact }
+    if (b % 2)
+      noteShare(
+        world,
+        await api.ok.post(`/cameras/${cameraId}/shares`, again),
+        to
+      )
   }
 }
 
@@ -250,7 +259,14 @@ async function compare(world, me) {
 test('random group, share and unbind steps by three people match a simple model', async (t) => {
   const server = await startTestServer(t)
   const number = fc.noBias(fc.nat())
-  const names = [...Object.keys(STEPS), 'answer', 'answer', 'shareGroup']
+  const names = [
+    ...Object.keys(STEPS),
+    'answer',
+    'answer',
+    'shareGroup',
+    'end',
+    'move'
+  ]
   const step = fc.tuple(
     fc.noBias(fc.constantFrom(...names)),
     number,
