@@ -3,6 +3,11 @@ import { answerToLocalName } from '../tls/discovery.js'
 import { localName, reachableAddresses } from '../tls/names.js'
 import { isLoopback, urlFor } from './addresses.js'
 
+// When a crowd of cameras calls at once, a long queue makes each give up before its turn,
+// and a slow server does nothing but handshakes with callers who have left. Beyond this
+// queue the system ignores a caller, who tries again at no cost to the server.
+const TLS_BACKLOG = 64
+
 const REMEDIES = {
   EADDRINUSE: ({ port }) =>
     `Port ${port} is in use. Stop the program that holds it, or choose another with --port.`,
@@ -52,11 +57,14 @@ export function addAddresses(app) {
 export async function listen(app) {
   const { services } = app
   const { config, tls } = services
-  await app.listen({ host: config.host, port: config.port }).catch((error) => {
-    throw REMEDIES[error.code]
-      ? new UserError(REMEDIES[error.code](config))
-      : error
-  })
+  const backlog = tls ? TLS_BACKLOG : undefined
+  await app
+    .listen({ host: config.host, port: config.port, backlog })
+    .catch((error) => {
+      throw REMEDIES[error.code]
+        ? new UserError(REMEDIES[error.code](config))
+        : error
+    })
   tls?.keepFresh(app.server)
   if (!isLoopback(config.host))
     services.discovery = await answerToLocalName(services)
