@@ -1,7 +1,8 @@
 import { STREAM_CLOSED } from '../../protocol/live/closing.js'
 import { countPackets } from '../../protocol/live/flow.js'
 import { unpack } from '../../protocol/live/packets.js'
-import { playOpening } from './opening.js'
+import { readSeries } from '../../protocol/live/series.js'
+import { createHandover } from './handover.js'
 
 const RETRY_MS = [100, 500, 1000, 2000, 4000]
 // The server speaks at least every two seconds, so a longer silence is a dead connection.
@@ -9,19 +10,21 @@ const SILENCE_MS = 8000
 const REFUSED = [401, 403, 404, 410]
 
 /**
- * One attempt. The opening frames are fetched while the socket connects; the socket then carries on after the last of
- * them. `onEnd` gets the reason if the server refused.
+ * One attempt. The opening is fetched while the socket connects, and plays until that takes over.
+ * `onEnd` gets the reason if the server refused.
  */
 function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
   const { quality } = wanted()
-  const abort = new AbortController()
+  const opening = new AbortController()
   const fetching = fetch(`${url}/opening?quality=${quality}`, {
-    signal: abort.signal
+    signal: opening.signal
   })
   const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`)
+  const opened = new Promise((resolve) => (socket.onopen = resolve))
+  const handover = createHandover({ onPacket, onPresent: startWatching })
   const count = countPackets(send)
-  let early = []
   let watching = false
+  let closed = false
   let timer
 
   function send(message) {
@@ -33,13 +36,14 @@ function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
   }
 
   function close() {
+    closed = true
     clearTimeout(timer)
-    abort.abort()
+    opening.abort()
     socket.close()
   }
 
   function end(refusal) {
-    if (abort.signal.aborted) return
+    if (closed) return
     close()
     onEnd(refusal)
   }
@@ -49,38 +53,29 @@ function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
     timer = setTimeout(end, SILENCE_MS)
   }
 
-  const opened = new Promise((resolve) => (socket.onopen = resolve))
-  async function watchAfter(after) {
+  async function startWatching() {
     await opened
-    watching = send({
-      type: 'watch',
-      ...wanted(),
-      ...(wanted().quality === quality && { after })
-    })
+    const after = wanted().quality === quality ? handover.last() : undefined
+    watching ||= send({ type: 'watch', ...wanted(), after })
   }
 
-  async function open() {
-    const response = await fetching
-    if (!response.ok)
-      return end(REFUSED.includes(response.status) ? 'expired' : undefined)
-    const whole = await playOpening(response.body, {
-      onPacket,
-      onStart: watchAfter
-    })
-    if (!whole) return end()
-    for (const packet of early) onPacket(packet)
-    early = null
+  async function playOpening() {
+    const { ok, status, body } = await fetching
+    if (!ok) return end(REFUSED.includes(status) ? 'expired' : undefined)
+    const push = readSeries((bytes) => handover.fromOpening(unpack(bytes)))
+    const reader = body.getReader()
+    for (let read; !(read = await reader.read()).done;) push(read.value)
   }
 
-  open().catch(() => end())
+  // However the opening ends, the socket carries on.
+  playOpening().then(startWatching, startWatching)
   socket.binaryType = 'arraybuffer'
   socket.onmessage = ({ data }) => {
     expectMore()
     if (typeof data === 'string') return onMessage(JSON.parse(data))
     count()
-    const packet = unpack(new Uint8Array(data))
-    if (early) early.push(packet)
-    else onPacket(packet)
+    opening.abort()
+    handover.fromSocket(unpack(new Uint8Array(data)))
   }
   socket.onclose = ({ code }) => {
     if (code === STREAM_CLOSED.expired) end('expired')

@@ -58,13 +58,15 @@ export default async function live(app) {
 
   app.get(
     '/live/:grant/opening',
-    granted('The frames since the last keyframe', {
+    granted('The first moments of the stream, from its last keyframe', {
       querystring,
       produces: ['application/octet-stream']
     }),
     ({ camera, query }, reply) =>
       reply
         .type('application/octet-stream')
+        // Tells nginx not to hold the frames back until the stream ends.
+        .header('x-accel-buffering', 'no')
         .send(openingOf(channels.of(camera), query.quality))
   )
 

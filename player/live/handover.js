@@ -1,0 +1,40 @@
+import { elapsed, PACKET } from '../../protocol/live/packets.js'
+
+/**
+ * Joins a stream's opening, which comes over HTTP, to its socket, so that `onPacket` gets each frame once and without a
+ * gap. `onPresent` is called when the opening has reached the present; the socket should then start after `last()`.
+ */
+export function createHandover({ onPacket, onPresent }) {
+  let format
+  let last
+  let handedOver = false
+
+  return {
+    last: () => last,
+
+    fromOpening(packet) {
+      if (handedOver) return
+      onPacket(packet)
+      if (packet.kind === PACKET.format) {
+        format = packet
+        last = undefined
+        return
+      }
+      last = packet.time
+      if (elapsed(last, format.time) >= 0) onPresent()
+    },
+
+    fromSocket(packet) {
+      const { kind, quality, time, data } = packet
+      if (kind === PACKET.format) {
+        handedOver = true
+        if (quality !== format?.quality || String(data) !== String(format.data))
+          last = undefined
+      } else if (kind !== PACKET.sound && last !== undefined) {
+        if (elapsed(time, last) <= 0) return
+        last = undefined
+      }
+      onPacket(packet)
+    }
+  }
+}
