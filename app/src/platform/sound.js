@@ -6,10 +6,15 @@ import uuid from 'react-native-uuid'
 /** On iOS, the WebView's microphone and the player take the audio session from each other. */
 export const playsWhileListening = Platform.OS !== 'ios'
 
+// A phone's output needs no warming.
+export const openOutput = null
+
 const openPlayer = (path) =>
   new Promise((resolve, reject) => {
     const player = new Sound(path, '', (error) =>
-      error ? reject(new Error(error.message)) : resolve(player)
+      error
+        ? reject(new Error(error.message ?? `Player error ${error.what}`))
+        : resolve(player)
     )
   })
 
@@ -25,11 +30,9 @@ export async function loadSound(base64) {
     async play(fromMs = 0) {
       // Plays through the loudspeaker despite the silent switch, and quiets other apps.
       Sound.setCategory('Playback', false)
+      // It starts at full volume. On iOS, setVolume leaves out an argument of the native method.
       const player = await openPlayer(path)
-      player
-        .setVolume(1)
-        .setCurrentTime(fromMs / 1000)
-        .play()
+      player.setCurrentTime(fromMs / 1000).play()
       return () => player.stop().release()
     },
     unload: () => BlobUtil.fs.unlink(path)

@@ -11,8 +11,9 @@ const systemVolume = () =>
 export const readVolume =
   Platform.OS === 'ios'
     ? () => {
-        // An inactive audio session reports a stale volume.
-        Sound.setCategory('Playback', true)
+        // An inactive audio session reports a stale volume. Ambient leaves other apps playing;
+        // the library's own way to mix adds a Bluetooth option that is for recording only.
+        Sound.setCategory('Ambient', false)
         Sound.setActive(true)
         return systemVolume()
       }

@@ -46,7 +46,7 @@ export default function Attempt({
   const choosing = several || cameras.length > 1
   // An attempt taken up again after a reload has nothing left to send.
   const sending = sealed && method
-  const tone = useTone(sealed, sending === 'sound' && (several || !answered))
+  const tone = useTone(attempt, sending === 'sound' && (several || !answered))
   const repliesBySound = sealed && method !== 'bluetooth' && !practice
   useKeepAwake()
 

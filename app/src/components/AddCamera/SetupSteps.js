@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { WifiDetails } from 'protocol'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { Form, Screen } from 'src/components'
@@ -20,10 +19,8 @@ export default function SetupSteps({ camera, groupId }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [wifiName] = usePref('wifiName')
-  const { attempt, failure, begin, end } = useSetup(camera?.id)
+  const { way, setWay, attempt, failure, begin, end } = useSetup(camera?.id)
   const { add, onAdded } = useAdding({ groupId, cameraId: camera?.id })
-  // {method, practice, device}
-  const [way, setWay] = useState(attempt && { method: attempt.method })
   const listens = Boolean(way) && way.method !== 'bluetooth' && !way.practice
   const permission = usePermission('microphone', listens)
   const microphone = permission && permission === 'granted'

@@ -19,15 +19,17 @@ function stretches() {
 
 /**
  * Plays the setup tone, and resolves when its last repeat has had time to be answered, or
- * when `signal` aborts. `onMicrophone(free)` says when the phone may listen.
+ * when `signal` aborts. `onMicrophone(free)` says when the phone may listen, and
+ * `onSound` that a stretch has begun.
  */
-export async function playTone(sealed, { signal, onMicrophone }) {
+export async function playTone(sealed, { signal, onMicrophone, onSound }) {
   const sound = await loadSound(setupWavBase64(sealed))
   const restoreVolume = await raiseVolume?.()
   try {
     for (const { from, to } of stretches()) {
       if (signal.aborted) return
       const stop = await sound.play(from)
+      onSound?.()
       await wait(to - from, signal)
       stop()
       onMicrophone(true)
@@ -38,5 +40,33 @@ export async function playTone(sealed, { signal, onMicrophone }) {
   } finally {
     restoreVolume?.()
     await sound.unload()
+  }
+}
+
+/**
+ * A playing of the tone that a screen can take over later. `began` resolves once it sounds or
+ * has failed, and `follow(onMicrophone)` resolves to `ended` or `failed`.
+ */
+export function startTone(sealed) {
+  const control = new AbortController()
+  const { signal } = control
+  let follower, onSound
+  const sounded = new Promise((resolve) => (onSound = resolve))
+  const ended = playTone(sealed, {
+    signal,
+    onSound,
+    onMicrophone: (free) => signal.aborted || follower?.(free)
+  }).then(
+    () => 'ended',
+    () => 'failed'
+  )
+  return {
+    signal,
+    began: Promise.race([sounded, ended]),
+    stop: () => control.abort(),
+    follow(onMicrophone) {
+      follower = onMicrophone
+      return ended
+    }
   }
 }

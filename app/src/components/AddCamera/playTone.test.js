@@ -34,7 +34,7 @@ test('the file plays at full volume despite the silent switch, and is then delet
   ])
   expect(RNSound.prepare.mock.lastCall[0]).toBe(path)
   expect(RNSound.setCategory).toHaveBeenLastCalledWith('Playback', false)
-  expect(RNSound.setVolume.mock.lastCall[1]).toBe(1)
+  expect(RNSound.setVolume).not.toHaveBeenCalled()
   expect(volumes()).toEqual(ios ? [] : [1, 0.4])
   expect(BlobUtil.fs.unlink).toHaveBeenCalledWith(path)
 })

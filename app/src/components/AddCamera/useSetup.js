@@ -1,7 +1,9 @@
 import { sealSetup } from 'protocol'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { endPairing, startPairing } from 'src/api/pairings'
+import { endPairing } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
+import { useFreshPairing } from 'src/components/AddCamera/useFreshPairing'
+import { useHeadStart } from 'src/components/AddCamera/useHeadStart'
 import { usePref } from 'src/store/prefs'
 
 export const WAIT_MS = 120_000
@@ -21,6 +23,11 @@ export function useSetup(cameraId) {
       : null
   )
   const [failure, setFailure] = useState(null)
+  // {method, practice, device}
+  const [way, setWay] = useState(attempt && { method: attempt.method })
+  const toneIsNext = way?.method === 'sound' && !attempt
+  const takePairing = useFreshPairing(toneIsNext)
+  const playAtOnce = useHeadStart(toneIsNext)
 
   // This sends waiting cameras back at once. Should it fail, the pairing expires soon anyway.
   const release = useEffectEvent((token) =>
@@ -44,15 +51,18 @@ export function useSetup(cameraId) {
 
   async function begin(way, { ssid, password, several }) {
     try {
-      const { token, key } = await call(startPairing)
+      const { token, key } = await takePairing()
       const sealed = sealSetup({ token, key, ssid, password })
+      const bySound = way.method === 'sound'
+      const headStart = bySound ? await playAtOnce(sealed) : null
       setFailure(null)
       setAttempt({
         ...way,
-        several: several && way.method === 'sound',
+        several: several && bySound,
         token,
         key,
         sealed,
+        headStart,
         deadline: Date.now() + WAIT_MS
       })
       if (!way.practice) rememberName(ssid)
@@ -61,5 +71,5 @@ export function useSetup(cameraId) {
     }
   }
 
-  return { attempt, failure, begin, end }
+  return { way, setWay, attempt, failure, begin, end }
 }

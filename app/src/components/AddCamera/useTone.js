@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { playTone } from 'src/components/AddCamera/playTone'
+import { startTone } from 'src/components/AddCamera/playTone'
 import { useForeground } from 'src/components/AddCamera/useForeground'
 import { playsWhileListening } from 'src/platform/sound'
 
@@ -7,29 +7,24 @@ import { playsWhileListening } from 'src/platform/sound'
  * Plays the setup tone while `wanted`. `state` is `playing`, `stopped` (by the user), `ended`
  * or `failed`. A call or another app silences it, and it begins again on return.
  */
-export function useTone(sealed, wanted) {
+export function useTone({ sealed, headStart }, wanted) {
   const foreground = useForeground()
   const [state, setState] = useState('playing')
   const [microphoneFree, setMicrophoneFree] = useState(playsWhileListening)
   const sounding = wanted && foreground && state === 'playing'
 
   useEffect(() => {
-    if (!sounding) return
-    const control = new AbortController()
-    const { signal } = control
-    const settle = (next) => signal.aborted || setState(next)
-    playTone(sealed, {
-      signal,
-      onMicrophone: (free) => signal.aborted || setMicrophoneFree(free)
-    }).then(
-      () => settle('ended'),
-      () => settle('failed')
-    )
+    if (!sounding) return headStart?.stop()
+    const tone =
+      headStart && !headStart.signal.aborted ? headStart : startTone(sealed)
+    tone
+      .follow(setMicrophoneFree)
+      .then((next) => tone.signal.aborted || setState(next))
     return () => {
-      control.abort()
+      tone.stop()
       setMicrophoneFree(playsWhileListening)
     }
-  }, [sealed, sounding])
+  }, [sealed, headStart, sounding])
 
   return {
     state,

@@ -10,7 +10,8 @@ import {
   renderAddCamera,
   shows,
   SLOWLY,
-  switchApp
+  switchApp,
+  tokenNumber
 } from 'src/components/AddCamera/testing'
 import { refusal } from 'src/testing/standIn'
 
@@ -36,6 +37,7 @@ async function playSound({ several, ...options } = {}) {
     await act(async () => fireEvent.press(screen.getByRole('switch')))
   await press('Play sound')
   await isSounding(1)
+  await screen.findByRole('button', { name: 'Stop' }, SLOWLY)
   return view
 }
 
@@ -51,6 +53,51 @@ test('before playing, an iPhone asks for volume and Android promises to set it',
   await shows(
     ios ? /The volume is at 40%/ : /The volume goes up while the sound plays/
   )
+  // Reading the volume must not silence the user's music.
+  expect(RNSound.setCategory.mock.lastCall).toEqual(
+    ios ? ['Ambient', false] : undefined
+  )
+})
+
+describe('a pairing is fetched before the tap', () => {
+  async function fillForm() {
+    jest.useFakeTimers({ advanceTimers: true })
+    const view = await renderAddCamera()
+    const pairings = () => view.server.calls('POST', '/pairings').length
+    await press(/^Sound wave/)
+    await fillWifi(HOUSE)
+    await waitFor(() => expect(pairings()).toBe(1), SLOWLY)
+    async function play() {
+      await act(() => jest.advanceTimersByTimeAsync(100))
+      await press('Play sound')
+      await shows('Playing the sound')
+      const { token } = view.store.getState().prefs.pendingSetup
+      await stop()
+      return token
+    }
+    return { pairings, play }
+  }
+
+  test('and seals one message only', async () => {
+    const { pairings, play } = await fillForm()
+    expect(await play()).toBe(tokenNumber(1))
+    await waitFor(() => expect(pairings()).toBe(2), SLOWLY)
+    expect(await play()).toBe(tokenNumber(2))
+  })
+
+  test('and is passed over once it is old', async () => {
+    const { play } = await fillForm()
+    jest.setSystemTime(Date.now() + 31_000)
+    expect(await play()).not.toBe(tokenNumber(1))
+  })
+})
+
+test('the tone that began before its screen is the only one, and leaving ends it', async () => {
+  await playSound()
+  await shows('Playing the sound')
+  expect(RNSound.play).toHaveBeenCalledTimes(1)
+  await screen.unmount()
+  await isSounding(0)
 })
 
 test('the tone stops once a camera has heard it, and the phone listens on', async () => {
