@@ -1,21 +1,25 @@
-import { readFile, writeFile } from 'node:fs/promises'
+import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { ffmpeg, makeVideo, tempFolder, until } from '../support/index.js'
 import { qrCode } from './screens.js'
 
 /**
  * A program for `--wifi`, in a house with the given networks. `tried()` lists the
- * details that it was given, with 'forget' where the camera left them.
+ * details that it was given, with 'forget' where the camera left them. After
+ * `hold()`, a join lasts until `release()`.
  */
 export async function scriptedWifi(t, ...networks) {
   const folder = await tempFolder(t)
-  const [path, log] = ['wifi.cjs', 'tried'].map((name) => join(folder, name))
+  const [path, log, held] = ['wifi.cjs', 'tried', 'held'].map((name) =>
+    join(folder, name)
+  )
   const script = `#!${process.execPath}
     const fs = require('node:fs')
     const details = process.argv[2] ?? JSON.parse(fs.readFileSync(0, 'utf8'))
     fs.appendFileSync(${JSON.stringify(log)}, JSON.stringify(details) + '\\n')
     const network = ${JSON.stringify(networks)}.find(({ ssid }) => ssid === details.ssid)
-    process.exit(details === 'forget' || network?.password === details.password && network ? 0 : network ? 3 : 2)`
+    const code = details === 'forget' || network?.password === details.password && network ? 0 : network ? 3 : 2
+    setInterval(() => fs.existsSync(${JSON.stringify(held)}) || process.exit(code), 10)`
   await writeFile(path, script, { mode: 0o755 })
   await writeFile(log, '')
   const tried = async () =>
@@ -23,7 +27,12 @@ export async function scriptedWifi(t, ...networks) {
       .split('\n')
       .filter(Boolean)
       .map((line) => JSON.parse(line))
-  return { path, tried }
+  return {
+    path,
+    tried,
+    hold: () => writeFile(held, ''),
+    release: () => rm(held)
+  }
 }
 
 /** A video of the whole screen with its QR code, as a camera across from it would film it. */
