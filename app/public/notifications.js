@@ -11,7 +11,7 @@ async function open(screen) {
     type: 'window',
     includeUncontrolled: true
   })
-  const tab = tabs.find(({ url }) => url.startsWith(self.registration.scope))
+  const tab = tabs.find(({ url }) => new URL(url).pathname.startsWith('/app'))
   if (!tab) return self.clients.openWindow(addressOf(screen))
   tab.postMessage(screen)
   return tab.focus()

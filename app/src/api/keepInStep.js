@@ -1,7 +1,7 @@
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { api, TOPICS } from 'src/api/api'
 import { selectOrigin } from 'src/api/client'
-import { onSocketEvent, openSocket } from 'src/api/socket'
+import { changePace, onSocketEvent, openSocket } from 'src/api/socket'
 import { onNetworkChange } from 'src/platform/network'
 import { socketClosed, socketOpened } from 'src/store/connection'
 import { KEPT_LISTS } from 'src/store/persistence'
@@ -9,9 +9,16 @@ import { selectToken } from 'src/store/session'
 
 export const POLL_MS = 5000
 
+const paceFor = (appState) =>
+  Platform.OS !== 'web' && appState === 'background' ? 'idle' : 'quick'
+
 /** Keeps one session's data fresh: by socket, and by polling while that is down. */
 export function keepInStep({ dispatch, getState }) {
-  const socket = openSocket(selectOrigin(getState()), selectToken(getState()))
+  const socket = openSocket(
+    selectOrigin(getState()),
+    selectToken(getState()),
+    paceFor(AppState.currentState)
+  )
   const reload = (topics) => dispatch(api.util.invalidateTags(topics))
 
   for (const name of Object.keys(KEPT_LISTS)) {
@@ -26,6 +33,7 @@ export function keepInStep({ dispatch, getState }) {
   }
   const timer = setInterval(poll, POLL_MS)
   const appState = AppState.addEventListener('change', (state) => {
+    changePace(paceFor(state))
     // Picture URLs expire while the app is away.
     if (state === 'active') reload(TOPICS)
   })

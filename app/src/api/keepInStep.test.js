@@ -3,6 +3,8 @@ import NetInfo from '@react-native-community/netinfo'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import { Response } from 'miragejs'
+import { IDLE_SOCKET_PATH } from 'protocol'
+import { AppState } from 'react-native'
 import { io } from 'socket.io-client'
 import { client } from 'src/api/client'
 import { POLL_MS } from 'src/api/keepInStep'
@@ -57,6 +59,23 @@ test('offline, the kept list shows under a banner, which goes when the server re
   await poll()
   await screen.findByText('Porch')
   expect(screen.queryByText(/You are offline/)).toBeNull()
+})
+
+test('in the background the socket moves to the idle path, and back, with no banner', async () => {
+  AppState.addEventListener.mockClear()
+  const { socket, store } = await renderApp()
+  const [, onChange] = AppState.addEventListener.mock.calls[0]
+  const { io: manager, connect } = io.mock.results.at(-1).value
+  await socket.open()
+
+  await act(async () => onChange('background'))
+  expect(manager.opts.path).toBe(IDLE_SOCKET_PATH)
+  await act(async () => onChange('inactive'))
+  await act(async () => onChange('active'))
+  expect(manager.opts.path).toBe('/socket.io/')
+  expect(connect).toHaveBeenCalledTimes(2)
+  await screen.findByText('Porch')
+  expect(store.getState().connection.online).toBe(true)
 })
 
 test('a damaged kept list is ignored', async () => {

@@ -1,5 +1,12 @@
+import { IDLE_SOCKET_PATH } from 'protocol'
 import { useEffect, useEffectEvent } from 'react'
 import { io } from 'socket.io-client'
+
+const PACES = {
+  quick: { path: '/socket.io/', reconnectionDelayMax: 5000 },
+  // Rare pings and retries let a phone's radio rest.
+  idle: { path: IDLE_SOCKET_PATH, reconnectionDelayMax: 30_000 }
+}
 
 // Kept apart from the socket, so that listeners outlast sessions and reconnections.
 const listeners = new Set()
@@ -27,13 +34,13 @@ export function useSocketEvent(name, handler) {
 export const emitOnSocket = (name, ...values) => socket?.emit(name, ...values)
 
 /** Opens the app's one socket. It retries with backoff by itself. */
-export function openSocket(origin, token) {
+export function openSocket(origin, token, pace) {
   const opened = io(origin, {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelay: 500,
-    reconnectionDelayMax: 5000
+    ...PACES[pace]
   })
   socket = opened
   opened.onAny(announce)
@@ -41,4 +48,13 @@ export function openSocket(origin, token) {
     opened.on(name, (...values) => announce(name, ...values))
   }
   return opened
+}
+
+/** Reconnects at another pace, `quick` or `idle`. */
+export function changePace(pace) {
+  const { path, reconnectionDelayMax } = PACES[pace]
+  if (socket.io.opts.path === path) return
+  socket.io.opts.path = path
+  socket.io.reconnectionDelayMax(reconnectionDelayMax)
+  socket.disconnect().connect()
 }

@@ -32,7 +32,7 @@ export function onNotificationTap(open) {
 }
 
 export async function clearNotifications() {
-  const registration = allowed() && (await workers.getRegistration())
+  const registration = allowed() && (await workers.getRegistration('/app/'))
   if (!registration) return
   for (const notification of await registration.getNotifications())
     notification.close()

@@ -7,6 +7,11 @@ class FakeSocket extends EventEmitter {
   emit = jest.fn()
   connect = jest.fn(() => this)
 
+  constructor(opts) {
+    super()
+    this.io = { opts, reconnectionDelayMax: jest.fn() }
+  }
+
   onAny(handler) {
     this.anyHandler = handler
   }
@@ -24,4 +29,4 @@ class FakeSocket extends EventEmitter {
   }
 }
 
-export const io = jest.fn(() => new FakeSocket())
+export const io = jest.fn((_, options) => new FakeSocket(options))

@@ -35,6 +35,8 @@ const components = {
   Text: {
     theme: {
       color: '$text',
+      // Lets a long word wrap inside a row in a browser, as it does on phones.
+      _web: { minWidth: 0 },
       variants: { size, bold: { true: { fontWeight: '$bold' } } },
       defaultProps: { size: 'md' }
     }

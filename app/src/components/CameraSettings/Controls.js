@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { settingsApi } from 'src/api/settings'
 import { useCall } from 'src/api/useCall'
@@ -7,24 +7,31 @@ import Slider from 'src/platform/Slider'
 import { showError } from 'src/toasts'
 
 const ROTATIONS = [0, 180].map((value) => ({ value, label: `${value}°` }))
+const SETTLE_MS = 250
 const NIGHT_MODES = ['auto', 'on', 'off']
 
 function VolumeRow({ title, value, disabled, onChange }) {
-  const [sliding, setSliding] = useState(null)
+  const [draft, setDraft] = useState(null)
+  const timer = useRef()
 
-  function letGo(volume) {
-    setSliding(null)
-    onChange(volume)
+  // Arrow keys make many small changes. Only the last is sent, so none overtakes another.
+  function settle(volume) {
+    setDraft(volume)
+    clearTimeout(timer.current)
+    timer.current = setTimeout(async () => {
+      await onChange(volume)
+      setDraft((latest) => (latest === volume ? null : latest))
+    }, SETTLE_MS)
   }
 
   return (
-    <Row title={title} value={`${sliding ?? value}%`}>
+    <Row title={title} value={`${draft ?? value}%`}>
       <Slider
         label={title}
-        value={value}
+        value={draft ?? value}
         disabled={disabled}
-        onSlide={setSliding}
-        onChange={letGo}
+        onSlide={setDraft}
+        onChange={settle}
       />
     </Row>
   )

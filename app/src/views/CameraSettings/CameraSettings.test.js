@@ -35,6 +35,15 @@ test('each control is saved at once', async () => {
   expect(screen.getByText('35%')).toBeOnTheScreen()
 })
 
+test('of quick volume changes, only the last is sent', async () => {
+  const { server } = await openSettings()
+  const slider = await screen.findByLabelText('Speaker volume')
+  for (const volume of [79, 78, 77])
+    fireEvent(slider, 'slidingComplete', volume)
+  await waitFor(() => expect(server.db.settings.find('porch').volume).toBe(77))
+  expect(server.calls('PATCH', '/cameras/porch/settings')).toHaveLength(1)
+})
+
 test('a refused change goes back, with the reason', async () => {
   await openSettings({
     before: (server) =>
