@@ -3648,7 +3648,7 @@ paths:
           description: Default Response
   /live/{grant}/opening:
     get:
-      summary: The frames since the last keyframe
+      summary: The first moments of the stream, from its last keyframe
       tags:
         - live
       description:
