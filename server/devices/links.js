@@ -50,7 +50,7 @@ export function createLinks(services) {
     await saveSighting(serial, report).catch(complain)
     const camera = await boundCamera(db, serial)
     await hooks.run(hook, { serial, camera, report })
-    if (camera) await phones.cameraChanged(camera.id)
+    if (camera) await phones.presenceChanged(camera.id)
   }
 
   async function identify({ serial, secret, report }) {

@@ -1,4 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+const BETWEEN_WRITES_MS = 100
 
 /**
  * Returns `save(serial, report)`, which stores what a camera last said and when. Cameras
@@ -7,9 +9,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 export function createSightings(db) {
   const waiting = new Map()
   let written = null
+  let rested = null
 
   async function write() {
-    await nextTurn()
+    await rested
+    rested = sleep(BETWEEN_WRITES_MS)
     const sightings = [...waiting]
     waiting.clear()
     written = null
