@@ -68,3 +68,7 @@ export async function addCameras(t, home, owner, names) {
     cameras[name] = await home.camera(owner, { name, source })
   return cameras
 }
+
+/** Opens a screen from the sidebar of a wide window. */
+export const goTo = (page, name) =>
+  page.getByRole('navigation').getByText(name, { exact: true }).click()
