@@ -5,6 +5,7 @@ import { raiseVolume } from 'src/platform/volume'
 
 // The gap ends with this much for the microphone to close in. Every reply is over by then.
 const CLOSING_MS = 150
+const LONGEST_HEAD_START_MS = 500
 const GAP_MS = LISTENING_GAPS[0].endMs - LISTENING_GAPS[0].startMs
 
 /** The stretches of the file to play. Between them the microphone has the audio to itself. */
@@ -69,4 +70,15 @@ export function startTone(sealed) {
       return ended
     }
   }
+}
+
+/**
+ * Drawing the next screen takes longer than making the tone, and holds up the player. So this
+ * starts the tone first, and resolves to it once it sounds. It stops when `signal` aborts.
+ */
+export async function startToneFirst(sealed, signal) {
+  const tone = startTone(sealed)
+  signal.addEventListener('abort', tone.stop)
+  await Promise.race([tone.began, wait(LONGEST_HEAD_START_MS, signal)])
+  return tone
 }

@@ -1,9 +1,10 @@
 import { sealSetup } from 'protocol'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { endPairing } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
+import { startToneFirst } from 'src/components/AddCamera/playTone'
 import { useFreshPairing } from 'src/components/AddCamera/useFreshPairing'
-import { useHeadStart } from 'src/components/AddCamera/useHeadStart'
+import { openOutput } from 'src/platform/sound'
 import { usePref } from 'src/store/prefs'
 
 export const WAIT_MS = 120_000
@@ -27,7 +28,11 @@ export function useSetup(cameraId) {
   const [way, setWay] = useState(attempt && { method: attempt.method })
   const toneIsNext = way?.method === 'sound' && !attempt
   const takePairing = useFreshPairing(toneIsNext)
-  const playAtOnce = useHeadStart(toneIsNext)
+  useEffect(() => (toneIsNext ? openOutput?.() : undefined), [toneIsNext])
+
+  // A second tap, Back or leaving calls off an attempt that has yet to show.
+  const beginning = useRef(null)
+  useEffect(() => () => beginning.current?.abort(), [])
 
   // This sends waiting cameras back at once. Should it fail, the pairing expires soon anyway.
   const release = useEffectEvent((token) =>
@@ -45,16 +50,21 @@ export function useSetup(cameraId) {
   }, [attempt, cameraId, store])
 
   function end(reason = null) {
+    beginning.current?.abort()
     setAttempt(null)
     setFailure(reason)
   }
 
   async function begin(way, { ssid, password, several }) {
+    beginning.current?.abort()
+    const { signal } = (beginning.current = new AbortController())
     try {
       const { token, key } = await takePairing()
+      if (signal.aborted) return
       const sealed = sealSetup({ token, key, ssid, password })
       const bySound = way.method === 'sound'
-      const headStart = bySound ? await playAtOnce(sealed) : null
+      const headStart = bySound ? await startToneFirst(sealed, signal) : null
+      if (signal.aborted) return
       setFailure(null)
       setAttempt({
         ...way,
@@ -67,7 +77,7 @@ export function useSetup(cameraId) {
       })
       if (!way.practice) rememberName(ssid)
     } catch (error) {
-      end({ reason: 'server', error })
+      if (!signal.aborted) end({ reason: 'server', error })
     }
   }
 

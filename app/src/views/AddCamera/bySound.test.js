@@ -138,6 +138,18 @@ test('after 30 seconds unheard there is advice, and a QR code needs no retyping'
   expect(view.server.calls('POST', '/pairings')).toHaveLength(2)
 })
 
+test('a double tap on Retry plays one tone', async () => {
+  await playSound()
+  await act(() => jest.advanceTimersByTimeAsync(SETUP_TONE_MS + 2500))
+  const retry = await screen.findByRole('button', { name: 'Retry' }, SLOWLY)
+  const before = RNSound.play.mock.calls.length
+  await act(async () => [1, 2].forEach(() => fireEvent.press(retry)))
+  await screen.findByRole('button', { name: 'Stop' }, SLOWLY)
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+  expect(RNSound.play).toHaveBeenCalledTimes(before + 1)
+  await stop()
+})
+
 test('with the microphone denied, the chimes are explained and nothing listens', async () => {
   requestMultiple.mockResolvedValueOnce({ microphone: 'blocked' })
   checkMultiple.mockResolvedValueOnce({ microphone: 'blocked' })
