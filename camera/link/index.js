@@ -9,6 +9,7 @@ import { addressesToTry, findServer, knownAddresses } from './addresses.js'
 import { createClock } from './clock.js'
 import { createTransport } from './transport.js'
 
+const ON_PURPOSE = 'the camera hung up'
 const ANSWER_MS = 4000
 const RETRY_MS = [100, 250, 500, 1000, 2000]
 
@@ -65,7 +66,7 @@ export class Link extends EventEmitter {
 
   /** Drops the connection now; after a change of network it would only seem alive. */
   reconnect() {
-    this.#hangUp?.('the camera hung up')
+    this.#hangUp?.(ON_PURPOSE)
   }
 
   now() {
@@ -188,7 +189,7 @@ export class Link extends EventEmitter {
         reason: error.message || error.code
       }))
       if (signal.aborted) break
-      if (wasConnected || reason !== lastReason)
+      if (reason !== ON_PURPOSE && (wasConnected || reason !== lastReason))
         this.#log.warn(
           `No connection to the server at ${this.#address}: ${reason}. Still trying`
         )

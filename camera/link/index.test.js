@@ -70,3 +70,10 @@ test('a revoked camera says why it cannot connect, without its secret', async (t
   assert.equal(link.connected, false)
   assert.ok(!log.text.includes(identity.secret))
 })
+
+test('dialling again after a change of network is not logged as a fault', async (t) => {
+  const { link, log } = await startLink(t, await startTestServer(t))
+  await up(link)
+  await Promise.all([once(link, 'connect'), link.reconnect()])
+  assert.doesNotMatch(log.text, /No connection/)
+})
