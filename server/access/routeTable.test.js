@@ -2,13 +2,8 @@ import assert from 'node:assert/strict'
 import test from 'node:test'
 import WebSocket from 'ws'
 import { addEvent, reportEvent, uploadClip } from '../events/testing.js'
-import {
-  REPORT,
-  apiClient,
-  connectSocket,
-  startTestServer,
-  until
-} from '../testing.js'
+import { REPORT, connectSocket, startTestServer, until } from '../testing.js'
+import { household } from './testing.js'
 
 // Written apart from the routes' own declarations, so that a wrong one fails here.
 const PUBLIC =
@@ -35,68 +30,6 @@ function admitted({ method, url }) {
   return url.includes(':')
     ? ['owner']
     : ['owner', 'family', 'revoked', 'stranger']
-}
-
-/** One home, with everything that a route can name. The stranger has an invitation that is still open. */
-async function household(server) {
-  const [owner, family, revoked, stranger] = await Promise.all([
-    server.user(),
-    server.user(),
-    server.user(),
-    server.user()
-  ])
-  const camera = await server.camera(owner, { name: 'Secret door' })
-  camera.device.socket
-    .on('snapshot', (_ask, ack) => ack({ jpeg: Buffer.from('picture') }))
-    .on('restart', (_ask, ack) => ack({}))
-  const invite = (user) =>
-    owner.ok.post(`/cameras/${camera.id}/shares`, {
-      inviteeContact: user.contact
-    })
-  const [kept, ended, open] = [
-    await invite(family),
-    await invite(revoked),
-    await invite(stranger)
-  ]
-  await family.ok.post(`/shares/${kept.id}/accept`)
-  await revoked.ok.post(`/shares/${ended.id}/accept`)
-  const eventId = await addEvent(camera, { clip: Buffer.from('clip') })
-  const signedOut = await server.signIn(owner)
-  const nobody = apiClient(server.url)
-  const otherCamera = (await server.camera(await server.user())).device
-  const ids = {
-    cameras: camera.id,
-    events: eventId,
-    shares: open.id,
-    groups: (
-      await owner.ok.post('/groups', {
-        name: 'Secret group',
-        cameraIds: [camera.id]
-      })
-    ).id,
-    sessions: (await (await server.signIn(owner)).ok.get('/sessions')).find(
-      ({ current }) => current
-    ).id,
-    pairings: (await owner.ok.post('/pairings')).token
-  }
-  return {
-    callers: {
-      nobody,
-      otherCamera,
-      signedOut,
-      revoked,
-      stranger,
-      family,
-      owner
-    },
-    camera,
-    ids,
-    invite,
-    async endAccess() {
-      await owner.ok.delete(`/shares/${ended.id}`)
-      await signedOut.ok.post('/auth/logout')
-    }
-  }
 }
 
 const BODIES = {

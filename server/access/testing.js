@@ -1,0 +1,64 @@
+import { addEvent } from '../events/testing.js'
+import { apiClient } from '../testing.js'
+
+/** One home, with everything that a route can name. The stranger has an invitation that is still open. */
+export async function household(server) {
+  const [owner, family, revoked, stranger] = await Promise.all([
+    server.user(),
+    server.user(),
+    server.user(),
+    server.user()
+  ])
+  const camera = await server.camera(owner, { name: 'Secret door' })
+  camera.device.socket
+    .on('snapshot', (_ask, ack) => ack({ jpeg: Buffer.from('picture') }))
+    .on('restart', (_ask, ack) => ack({}))
+  const invite = (user) =>
+    owner.ok.post(`/cameras/${camera.id}/shares`, {
+      inviteeContact: user.contact
+    })
+  const [kept, ended, open] = [
+    await invite(family),
+    await invite(revoked),
+    await invite(stranger)
+  ]
+  await family.ok.post(`/shares/${kept.id}/accept`)
+  await revoked.ok.post(`/shares/${ended.id}/accept`)
+  const eventId = await addEvent(camera, { clip: Buffer.from('clip') })
+  const signedOut = await server.signIn(owner)
+  const nobody = apiClient(server.url)
+  const otherCamera = (await server.camera(await server.user())).device
+  const ids = {
+    cameras: camera.id,
+    events: eventId,
+    shares: open.id,
+    groups: (
+      await owner.ok.post('/groups', {
+        name: 'Secret group',
+        cameraIds: [camera.id]
+      })
+    ).id,
+    sessions: (await (await server.signIn(owner)).ok.get('/sessions')).find(
+      ({ current }) => current
+    ).id,
+    pairings: (await owner.ok.post('/pairings')).token
+  }
+  return {
+    callers: {
+      nobody,
+      otherCamera,
+      signedOut,
+      revoked,
+      stranger,
+      family,
+      owner
+    },
+    camera,
+    ids,
+    invite,
+    async endAccess() {
+      await owner.ok.delete(`/shares/${ended.id}`)
+      await signedOut.ok.post('/auth/logout')
+    }
+  }
+}
