@@ -1,10 +1,10 @@
-import { accessSync, constants } from 'node:fs'
+import { accessSync, constants, statSync } from 'node:fs'
 import { delimiter, resolve } from 'node:path'
 
 function isProgram(path) {
   try {
     accessSync(path, constants.X_OK)
-    return true
+    return statSync(path).isFile()
   } catch {
     return false
   }
@@ -14,10 +14,9 @@ function isProgram(path) {
 export const findProgram = (...names) =>
   names
     .flatMap((name) =>
-      process.env.PATH.split(delimiter).flatMap((folder) => [
-        resolve(folder, name),
-        resolve(folder, `${name}.exe`)
-      ])
+      (name.includes('/') ? ['.'] : process.env.PATH.split(delimiter)).flatMap(
+        (folder) => [resolve(folder, name), resolve(folder, `${name}.exe`)]
+      )
     )
     .find(isProgram)
 

@@ -1,4 +1,4 @@
-import { createInterface } from 'node:readline/promises'
+import { createInterface } from 'node:readline'
 import { findProgram } from './programs.js'
 import { announce, fail, run } from './run.js'
 
@@ -21,16 +21,20 @@ const MANAGERS = {
   brew: (names) => [['brew', 'install', ...names]]
 }
 
-async function agrees(question) {
+/** Anything but a yes is a no, also Ctrl-C and Ctrl-D. */
+function agrees(question) {
   if (!process.stdin.isTTY) return false
   const terminal = createInterface({
     input: process.stdin,
     output: process.stderr
   })
-  const answer = await terminal
-    .question(`${question} [y/N] `)
-    .finally(() => terminal.close())
-  return /^\s*y/i.test(answer)
+  return new Promise((resolve) => {
+    terminal.once('close', () => resolve(false))
+    terminal.question(`${question} [y/N] `, (answer) => {
+      resolve(/^\s*y/i.test(answer))
+      terminal.close()
+    })
+  })
 }
 
 /**
@@ -43,15 +47,19 @@ export async function installProgram(name, packages = {}) {
     fail(
       `${name} is missing, and no known package manager is here. Install ${name}, then run this again.`
     )
-  const sudo = manager !== 'brew' && process.getuid?.() !== 0 ? ['sudo'] : []
+  const needsRoot = manager !== 'brew' && process.getuid?.() !== 0
+  const sudo = needsRoot && findProgram('sudo') ? ['sudo'] : []
   const commands = MANAGERS[manager](packages[manager] ?? [name]).map(
     (words) => [...sudo, ...words]
   )
-  const shown = commands.map((words) => words.join(' ')).join(' && ')
+  const shown = commands.map((words) => words.join(' ')).join('; ')
 
-  if (sudo.length && !(await agrees(`${name} is missing. Run "${shown}"?`)))
+  if (needsRoot && !sudo.length)
+    fail(`${name} is missing, and so is sudo. As root, run: ${shown}`)
+  if (needsRoot && !(await agrees(`${name} is missing. Run "${shown}"?`)))
     fail(`${name} is missing. Install it with: ${shown}`)
   announce(`Installing ${name}`)
-  if (!commands.every(([command, ...args]) => run(command, args)))
+  // Only the last must succeed: one stale source is enough to fail `apt-get update`.
+  if (!commands.map(([command, ...args]) => run(command, args)).at(-1))
     fail(`${name} could not be installed. Try it by hand: ${shown}`)
 }
