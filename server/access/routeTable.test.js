@@ -113,6 +113,7 @@ test('every media URL ends with the access behind it', async (t) => {
     const given = [
       stream,
       stream.replace(/(\?.*)?$/, '/socket$1'),
+      stream.replace(/(\?.*)?$/, '/opening$1'),
       thumbnailUrl,
       await get(`/cameras/${camera.id}/snapshot-url`),
       await get(`/events/${ids.events}/clip-url`)
