@@ -2,5 +2,6 @@
 import { installPersonModel } from './steps.js'
 import { buildWebApp } from './webApp.js'
 
-await installPersonModel()
+// A checkout fetches the model again at its next start; a package never could.
+await installPersonModel({ needed: process.env.npm_command === 'pack' })
 buildWebApp()

@@ -61,10 +61,12 @@ export async function installFfmpeg() {
 }
 
 /** Cameras work without it, apart from telling people from other movement. */
-export async function installPersonModel() {
+export async function installPersonModel({ needed = false } = {}) {
   const { installWeights } = await import('../camera/detect/install.js')
   await installWeights({ log: { info: announce } }).catch((error) =>
-    console.error(`Person detection is off: ${error.message}`)
+    needed
+      ? fail(error.message)
+      : console.error(`Person detection is off: ${error.message}`)
   )
 }
 

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto'
 import {
   existsSync,
-  mkdirSync,
   readFileSync,
   readdirSync,
+  renameSync,
+  rmSync,
   statSync,
   writeFileSync
 } from 'node:fs'
@@ -58,16 +59,16 @@ export function buildWebApp() {
   )
     return
   announce('Building the browser app')
+  // Built aside, so that neither a running server nor a second build meets half an app.
+  const draft = join(ROOT, `.cache/web-app-${process.pid}`)
+  const build = ['run', 'build:web', '-w', 'app', '--global=false']
   // Progress goes to standard error, because `npm pack` prints its result on standard output.
-  if (
-    !npm(['run', 'build:web', '-w', 'app', '--global=false'], {
-      stdio: ['ignore', 2, 2]
-    })
-  )
+  if (!npm([...build, '--', '--outDir', draft], { stdio: ['ignore', 2, 2] }))
     fail('The browser app did not build. The cause is above.')
-  filesIn(DIST)
+  filesIn(draft)
     .filter((file) => /\.(js|css)$/.test(file))
     .forEach(compress)
-  mkdirSync(join(ROOT, '.cache'), { recursive: true })
+  rmSync(DIST, { recursive: true, force: true })
+  renameSync(draft, DIST)
   writeFileSync(STAMP, wanted)
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { spawnSync } from 'node:child_process'
-import { readdir, writeFile } from 'node:fs/promises'
+import { readdir, realpath, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
 import {
@@ -29,7 +29,30 @@ async function npm(t, cwd, ...args) {
   assert.equal(await program.finished(), 0, program.output)
 }
 
+const NEEDED = [
+  'app/dist/index.html',
+  'camera/detect/weights/nanodet.bin',
+  'camera/detect/weights/NOTICE.txt',
+  'deploy/smartcam-server.service',
+  'docs/install.md'
+]
+
+async function holdsTheProduct(folder) {
+  const files = (await readdir(folder, { recursive: true })).filter(
+    (name) => !name.startsWith('node_modules')
+  )
+  assert.deepEqual(
+    NEEDED.filter((name) => !files.includes(name)),
+    []
+  )
+  assert.deepEqual(
+    files.filter((name) => /\.test\.js$|testing|\.(env|key|tgz)$/.test(name)),
+    []
+  )
+}
+
 async function runsTheMainJob(t, smartcam, packages) {
+  await holdsTheProduct(join(await realpath(smartcam), '../..'))
   const installed = await readdir(packages)
   assert.deepEqual(
     installed.filter((name) => /^(react|expo|vite|metro)/.test(name)),

@@ -41,7 +41,15 @@ async function download(spec, folder) {
   try {
     await promisify(execFile)(
       'npm',
-      ['pack', spec, '--ignore-scripts', '--loglevel=error'],
+      [
+        'pack',
+        spec,
+        '--ignore-scripts',
+        '--loglevel=error',
+        // Under the project's own `npm pack`, these would be inherited.
+        `--pack-destination=${folder}`,
+        '--dry-run=false'
+      ],
       { cwd: folder }
     )
   } catch (error) {

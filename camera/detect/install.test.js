@@ -65,3 +65,18 @@ test('a failed download names the package and the remedy', async (t) => {
     message: /^npm could not fetch.*missing\.tgz.*try again\.$/
   })
 })
+
+test('the options of an npm that runs it do not divert the download', async (t) => {
+  const options = await prepare(t)
+  const elsewhere = await tempFolder(t)
+  const { env } = process
+  t.after(() => (process.env = env))
+  process.env = {
+    ...env,
+    npm_config_pack_destination: elsewhere,
+    npm_config_dry_run: 'true'
+  }
+  await installWeights(options)
+  assert.ok((await readdir(options.folder)).includes('net.bin'))
+  assert.deepEqual(await readdir(elsewhere), [])
+})
