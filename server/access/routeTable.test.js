@@ -112,7 +112,7 @@ test('every media URL ends with the access behind it', async (t) => {
     const { thumbnailUrl } = await user.ok.get(`/events/${ids.events}`)
     const given = [
       stream,
-      stream.replace(/(\?.*)?$/, '/socket$1'),
+      ...['socket', 'opening'].map((part) => stream.replace('?', `/${part}?`)),
       stream.replace(/(\?.*)?$/, '/opening$1'),
       thumbnailUrl,
       await get(`/cameras/${camera.id}/snapshot-url`),
