@@ -28,8 +28,12 @@ export function createHandover({ onPacket, onPresent }) {
       const { kind, quality, time, data } = packet
       if (kind === PACKET.format) {
         handedOver = true
-        if (quality !== format?.quality || String(data) !== String(format.data))
-          last = undefined
+        // A camera that has restarted counts its time from zero again.
+        const sameStream =
+          quality === format?.quality &&
+          String(data) === String(format.data) &&
+          elapsed(time, last) >= 0
+        if (!sameStream) last = undefined
       } else if (kind !== PACKET.sound && last !== undefined) {
         if (elapsed(time, last) <= 0) return
         last = undefined

@@ -44,6 +44,13 @@ test('another quality starts from its own keyframe, however old', () => {
   )
 })
 
+test('a camera that has restarted meanwhile is not taken for a repeat', () => {
+  assert.deepEqual(
+    play(...OPENING, 'ws format 0', 'ws key 0').frames,
+    [1, 2, 3, 0]
+  )
+})
+
 test('the socket alone is enough', () => {
   assert.deepEqual(play('ws format 2', 'ws key 1'), { frames: [1] })
 })
