@@ -40,13 +40,13 @@ export function createCodes(services) {
     const known = Boolean(await userByContact(services, contact))
     if (purpose === 'reset' && !known)
       return config.print(
-        `No account uses ${contact}, so it gets no verification code.`
+        'Someone asked to reset the password of a contact that has no account, so there is no code.'
       )
     const taken = purpose === 'register' && known
     const print = () =>
       config.print(
         taken
-          ? `${contact} already has an account, so it gets no verification code. Sign in, or use "Forgot password".`
+          ? 'Someone tried to register a contact that already has an account, so there is no code. They can sign in, or use "Forgot password".'
           : `Verification code for ${contact}: ${code}`
       )
     const invited = db

@@ -145,6 +145,13 @@ test('replies do not reveal who has an account', async (t) => {
     return seen
   }
   assert.deepEqual(await replies(contact), await replies('nobody@example.com'))
+  // Only a code shares its line with a contact.
+  assert.deepEqual(
+    server.printed.filter(
+      (line) => line.includes('@') && !/: \d{6}$/.test(line)
+    ),
+    []
+  )
 })
 
 test('a forgotten password is reset with a code, which ends every session', async (t) => {

@@ -27,21 +27,22 @@ export async function copyObjects(db, from, to) {
 }
 
 /** An event whose clip is not there must not say that it is ready. */
-export async function forgetObjects(db, names) {
-  for (const name of names) {
-    const { eventId } = await db
-      .deleteFrom('objects')
-      .where('name', '=', name)
-      .returning('eventId')
-      .executeTakeFirstOrThrow()
-    const event = db.updateTable('events').where('id', '=', eventId)
-    await event
-      .set({ clipKey: null, clipStatus: 'failed' })
-      .where('clipKey', '=', name)
-      .execute()
-    await event
-      .set({ thumbnailKey: null })
-      .where('thumbnailKey', '=', name)
-      .execute()
-  }
-}
+export const forgetObjects = (db, names) =>
+  db.transaction().execute(async (trx) => {
+    for (const name of names) {
+      const { eventId } = await trx
+        .deleteFrom('objects')
+        .where('name', '=', name)
+        .returning('eventId')
+        .executeTakeFirstOrThrow()
+      const event = trx.updateTable('events').where('id', '=', eventId)
+      await event
+        .set({ clipKey: null, clipStatus: 'failed' })
+        .where('clipKey', '=', name)
+        .execute()
+      await event
+        .set({ thumbnailKey: null })
+        .where('thumbnailKey', '=', name)
+        .execute()
+    }
+  })

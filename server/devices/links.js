@@ -7,6 +7,7 @@ import { boundCamera } from './queries.js'
 import { createSightings } from './sightings.js'
 
 const REVOCATION_CHECK_MS = 1000
+const SIGHTING_MS = 5 * 60_000
 
 /** The control sockets that cameras dial in on. */
 export function createLinks(services) {
@@ -118,6 +119,12 @@ export function createLinks(services) {
     }
   }, REVOCATION_CHECK_MS).unref()
 
+  // Keeps "last seen" true for a camera that is gone when the server starts again.
+  const sightings = setInterval(() => {
+    for (const [serial, { data }] of sockets)
+      saveSighting(serial, data.report).catch(complain)
+  }, SIGHTING_MS).unref()
+
   return {
     sendState,
     /** What a connected camera last reported; undefined while it is offline. */
@@ -147,6 +154,7 @@ export function createLinks(services) {
     close() {
       closing = true
       clearInterval(revocations)
+      clearInterval(sightings)
     }
   }
 }
