@@ -1,4 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native'
+import uuid from 'react-native-uuid'
+import { retracesMenu } from 'src/platform/history'
 
 /** For code outside the screens, such as the menu and notifications. */
 export const navigationRef = createNavigationContainerRef()
@@ -9,6 +11,26 @@ export function openFromHome(name, params) {
   const home = first.name === 'Home' ? first : { name: 'Home' }
   const routes = name === 'Home' ? [home] : [home, { name, params }]
   navigationRef.reset({ index: routes.length - 1, routes })
+}
+
+const FROM_MENU = 'menu-'
+
+export const cameFromMenu = (route) => route.key.startsWith(FROM_MENU)
+
+/** True for a screen that was left through the menu, and stays only for Back to find. */
+export function isLeftBehind({ routes }, key) {
+  const index = routes.findIndex((route) => route.key === key)
+  return index >= 0 && routes.slice(index + 1).some(cameFromMenu)
+}
+
+export function openFromMenu(name) {
+  if (!retracesMenu) return openFromHome(name)
+  const state = navigationRef.getRootState()
+  const shown = state.routes.at(-1)
+  if (shown.name === name && !shown.params) return
+  // The browser's history gains an entry only when the stack grows.
+  const routes = [...state.routes, { name, key: FROM_MENU + uuid.v4() }]
+  navigationRef.reset({ ...state, index: routes.length - 1, routes })
 }
 
 let waiting = null

@@ -1,20 +1,29 @@
+import { useNavigationState } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSelector } from 'react-redux'
 import CrashGuard from 'src/layouts/CrashGuard'
 import OwnerOnly from 'src/layouts/OwnerOnly'
 import SignedIn from 'src/layouts/SignedIn'
+import { isLeftBehind } from 'src/navigation'
 import { routes } from 'src/routes'
 import { selectToken } from 'src/store/session'
 
 const Stack = createNativeStackNavigator()
 const entries = routes.filter((route) => route.menu)
 
-const screenLayout = ({ children }) => <CrashGuard>{children}</CrashGuard>
+function Slot({ route, children }) {
+  const left = useNavigationState((state) => isLeftBehind(state, route.key))
+  return left ? null : <CrashGuard>{children}</CrashGuard>
+}
+
+const screenLayout = ({ route, children }) => (
+  <Slot route={route}>{children}</Slot>
+)
 
 const ownerLayout = ({ route, children }) => (
-  <CrashGuard>
+  <Slot route={route}>
     <OwnerOnly cameraId={route.params.cameraId}>{children}</OwnerOnly>
-  </CrashGuard>
+  </Slot>
 )
 
 const signedInLayout = ({ state, children }) => (

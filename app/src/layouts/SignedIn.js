@@ -10,7 +10,7 @@ import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
 import Header from 'src/layouts/Header'
 import OfflineBanner from 'src/layouts/OfflineBanner'
 import Sidebar from 'src/layouts/Sidebar'
-import { openFromHome } from 'src/navigation'
+import { cameFromMenu, openFromMenu } from 'src/navigation'
 import Layer from 'src/platform/Layer'
 import { useAlertAccess } from 'src/push/useAlertAccess'
 import { useWide } from 'src/theme'
@@ -54,13 +54,14 @@ export default function SignedIn({ state, entries, children }) {
   useAlertAccess()
 
   const inMenu = ({ name }) => entries.some((entry) => entry.name === name)
-  const inner = state.index > 1 || !inMenu(state.routes[state.index])
+  const shown = state.routes[state.index]
+  const inner = !cameFromMenu(shown) && (state.index > 1 || !inMenu(shown))
   const sidebar = {
     entries,
     current: state.routes.findLast(inMenu)?.name,
     onChoose(name) {
       setMenuOpen(false)
-      openFromHome(name)
+      openFromMenu(name)
     }
   }
   const menuButton = (

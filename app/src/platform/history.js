@@ -1,0 +1,2 @@
+/** A phone's Back leads from any menu screen to Home. */
+export const retracesMenu = false
