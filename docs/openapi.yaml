@@ -1678,6 +1678,7 @@ paths:
                           - always
                           - custom
                       ranges:
+                        default: []
                         maxItems: 50
                         type: array
                         items:
@@ -1777,6 +1778,7 @@ paths:
                         - always
                         - custom
                     ranges:
+                      default: []
                       maxItems: 50
                       type: array
                       items:
@@ -1798,7 +1800,6 @@ paths:
                           - end
                   required:
                     - mode
-                    - ranges
                 cameraId:
                   type: string
                   pattern: ^[\w-]{1,64}$
@@ -1869,6 +1870,7 @@ paths:
                           - always
                           - custom
                       ranges:
+                        default: []
                         maxItems: 50
                         type: array
                         items:
@@ -3330,6 +3332,53 @@ paths:
                     - startedAt
                     - durationSec
                   additionalProperties: false
+  /events/kept:
+    get:
+      summary: The unbound cameras whose events the caller kept
+      tags:
+        - events
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraName:
+                      type: string
+                    count:
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
+                  required:
+                    - cameraId
+                    - cameraName
+                    - count
+                  additionalProperties: false
+  /cameras/{id}/events:
+    delete:
+      summary: Delete the kept events of an unbound camera
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
   /thumbnails/{grant}:
     get:
       summary: An event's thumbnail, as JPEG
@@ -3479,22 +3528,6 @@ paths:
                   - fileName
                   - expiresAt
                 additionalProperties: false
-  /cameras/{id}/events:
-    delete:
-      summary: Delete the kept events of an unbound camera
-      tags:
-        - cameras
-      description: For the camera's owner. A family member gets 403.
-      security: *a4
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: id
-          required: true
-      responses:
-        '200':
-          description: Default Response
   /agent/events/{id}/clip:
     put:
       summary: Upload a version of an event's clip, as video/mp4

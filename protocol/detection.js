@@ -36,6 +36,7 @@ export const Schedule = z.object({
       })
     )
     .max(MOST_RANGES, `A schedule has at most ${MOST_RANGES} ranges.`)
+    .default([])
 })
 
 export const Sensitivity = z.enum(

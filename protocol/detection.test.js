@@ -105,3 +105,9 @@ test('zones and ranges outside their bounds are refused with the reason', () => 
   )
   assert.match(refusal({ sensitivity: 'max' }), /low, medium or high/)
 })
+
+test('a schedule of always needs no ranges', () => {
+  assert.deepEqual(DetectionPatch.parse({ schedule: { mode: 'always' } }), {
+    schedule: { mode: 'always', ranges: [] }
+  })
+})

@@ -45,6 +45,12 @@ export const EventMarker = Event.pick({
   durationSec: true
 })
 
+/** A camera that its owner unbound, and whose events they kept. */
+export const KeptEvents = Event.pick({
+  cameraId: true,
+  cameraName: true
+}).extend({ count: z.int() })
+
 export const EventFilter = z
   .object({
     cameraId: Id,

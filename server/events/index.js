@@ -5,6 +5,7 @@ import { HttpError } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 import { acceptClips } from './clips.js'
 import { clipFileName } from './fileName.js'
+import { addKeptRoutes } from './kept.js'
 import { addListRoutes } from './listing.js'
 import { addMediaRoutes } from './media.js'
 import { presentEvent } from './present.js'
@@ -35,6 +36,7 @@ export default async function events(app) {
   }
   addUploadRoutes(app, services.events)
   addListRoutes(app)
+  addKeptRoutes(app)
   addMediaRoutes(app)
 
   app.decorateRequest('event', null)
@@ -80,25 +82,6 @@ export default async function events(app) {
         ),
         expiresAt: isoTime(Date.now() + GRANT_LIFE_MS)
       }
-    }
-  )
-
-  app.delete(
-    '/cameras/:id/events',
-    {
-      config: { access: 'owner', unbound: true },
-      schema: { summary: 'Delete the kept events of an unbound camera' }
-    },
-    async ({ session, camera }, reply) => {
-      if (camera.boundSerial)
-        throw new HttpError(
-          409,
-          'This camera is still in use. Unbind it to delete its events.'
-        )
-      await db.deleteFrom('cameras').where('id', '=', camera.id).execute()
-      services.storage.erase()
-      services.phones.changed([session.userId], ['events'])
-      return reply.code(204).send()
     }
   )
 

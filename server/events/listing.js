@@ -12,6 +12,12 @@ import { presentEvent, thumbnailUrl } from './present.js'
 import { cursorAfter, eventsMatching, latestEvents } from './queries.js'
 import { camerasInScope } from './scope.js'
 
+/** `?cameraId=&type=` is how forms and URL templates say "any". */
+async function dropEmptyFilters({ query }) {
+  for (const name of Object.keys(query))
+    if (query[name] === '') delete query[name]
+}
+
 export function addListRoutes(app) {
   const { services } = app
   const { db, vault, grants, hooks } = services
@@ -25,11 +31,14 @@ export function addListRoutes(app) {
 
   app.get(
     '/events',
-    route(
-      'user',
-      'Events, newest first, paged by a Link header. Without tz, day is in the zone of cameraId, or else UTC',
-      { querystring: EventQuery, reply: z.array(Event) }
-    ),
+    {
+      ...route(
+        'user',
+        'Events, newest first, paged by a Link header. Without tz, day is in the zone of cameraId, or else UTC',
+        { querystring: EventQuery, reply: z.array(Event) }
+      ),
+      preValidation: dropEmptyFilters
+    },
     async (request, reply) => {
       const { session, origin, query } = request
       const { cameras, matching } = await search(request)
@@ -67,6 +76,7 @@ export function addListRoutes(app) {
         `The newest ${MOST_MARKERS} events in brief, for a timeline`,
         { querystring: EventFilter, reply: z.array(EventMarker) }
       ),
+      preValidation: dropEmptyFilters,
       // Checking thousands of our own rows would take longer than finding them.
       serializerCompiler: () => JSON.stringify
     },

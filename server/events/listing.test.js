@@ -25,6 +25,7 @@ test('events are filtered by camera, group and type, newest first', async (t) =>
   assert.equal(await list(`groupId=${farm.id}`), '')
   await owner.ok.patch(`/cameras/${barn.id}`, { groupId: farm.id })
   assert.equal(await list(''), 'cbda')
+  assert.equal(await list('cameraId&groupId=&type=&day='), 'cbda')
   assert.equal(await list('type=sound'), 'ca')
   assert.equal(await list(`cameraId=${porch.id}`), 'da')
   assert.equal(await list(`groupId=${farm.id}&type=human`), 'b')

@@ -1,4 +1,4 @@
-import { ClipUrl, Event, EventMarker } from 'protocol'
+import { ClipUrl, Event, EventMarker, KeptEvents } from 'protocol'
 import { api } from 'src/api/api'
 import { pagedQuery } from 'src/api/paging'
 import { deviceTimeZone } from 'src/dates'
@@ -46,6 +46,15 @@ export const eventsApi = api.injectEndpoints({
       query: clipRequest,
       responseSchema: ClipUrl
     }),
+    keptEvents: build.query({
+      query: () => ({ url: '/events/kept' }),
+      responseSchema: KeptEvents.array(),
+      providesTags: ['events']
+    }),
+    deleteKeptEvents: build.mutation({
+      query: (id) => ({ url: `/cameras/${id}/events`, method: 'DELETE' }),
+      invalidatesTags: ['events']
+    }),
     markEventsSeen: build.mutation({
       query: (data) => ({ url: '/events/seen', method: 'POST', data }),
       invalidatesTags: (result, error) => (error ? [] : ['cameras'])
@@ -59,5 +68,7 @@ export const {
   useEventQuery,
   useClipUrlQuery,
   useFreshClipUrlMutation,
+  useKeptEventsQuery,
+  useDeleteKeptEventsMutation,
   useMarkEventsSeenMutation
 } = eventsApi

@@ -103,6 +103,7 @@ function cameraRoutes(server) {
   server.get('/groups', ({ db }) => db.groups)
   server.get('/invites', () => [])
   server.get('/shares', () => [])
+  server.get('/events/kept', () => [])
   server.get('/events', ({ db }, { queryParams: { cameraId, type } }) =>
     db.events.where({ ...(cameraId && { cameraId }), ...(type && { type }) })
   )

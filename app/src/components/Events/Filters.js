@@ -2,8 +2,10 @@ import { Box, HStack, VStack } from '@gluestack-ui/themed'
 import { EventType } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useCamerasQuery } from 'src/api/cameras'
+import { useKeptEventsQuery } from 'src/api/events'
 import { useGroupsQuery } from 'src/api/groups'
 import { Picker, Segmented } from 'src/components'
+import KeptNote from 'src/components/Events/KeptNote'
 
 function Among({ label, all, items, ...choice }) {
   const options = [
@@ -17,10 +19,16 @@ function Among({ label, all, items, ...choice }) {
   )
 }
 
-export default function Filters({ filter, onChange }) {
+export default function Filters({ filter, onChange, onErased }) {
   const { t } = useTranslation()
   const { data: cameras = [] } = useCamerasQuery()
   const { data: groups = [] } = useGroupsQuery()
+  const { data: allKept = [] } = useKeptEventsQuery()
+  const kept = allKept.find(({ cameraId }) => cameraId === filter.cameraId)
+  const unbound = allKept.map(({ cameraId, cameraName }) => ({
+    id: cameraId,
+    name: t('events.kept.camera', { name: cameraName })
+  }))
   return (
     <VStack space="sm">
       <Segmented
@@ -37,7 +45,7 @@ export default function Filters({ filter, onChange }) {
         <Among
           label={t('events.camera')}
           all={t('events.allCameras')}
-          items={cameras}
+          items={[...cameras, ...unbound]}
           value={filter.cameraId}
           onChange={(cameraId) => onChange({ cameraId, groupId: undefined })}
         />
@@ -51,6 +59,7 @@ export default function Filters({ filter, onChange }) {
           />
         )}
       </HStack>
+      {kept && <KeptNote kept={kept} onErased={onErased} />}
     </VStack>
   )
 }

@@ -48,7 +48,8 @@ export default {
   },
   events: 'Its events',
   keepEvents: 'Keep its events',
-  keepEventsWhy: 'Only you can still play them.',
+  keepEventsWhy:
+    'Only you can still play them, or delete them later in Events.',
   deleteEvents: 'Delete its events',
   deleteEventsWhy: 'Its clips are erased for good.'
 }

@@ -17,6 +17,15 @@ export default {
   minutes: '{{minutes}} min {{seconds}} s',
   noClip: 'No clip',
   more: 'Show earlier events',
+  kept: {
+    camera: '{{name}} (unbound)',
+    note_one: 'You unbound {{name}} and kept 1 event.',
+    note_other: 'You unbound {{name}} and kept {{count}} events.',
+    delete: 'Delete events',
+    question: 'Delete the events of {{name}}?',
+    why: 'All of them and their clips are erased for good.',
+    deleted: 'The events of {{name}} were deleted'
+  },
   timeline: {
     label: 'Timeline',
     count_zero: 'No events on this day',

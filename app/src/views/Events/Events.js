@@ -98,7 +98,16 @@ export default function Events({ route, navigation }) {
           events={events}
           header={
             <VStack space="sm">
-              <Filters filter={filter} onChange={changeFilter} />
+              <Filters
+                filter={filter}
+                onChange={changeFilter}
+                onErased={() =>
+                  navigation.setParams({
+                    cameraId: undefined,
+                    eventId: undefined
+                  })
+                }
+              />
               {!sideBySide && dayCard}
             </VStack>
           }
