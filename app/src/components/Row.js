@@ -2,7 +2,7 @@ import { Text } from '@gluestack-ui/themed'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
 import Icon from 'src/components/Icon'
-import Touchable from 'src/components/Touchable'
+import Touchable, { DIMMED } from 'src/components/Touchable'
 import { useColors } from 'src/theme'
 
 /**
@@ -26,12 +26,20 @@ export default function Row({
   ...props
 }) {
   const colors = useColors()
+  // The description often says why the row is disabled, so it stays readable.
+  const dim = disabled && onPress ? DIMMED : undefined
   const label = (
     <>
       {leading}
-      {icon && <Icon as={icon} color={danger ? 'error' : 'muted'} />}
+      {icon && (
+        <View style={dim}>
+          <Icon as={icon} color={danger ? 'error' : 'muted'} />
+        </View>
+      )}
       <View style={styles.texts}>
-        <Text color={danger ? '$error' : '$heading'}>{title}</Text>
+        <Text color={dim ? '$muted' : danger ? '$error' : '$heading'}>
+          {title}
+        </Text>
         {Boolean(description) && (
           <Text size="sm" color="$muted">
             {description}
@@ -43,7 +51,7 @@ export default function Row({
           {value}
         </Text>
       )}
-      {mark}
+      {mark && <View style={dim}>{mark}</View>}
     </>
   )
   return (
@@ -53,6 +61,7 @@ export default function Row({
           <Touchable
             onPress={onPress}
             disabled={disabled}
+            dimmed={false}
             style={styles.label}
             {...props}
           >

@@ -3,8 +3,10 @@ import { Pressable } from 'react-native'
 // In a browser, Pressable answers Space only as a button.
 const SPACE_ROLES = ['checkbox', 'radio', 'switch', 'tab']
 
+export const DIMMED = { opacity: 0.45 }
+
 function feedback({ pressed, hovered }, dimmed) {
-  if (dimmed) return { opacity: 0.45 }
+  if (dimmed) return DIMMED
   if (pressed) return { opacity: 0.6 }
   // A tint under the label, which keeps its contrast.
   return hovered && { boxShadow: 'inset 0 0 0 999px #64748b1f' }

@@ -24,7 +24,6 @@ export default function Modes({ camera, config, disabled, onChange }) {
             )}
             value={isOn(type)}
             disabled={disabled || !isAvailable(type)}
-            dimmed={disabled}
             onChange={(on) => onChange(type, on)}
           />
         ))}

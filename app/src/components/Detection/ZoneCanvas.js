@@ -1,16 +1,19 @@
-import { Box } from '@gluestack-ui/themed'
+import { Box, Center, Text } from '@gluestack-ui/themed'
+import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
   useSharedValue
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { Icon } from 'src/components'
 import ZoneBox, { useZoneLook } from 'src/components/Detection/ZoneBox'
 import { zoneBetween, zoneStyle } from 'src/components/Detection/zoneGeometry'
 import Picture from 'src/platform/Picture'
+import { useColors } from 'src/theme'
 
 const TALLEST = 420
 
@@ -47,9 +50,27 @@ function DrawingSurface({ size, disabled, onDraw }) {
   )
 }
 
+function NoPicture({ failed }) {
+  const { t } = useTranslation()
+  const { primary } = useColors()
+  return (
+    <Center bg="$selected" gap="$2" style={StyleSheet.absoluteFill}>
+      {failed ? (
+        <Icon as={ImageOff} size={24} color="muted" />
+      ) : (
+        <>
+          <ActivityIndicator color={primary} aria-hidden />
+          <Text size="sm">{t('detection.zones.loading')}</Text>
+        </>
+      )}
+    </Center>
+  )
+}
+
 /** The picture with its zones. For keyboards and screen readers, ZoneRow does the same. */
 export default function ZoneCanvas({
   url,
+  failed,
   zones,
   selected,
   full,
@@ -58,7 +79,8 @@ export default function ZoneCanvas({
   onBroken
 }) {
   const { t } = useTranslation()
-  const [aspectRatio, setAspectRatio] = useState(16 / 9)
+  const [loaded, setLoaded] = useState()
+  const aspectRatio = loaded ? loaded.width / loaded.height : 16 / 9
   const [size, setSize] = useState()
   return (
     <Box p="$4">
@@ -74,14 +96,8 @@ export default function ZoneCanvas({
           { aspectRatio, maxWidth: TALLEST * aspectRatio }
         ]}
       >
-        <Box bg="$selected" style={StyleSheet.absoluteFill} />
-        {url && (
-          <Picture
-            uri={url}
-            onError={onBroken}
-            onSize={({ width, height }) => setAspectRatio(width / height)}
-          />
-        )}
+        {!(url && loaded) && <NoPicture failed={failed} />}
+        {url && <Picture uri={url} onError={onBroken} onSize={setLoaded} />}
         {size?.width > 0 && (
           <>
             <DrawingSurface

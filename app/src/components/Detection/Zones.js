@@ -18,6 +18,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
     live: camera.online && camera.video
   })
   const url = backdrop.data?.url
+  const failed = backdrop.isError || url === brokenUrl
   const full = zones.length >= MOST_ZONES
 
   const put = (index, zone) =>
@@ -44,9 +45,9 @@ export default function Zones({ camera, zones, disabled, onChange }) {
         url={url === brokenUrl ? undefined : url}
         onChange={put}
         onBroken={() => setBrokenUrl(url)}
-        {...{ zones, selected, full, disabled }}
+        {...{ failed, zones, selected, full, disabled }}
       />
-      {(backdrop.isError || url === brokenUrl) && (
+      {failed && (
         <Note
           mx="$4"
           mb="$2"

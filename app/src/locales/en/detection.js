@@ -5,10 +5,10 @@ export default {
     'The camera is offline. It takes your changes when it reconnects.',
   modes: {
     title: 'What to detect',
-    motionHint: 'Anything that moves, including pets and cars',
-    humanHint: 'People. Turn Motion off to hear of nothing else',
-    soundHint: 'Voices, barking and other noises above the usual level',
-    noMicrophone: 'Unavailable: this camera has no microphone',
+    motionHint: 'Anything that moves, including pets and cars.',
+    humanHint: 'People. With Motion off, pets and cars raise no alert.',
+    soundHint: 'Voices, barking and other noises above the usual level.',
+    noMicrophone: 'Unavailable: this camera has no microphone.',
     allOff: 'Everything is off, so this camera records no events.'
   },
   sensitivity: {
@@ -30,6 +30,7 @@ export default {
     place: '{{left}}–{{right}}% across, {{top}}–{{bottom}}% down',
     remove: 'Remove zone {{number}}',
     picture: 'What the camera sees',
+    loading: 'Getting a picture from the camera…',
     noPicture: 'The camera has no picture at the moment.',
     move: 'Move',
     size: 'Size',
@@ -64,7 +65,7 @@ export default {
   alerts: {
     title: 'Your alerts',
     push: 'Push notifications',
-    pushHint: 'For you only. Events are recorded either way',
+    pushHint: 'For you only. Events are recorded either way.',
     test: 'Send a test alert'
   }
 }

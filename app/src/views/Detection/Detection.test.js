@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { DEFAULT_DETECTION, DetectionPatch } from 'protocol'
+import { Image } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import {
   fireGestureHandler,
   getByGestureTestId
 } from 'react-native-gesture-handler/jest-utils'
+import { DIMMED } from 'src/components/Touchable'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
 import Detection from 'src/views/Detection/Detection'
@@ -99,6 +101,7 @@ test('sound is unavailable without a microphone', async () => {
   const sound = control('switch', /no microphone/)
   expect(sound).toBeDisabled()
   expect(sound).not.toBeChecked()
+  expect(sound).not.toHaveStyle(DIMMED)
 })
 
 test('zones are drawn, moved and resized by dragging', async () => {
@@ -119,6 +122,17 @@ test('buttons do the same, up to four zones', async () => {
   press('button', 'Shorter')
   press('button', 'Remove zone 1')
   await saved({ zones: [ZONE, ZONE, { x: 0.5, y: 0.55, w: 0.35, h: 0.3 }] })
+})
+
+test('the zone editor says that its picture is on the way, until it has loaded', async () => {
+  await open()
+  const waiting = () => screen.queryByText(/Getting a picture/)
+  expect(waiting()).toBeTruthy()
+  const picture = await waitFor(() => screen.UNSAFE_getByType(Image))
+  await act(async () =>
+    picture.props.onLoad({ source: { width: 640, height: 480 } })
+  )
+  expect(waiting()).toBeNull()
 })
 
 test('an offline camera has no picture, and its zones can still be changed', async () => {
