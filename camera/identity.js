@@ -1,4 +1,4 @@
-import { X509Certificate } from 'node:crypto'
+import { X509Certificate, createPublicKey } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { Identity, UserError } from '#protocol'
 import { isLoopback } from './link/addresses.js'
@@ -35,6 +35,10 @@ export async function readIdentity(path) {
     const field = error.issues[0].path[0] ?? 'serial'
     throw refusal(`is damaged: "${field}" is missing or wrong. ${REMEDY}`)
   }
+  // Otherwise the damage would show only when an update is refused.
+  orDamaged('"firmwareKey" is not a key', () =>
+    createPublicKey(identity.firmwareKey)
+  )
   if (identity.authority !== null)
     orDamaged(
       '"authority" is not a certificate',

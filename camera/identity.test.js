@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { generateKeyPairSync } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
@@ -14,7 +15,10 @@ const GOOD = {
   homeKey: 'b2'.repeat(32),
   server: 'https://192.168.1.20:8080',
   authority: null,
-  firmwareKey: 'key'
+  firmwareKey: generateKeyPairSync('ed25519').publicKey.export({
+    type: 'spki',
+    format: 'pem'
+  })
 }
 const changed = (changes) => JSON.stringify({ ...GOOD, ...changes })
 
@@ -49,6 +53,10 @@ test('each kind of damage is named, with the remedy', async (t) => {
   await assert.rejects(
     read(changed({ authority: 'junk' })),
     /"authority" is not a certificate/
+  )
+  await assert.rejects(
+    read(changed({ firmwareKey: GOOD.firmwareKey.replaceAll(' ', '\u00a0') })),
+    /"firmwareKey" is not a key/
   )
   await assert.rejects(
     read(changed({ server: 'http://192.168.1.20' })),

@@ -46,7 +46,7 @@ export function origin(text) {
   const url = URL.canParse(text) && new URL(text)
   insist(
     url && /^https?:$/.test(url.protocol) && /^\/(app\/?)?$/.test(url.pathname),
-    'Give an address with no path, such as https://192.168.1.20:8080.'
+    'Give an address with https:// and no path, such as https://192.168.1.20:8080.'
   )
   return url.origin
 }

@@ -48,6 +48,21 @@ test('each mistake ends with one line that names the cause and the remedy', asyn
       [...serve, '--database', `postgres://admin:hunter2@${closed}/home`],
       /Cannot open the database.*PostgreSQL runs/
     ],
+    [
+      [...serve, '--practice'],
+      /ffmpeg.*install/i,
+      { FFMPEG_PATH: join(folder, 'ffmpeg') }
+    ],
+    [
+      [
+        ...serve,
+        '--data',
+        join(folder, 'new'),
+        '--key-file',
+        join(folder, 'no/key')
+      ],
+      /Cannot write the key file.*--key-file/
+    ],
     [[...serve, '--smtp', 'admin:hunter2@mail'], /--smtp takes a URL/],
     [
       [...serve, '--practice', '--url', 'https://cameras.test'],

@@ -52,6 +52,9 @@ export function renamedOptions() {
   return optionsByPath.get(path)
 }
 
+/** Throws, with the remedy, unless ffmpeg runs. */
+export const checkFfmpeg = () => void renamedOptions()
+
 /** An ffmpeg that waits on a frozen source never notices its closed pipes, so a shell watches our end for it. */
 function tieToThisProcess(child) {
   if (process.platform === 'win32' || !child.pid) return

@@ -52,6 +52,10 @@ async function serve(
     isPrivate(options) &&
     !sources.length
 
+  // Without ffmpeg, a camera would only fail and restart behind a running server.
+  if (options.practice || sources.length)
+    (await import('../../camera/media/ffmpeg.js')).checkFfmpeg()
+
   const [{ startServer }, { createLog }, { greeting }] = await Promise.all([
     import('../../server/index.js'),
     import('../log.js'),

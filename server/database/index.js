@@ -15,6 +15,8 @@ import {
 import { UserError } from '#protocol'
 import { reuseStatements } from './statements.js'
 
+const PACKAGE_FOLDER = fileURLToPath(new URL('../..', import.meta.url))
+
 export const sqlitePath = (data) => path.join(data, 'smartcam.db')
 
 // Transactions run one at a time on both databases, so a rule that reads and
@@ -92,6 +94,14 @@ export async function openDatabase({ database, data, log }) {
     return db
   } catch (error) {
     await db?.destroy()
+    // The data is sound, so nobody should be sent to a backup.
+    if (
+      error.code === 'ERR_DLOPEN_FAILED' ||
+      /bindings file/.test(error.message)
+    )
+      throw new UserError(
+        `The SQLite module is not built for Node ${process.versions.node}. Run "npm rebuild better-sqlite3" in ${PACKAGE_FOLDER}, with npm allowed to run its install script.`
+      )
     throw new UserError(
       `Cannot open the database (${error.message || error.code}). ${remote ? 'Check the URL and that PostgreSQL runs.' : `Check ${file}, or restore a backup.`}`,
       { cause: error }

@@ -20,7 +20,7 @@ export async function readVault(path) {
   }
   if (!/^[0-9a-f]{64}$/i.test(text))
     throw new UserError(
-      `The key file ${path} is damaged. Put back your copy of it.`
+      `The key file ${path} is damaged: a key is one line of 64 digits and letters a to f. Put back your copy of it.`
     )
   return createVault(Buffer.from(text, 'hex'))
 }
@@ -28,11 +28,17 @@ export async function readVault(path) {
 // Linking makes the file appear whole, and never replaces one that is there.
 async function createKey(path) {
   const draft = `${path}.${process.pid}`
-  await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, {
-    mode: 0o600,
-    flush: true
-  })
-  await link(draft, path).finally(() => rm(draft))
+  try {
+    await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, {
+      mode: 0o600,
+      flush: true
+    })
+    await link(draft, path).finally(() => rm(draft))
+  } catch ({ code }) {
+    throw new UserError(
+      `Cannot write the key file ${path} (${code}). Give --key-file a place in a folder that this user can write to.`
+    )
+  }
   return readVault(path)
 }
 
