@@ -32,6 +32,8 @@ export const foldName = (name) =>
     .toUpperCase()
     .toLowerCase()
     .normalize('NFKC')
+    // The lower case of İ keeps its dot as a mark of its own.
+    .replace(/i\u0307/g, 'i')
     .replace(/\p{Cf}|\ufe0f/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
@@ -55,11 +57,27 @@ const distinctIds = (most, things) =>
     )
 const CameraIds = distinctIds(MOST_CAMERAS, 'cameras')
 
-const SnoozedUntil = z.iso
-  .datetime({
-    offset: true,
-    error: 'Give the end of the snooze as an ISO time with its zone.'
-  })
+const SNOOZE_FORM =
+  'Give the end of the snooze with its zone, such as 2030-06-01T07:00+02:00.'
+// A later time has no four-digit year in UTC, and so cannot be given back.
+const LAST_TIME = Date.parse('9999-12-31T23:59:59.999Z')
+
+/** Takes a space for the T, no seconds and +0100 to the one form that zod checks. */
+const spellOut = (time) =>
+  time
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+
+const SnoozedUntil = z
+  .string(SNOOZE_FORM)
+  .trim()
+  .overwrite(spellOut)
+  .check(z.iso.datetime({ offset: true, error: SNOOZE_FORM, abort: true }))
+  .refine(
+    (time) => Date.parse(time) <= LAST_TIME,
+    'End the snooze before the year 10000.'
+  )
   .nullable()
 
 export const Group = z.object({
