@@ -1657,11 +1657,11 @@ paths:
                           maximum: 1
                         w:
                           type: number
-                          minimum: 0
+                          minimum: 0.02
                           maximum: 1
                         h:
                           type: number
-                          minimum: 0
+                          minimum: 0.02
                           maximum: 1
                       required:
                         - x
@@ -1758,11 +1758,11 @@ paths:
                         maximum: 1
                       w:
                         type: number
-                        minimum: 0
+                        minimum: 0.02
                         maximum: 1
                       h:
                         type: number
-                        minimum: 0
+                        minimum: 0.02
                         maximum: 1
                     required:
                       - x
@@ -1849,11 +1849,11 @@ paths:
                           maximum: 1
                         w:
                           type: number
-                          minimum: 0
+                          minimum: 0.02
                           maximum: 1
                         h:
                           type: number
-                          minimum: 0
+                          minimum: 0.02
                           maximum: 1
                       required:
                         - x

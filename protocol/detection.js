@@ -3,14 +3,16 @@ import { Id } from './fields.js'
 
 export const MOST_ZONES = 4
 export const MOST_RANGES = 50
+// A thinner zone could lie between the motion detector's cells, and watch nothing.
+const LEAST_EXTENT = 0.02
 // Sums such as 0.7 + 0.1 + 0.2 miss 1 by a rounding error.
 const ROUNDING = 1e-6
 
 const BOUNDS = "A zone's x, y, w and h are numbers from 0 to 1."
 const Position = z.number(BOUNDS).min(0, BOUNDS).max(1, BOUNDS)
-const Extent = Position.refine(
-  (extent) => extent !== 0,
-  'A zone needs a width and a height.'
+const Extent = Position.min(
+  LEAST_EXTENT,
+  `A zone needs a width and a height of at least ${LEAST_EXTENT}.`
 )
 
 /** A rectangle in shares of the picture as it is shown, after rotation. */

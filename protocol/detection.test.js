@@ -76,6 +76,7 @@ test('a turned zone still covers the same door', () => {
 test('any zone stays valid when turned, and returns when turned again', () => {
   const span = fc
     .uniqueArray(fc.nat(1000), { minLength: 2, maxLength: 2 })
+    .filter(([a, b]) => Math.abs(a - b) >= 20)
     .map(([a, b]) => [Math.min(a, b) / 1000, Math.abs(a - b) / 1000])
   const returns = ([x, w], [y, h]) => {
     const turned = Zone.parse(turnZone(Zone.parse({ x, y, w, h })))
@@ -90,6 +91,7 @@ test('zones and ranges outside their bounds are refused with the reason', () => 
   assert.match(zones({ x: -0.1 }), /from 0 to 1/)
   assert.match(zones({ h: '1' }), /from 0 to 1/)
   assert.match(zones({ w: 0 }), /needs a width/)
+  assert.match(zones({ h: 0.005 }), /at least 0.02/)
   assert.match(zones({ x: 0.6 }), /inside the picture/)
   assert.match(refusal({ zones: Array(5).fill(zone) }), /at most 4 zones/)
 

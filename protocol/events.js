@@ -56,7 +56,7 @@ export const EventFilter = z
     cameraId: Id,
     groupId: Id,
     type: EventType,
-    day: z.iso.date('Write the day as YYYY-MM-DD.'),
+    day: z.iso.date('Give a day that exists, as YYYY-MM-DD.'),
     tz: TimeZone
   })
   .partial()
