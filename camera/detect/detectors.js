@@ -12,6 +12,7 @@ const OFF = { motion: false, human: false, sound: false }
 /**
  * Emits `detection` {type, at} a few times a second while something that is
  * switched on, and inside the zones, goes on. `at` is on the frames' clock.
+ * A person is reported late, so that detection has the `frame` that shows them.
  */
 export function createDetectors({ log, model = sharedModel }) {
   const detectors = new EventEmitter()
@@ -21,10 +22,10 @@ export function createDetectors({ log, model = sharedModel }) {
   let listener = null
   let modelFailure = null
 
-  function report(type, at) {
+  function report(type, at, frame) {
     if (at - lastAt[type] < REPEAT_MS) return
     lastAt[type] = at
-    detectors.emit('detection', { type, at })
+    detectors.emit('detection', { type, at, frame })
   }
 
   function configure({ motion, human, sound, sensitivity, zones }) {
@@ -72,7 +73,7 @@ export function createDetectors({ log, model = sharedModel }) {
     if (rules.motion && movement.moving) report('motion', frame.at)
     if (!rules.human) return
     const seen = await seesPerson(current.person, frame, movement)
-    if (seen && current === watchers) report('human', frame.at)
+    if (seen && current === watchers) report('human', frame.at, frame)
   }
 
   function pushAudio(samples, { speakerActive, at = performance.now() } = {}) {

@@ -61,6 +61,12 @@ test('only the modes that are on are raised, a few times a second', async () => 
   )
 })
 
+test('a person comes with the frame that showed them', async () => {
+  const { show, detections } = start({ motion: false }, { sees: person })
+  assert.deepEqual(await show(pacing(0.2)), ['human'])
+  for (const { at, frame } of detections) assert.equal(frame.at, at)
+})
+
 test('sound is raised only while it is on', () => {
   for (const sound of [true, false]) {
     const { detectors, detections } = start({ sound })

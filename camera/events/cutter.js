@@ -6,8 +6,9 @@ const { tail, merge, longest } = EVENT_TIMING
 /**
  * Cuts a stream of detections into events. All times are ms on one steady clock.
  *
- * Emits `start` {type, at}, then any of `upgrade` (a person joined) and `end`
- * {durationMs} (again after each resumption), then `close` (it can no longer resume).
+ * Emits `start`, then any of `upgrade` (a person joined) and `end` {durationMs}
+ * (again after each resumption), then `close` (it can no longer resume).
+ * `start` and `upgrade` carry the detection that caused them.
  */
 export class Cutter extends EventEmitter {
   #event = null
@@ -25,19 +26,20 @@ export class Cutter extends EventEmitter {
     return this.#event?.ended === false
   }
 
-  detect({ type, at }) {
+  detect(detection) {
+    const { type, at } = detection
     this.advance(at)
     const event = this.#event
     if (!event) {
       this.#event = { type, at, lastAt: at, ended: false }
-      this.emit('start', { type, at })
+      this.emit('start', detection)
       return
     }
     // The person detector reports late, about frames that motion has already passed.
     if (at > event.lastAt) Object.assign(event, { lastAt: at, ended: false })
     if (type === 'human' && event.type !== 'human') {
       event.type = type
-      this.emit('upgrade', { type })
+      this.emit('upgrade', detection)
     }
   }
 

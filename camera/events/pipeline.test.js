@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { cp, readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
+import jpeg from 'jpeg-js'
 import { tempFolder, until } from '../testing/index.js'
 import { SPOOL_LIMITS } from './spool.js'
 import { boundState, scriptedLink, startScripted } from './testing.js'
@@ -37,6 +38,21 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.ok(link.reports.every((report) => report.id === id))
     const person = link.reports.find(({ type }) => type === 'human')
     assert.equal(pictureOf(person), 'picture 2')
+  })
+
+  test('a person is pictured in the frame that showed them, not in a later one', async (t) => {
+    const frame = { width: 32, height: 16, yuv: Buffer.alloc(768, 128) }
+    for (const afterMotion of [false, true]) {
+      const { link, see } = await startScripted(t)
+      if (afterMotion) see('motion', 1)
+      see('human', 0, frame)
+      const { thumbnail } = await until(() =>
+        link.reports.find(
+          (report) => report.type === 'human' && report.thumbnail
+        )
+      )
+      assert.equal(jpeg.decode(Buffer.from(thumbnail, 'base64')).width, 32)
+    }
   })
 
   test('an alert does not wait for a picture that never comes', async (t) => {

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import { EVENT_TIMING, MOST_THUMBNAIL_BYTES } from '#protocol'
+import { smallSnapshot } from '../media/snapshot.js'
 import { Cutter } from './cutter.js'
 
 const TICK_MS = 250
@@ -18,9 +19,15 @@ export function startRecorder({ media, spool, eventTime, onChange, log }) {
   const measure = (frame) => (width = frame.width)
   media.on('frame', measure)
 
+  /** By the time that a person is recognised, they may have left the picture. */
+  const thumbnailOf = async (frame) =>
+    frame
+      ? smallSnapshot(frame, { night: media.night })
+      : media.snapshot({ width })
+
   /** Holds the report back for a moment, so that the alert carries its picture. */
-  async function announce(target, type) {
-    const picture = media.snapshot({ width }).then(
+  async function announce(target, { type, frame }) {
+    const picture = thumbnailOf(frame).then(
       (jpeg) => {
         if (jpeg.length > MOST_THUMBNAIL_BYTES) return
         if (target.facts.pictured === 'human') return
@@ -35,20 +42,21 @@ export function startRecorder({ media, spool, eventTime, onChange, log }) {
     onChange()
   }
 
-  cutter.on('start', ({ type, at }) => {
+  cutter.on('start', (detection) => {
+    const { type, at } = detection
     const stamp = eventTime.stamp(at)
     const started = spool.add({ cameraId, type, stamp, goingOnMs: 0 })
     entry = started
     startedAt = at
-    announce(entry, type)
+    announce(entry, detection)
     recording = media.record((record) => started.addVideo(record), {
       preRollMs: EVENT_TIMING.preRoll + performance.now() - at
     })
     entry.note({ leadMs: at - (recording.startedAt ?? at) })
   })
-  cutter.on('upgrade', ({ type }) => {
-    entry.note({ type })
-    announce(entry, type)
+  cutter.on('upgrade', (detection) => {
+    entry.note({ type: detection.type })
+    announce(entry, detection)
   })
   cutter.on('end', ({ durationMs }) => {
     const version = entry.facts.version + 1

@@ -92,9 +92,9 @@ export async function startScripted(t, options = {}) {
     folder,
     detectors,
     film: (record) => write(Buffer.from(record)),
-    see(type, secondsAgo = 0) {
+    see(type, secondsAgo = 0, frame) {
       detectedAt = began - secondsAgo * 1000
-      detectors.emit('detection', { type, at: detectedAt })
+      detectors.emit('detection', { type, at: detectedAt, frame })
     }
   }
 }
