@@ -1,4 +1,5 @@
 import { Center, Text, VStack } from '@gluestack-ui/themed'
+import { useNavigation } from '@react-navigation/native'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet } from 'react-native'
@@ -6,11 +7,12 @@ import { useServer } from 'src/api/client'
 import { messageOf } from 'src/api/errors'
 import { useClipUrlQuery } from 'src/api/events'
 import { Button, Thumbnail } from 'src/components'
+import { useStranded } from 'src/components/Events/useStranded'
 import ClipVideo from 'src/platform/ClipVideo'
 import { useColors } from 'src/theme'
 
 /** The event's picture, with what keeps its clip from playing. */
-function Still({ event, waiting, message, onRetry }) {
+function Still({ event, waiting, message, action }) {
   const { t } = useTranslation()
   const colors = useColors()
   return (
@@ -20,31 +22,32 @@ function Still({ event, waiting, message, onRetry }) {
         label={t('events.player.thumbnail')}
         style={styles.picture}
       />
-      {waiting && (
-        <Center style={StyleSheet.absoluteFill}>
-          <Center p="$3" rounded="$full" bg="$scrim">
-            <ActivityIndicator
-              size="large"
-              color={colors.white}
-              aria-label={t('common.loading')}
-            />
-          </Center>
+      <VStack style={StyleSheet.absoluteFill}>
+        <Center flex={1}>
+          {waiting && (
+            <Center p="$3" rounded="$full" bg="$scrim">
+              <ActivityIndicator
+                size="large"
+                color={colors.white}
+                aria-label={t('common.loading')}
+              />
+            </Center>
+          )}
         </Center>
-      )}
-      {message && (
-        <VStack
-          bg="$scrim"
-          p="$2"
-          space="sm"
-          alignItems="center"
-          style={styles.caption}
-        >
-          <Text size="sm" color="$white" textAlign="center" aria-live="polite">
-            {message}
-          </Text>
-          {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
-        </VStack>
-      )}
+        {message && (
+          <VStack bg="$scrim" p="$2" space="sm" alignItems="center">
+            <Text
+              size="sm"
+              color="$white"
+              textAlign="center"
+              aria-live="polite"
+            >
+              {message}
+            </Text>
+            {action && <Button {...action} />}
+          </VStack>
+        )}
+      </VStack>
     </>
   )
 }
@@ -87,7 +90,7 @@ function ReadyClip({ event }) {
     <Still
       event={event}
       message={error ? messageOf(error) : t('events.player.broken')}
-      onRetry={retry}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
   )
 }
@@ -95,18 +98,28 @@ function ReadyClip({ event }) {
 /** Fills its parent. It plays only while `active`. */
 export default function Clip({ event, active }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
+  const stranded = useStranded(event)
+  if (stranded)
+    return <Still event={event} message={t('events.player.stranded')} />
   if (event.clipStatus === 'failed')
     return <Still event={event} message={t('events.player.failed')} />
   if (event.clipStatus === 'uploading') {
+    if (event.durationSec)
+      return (
+        <Still waiting event={event} message={t('events.player.uploading')} />
+      )
+    // An event can last five minutes, and whoever tapped its alert wants to see it now.
     return (
       <Still
         waiting
         event={event}
-        message={t(
-          event.durationSec
-            ? 'events.player.uploading'
-            : 'events.player.recording'
-        )}
+        message={t('events.player.recording')}
+        action={{
+          label: t('events.player.watchLive'),
+          onPress: () =>
+            navigation.navigate('Live', { cameraId: event.cameraId })
+        }}
       />
     )
   }
@@ -114,6 +127,5 @@ export default function Clip({ event, active }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%' },
-  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 }
+  picture: { width: '100%' }
 })

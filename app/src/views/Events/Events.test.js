@@ -117,6 +117,40 @@ test('an alert opens its event, which waits for its clip and then plays it', asy
   await playing('first.mp4')
 })
 
+test('an event that is still going on leads to its camera', async () => {
+  const view = await open({ eventId: 'walk' }, ({ db }) =>
+    db.events.update('walk', {
+      clipStatus: 'uploading',
+      clipKey: null,
+      durationSec: 0
+    })
+  )
+  await screen.findByText(/Still recording/)
+  press('button', 'Watch live')
+  await waitFor(() =>
+    expect(view.currentRoute()).toMatchObject({
+      name: 'Live',
+      params: { cameraId: view.server.db.events.find('walk').cameraId }
+    })
+  )
+})
+
+test('an event whose camera went offline does not pass for one that is going on', async () => {
+  const view = await open({ eventId: 'car' }, ({ db }) =>
+    db.events.update('car', {
+      clipStatus: 'uploading',
+      clipKey: null,
+      durationSec: 0
+    })
+  )
+  await screen.findByText(/Its clip arrives when it is back/)
+  expect(screen.getAllByText(/Camera offline/)).toHaveLength(2)
+  expect(screen.queryByText(/Happening now/)).toBeNull()
+  view.server.db.cameras.update('garage', { online: true, status: 'online' })
+  await view.socket.receive('changed', { topics: ['cameras'] })
+  await screen.findByText(/Still recording/)
+})
+
 test('other changes leave the player alone, and a longer clip carries on in place', async () => {
   const view = await open({ eventId: 'walk' })
   await playing('walk.mp4')
@@ -131,9 +165,10 @@ test('other changes leave the player alone, and a longer clip carries on in plac
 
 test('a failed clip leaves the thumbnail alone', async () => {
   await open({ eventId: 'walk' }, ({ db }) =>
-    db.events.update('walk', { clipStatus: 'failed' })
+    db.events.update('walk', { clipStatus: 'failed', durationSec: 0 })
   )
   await screen.findByText(/The clip could not be saved/)
+  expect(screen.getByText(/· Cut short$/)).toBeTruthy()
   expect(screen.getByLabelText('Picture of the event')).toBeTruthy()
   expect(player()).toBeUndefined()
 })
