@@ -191,7 +191,7 @@ export class Link extends EventEmitter {
       if (signal.aborted) break
       if (reason !== ON_PURPOSE && (wasConnected || reason !== lastReason))
         this.#log.warn(
-          `No connection to the server at ${this.#address}: ${reason}. Still trying`
+          `No connection to the server at ${this.#address}: ${String(reason).replace(/\.$/, '')}. Still trying`
         )
       lastReason = reason
       failures = wasConnected ? 0 : Math.min(failures + 1, RETRY_MS.length - 1)
