@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Badge, Thumbnail, Touchable } from 'src/components'
 import { describeLength, TYPE_LOOKS } from 'src/components/Events/eventLook'
+import { useStranded } from 'src/components/Events/useStranded'
 import { formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
 function EventRow({ event, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
+  const stranded = useStranded(event)
   const { icon, tone } = TYPE_LOOKS[event.type]
   return (
     <Touchable
@@ -50,7 +52,7 @@ function EventRow({ event, selected, onSelect }) {
           {formatTime(event.startedAt)}
         </Text>
         <Text size="xs" color="$muted">
-          {describeLength(event, t)}
+          {stranded ? t('events.stranded') : describeLength(event, t)}
         </Text>
       </VStack>
     </Touchable>

@@ -23,6 +23,7 @@ import {
 import Clip from 'src/components/Events/Clip'
 import { describeLength } from 'src/components/Events/eventLook'
 import { saveWithToast } from 'src/components/Events/saveWithToast'
+import { useStranded } from 'src/components/Events/useStranded'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 import { showError } from 'src/toasts'
@@ -68,6 +69,7 @@ function Player({ event, tallest, onClose }) {
   const { t } = useTranslation()
   const colors = useColors()
   const focused = useIsFocused()
+  const stranded = useStranded(event)
   const { startedAt } = event
   return (
     <>
@@ -85,7 +87,7 @@ function Player({ event, tallest, onClose }) {
             {[
               formatDay(dayOf(startedAt)),
               formatTime(startedAt),
-              describeLength(event, t)
+              stranded ? t('events.stranded') : describeLength(event, t)
             ].join(' · ')}
           </Text>
         </VStack>
