@@ -39,5 +39,10 @@ nav p {
 nav button {
   min-width: 64px;
   min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid #94a3b8;
+  border-radius: 4px;
+  background: #1f2937;
+  color: inherit;
   font: inherit;
 }

@@ -36,7 +36,7 @@ export default {
   },
   missing: {
     microphone: 'This camera has no microphone, so there is no sound.',
-    speaker: 'This camera has no speaker, so you cannot talk through it.',
+    speaker: 'This camera has no speaker to talk through.',
     both: 'This camera has no microphone or speaker, so there is no sound and you cannot talk through it.'
   },
   talk: {
