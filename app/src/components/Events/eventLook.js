@@ -9,7 +9,8 @@ export const TYPE_LOOKS = {
 }
 
 export function describeLength({ durationSec, clipStatus }, t) {
-  if (!durationSec && clipStatus === 'uploading') return t('events.ongoing')
+  if (!durationSec)
+    return t(clipStatus === 'uploading' ? 'events.ongoing' : 'events.cutShort')
   const minutes = Math.floor(durationSec / 60)
   return t(minutes ? 'events.minutes' : 'events.seconds', {
     minutes,
