@@ -51,6 +51,8 @@ async function baseQuery(request, { dispatch, getState, signal, endpoint }) {
 export const api = createApi({
   baseQuery,
   tagTypes: TOPICS,
+  // By default every reload waits until no call at all is under way.
+  invalidationBehavior: 'immediately',
   catchSchemaFailure: () => failure('invalid'),
   endpoints: () => ({})
 })

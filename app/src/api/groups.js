@@ -1,8 +1,13 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit'
-import { Group, GroupDetectionResult, MediaUrl, applyChange } from 'protocol'
+import { fromByteArray } from 'base64-js'
+import pLimit from 'p-limit'
+import { Group, GroupDetectionResult, applyChange } from 'protocol'
 import { api } from 'src/api/api'
 import { camerasApi } from 'src/api/cameras'
+import { authHeaders, client, selectOrigin } from 'src/api/client'
+import { fromAxios } from 'src/api/errors'
 import { changeBegan, changeEnded } from 'src/store/pendingChanges'
+import { selectToken } from 'src/store/session'
 
 const ROUTES = {
   createGroup: (data) => ({ method: 'POST', url: '/groups', data }),
@@ -17,6 +22,26 @@ const ROUTES = {
   orderCameras: (data) => ({ method: 'PUT', url: '/cameras/order', data })
 }
 
+// A browser has six connections to the server, and a camera that does not answer holds one for ten seconds.
+const inTurn = pLimit(3)
+
+/** It goes past the base query, since a picture that fails does not mean that the server is away. */
+async function loadSnapshot(id, { getState, signal }) {
+  try {
+    const { data } = await inTurn(client, {
+      baseURL: selectOrigin(getState()),
+      url: `/cameras/${id}/snapshot`,
+      headers: authHeaders(selectToken(getState())),
+      responseType: 'arraybuffer',
+      signal
+    })
+    const jpeg = fromByteArray(new Uint8Array(data))
+    return { data: `data:image/jpeg;base64,${jpeg}` }
+  } catch (thrown) {
+    return { error: fromAxios(thrown) }
+  }
+}
+
 export const groupsApi = api.injectEndpoints({
   endpoints: (build) => ({
     groups: build.query({
@@ -25,8 +50,7 @@ export const groupsApi = api.injectEndpoints({
       providesTags: ['groups']
     }),
     cardSnapshot: build.query({
-      query: (id) => ({ url: `/cameras/${id}/snapshot-url` }),
-      responseSchema: MediaUrl,
+      queryFn: loadSnapshot,
       keepUnusedDataFor: 120
     }),
     saveChange: build.mutation({

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { AxiosError } from 'axios'
+import { AxiosError, getAdapter } from 'axios'
 import { Response } from 'miragejs'
 import { IDLE_SOCKET_PATH } from 'protocol'
 import { AppState } from 'react-native'
@@ -35,6 +35,46 @@ test('a change announced on the socket reloads its topic', async () => {
   await screen.findByText('Porch')
   server.db.cameras.update('porch', { name: 'Gate' })
   await socket.receive('changed', { topics: ['cameras', 'something-newer'] })
+  await screen.findByText('Gate')
+})
+
+/** Holds back the replies to `path` until `release`; `held` counts them. */
+function holdReplies(path) {
+  const send = getAdapter(adapter)
+  const gate = { held: 0 }
+  const released = new Promise((resolve) => (gate.release = resolve))
+  client.defaults.adapter = async (request) => {
+    const reply = await send(request)
+    if (request.url === path) {
+      gate.held++
+      await released
+    }
+    return reply
+  }
+  return gate
+}
+
+test('a slow call does not delay the reload of another topic', async () => {
+  const { server, socket } = await renderApp()
+  await screen.findByText('Porch')
+  const gate = holdReplies('/invites')
+  await socket.receive('changed', { topics: ['invites'] })
+  await waitFor(() => expect(gate.held).toBe(1))
+  server.db.cameras.update('porch', { name: 'Gate' })
+  await socket.receive('changed', { topics: ['cameras'] })
+  await screen.findByText('Gate')
+  await act(async () => gate.release())
+})
+
+test('a change during a reload of its topic is not missed', async () => {
+  const { server, socket } = await renderApp()
+  await screen.findByText('Porch')
+  const gate = holdReplies('/cameras')
+  await socket.receive('changed', { topics: ['cameras'] })
+  await waitFor(() => expect(gate.held).toBe(1))
+  server.db.cameras.update('porch', { name: 'Gate' })
+  await socket.receive('changed', { topics: ['cameras'] })
+  await act(async () => gate.release())
   await screen.findByText('Gate')
 })
 

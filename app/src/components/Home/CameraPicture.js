@@ -13,7 +13,7 @@ export function CameraPicture({ camera }) {
   })
   return (
     <Thumbnail
-      url={thumbnail ?? snapshot?.url ?? null}
+      url={thumbnail ?? snapshot ?? null}
       icon={camera.online ? Video : VideoOff}
       style={{ borderRadius: 0, opacity: camera.online ? 1 : 0.45 }}
     />
