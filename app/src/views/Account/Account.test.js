@@ -46,7 +46,9 @@ test('a wrong current password is shown, and signs nobody out', async () => {
 test('signs out another device', async () => {
   await openAccount()
   await press('Sign out Kitchen tablet')
-  await waitFor(() => expect(screen.queryByText('Kitchen tablet')).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText('Kitchen tablet')).not.toBeOnTheScreen()
+  )
   expect(screen.getByText('This phone')).toBeOnTheScreen()
 })
 

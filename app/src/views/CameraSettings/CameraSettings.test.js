@@ -127,7 +127,9 @@ test.each([
     if (choice) await press(choice, 'radio')
     await press(action)
     expect((await lastCall(server, method, path)).query).toEqual({ keepEvents })
-    await waitFor(() => expect(screen.queryByText('Porch')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText('Porch')).not.toBeOnTheScreen()
+    )
     expect(currentRoute().name).toBe('Home')
   }
 )
