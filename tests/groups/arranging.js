@@ -105,7 +105,9 @@ async function browse({ phone }) {
   await seesCards(phone, ['Barn'])
   await button(phone, 'Clear search').click()
   await tab(phone, 'All').press('ArrowRight')
-  await phone.keyboard.press('ArrowRight')
+  await phone.keyboard.press('Home')
+  await seesCards(phone, ['Cellar', 'Attic', 'Barn', 'Drive', 'Éaves'])
+  await phone.keyboard.press('End')
   await seesCards(phone, ['Cellar', 'Attic', 'Barn'])
   await assertAccessible(phone)
 }

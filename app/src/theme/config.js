@@ -37,6 +37,8 @@ const components = {
       color: '$text',
       // Lets a long word wrap inside a row in a browser, as it does on phones.
       _web: { minWidth: 0 },
+      // A name in a right-to-left script stays beside its icon, as the layout runs left to right.
+      textAlign: 'left',
       variants: { size, bold: { true: { fontWeight: '$bold' } } },
       defaultProps: { size: 'md' }
     }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button, IconButton, TextField } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useArrangement } from 'src/components/Groups/useArrangement'
+import { useColors } from 'src/theme'
 
 const USUAL_ROOMS = [
   'door',
@@ -52,6 +53,7 @@ function Suggestions({ groupId }) {
 export function GroupFields({ groupId, suggest }) {
   const { t } = useTranslation()
   const { values, setFieldValue } = useFormikContext()
+  const ring = { borderWidth: 2, borderColor: useColors().primary }
   return (
     <VStack space="md">
       <TextField
@@ -72,6 +74,7 @@ export function GroupFields({ groupId, suggest }) {
               icon={groupIcon(icon)}
               label={t('groups.iconNamed', { name: t(`groups.icons.${icon}`) })}
               selected={values.icon === icon}
+              style={values.icon === icon && ring}
               onPress={() => setFieldValue('icon', icon)}
             />
           ))}

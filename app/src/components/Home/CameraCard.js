@@ -32,8 +32,9 @@ export const CameraCard = memo(function CameraCard(props) {
       style={[styles.card, inset && styles.inset, paint]}
     >
       <Touchable
-        role={selecting ? 'checkbox' : 'button'}
-        aria-checked={selected}
+        // It stays a button: with another role, a browser would swap the element under the holding finger.
+        aria-pressed={selected}
+        accessibilityState={{ selected }}
         onPress={() => onPress(camera)}
         onLongPress={() => onHold(camera)}
       >

@@ -15,9 +15,7 @@ import { ALL, tabName } from 'src/components/Home/tabs'
 import { useOnline } from 'src/store/connection'
 import { useColors } from 'src/theme'
 
-const ARROW_STEPS = { ArrowLeft: -1, ArrowRight: 1 }
-
-/** Keeps the open tab in the middle of the strip, and lets arrow keys move along it. */
+/** Keeps the open tab in the middle of the strip, and lets the arrow, Home and End keys move along it. */
 function useStripScroll(tabs, index, onSelect) {
   const scroller = useRef(null)
   const row = useRef(null)
@@ -37,8 +35,14 @@ function useStripScroll(tabs, index, onSelect) {
     onShown(state.current.tab)
   }
   function onKeyDown(event) {
-    const next = tabs[index + ARROW_STEPS[event.key]]
-    if (!next) return
+    const place = {
+      ArrowLeft: index - 1,
+      ArrowRight: index + 1,
+      Home: 0,
+      End: tabs.length - 1
+    }[event.key]
+    const next = tabs[place]
+    if (!next || place === index) return
     event.preventDefault()
     state.current.byKeyboard = true
     onSelect(next.key)

@@ -39,7 +39,7 @@ export default {
   menu: 'More for {{name}}',
   actions: {
     snooze: 'Snooze alerts',
-    endSnooze: 'Resume alerts',
+    endSnooze: 'End snooze',
     events: 'Show events',
     detection: 'Detection on or off',
     share: 'Share group',

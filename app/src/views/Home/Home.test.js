@@ -92,8 +92,8 @@ test("a reload during a save shows the other phone's change and keeps this one",
 test('selected cameras move in one call', async () => {
   const { server, settled } = await open()
   await fromMenu('All', 'Select cameras to move')
-  await press(/Attic/, 'checkbox')
-  await press(/Cottage/, 'checkbox')
+  await press(/Attic/)
+  await press(/Cottage/)
   await press('Move')
   await press('Town', 'radio')
   await screen.findByText('Moved 2 cameras to Town')
@@ -109,13 +109,13 @@ test("holding a card selects it, and Android's Back key ends the selection", asy
   const card = await screen.findByText('Attic')
   listen.mockClear()
   fireEvent(card, 'longPress')
-  expect(screen.getByRole('checkbox', { name: /Attic/ })).toBeChecked()
+  expect(screen.getByRole('button', { name: /Attic/ })).toBeSelected()
 
   const android = Platform.OS === 'android'
   expect(listen).toHaveBeenCalledTimes(android ? 1 : 0)
   if (android) act(() => void expect(listen.mock.calls[0][1]()).toBe(true))
   else await press('Stop selecting')
-  expect(screen.queryByRole('checkbox')).toBeNull()
+  expect(screen.queryByRole('button', { selected: true })).toBeNull()
 })
 
 test('a camera that joins a shared group is offered, and can be kept private', async () => {
@@ -160,7 +160,9 @@ test('an invitation can be declined', async () => {
   server.post('/shares/share/decline', () => held.invites.pop())
   await screen.findByText('Gran invites you to the group Lake')
   await press('Decline')
-  await waitFor(() => expect(screen.queryByText(/Gran invites/)).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText(/Gran invites/)).not.toBeOnTheScreen()
+  )
 })
 
 test('preferences forget the cameras and groups that are gone', async () => {
