@@ -152,6 +152,8 @@ test('Live View', async (t) => {
       await waitForPicture(alone)
       await tablet.ok.post('/auth/logout')
       await alone.getByText('This link has expired').waitFor()
+      await alone.reload()
+      await alone.getByText(/^This link has expired/).waitFor()
     }
   )
 })

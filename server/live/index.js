@@ -17,6 +17,13 @@ const granted = (summary, schema) => ({
   schema: { summary, ...schema }
 })
 
+/** Someone who opens an old stream URL in a browser reads a sentence, not JSON. */
+function refuseInWords(error, { headers }, reply) {
+  if (!(error instanceof HttpError && headers.accept?.includes('text/html')))
+    throw error
+  reply.code(error.status).type('text/plain; charset=utf-8').send(error.message)
+}
+
 export default async function live(app) {
   const { config, db, grants, links, phones, log } = app.services
   await pageNamed('live')
@@ -49,7 +56,10 @@ export default async function live(app) {
 
   app.get(
     '/live/:grant',
-    granted('The live player', { querystring, produces: ['text/html'] }),
+    {
+      ...granted('The live player', { querystring, produces: ['text/html'] }),
+      errorHandler: refuseInWords
+    },
     ({ camera, query }, reply) => {
       channels.of(camera).expect(query.quality)
       return sendPage(reply, 'live')
