@@ -4,8 +4,7 @@ import { z } from 'zod'
 export const Id = z.string().regex(/^[\w-]{1,64}$/, 'This is not an id.')
 export const Time = z.iso.datetime({ offset: true })
 
-const INVISIBLE =
-  /^[\s\u00ad\u180e\u200b-\u200f\u2060-\u2064\u2800\u3164\ufe00-\ufe0f]*$/
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u
 const CONTROL = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u
 // The longest emoji takes 15 code units; only stacked marks need more.
 const UNITS_PER_CHARACTER = 32
