@@ -85,20 +85,17 @@ test('pauses in the background, which also closes the microphone', async () => {
   expect([posted('set').active, posted('talk').on]).toEqual([true, false])
 })
 
-/** The clock stands still meanwhile, so that a slow machine does not make it a hold. */
-async function tap(name) {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now())
-  await userEvent.press(button(name))
-  clock.mockRestore()
-}
-
 test('a tap turns talk on until the next, and a hold until it is let go', async () => {
   await play()
-  await tap('Talk')
+  // The clock stands still for the taps, so that a slow machine does not make them holds.
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now())
+  await userEvent.press(button('Talk'))
+  await waitFor(() => expect(posted('talk').on).toBe(true))
   await pageSays({ type: 'talk', state: 'talking' })
   expect(posted('talk').on).toBe(true)
-  await tap('Talking')
-  expect(posted('talk').on).toBe(false)
+  await userEvent.press(button('Talking'))
+  await waitFor(() => expect(posted('talk').on).toBe(false))
+  clock.mockRestore()
 
   fireEvent(button('Talk'), 'pressIn')
   await waitFor(() => expect(posted('talk').on).toBe(true))
