@@ -12,7 +12,6 @@ import {
 import { SAMPLE_RATE, soundingBins, SYMBOL } from './slots.js'
 import {
   addNotes,
-  amplified,
   chord,
   evenChord,
   fade,
@@ -42,16 +41,14 @@ function renderOpening(symbols) {
     .map((bins) => withPeak(evenChord(bins), SOFT_PEAK))
   const swell = symbols
     .slice(SOFT_SYMBOLS)
-    .map((bins, i) => amplified(chord(bins), Math.min(last, first + i * step)))
+    .map((bins, i) => chord(bins, Math.min(last, first + i * step)))
   const samples = joinSymbols([...soft, ...swell])
   saturate(samples.subarray(SOFT_SYMBOLS * SYMBOL))
   return fade(addNotes(samples, TUNE, SOFT_TUNE_LEVEL), 50, 150)
 }
 
 function renderPhrase(symbols) {
-  const samples = joinSymbols(
-    symbols.map((bins) => amplified(chord(bins), FULL_GAIN))
-  )
+  const samples = joinSymbols(symbols.map((bins) => chord(bins, FULL_GAIN)))
   return fade(saturate(addNotes(samples, TUNE, FULL_TUNE_LEVEL)), 80, 80)
 }
 

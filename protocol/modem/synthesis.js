@@ -24,9 +24,9 @@ function hartley(values) {
   return out
 }
 
-function sumTones(bins, phaseOf) {
+function sumTones(bins, phaseOf, gain = 1) {
   const parts = new Float32Array(SYMBOL)
-  const scale = Math.sqrt(0.5 / bins.length)
+  const scale = gain * Math.sqrt(0.5 / bins.length)
   for (const bin of bins) {
     const phase = phaseOf(LOW_BIN + bin)
     parts[LOW_BIN + bin] = scale * Math.sin(phase)
@@ -35,8 +35,9 @@ function sumTones(bins, phaseOf) {
   return hartley(parts)
 }
 
-/** One period of the sum of these bins, with the power of a full-scale sine. */
-export const chord = (bins) => sumTones(bins, (at) => scramble(at, bins[0]))
+/** One period of the sum of these bins, at `gain` times a full-scale sine. */
+export const chord = (bins, gain) =>
+  sumTones(bins, (at) => scramble(at, bins[0]), gain)
 
 /**
  * The same tones with their phases pushed away from the highest peaks. At a
@@ -52,7 +53,7 @@ export function evenChord(bins) {
   return sumTones(bins, (at) => Math.atan2(parts[at], parts[SYMBOL - at]))
 }
 
-export function amplified(wave, gain) {
+function amplified(wave, gain) {
   const out = new Float32Array(wave.length)
   for (let i = 0; i < wave.length; i++) out[i] = wave[i] * gain
   return out
