@@ -6,6 +6,7 @@ import { UserError } from '#protocol'
 import { startAgent } from './agent.js'
 
 const STOP_LIMIT_MS = 15_000
+const launcher = process.ppid
 let agent
 
 const send = (message) => process.connected && process.send(message)
@@ -37,6 +38,8 @@ process.on('message', ({ call = 0, ...message }) =>
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
 process.on('disconnect', async () => {
   setTimeout(() => process.exit(1), STOP_LIMIT_MS)
+  // A launcher that was killed is started again, and must not find this still writing.
+  setInterval(() => process.ppid !== launcher && process.exit(1), 20)
   await Promise.allSettled([agent?.then(({ stop }) => stop())])
   process.exit(0)
 })

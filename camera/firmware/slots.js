@@ -22,12 +22,18 @@ export function openSlots(cameraFolder, log) {
     update: (changes) => open().update(changes),
     pathOf: (name) => join(folder, name),
 
-    /** Deletes downloads and releases that are no longer needed. */
+    /** Deletes downloads and releases that are no longer needed. What stays goes next time. */
     async sweep() {
       const { current, trial } = read()
       for (const name of await readdir(folder).catch(() => [])) {
         if (name !== current && name !== trial?.version)
-          await rm(join(folder, name), { recursive: true, force: true })
+          await rm(join(folder, name), {
+            recursive: true,
+            force: true,
+            maxRetries: 3
+          }).catch(({ code }) =>
+            log.warn(`Could not delete the old release ${name} (${code}).`)
+          )
       }
     }
   }
