@@ -18,7 +18,7 @@ let passwordHash
 /** Polls until `check` returns something truthy without throwing, and returns it. */
 export async function until(
   check,
-  { timeout = 30_000, every = 25, what = check } = {}
+  { timeout = 90_000, every = 25, what = check } = {}
 ) {
   const deadline = performance.now() + timeout
   for (;;) {

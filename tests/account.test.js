@@ -1,17 +1,15 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import {
-  CONTACT,
-  fillIn,
-  heading,
-  signIn,
-  storedKeys
-} from './account/screens.js'
-import { button, dialog, shown } from './groups/screens.js'
+import { CONTACT, signIn, storedKeys } from './account/screens.js'
 import {
   assertAccessible,
+  button,
+  dialog,
+  fillIn,
+  heading,
   openApp,
   runSmartcam,
+  shown,
   startHome,
   until
 } from './support/index.js'

@@ -2,27 +2,26 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { watchSpeaker } from './setup/air.js'
 import { filmScreen, scriptedWifi, waitingCamera } from './setup/cameras.js'
+import { LONGEST, nameCamera, seesOnline, startSetup } from './setup/screens.js'
 import {
+  assertAccessible,
   button,
-  LONGEST,
-  nameCamera,
-  sees,
-  seesOnline,
-  startSetup
-} from './setup/screens.js'
-import { assertAccessible, openApp, startHome } from './support/index.js'
+  openApp,
+  shown,
+  startHome
+} from './support/index.js'
 
 test('a newcomer adds practice cameras by QR code, by sound and from the list, typing only names', async (t) => {
   const home = await startHome(t, { args: ['--practice'] })
   const page = await openApp(t, home, { user: await home.user() })
 
   await button(page, 'Add camera').click()
-  await sees(page, 'No camera at hand?')
+  await shown(page, 'No camera at hand?')
   await assertAccessible(page)
   await button(page, 'Try with QR code').click()
   await button(page, 'Show QR code').click()
   await button(page, 'Show it to the practice camera').click()
-  await sees(page, 'Camera connected')
+  await shown(page, 'Camera connected')
   await assertAccessible(page)
   await nameCamera(page, 'Porch')
   await seesOnline(page, 'Porch')
@@ -64,14 +63,14 @@ test('a connected camera is added with its setup code, by keyboard, into the gro
     path: `add?groupId=${group.id}`,
     size: 'desktop'
   })
-  await sees(page, 'No camera is waiting')
+  await shown(page, 'No camera is waiting')
   const { serial, setupCode } = await waitingCamera(t, home, user)
 
   await button(page, new RegExp(serial)).press('Enter')
   const code = page.getByLabel('Setup code')
   await code.fill('AAAA-BBBB')
   await code.press('Enter')
-  await sees(page, 'That setup code is not right')
+  await shown(page, 'That setup code is not right')
   await assertAccessible(page)
   assert.deepEqual(await user.ok.get('/cameras'), [])
 
@@ -92,7 +91,7 @@ test('the longest details arrive by QR code, and the wait outlasts a reload', as
   await startSetup(page, 'QR code', LONGEST)
   const source = await filmScreen(t, page)
   await page.reload()
-  await sees(page, 'Still waiting for the camera')
+  await shown(page, 'Still waiting for the camera')
 
   await home.agent({ source, wifi: wifi.path })
   await nameCamera(page, 'Attic')

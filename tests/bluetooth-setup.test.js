@@ -3,19 +3,19 @@ import { test } from 'node:test'
 import { startRadio } from '../camera/bluetooth/testing/controller.cjs'
 import { scriptedWifi, waitingCamera } from './setup/cameras.js'
 import {
-  button,
   chooseMethod,
   fillWifi,
   LONGEST,
   nameCamera,
   OPEN,
-  sees,
   seesOnline
 } from './setup/screens.js'
 import {
   assertAccessible,
+  button,
   defer,
   openApp,
+  shown,
   startHome,
   until
 } from './support/index.js'
@@ -24,7 +24,7 @@ import {
 async function giveBluetooth(page, radio) {
   const links = []
   const calls = {
-    scan: () => until(radio.scan, { timeout: 60_000 }),
+    scan: () => until(radio.scan),
     connect: async () => links.push(await radio.connect()) - 1,
     write: (link, uuid, bytes) => links[link].write(uuid, bytes),
     read: async (link, uuid) => [...(await links[link].read(uuid))],
@@ -75,10 +75,10 @@ test('over Bluetooth at 20 bytes a write, the app learns of a missing network, t
   await chooseMethod(page, 'Bluetooth')
   await assertAccessible(page)
   await button(page, 'Scan for cameras').click()
-  await sees(page, `Camera ${serial}`)
+  await shown(page, `Camera ${serial}`)
   await fillWifi(page, LONGEST)
   await button(page, 'Send to camera').click()
-  await sees(page, 'The camera cannot find this network')
+  await shown(page, 'The camera cannot find this network')
   assert.equal(
     await page.getByLabel('Network name').getAttribute('aria-invalid'),
     'true'

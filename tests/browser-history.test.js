@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { heading } from './account/screens.js'
-import { button, goTo } from './groups/screens.js'
-import { openApp, startHome } from './support/index.js'
+import { button, goTo, heading, openApp, startHome } from './support/index.js'
 
 test("the browser's Back and Forward retrace the steps through the menu", async (t) => {
   const home = await startHome(t)

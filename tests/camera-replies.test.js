@@ -8,11 +8,10 @@ import {
   HOUSE,
   nameCamera,
   qrCode,
-  sees,
   seesOnline,
   startSetup
 } from './setup/screens.js'
-import { openApp, startHome } from './support/index.js'
+import { openApp, shown, startHome } from './support/index.js'
 
 /** While the join is held, only the camera's speaker can tell the app anything. */
 async function arrange(t) {
@@ -61,7 +60,7 @@ test('a camera that read the QR code says so, and then that the network is missi
 
   await wifi.release()
   await carryReply()
-  await sees(page, 'The camera cannot find this network')
+  await shown(page, 'The camera cannot find this network')
   assert.equal(
     await page.getByLabel('Network name').getAttribute('aria-invalid'),
     'true'

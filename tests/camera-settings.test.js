@@ -6,8 +6,15 @@ import { fromPcm } from '../camera/media/pcm.js'
 import { writeProgram } from '../camera/testing/index.js'
 import { clipOf } from '../server/events/testing.js'
 import { allReady, eventsWhen } from './events/clips.js'
-import { button, shown } from './groups/screens.js'
-import { ffmpeg, openApp, startHome, until } from './support/index.js'
+import {
+  becomes,
+  button,
+  ffmpeg,
+  openApp,
+  shown,
+  startHome,
+  until
+} from './support/index.js'
 import { makeSource } from './support/player.js'
 
 // Orange above dark blue, with a figure that keeps an event going.
@@ -60,11 +67,6 @@ test('each of the Camera Settings has its effect on a real camera', async (t) =>
     openApp(t, home, { user: owner, path: `cameras/${id}${path}` })
   const [settings, live] = [await open('/settings'), await open('')]
 
-  const becomes = (read, expected) =>
-    until(async () => assert.deepEqual(await read(), expected) ?? true, {
-      timeout: 60_000,
-      every: 250
-    })
   const boardHas = (part, value) =>
     becomes(() => readFile(`${hook}.${part}`, 'utf8'), `${value}\n`)
   async function looks(expected) {
@@ -108,7 +110,7 @@ test('each of the Camera Settings has its effect on a real camera', async (t) =>
           const played = fromPcm((await readFile(speaker)).subarray(from))
           return played.length > 40_000 && played
         },
-        { timeout: 60_000, every: 250 }
+        { every: 250 }
       )
       return sound.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
     }

@@ -237,7 +237,7 @@ test('the demo takes the code 123456, has days of events, and refuses a proxy', 
   )
   await until(
     async () => (await first.ok.get('/cameras')).every(({ video }) => video),
-    { timeout: 90_000, every: 200 }
+    { every: 200 }
   )
   assert.equal(
     (await demo.get('/health', undefined, { 'x-forwarded-for': '192.0.2.1' }))

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { isDeepStrictEqual } from 'node:util'
 import { stillCamera } from './detection/cameras.js'
 import { makePersonVideo } from './detection/scenes.js'
 import { dragOnPicture } from './detection/screens.js'
 import {
   assertAccessible,
+  becomes,
   openApp,
   runSmartcam,
+  shown,
   startHome,
   until
 } from './support/index.js'
@@ -23,12 +24,9 @@ test('the owner sets zones and a schedule, by pointer and by keyboard', async (t
   })
   const config = () => owner.ok.get(`/cameras/${camera.id}/detection`)
   const saved = (field, value) =>
-    until(async () => isDeepStrictEqual((await config())[field], value), {
-      what: `the ${field} to be saved`
-    })
-  const shown = (text) => page.getByText(text).waitFor()
+    becomes(async () => (await config())[field], value)
 
-  await shown('Unavailable: this camera has no microphone')
+  await shown(page, 'Unavailable: this camera has no microphone')
   assert.equal(
     await page.getByRole('switch', { name: 'Sound' }).isDisabled(),
     true
@@ -40,14 +38,14 @@ test('the owner sets zones and a schedule, by pointer and by keyboard', async (t
   await saved('zones', [{ x: 0.15, y: 0.1, w: 0.35, h: 0.4 }])
 
   await dragOnPicture(page, [0.4, 0.4], [0.05, 0.05])
-  await shown('0–35% across, 0–40% down')
+  await shown(page, '0–35% across, 0–40% down')
   await dragOnPicture(page, [0.35, 0.4], [0.4, 0.5])
-  await shown('0–40% across, 0–50% down')
+  await shown(page, '0–40% across, 0–50% down')
   await until(async () => (await config()).zones[0].h > 0.45)
 
   // The zone follows the door when the picture is turned.
   await owner.ok.patch(`/cameras/${camera.id}/settings`, { rotation: 180 })
-  await shown('60–100% across, 50–100% down')
+  await shown(page, '60–100% across, 50–100% down')
 
   await page.getByRole('radio', { name: 'Weekly' }).click()
   for (const name of [
@@ -69,7 +67,7 @@ test('the owner sets zones and a schedule, by pointer and by keyboard', async (t
   })
 
   await page.getByRole('button', { name: 'Send a test alert' }).click()
-  await shown('Test alert from Porch')
+  await shown(page, 'Test alert from Porch')
   await assertAccessible(page)
   assert.deepEqual(page.errors, [])
 })
@@ -94,8 +92,6 @@ test('with motion off, a person raises a human alert, as smartcam detect foretel
   })
   const socket = await owner.connect()
   await camera.show(source)
-  const alert = await until(() => socket.received('alert')[0], {
-    timeout: 60_000
-  })
+  const alert = await until(() => socket.received('alert')[0])
   assert.equal(alert.type, 'human')
 })

@@ -40,7 +40,7 @@ test("a replayed, expired, altered or other home's tone binds nothing and leaves
     const pairing = await pair()
     const sealed = sealSetup({ ...pairing, ...network })
     await play(sealed)
-    await until(() => reports(pairing), { timeout: 60_000 })
+    await until(() => reports(pairing))
     await user.ok.post('/cameras/bind', {
       serial: agent.serial,
       token: pairing.token

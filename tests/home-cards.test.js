@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { startTestServer } from '../server/testing.js'
-import { card, seesTabs, shown } from './groups/screens.js'
-import { openApp, until } from './support/index.js'
+import { seesTabs } from './groups/screens.js'
+import { card, openApp, shown, until } from './support/index.js'
 
 async function homeOf(t, count) {
   const server = await startTestServer(t, {

@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { heading } from './account/screens.js'
 import { eventsWhen } from './events/clips.js'
 import {
+  assertAccessible,
   button,
   choose,
   dialog,
   fromMenu,
   goTo,
-  shown
-} from './groups/screens.js'
-import {
-  assertAccessible,
+  heading,
   makeVideo,
   openApp,
+  shown,
   startHome
 } from './support/index.js'
 

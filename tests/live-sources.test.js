@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
+import { args } from '../camera/media/ffmpeg.js'
 import { startMedia } from '../camera/media/testing.js'
 import { exportClip } from '../camera/media/index.js'
 import { launchBrowser, startHome, until } from './support/index.js'
@@ -12,27 +13,11 @@ const ramp = (size) =>
 const SOURCES = {
   'H.265': {
     graph: ramp('854x480'),
-    codec: [
-      '-c:v',
-      'libx265',
-      '-preset',
-      'ultrafast',
-      '-x265-params',
-      'log-level=none'
-    ]
+    codec: args`-c:v libx265 -preset ultrafast -x265-params log-level=none`
   },
   'H.264 with three B-frames': {
     graph: ramp('854x480'),
-    codec: [
-      '-c:v',
-      'libx264',
-      '-bf',
-      3,
-      '-b_strategy',
-      0,
-      '-pix_fmt',
-      'yuv420p'
-    ]
+    codec: args`-c:v libx264 -bf 3 -b_strategy 0 -pix_fmt yuv420p`
   },
   '853×481 Motion JPEG': { graph: ramp('853x481'), codec: ['-c:v', 'mjpeg'] }
 }

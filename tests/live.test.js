@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import {
   assertAccessible,
+  button,
   defer,
   launchBrowser,
   openApp,
@@ -47,7 +48,6 @@ test('Live View', async (t) => {
   })
   await page.goto(`${home.url}/app/cameras/${camera.id}`)
   const video = page.frameLocator('iframe').locator('video')
-  const button = (name) => page.getByRole('button', { name, exact: true })
   const liveMark = page.getByText('Live', { exact: true })
   const isLive = () =>
     liveMark.waitFor().then(() => waitForPicture(page.frameLocator('iframe')))
@@ -57,15 +57,15 @@ test('Live View', async (t) => {
     async () => {
       const heard = () => video.evaluate(() => window.heard)
       await until(heard)
-      await button('Mute').click()
+      await button(page, 'Mute').click()
       let before = -1
       await until(
         async () => (await isLive(), before === (before = await heard()))
       )
-      await button('Unmute').click()
+      await button(page, 'Unmute').click()
       await until(async () => (await heard()) > before)
       await page.getByText('This camera has no speaker').waitFor()
-      assert.ok(await button('Talk').isDisabled())
+      assert.ok(await button(page, 'Talk').isDisabled())
     }
   )
 
@@ -81,7 +81,7 @@ test('Live View', async (t) => {
       assert.deepEqual([...sockets], [socket])
       const [download] = await Promise.all([
         page.waitForEvent('download'),
-        button('Snapshot').click()
+        button(page, 'Snapshot').click()
       ])
       assert.match(download.suggestedFilename(), /^门口[^/]*Süd.*\.jpg$/)
       assert.equal(
@@ -110,9 +110,9 @@ test('Live View', async (t) => {
       held = []
       await page.getByText('Waiting for video').waitFor()
       assert.equal(await liveMark.count(), 0)
-      await button('Switch to SD').waitFor()
+      await button(page, 'Switch to SD').waitFor()
       await assertAccessible(page)
-      await button('Switch to SD').click()
+      await button(page, 'Switch to SD').click()
       held.forEach((deliver) => deliver())
       held = null
       await until(async () => (await isLive()).width < 320)
@@ -124,9 +124,9 @@ test('Live View', async (t) => {
     async () => {
       await camera.agent.program.stop('SIGKILL')
       await page.getByText('Camera offline').waitFor()
-      await button('Retry').click()
+      await button(page, 'Retry').click()
       await page.getByText('Camera offline').waitFor()
-      assert.ok(await button('Snapshot').isDisabled())
+      assert.ok(await button(page, 'Snapshot').isDisabled())
       await assertAccessible(page)
       camera.agent.start()
       await isLive()

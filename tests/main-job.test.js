@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { readFile, readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
-import { PASSWORD, makeVideo, openApp, startHome } from './support/index.js'
+import { PASSWORD, openApp, startHome, stillScene } from './support/index.js'
 import { CAMERA_NAME, CONTACT, doMainJob } from './support/mainJob.js'
 
 test('a newcomer does the main job with the practice camera', async (t) => {
@@ -14,12 +14,7 @@ test('a newcomer does the main job with the practice camera', async (t) => {
 })
 
 test('the main job with --camera leaves no secret, name, picture or video in the data folder or the log', async (t) => {
-  const source = await makeVideo(t, {
-    moves: 'whole',
-    seconds: 30,
-    from: 20,
-    to: 23
-  })
+  const { source, move } = await stillScene(t)
   const home = await startHome(t, {
     args: ['--camera', source, '--log-level', 'debug']
   })
@@ -27,7 +22,7 @@ test('the main job with --camera leaves no secret, name, picture or video in the
     /Camera (\S+) .* setup code (\S+)/
   )
   const page = await openApp(t, home)
-  await doMainJob(page, home.server, { nearby: { serial, setupCode } })
+  await doMainJob(page, home.server, { nearby: { serial, setupCode }, move })
   const token = JSON.parse(
     await page.evaluate(() => localStorage.getItem('smartcam.token'))
   )

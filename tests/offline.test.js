@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { button, card, fromMenu, shown } from './groups/screens.js'
 import {
   assertAccessible,
+  button,
+  card,
+  fromMenu,
   makeVideo,
   openApp,
+  shown,
   startHome,
   until
 } from './support/index.js'

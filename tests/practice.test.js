@@ -4,7 +4,6 @@ import qrcode from 'qrcode'
 import { sealSetup, setupWav } from '#protocol'
 import { startHome, until } from './support/index.js'
 
-const patiently = (check) => until(check, { timeout: 90_000, every: 100 })
 const SENSES = {
   picture: async (data) => [
     await qrcode.toBuffer([{ data, mode: 'byte' }]),
@@ -20,7 +19,7 @@ async function add(owner, sense) {
     sealSetup({ ...pairing, ssid: 'Maple House', password: 'tulip-river-42' })
   )
   await owner.ok.post(`/practice/${sense}`, body, { 'content-type': type })
-  await patiently(
+  await until(
     async () =>
       (await owner.ok.get(`/pairings/${pairing.token}`)).cameras[0]?.serial ===
       serial
@@ -30,7 +29,7 @@ async function add(owner, sense) {
 
 async function addNearby(owner) {
   const { serial, setupCode: token } = await owner.ok.get('/practice')
-  await patiently(async () =>
+  await until(async () =>
     (await owner.ok.get('/cameras/nearby')).some(
       (camera) => camera.serial === serial
     )
@@ -54,7 +53,7 @@ test('a newcomer adds four practice cameras, gets an alert, and keeps them over 
 
   const first = await add(owner, 'picture')
   assert.equal(first.model, 'Practice camera')
-  const alert = await patiently(() => phone.received('alert')[0])
+  const alert = await until(() => phone.received('alert')[0])
   assert.deepEqual([alert.cameraId, alert.type], [first.id, 'motion'])
 
   await add(owner, 'sound')
@@ -63,7 +62,7 @@ test('a newcomer adds four practice cameras, gets an alert, and keeps them over 
   assert.equal((await owner.get('/practice')).status, 404)
 
   await home.restart('SIGKILL')
-  await patiently(async () => (await showing()) === 4)
+  await until(async () => (await showing()) === 4)
 
   await owner.ok.delete(`/cameras/${first.id}?keepEvents=false`)
   assert.equal((await owner.ok.get('/practice')).serial, first.serial)

@@ -10,7 +10,6 @@ import {
   waitingCamera
 } from './setup/cameras.js'
 import {
-  button,
   fillWifi,
   HOUSE,
   LONGEST,
@@ -18,21 +17,20 @@ import {
   OPEN,
   passwordField,
   chooseMethod,
-  sees,
   seesOnline,
   startSetup
 } from './setup/screens.js'
 import {
   assertAccessible,
+  button,
   ffmpeg,
   launchBrowser,
   makeVideo,
   openApp,
+  shown,
   startHome,
   until
 } from './support/index.js'
-
-const patiently = { timeout: 60_000 }
 
 test('the WAV that the app played crosses a room to a 44.1 kHz stereo microphone, with the longest details', async (t) => {
   const [home, wifi] = await Promise.all([
@@ -96,14 +94,14 @@ test("the camera's reply to a wrong password crosses a room to the browser's mic
   air.play(inRoom(await speaker.next()))
   await agent.program.waitFor(/password was refused/)
   const before = (await readFile(said)).length
-  await until(async () => (await readFile(said)).length > before, patiently)
+  await until(async () => (await readFile(said)).length > before)
   await writeFile(
     microphone,
     soundWav(inRoom(await readFile(said), { seed: 2, sampleRate: 48000 }))
   )
   await (await listener).continue()
 
-  await sees(page, 'The Wi-Fi password is wrong')
+  await shown(page, 'The Wi-Fi password is wrong')
   await speaker.silent()
   assert.equal(await passwordField(page).getAttribute('aria-invalid'), 'true')
   assert.ok(
@@ -152,7 +150,7 @@ test('three cameras hear one tone for an open network, and the one left out goes
     serialsOf(await user.ok.get('/cameras')),
     serialsOf(agents.slice(0, 2))
   )
-  await until(async () => (await wifis[2].tried()).length === 2, patiently)
+  await until(async () => (await wifis[2].tried()).length === 2)
   assert.deepEqual(await Promise.all(wifis.map(({ tried }) => tried())), [
     [OPEN],
     [OPEN],
@@ -194,16 +192,13 @@ test('Change Wi-Fi keeps the camera as it was, and returns to the old network if
   }
 
   await changeTo(HOUSE)
-  await sees(page, 'Porch is on the new network')
+  await shown(page, 'Porch is on the new network')
   const missing = { ssid: 'Nowhere', password: '' }
   await changeTo(missing)
-  await until(async () => (await wifi.tried()).length === 3, patiently)
+  await until(async () => (await wifi.tried()).length === 3)
   assert.deepEqual(await wifi.tried(), [HOUSE, missing, HOUSE])
 
-  await until(
-    async () => (await owner.ok.get(`/cameras/${id}`)).online,
-    patiently
-  )
+  await until(async () => (await owner.ok.get(`/cameras/${id}`)).online)
   const summary = (camera) => [camera.id, camera.name, camera.groupId]
   assert.deepEqual((await owner.ok.get('/cameras')).map(summary), [
     [id, 'Porch', group.id]

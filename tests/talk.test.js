@@ -4,6 +4,7 @@ import { test } from 'node:test'
 import { fromPcm } from '../camera/media/pcm.js'
 import {
   assertAccessible,
+  button,
   ffmpeg,
   launchBrowser,
   openApp,
@@ -45,7 +46,6 @@ test('Talk', async (t) => {
       path: `cameras/${camera.id}`,
       ...options
     })
-  const button = (page, name) => page.getByRole('button', { name, exact: true })
 
   async function voiceComesOut() {
     const from = (await readFile(speaker)).length

@@ -90,10 +90,7 @@ test('a camera with a wrong clock and a cut link delivers its events at their tr
   for (const count of [2, 3]) {
     marks.push(Date.now())
     await crashAgent()
-    await until(
-      async () => (await spooled(camera.agent)).length === 2 * count,
-      { timeout: 90_000 }
-    )
+    await until(async () => (await spooled(camera.agent)).length === 2 * count)
   }
   marks.push(Date.now())
   assert.equal((await owner.ok.get('/events')).length, 1)
@@ -124,9 +121,7 @@ test('while the clip store is down the alert goes out, and picture and clip foll
   const phone = await owner.connect()
   const source = await makeVideo(t, { moves: 'whole' })
   const camera = await home.camera(owner, { source })
-  const { id, thumbnailUrl } = await until(() => phone.received('alert')[0], {
-    timeout: 90_000
-  })
+  const { id, thumbnailUrl } = await until(() => phone.received('alert')[0])
   assert.equal(thumbnailUrl, null)
   await camera.agent.program.stop()
   await camera.agent.start().waitFor(/the store is down/)

@@ -3,6 +3,7 @@ import { spawnSync } from 'node:child_process'
 import { readdir, realpath, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
+import { args } from '../../camera/media/ffmpeg.js'
 import {
   ROOT,
   openApp,
@@ -10,6 +11,7 @@ import {
   tempFolder
 } from '../../tests/support/index.js'
 import { doMainJob } from '../../tests/support/mainJob.js'
+import { sh } from './support.js'
 
 // As in a user's own shell, without what `npm test` has put in the environment.
 const env = {
@@ -69,6 +71,16 @@ async function runsTheMainJob(t, smartcam, packages) {
   assert.doesNotMatch(server.output, /WARN|ERROR/)
 }
 
+/** A repository of the files as they are now, whether or not they are committed. */
+async function commitTree(t) {
+  const repository = join(await tempFolder(t), 'smartcam.git')
+  sh('git', 'init', '--quiet', '--bare', repository)
+  const options = args`-C ${ROOT} --git-dir ${repository} --work-tree . -c user.name=Test -c user.email=test@example.com`
+  sh('git', ...options, 'add', '--all')
+  sh('git', ...options, 'commit', '--quiet', '--message', 'The tree under test')
+  return repository
+}
+
 test("npm pack's file installs globally and runs the main job", async (t) => {
   const folder = await tempFolder(t)
   await npm(t, ROOT, 'pack', '--pack-destination', folder)
@@ -84,7 +96,7 @@ test("npm pack's file installs globally and runs the main job", async (t) => {
 test('a git URL installs into an empty project and runs the main job', async (t) => {
   const folder = await tempFolder(t)
   await writeFile(join(folder, 'package.json'), '{}')
-  await npm(t, folder, 'install', `git+file://${ROOT}`)
+  await npm(t, folder, 'install', `git+file://${await commitTree(t)}`)
   await runsTheMainJob(
     t,
     join(folder, 'node_modules/.bin/smartcam'),

@@ -9,10 +9,10 @@ import {
   SMARTCAM,
   assertAccessible,
   defer,
-  makeVideo,
   openApp,
   runSmartcam,
   startProgram,
+  stillScene,
   tempFolder
 } from '../../tests/support/index.js'
 import { doMainJob } from '../../tests/support/mainJob.js'
@@ -89,12 +89,7 @@ test('--host 0.0.0.0 is all a household needs', async (t) => {
     data
   ])
   const identity = JSON.parse(await readFile(path, 'utf8'))
-  const source = await makeVideo(t, {
-    moves: 'whole',
-    seconds: 30,
-    from: 20,
-    to: 23
-  })
+  const { source, move } = await stillScene(t)
   const agentWith = (file) =>
     board.smartcam(
       'camera',
@@ -137,7 +132,7 @@ test('--host 0.0.0.0 is all a household needs', async (t) => {
       await page.getByText(fingerprint).waitFor()
       await assertAccessible(page)
       await page.getByRole('link', { name: 'Open Smart Camera' }).click()
-      await doMainJob(page, server, { nearby: identity })
+      await doMainJob(page, server, { nearby: identity, move })
       await page.close()
       assert.deepEqual([host.strays(), board.strays()], [0, 0])
     }

@@ -92,10 +92,7 @@ test('the main job runs through nginx over TLS, with an RTSP camera', async (t) 
     '--data',
     data
   ])
-  const rtsp = await serveRtsp(
-    t,
-    await makeVideo(t, { moves: 'whole', seconds: 30, from: 20, to: 23 })
-  )
+  const rtsp = await serveRtsp(t, await makeVideo(t))
   startSmartcam(t, [
     'camera',
     '--identity',
@@ -114,7 +111,8 @@ test('the main job runs through nginx over TLS, with an RTSP camera', async (t) 
     { browser: await trustingBrowser(t, nginx.authority) }
   )
   await doMainJob(page, server, {
-    nearby: JSON.parse(await readFile(path, 'utf8'))
+    nearby: JSON.parse(await readFile(path, 'utf8')),
+    move: rtsp.move
   })
 })
 
@@ -131,15 +129,13 @@ test('a proxy that the server was not told of does not expose the practice camer
 })
 
 test('one command turns an RTSP camera into a smart one', async (t) => {
-  const rtsp = await serveRtsp(
-    t,
-    await makeVideo(t, { moves: 'whole', seconds: 30, from: 20, to: 23 })
-  )
+  const rtsp = await serveRtsp(t, await makeVideo(t))
   const home = await startHome(t, { args: ['--camera', rtsp.url] })
   const [, serial, setupCode] = await home.server.waitFor(
     /Camera (\S+) .* setup code (\S+)/
   )
   await doMainJob(await openApp(t, home), home.server, {
-    nearby: { serial, setupCode }
+    nearby: { serial, setupCode },
+    move: rtsp.move
   })
 })

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { CONTACT, fillIn, heading } from '../account/screens.js'
-import { button, shown } from '../groups/screens.js'
+import { CONTACT } from '../account/screens.js'
 import {
   PASSWORD,
   assertAccessible,
+  button,
+  fillIn,
+  heading,
   openApp,
+  shown,
   startHome
 } from '../support/index.js'
 

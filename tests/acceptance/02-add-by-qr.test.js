@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { filmScreen, scriptedWifi } from '../setup/cameras.js'
-import { button, nameCamera, seesOnline, startSetup } from '../setup/screens.js'
-import { assertAccessible, openApp, startHome } from '../support/index.js'
+import { nameCamera, seesOnline, startSetup } from '../setup/screens.js'
+import {
+  assertAccessible,
+  button,
+  openApp,
+  startHome
+} from '../support/index.js'
 
 test('2. A camera added by QR with valid Wi-Fi details appears online within 120 seconds under the given name', async (t) => {
   const network = { ssid: 'Orchard ', password: 'oak;T:elm,"ash"\\7' }

@@ -3,11 +3,13 @@ import { test } from 'node:test'
 import { MESSAGES } from '#protocol'
 import { inRoom, startAir, watchSpeaker } from '../setup/air.js'
 import { filmScreen, pressSetupButton, scriptedWifi } from '../setup/cameras.js'
-import { button, OPEN, sees, startSetup } from '../setup/screens.js'
+import { OPEN, startSetup } from '../setup/screens.js'
 import {
   assertAccessible,
+  button,
   makeVideo,
   openApp,
+  shown,
   startHome,
   until
 } from '../support/index.js'
@@ -28,15 +30,11 @@ test('3. Adding a serial that is bound to another account shows the message and 
   const page = await openApp(t, home, { user: b, path: 'add' })
 
   async function isRefused(history) {
-    await sees(page, MESSAGES.otherAccount)
+    await shown(page, MESSAGES.otherAccount)
     assert.deepEqual(await b.ok.get('/cameras'), [])
-    await until(async () => (await wifi.tried()).length === history.length, {
-      timeout: 60_000
-    })
+    await until(async () => (await wifi.tried()).length === history.length)
     assert.deepEqual(await wifi.tried(), history)
-    await until(async () => (await a.ok.get(`/cameras/${id}`)).online, {
-      timeout: 60_000
-    })
+    await until(async () => (await a.ok.get(`/cameras/${id}`)).online)
   }
 
   // By sound.

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { addCameras, seesTiles, tile, tilesPlay } from '../groups/screens.js'
 import {
-  addCameras,
+  assertAccessible,
   button,
-  seesTiles,
-  tile,
-  tilesPlay
-} from '../groups/screens.js'
-import { assertAccessible, openApp, startHome } from '../support/index.js'
+  openApp,
+  startHome
+} from '../support/index.js'
 
 test('5. With four online cameras, Multi-View plays four tiles at once', async (t) => {
   const names = ['Porch', 'Garden', 'Garage', 'Hall']

@@ -28,7 +28,7 @@ test('6. With a zone on the left half, movement in the right half makes no event
   await page.getByTestId('toasts').getByText('Motion at Witness').waitFor()
   await until(
     async () => (await owner.ok.get('/events'))[0]?.clipStatus === 'ready',
-    { timeout: 90_000, every: 250 }
+    { every: 250 }
   )
 
   assert.deepEqual(await owner.ok.get(`/events?cameraId=${porch.id}`), [])

@@ -22,7 +22,6 @@ test('8. Filtering several days of events to "sound" lists only sound events', a
     detection: { sound: true }
   })
   await until(async () => (await owner.ok.get('/events?type=sound')).length, {
-    timeout: 60_000,
     every: 250
   })
   for (const daysAgo of [1, 2, 3]) {

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { button, card, dialog, fromMenu, shown } from '../groups/screens.js'
 import {
   assertAccessible,
+  button,
+  card,
+  dialog,
+  fromMenu,
   makeVideo,
   openApp,
+  shown,
   startHome,
   until,
   waitForPicture

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { fillIn, heading, signIn } from '../account/screens.js'
-import { button, shown } from '../groups/screens.js'
-import { assertAccessible, openApp, startHome } from '../support/index.js'
+import { signIn } from '../account/screens.js'
+import {
+  assertAccessible,
+  button,
+  fillIn,
+  heading,
+  openApp,
+  shown,
+  startHome
+} from '../support/index.js'
 
 const NEW_PASSWORD = 'maple-stream-7'
 

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { heading } from '../account/screens.js'
-import { button, card, dialog, fromMenu } from '../groups/screens.js'
 import {
   assertAccessible,
+  button,
+  card,
+  dialog,
+  fromMenu,
+  heading,
   makeVideo,
   openApp,
   startHome,

@@ -1,15 +1,7 @@
 // What a person does on the screens before sign-in.
-import { button } from '../groups/screens.js'
+import { button, fillIn } from '../support/screens.js'
 
 export const CONTACT = 'E-mail or phone number'
-
-export const heading = (page, name) =>
-  page.getByRole('heading', { name, exact: true }).waitFor()
-
-export async function fillIn(page, fields) {
-  for (const [name, text] of Object.entries(fields))
-    await page.getByRole('textbox', { name, exact: true }).fill(text)
-}
 
 export async function signIn(page, { contact, password }) {
   await fillIn(page, { [CONTACT]: contact, Password: password })

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs'
 import { readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { ffmpegPath } from '../../camera/media/ffmpeg.js'
+import { args, ffmpegPath } from '../../camera/media/ffmpeg.js'
 import { clipOf } from '../../server/events/testing.js'
 import { until } from '../../server/testing.js'
 
@@ -11,18 +11,7 @@ import { until } from '../../server/testing.js'
 export async function playClip(home, user, id) {
   const path = join(home.folder, `${id}.mp4`)
   await writeFile(path, await clipOf(user, id))
-  const decode = [
-    '-v',
-    'error',
-    '-xerror',
-    '-i',
-    path,
-    '-progress',
-    '-',
-    '-f',
-    'null',
-    '-'
-  ]
+  const decode = args`-v error -xerror -i ${path} -progress - -f null -`
   const { stdout } = await promisify(execFile)(ffmpegPath(), decode)
   return [...stdout.matchAll(/out_time_us=(\d+)/g)].at(-1)[1] / 1e6
 }
@@ -44,7 +33,7 @@ export const eventsWhen = (user, check) =>
       const events = await user.ok.get('/events')
       return check(events) && events
     },
-    { timeout: 90_000, every: 100, what: check }
+    { every: 100, what: check }
   )
 
 export const allReady = (events) =>

@@ -1,19 +1,17 @@
 // Steps of the groups journey: making, filling and ordering groups. Each starts where the last ended.
-import { assertAccessible, makeVideo } from '../support/index.js'
 import {
+  assertAccessible,
   button,
   card,
   choose,
-  drag,
   fromMenu,
   goTo,
+  makeVideo,
   reads,
-  seesCards,
-  seesTabs,
   shown,
-  tab,
   tick
-} from './screens.js'
+} from '../support/index.js'
+import { drag, seesCards, seesTabs, tab } from './screens.js'
 
 async function createGroups({ phone, tablet }) {
   await button(phone, 'New group').click()

@@ -1,41 +1,10 @@
 // What a person does and sees on Home, Groups and Multi-View.
-import assert from 'node:assert/strict'
-import { button } from '../setup/screens.js'
-import { makeVideo, until, waitForPicture } from '../support/index.js'
+import { makeVideo, reads, waitForPicture } from '../support/index.js'
 
-export { button }
-
-export const dialog = (page) => page.getByRole('dialog')
 export const tab = (page, name) =>
   page.getByRole('tab', { name: new RegExp(`^${name}`) })
-export const card = (page, name) =>
-  page.getByTestId('camera-card').filter({ hasText: name })
 export const tile = (page, name) =>
   page.getByTestId('tile').filter({ hasText: name })
-export const shown = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor()
-
-export const choose = (page, name) =>
-  dialog(page).getByRole('radio', { name, exact: true }).click()
-export const tick = (page, name) =>
-  page.getByRole('checkbox', { name: new RegExp(name) }).click()
-
-/** Picks `item` from the three-dot menu of a camera, a group or the open tab. */
-export async function fromMenu(page, subject, item) {
-  await button(page, `More for ${subject}`).click()
-  await button(dialog(page), item).click()
-}
-
-/** Waits until the first lines of the visible matches are `expected`. */
-export const reads = (locator, expected) =>
-  until(async () => {
-    const texts = await locator.filter({ visible: true }).allInnerTexts()
-    assert.deepEqual(
-      texts.map((text) => text.trim().split('\n')[0]),
-      expected
-    )
-    return true
-  })
 
 export const seesTabs = (page, names) => reads(page.getByRole('tab'), names)
 export const seesCards = (page, names) =>
@@ -68,7 +37,3 @@ export async function addCameras(t, home, owner, names) {
     cameras[name] = await home.camera(owner, { name, source })
   return cameras
 }
-
-/** Opens a screen from the sidebar of a wide window. */
-export const goTo = (page, name) =>
-  page.getByRole('navigation').getByText(name, { exact: true }).click()

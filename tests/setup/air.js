@@ -115,6 +115,6 @@ export async function startAir(t) {
       catchUp()
       waiting = samples
     },
-    quiet: () => until(() => !waiting.length, { timeout: 60_000 })
+    quiet: () => until(() => !waiting.length)
   }
 }

@@ -1,5 +1,6 @@
 import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { args } from '../../camera/media/ffmpeg.js'
 import { ffmpeg, makeVideo, tempFolder, until } from '../support/index.js'
 import { qrCode } from './screens.js'
 
@@ -45,23 +46,9 @@ export async function filmScreen(t, page) {
   await page.screenshot({ path: shot })
   const lens =
     'scale=-2:680,rotate=0.06:ow=1280:oh=720:c=gray,gblur=sigma=0.6,noise=alls=8:allf=t'
-  await ffmpeg([
-    '-loop',
-    1,
-    '-framerate',
-    10,
-    '-i',
-    shot,
-    '-t',
-    2,
-    '-vf',
-    lens,
-    '-preset',
-    'ultrafast',
-    '-pix_fmt',
-    'yuv420p',
-    film
-  ])
+  await ffmpeg(
+    args`-loop 1 -framerate 10 -i ${shot} -t 2 -vf ${lens} -preset ultrafast -pix_fmt yuv420p ${film}`
+  )
   return film
 }
 
@@ -76,7 +63,7 @@ export async function waitingCamera(t, home, user, options) {
       (await user.ok.get('/cameras/nearby')).some(
         ({ serial }) => serial === agent.serial
       ),
-    { timeout: 90_000, every: 100 }
+    { every: 100 }
   )
   return agent
 }

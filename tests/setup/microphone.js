@@ -32,7 +32,7 @@ export async function shareRoom(page, said) {
         )
         return fresh.length && fresh
       },
-      { timeout: 90_000, what: 'a reply from the camera' }
+      { what: 'a reply from the camera' }
     )
     carried += pcm.length
     const heard = throughRoom(

@@ -1,4 +1,6 @@
 // What a person does on the Add Camera screens.
+import { button, card } from '../support/screens.js'
+
 const START = {
   'QR code': 'Show QR code',
   'Sound wave': 'Play sound',
@@ -13,13 +15,9 @@ export const LONGEST = {
 }
 export const OPEN = { ssid: 'Shed-IoT', password: '' }
 
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' })
 export const passwordField = (page) =>
   page.getByLabel('Wi-Fi password', { exact: true })
 export const qrCode = (page) => page.getByRole('img', { name: 'Setup QR code' })
-export const sees = (page, text) =>
-  page.getByText(text).first().waitFor({ timeout: 90_000 })
 
 export const chooseMethod = (page, method) =>
   button(page, new RegExp(`^${method}`)).click()
@@ -36,13 +34,9 @@ export async function startSetup(page, method, wifi = HOUSE) {
 }
 
 export async function nameCamera(page, name, save = 'Save') {
-  await page.getByLabel('Camera name').fill(name, { timeout: 120_000 })
+  await page.getByLabel('Camera name').fill(name)
   await button(page, save).click()
 }
 
 export const seesOnline = (page, name) =>
-  page
-    .getByTestId('camera-card')
-    .filter({ hasText: name })
-    .getByRole('img', { name: 'Online' })
-    .waitFor()
+  card(page, name).getByRole('img', { name: 'Online' }).waitFor()

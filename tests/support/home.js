@@ -133,9 +133,9 @@ export async function startHome(t, { args = [], env } = {}) {
     /** A Camera with its running `agent`, added by `owner` and sending video. */
     async camera(owner, { name = 'Front door', ...options }) {
       const running = await agent(options)
-      const { serial, setupCode: token } = running
+      const { serial, secret, setupCode: token } = running.identity
       const wait = (check) =>
-        until(check, { timeout: 90_000, every: 100 }).catch((cause) => {
+        until(check, { every: 100 }).catch((cause) => {
           throw new Error(
             `The camera did not come up:\n${running.program.output}`,
             { cause }
@@ -150,7 +150,9 @@ export async function startHome(t, { args = [], env } = {}) {
       await wait(async () => (await owner.ok.get(`/cameras/${id}`)).video)
       return {
         ...(await owner.ok.patch(`/cameras/${id}`, { name })),
-        agent: running
+        agent: running,
+        /** Speaks as the camera, to report events without waiting for them. */
+        device: apiClient(home.url, `Camera ${serial}:${secret}`)
       }
     }
   })

@@ -1,9 +1,10 @@
 // The main job as a new user does it, through the screens alone.
 import assert from 'node:assert/strict'
 import { PASSWORD } from '../../server/testing.js'
-import { button, nameCamera, seesOnline } from '../setup/screens.js'
+import { nameCamera, seesOnline } from '../setup/screens.js'
 import { waitForPicture } from './browser.js'
 import { printedCode } from './home.js'
+import { button } from './screens.js'
 
 export const CONTACT = 'new.user@example.com'
 export const CAMERA_NAME = "Nana's <b>Porch</b>"
@@ -44,7 +45,8 @@ export async function watchLive(page) {
 
 /**
  * Registers, adds the `nearby` camera (or else the practice one), watches it, taps
- * its alert and plays the clip. `move` makes something happen in the picture.
+ * its alert and plays the clip. `move` makes something happen before the nearby camera;
+ * the practice camera has a visitor of its own every two minutes.
  */
 export async function doMainJob(page, server, { nearby, move } = {}) {
   const { origin } = new URL(page.url())
@@ -56,20 +58,13 @@ export async function doMainJob(page, server, { nearby, move } = {}) {
 
   await register(page, server)
   await add(page, nearby)
-  // The toast lasts a few seconds, so it is awaited from now on.
-  const alerted = page
-    .getByTestId('toasts')
-    .getByRole('button', { name: 'View' })
-    .first()
-    .waitFor({ timeout: 240_000 })
   await watchLive(page)
   await move?.()
-  await alerted
   await page
     .getByTestId('toasts')
     .getByRole('button', { name: 'View' })
     .first()
-    .click()
+    .click({ timeout: 240_000 })
 
   const playback = page.getByRole('region', { name: 'Playback' })
   await playback.getByRole('heading', { name: CAMERA_NAME }).waitFor()

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process'
-import { writeFile } from 'node:fs/promises'
+import { rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { ffmpegPath } from '../../camera/media/ffmpeg.js'
+import { args, ffmpegPath } from '../../camera/media/ffmpeg.js'
 import { freePort, startProgram, tempFolder } from './processes.js'
 
 export const ffmpeg = (...args) =>
@@ -30,24 +30,24 @@ export async function makeVideo(
   await ffmpeg(
     ['-f', 'lavfi', '-i', moves ? scene + figure : scene],
     audio ? ['-f', 'lavfi', '-i', audio, '-c:a', 'aac'] : [],
-    [
-      '-t',
-      seconds,
-      '-c:v',
-      'libx264',
-      '-preset',
-      'ultrafast',
-      '-g',
-      20,
-      '-pix_fmt',
-      'yuv420p',
-      path
-    ]
+    args`-t ${seconds} -c:v libx264 -preset ultrafast -g 20 -pix_fmt yuv420p ${path}`
   )
   return path
 }
 
-/** Loops a file through MediaMTX on loopback. `publish` starts the feed again after `feed.stop()`. */
+/** A file `source` that is still until `show(file)` replaces it, or `move(where)` has a figure pace there for 3 s. */
+export async function stillScene(t, { audio } = {}) {
+  const source = await makeVideo(t, { audio })
+  const show = (file) => rename(file, source)
+  const move = async (moves = 'whole') =>
+    show(await makeVideo(t, { moves, from: 1, to: 4, seconds: 90, audio }))
+  return { source, show, move }
+}
+
+/**
+ * Loops a file through MediaMTX on loopback. `publish` starts the feed again after
+ * `feed.stop()`, and `move` changes it to a scene that a figure visits every 25 s.
+ */
 export async function serveRtsp(t, file) {
   const port = await freePort()
   const settings = join(await tempFolder(t), 'mediamtx.yml')
@@ -66,25 +66,24 @@ export async function serveRtsp(t, file) {
   await server.waitFor(/RTSP\] (listener opened|started)/)
 
   const rtsp = { url: `rtsp://127.0.0.1:${port}/camera`, server }
-  rtsp.publish = async () => {
+  rtsp.publish = async (video = file) => {
     server.output = ''
-    rtsp.feed = startProgram(t, ffmpegPath(), [
-      '-v',
-      'error',
-      '-re',
-      '-stream_loop',
-      '-1',
-      '-i',
-      file,
-      '-c',
-      'copy',
-      '-rtsp_transport',
-      'tcp',
-      '-f',
-      'rtsp',
-      rtsp.url
-    ])
+    rtsp.feed = startProgram(
+      t,
+      ffmpegPath(),
+      args`-v error -re -stream_loop -1 -i ${video} -c copy -rtsp_transport tcp -f rtsp ${rtsp.url}`
+    )
     await server.waitFor(/is publishing/)
+  }
+  rtsp.move = async () => {
+    const visits = await makeVideo(t, {
+      moves: 'whole',
+      seconds: 25,
+      from: 8,
+      to: 11
+    })
+    await rtsp.feed.stop()
+    await rtsp.publish(visits)
   }
   await rtsp.publish()
   return rtsp

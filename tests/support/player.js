@@ -1,5 +1,6 @@
 // The player page on its own, with the test in the app's place.
 import { join } from 'node:path'
+import { args } from '../../camera/media/ffmpeg.js'
 import { until } from '../../server/testing.js'
 import { ffmpeg } from './media.js'
 import { tempFolder } from './processes.js'
@@ -51,21 +52,12 @@ export async function openPlayer(context, url, { udp = true } = {}) {
           return latest
         throw new Error(`The player said ${JSON.stringify(latest)}`)
       },
-      { timeout: 60_000, what: JSON.stringify(fields) }
+      { what: JSON.stringify(fields) }
     )
   return page
 }
 
-export const H264 = [
-  '-c:v',
-  'libx264',
-  '-preset',
-  'ultrafast',
-  '-g',
-  10,
-  '-pix_fmt',
-  'yuv420p'
-]
+export const H264 = args`-c:v libx264 -preset ultrafast -g 10 -pix_fmt yuv420p`
 
 /** Four seconds of a test pattern, with the lavfi sound `audio` if one is given. */
 export async function makeSource(
