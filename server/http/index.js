@@ -4,6 +4,7 @@ import {
   serializerCompiler,
   validatorCompiler
 } from 'fastify-type-provider-zod'
+import { redirectPlainHttp } from '../tls/redirect.js'
 import { HttpError, errorHandler, notFound } from './errors.js'
 import { BODY_BYTES, JSON_DEPTH, nestsTooDeep } from './limits.js'
 import { routeUpgrades } from './upgrades.js'
@@ -64,6 +65,7 @@ export async function createHttp({ config, log, tls }) {
   })
   parseJson(app)
   routeUpgrades(app)
+  if (tls) redirectPlainHttp(app)
 
   app.decorateRequest('origin', {
     /** Where this caller reaches the server. */

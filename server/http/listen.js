@@ -1,6 +1,6 @@
 import { UserError } from '#protocol'
 import { answerToLocalName } from '../tls/discovery.js'
-import { localName, reachableAddresses } from '../tls/names.js'
+import { isEveryAddress, localName, reachableAddresses } from '../tls/names.js'
 import { isLoopback, urlFor } from './addresses.js'
 
 // When a crowd of cameras calls at once, a long queue makes each give up before its turn,
@@ -8,6 +8,8 @@ import { isLoopback, urlFor } from './addresses.js'
 // queue the system ignores a caller, who tries again at no cost to the server.
 const TLS_BACKLOG = 64
 
+const unknownName = ({ host }) =>
+  `The name ${host} is unknown. Use --host 0.0.0.0 to listen on every address.`
 const REMEDIES = {
   EADDRINUSE: ({ port }) =>
     `Port ${port} is in use. Stop the program that holds it, or choose another with --port.`,
@@ -15,8 +17,8 @@ const REMEDIES = {
     `This user may not open port ${port}. Choose one above 1023 with --port.`,
   EADDRNOTAVAIL: ({ host }) =>
     `This machine does not have the address ${host}. Use --host 0.0.0.0 to listen on all of them.`,
-  ENOTFOUND: ({ host }) =>
-    `The name ${host} is unknown. Use --host 0.0.0.0 to listen on every address.`
+  ENOTFOUND: unknownName,
+  EAI_AGAIN: unknownName
 }
 
 /** Gives the services their `url`, `localUrl` and `addresses`. */
@@ -30,17 +32,15 @@ export function addAddresses(app) {
       app.server.address()?.port ?? config.port
     )
   const exposed = !isLoopback(config.host)
-  const onLoopback = at.bind(
-    null,
-    ['0.0.0.0', '::'].includes(config.host) ? '127.0.0.1' : config.host
-  )
+  const localUrl = () =>
+    at(isEveryAddress(config.host) ? '127.0.0.1' : config.host)
 
   // Getters, because the machine's addresses can change while it runs.
   Object.defineProperties(services, {
-    localUrl: { get: onLoopback },
+    localUrl: { get: localUrl },
     url: {
       get: () =>
-        config.url ?? reachableAddresses(config.host).map(at)[0] ?? onLoopback()
+        config.url ?? reachableAddresses(config.host).map(at)[0] ?? localUrl()
     },
     addresses: {
       get: () =>

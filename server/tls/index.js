@@ -1,32 +1,12 @@
-import { readFile } from 'node:fs/promises'
 import { createSecureContext } from 'node:tls'
-import { isDeepStrictEqual } from 'node:util'
 import { SERVER_NAME, UserError } from '#protocol'
 import { isLoopback } from '../http/addresses.js'
 import { openAuthority } from './authority.js'
 import { currentNames, hostOf, isWithin } from './names.js'
+import { readOperatorPair } from './operator.js'
 
 const CHECK_MS = 2000
 const RENEW_MS = 30 * 86_400_000
-
-async function readOperatorCertificate({ tlsCert, tlsKey }, known) {
-  if (!tlsCert || !tlsKey)
-    throw new UserError(
-      '--tls-cert and --tls-key go together. Give both, or neither.'
-    )
-  try {
-    const pair = {
-      cert: await readFile(tlsCert, 'utf8'),
-      key: await readFile(tlsKey, 'utf8')
-    }
-    if (!isDeepStrictEqual(pair, known)) createSecureContext(pair)
-    return pair
-  } catch (error) {
-    throw new UserError(
-      `Cannot use the certificate ${tlsCert} with the key ${tlsKey} (${error.reason ?? error.code}). Give PEM files that belong together.`
-    )
-  }
-}
 
 /**
  * The server's certificates, or null for plain HTTP on loopback. Its own is renewed
@@ -65,7 +45,7 @@ export async function openTls(store) {
         issuedAt: Date.now()
       }
     }
-    return operated ? readOperatorCertificate(config, known) : own.pair
+    return operated ? readOperatorPair(config, known) : own.pair
   }
   let shown = await currentPair()
 

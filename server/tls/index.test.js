@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
-import { writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import test from 'node:test'
 import { connect, createServer } from 'node:tls'
 import { SERVER_NAME } from '#protocol'
-import { tempFolder } from '../../tests/support/processes.js'
 import { startTestServer, until } from '../testing.js'
 import { createAuthority, issueServerCertificate } from './certificates.js'
 import { limitsFor } from './names.js'
+import { operatorCertificate } from './testing.js'
 
 /** The serial number of the certificate that a port shows, once it is verified. */
 async function shownBy(port, options) {
@@ -43,24 +41,8 @@ test("the server's authority cannot vouch for anyone else", async (t) => {
 })
 
 test("the operator's certificate is read again when it changes, and the server's own renews itself", async (t) => {
-  const folder = await tempFolder(t)
-  const files = {
-    tlsCert: join(folder, 'cert.pem'),
-    tlsKey: join(folder, 'key.pem')
-  }
-  const theirs = await createAuthority('operator', limitsFor([SERVER_NAME]))
-  async function install() {
-    const { cert, key } = await issueServerCertificate(theirs, [
-      SERVER_NAME,
-      '127.0.0.1'
-    ])
-    await Promise.all([
-      writeFile(files.tlsCert, cert),
-      writeFile(files.tlsKey, key)
-    ])
-  }
-  await install()
-  const server = await startTestServer(t, files)
+  const theirs = await operatorCertificate(t)
+  const server = await startTestServer(t, theirs.files)
   const { port } = new URL(server.url)
   const toPhones = () => shownBy(port, { ca: theirs.root })
   const toCameras = (options) =>
@@ -71,7 +53,7 @@ test("the operator's certificate is read again when it changes, and the server's
     })
 
   const [operators, own] = [await toPhones(), await toCameras()]
-  await install()
+  await theirs.renew()
   await until(async () => (await toPhones()) !== operators, { every: 200 })
   assert.equal(await toCameras(), own)
 

@@ -19,9 +19,11 @@ export const hostOf = (url) => new URL(url).hostname.replace(/^\[|\]$/g, '')
 export const localName = (vault) =>
   `smartcam-${vault.derive('local name').toString('hex', 0, 4)}.local`
 
+export const isEveryAddress = (host) => host === '0.0.0.0' || host === '::'
+
 /** The addresses at which other machines can reach `host`, IPv4 first. */
 export function reachableAddresses(host) {
-  if (host !== '0.0.0.0' && host !== '::') return [host]
+  if (!isEveryAddress(host)) return [host]
   return Object.values(networkInterfaces())
     .flat()
     .filter(
@@ -44,7 +46,7 @@ export function currentNames({ config, vault }) {
     machine,
     ...reachableAddresses('::')
   ]
-  if (config.host !== '0.0.0.0' && config.host !== '::') names.push(config.host)
+  if (!isEveryAddress(config.host)) names.push(config.host)
   if (config.url) names.push(hostOf(config.url))
   return [...new Set(names)].filter(
     (name) => isIP(name) || /^[a-z0-9.-]+$/.test(name)

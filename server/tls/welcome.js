@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto'
 import { notFound } from '../http/errors.js'
+import { PUBLIC_PAGE } from '../http/route.js'
 
 const page = (fingerprint) => `<!doctype html>
 <html lang="en">
@@ -37,15 +38,14 @@ export const fingerprintOf = (pem) => new X509Certificate(pem).fingerprint256
 export default async function welcome(app) {
   const { tls } = app.services
   const root = tls && !tls.operated && tls.root
-  const open = { config: { access: 'public' }, schema: { hide: true } }
 
-  app.get('/welcome', open, (_request, reply) =>
+  app.get('/welcome', PUBLIC_PAGE, (_request, reply) =>
     root
       ? reply.type('text/html; charset=utf-8').send(page(fingerprintOf(root)))
       : reply.redirect('/app/')
   )
 
-  app.get('/authority.crt', open, (_request, reply) => {
+  app.get('/authority.crt', PUBLIC_PAGE, (_request, reply) => {
     if (!root) throw notFound('certificate')
     return reply.type('application/x-x509-ca-cert').send(root)
   })
