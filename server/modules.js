@@ -6,7 +6,8 @@ import events from './events/index.js'
 import firmware from './firmware/index.js'
 import live from './live/index.js'
 import groups from './groups/index.js'
-import pages from './http/pages.js'
+import about from './http/about.js'
+import browserApp from './http/browserApp.js'
 import pairings from './pairings/index.js'
 import practice from './practice/index.js'
 import shares from './shares/index.js'
@@ -15,7 +16,8 @@ import welcome from './tls/welcome.js'
 
 /** The server's resources. Each is a Fastify plugin. */
 export const modules = [
-  pages,
+  about,
+  browserApp,
   welcome,
   accounts,
   diagnostics,

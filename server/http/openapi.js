@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { VERSION } from '../config.js'
+import { PUBLIC_PAGE } from './route.js'
 
 const ACCESS = {
   public: ['Open to anyone.', []],
@@ -54,9 +55,5 @@ export async function describeApi(app) {
       return jsonSchemaTransform({ ...entry, schema })
     }
   })
-  app.get(
-    '/openapi.json',
-    { config: { access: 'public' }, schema: { hide: true } },
-    () => app.swagger()
-  )
+  app.get('/openapi.json', PUBLIC_PAGE, () => app.swagger())
 }
