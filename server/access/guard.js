@@ -1,3 +1,4 @@
+import { finished } from 'node:stream'
 import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
@@ -73,9 +74,10 @@ export function guardRoutes(app) {
         400,
         'The address holds a character that is not allowed.'
       )
+    // Unlike 'close', this also tells of a caller who left while the rule was checked.
     if (options.access === 'grant' && !options.socket)
-      reply.raw.once(
-        'close',
+      finished(
+        reply.raw,
         access.hold(request, () => reply.raw.destroy())
       )
   })

@@ -10,6 +10,7 @@ import {
 } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 import { createCodes } from './codes.js'
 import { hashPassword } from './passwords.js'
 import { createSession, sessionsChanged } from './sessions.js'
@@ -36,8 +37,7 @@ export function addSignInRoutes(app, checkPassword) {
     app.post(
       url,
       {
-        config: { access: 'public' },
-        schema: { summary, body, response: { 200: reply } },
+        ...route('public', summary, { body, reply }),
         onRequest: async (request) => void (await calls.take(request.ip))
       },
       handler

@@ -194,3 +194,17 @@ test('guessing a password is refused after ten tries', async (t) => {
   assert.equal(forged.status, 429)
   assert.ok(forged.headers.get('retry-after') > 0)
 })
+
+test('a contact gets ten codes an hour, and twenty a day', async (t) => {
+  const server = await startTestServer(t)
+  let now = Date.now()
+  t.mock.method(Date, 'now', () => now)
+  const ask = () => server.post('/auth/forgot', { contact })
+  for (let hour = 0; hour < 2; hour++) {
+    for (let sent = 0; sent < 10; sent++)
+      assert.equal((await ask()).status, 200)
+    assert.match((await ask()).body.message, /in 60 minutes/)
+    now += 3_600_001
+  }
+  assert.match((await ask()).body.message, /in 22 hours/)
+})

@@ -1,5 +1,6 @@
 import { DiagnosticsBody } from '#protocol'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 import { isoTime, newId } from '../ids.js'
 
 const KEPT_PER_USER = 100
@@ -28,10 +29,7 @@ export default async function diagnostics(app) {
 
   app.post(
     '/diagnostics',
-    {
-      config: { access: 'user' },
-      schema: { summary: 'Store a crash report', body: DiagnosticsBody }
-    },
+    route('user', 'Store a crash report', { body: DiagnosticsBody }),
     async ({ session: { userId }, body }, reply) => {
       await reports.take(userId)
       await db

@@ -5,19 +5,14 @@ import {
   isUpdating,
   UpdateProgress
 } from '#protocol'
+import { addChore } from '../chores.js'
 import { notFound } from '../http/errors.js'
+import { route } from '../http/route.js'
 import { createJobs, findJob } from './jobs.js'
 import { archivePath } from './releases.js'
 
-const STALL_CHECK_MS = 5000
-
-const route = (access, summary, schema) => ({
-  config: { access },
-  schema: { summary, ...schema }
-})
-
 export default async function firmware(app) {
-  const { config, db, hooks, links, log } = app.services
+  const { config, db, hooks, links } = app.services
   const jobs = createJobs(app.services)
 
   links.handle('update-progress', UpdateProgress, jobs.advance)
@@ -26,21 +21,16 @@ export default async function firmware(app) {
     trx.deleteFrom('firmwareJobs').where('cameraId', '=', camera.id).execute()
   )
 
-  const watchdog = setInterval(
-    () =>
-      jobs
-        .failStalled()
-        .catch((error) =>
-          log.warn(`Could not look for stalled updates: ${error.message}`)
-        ),
-    STALL_CHECK_MS
+  addChore(
+    app,
+    { what: 'look for stalled updates', everyMs: 5000 },
+    jobs.failStalled
   )
-  app.addHook('onClose', async () => clearInterval(watchdog))
 
   app.get(
     '/cameras/:id/firmware',
     route('owner', "A camera's version, and its update if there is one", {
-      response: { 200: FirmwareStatus }
+      reply: FirmwareStatus
     }),
     ({ camera }) => jobs.status(camera)
   )
@@ -48,7 +38,7 @@ export default async function firmware(app) {
   app.post(
     '/cameras/:id/firmware',
     route('owner', 'Update an online camera, or try again', {
-      response: { 200: FirmwareJob }
+      reply: FirmwareJob
     }),
     ({ session, camera }) => jobs.start(session.userId, camera)
   )

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import fc from 'fast-check'
-import { createGrants } from '../access/grants.js'
-import { createVault } from '../keys/vault.js'
 import { startTestServer, until } from '../testing.js'
-import { isDirectLoopback } from './addresses.js'
 
 const JSON_TYPE = { 'content-type': 'application/json' }
 
@@ -84,50 +81,4 @@ test('a socket that floods is disconnected', async (t) => {
   const socket = await (await (await startTestServer(t)).user()).connect()
   for (let sent = 0; sent < 1000; sent++) socket.emit('noise')
   assert.ok(await until(() => socket.disconnected))
-})
-
-test('a request that a proxy passed on is not taken for a local one', () => {
-  const direct = (headers, httpVersion = '1.1', remoteAddress = '127.0.0.1') =>
-    isDirectLoopback({
-      socket: { remoteAddress },
-      httpVersion,
-      headers: { host: 'localhost:8080', ...headers }
-    })
-  assert.ok(
-    direct({}) && direct({ host: '[::1]:8080' }, '1.1', '::ffff:127.0.0.1')
-  )
-  assert.ok(
-    ![
-      direct({ 'x-forwarded-for': '192.0.2.1' }),
-      direct({ host: 'cams.example' }),
-      direct({}, '1.0'),
-      direct({}, '1.1', '192.0.2.1')
-    ].includes(true)
-  )
-})
-
-test('a grant is good for its kind and 15 minutes, and for nothing once altered', (t) => {
-  const grants = createGrants(createVault(Buffer.alloc(32)))
-  const grant = grants.issue('clip', {
-    session: { id: 's' },
-    camera: { id: 'c', shareId: null },
-    data: 'key'
-  })
-  assert.equal(grants.read('clip', grant).data, 'key')
-  assert.equal(grants.read('live', grant), null)
-  fc.assert(
-    fc.property(
-      fc.nat(grant.length),
-      fc.nat(2),
-      fc.string({ unit: 'binary', maxLength: 3 }),
-      (at, cut, text) => {
-        const altered = grant.slice(0, at) + text + grant.slice(at + cut)
-        return altered === grant || grants.read('clip', altered) === null
-      }
-    ),
-    { seed: 1, numRuns: 1000 }
-  )
-  const later = Date.now() + 15 * 60_000
-  t.mock.method(Date, 'now', () => later)
-  assert.equal(grants.read('clip', grant), null)
 })

@@ -4,19 +4,22 @@ import { HttpError } from './errors.js'
 export const BODY_BYTES = 128 * 1024
 export const JSON_DEPTH = 16
 
+function inWords(ms) {
+  const minutes = Math.ceil(ms / 60_000)
+  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`
+  return minutes > 1 ? `${minutes} minutes` : 'a minute'
+}
+
 /** Allows `most` uses of each key in `seconds`; `take` throws a 429 beyond that. */
 export function createLimit({ most, seconds, what = 'requests' }) {
   const limiter = new RateLimiterMemory({ points: most, duration: seconds })
   return {
     take: (key) =>
       limiter.consume(key).catch(({ msBeforeNext }) => {
-        const minutes = Math.ceil(msBeforeNext / 60_000)
         throw new HttpError(
           429,
-          `Too many ${what}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
-          {
-            headers: { 'retry-after': Math.ceil(msBeforeNext / 1000) }
-          }
+          `Too many ${what}. Try again in ${inWords(msBeforeNext)}.`,
+          { headers: { 'retry-after': Math.ceil(msBeforeNext / 1000) } }
         )
       }),
     /** Gives a use back, so that only failures count. */

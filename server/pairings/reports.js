@@ -12,20 +12,21 @@ const Heard = z.object({ token: PairingToken })
 
 /** What a camera may ask about a token that it has heard. */
 export function answerCameras({ db, vault, links, phones }) {
+  const inTransaction = (token, serial, decide) =>
+    db.transaction().execute(async (trx) => {
+      const hash = tokenHash(vault, token)
+      const pairing = await findPairing(trx, hash)
+      const verdict = await verdictOf(trx, hash, serial)
+      return decide({ trx, hash, serial, pairing, verdict })
+    })
+
+  /** `decide` gives the reply, and as `tell` the user whose phones learn of it once it is stored. */
   const handle = (event, decide) =>
-    links.handle(event, Heard, ({ token }, { serial }) =>
-      db.transaction().execute(async (trx) => {
-        const hash = tokenHash(vault, token)
-        const pairing = await findPairing(trx, hash)
-        return decide({
-          trx,
-          hash,
-          serial,
-          pairing,
-          verdict: await verdictOf(trx, hash, serial)
-        })
-      })
-    )
+    links.handle(event, Heard, async ({ token }, { serial }) => {
+      const { tell, ...reply } = await inTransaction(token, serial, decide)
+      if (tell) phones.changed([tell], ['pairings'])
+      return reply
+    })
 
   handle('check-token', ({ pairing, verdict }) => ({
     valid: isAlive(pairing) && !verdict
@@ -39,8 +40,7 @@ export function answerCameras({ db, vault, links, phones }) {
       .insertInto('pairingReports')
       .values({ tokenHash: hash, serial, verdict: 'waiting' })
       .execute()
-    phones.changed([pairing.userId], ['pairings'])
-    return { verdict: 'waiting' }
+    return { verdict: 'waiting', tell: pairing.userId }
   })
 
   // The camera is about to leave the network, so it must not be bound from now on.

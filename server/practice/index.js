@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
+import { route } from '../http/route.js'
 
 const MOST_BYTES = 8 * 1024 ** 2
 const SENSES = {
@@ -23,7 +24,6 @@ const SENSES = {
  */
 export default async function practice(app) {
   const { services } = app
-  const config = { access: 'user' }
   const attempts = createLimit({
     most: 60,
     seconds: 60,
@@ -45,13 +45,9 @@ export default async function practice(app) {
   const Waiting = z.object({ serial: z.string(), setupCode: z.string() })
   app.get(
     '/practice',
-    {
-      config,
-      schema: {
-        summary: 'The practice camera that waits to be added',
-        response: { 200: Waiting }
-      }
-    },
+    route('user', 'The practice camera that waits to be added', {
+      reply: Waiting
+    }),
     waiting
   )
 
@@ -63,7 +59,10 @@ export default async function practice(app) {
     )
     app.post(
       `/practice/${sense}`,
-      { config, bodyLimit: MOST_BYTES, schema: { summary, consumes: [type] } },
+      {
+        ...route('user', summary, { consumes: [type] }),
+        bodyLimit: MOST_BYTES
+      },
       async ({ session, body }, reply) => {
         if (!Buffer.isBuffer(body))
           throw new HttpError(415, `Send the ${sense} as ${type}.`)
