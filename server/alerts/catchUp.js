@@ -3,8 +3,10 @@ import { eventById } from '../events/queries.js'
 import { isoTime } from '../ids.js'
 import { deliver } from './delivery.js'
 import { alertTime } from './raising.js'
+import { currentVisit } from './unseen.js'
 
 const MOST_RESENT = 20
+const KINDS_RESENT = ['event', 'offline', 'clip-failed']
 
 /** Sends a phone that was away what it has missed and its user has not seen elsewhere. */
 export async function catchUp(
@@ -19,7 +21,14 @@ export async function catchUp(
   const missed = db
     .selectFrom('alerts')
     .where('userId', '=', userId)
-    .where('seen', '=', 0)
+    .where('kind', 'in', KINDS_RESENT)
+    .where((eb) =>
+      eb('kind', '!=', 'event').or(
+        'visit',
+        '=',
+        currentVisit(eb, userId, eb.ref('alerts.cameraId'))
+      )
+    )
     .where('snoozed', '=', 0)
     .where('alertedAt', '>', Date.parse(until))
     .where(

@@ -1,26 +1,21 @@
-import { CatchUp, SeenBody } from '#protocol'
+import { CatchUp } from '#protocol'
 import { addChore } from '../chores.js'
-import { camerasInScope } from '../events/scope.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { catchUp } from './catchUp.js'
 import { addMailing } from './mail.js'
 import { watchOffline } from './offline.js'
 import { createRaising } from './raising.js'
+import { addUnseenCounts } from './unseen.js'
 
 const HOUR_MS = 3_600_000
 const NOTICES_KEPT_MS = 7 * 24 * HOUR_MS
 
 export default async function alerts(app) {
   const { services } = app
-  const { db, hooks, phones, config } = services
+  const { db, phones, config } = services
   const { prepare, notify } = createRaising(services)
   const tests = createLimit({ most: 10, seconds: 60, what: 'test alerts' })
-  const unseen = (query, userId) =>
-    query
-      .where('userId', '=', userId)
-      .where('seen', '=', 0)
-      .where('kind', '=', 'event')
 
   services.alerts = {
     prepare,
@@ -38,6 +33,7 @@ export default async function alerts(app) {
     }
   }
 
+  addUnseenCounts(app)
   watchOffline(app, notify)
   if (config.smtp) addMailing(app)
   phones.handle('seen-alerts', CatchUp, (payload, phone) =>
@@ -53,38 +49,6 @@ export default async function alerts(app) {
       .execute()
   )
 
-  hooks.on('listing-cameras', async ({ session, cameras }) => {
-    const count = unseen(db.selectFrom('alerts'), session.userId)
-      .whereRef('cameraId', '=', 'cameras.id')
-      .select(db.fn.countAll().as('count'))
-    const rows = await db
-      .selectFrom('cameras')
-      .select(['id', count.as('count')])
-      .where('id', 'in', ['', ...cameras.map(({ id }) => id)])
-      .execute()
-    const counts = new Map(rows.map((row) => [row.id, row.count]))
-    for (const camera of cameras)
-      camera.unseenAlerts = counts.get(camera.id) ?? 0
-  })
-
-  app.post(
-    '/events/seen',
-    route(
-      'user',
-      "Clear the caller's unseen alerts: all, or those of a camera or group",
-      { body: SeenBody.nullish() }
-    ),
-    async ({ session: { userId }, body }, reply) => {
-      const cameras = await camerasInScope(services, userId, body ?? {})
-      const { numUpdatedRows } = await unseen(db.updateTable('alerts'), userId)
-        .where('cameraId', 'in', ['', ...cameras.map(({ id }) => id)])
-        .set({ seen: 1 })
-        .executeTakeFirst()
-      if (numUpdatedRows) phones.changed([userId], ['cameras'])
-      return reply.code(204).send()
-    }
-  )
-
   app.post(
     '/cameras/:id/test-alert',
     route(
@@ -93,7 +57,7 @@ export default async function alerts(app) {
     ),
     async ({ session: { userId }, camera }, reply) => {
       await tests.take(userId)
-      await notify([userId], { cameraId: camera.id, kind: 'test', seen: 1 })
+      await notify([userId], { cameraId: camera.id, kind: 'test' })
       return reply.code(204).send()
     }
   )

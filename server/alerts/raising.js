@@ -2,6 +2,7 @@ import { EVENT_TIMING } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { newId } from '../ids.js'
 import { deliver } from './delivery.js'
+import { currentVisit } from './unseen.js'
 
 /** Mail waits this long, so that it can say "person" when motion turns out to be one. */
 const MAIL_DELAY_MS = 3000
@@ -60,7 +61,7 @@ export function createRaising(services) {
     const alertedAt = alertTime()
     const silent = !first.snoozed && alertedAt - first.at <= EVENT_TIMING.merge
     const again = !silent && {
-      seen: 0,
+      visit: currentVisit(trx, first.userId, first.cameraId),
       snoozed: Number(snoozed),
       mailAt: snoozed ? null : mailTime(alertedAt)
     }
@@ -100,6 +101,7 @@ export function createRaising(services) {
                     cameraId,
                     eventId: event.id,
                     kind: 'event',
+                    visit: currentVisit(trx, userId, cameraId),
                     snoozed
                   }),
                   silent,
@@ -113,7 +115,7 @@ export function createRaising(services) {
     },
 
     /** Tells these users, unless a notice of this kind about the camera went out at or after `unlessSince`. */
-    async notify(userIds, { cameraId, kind, unlessSince, ...values }) {
+    async notify(userIds, { cameraId, kind, unlessSince }) {
       const alerts = await db.transaction().execute(async (trx) => {
         const rows = []
         if (
@@ -121,14 +123,16 @@ export function createRaising(services) {
           (await recent(trx, cameraId, kind, unlessSince))
         )
           return rows
-        for (const userId of userIds)
+        // The camera or an account may have been deleted since the caller looked.
+        const viewers = await viewersOf(trx, cameraId)
+        for (const userId of userIds.filter((id) => viewers.includes(id)))
           rows.push(
             await insert(trx, {
               userId,
               cameraId,
               kind,
               snoozed: false,
-              ...values
+              visit: null
             })
           )
         return rows

@@ -15,6 +15,7 @@ import { UserError } from '#protocol'
 import { openDatabase, sqlitePath } from '../database/index.js'
 import { fingerprint, keyPath, readVault } from '../keys/index.js'
 import { StoreDown, StoreFull } from '../storage/errors.js'
+import { purgeSome } from '../storage/purge.js'
 import { storeFor } from '../storage/stores.js'
 import { copyObjects, forgetObjects } from './objects.js'
 import { atOneMoment, copyTables, describeTables } from './tables.js'
@@ -68,6 +69,8 @@ async function writeBackup(store, folder) {
       .execute((trx) =>
         atOneMoment(store, (source) => copyTables(tables, source, trx))
       )
+    // What the server is still purging is deleted already, and must not be kept.
+    while (await purgeSome(copy));
     const objects = await copyObjects(
       copy,
       storeFor(config),

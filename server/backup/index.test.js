@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import test from 'node:test'
 import { tempFolder } from '../../tests/support/processes.js'
 import { addEvent, clipOf } from '../events/testing.js'
+import { deleteUnannounced } from '../storage/testing.js'
 import { apiClient, startTestServer, testStores } from '../testing.js'
 import { backUp, restore } from './index.js'
 
@@ -101,4 +102,16 @@ test('a clip that the backup has lost is not shown as ready', async (t) => {
     (await (await open()).ok.get(`/events/${eventId}`)).clipStatus,
     'failed'
   )
+})
+
+test('a backup leaves out what is deleted but not yet erased', async (t) => {
+  const server = await startTestServer(t)
+  const camera = await server.camera(await server.user())
+  await addEvent(camera, { clip: Buffer.from('clip') })
+  await deleteUnannounced(server, camera)
+  const folder = join(await tempFolder(t), 'backup')
+  assert.deepEqual(await backUp(server.services, folder), {
+    copied: 0,
+    missing: []
+  })
 })

@@ -1,5 +1,6 @@
 import { MESSAGES, MediaUrl } from '#protocol'
 import { HttpError } from '../http/errors.js'
+import { route } from '../http/route.js'
 
 export function addSnapshotRoutes(app) {
   const { links, grants } = app.services
@@ -18,30 +19,20 @@ export function addSnapshotRoutes(app) {
     return reply.type('image/jpeg').send(jpeg)
   }
 
-  const schema = {
-    summary: 'The picture now, as a JPEG',
-    produces: ['image/jpeg']
-  }
-  app.get(
-    '/cameras/:id/snapshot',
-    { config: { access: 'viewer' }, schema },
-    send
-  )
+  const picture = (access) =>
+    route(access, 'The picture now, as a JPEG', { produces: ['image/jpeg'] })
+  app.get('/cameras/:id/snapshot', picture('viewer'), send)
   app.get(
     '/snapshots/:grant/snapshot.jpg',
-    { config: { access: 'grant', grant: 'snapshot' }, schema },
+    picture({ access: 'grant', grant: 'snapshot' }),
     send
   )
 
   app.get(
     '/cameras/:id/snapshot-url',
-    {
-      config: { access: 'viewer' },
-      schema: {
-        summary: 'A URL for the snapshot that needs no header',
-        response: { 200: MediaUrl }
-      }
-    },
+    route('viewer', 'A URL for the snapshot that needs no header', {
+      reply: MediaUrl
+    }),
     ({ session, camera, origin }) => {
       if (!links.reportOf(camera.serial))
         throw new HttpError(409, MESSAGES.cameraOffline)

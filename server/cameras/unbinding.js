@@ -1,4 +1,14 @@
 import { DEFAULT_DETECTION, DEFAULT_SETTINGS } from '#protocol'
+import { schedulePurge } from '../storage/purge.js'
+
+/** The one way to delete a camera. Its events are out of reach at once, and purged afterwards. */
+export async function deleteCamera(trx, id) {
+  const { numDeletedRows } = await trx
+    .deleteFrom('cameras')
+    .where('id', '=', id)
+    .executeTakeFirst()
+  if (numDeletedRows) await schedulePurge(trx, id)
+}
 
 /**
  * Ends a binding inside a transaction. With `keepEvents` the row stays, unbound,
@@ -32,7 +42,7 @@ export async function endBinding(
       })
       .where('id', '=', camera.id)
       .execute()
-  } else await trx.deleteFrom('cameras').where('id', '=', camera.id).execute()
+  } else await deleteCamera(trx, camera.id)
 
   if (factoryReset)
     await trx

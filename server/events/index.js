@@ -2,6 +2,7 @@ import { ClipUrl, Event } from '#protocol'
 import { GRANT_LIFE_MS } from '../access/grants.js'
 import { addChore } from '../chores.js'
 import { HttpError } from '../http/errors.js'
+import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { acceptClips } from './clips.js'
 import { clipFileName } from './fileName.js'
@@ -46,14 +47,11 @@ export default async function events(app) {
       : null
     return request.event?.cameraId
   }
-  const route = (summary, reply) => ({
-    config: { access: 'viewer', cameraOf, unbound: true, thing: 'event' },
-    schema: { summary, response: { 200: reply } }
-  })
+  const viewer = { access: 'viewer', cameraOf, unbound: true, thing: 'event' }
 
   app.get(
     '/events/:id',
-    route('One event', Event),
+    route(viewer, 'One event', { reply: Event }),
     ({ event, session, origin, camera }) =>
       presentEvent(grants, event, {
         session,
@@ -66,8 +64,9 @@ export default async function events(app) {
   app.get(
     '/events/:id/clip-url',
     route(
+      viewer,
       "A URL of the event's clip, valid for 15 minutes; 409 until it is ready",
-      ClipUrl
+      { reply: ClipUrl }
     ),
     ({ event, session, origin, camera }) => {
       if (!event.clipKey) throw new HttpError(409, NOT_READY[event.clipStatus])
@@ -86,28 +85,14 @@ export default async function events(app) {
   )
 
   // An unbound camera wipes what it has not sent.
-  hooks.on('unbinding', ({ trx, camera }) =>
-    failUploads(trx).where('cameraId', '=', camera.id).execute()
-  )
+  hooks.on('unbinding', async ({ trx, camera, keepEvents }) => {
+    if (keepEvents)
+      await failUploads(trx).where('cameraId', '=', camera.id).execute()
+  })
 
-  addChore(app, { what: 'tidy events', everyMs: 3_600_000 }, async () => {
-    await failUploads(db)
+  addChore(app, { what: 'give up on late clips', everyMs: 3_600_000 }, () =>
+    failUploads(db)
       .where('startedAt', '<', Date.now() - PATIENCE_MS)
       .execute()
-    // An unbound camera is kept only to name its events.
-    await db
-      .deleteFrom('cameras')
-      .where('boundSerial', 'is', null)
-      .where((eb) =>
-        eb.not(
-          eb.exists(
-            eb
-              .selectFrom('events')
-              .select('events.id')
-              .whereRef('cameraId', '=', 'cameras.id')
-          )
-        )
-      )
-      .execute()
-  })
+  )
 }

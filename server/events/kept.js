@@ -1,5 +1,7 @@
 import { z } from 'zod'
 import { KeptEvents } from '#protocol'
+import { deleteCamera } from '../cameras/unbinding.js'
+import { addChore } from '../chores.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 
@@ -33,20 +35,38 @@ export function addKeptRoutes(app) {
 
   app.delete(
     '/cameras/:id/events',
-    {
-      config: { access: 'owner', unbound: true },
-      schema: { summary: 'Delete the kept events of an unbound camera' }
-    },
+    route(
+      { access: 'owner', unbound: true },
+      'Delete the kept events of an unbound camera'
+    ),
     async ({ session, camera }, reply) => {
       if (camera.boundSerial)
         throw new HttpError(
           409,
           'This camera is still in use. Unbind it to delete its events.'
         )
-      await db.deleteFrom('cameras').where('id', '=', camera.id).execute()
-      services.storage.erase()
+      await db.transaction().execute((trx) => deleteCamera(trx, camera.id))
+      await services.access.recheck([session.userId])
+      services.storage.purge()
       services.phones.changed([session.userId], ['events'])
       return reply.code(204).send()
     }
+  )
+
+  // An unbound camera is kept only to name its events.
+  addChore(app, { what: 'forget unbound cameras', everyMs: 3_600_000 }, () =>
+    db.transaction().execute(async (trx) => {
+      const anyEvent = trx
+        .selectFrom('events')
+        .select('events.id')
+        .whereRef('cameraId', '=', 'cameras.id')
+      const emptied = await trx
+        .selectFrom('cameras')
+        .select('id')
+        .where('boundSerial', 'is', null)
+        .where((eb) => eb.not(eb.exists(anyEvent)))
+        .execute()
+      for (const { id } of emptied) await deleteCamera(trx, id)
+    })
   )
 }

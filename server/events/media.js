@@ -3,6 +3,7 @@ import contentDisposition from 'content-disposition'
 import parseRange from 'range-parser'
 import { z } from 'zod'
 import { HttpError, notFound } from '../http/errors.js'
+import { route } from '../http/route.js'
 import { ObjectMissing, StoreDown } from '../storage/errors.js'
 import { clipFileName } from './fileName.js'
 
@@ -84,14 +85,11 @@ export function addMediaRoutes(app) {
       .send(body)
   }
 
-  const route = (grant, schema) => ({
-    config: { access: 'grant', grant, unbound: true },
-    schema
-  })
+  const granted = (grant) => ({ access: 'grant', grant, unbound: true })
 
   app.get(
     '/thumbnails/:grant',
-    route('thumbnail', { summary: "An event's thumbnail, as JPEG" }),
+    route(granted('thumbnail'), "An event's thumbnail, as JPEG"),
     async (request, reply) =>
       // A phone may keep the picture, but must ask each time whether it may still show it.
       send(request, reply, await findObject(request, 'thumbnail'), {
@@ -103,7 +101,7 @@ export function addMediaRoutes(app) {
   const querystring = z.object({ download: z.string().optional() })
   app.get(
     '/clips/:grant/clip.mp4',
-    route('clip', { summary: 'A clip, as MP4 with byte ranges', querystring }),
+    route(granted('clip'), 'A clip, as MP4 with byte ranges', { querystring }),
     async (request, reply) => {
       const { camera, query } = request
       const clip = await findObject(request, 'clip')

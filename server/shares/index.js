@@ -70,19 +70,14 @@ export default async function shares(app) {
     }
   )
 
+  const cameraOf = async ({ params: { id } }) =>
+    Id.safeParse(id).success ? (await shareById(db, id))?.cameraId : undefined
   app.delete(
     '/shares/:id',
-    {
-      ...route('owner', 'Revoke a share or an invitation'),
-      config: {
-        access: 'owner',
-        thing: 'share',
-        cameraOf: async ({ params }) =>
-          Id.safeParse(params.id).success
-            ? (await shareById(db, params.id))?.cameraId
-            : undefined
-      }
-    },
+    route(
+      { access: 'owner', thing: 'share', cameraOf },
+      'Revoke a share or an invitation'
+    ),
     async ({ params }, reply) => {
       await endShare(services, params.id, 'revoked')
       return reply.code(204).send()

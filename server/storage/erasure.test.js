@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict'
-import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
 import { readdir, readFile } from 'node:fs/promises'
+import { get } from 'node:http'
 import { join } from 'node:path'
+import { finished } from 'node:stream/promises'
 import { test } from 'node:test'
+import { EVENTS_A_BATCH } from '../database/batches.js'
 import { addEvent, clipOf, storedObjects } from '../events/testing.js'
 import { startHousehold } from '../groups/testing.js'
-import { PASSWORD, startTestServer, until } from '../testing.js'
+import { PASSWORD, until } from '../testing.js'
 import { ObjectMissing } from './errors.js'
 import { storeFor } from './stores.js'
+import { deleteUnannounced } from './testing.js'
 
 const DAY = 86_400_000
 const clip = Buffer.from('ftypisom a visitor at the door '.repeat(3000))
@@ -26,6 +30,13 @@ function erased({ services }, names) {
   return until(async () =>
     (await Promise.all(names.map(missing))).every(Boolean)
   )
+}
+
+async function rowCounts({ services: { db } }) {
+  const counts = {}
+  for (const table of ['events', 'alerts', 'objects', 'purges'])
+    counts[table] = (await db.selectFrom(table).selectAll().execute()).length
+  return counts
 }
 
 async function start(t) {
@@ -101,10 +112,62 @@ test('deleting the account erases kept events too', async (t) => {
 })
 
 test('a server that died between deleting and erasing finishes at its next start', async (t) => {
-  const { server, names } = await start(t)
-  await server.services.db.deleteFrom('events').execute()
+  const { server, cameras, names } = await start(t)
+  await deleteUnannounced(server, cameras[0])
   await server.restart()
   await erased(server, names)
+})
+
+test('what is deleted is out of reach while its rows are still there', async (t) => {
+  const { server, owner, relative, cameras, id } = await start(t)
+  const { url } = await owner.ok.get(`/events/${id}/clip-url`)
+  const { thumbnailUrl } = await owner.ok.get(`/events/${id}`)
+  await server.services.db.deleteFrom('cameras').execute()
+  const { serial, setupCode: token } = cameras[0].device
+  await owner.ok.post('/cameras/bind', { serial, token })
+
+  assert.equal((await rowCounts(server)).events, 1)
+  for (const user of [owner, relative]) {
+    for (const list of ['', '/markers', '/kept'])
+      assert.deepEqual(await user.ok.get(`/events${list}`), [])
+    for (const path of [id, `${id}/clip-url`])
+      assert.equal((await user.get(`/events/${path}`)).status, 404)
+    const phone = await user.connect()
+    const until = new Date(0).toISOString()
+    assert.equal((await phone.emitWithAck('seen-alerts', { until })).missed, 0)
+  }
+  for (const media of [url, thumbnailUrl])
+    assert.equal((await server.get(media)).status, 403)
+})
+
+test("a purge of many batches takes all that was a deleted account's or camera's, and no more", async (t) => {
+  const { server, owner, relative, cameras, path } = await start(t)
+  const events = 2 * EVENTS_A_BATCH + 2
+  for (let n = 1; n < events; n++)
+    await addEvent(cameras[0], { thumbnail: null })
+  await addEvent(await server.camera(owner))
+  await owner.ok.post(`${path}/test-alert`)
+  const left = (wanted) =>
+    until(async () => {
+      assert.deepEqual(await rowCounts(server), { ...wanted, purges: 0 })
+      return true
+    })
+
+  await relative.ok.delete('/account', { password: PASSWORD })
+  await left({ events: events + 1, alerts: events + 2, objects: 3 })
+  await owner.ok.delete(`${path}?keepEvents=false`)
+  await left({ events: 1, alerts: 1, objects: 1 })
+})
+
+test('deleting kept events cuts off a download that is under way', async (t) => {
+  const { owner, cameras, path } = await start(t)
+  // More than the sockets' buffers hold, so that the server is still sending.
+  const id = await addEvent(cameras[0], { clip: Buffer.alloc(40e6) })
+  await owner.ok.delete(`${path}?keepEvents=true`)
+  const { url } = await owner.ok.get(`/events/${id}/clip-url`)
+  const [download] = await once(get(url), 'response')
+  await owner.ok.delete(`${path}/events`)
+  await assert.rejects(finished(download.resume()), /aborted/)
 })
 
 test('events older than the retention go, with their objects', async (t) => {
@@ -123,20 +186,4 @@ test('events older than the retention go, with their objects', async (t) => {
   assert.deepEqual(await listed(owner), [id, recent])
   assert.equal(kept.length, names.length + 2)
   await erased(server, [clipKey, thumbnailKey])
-})
-
-test('over the size limit, the camera that holds the most loses its oldest', async (t) => {
-  const server = await startTestServer(t, { retentionBytes: 550_000 })
-  const owner = await server.user()
-  const [door, street] = [
-    await server.camera(owner),
-    await server.camera(owner)
-  ]
-  let startedAt = Date.now() - DAY
-  const add = (camera, id) =>
-    addEvent(camera, { id, clip: randomBytes(100_000), startedAt: startedAt++ })
-  for (const id of ['d1', 'd2']) await add(door, id)
-  for (const id of ['s1', 's2', 's3', 's4', 's5', 's6']) await add(street, id)
-  await until(async () => (await listed(owner)).length === 5)
-  assert.deepEqual(await listed(owner), ['s6', 's5', 's4', 'd2', 'd1'])
 })

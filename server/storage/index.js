@@ -1,7 +1,9 @@
 import { addChore } from '../chores.js'
 import { DEFAULTS } from '../config.js'
+import { inBatches } from '../database/batches.js'
 import { ObjectMissing, StoreFull } from './errors.js'
 import { createObjects } from './objects.js'
+import { purgeSome, schedulePurge } from './purge.js'
 import { createRetention } from './retention.js'
 import { storeFor } from './stores.js'
 
@@ -28,6 +30,16 @@ export default async function storage(app) {
     { what: 'erase deleted clips', everyMs: 60_000 },
     objects.eraseAbandoned
   )
+  const purge = addChore(
+    app,
+    { what: 'purge deleted events', everyMs: 60_000 },
+    (signal) =>
+      inBatches(signal, async () => {
+        const purged = await purgeSome(db)
+        if (purged) erase()
+        return purged
+      })
+  )
   const expire = addChore(
     app,
     { what: 'apply retention', everyMs: 600_000 },
@@ -38,7 +50,12 @@ export default async function storage(app) {
         await phones.cameraChanged(id, ['events', 'cameras'])
     }
   )
-  hooks.on('unbound', () => void erase())
+  hooks.on('unbound', () => void purge())
+  hooks.on('deleting-account', async ({ trx, user }) => {
+    await schedulePurge(trx, user.id)
+    // Its first transaction waits for this one.
+    purge()
+  })
 
   // A wrong bucket or key should show at the start, not at the first event.
   if (config.s3)
@@ -55,9 +72,9 @@ export default async function storage(app) {
     retention: limits,
     attach: objects.attach,
     read: objects.read,
-    erase,
-    /** Applies retention and erases what is due, now. */
-    tidy: () => expire().then(erase),
+    purge,
+    /** Purges, applies retention and erases what is due, now. */
+    tidy: () => purge().then(expire).then(erase),
 
     async add(content, use) {
       if (content.size > limits.bytes)

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto'
 import { Readable } from 'node:stream'
 import { GRANT_LIFE_MS } from '../access/grants.js'
+import { inBatches } from '../database/batches.js'
 import { seal, sealedRange, sealedSize, unseal } from './cipher.js'
 
-const ERASE_BATCH = 200
+const ERASE_BATCH = 100
 const ERASE_AT_ONCE = 8
 
 /** Every object that belongs to an event, with its size in the store. For backups. */
@@ -93,8 +94,10 @@ export function createObjects({ db, vault }, store) {
       }).on('close', () => source.destroy())
     },
 
-    async eraseAbandoned(signal) {
-      for (let names; (names = await due()).length;) {
+    eraseAbandoned: (signal) =>
+      inBatches(signal, async () => {
+        const names = await due()
+        if (!names.length) return false
         for (let from = 0; from < names.length; from += ERASE_AT_ONCE) {
           signal.throwIfAborted()
           await Promise.all(
@@ -102,7 +105,7 @@ export function createObjects({ db, vault }, store) {
           )
         }
         await db.deleteFrom('objects').where('name', 'in', names).execute()
-      }
-    }
+        return true
+      })
   }
 }

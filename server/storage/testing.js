@@ -1,6 +1,11 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { buffer } from 'node:stream/consumers'
+import { deleteCamera } from '../cameras/unbinding.js'
+
+/** Leaves a test server as if it had died right after the commit that deletes a camera. */
+export const deleteUnannounced = ({ services: { db } }, camera) =>
+  db.transaction().execute((trx) => deleteCamera(trx, camera.id))
 
 /** A bucket in memory whose `state` is up, refusing or silent. */
 export async function startBucket(t) {

@@ -1,5 +1,4 @@
-const required = (column) => column.notNull()
-const key = (column) => column.primaryKey()
+import { index, key, partOf, required, zero } from '../columns.js'
 
 export async function up(db) {
   await db.schema
@@ -15,28 +14,19 @@ export async function up(db) {
     .addColumn('contact', 'text', required)
     .addColumn('displayName', 'text', required)
     .addColumn('passwordHash', 'text', required)
-    .addColumn('emailAlerts', 'integer', (column) =>
-      column.notNull().defaultTo(0)
-    )
+    .addColumn('emailAlerts', 'integer', zero)
     .addColumn('createdAt', 'bigint', required)
     .execute()
-
-  const user = (column) =>
-    column.notNull().references('users.id').onDelete('cascade')
 
   await db.schema
     .createTable('sessions')
     .addColumn('id', 'text', key)
-    .addColumn('userId', 'text', user)
+    .addColumn('userId', 'text', partOf('users.id'))
     .addColumn('tokenHash', 'text', (column) => column.notNull().unique())
     .addColumn('deviceLabel', 'text', required)
     .addColumn('lastSeen', 'bigint', required)
     .execute()
-  await db.schema
-    .createIndex('sessions_user')
-    .on('sessions')
-    .column('userId')
-    .execute()
+  await index(db, 'sessions', 'user', ['userId']).execute()
 
   await db.schema
     .createTable('attempts')
@@ -52,7 +42,7 @@ export async function up(db) {
   await db.schema
     .createTable('diagnostics')
     .addColumn('id', 'text', key)
-    .addColumn('userId', 'text', user)
+    .addColumn('userId', 'text', partOf('users.id'))
     .addColumn('report', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .execute()

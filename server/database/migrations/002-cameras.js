@@ -1,16 +1,13 @@
-const required = (column) => column.notNull()
-const flag = (column) => column.notNull().defaultTo(0)
-const partOf = (parent) => (column) =>
-  column.notNull().references(parent).onDelete('cascade')
+import { index, key, partOf, required, zero } from '../columns.js'
 
 export async function up(db) {
   await db.schema
     .createTable('devices')
-    .addColumn('serial', 'text', (column) => column.primaryKey())
+    .addColumn('serial', 'text', key)
     .addColumn('secretHash', 'text', required)
     .addColumn('setupCodeHash', 'text', required)
-    .addColumn('revoked', 'integer', flag)
-    .addColumn('factoryReset', 'integer', flag)
+    .addColumn('revoked', 'integer', zero)
+    .addColumn('factoryReset', 'integer', zero)
     .addColumn('report', 'text', required)
     .addColumn('lastSeen', 'bigint', required)
     .execute()
@@ -18,7 +15,7 @@ export async function up(db) {
   // One row for each binding. `boundSerial` is null once it has ended.
   await db.schema
     .createTable('cameras')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('id', 'text', key)
     .addColumn('serial', 'text', partOf('devices.serial'))
     .addColumn('boundSerial', 'text', (column) => column.unique())
     .addColumn('ownerId', 'text', partOf('users.id'))
@@ -26,14 +23,10 @@ export async function up(db) {
     .addColumn('timeZone', 'text', required)
     .addColumn('settings', 'text', required)
     .addColumn('detection', 'text', required)
-    .addColumn('updating', 'integer', flag)
+    .addColumn('updating', 'integer', zero)
     .addColumn('boundAt', 'bigint', required)
     .execute()
-  await db.schema
-    .createIndex('cameras_owner')
-    .on('cameras')
-    .column('ownerId')
-    .execute()
+  await index(db, 'cameras', 'owner', ['ownerId']).execute()
 
   await db.schema
     .createTable('pushMutes')
@@ -44,7 +37,7 @@ export async function up(db) {
 
   await db.schema
     .createTable('pairings')
-    .addColumn('tokenHash', 'text', (column) => column.primaryKey())
+    .addColumn('tokenHash', 'text', key)
     .addColumn('userId', 'text', partOf('users.id'))
     .addColumn('expiresAt', 'bigint', required)
     .execute()

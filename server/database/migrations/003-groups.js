@@ -1,9 +1,4 @@
-const required = (column) => column.notNull()
-const key = (column) => column.primaryKey()
-const partOf = (parent) => (column) =>
-  column.notNull().references(parent).onDelete('cascade')
-const index = (db, name, table, columns) =>
-  db.schema.createIndex(name).on(table).columns(columns).execute()
+import { index, key, partOf, required } from '../columns.js'
 
 export async function up(db) {
   await db.schema
@@ -17,7 +12,7 @@ export async function up(db) {
     // The other person's group that this one came from, by invitation.
     .addColumn('sourceId', 'text')
     .execute()
-  await index(db, 'groups_owner', 'groups', ['ownerId'])
+  await index(db, 'groups', 'owner', ['ownerId']).execute()
 
   await db.schema
     .createTable('placements')
@@ -29,8 +24,8 @@ export async function up(db) {
     .addColumn('position', 'integer', required)
     .addPrimaryKeyConstraint('placements_key', ['userId', 'cameraId'])
     .execute()
-  await index(db, 'placements_camera', 'placements', ['cameraId'])
-  await index(db, 'placements_group', 'placements', ['groupId'])
+  await index(db, 'placements', 'camera', ['cameraId']).execute()
+  await index(db, 'placements', 'group', ['groupId']).execute()
 
   // What a camera detected before its group's detection was turned off.
   await db.schema
@@ -58,6 +53,6 @@ export async function up(db) {
     .addColumn('groupIcon', 'text')
     .addUniqueConstraint('shares_once', ['cameraId', 'inviteeHash'])
     .execute()
-  await index(db, 'shares_invitee', 'shares', ['inviteeId', 'cameraId'])
-  await index(db, 'shares_contact', 'shares', ['inviteeHash'])
+  await index(db, 'shares', 'invitee', ['inviteeId', 'cameraId']).execute()
+  await index(db, 'shares', 'contact', ['inviteeHash']).execute()
 }

@@ -1,19 +1,14 @@
-import { sql } from 'kysely'
-
-const required = (column) => column.notNull()
-const key = (column) => column.primaryKey()
-const zero = (column) => column.notNull().defaultTo(0)
-const partOf = (parent) => (column) =>
-  column.notNull().references(parent).onDelete('cascade')
+import { index, key, partOf, required, zero } from '../columns.js'
 
 export async function up(db) {
-  const index = (table, name, columns) =>
-    db.schema.createIndex(`${table}_${name}`).on(table).columns(columns)
+  // The ids of deleted cameras and users whose events and alerts are still to be deleted.
+  // It stands in for foreign keys, which would delete them all in one long commit.
+  await db.schema.createTable('purges').addColumn('id', 'text', key).execute()
 
   await db.schema
     .createTable('events')
     .addColumn('id', 'text', key)
-    .addColumn('cameraId', 'text', partOf('cameras.id'))
+    .addColumn('cameraId', 'text', required)
     .addColumn('type', 'text', required)
     .addColumn('startedAt', 'bigint', required)
     .addColumn('durationSec', 'integer', zero)
@@ -23,16 +18,16 @@ export async function up(db) {
     .addColumn('clipStatus', 'text', required)
     .addColumn('clipVersion', 'integer', zero)
     .execute()
-  await index('events', 'camera', [
+  await index(db, 'events', 'camera', [
     'cameraId',
     'startedAt',
     'id',
     'type',
     'durationSec'
   ]).execute()
-  await index('events', 'time', ['startedAt', 'id']).execute()
-  await index('events', 'uploading', ['startedAt'])
-    .where(sql.ref('clipStatus'), '=', 'uploading')
+  await index(db, 'events', 'time', ['startedAt', 'id']).execute()
+  await index(db, 'events', 'uploading', ['clipStatus', 'cameraId'])
+    .where('clipStatus', '=', 'uploading')
     .execute()
 
   // A row comes before its object and goes after it. However an event is deleted, its rows
@@ -46,8 +41,8 @@ export async function up(db) {
     .addColumn('size', 'bigint', required)
     .addColumn('eraseAt', 'bigint')
     .execute()
-  await index('objects', 'event', ['eventId', 'eraseAt', 'size']).execute()
-  await index('objects', 'replaced', ['eraseAt'])
+  await index(db, 'objects', 'event', ['eventId', 'eraseAt', 'size']).execute()
+  await index(db, 'objects', 'replaced', ['eraseAt'])
     .where('eraseAt', 'is not', null)
     .execute()
 
@@ -55,8 +50,8 @@ export async function up(db) {
   await db.schema
     .createTable('alerts')
     .addColumn('id', 'text', key)
-    .addColumn('userId', 'text', partOf('users.id'))
-    .addColumn('cameraId', 'text', partOf('cameras.id'))
+    .addColumn('userId', 'text', required)
+    .addColumn('cameraId', 'text', required)
     .addColumn('eventId', 'text', (column) =>
       column.references('events.id').onDelete('cascade')
     )
@@ -64,18 +59,29 @@ export async function up(db) {
     .addColumn('at', 'bigint', required)
     .addColumn('alertedAt', 'bigint', required)
     .addColumn('snoozed', 'integer', zero)
-    .addColumn('seen', 'integer', zero)
+    // For an event's alert, `visits.count` as it was when the alert last sounded.
+    .addColumn('visit', 'integer', (column) => column.defaultTo(0))
     .addColumn('mailAt', 'bigint')
     .execute()
-  await index('alerts', 'user', [
-    'userId',
-    'seen',
+  // Partial, or SQLite would walk all of a user's alerts to find the few that are new or due.
+  await index(db, 'alerts', 'unseen', ['userId', 'cameraId', 'visit'])
+    .where('visit', 'is not', null)
+    .execute()
+  await index(db, 'alerts', 'event', ['eventId']).execute()
+  await index(db, 'alerts', 'camera', [
+    'cameraId',
     'kind',
-    'cameraId'
+    'alertedAt'
   ]).execute()
-  await index('alerts', 'event', ['eventId']).execute()
-  await index('alerts', 'camera', ['cameraId', 'kind', 'alertedAt']).execute()
-  await index('alerts', 'mail', ['mailAt'])
+  await index(db, 'alerts', 'mail', ['userId', 'mailAt'])
     .where('mailAt', 'is not', null)
+    .execute()
+
+  await db.schema
+    .createTable('visits')
+    .addColumn('cameraId', 'text', partOf('cameras.id'))
+    .addColumn('userId', 'text', partOf('users.id'))
+    .addColumn('count', 'integer', required)
+    .addPrimaryKeyConstraint('visits_key', ['cameraId', 'userId'])
     .execute()
 }

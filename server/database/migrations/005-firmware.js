@@ -1,4 +1,4 @@
-const required = (column) => column.notNull()
+import { required } from '../columns.js'
 
 export async function up(db) {
   await db.schema

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { addEvent } from '../events/testing.js'
+import { startTestServer, until } from '../testing.js'
+
+/** Room for five clips, two of them taken by the door. */
+async function start(t) {
+  const server = await startTestServer(t, { retentionBytes: 550_000 })
+  const owner = await server.user()
+  const [door, street] = [
+    await server.camera(owner),
+    await server.camera(owner)
+  ]
+  let startedAt = Date.now() - 3_600_000
+  async function add(camera, ids) {
+    for (const id of ids)
+      await addEvent(camera, {
+        id,
+        clip: Buffer.alloc(100_000),
+        startedAt: startedAt++
+      })
+  }
+  await add(door, ['d1', 'd2'])
+  const listed = async () => (await owner.ok.get('/events')).map(({ id }) => id)
+  return { server, door, street, add, listed }
+}
+
+test('over the size limit, the camera that holds the most loses its oldest', async (t) => {
+  const { street, add, listed } = await start(t)
+  await add(street, ['s1', 's2', 's3', 's4', 's5', 's6'])
+  await until(async () => (await listed()).length <= 5)
+  assert.deepEqual(await listed(), ['s6', 's5', 's4', 'd2', 'd1'])
+})
+
+test('clips that wait to be purged cost no other event its place', async (t) => {
+  const { server, door, street, add, listed } = await start(t)
+  await server.services.db
+    .deleteFrom('cameras')
+    .where('id', '=', door.id)
+    .execute()
+  await add(street, ['s1', 's2', 's3', 's4', 's5'])
+  await server.services.storage.tidy()
+  assert.deepEqual(await listed(), ['s5', 's4', 's3', 's2', 's1'])
+})
