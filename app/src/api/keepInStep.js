@@ -7,13 +7,13 @@ import { socketClosed, socketOpened } from 'src/store/connection'
 import { KEPT_LISTS } from 'src/store/persistence'
 import { selectToken } from 'src/store/session'
 
-export const POLL_MS = 5000
+const POLL_MS = 5000
 
 const paceFor = (appState) =>
   Platform.OS !== 'web' && appState === 'background' ? 'idle' : 'quick'
 
 /** Keeps one session's data fresh: by socket, and by polling while that is down. */
-export function keepInStep({ dispatch, getState }) {
+export function keepInStep({ dispatch, getState }, pollMs = POLL_MS) {
   const socket = openSocket(
     selectOrigin(getState()),
     selectToken(getState()),
@@ -31,7 +31,7 @@ export function keepInStep({ dispatch, getState }) {
     // socket.io stops retrying once the server itself has refused or closed it.
     if (!socket.active) socket.connect()
   }
-  const timer = setInterval(poll, POLL_MS)
+  const timer = setInterval(poll, pollMs)
   const appState = AppState.addEventListener('change', (state) => {
     changePace(paceFor(state))
     // Picture URLs expire while the app is away.

@@ -1,6 +1,7 @@
 import { Camera, NearbyCamera, Pairing, PairingStatus } from 'protocol'
 import { z } from 'zod'
 import { api } from 'src/api/api'
+import { deviceTimeZone } from 'src/dates'
 
 export const pairingsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -29,7 +30,7 @@ export const pairingsApi = api.injectEndpoints({
         data: {
           serial,
           token,
-          timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone
+          timeZone: deviceTimeZone()
         }
       }),
       responseSchema: Camera,

@@ -21,7 +21,7 @@ const reducer = combineSlices(
   verification
 )
 
-export function createStore({ pushChannel } = {}) {
+export function createStore({ pushChannel, pollMs } = {}) {
   const store = configureStore({
     reducer,
     // Animation frames, the default, stop in the background, where alerts still run.
@@ -33,7 +33,7 @@ export function createStore({ pushChannel } = {}) {
       )
   })
   const channel = pushChannel ?? createSocketChannel(store)
-  whileSignedIn(store, keepInStep)
+  whileSignedIn(store, () => keepInStep(store, pollMs))
   whileSignedIn(store, () => showAlerts(store, channel))
   whileSignedIn(store, reportCrashes)
   persist(store)
