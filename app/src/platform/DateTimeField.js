@@ -1,10 +1,12 @@
-import { Text } from '@gluestack-ui/themed'
+import { Box, Text } from '@gluestack-ui/themed'
 import DateTimePicker, {
   DateTimePickerAndroid
 } from '@react-native-community/datetimepicker'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { fieldBox, FieldFrame } from 'src/components/Input'
-import Touchable from 'src/components/Touchable'
+import { Button, Dialog, FieldFrame, Touchable } from 'src/components'
+import { fieldBox } from 'src/components/Input'
 import {
   clockOf,
   dayOf,
@@ -13,12 +15,40 @@ import {
   fromClock,
   startOfDay
 } from 'src/dates'
-import { showError } from 'src/toasts'
 import { useColors, useScheme } from 'src/theme'
+import { showError } from 'src/toasts'
 
 const MODES = {
   date: { toDate: startOfDay, toValue: dayOf, format: formatDay },
   time: { toDate: fromClock, toValue: clockOf, format: formatClock }
+}
+
+// iOS's compact picker opens a popover, which cannot rise above one of our dialogs or sheets.
+function IosDialog({ title, picker, onChoose, onClose }) {
+  const { t } = useTranslation()
+  const [date, setDate] = useState(picker.value)
+
+  function done() {
+    onClose()
+    onChoose(date)
+  }
+
+  return (
+    <Dialog open padded={false} title={title} onClose={onClose}>
+      <DateTimePicker
+        {...picker}
+        value={date}
+        onValueChange={(_event, chosen) => setDate(chosen)}
+        display={picker.mode === 'date' ? 'inline' : 'spinner'}
+        themeVariant={useScheme()}
+        testID="system-picker"
+        style={{ alignSelf: 'center' }}
+      />
+      <Box p="$4">
+        <Button label={t('common.done')} onPress={done} />
+      </Box>
+    </Dialog>
+  )
 }
 
 /** `value` is `YYYY-MM-DD` in `date` mode and `HH:mm` in `time` mode. `max` is the last day. */
@@ -31,37 +61,39 @@ export default function DateTimeField({
   onChange
 }) {
   const colors = useColors()
-  const scheme = useScheme()
+  const [choosing, setChoosing] = useState(false)
   const { toDate, toValue, format } = MODES[mode]
-  const picker = {
-    mode,
-    value: toDate(value),
-    maximumDate: max && toDate(max),
-    onValueChange: (event, date) => onChange(toValue(date))
+  const picker = { mode, value: toDate(value), maximumDate: max && toDate(max) }
+  const choose = (date) => onChange(toValue(date))
+
+  function open() {
+    if (Platform.OS === 'ios') return setChoosing(true)
+    DateTimePickerAndroid.open({
+      ...picker,
+      onValueChange: (_event, date) => choose(date),
+      onError: showError
+    })
   }
+
   return (
     <FieldFrame label={label} hideLabel={hideLabel}>
-      {Platform.OS === 'ios' ? (
-        <DateTimePicker
-          {...picker}
-          display="compact"
-          themeVariant={scheme}
-          accessibilityLabel={label}
-          style={{ alignSelf: 'flex-start' }}
+      <Touchable
+        aria-label={`${label}: ${format(value)}`}
+        onPress={open}
+        style={[
+          fieldBox,
+          { borderColor: colors.inputBorder, paddingHorizontal: 12 }
+        ]}
+      >
+        <Text color="$heading">{format(value)}</Text>
+      </Touchable>
+      {choosing && (
+        <IosDialog
+          title={label}
+          picker={picker}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
         />
-      ) : (
-        <Touchable
-          aria-label={`${label}: ${format(value)}`}
-          onPress={() =>
-            DateTimePickerAndroid.open({ ...picker, onError: showError })
-          }
-          style={[
-            fieldBox,
-            { borderColor: colors.inputBorder, paddingHorizontal: 12 }
-          ]}
-        >
-          <Text color="$heading">{format(value)}</Text>
-        </Touchable>
       )}
     </FieldFrame>
   )

@@ -1,16 +1,24 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import DateTimeField from 'src/platform/DateTimeField'
+import { press } from 'src/testing/actions'
 import { renderScreen } from 'src/testing/render'
 
-/** The props that the system's picker gets: shown in place on iOS, a dialog on Android. */
+/** The props that the system's picker gets, and a way to `choose` in it. */
 async function openPicker(props) {
   await renderScreen(<DateTimeField label="When" {...props} />)
-  const field = screen.getByLabelText(/^When/)
-  if (Platform.OS === 'ios') return field.props
-  fireEvent.press(field)
-  return DateTimePickerAndroid.open.mock.lastCall[0]
+  await press(/^When/)
+  const ios = Platform.OS === 'ios'
+  const picker = ios
+    ? screen.getByTestId('system-picker').props
+    : DateTimePickerAndroid.open.mock.lastCall[0]
+  async function choose(date) {
+    await act(async () => picker.onValueChange({}, date))
+    if (ios) await press('Done')
+    expect(screen.queryByTestId('system-picker')).toBeNull()
+  }
+  return { ...picker, choose }
 }
 
 test("a day goes to the picker and back in the phone's own time zone", async () => {
@@ -26,7 +34,7 @@ test("a day goes to the picker and back in the phone's own time zone", async () 
     value: new Date(2026, 10, 1),
     maximumDate: new Date(2026, 10, 5)
   })
-  picker.onValueChange({}, new Date(2026, 9, 3, 23, 59))
+  await picker.choose(new Date(2026, 9, 3, 23, 59))
   expect(onChange).toHaveBeenCalledWith('2026-10-03')
 })
 
@@ -39,6 +47,22 @@ test('a time goes to the picker and back as HH:mm', async () => {
     picker.value.getMinutes()
   ]).toEqual(['time', 2, 30])
   expect(picker.maximumDate).toBeUndefined()
-  picker.onValueChange({}, new Date(2001, 0, 10, 6, 5))
+  await picker.choose(new Date(2001, 0, 10, 6, 5))
   expect(onChange).toHaveBeenCalledWith('06:05')
 })
+
+if (Platform.OS === 'ios')
+  test.each([
+    ['date', '2026-11-01', 'inline'],
+    ['time', '02:30', 'spinner']
+  ])(
+    'the %s picker needs no popover, and closing it changes nothing',
+    async (mode, value, display) => {
+      const onChange = jest.fn()
+      const picker = await openPicker({ mode, value, onChange })
+      expect(picker.display).toBe(display)
+      await act(async () => picker.onValueChange({}, new Date(2026, 9, 3, 6)))
+      await press('Close')
+      expect(onChange).not.toHaveBeenCalled()
+    }
+  )

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js'
 import { BLUETOOTH, SMALLEST_PIECE } from 'protocol'
-import { BleErrorCode, BleManager } from 'react-native-ble-plx'
+import { BleErrorCode, BleManager, ScanMode } from 'react-native-ble-plx'
 
 const WANTED_MTU = 185
 const ATT_HEADER = 3
@@ -35,7 +35,8 @@ export function scanForCameras({ onCamera, onProblem }) {
     manager()
       .startDeviceScan(
         [BLUETOOTH.service],
-        { allowDuplicates: true },
+        // By default, iOS reports a camera once, and Android listens a tenth of the time.
+        { allowDuplicates: true, scanMode: ScanMode.LowLatency },
         (error, device) =>
           error
             ? fail(error)
@@ -60,7 +61,11 @@ export const chooseCamera = null
 /** Resolves to `{pieceSize, write(bytes), read(), close()}`. */
 export async function connectToCamera({ id }) {
   const ble = manager()
-  const close = () => ble.cancelDeviceConnection(id)
+  const close = () =>
+    ble.cancelDeviceConnection(id).catch((error) => {
+      // A link that the camera has dropped is closed too, and this must not hide why.
+      if (error.errorCode !== BleErrorCode.DeviceNotConnected) throw error
+    })
   await ble.connectToDevice(id, { requestMTU: WANTED_MTU, timeout: CONNECT_MS })
   // iOS agrees on the packet size by itself, so it is known only after discovery.
   const { mtu } = await ble

@@ -1,7 +1,10 @@
 import { fork } from 'node:child_process'
 import { waitFor } from '@testing-library/react-native'
-import { NativeModules } from 'react-native'
+import { BLUETOOTH } from 'protocol'
+import { DeviceEventEmitter, NativeModules } from 'react-native'
+import { BleErrorCode, ScanMode } from 'react-native-ble-plx'
 import { sendByBluetooth } from 'src/components/AddCamera/sendByBluetooth'
+import { connectToCamera, scanForCameras } from 'src/platform/bluetooth'
 import { startRadio } from '../../../camera/bluetooth/testing/controller.cjs'
 
 const { BlePlx } = NativeModules
@@ -64,3 +67,56 @@ test.each([
     expect(BlePlx.cancelDeviceConnection).toHaveBeenCalledWith('a')
   }
 )
+
+/** An error as the native module words it. */
+const bleError = (errorCode) => JSON.stringify({ errorCode })
+
+test('a scan is for cameras only, follows the radio, and ends when it is told to', async () => {
+  const [onCamera, onProblem] = [jest.fn(), jest.fn()]
+  const stop = scanForCameras({ onCamera, onProblem })
+  await new Promise((resolve) => onProblem.mockImplementationOnce(resolve))
+  expect(BlePlx.startDeviceScan.mock.calls).toEqual([
+    [
+      [BLUETOOTH.service],
+      { allowDuplicates: true, scanMode: ScanMode.LowLatency }
+    ]
+  ])
+
+  const advertise = () =>
+    DeviceEventEmitter.emit('ScanEvent', [
+      null,
+      { id: 'a', name: 'old', localName: 'SC-NEW1', rssi: -50 }
+    ])
+  advertise()
+  DeviceEventEmitter.emit('ScanEvent', [
+    bleError(BleErrorCode.LocationServicesDisabled)
+  ])
+  for (const state of ['PoweredOff', 'Unauthorized', 'PoweredOn'])
+    DeviceEventEmitter.emit('StateChangeEvent', state)
+  expect(onProblem.mock.calls.flat()).toEqual([
+    null,
+    'location',
+    'off',
+    'blocked',
+    null
+  ])
+  expect(BlePlx.startDeviceScan).toHaveBeenCalledTimes(2)
+
+  stop()
+  advertise()
+  expect(onCamera.mock.calls).toEqual([
+    [{ id: 'a', name: 'SC-NEW1', rssi: -50 }]
+  ])
+})
+
+test('a link that drops is reported as that, not as a failure to close it', async () => {
+  BlePlx.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValueOnce(
+    new Error(bleError(BleErrorCode.DeviceDisconnected))
+  )
+  BlePlx.cancelDeviceConnection.mockRejectedValueOnce(
+    new Error(bleError(BleErrorCode.DeviceNotConnected))
+  )
+  await expect(connectToCamera({ id: 'a' })).rejects.toMatchObject({
+    errorCode: BleErrorCode.DeviceDisconnected
+  })
+})

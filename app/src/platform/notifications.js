@@ -6,10 +6,12 @@ import notifee, {
 } from '@notifee/react-native'
 import { Platform } from 'react-native'
 import i18n from 'src/i18n'
+import { withDownload } from 'src/platform/download'
 import { checkPermission } from 'src/platform/permissions'
 
 const ANDROID = Platform.OS === 'android'
 const SERVICE_ID = 'watching'
+const PICTURE_PATIENCE_MS = 3000
 const CHANNELS = {
   alerts: { importance: AndroidImportance.HIGH, sound: 'default' },
   updates: { importance: AndroidImportance.LOW },
@@ -19,6 +21,9 @@ const CHANNELS = {
 /** Which limit applies to alerts while the app is not on screen. */
 export const backgroundKind = Platform.OS
 export const askingNeedsTap = false
+
+const allowed = async () =>
+  (await checkPermission('notifications')) === 'granted'
 
 const androidBasics = async (channel) => ({
   channelId: await notifee.createChannel({
@@ -49,8 +54,8 @@ async function forAndroid({ id, title, body, picture, silent }) {
       onlyAlertOnce: Boolean(silent),
       showTimestamp: true,
       ...(picture && {
-        largeIcon: picture,
-        style: { type: AndroidStyle.BIGPICTURE, picture }
+        largeIcon: `file://${picture}`,
+        style: { type: AndroidStyle.BIGPICTURE, picture: `file://${picture}` }
       })
     }
   }
@@ -65,14 +70,27 @@ const forIos = ({ title, body, picture, silent }) => ({
   }
 })
 
-/** Resolves to whether the system shows it over the open app too. */
-export async function showNotification(content) {
-  if ((await checkPermission('notifications')) !== 'granted') return false
-  await notifee.displayNotification({
+/** `content.picture` is a file's path here. */
+async function display(content, signal) {
+  const notification = {
     id: content.id,
     data: { screen: JSON.stringify(content.screen) },
     ...(ANDROID ? await forAndroid(content) : forIos(content))
-  })
+  }
+  if (!signal?.aborted) await notifee.displayNotification(notification)
+}
+
+/** Resolves to whether the system shows it over the open app too. `signal` calls it off. */
+export async function showNotification({ picture: url, ...content }, signal) {
+  if (!(await allowed())) return false
+  const plainly = () => display(content, signal)
+  // Given a URL, notifee holds the alert back for up to a minute, and Android keeps the picture on disk.
+  await (url
+    ? withDownload(
+        { url, name: 'picture.jpg', patienceMs: PICTURE_PATIENCE_MS },
+        (picture) => display({ ...content, picture }, signal)
+      ).catch(plainly)
+    : plainly())
   return true
 }
 
@@ -92,23 +110,30 @@ export function onNotificationTap(open) {
       .then((initial) => tapped(initial?.notification))
 }
 
+let serviceWanted = false
 let endService
 
 // While this task is pending, React Native keeps timers and sockets running.
+// notifee starts it up to half a second late, when the service may have been stopped.
 if (ANDROID)
-  notifee.registerForegroundService(
-    () => new Promise((resolve) => (endService = resolve))
-  )
+  notifee.registerForegroundService(async () => {
+    if (serviceWanted) await new Promise((resolve) => (endService = resolve))
+  })
 
 /** Keeps the socket open in the background, where the system allows that: on Android. */
 export async function keepAlive({ title, body }) {
   if (!ANDROID) return
+  serviceWanted = true
+  // With notifications refused, it would use the battery for alerts that nobody sees.
+  if (!(await allowed())) return
+  const basics = await androidBasics('watching')
+  if (!serviceWanted) return
   await notifee.displayNotification({
     id: SERVICE_ID,
     title,
     body,
     android: {
-      ...(await androidBasics('watching')),
+      ...basics,
       asForegroundService: true,
       // Unlike dataSync, this type has no daily time limit.
       foregroundServiceTypes: [
@@ -122,8 +147,9 @@ export async function keepAlive({ title, body }) {
 
 export async function stopKeepingAlive() {
   if (!ANDROID) return
-  await notifee.stopForegroundService()
+  serviceWanted = false
   endService?.()
+  await notifee.stopForegroundService()
 }
 
 export async function clearNotifications() {

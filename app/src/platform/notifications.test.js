@@ -2,11 +2,14 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native'
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification'
 import { readFileSync } from 'node:fs'
 import { Platform } from 'react-native'
+import BlobUtil from 'react-native-blob-util'
+import { checkNotifications } from 'react-native-permissions'
 import {
   keepAlive,
   showNotification,
   stopKeepingAlive
 } from 'src/platform/notifications'
+import { onRequest } from 'src/testing/fakeBlobUtil'
 
 const CONTENT = {
   id: 'walk',
@@ -22,6 +25,10 @@ const readAndroid = (path) =>
 const lastDisplayed = () =>
   validateNotification(notifee.displayNotification.mock.lastCall[0])
 
+const downloaded = () => onRequest.mock.lastCall[0].path
+
+beforeEach(() => notifee.displayNotification.mockClear())
+
 async function shown(changes) {
   expect(await showNotification({ ...CONTENT, ...changes })).toBe(true)
   return lastDisplayed()
@@ -34,7 +41,7 @@ if (Platform.OS === 'android') {
     expect(android).toMatchObject({
       channelId: 'alerts',
       onlyAlertOnce: false,
-      style: { picture: CONTENT.picture },
+      style: { picture: `file://${downloaded()}` },
       pressAction: { launchActivity: 'default' }
     })
     expect(readAndroid(`res/drawable/${android.smallIcon}.xml`)).toContain(
@@ -69,11 +76,28 @@ if (Platform.OS === 'android') {
     await task
     expect(notifee.stopForegroundService).toHaveBeenCalled()
   })
+
+  test('a service that is stopped while it starts leaves nothing running', async () => {
+    await Promise.all([keepAlive(CONTENT), stopKeepingAlive()])
+    await notifee.registerForegroundService.mock.lastCall[0]()
+    expect(notifee.displayNotification).not.toHaveBeenCalled()
+  })
+
+  test('there is no service while notifications are refused', async () => {
+    checkNotifications.mockResolvedValueOnce({ status: 'denied' })
+    await keepAlive(CONTENT)
+    expect(notifee.displayNotification).not.toHaveBeenCalled()
+  })
 } else {
+  test('there is no service', async () => {
+    await keepAlive(CONTENT)
+    expect(notifee.displayNotification).not.toHaveBeenCalled()
+  })
+
   test('an alert sounds and shows its picture; an update is silent', async () => {
     expect(await shown()).toMatchObject({
       title: CONTENT.title,
-      ios: { sound: 'default', attachments: [{ url: CONTENT.picture }] }
+      ios: { sound: 'default', attachments: [{ url: downloaded() }] }
     })
     const { ios } = await shown({ silent: true })
     expect(ios.sound).toBeUndefined()
@@ -81,8 +105,24 @@ if (Platform.OS === 'android') {
   })
 }
 
-test('a notice needs no picture', async () => {
-  expect(JSON.stringify(await shown({ picture: null }))).not.toContain(
-    'walk.jpg'
+test('the picture does not stay on the phone', async () => {
+  await shown()
+  expect(onRequest.mock.lastCall[0].url).toBe(CONTENT.picture)
+  expect(downloaded()).toBe(
+    `${BlobUtil.fs.unlink.mock.lastCall[0]}/picture.jpg`
   )
+})
+
+test('a notice needs no picture', async () => {
+  expect(JSON.stringify(await shown({ picture: null }))).not.toContain('.jpg')
+})
+
+test('an alert whose picture does not come is shown without it, after three seconds', async () => {
+  jest.useFakeTimers()
+  onRequest.mockImplementationOnce(() => null)
+  const showing = shown()
+  await jest.advanceTimersByTimeAsync(3000)
+  jest.useRealTimers()
+  expect(JSON.stringify(await showing)).not.toContain('.jpg')
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(1)
 })

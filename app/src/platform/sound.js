@@ -9,6 +9,11 @@ export const playsWhileListening = Platform.OS !== 'ios'
 // A phone's output needs no warming.
 export const openOutput = null
 
+let loaded = 0
+
+/** While this is true, the audio session is the player's. */
+export const hasSound = () => loaded > 0
+
 const openPlayer = (path) =>
   new Promise((resolve, reject) => {
     const player = new Sound(path, '', (error) =>
@@ -26,6 +31,7 @@ const openPlayer = (path) =>
 export async function loadSound(base64) {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${uuid.v4()}.wav`
   await BlobUtil.fs.writeFile(path, base64, 'base64')
+  loaded++
   return {
     async play(fromMs = 0) {
       // Plays through the loudspeaker despite the silent switch, and quiets other apps.
@@ -35,6 +41,9 @@ export async function loadSound(base64) {
       player.setCurrentTime(fromMs / 1000).play()
       return () => player.stop().release()
     },
-    unload: () => BlobUtil.fs.unlink(path)
+    unload() {
+      loaded--
+      return BlobUtil.fs.unlink(path)
+    }
   }
 }

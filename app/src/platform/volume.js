@@ -1,5 +1,6 @@
 import { Platform } from 'react-native'
 import Sound from 'react-native-sound'
+import { hasSound } from 'src/platform/sound'
 
 // The library puts the phone's volume on its sounds, though it uses nothing of theirs.
 const system = Sound.prototype
@@ -13,7 +14,8 @@ export const readVolume =
     ? () => {
         // An inactive audio session reports a stale volume. Ambient leaves other apps playing;
         // the library's own way to mix adds a Bluetooth option that is for recording only.
-        Sound.setCategory('Ambient', false)
+        // But Ambient obeys the silent switch, which would mute a sound of ours.
+        if (!hasSound()) Sound.setCategory('Ambient', false)
         Sound.setActive(true)
         return systemVolume()
       }

@@ -7,21 +7,22 @@ import {
 } from 'src/platform/notifications'
 import { describeMessage } from 'src/push/describe'
 import { selectToken } from 'src/store/session'
-import { clearToasts, showToast } from 'src/toasts'
+import { clearToasts, showError, showToast } from 'src/toasts'
 
 /** Shows what a PushChannel delivers during one session. */
 export function showAlerts({ getState }, channel) {
-  async function show(message) {
-    const { screen, ...content } = describeMessage(message)
+  const session = new AbortController()
+  const underWay = new Map()
+
+  async function show({ screen, ...content }) {
     const picture =
       content.thumbnailUrl &&
       resolveUrl(content.thumbnailUrl, selectOrigin(getState()))
-    const seenOverApp = await showNotification({
-      ...content,
-      picture,
-      screen
-    }).catch(() => false)
-    if (seenOverApp) return
+    const seenOverApp = await showNotification(
+      { ...content, picture, screen },
+      session.signal
+    ).catch(() => false)
+    if (seenOverApp || session.signal.aborted) return
     showToast({
       ...content,
       action: {
@@ -31,14 +32,26 @@ export function showAlerts({ getState }, channel) {
     })
   }
 
+  // An alert may wait for its picture, and must not then replace its own update.
+  async function showInTurn(message) {
+    const content = describeMessage(message)
+    const turn = Promise.resolve(underWay.get(content.id)).then(() =>
+      show(content)
+    )
+    underWay.set(content.id, turn)
+    await turn
+    if (underWay.get(content.id) === turn) underWay.delete(content.id)
+  }
+
   const stops = [
-    channel.onMessage(show),
+    channel.onMessage(showInTurn),
     channel.register(selectToken(getState()))
   ]
   return () => {
     stops.forEach((stop) => stop())
     // They hold names and pictures from the home of the one who signed out.
+    session.abort()
     clearToasts()
-    clearNotifications()
+    clearNotifications().catch(showError)
   }
 }

@@ -13,8 +13,9 @@ import { checkPermission, requestPermission } from 'src/platform/permissions'
 import { usePref } from 'src/store/prefs'
 import { showError, showToast } from 'src/toasts'
 
+// Undefined until the list is known.
 const anyCamera = {
-  selectFromResult: ({ data }) => ({ hasCamera: data?.length > 0 })
+  selectFromResult: ({ data }) => ({ hasCamera: data && data.length > 0 })
 }
 
 const ask = () => requestPermission('notifications').catch(showError)
@@ -55,10 +56,10 @@ function useIntroduction(hasCamera) {
 function useKeepAlive(hasCamera) {
   const { t } = useTranslation()
   const [wanted] = usePref('backgroundAlerts')
-  const needed = hasCamera && wanted
+  const needed = wanted && hasCamera
 
   useEffect(() => {
-    if (!wanted) stopKeepingAlive()
+    if (needed === false) stopKeepingAlive().catch(showError)
     if (!needed) return
     // Android lets only a visible app start the service. It is not stopped on
     // unmount: outliving the screen is what it is for.
@@ -71,7 +72,7 @@ function useKeepAlive(hasCamera) {
     start(AppState.currentState)
     const subscription = AppState.addEventListener('change', start)
     return () => subscription.remove()
-  }, [needed, wanted, t])
+  }, [needed, t])
 }
 
 /** Once there is a camera that could raise an alert, gets what the system needs to deliver it. */
