@@ -1,7 +1,6 @@
 import { X509Certificate, createPublicKey } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
-import { Identity, UserError } from '#protocol'
-import { isLoopback } from './link/addresses.js'
+import { Identity, UserError, isInTheClear } from '#protocol'
 
 const REMEDY =
   'Copy it from the server again, or write a new one with "smartcam enroll".'
@@ -44,10 +43,7 @@ export async function readIdentity(path) {
       '"authority" is not a certificate',
       () => new X509Certificate(identity.authority)
     )
-  if (
-    new URL(identity.server).protocol === 'http:' &&
-    !isLoopback(identity.server)
-  )
+  if (isInTheClear(identity.server))
     throw refusal(
       'names a plain http:// server on another machine. Enrol again with its https:// address.'
     )

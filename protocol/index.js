@@ -1,4 +1,5 @@
 export * from './accounts.js'
+export * from './addresses.js'
 export * from './agent.js'
 export * from './arrangement.js'
 export * from './bluetooth.js'

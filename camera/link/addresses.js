@@ -4,9 +4,6 @@ import { isLocalName, resolveLocalNames } from './localNames.js'
 const HEAD_START_MS = 250
 const PROBE_MS = 3000
 
-export const isLoopback = (url) =>
-  /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname)
-
 /**
  * Where the server may be, the enrolled address first. The device secret
  * travels in plain HTTP only to the loopback address that was enrolled.

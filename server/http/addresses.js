@@ -1,16 +1,5 @@
-import { BlockList, isIPv6 } from 'node:net'
-
-const loopback = new BlockList()
-loopback.addSubnet('127.0.0.0', 8)
-loopback.addAddress('::1', 'ipv6')
-
-export function isLoopback(host = '') {
-  const address = host.replace(/^\[|\]$/g, '')
-  return (
-    address === 'localhost' ||
-    loopback.check(address, isIPv6(address) ? 'ipv6' : 'ipv4')
-  )
-}
+import { isIPv6 } from 'node:net'
+import { isLoopback } from '#protocol'
 
 const PROXY_HEADER = /^(forwarded|via|x-real-ip|x-forwarded-.*)$/
 

@@ -1,7 +1,7 @@
-import { UserError } from '#protocol'
+import { UserError, isLoopback } from '#protocol'
 import { answerToLocalName } from '../tls/discovery.js'
 import { isEveryAddress, localName, reachableAddresses } from '../tls/names.js'
-import { isLoopback, urlFor } from './addresses.js'
+import { urlFor } from './addresses.js'
 
 // When a crowd of cameras calls at once, a long queue makes each give up before its turn,
 // and a slow server does nothing but handshakes with callers who have left. Beyond this

@@ -1,6 +1,5 @@
 import { createSecureContext } from 'node:tls'
-import { SERVER_NAME, UserError } from '#protocol'
-import { isLoopback } from '../http/addresses.js'
+import { SERVER_NAME, UserError, isLoopback } from '#protocol'
 import { openAuthority } from './authority.js'
 import { currentNames, hostOf, isWithin } from './names.js'
 import { readOperatorPair } from './operator.js'
