@@ -1,10 +1,14 @@
 import { fork } from 'node:child_process'
 import { EventEmitter, once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { UserError } from '#protocol'
+import { readIdentity } from '../camera/identity.js'
 import { enroll, serverDetails } from '../server/devices/enrolment.js'
+import { writeWhole } from '../server/files.js'
+import { isOurs, variableFor } from './variables.js'
 
 const SMARTCAM = fileURLToPath(new URL('smartcam.js', import.meta.url))
 const RESTART_MS = 3000
@@ -13,22 +17,32 @@ export const agentsFolder = ({ config }) => join(config.data, 'cameras')
 export const identityPath = (services, name) =>
   join(agentsFolder(services), `${name}.json`)
 
+async function savedIdentity({ db }, path) {
+  if (!existsSync(path)) return null
+  const identity = await readIdentity(path)
+  const known = await db
+    .selectFrom('devices')
+    .select('serial')
+    .where('serial', '=', identity.serial)
+    .executeTakeFirst()
+  // It is not replaced: its camera and events may be in a database that was left out by mistake.
+  if (!known)
+    throw new UserError(
+      `This database does not know the camera in ${path}. Give the server's own --database, or remove that file to start the camera anew.`
+    )
+  return identity
+}
+
 /** The identity of a camera that runs beside the server: enrolled once, and pointed at today's port. */
 export async function localIdentity(services, name) {
   const path = identityPath(services, name)
   const server = services.localUrl
-  const identity = existsSync(path)
-    ? {
-        ...JSON.parse(await readFile(path, 'utf8')),
-        ...(await serverDetails(services, server))
-      }
+  const saved = await savedIdentity(services, path)
+  const identity = saved
+    ? { ...saved, ...(await serverDetails(services, server)) }
     : await enroll(services, { server })
   await mkdir(agentsFolder(services), { recursive: true, mode: 0o700 })
-  await writeFile(`${path}.new`, JSON.stringify(identity, null, 2), {
-    mode: 0o600,
-    flush: true
-  })
-  await rename(`${path}.new`, path)
+  await writeWhole(path, JSON.stringify(identity, null, 2), { mode: 0o600 })
   return { ...identity, path }
 }
 
@@ -40,7 +54,7 @@ export async function localIdentity(services, name) {
 export function runAgent(services, identity, settings) {
   const agent = new EventEmitter()
   const inherited = Object.entries(process.env).filter(
-    ([name]) => !name.startsWith('SMARTCAM_')
+    ([name]) => !isOurs(name.toUpperCase())
   )
   const own = {
     IDENTITY: identity.path,
@@ -51,7 +65,7 @@ export function runAgent(services, identity, settings) {
   }
   const env = Object.fromEntries([
     ...inherited,
-    ...Object.entries(own).map(([name, value]) => [`SMARTCAM_${name}`, value])
+    ...Object.entries(own).map(([name, value]) => [variableFor(name), value])
   ])
   let child, timer
   let stopped = false

@@ -1,4 +1,4 @@
-import { isLoopback } from '../server/http/addresses.js'
+import { isLoopback } from '#protocol'
 import { fingerprintOf } from '../server/tls/welcome.js'
 
 /** What the operator needs once the server is up: its address and, for phones, a QR code. */

@@ -5,6 +5,8 @@ import { boundCamera } from '../server/devices/queries.js'
 import { identityPath, localIdentity, runAgent } from './agents.js'
 
 const ANSWER_MS = 30_000
+const SILENT = { error: 'The practice camera did not answer. Try again.' }
+
 export const nameOf = (scene) => `practice-${scene + 1}`
 
 /** Asks an agent through its message channel; `cli/commands/camera.js` answers. */
@@ -14,15 +16,14 @@ function createAsker() {
     new Promise((resolve) => {
       const id = ++asked
       const onMessage = (answer) => answer.id === id && finish(answer)
-      const timer = setTimeout(finish, ANSWER_MS, {
-        error: 'The practice camera did not answer. Try again.'
-      }).unref()
+      const timer = setTimeout(finish, ANSWER_MS, SILENT).unref()
       function finish(answer) {
         clearTimeout(timer)
         agent.off('message', onMessage)
         resolve(answer)
       }
-      agent.on('message', onMessage).send({ id, ...question })
+      agent.on('message', onMessage)
+      if (!agent.send({ id, ...question })) finish(SILENT)
     })
 }
 

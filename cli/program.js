@@ -11,7 +11,7 @@ import publish from './commands/publish.js'
 import restore from './commands/restore.js'
 import revoke from './commands/revoke.js'
 import serve from './commands/serve.js'
-import { readSwitches } from './options.js'
+import { readSwitches, tidyVariables, unknownVariables } from './variables.js'
 
 // Each command imports its part only when it runs, so the agent never loads the server.
 const COMMANDS = [
@@ -32,19 +32,20 @@ export function createProgram() {
   const program = new Command('smartcam')
     .description('A home security camera system that you run yourself.')
     .version(VERSION)
-    .hook('preAction', (_program, command) => readSwitches(command))
+    .hook('preAction', (_program, command) =>
+      readSwitches(command, process.env)
+    )
   for (const add of COMMANDS) add(program)
   return program
 }
 
 export async function run(args, { newcomer = false } = {}) {
-  // Service files often leave a variable empty to mean "not set".
-  for (const [name, value] of Object.entries(process.env))
-    if (name.startsWith('SMARTCAM_') && !value) delete process.env[name]
+  const program = createProgram().setOptionValue('newcomer', newcomer)
+  tidyVariables(process.env)
+  for (const name of unknownVariables(program, process.env))
+    console.error(`${name} is not an option's variable, so it has no effect.`)
   try {
-    await createProgram()
-      .setOptionValue('newcomer', newcomer)
-      .parseAsync(args, { from: 'user' })
+    await program.parseAsync(args, { from: 'user' })
   } catch (error) {
     console.error(error.name === 'UserError' ? error.message : error)
     process.exit(1)

@@ -26,14 +26,20 @@ export async function startSources(services, sources) {
 
   const agents = []
   const lines = []
+  let waiting = false
   for (const [name, source] of named) {
     const identity = await localIdentity(services, name)
     const about = `Camera ${identity.serial} (${describeSource(source).label})`
     const added = await boundCamera(services.db, identity.serial)
+    waiting ||= !added
     lines.push(
       `${about}${added ? ', already added,' : ''} has the setup code ${identity.setupCode}`
     )
     agents.push(runAgent(services, identity, { SOURCE: source }))
   }
+  if (waiting)
+    lines.push(
+      'To add it, choose Add in the app, then the cameras on this network.'
+    )
   return { agents, lines }
 }

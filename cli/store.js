@@ -1,25 +1,29 @@
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
+import { UserError } from '#protocol'
 
 /** Runs `work` on a server's data. Unless `create` is set, the data must be there already. */
 export async function withStore(options, work, { create = false } = {}) {
-  const [{ UserError }, { sqlitePath }, { openStore }, { createLog }] =
+  const [{ sqlitePath }, { keyPath }, { openStore }, { createLog }] =
     await Promise.all([
-      import('#protocol'),
       import('../server/database/index.js'),
+      import('../server/keys/index.js'),
       import('../server/store.js'),
       import('./log.js')
     ])
-  if (!options.database && !existsSync(sqlitePath(options.data))) {
-    if (!create)
+  const { data, database } = options
+  if (!database && !existsSync(sqlitePath(data))) {
+    // A key without its database belongs to a server that runs on PostgreSQL.
+    if (!create || existsSync(keyPath({ data })))
       throw new UserError(
-        `There is no server data in ${resolve(options.data)}. Name the server's folder with --data.`
+        `There is no server data in ${resolve(data)}. Give the server's own --data, and its --database if it has one.`
       )
     console.error(
-      `Starting a new home in ${resolve(options.data)}. Run the server with the same --data.`
+      `Starting a new home in ${resolve(data)}. Run the server with the same --data.`
     )
   }
-  const store = await openStore({ ...options, log: createLog('warn') })
+  const log = createLog('warn')
+  const store = await openStore({ ...options, mustExist: !create, log })
   try {
     return await work(store)
   } finally {

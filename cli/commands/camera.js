@@ -1,6 +1,7 @@
 import { DEFAULTS } from '../../server/config.js'
 import { stopOnExit } from '../lifetime.js'
 import { logLevel, option } from '../options.js'
+import { path } from '../values.js'
 
 async function runCamera({ logLevel, ...options }) {
   const [{ launchCamera }, { createLog }] = await Promise.all([
@@ -63,6 +64,7 @@ export default (program) =>
     )
     .addOption(
       option('--data <dir>', "the camera's own folder", {
+        parse: path,
         fallback: DEFAULTS.data
       })
     )

@@ -1,6 +1,5 @@
 import { option } from '../options.js'
-
-const lowerCase = (text) => text.trim().toLowerCase()
+import { lowerCase } from '../values.js'
 
 export default (program) =>
   program

@@ -1,35 +1,25 @@
-import { X509Certificate } from 'node:crypto'
-import { open, readFile, rm } from 'node:fs/promises'
-import { isLoopback } from '../../server/http/addresses.js'
-import { addStoreOptions, option, origin } from '../options.js'
+import { open, rm } from 'node:fs/promises'
+import { UserError } from '#protocol'
+import { readAuthority } from '../authority.js'
+import { addStoreOptions, option } from '../options.js'
 import { withStore } from '../store.js'
+import { origin } from '../values.js'
 
-async function enrollCamera({ server, out, authority, ...options }, command) {
-  if (server.startsWith('http:') && !isLoopback(new URL(server).hostname))
-    command.error(
-      'Plain HTTP is for loopback only. Give --server the https:// address that the server prints.'
-    )
-  const pem =
-    authority &&
-    (await readFile(authority)
-      .then((bytes) => new X509Certificate(bytes).toString())
-      .catch(({ code }) =>
-        command.error(
-          `Cannot read a certificate from ${authority} (${code}). Give --authority a PEM file.`
-        )
-      ))
+async function enrollCamera({ server, out, authority, ...options }) {
+  const pem = authority && (await readAuthority(authority))
   // Opened first, so that no camera is enrolled whose identity could not be saved.
-  const file = await open(out, 'wx', 0o600).catch(({ code }) =>
-    command.error(
+  const file = await open(out, 'wx', 0o600).catch(({ code }) => {
+    throw new UserError(
       code === 'EEXIST'
         ? `${out} exists, and may be another camera's identity. Choose another name, or remove it.`
         : `Cannot write ${out} (${code}). Choose another --out.`
     )
-  )
+  })
   try {
     const { enroll } = await import('../../server/devices/enrolment.js')
     const identity = await withStore(
-      options,
+      // If this makes the home's authority, it must be able to vouch for the server's name.
+      { ...options, url: server },
       (store) => enroll(store, { server, authority: pem }),
       { create: true }
     )
@@ -67,7 +57,7 @@ export default (program) =>
       .addOption(
         option(
           '--authority <file>',
-          "the certificate that signs your proxy's, when it is not a public one"
+          "the root of your proxy's certificate, when it is not a public one"
         )
       )
   ).action(enrollCamera)

@@ -1,31 +1,25 @@
-import { isIP } from 'node:net'
-import { InvalidArgumentError } from 'commander'
+import { isLoopback } from '#protocol'
 import { DEFAULTS } from '../../server/config.js'
-import { isLoopback } from '../../server/http/addresses.js'
 import { stopOnExit } from '../lifetime.js'
 import {
   addStoreOptions,
   listenPort,
   logLevel,
-  many,
   option,
+  s3,
+  webRoot
+} from '../options.js'
+import {
+  host,
+  many,
   origin,
   port,
   positive,
-  s3,
-  secretUrl,
-  webRoot
-} from '../options.js'
+  proxies,
+  secretUrl
+} from '../values.js'
 
 const GB = 1024 ** 3
-
-function proxies(text) {
-  const list = text.split(',').map((item) => item.trim())
-  if (list.every((item) => isIP(item.replace(/\/\d+$/, '')))) return list
-  throw new InvalidArgumentError(
-    'Give addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24.'
-  )
-}
 
 /** Whether only this machine can reach the server, as far as the options tell. */
 const isPrivate = ({ host, url, trustProxy }) =>
@@ -38,13 +32,6 @@ async function serve(
   if (options.practice && !isPrivate(options))
     command.error(
       'The practice camera runs only on loopback, with no proxy. Leave out --practice, or --host, --url and --trust-proxy.'
-    )
-  if (
-    options.url?.startsWith('http:') &&
-    !isLoopback(new URL(options.url).hostname)
-  )
-    command.error(
-      'Plain HTTP is for loopback only. Give --url an https:// address.'
     )
   // `npm start` asks for this, so that a newcomer has a camera to try.
   options.practice ??=
@@ -77,10 +64,7 @@ async function serve(
     const { startSources } = await import('../sources.js')
     const started = await startSources(server.services, sources)
     running.push(...started.agents)
-    lines.push(
-      ...started.lines,
-      'To add it, choose Add in the app, then the cameras on this network.'
-    )
+    lines.push(...started.lines)
   }
   if (options.practice) {
     const { startPractice } = await import('../practice.js')
@@ -99,7 +83,7 @@ export default (program) =>
       option(
         '--host <address>',
         'address to listen on; 0.0.0.0 serves the whole home, over TLS',
-        { fallback: DEFAULTS.host }
+        { parse: host, fallback: DEFAULTS.host }
       )
     )
     .addOption(

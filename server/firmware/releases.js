@@ -1,12 +1,5 @@
 import { createHash, sign } from 'node:crypto'
-import {
-  mkdir,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  writeFile
-} from 'node:fs/promises'
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import {
   isNewer,
@@ -15,6 +8,7 @@ import {
   releaseStatement,
   UserError
 } from '#protocol'
+import { writeWhole } from '../files.js'
 
 const LATEST = 'latest.json'
 const folderOf = (config) => join(config.data, 'firmware')
@@ -31,16 +25,11 @@ export async function latestRelease(config) {
     )
   } catch (error) {
     if (error.code !== 'ENOENT')
-      config.log?.warn(
+      config.log.warn(
         `${join(folderOf(config), LATEST)} is damaged. Publish the release again.`
       )
     return null
   }
-}
-
-async function writeWhole(path, content) {
-  await writeFile(`${path}.new`, content, { flush: true })
-  await rename(`${path}.new`, path)
 }
 
 /** Signs an archive of the agent and offers it to every camera with an older version. */

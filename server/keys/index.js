@@ -15,7 +15,7 @@ export async function readVault(path) {
   } catch (error) {
     if (error.code === 'ENOENT') return null
     throw new UserError(
-      `Cannot read the key file ${path} (${error.code}). Check its permissions.`
+      `Cannot read the key file ${path} (${error.code}). Check its name and permissions.`
     )
   }
   if (!/^[0-9a-f]{64}$/i.test(text))
@@ -56,6 +56,10 @@ export const openVault = (db, config) =>
       .executeTakeFirst()
     const found = await readVault(path)
     if (!expected) {
+      if (config.mustExist)
+        throw new UserError(
+          "No server has used this database. Give the server's own --data and --database."
+        )
       const vault = found ?? (await createKey(path))
       await trx
         .insertInto('meta')

@@ -1,6 +1,19 @@
-import { UserError, isEmail } from '#protocol'
+import { UserError, isEmail, isLoopback } from '#protocol'
 
 const TIMEOUT_MS = 15_000
+
+/** A password goes to another machine only over TLS, even if a man in the middle hides STARTTLS. */
+export function transportOptions(url) {
+  const { hostname, username } = new URL(url)
+  return {
+    url,
+    requireTLS: Boolean(username) && !isLoopback(hostname),
+    // The defaults are minutes, and a code is printed only once sending it has failed.
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: 4 * TIMEOUT_MS
+  }
+}
 
 async function createMailer({ smtp, mailFrom }) {
   const { default: nodemailer } = await import('nodemailer')
@@ -10,7 +23,7 @@ async function createMailer({ smtp, mailFrom }) {
     name: 'Smart Camera',
     address: isEmail(account) ? account : `smartcam@${hostname}`
   }
-  const transport = nodemailer.createTransport(smtp, {
+  const transport = nodemailer.createTransport(transportOptions(smtp), {
     from,
     disableFileAccess: true,
     disableUrlAccess: true

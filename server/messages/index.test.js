@@ -3,9 +3,11 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { json, text } from 'node:stream/consumers'
 import test from 'node:test'
+import nodemailer from 'nodemailer'
 import pino from 'pino'
 import { SMTPServer } from 'smtp-server'
 import { PASSWORD, startTestServer, until } from '../testing.js'
+import { transportOptions } from './index.js'
 
 async function listening(t, server) {
   await once(server.listen(0, '127.0.0.1'), 'listening')
@@ -81,4 +83,25 @@ test('a text goes to the gateway, and to the console when the gateway refuses', 
   assert.match(await until(() => server.printed[0]), /\+442079460124: \d{6}/)
   assert.match(logged.join(), /SMS gateway did not take a message \(500\)/)
   assert.doesNotMatch(logged.join(), /7946/)
+})
+
+test('a mail password is sent to another machine only over TLS', () => {
+  const settings = (url) => {
+    const { host, auth, requireTLS } = nodemailer.createTransport(
+      transportOptions(url)
+    ).options
+    return [host, auth?.pass, requireTLS]
+  }
+  assert.deepEqual(
+    [
+      'smtp://me:p%25ss@mail.test:587',
+      'smtp://relay.test',
+      'smtp://me:pass@localhost:1025'
+    ].map(settings),
+    [
+      ['mail.test', 'p%ss', true],
+      ['relay.test', undefined, false],
+      ['localhost', 'pass', false]
+    ]
+  )
 })
