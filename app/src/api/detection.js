@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import { api } from 'src/api/api'
 import { showError } from 'src/toasts'
 
-export const detectionApi = api.injectEndpoints({
+const detectionApi = api.injectEndpoints({
   endpoints: (build) => ({
     detection: build.query({
       query: (id) => ({ url: `/cameras/${id}/detection` }),

@@ -11,7 +11,7 @@ const inOurZone = (filter) => ({
 })
 const clipRequest = ({ id }) => ({ url: `/events/${id}/clip-url` })
 
-export const eventsApi = api.injectEndpoints({
+const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
     events: build.infiniteQuery(
       pagedQuery({

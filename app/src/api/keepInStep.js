@@ -27,9 +27,11 @@ export function keepInStep({ dispatch, getState }, pollMs = POLL_MS) {
 
   function poll() {
     if (socket.connected) return
-    if (AppState.currentState !== 'background') reload(TOPICS)
-    // socket.io stops retrying once the server itself has refused or closed it.
-    if (!socket.active) socket.connect()
+    // socket.io stops retrying once the server itself has refused or closed it. The session
+    // may have ended, which even a phone in the background has to find out.
+    const refused = !socket.active
+    if (refused || AppState.currentState !== 'background') reload(TOPICS)
+    if (refused) socket.connect()
   }
   const timer = setInterval(poll, pollMs)
   const appState = AppState.addEventListener('change', (state) => {

@@ -6,6 +6,7 @@ import { Response } from 'miragejs'
 import { IDLE_SOCKET_PATH } from 'protocol'
 import { AppState } from 'react-native'
 import { io } from 'socket.io-client'
+import { camerasApi } from 'src/api/cameras'
 import { client } from 'src/api/client'
 import { press } from 'src/testing/actions'
 import { ORIGIN, seeds, TOKEN } from 'src/testing/fixtures'
@@ -115,6 +116,26 @@ test('in the background the socket moves to the idle path, and back, with no ban
   expect(connect).toHaveBeenCalledTimes(2)
   await screen.findByText('Porch')
   expect(store.getState().connection.online).toBe(true)
+})
+
+test('in the background nothing is polled, until the server refuses the socket', async () => {
+  const { server, store } = await renderApp()
+  await screen.findByText('Porch')
+  server.get('/cameras', () => refusal(401, 'Sign in to go on.'))
+  const { currentState } = AppState
+  AppState.currentState = 'background'
+  try {
+    await poll()
+    expect(
+      camerasApi.endpoints.cameras.select()(store.getState()).isSuccess
+    ).toBe(true)
+
+    io.mock.results.at(-1).value.active = false
+    await poll()
+    await waitFor(() => expect(store.getState().session.expired).toBe(true))
+  } finally {
+    AppState.currentState = currentState
+  }
 })
 
 test('a damaged kept list is ignored', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { api } from 'src/api/api'
 import { deviceTimeZone } from 'src/dates'
 
-export const pairingsApi = api.injectEndpoints({
+const pairingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     startPairing: build.mutation({
       query: () => ({ url: '/pairings', method: 'POST' }),

@@ -3,7 +3,7 @@ import { api } from 'src/api/api'
 
 const ACCESS = ['cameras', 'groups', 'events']
 
-export const sharesApi = api.injectEndpoints({
+const sharesApi = api.injectEndpoints({
   endpoints: (build) => ({
     shares: build.query({
       query: () => ({ url: '/shares' }),
