@@ -5,27 +5,26 @@ import { messageOf } from 'src/api/errors'
 import Button from 'src/components/Button'
 import { Dialog } from 'src/components/Dialog'
 import Note from 'src/components/Note'
+import { useAttempt } from 'src/components/useAttempt'
 
 function Question({
   message,
   confirmLabel,
   danger,
-  disabled,
   onConfirm,
   onClose,
   children
 }) {
   const { t } = useTranslation()
-  const [{ busy, error }, setAttempt] = useState({})
+  const attempt = useAttempt()
+  const [{ busy, error }, setProgress] = useState({})
 
-  async function confirm() {
-    setAttempt({ busy: true })
-    try {
-      await onConfirm()
-      onClose()
-    } catch (thrown) {
-      setAttempt({ error: thrown })
-    }
+  function confirm() {
+    setProgress({ busy: true })
+    attempt(onConfirm, {
+      onDone: () => onClose(),
+      onError: (thrown) => setProgress({ error: thrown })
+    })
   }
 
   return (
@@ -43,7 +42,6 @@ function Question({
           variant={danger ? 'danger' : 'primary'}
           label={confirmLabel}
           loading={busy}
-          disabled={disabled}
           onPress={confirm}
         />
       </HStack>

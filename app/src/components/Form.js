@@ -9,6 +9,7 @@ import Button from 'src/components/Button'
 import IconButton from 'src/components/IconButton'
 import Input from 'src/components/Input'
 import Note from 'src/components/Note'
+import { useAttempt } from 'src/components/useAttempt'
 
 /** Formik's errors from zod's issues: the first one for each field. */
 function errorsOf(schema, values) {
@@ -39,16 +40,18 @@ export function useFormField(name) {
   }
 }
 
-export function Form({ schema, onSubmit, children, ...props }) {
+/** `onDone` gets the result of `onSubmit`, unless the form has gone meanwhile. */
+export function Form({ schema, onSubmit, onDone, children, ...props }) {
   const [fields] = useState(() => new Set())
+  const attempt = useAttempt()
 
-  async function submit(values, helpers) {
+  function submit(values, helpers) {
     helpers.setStatus(undefined)
-    try {
-      await onSubmit(schema.parse(values), helpers)
-    } catch (error) {
-      helpers.setStatus({ ...error, message: messageOf(error), values })
-    }
+    return attempt(() => onSubmit(schema.parse(values), helpers), {
+      onDone,
+      onError: (error) =>
+        helpers.setStatus({ ...error, message: messageOf(error), values })
+    })
   }
 
   return (

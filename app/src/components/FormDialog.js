@@ -7,21 +7,21 @@ export default function FormDialog({
   title,
   submitLabel,
   danger,
-  onSubmit,
+  onDone,
   onClose,
   children,
   ...props
 }) {
   const { t } = useTranslation()
 
-  async function submit(values, helpers) {
-    await onSubmit(values, helpers)
+  function finish(result) {
+    onDone?.(result)
     onClose()
   }
 
   return (
     <Dialog sticky open={open} title={title} onClose={onClose}>
-      <Form onSubmit={submit} {...props}>
+      <Form onDone={finish} {...props}>
         {(form) => (
           <>
             {typeof children === 'function' ? children(form) : children}

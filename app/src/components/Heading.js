@@ -1,6 +1,6 @@
 import { Text } from '@gluestack-ui/themed'
 
-const SIZES = { 1: 'xl', 2: 'md', 3: 'sm' }
+const SIZES = { 1: 'xl', 2: 'md' }
 
 export default function Heading({ level = 2, ...props }) {
   return (

@@ -11,7 +11,7 @@ export default function Icon({
     <Glyph
       aria-hidden
       size={size}
-      color={colors[color.replace('$', '')] ?? color}
+      color={colors[color]}
       style={{ flexShrink: 0 }}
       {...props}
     />

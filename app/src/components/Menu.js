@@ -23,16 +23,11 @@ export function MenuSheet({ items, ...sheet }) {
   )
 }
 
-export function Menu({ label, title = label, items, ...props }) {
+export function Menu({ label, title, items }) {
   const [open, setOpen] = useState(false)
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={label}
-        onPress={() => setOpen(true)}
-        {...props}
-      />
+      <IconButton icon={Ellipsis} label={label} onPress={() => setOpen(true)} />
       {open && (
         <MenuSheet
           open

@@ -34,18 +34,15 @@ export function PickerSheet({ options, value, onChange, children, ...sheet }) {
   )
 }
 
-/** `children`, below the options, may be a function of the way to close the sheet. */
-export function Picker({ label, hideLabel, disabled, children, ...choice }) {
+export function Picker({ label, hideLabel, ...choice }) {
   const colors = useColors()
   const [open, setOpen] = useState(false)
-  const close = () => setOpen(false)
   const chosen =
     choice.options.find(({ value }) => value === choice.value)?.label ?? ''
   return (
     <FieldFrame label={label} hideLabel={hideLabel}>
       <Touchable
         aria-label={`${label}: ${chosen}`}
-        disabled={disabled}
         onPress={() => setOpen(true)}
         style={[
           fieldBox,
@@ -57,9 +54,12 @@ export function Picker({ label, hideLabel, disabled, children, ...choice }) {
         </Text>
         <Icon as={ChevronDown} size={16} color="muted" />
       </Touchable>
-      <PickerSheet open={open} title={label} onClose={close} {...choice}>
-        {typeof children === 'function' ? children(close) : children}
-      </PickerSheet>
+      <PickerSheet
+        open={open}
+        title={label}
+        onClose={() => setOpen(false)}
+        {...choice}
+      />
     </FieldFrame>
   )
 }

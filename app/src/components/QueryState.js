@@ -7,7 +7,7 @@ import Button from 'src/components/Button'
 import EmptyState from 'src/components/EmptyState'
 import { useColors } from 'src/theme'
 
-export function Loading() {
+function Loading() {
   const { t } = useTranslation()
   return (
     <Center py="$12">
@@ -20,9 +20,11 @@ export function Loading() {
   )
 }
 
-export function ErrorState({ error, onRetry, retrying }) {
+/** What stands in for a query that has no data to show. */
+export function Awaiting({ query: { error, refetch, isFetching } }) {
   const { t } = useTranslation()
-  const canRetry = onRetry && ![403, 404].includes(error?.status)
+  if (!error) return <Loading />
+  const canRetry = ![403, 404].includes(error.status)
   return (
     <EmptyState
       icon={CloudAlert}
@@ -32,8 +34,8 @@ export function ErrorState({ error, onRetry, retrying }) {
         canRetry && (
           <Button
             label={t('common.retry')}
-            loading={retrying}
-            onPress={() => onRetry()}
+            loading={isFetching}
+            onPress={() => refetch()}
           />
         )
       }
@@ -43,8 +45,7 @@ export function ErrorState({ error, onRetry, retrying }) {
 
 /** Data from earlier stays on screen when a reload fails, unless the server refused it. */
 export function QueryState({ query, children }) {
-  const { data, error, refetch, isFetching } = query
+  const { data, error } = query
   if (data !== undefined && error?.status !== 403) return children(data)
-  if (!error) return <Loading />
-  return <ErrorState error={error} onRetry={refetch} retrying={isFetching} />
+  return <Awaiting query={query} />
 }

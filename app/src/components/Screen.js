@@ -27,10 +27,7 @@ function Title({ title, description, action }) {
   )
 }
 
-/**
- * `footer` stays below the scrolling part, and `floating` lies over its bottom
- * right corner. A new `scrollKey` scrolls back to the top.
- */
+/** A new `scrollKey` scrolls back to the top. */
 export default function Screen({
   title,
   description,
@@ -38,8 +35,6 @@ export default function Screen({
   narrow,
   scroll = true,
   padded = true,
-  footer,
-  floating,
   scrollKey,
   children
 }) {
@@ -53,7 +48,6 @@ export default function Screen({
   }, [scrollKey])
 
   const column = [styles.column, narrow && styles.narrow]
-  const end = { paddingBottom: (footer ? 0 : bottom) + (floating ? 80 : 16) }
   const content = (
     <>
       {Boolean(title) && (
@@ -68,36 +62,22 @@ export default function Screen({
   )
   return (
     <Box flex={1} bg="$page">
-      <View style={styles.fill}>
-        {scroll ? (
-          <ScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.grow, column, end]}
-          >
-            {content}
-          </ScrollView>
-        ) : (
-          <View
-            style={[styles.fill, column, !footer && { paddingBottom: bottom }]}
-          >
-            {content}
-          </View>
-        )}
-        {floating && (
-          <View
-            style={[styles.floating, { bottom: (footer ? 0 : bottom) + 16 }]}
-          >
-            {floating}
-          </View>
-        )}
-      </View>
-      {footer && (
-        <Box bg="$header" borderTopWidth={1} borderColor="$border">
-          <View style={[column, styles.footer, { paddingBottom: bottom + 12 }]}>
-            {footer}
-          </View>
-        </Box>
+      {scroll ? (
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.grow,
+            column,
+            { paddingBottom: bottom + 16 }
+          ]}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, column, { paddingBottom: bottom }]}>
+          {content}
+        </View>
       )}
     </Box>
   )
@@ -108,7 +88,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },
   narrow: { maxWidth: 720 },
-  padded: { paddingHorizontal: 16, gap: 20 },
-  floating: { position: 'absolute', right: 16 },
-  footer: { paddingHorizontal: 16, paddingTop: 12, gap: 8 }
+  padded: { paddingHorizontal: 16, gap: 20 }
 })

@@ -1,21 +1,18 @@
-import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
+import { Box, Text, VStack } from '@gluestack-ui/themed'
 import Heading from 'src/components/Heading'
 
-export default function Section({ title, description, action, children }) {
+export default function Section({ title, description, children }) {
   return (
     <VStack space="sm">
       {Boolean(title) && (
-        <HStack alignItems="center" space="md">
-          <VStack flex={1}>
-            <Heading>{title}</Heading>
-            {Boolean(description) && (
-              <Text size="sm" color="$muted">
-                {description}
-              </Text>
-            )}
-          </VStack>
-          {action}
-        </HStack>
+        <VStack>
+          <Heading>{title}</Heading>
+          {Boolean(description) && (
+            <Text size="sm" color="$muted">
+              {description}
+            </Text>
+          )}
+        </VStack>
       )}
       <Box
         bg="$card"

@@ -29,7 +29,7 @@ export default function Segmented({
             key={String(option.value)}
             role="radio"
             aria-checked={checked}
-            disabled={disabled || option.disabled}
+            disabled={disabled}
             onPress={() => checked || onChange(option.value)}
             style={[
               styles.segment,

@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { Box } from '@gluestack-ui/themed'
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'

@@ -65,7 +65,7 @@ function Toast({ toast }) {
 }
 
 export default function Toasts() {
-  // On phones they stay clear of a floating button or a footer.
+  // On phones they stay clear of Home's floating button.
   const bottom = useSafeAreaInsets().bottom + (useWide() ? 16 : 80)
   return (
     <View role="status" testID="toasts" style={[styles.stack, { bottom }]}>

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppState } from 'react-native'
 import { accountApi, useAccountQuery, useInfoQuery } from 'src/api/account'
 import { useCall } from 'src/api/useCall'
-import { Button, Row, Section, SwitchRow } from 'src/components'
+import { Button, Row, Section, SettingsButton, SwitchRow } from 'src/components'
+import { useForeground } from 'src/components/useForeground'
 import { backgroundKind } from 'src/platform/notifications'
 import {
   checkPermission,
@@ -16,16 +16,13 @@ import { showError } from 'src/toasts'
 
 function NotificationsRow() {
   const { t } = useTranslation()
+  const foreground = useForeground()
   const [status, setStatus] = useState()
 
+  // The user may be coming back from system settings.
   useEffect(() => {
-    const check = () =>
-      checkPermission('notifications').then(setStatus, showError)
-    check()
-    // The user may be coming back from system settings.
-    const subscription = AppState.addEventListener('change', check)
-    return () => subscription.remove()
-  }, [])
+    if (foreground) checkPermission('notifications').then(setStatus, showError)
+  }, [foreground])
 
   const ask = () =>
     requestPermission('notifications').then(setStatus, showError)
@@ -45,13 +42,7 @@ function NotificationsRow() {
         )
       }
     >
-      {blocked && openSettings && (
-        <Button
-          variant="outline"
-          label={t('common.openSettings')}
-          onPress={() => openSettings().catch(showError)}
-        />
-      )}
+      {blocked && openSettings && <SettingsButton />}
     </Row>
   )
 }

@@ -1,29 +1,19 @@
-import { Quality } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { Row, Section, Segmented, SwitchRow } from 'src/components'
+import { Row, Section, SwitchRow } from 'src/components'
+import QualitySwitch from 'src/components/Live/QualitySwitch'
 import { prefsChanged, usePref } from 'src/store/prefs'
-
-const QUALITIES = Quality.options.map((value) => ({ value, label: value }))
 
 export default function DeviceOptions() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const [quality, setQuality] = usePref('quality')
   const [consent] = usePref('diagnostics')
   return (
     <Section title={t('account.device')}>
       <Row
         title={t('account.quality')}
         description={t('account.qualityWhy')}
-        trailing={
-          <Segmented
-            label={t('account.quality')}
-            options={QUALITIES}
-            value={quality}
-            onChange={setQuality}
-          />
-        }
+        trailing={<QualitySwitch label={t('account.quality')} />}
       />
       <SwitchRow
         title={t('account.diagnostics')}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { format } from 'timeago.js'
 import { accountApi, useSessionsQuery } from 'src/api/account'
 import { useCall } from 'src/api/useCall'
 import { Badge, Button, QueryState, Row, Section } from 'src/components'
+import { useTimeAgo } from 'src/components/useTimeAgo'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
 
@@ -10,6 +10,7 @@ function SessionRow({ session: { id, current, deviceLabel, lastSeen } }) {
   const { t } = useTranslation()
   const call = useCall()
   const online = useOnline()
+  const time = useTimeAgo(lastSeen)
   const device = deviceLabel || t('account.unknownDevice')
   if (current)
     return (
@@ -21,10 +22,7 @@ function SessionRow({ session: { id, current, deviceLabel, lastSeen } }) {
   return (
     <Row
       title={device}
-      // A server whose clock runs ahead would otherwise give "in a minute".
-      description={t('account.lastSeen', {
-        time: format(Math.min(Date.parse(lastSeen), Date.now()))
-      })}
+      description={t('account.lastSeen', { time })}
       trailing={
         <Button
           variant="outline"

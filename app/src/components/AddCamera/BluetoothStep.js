@@ -3,10 +3,17 @@ import SignalHigh from 'lucide-react-native/icons/signal-high'
 import SignalLow from 'lucide-react-native/icons/signal-low'
 import SignalMedium from 'lucide-react-native/icons/signal-medium'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Note, Row, Section } from 'src/components'
+import {
+  Button,
+  EmptyState,
+  Note,
+  Row,
+  Section,
+  SettingsButton
+} from 'src/components'
 import QrInstead from 'src/components/AddCamera/QrInstead'
-import { usePermission } from 'src/components/AddCamera/usePermission'
 import { useBluetoothScan } from 'src/components/AddCamera/useBluetoothScan'
+import { usePermission } from 'src/components/usePermission'
 import { chooseCamera } from 'src/platform/bluetooth'
 import { openSettings } from 'src/platform/permissions'
 import { showError } from 'src/toasts'
@@ -24,16 +31,7 @@ function Problem({ problem, onChoose }) {
     <>
       <Note
         tone="warning"
-        action={
-          refused &&
-          openSettings && (
-            <Button
-              variant="outline"
-              label={t('common.openSettings')}
-              onPress={openSettings}
-            />
-          )
-        }
+        action={refused && openSettings && <SettingsButton />}
       >
         {t(`setup.bluetooth.problems.${refused ? 'refused' : problem}`)}
       </Note>

@@ -2,17 +2,20 @@ import { fromByteArray } from 'base64-js'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { chime, REPLY_MS, REPLY_STATUSES, soundWav } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { Button, IconButton, Row, Section } from 'src/components'
-import { openSettings } from 'src/platform/permissions'
+import { IconButton, Row, Section, SettingsButton } from 'src/components'
+import { wait } from 'src/components/AddCamera/wait'
 import { loadSound } from 'src/platform/sound'
 import { showError } from 'src/toasts'
 
 async function preview(status) {
   const sound = await loadSound(fromByteArray(soundWav(chime(status))))
-  const stop = await sound.play()
-  await new Promise((resolve) => setTimeout(resolve, REPLY_MS))
-  stop()
-  await sound.unload()
+  try {
+    const stop = await sound.play()
+    await wait(REPLY_MS)
+    stop()
+  } finally {
+    await sound.unload()
+  }
 }
 
 /** For a phone that cannot listen: its user tells the camera's answers apart by ear. */
@@ -42,12 +45,8 @@ export default function ChimeGuide({ denied }) {
           )
         })}
       </Section>
-      {denied && openSettings && (
-        <Button
-          variant="link"
-          label={t('setup.chimes.allow')}
-          onPress={openSettings}
-        />
+      {denied && (
+        <SettingsButton variant="link" label={t('setup.chimes.allow')} />
       )}
     </>
   )

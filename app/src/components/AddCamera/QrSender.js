@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 import PracticeHandOver from 'src/components/AddCamera/PracticeHandOver'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 import { brighten } from 'src/platform/screen'
 
 const LARGEST = 400

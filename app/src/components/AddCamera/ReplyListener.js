@@ -2,9 +2,9 @@ import { REPLY_STATUSES } from 'protocol'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { z } from 'zod'
 import { useServer } from 'src/api/client'
 import { WebPage } from 'src/platform/WebPage'
+import { z } from 'zod'
 
 const Reply = z.object({
   tag: z.string().min(1),

@@ -1,16 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { WifiDetails } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
 import { Form, Screen } from 'src/components'
 import Attempt from 'src/components/AddCamera/Attempt'
 import BluetoothStep from 'src/components/AddCamera/BluetoothStep'
 import MethodStep from 'src/components/AddCamera/MethodStep'
 import { useAdding } from 'src/components/AddCamera/useAdding'
-import { usePermission } from 'src/components/AddCamera/usePermission'
 import { useSetup } from 'src/components/AddCamera/useSetup'
 import WifiStep from 'src/components/AddCamera/WifiStep'
+import { usePermission } from 'src/components/usePermission'
 import { usePref } from 'src/store/prefs'
+import { z } from 'zod'
 
 const Details = WifiDetails.extend({ several: z.boolean() })
 

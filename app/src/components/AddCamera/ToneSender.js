@@ -1,11 +1,11 @@
-import { Box, Center, Text, VStack } from '@gluestack-ui/themed'
+import { Center, Text, VStack } from '@gluestack-ui/themed'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Play from 'lucide-react-native/icons/play'
 import Square from 'lucide-react-native/icons/square'
 import { SETUP_TONE_MS, setupWav } from 'protocol'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Icon, Note, Section } from 'src/components'
+import { Button, Icon, Note, ProgressBar, Section } from 'src/components'
 import PracticeHandOver from 'src/components/AddCamera/PracticeHandOver'
 import QrInstead from 'src/components/AddCamera/QrInstead'
 
@@ -23,21 +23,7 @@ function Progress() {
     )
     return () => clearInterval(timer)
   }, [])
-  return (
-    <Box
-      role="progressbar"
-      aria-label={t('setup.sound.progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      h="$1.5"
-      bg="$badge"
-      rounded="$full"
-      overflow="hidden"
-    >
-      <Box h="$full" bg="$tab" style={{ width: `${percent}%` }} />
-    </Box>
-  )
+  return <ProgressBar label={t('setup.sound.progress')} percent={percent} />
 }
 
 function Player({ tone, practice }) {

@@ -6,7 +6,7 @@ import { messageOf } from 'src/api/errors'
 import { Note, PasswordField, SubmitButton, TextField } from 'src/components'
 import QrInstead from 'src/components/AddCamera/QrInstead'
 import SoundAdvice from 'src/components/AddCamera/SoundAdvice'
-import { nameHint, passwordHint } from 'src/components/AddCamera/wifiHints'
+import { passwordHint, spaceHint } from 'src/components/AddCamera/wifiHints'
 
 const FIELD_AT_FAULT = { 'not-found': 'ssid', 'wrong-password': 'password' }
 // After any other failure the message had arrived, so sending it differently would not help.
@@ -80,7 +80,7 @@ export default function WifiStep({
         submitBehavior="submit"
         onSubmitEditing={() => passwordField.current?.focus()}
         {...VERBATIM}
-        {...guidance('ssid', nameHint(values.ssid))}
+        {...guidance('ssid', spaceHint(values.ssid))}
       />
       <PasswordField
         ref={passwordField}

@@ -1,28 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { BindBody, pairingKey } from 'protocol'
 import { AppState } from 'react-native'
+import { fillIn } from 'src/testing/actions'
 import { aCamera } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import AddCamera from 'src/views/AddCamera/AddCamera'
 
 export const HOME_KEY = 'ab'.repeat(32)
 export const HOUSE = { ssid: 'Maple House', password: 'tulip-river-42' }
-export const SLOWLY = { timeout: 20_000 }
 
 export const tokenNumber = (count) => String(count).padStart(16, '0')
-export async function press(name) {
-  const button = await screen.findByRole('button', { name }, SLOWLY)
-  await act(async () => fireEvent.press(button))
-}
-export const shows = (text) => screen.findByText(text, {}, SLOWLY)
+export const shows = (text) => screen.findByText(text)
 
-export const type = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
-
-export async function fillWifi({ ssid, password }) {
-  await type('Network name', ssid)
-  await type('Wi-Fi password', password)
-}
+export const fillWifi = ({ ssid, password }) =>
+  fillIn({ 'Network name': ssid, 'Wi-Fi password': password })
 
 export const switchApp = (state) =>
   act(async () => {
@@ -35,11 +26,7 @@ export const switchApp = (state) =>
 /** The listening page: `says` speaks for it, and `orders()` lists what it was told. */
 export async function listeningPage() {
   const hidden = { includeHiddenElements: true }
-  const frame = await screen.findByLabelText(
-    'Listening for the camera',
-    hidden,
-    SLOWLY
-  )
+  const frame = await screen.findByLabelText('Listening for the camera', hidden)
   const [webView] = frame.findAll(
     (node) => node.props.source?.uri && node.instance
   )

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 import { scanForCameras } from 'src/platform/bluetooth'
 
 const REFRESH_MS = 500

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 import { startTimer } from 'src/platform/backgroundTimer'
 
 /** Whole seconds until `deadline`. The clock decides, since iOS stops timers while the app is away. */

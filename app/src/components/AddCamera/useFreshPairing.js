@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { startPairing } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 
 // Of a pairing's three minutes, this leaves the whole wait and half a minute more.
 const OLDEST_MS = 30_000

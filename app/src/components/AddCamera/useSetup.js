@@ -7,7 +7,7 @@ import { useFreshPairing } from 'src/components/AddCamera/useFreshPairing'
 import { openOutput } from 'src/platform/sound'
 import { usePref } from 'src/store/prefs'
 
-export const WAIT_MS = 120_000
+const WAIT_MS = 120_000
 
 /**
  * One attempt at a time, each with a fresh pairing. Its token and deadline are stored, so

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { startTone } from 'src/components/AddCamera/playTone'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 import { playsWhileListening } from 'src/platform/sound'
 
 /**

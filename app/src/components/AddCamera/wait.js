@@ -3,9 +3,9 @@ export const wait = (ms, signal) =>
   new Promise((resolve) => {
     const finish = () => {
       clearTimeout(timer)
-      signal.removeEventListener('abort', finish)
+      signal?.removeEventListener('abort', finish)
       resolve()
     }
-    const timer = setTimeout(finish, signal.aborted ? 0 : ms)
-    signal.addEventListener('abort', finish)
+    const timer = setTimeout(finish, signal?.aborted ? 0 : ms)
+    signal?.addEventListener('abort', finish)
   })

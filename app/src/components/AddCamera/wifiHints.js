@@ -1,14 +1,12 @@
 const SHORTEST_PASSPHRASE = 8
 
-function spaceHint(text) {
+/** Names what is legal but often a slip. Nothing is ever corrected. */
+export function spaceHint(text) {
   const [before, after] = [/^\s/.test(text), /\s$/.test(text)]
   if (before && after) return 'spacesAround'
   if (before) return 'spaceBefore'
   return after ? 'spaceAfter' : null
 }
-
-/** The text's key for what is legal but often a slip. Nothing is ever corrected. */
-export const nameHint = (ssid) => spaceHint(ssid)
 
 export const passwordHint = (password) =>
   spaceHint(password) ??

@@ -1,5 +1,5 @@
-import { z } from 'zod'
 import i18n from 'src/i18n'
+import { z } from 'zod'
 
 // 10.0.2.2 is the computer that an Android emulator runs on.
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]', '10.0.2.2']

@@ -1,26 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
-import { CameraPatch } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { camerasApi } from 'src/api/cameras'
-import { useCall } from 'src/api/useCall'
-import { FormDialog, Row, Section, TextField } from 'src/components'
+import { Row, Section } from 'src/components'
+import RenameDialog from 'src/components/CameraSettings/RenameDialog'
 
-export default function General({
-  camera: { id, name, capabilities },
-  disabled
-}) {
+export default function General({ camera, disabled }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
-  const call = useCall()
   const navigation = useNavigation()
   const [renaming, setRenaming] = useState(false)
-  const open = (screen) => () => navigation.navigate(screen, { cameraId: id })
+  const open = (screen) => () =>
+    navigation.navigate(screen, { cameraId: camera.id })
 
   return (
     <Section>
       <Row
         title={t('name')}
-        value={name}
+        value={camera.name}
         disabled={disabled}
         onPress={() => setRenaming(true)}
       />
@@ -34,7 +29,7 @@ export default function General({
         description={t('sharingWhy')}
         onPress={open('Sharing')}
       />
-      {capabilities.wifi ? (
+      {camera.capabilities.wifi ? (
         <Row
           title={t('wifi')}
           description={t('wifiWhy')}
@@ -44,18 +39,9 @@ export default function General({
       ) : (
         <Row title={t('wifi')} description={t('noWifi')} />
       )}
-      <FormDialog
-        open={renaming}
-        title={t('rename')}
-        schema={CameraPatch}
-        initialValues={{ name }}
-        onSubmit={(values) =>
-          call(camerasApi.endpoints.updateCamera, { id, ...values })
-        }
-        onClose={() => setRenaming(false)}
-      >
-        <TextField autoFocus name="name" label={t('name')} />
-      </FormDialog>
+      {renaming && (
+        <RenameDialog camera={camera} onClose={() => setRenaming(false)} />
+      )}
     </Section>
   )
 }

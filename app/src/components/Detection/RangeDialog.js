@@ -7,6 +7,7 @@ import {
   WEEK,
   weekdayName
 } from 'src/components/Detection/weeklyRanges'
+import { toggled } from 'src/components/toggled'
 import DateTimeField from 'src/platform/DateTimeField'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 import { z } from 'zod'
@@ -25,13 +26,7 @@ function Weekdays({ value, error, onChange }) {
               role="checkbox"
               aria-checked={checked}
               aria-label={weekdayName(weekday, 'long')}
-              onPress={() =>
-                onChange(
-                  checked
-                    ? value.filter((other) => other !== weekday)
-                    : [...value, weekday]
-                )
-              }
+              onPress={() => onChange(toggled(value, weekday))}
               style={[
                 styles.day,
                 { borderColor: colors.inputBorder },

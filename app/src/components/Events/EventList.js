@@ -2,13 +2,7 @@ import { Box, HStack } from '@gluestack-ui/themed'
 import Inbox from 'lucide-react-native/icons/inbox'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  Heading,
-  Loading
-} from 'src/components'
+import { Awaiting, Button, EmptyState, Heading } from 'src/components'
 import EventRow from 'src/components/Events/EventRow'
 import { addDays, dayOf, formatDay } from 'src/dates'
 
@@ -57,21 +51,15 @@ function NoEvents({ onClear }) {
 
 function Ending({ query, events, onClear }) {
   const { t } = useTranslation()
-  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query
-  if (!events)
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} retrying={isFetching} />
-    ) : (
-      <Loading />
-    )
+  if (!events) return <Awaiting query={query} />
   if (!events.length) return <NoEvents onClear={onClear} />
-  if (!hasNextPage) return null
+  if (!query.hasNextPage) return null
   return (
     <Button
       variant="outline"
       label={t(query.isFetchNextPageError ? 'common.retry' : 'events.more')}
       loading={query.isFetchingNextPage}
-      onPress={() => fetchNextPage()}
+      onPress={() => query.fetchNextPage()}
     />
   )
 }

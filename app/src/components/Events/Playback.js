@@ -1,69 +1,21 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import { useIsFocused } from '@react-navigation/native'
-import Download from 'lucide-react-native/icons/download'
 import X from 'lucide-react-native/icons/x'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View
-} from 'react-native'
-import { useServer } from 'src/api/client'
-import { useFreshClipUrlMutation } from 'src/api/events'
-import {
+  Awaiting,
   Button,
   EmptyState,
-  ErrorState,
   Heading,
-  IconButton,
-  Loading
+  IconButton
 } from 'src/components'
 import Clip from 'src/components/Events/Clip'
+import DownloadButton from 'src/components/Events/DownloadButton'
 import { describeLength } from 'src/components/Events/eventLook'
-import { saveWithToast } from 'src/components/Events/saveWithToast'
 import { useStranded } from 'src/components/Events/useStranded'
 import { dayOf, formatDay, formatTime } from 'src/dates'
-import { TOUCH_SIZE, useColors } from 'src/theme'
-import { showError } from 'src/toasts'
-
-function DownloadButton({ event }) {
-  const { t } = useTranslation()
-  const { resolve } = useServer()
-  const { primary } = useColors()
-  const [freshClipUrl] = useFreshClipUrlMutation()
-  const [saving, setSaving] = useState(false)
-
-  async function download() {
-    setSaving(true)
-    const { data, error } = await freshClipUrl(event)
-    if (error) showError(error)
-    else
-      await saveWithToast({
-        url: resolve(data.downloadUrl),
-        kind: 'video',
-        name: data.fileName
-      })
-    setSaving(false)
-  }
-
-  if (saving)
-    return (
-      <ActivityIndicator
-        color={primary}
-        aria-label={t('common.loading')}
-        style={styles.saving}
-      />
-    )
-  return (
-    <IconButton
-      icon={Download}
-      label={t('events.player.download')}
-      onPress={download}
-    />
-  )
-}
+import { useColors } from 'src/theme'
 
 function Player({ event, tallest, onClose }) {
   const { t } = useTranslation()
@@ -130,19 +82,10 @@ export default function Playback({ event, query, share, onClose }) {
         onClose={onClose}
       />
     )
-  return query.error ? (
-    <ErrorState
-      error={query.error}
-      onRetry={query.refetch}
-      retrying={query.isFetching}
-    />
-  ) : (
-    <Loading />
-  )
+  return <Awaiting query={query} />
 }
 
 const styles = StyleSheet.create({
   stage: { alignItems: 'center' },
-  picture: { width: '100%', aspectRatio: 16 / 9 },
-  saving: { width: TOUCH_SIZE }
+  picture: { width: '100%', aspectRatio: 16 / 9 }
 })

@@ -1,19 +1,13 @@
 import { Text } from '@gluestack-ui/themed'
-import { EventType } from 'protocol'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
-import { TYPE_LOOKS } from 'src/components/Events/eventLook'
+import TimelineDrawing, { HEIGHT } from 'src/components/Events/TimelineDrawing'
 import { nearestMarker, scaleOf } from 'src/components/Events/timelineScale'
 import { atHour, formatClock, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-const LANE = 16
-const HEIGHT = LANE * EventType.options.length + 4
-const NARROWEST = 3
 const LABELLED_HOURS = [0, 6, 12, 18]
-const RULED_HOURS = [3, 6, 9, 12, 15, 18, 21]
 const KEY_STEPS = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -21,50 +15,6 @@ const KEY_STEPS = {
   ArrowUp: 1,
   Home: -Infinity,
   End: Infinity
-}
-
-/** One lane and one path for each type, however many events the day has. */
-function Drawing({ day, markers, selected, width }) {
-  const colors = useColors()
-  const place = scaleOf(day)
-  const xOf = (time) => place(time) * (width - NARROWEST)
-  const line = (time) => `M${xOf(time) + NARROWEST / 2} 0v${HEIGHT}`
-
-  function bar({ startedAt, durationSec }, lane) {
-    const x = xOf(startedAt)
-    const length = Math.max(
-      NARROWEST,
-      xOf(Date.parse(startedAt) + durationSec * 1000) - x
-    )
-    return `M${x} ${4 + lane * LANE}h${length}v${LANE - 4}h${-length}z`
-  }
-
-  return (
-    <Svg width={width} height={HEIGHT}>
-      <Path
-        d={RULED_HOURS.map((hour) => line(atHour(day, hour))).join('')}
-        stroke={colors.inputBorder}
-      />
-      {EventType.options.map((type, lane) => (
-        <Path
-          key={type}
-          testID={`${type}-markers`}
-          d={markers
-            .filter((marker) => marker.type === type)
-            .map((marker) => bar(marker, lane))
-            .join('')}
-          fill={colors[TYPE_LOOKS[type].tone]}
-        />
-      ))}
-      {selected && (
-        <Path
-          d={line(selected.startedAt)}
-          stroke={colors.heading}
-          strokeWidth={2}
-        />
-      )}
-    </Svg>
-  )
 }
 
 /** A tap opens the nearest event. Arrow keys and screen readers step from one to the next. */
@@ -132,7 +82,9 @@ export default function Timeline({
         style={[styles.track, { backgroundColor: colors.selected }]}
       >
         <View style={styles.drawing}>
-          {width > 0 && <Drawing {...{ day, markers, selected, width }} />}
+          {width > 0 && (
+            <TimelineDrawing {...{ day, markers, selected, width }} />
+          )}
         </View>
       </View>
       <View aria-hidden style={styles.hours}>

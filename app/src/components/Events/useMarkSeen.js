@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
 import { useMarkEventsSeenMutation } from 'src/api/events'
+import { useForeground } from 'src/components/useForeground'
 
 /** Clears the unseen counts of the cameras whose events are in front of the user. */
 export function useMarkSeen({ cameraId, groupId }) {
-  const focused = useIsFocused()
+  const foreground = useForeground()
   const { data: cameras = [] } = useCamerasQuery()
   const [markSeen] = useMarkEventsSeenMutation()
   const unseen = cameras
@@ -18,11 +17,6 @@ export function useMarkSeen({ cameraId, groupId }) {
     .reduce((sum, camera) => sum + camera.unseenAlerts, 0)
 
   useEffect(() => {
-    if (!focused || !unseen) return
-    const markIfShown = (state) =>
-      state === 'background' || markSeen({ cameraId, groupId })
-    markIfShown(AppState.currentState)
-    const subscription = AppState.addEventListener('change', markIfShown)
-    return () => subscription.remove()
-  }, [focused, unseen, cameraId, groupId, markSeen])
+    if (foreground && unseen) markSeen({ cameraId, groupId })
+  }, [foreground, unseen, cameraId, groupId, markSeen])
 }

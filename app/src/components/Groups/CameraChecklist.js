@@ -12,7 +12,7 @@ const CameraChoice = memo(function CameraChoice({ id, onToggle, ...row }) {
 })
 
 /** All the user's cameras as checkboxes, each with the group that it is in now. */
-export function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
+export default function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
   const { t } = useTranslation()
   const { cameras, groups } = useArrangement()
   const [shown, setShown] = useState(PAGE)

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { ReorderPanel } from 'src/components/Groups/ReorderPanel'
+import ReorderPanel from 'src/components/Groups/ReorderPanel'
 import { useArrange } from 'src/components/Groups/useArrangement'
 
-export function CameraOrderPanel({ cameras, onDone }) {
+export default function CameraOrderPanel({ cameras, onDone }) {
   const { t } = useTranslation()
   const arrange = useArrange()
   return (

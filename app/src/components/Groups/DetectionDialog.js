@@ -1,8 +1,10 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSwitchGroupDetectionMutation } from 'src/api/groups'
 import { Button, Dialog, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
+import { useAttempt } from 'src/components/useAttempt'
 
 function Results({ results, enabled }) {
   const { t } = useTranslation()
@@ -23,10 +25,20 @@ function Results({ results, enabled }) {
 }
 
 /** Turns detection on or off across a group, then says what became of each camera. */
-export function DetectionDialog({ group, onClose }) {
+export default function DetectionDialog({ group, onClose }) {
   const { t } = useTranslation()
-  const [send, { data, error, isLoading, originalArgs }] =
+  const attempt = useAttempt()
+  const [send, { data, isLoading, originalArgs }] =
     useSwitchGroupDetectionMutation()
+  const [error, setError] = useState(null)
+
+  function turn(enabled) {
+    setError(null)
+    attempt(() => send({ id: group.id, enabled }).unwrap(), {
+      onError: setError
+    })
+  }
+
   const button = (enabled) => (
     <Button
       variant={enabled ? 'primary' : 'outline'}
@@ -35,7 +47,7 @@ export function DetectionDialog({ group, onClose }) {
       )}
       loading={isLoading && originalArgs.enabled === enabled}
       disabled={isLoading}
-      onPress={() => send({ id: group.id, enabled })}
+      onPress={() => turn(enabled)}
     />
   )
   return (

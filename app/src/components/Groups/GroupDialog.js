@@ -1,13 +1,12 @@
 import { GroupBody, nameConflict } from 'protocol'
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import uuid from 'react-native-uuid'
 import { useDispatch } from 'react-redux'
 import { arrange } from 'src/api/groups'
 import { FormDialog } from 'src/components'
-import { GroupFields } from 'src/components/Groups/GroupFields'
+import GroupFields from 'src/components/Groups/GroupFields'
 import { useArrangement } from 'src/components/Groups/useArrangement'
-import { showError } from 'src/toasts'
 
 const formSchema = (arrangement, id) =>
   GroupBody.superRefine(({ name }, context) => {
@@ -22,7 +21,7 @@ const editedFields = (values, initial) =>
   )
 
 /** Edits `group`, or creates one when there is none. Mount it to open it. */
-export function GroupDialog({ group, onSaved, onClose }) {
+export default function GroupDialog({ group, onSaved, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const arrangement = useArrangement()
@@ -30,25 +29,12 @@ export function GroupDialog({ group, onSaved, onClose }) {
     () => group ?? { id: uuid.v4(), name: '', icon: 'folder' }
   )
 
-  const closed = useRef(false)
-
-  function close() {
-    if (!closed.current) onClose()
-    closed.current = true
-  }
-
   async function save(values) {
     const change = group
       ? { type: 'editGroup', id, ...editedFields(values, { name, icon }) }
       : { type: 'createGroup', id, ...values }
-    try {
-      await dispatch(arrange(change))
-    } catch (error) {
-      // The form shows the reason, unless it was closed during a slow save.
-      if (closed.current) showError(error)
-      throw error
-    }
-    if (!closed.current) onSaved?.({ id, ...values })
+    await dispatch(arrange(change))
+    return { id, ...values }
   }
 
   return (
@@ -59,7 +45,8 @@ export function GroupDialog({ group, onSaved, onClose }) {
       initialValues={{ name, icon }}
       schema={formSchema(arrangement, id)}
       onSubmit={save}
-      onClose={close}
+      onDone={onSaved}
+      onClose={onClose}
     >
       <GroupFields groupId={id} suggest={!group} />
     </FormDialog>

@@ -50,7 +50,7 @@ function Suggestions({ groupId }) {
 }
 
 /** A group's name and icon, inside a form. */
-export function GroupFields({ groupId, suggest }) {
+export default function GroupFields({ groupId, suggest }) {
   const { t } = useTranslation()
   const { values, setFieldValue } = useFormikContext()
   const ring = { borderWidth: 2, borderColor: useColors().primary }

@@ -7,18 +7,18 @@ import { memo, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import { Button, EmptyState, MenuSheet } from 'src/components'
-import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
-import { GroupDialog } from 'src/components/Groups/GroupDialog'
+import CameraOrderPanel from 'src/components/Groups/CameraOrderPanel'
+import GroupDialog from 'src/components/Groups/GroupDialog'
+import GroupRow from 'src/components/Groups/GroupRow'
 import { groupIcon } from 'src/components/Groups/icons'
-import { GroupRow } from 'src/components/Groups/GroupRow'
-import { ReorderPanel } from 'src/components/Groups/ReorderPanel'
+import ReorderPanel from 'src/components/Groups/ReorderPanel'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
 import { useShowLast } from 'src/components/Groups/useShowLast'
 import { useOnline } from 'src/store/connection'
 
-export const GroupList = memo(function GroupList({ arrangement }) {
+function GroupList({ arrangement }) {
   const { t } = useTranslation()
   const online = useOnline()
   const arrange = useArrange()
@@ -123,4 +123,6 @@ export const GroupList = memo(function GroupList({ arrangement }) {
       )}
     </Box>
   )
-})
+}
+
+export default memo(GroupList)

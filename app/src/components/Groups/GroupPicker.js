@@ -5,7 +5,7 @@ import { useArrangementQuery } from 'src/components/Groups/useArrangement'
 import { useGroupChoice } from 'src/components/Groups/useGroupChoice'
 
 /** A field whose `value` is a group's id or null. It can create the group on the spot. */
-export function GroupPicker({ value = null, onChange, disabled }) {
+export default function GroupPicker({ value = null, onChange }) {
   const { t } = useTranslation()
   const { data } = useArrangementQuery()
   const { picker, dialog } = useGroupChoice(value, (group) =>
@@ -22,7 +22,7 @@ export function GroupPicker({ value = null, onChange, disabled }) {
 
   return (
     <>
-      <Picker label={t('groups.group')} disabled={disabled} {...picker} />
+      <Picker label={t('groups.group')} {...picker} />
       {dialog}
     </>
   )

@@ -8,12 +8,11 @@ import { membersOf } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Button, Icon, IconButton, Touchable } from 'src/components'
+import { Button, Icon, IconButton, OnlineDot, Touchable } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { formatSnoozeEnd, useSnoozed } from 'src/components/Groups/snooze'
 import { useArrangement } from 'src/components/Groups/useArrangement'
-import { OnlineDot } from 'src/components/Home/OnlineDot'
-import { ShareOffers } from 'src/components/Sharing/ShareOffers'
+import ShareOffers from 'src/components/Sharing/ShareOffers'
 import { useOnline } from 'src/store/connection'
 
 function Members({ group, onFill, onReorder }) {
@@ -66,8 +65,15 @@ function Members({ group, onFill, onReorder }) {
 }
 
 /** A group on the Groups screen; it opens to show its members. */
-export const GroupRow = memo(function GroupRow(props) {
-  const { group, count, expanded, onToggle, onMenu, onFill, onReorder } = props
+function GroupRow({
+  group,
+  count,
+  expanded,
+  onToggle,
+  onMenu,
+  onFill,
+  onReorder
+}) {
   const { t } = useTranslation()
   const snoozed = useSnoozed(group)
   const summary = [
@@ -103,7 +109,9 @@ export const GroupRow = memo(function GroupRow(props) {
       {expanded && <Members {...{ group, onFill, onReorder }} />}
     </VStack>
   )
-})
+}
+
+export default memo(GroupRow)
 
 const styles = StyleSheet.create({
   head: {

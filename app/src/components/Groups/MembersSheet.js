@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { Sheet } from 'src/components'
-import { CameraChecklist } from 'src/components/Groups/CameraChecklist'
+import CameraChecklist from 'src/components/Groups/CameraChecklist'
 import {
   useArrange,
   useArrangement
 } from 'src/components/Groups/useArrangement'
 
 /** Each tick is saved by itself, so two phones can fill one group together. */
-export function MembersSheet({ group, onClose }) {
+export default function MembersSheet({ group, onClose }) {
   const { t } = useTranslation()
   const { cameras } = useArrangement()
   const arrange = useArrange()

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, FlatList, useWindowDimensions } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { Button, Heading } from 'src/components'
-import { SortableRow } from 'src/components/Groups/SortableRow'
-import { useBackKey } from 'src/components/Groups/useBackKey'
+import SortableRow from 'src/components/Groups/SortableRow'
 import { useDrag, useDragStyle } from 'src/components/Groups/useDrag'
 import { useStableCallback } from 'src/components/Groups/useStableCallback'
+import { useBackKey } from 'src/components/useBackKey'
 
 const ROW_HEIGHT = 60
 const DragContext = createContext(null)
@@ -23,7 +23,7 @@ function DraggedCell({ index, style, onLayout, children }) {
 }
 
 /** Puts `items` (`{id, name, icon}`) in order. Each move gives `onReorder` the ids that it shifted. */
-export function ReorderPanel({ title, items, onReorder, onDone }) {
+export default function ReorderPanel({ title, items, onReorder, onDone }) {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
   const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, fontScale))

@@ -5,7 +5,7 @@ import { formatSnoozeEnd } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
 import { useOnline } from 'src/store/connection'
 
-export function SnoozeNote({ group }) {
+export default function SnoozeNote({ group }) {
   const { t } = useTranslation()
   const arrange = useArrange()
   const online = useOnline()
@@ -21,7 +21,7 @@ export function SnoozeNote({ group }) {
       action={
         <Button
           variant="outline"
-          label={t('groups.snooze.end')}
+          label={t('groups.actions.endSnooze')}
           disabled={!online}
           onPress={end}
         />

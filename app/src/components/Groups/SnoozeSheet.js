@@ -1,7 +1,7 @@
+import { Text, VStack } from '@gluestack-ui/themed'
 import Clock from 'lucide-react-native/icons/clock'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Sunrise from 'lucide-react-native/icons/sunrise'
-import { Text, VStack } from '@gluestack-ui/themed'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Dialog, Note, Row, Sheet } from 'src/components'
@@ -45,7 +45,7 @@ function ChosenTime({ onChoose }) {
   )
 }
 
-export function SnoozeSheet({ group, onClose }) {
+export default function SnoozeSheet({ group, onClose }) {
   const { t } = useTranslation()
   const arrange = useArrange()
   const [choosing, setChoosing] = useState(false)

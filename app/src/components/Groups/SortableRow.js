@@ -9,8 +9,16 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { Icon, IconButton } from 'src/components'
 
 /** A row that moves by its handle, or by two buttons for keyboards and screen readers. */
-export const SortableRow = memo(function SortableRow(props) {
-  const { id, name, icon, index, last, height, gestureFor, onMove } = props
+function SortableRow({
+  id,
+  name,
+  icon,
+  index,
+  last,
+  height,
+  gestureFor,
+  onMove
+}) {
   const { t } = useTranslation()
   const gesture = useMemo(() => gestureFor(id, index), [gestureFor, id, index])
   return (
@@ -47,7 +55,9 @@ export const SortableRow = memo(function SortableRow(props) {
       />
     </HStack>
   )
-})
+}
+
+export default memo(SortableRow)
 
 const styles = StyleSheet.create({
   handle: {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { applyChange, membersOf, refusalOf } from 'protocol'
+import { press } from 'src/testing/actions'
 import { aCamera, aGroup, user } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
@@ -89,17 +90,6 @@ export async function renderHousehold(
   const settled = () =>
     waitFor(() => expect(view.store.getState().pendingChanges).toEqual([]))
   return { ...view, held, settled }
-}
-
-/** Presses the last match, which is the one in a dialog if there is any. */
-export async function press(name, role = 'button') {
-  const matches = await screen.findAllByRole(role, { name })
-  await act(async () => void fireEvent.press(matches.at(-1)))
-}
-
-export async function typeInto(label, text) {
-  const field = await screen.findByLabelText(label)
-  await act(async () => void fireEvent.changeText(field, text))
 }
 
 export async function fromMenu(subject, item) {

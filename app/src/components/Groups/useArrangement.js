@@ -2,10 +2,8 @@ import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useCamerasQuery } from 'src/api/cameras'
 import { arrange, selectArrangement, useGroupsQuery } from 'src/api/groups'
+import { RENEW_URLS } from 'src/components/renewUrls'
 import { showError } from 'src/toasts'
-
-// The URLs of cameras' pictures last fifteen minutes, and Home may stay open for days.
-export const RENEW_URLS = { pollingInterval: 5 * 60_000 }
 
 export const useArrangement = () => useSelector(selectArrangement)
 
@@ -16,7 +14,6 @@ export function useArrangementQuery() {
   return {
     ...(queries.find((query) => !query.data) ?? queries[0]),
     data,
-    currentData: data,
     refetch: () => Promise.all(queries.map((query) => query.refetch()))
   }
 }

@@ -12,15 +12,15 @@ import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 import { selectArrangement } from 'src/api/groups'
-import { DetectionDialog } from 'src/components/Groups/DetectionDialog'
-import { GroupDialog } from 'src/components/Groups/GroupDialog'
-import { MembersSheet } from 'src/components/Groups/MembersSheet'
-import { SnoozeSheet } from 'src/components/Groups/SnoozeSheet'
+import DetectionDialog from 'src/components/Groups/DetectionDialog'
+import GroupDialog from 'src/components/Groups/GroupDialog'
+import MembersSheet from 'src/components/Groups/MembersSheet'
+import SnoozeSheet from 'src/components/Groups/SnoozeSheet'
 import {
   useArrange,
   useArrangement
 } from 'src/components/Groups/useArrangement'
-import { ShareGroupDialog } from 'src/components/Sharing/ShareGroupDialog'
+import ShareGroupDialog from 'src/components/Sharing/ShareGroupDialog'
 import { useOnline } from 'src/store/connection'
 import { showToast } from 'src/toasts'
 

@@ -2,7 +2,7 @@ import FolderMinus from 'lucide-react-native/icons/folder-minus'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GroupDialog } from 'src/components/Groups/GroupDialog'
+import GroupDialog from 'src/components/Groups/GroupDialog'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from 'src/components'
 import { useOnline } from 'src/store/connection'
 
-export function AddCameraButton({ groupId, pill }) {
+export default function AddCameraButton({ groupId, pill }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const online = useOnline()

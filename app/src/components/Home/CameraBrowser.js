@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo, useDeferredValue, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { CameraOrderPanel } from 'src/components/Groups/CameraOrderPanel'
+import CameraOrderPanel from 'src/components/Groups/CameraOrderPanel'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
-import { AddCameraButton } from 'src/components/Home/AddCameraButton'
-import { CameraMenu } from 'src/components/Home/CameraMenu'
-import { MoveSheet } from 'src/components/Home/MoveSheet'
-import { SelectionBar } from 'src/components/Home/SelectionBar'
-import { TabPager } from 'src/components/Home/TabPager'
+import AddCameraButton from 'src/components/Home/AddCameraButton'
+import CameraMenu from 'src/components/Home/CameraMenu'
+import MoveSheet from 'src/components/Home/MoveSheet'
+import SelectionBar from 'src/components/Home/SelectionBar'
+import TabPager from 'src/components/Home/TabPager'
 import { ALL, searchCameras, tabsOf } from 'src/components/Home/tabs'
-import { TabScene } from 'src/components/Home/TabScene'
-import { TabStrip } from 'src/components/Home/TabStrip'
-import { Toolbar } from 'src/components/Home/Toolbar'
+import TabScene from 'src/components/Home/TabScene'
+import TabStrip from 'src/components/Home/TabStrip'
+import Toolbar from 'src/components/Home/Toolbar'
 import { useOpenTab } from 'src/components/Home/useOpenTab'
-import { toggled } from 'src/components/Groups/toggled'
+import { toggled } from 'src/components/toggled'
 import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
 
 /** Home for someone who has cameras: the tabs, their toolbar and the cards. */
-export const CameraBrowser = memo(function CameraBrowser({ arrangement }) {
+function CameraBrowser({ arrangement }) {
   const navigation = useNavigation()
   const online = useOnline()
   const wide = useWide()
@@ -128,7 +128,9 @@ export const CameraBrowser = memo(function CameraBrowser({ arrangement }) {
       {dialog}
     </View>
   )
-})
+}
+
+export default memo(CameraBrowser)
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -5,18 +5,16 @@ import Users from 'lucide-react-native/icons/users'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
-import { Badge, Icon, IconButton, Touchable } from 'src/components'
-import { CameraPicture } from 'src/components/Home/CameraPicture'
-import { CameraStatus } from 'src/components/Home/CameraStatus'
-import { OnlineDot } from 'src/components/Home/OnlineDot'
+import { Badge, Icon, IconButton, OnlineDot, Touchable } from 'src/components'
+import CameraPicture from 'src/components/Home/CameraPicture'
+import CameraStatus from 'src/components/Home/CameraStatus'
 import { useColors } from 'src/theme'
 
 /**
  * `selected` is undefined unless cameras are being selected. Plain views keep a
  * tab of cards quick to draw.
  */
-export const CameraCard = memo(function CameraCard(props) {
-  const { camera, groupName, selected, inset, handlers } = props
+function CameraCard({ camera, groupName, selected, inset, handlers }) {
   const { onPress, onHold, onMenu, onAlerts } = handlers
   const { t } = useTranslation()
   const colors = useColors()
@@ -82,7 +80,9 @@ export const CameraCard = memo(function CameraCard(props) {
       )}
     </View>
   )
-})
+}
+
+export default memo(CameraCard)
 
 const styles = StyleSheet.create({
   card: { flex: 1, overflow: 'hidden', borderBottomWidth: 1 },

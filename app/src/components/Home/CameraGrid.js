@@ -5,7 +5,13 @@ const NARROWEST_CARD = 290
 const GAP = 12
 
 /** One column from edge to edge on a phone, and inset columns where more fit. */
-export function CameraGrid({ cameras, width, header, empty, renderCard }) {
+export default function CameraGrid({
+  cameras,
+  width,
+  header,
+  empty,
+  renderCard
+}) {
   const fitting = Math.max(1, Math.floor((width - 32) / NARROWEST_CARD))
   const [columns, setColumns] = useState(fitting)
   // In a browser the width is zero while another screen covers Home, and the list must keep its place.

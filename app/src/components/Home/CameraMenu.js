@@ -6,33 +6,12 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Radar from 'lucide-react-native/icons/radar'
 import Settings from 'lucide-react-native/icons/settings'
 import UserPlus from 'lucide-react-native/icons/user-plus'
-import { CameraName } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateCameraMutation } from 'src/api/cameras'
 import { useLeaveCameraMutation } from 'src/api/shares'
-import { ConfirmDialog, FormDialog, MenuSheet, TextField } from 'src/components'
+import { ConfirmDialog, MenuSheet } from 'src/components'
+import RenameDialog from 'src/components/CameraSettings/RenameDialog'
 import { useOnline } from 'src/store/connection'
-import { z } from 'zod'
-
-const RenameForm = z.object({ name: CameraName })
-
-function RenameDialog({ camera, onClose }) {
-  const { t } = useTranslation()
-  const [update] = useUpdateCameraMutation()
-  return (
-    <FormDialog
-      open
-      title={t('home.renameTitle')}
-      initialValues={{ name: camera.name }}
-      schema={RenameForm}
-      onSubmit={({ name }) => update({ id: camera.id, name }).unwrap()}
-      onClose={onClose}
-    >
-      <TextField name="name" label={t('home.cameraName')} autoFocus />
-    </FormDialog>
-  )
-}
 
 function LeaveDialog({ camera, onClose }) {
   const { t } = useTranslation()
@@ -50,7 +29,7 @@ function LeaveDialog({ camera, onClose }) {
   )
 }
 
-export function CameraMenu({ open, camera, onMove, onClose }) {
+export default function CameraMenu({ open, camera, onMove, onClose }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const online = useOnline()

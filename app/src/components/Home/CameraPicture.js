@@ -2,10 +2,10 @@ import Video from 'lucide-react-native/icons/video'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import { useCardSnapshotQuery } from 'src/api/groups'
 import { Thumbnail } from 'src/components'
-import { RENEW_URLS } from 'src/components/Groups/useArrangement'
+import { RENEW_URLS } from 'src/components/renewUrls'
 
 /** The latest event's thumbnail, or what the camera sees now if it has had no event. */
-export function CameraPicture({ camera }) {
+export default function CameraPicture({ camera }) {
   const thumbnail = camera.latestEvent?.thumbnailUrl
   const { currentData: snapshot } = useCardSnapshotQuery(camera.id, {
     ...RENEW_URLS,

@@ -8,9 +8,16 @@ import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { useColors } from 'src/theme'
 
-export const GroupTab = memo(function GroupTab(props) {
-  const { tabKey, name, group, offline, unseen, open, onSelect, onShown } =
-    props
+function GroupTab({
+  tabKey,
+  name,
+  group,
+  offline,
+  unseen,
+  open,
+  onSelect,
+  onShown
+}) {
   const { t } = useTranslation()
   const colors = useColors()
   const ref = useRef(null)
@@ -65,7 +72,9 @@ export const GroupTab = memo(function GroupTab(props) {
       )}
     </Touchable>
   )
-})
+}
+
+export default memo(GroupTab)
 
 const styles = StyleSheet.create({
   tab: {

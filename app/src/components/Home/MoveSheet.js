@@ -6,7 +6,7 @@ import { useShareOffer } from 'src/components/Sharing/useShareOffer'
 import { showToast } from 'src/toasts'
 
 /** Files `cameras` in a group. It stays mounted while closed, since a new group is made after it closes. */
-export function MoveSheet({ open, cameras, onMoved, onClose }) {
+export default function MoveSheet({ open, cameras, onMoved, onClose }) {
   const { t } = useTranslation()
   const arrange = useArrange()
   const offerFor = useShareOffer()

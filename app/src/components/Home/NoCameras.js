@@ -3,10 +3,10 @@ import Cctv from 'lucide-react-native/icons/cctv'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { EmptyState } from 'src/components'
-import { AddCameraButton } from 'src/components/Home/AddCameraButton'
-import { Invites } from 'src/components/Sharing/Invites'
+import AddCameraButton from 'src/components/Home/AddCameraButton'
+import Invites from 'src/components/Sharing/Invites'
 
-export function NoCameras() {
+export default function NoCameras() {
   const { t } = useTranslation()
   return (
     <ScrollView>

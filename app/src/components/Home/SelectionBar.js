@@ -2,9 +2,9 @@ import { HStack, Text } from '@gluestack-ui/themed'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from 'src/components'
-import { useBackKey } from 'src/components/Groups/useBackKey'
+import { useBackKey } from 'src/components/useBackKey'
 
-export function SelectionBar({ count, onSelectAll, onMove, onCancel }) {
+export default function SelectionBar({ count, onSelectAll, onMove, onCancel }) {
   const { t } = useTranslation()
   useBackKey(onCancel)
   return (

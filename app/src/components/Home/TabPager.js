@@ -6,7 +6,7 @@ import { TabView } from 'react-native-tab-view'
 const DRAWS_AHEAD = Platform.OS !== 'web'
 
 /** Swipes between `tabs`. Only the open tab and its neighbours are ever drawn. */
-export function TabPager({ tabs, index, onSelect, renderTab }) {
+export default function TabPager({ tabs, index, onSelect, renderTab }) {
   const [dragging, setDragging] = useState(false)
   const [sliding, setSliding] = useState(false)
   // The neighbours can wait until the open tab is on screen.

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import { Button, EmptyState } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
-import { SnoozeNote } from 'src/components/Groups/SnoozeNote'
-import { CameraCard } from 'src/components/Home/CameraCard'
-import { CameraGrid } from 'src/components/Home/CameraGrid'
+import SnoozeNote from 'src/components/Groups/SnoozeNote'
+import CameraCard from 'src/components/Home/CameraCard'
+import CameraGrid from 'src/components/Home/CameraGrid'
 import { ALL, searchCameras } from 'src/components/Home/tabs'
-import { Invites } from 'src/components/Sharing/Invites'
-import { ShareOffers } from 'src/components/Sharing/ShareOffers'
+import Invites from 'src/components/Sharing/Invites'
+import ShareOffers from 'src/components/Sharing/ShareOffers'
 import { useOnline } from 'src/store/connection'
 
 function Notes({ group }) {
@@ -63,8 +63,7 @@ function Empty({ tab, search, handlers }) {
 }
 
 /** The cameras of one tab. `groupNames` is given where cards should name their group. */
-export const TabScene = memo(function TabScene(props) {
-  const { tab, width, search, selection, groupNames, handlers } = props
+function TabScene({ tab, width, search, selection, groupNames, handlers }) {
   return (
     <CameraGrid
       cameras={search ? searchCameras(tab.cameras, search) : tab.cameras}
@@ -82,6 +81,8 @@ export const TabScene = memo(function TabScene(props) {
       )}
     />
   )
-})
+}
+
+export default memo(TabScene)
 
 const styles = StyleSheet.create({ notes: { paddingHorizontal: 16, gap: 8 } })

@@ -10,13 +10,19 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, IconButton, Input, Menu } from 'src/components'
 import { useSnoozed } from 'src/components/Groups/snooze'
-import { AddCameraButton } from 'src/components/Home/AddCameraButton'
+import AddCameraButton from 'src/components/Home/AddCameraButton'
 import { tabName } from 'src/components/Home/tabs'
 import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
 
-export function Toolbar(props) {
-  const { tab, search, onSearch, actionsFor, onSelectMany, onReorder } = props
+export default function Toolbar({
+  tab,
+  search,
+  onSearch,
+  actionsFor,
+  onSelectMany,
+  onReorder
+}) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const online = useOnline()

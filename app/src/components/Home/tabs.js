@@ -1,7 +1,7 @@
 import { foldName } from 'protocol'
 
 export const ALL = 'all'
-export const NO_GROUP = 'none'
+const NO_GROUP = 'none'
 
 const tab = (key, cameras, group = null) => ({
   key,

@@ -31,12 +31,13 @@ function LiveMark() {
   )
 }
 
-export default function LivePanel({ camera, quality, onQuality }) {
+export default function LivePanel({ camera }) {
   const { t } = useTranslation()
   const wide = useWide()
   const focused = useIsFocused()
   const { width, height } = useWindowDimensions()
   const beside = width >= SIDE_BY_SIDE
+  const [quality, setQuality] = usePref('quality')
   const [muted, setMuted] = usePref('muted')
   const [{ state, slow }, setStatus] = useState({ state: 'connecting' })
   const reachable = REACHABLE.includes(state)
@@ -74,7 +75,7 @@ export default function LivePanel({ camera, quality, onQuality }) {
             action={
               <Button
                 label={t('live.slow.action')}
-                onPress={() => onQuality('SD')}
+                onPress={() => setQuality('SD')}
               />
             }
           >

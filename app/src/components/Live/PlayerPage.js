@@ -15,26 +15,27 @@ export default function PlayerPage({
   onTalk
 }) {
   const page = useRef()
-  const [ready, setReady] = useState(false)
+  // Counted, since a page that reloads must be told again.
+  const [loads, setLoads] = useState(0)
   const fail = () => onState({ state: 'failed' })
   const giveUp = useEffectEvent(fail)
 
   useEffect(() => {
-    if (ready) return
+    if (loads) return
     const timer = setTimeout(() => giveUp(), TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [ready])
+  }, [loads])
 
   useEffect(() => {
-    if (ready) page.current.post({ type: 'set', quality, muted, active })
-  }, [ready, quality, muted, active])
+    if (loads) page.current.post({ type: 'set', quality, muted, active })
+  }, [loads, quality, muted, active])
 
   useEffect(() => {
-    if (ready) page.current.post({ type: 'talk', on: talking })
-  }, [ready, talking])
+    if (loads) page.current.post({ type: 'talk', on: talking })
+  }, [loads, talking])
 
   function receive({ type, ...fields }) {
-    if (type === 'ready') setReady(true)
+    if (type === 'ready') setLoads((count) => count + 1)
     if (type === 'state') onState(fields)
     if (type === 'talk') onTalk?.(fields)
   }

@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServer } from 'src/api/client'
-import { saveWithToast } from 'src/components/Events/saveWithToast'
 import Control from 'src/components/Live/Control'
+import { saveWithToast } from 'src/components/saveWithToast'
 import { clockOf, dayOf } from 'src/dates'
 
 export default function SnapshotButton({ camera, disabled }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Button, Note } from 'src/components'
+import { Note, SettingsButton } from 'src/components'
 import { openSettings } from 'src/platform/permissions'
 
 export default function TalkProblem({ problem }) {
@@ -10,15 +10,7 @@ export default function TalkProblem({ problem }) {
     <Note
       tone="warning"
       title={t('live.talk.denied')}
-      action={
-        openSettings && (
-          <Button
-            variant="outline"
-            label={t('common.openSettings')}
-            onPress={() => openSettings()}
-          />
-        )
-      }
+      action={openSettings && <SettingsButton />}
     >
       {t(openSettings ? 'live.talk.deniedPhone' : 'live.talk.deniedBrowser')}
     </Note>

@@ -5,12 +5,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton, Picker, Sheet } from 'src/components'
-import { CameraChecklist } from 'src/components/Groups/CameraChecklist'
-import { toggled } from 'src/components/Groups/toggled'
+import CameraChecklist from 'src/components/Groups/CameraChecklist'
 import { groupOption } from 'src/components/Groups/useGroupChoice'
 import { ALL_CAMERAS, BY_HAND } from 'src/components/MultiView/choice'
+import { toggled } from 'src/components/toggled'
 
-export function SourcePicker({ groups, choice, onChange }) {
+export default function SourcePicker({ groups, choice, onChange }) {
   const { t } = useTranslation()
   const [choosing, setChoosing] = useState(false)
   const close = () => setChoosing(false)

@@ -1,14 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
-import { Touchable } from 'src/components'
-import { OnlineDot } from 'src/components/Home/OnlineDot'
+import { OnlineDot, Touchable } from 'src/components'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
 import { useColors } from 'src/theme'
 
 export const CAPTION_HEIGHT = 36
 
-export function Tile({ camera }) {
+export default function Tile({ camera }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const colors = useColors()

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { IconButton } from 'src/components'
 import { TILES } from 'src/components/MultiView/choice'
-import { CAPTION_HEIGHT, Tile } from 'src/components/MultiView/Tile'
+import Tile, { CAPTION_HEIGHT } from 'src/components/MultiView/Tile'
 
 const PADDING = 4
 // The app's header, the title, the picker and the pager.
@@ -21,7 +21,7 @@ function useGridWidth() {
 }
 
 /** Two by two, in pages. Only the page on screen has players, so no other streams. */
-export function TileGrid({ cameras }) {
+export default function TileGrid({ cameras }) {
   const { t } = useTranslation()
   const maxWidth = useGridWidth()
   const [wanted, setPage] = useState(0)

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { TextField } from 'src/components'
 
-export function ContactField() {
+export default function ContactField() {
   const { t } = useTranslation()
   return (
     <TextField

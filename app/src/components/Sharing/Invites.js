@@ -43,7 +43,7 @@ function InviteNote({ invite }) {
   )
 }
 
-export function Invites() {
+export default function Invites() {
   const { data: invites = [] } = useInvitesQuery()
   return invites.map((invite) => <InviteNote key={invite.id} invite={invite} />)
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useShareGroupMutation, useSharesQuery } from 'src/api/shares'
 import { FormDialog } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
-import { ContactField } from 'src/components/Sharing/ContactField'
+import ContactField from 'src/components/Sharing/ContactField'
 import { groupContacts } from 'src/components/Sharing/shareGaps'
 import { showToast } from 'src/toasts'
 
-export function ShareGroupDialog({ group, onClose }) {
+export default function ShareGroupDialog({ group, onClose }) {
   const { t } = useTranslation()
   const { data: shares = [] } = useSharesQuery()
   const [shareGroup] = useShareGroupMutation()

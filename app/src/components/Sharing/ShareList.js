@@ -6,7 +6,7 @@ import { useRevokeShareMutation } from 'src/api/shares'
 import { Button, ConfirmDialog, EmptyState, Row } from 'src/components'
 import { useOnline } from 'src/store/connection'
 
-export function ShareList({ camera, shares }) {
+export default function ShareList({ camera, shares }) {
   const { t } = useTranslation()
   const online = useOnline()
   const [revoke] = useRevokeShareMutation()
@@ -14,16 +14,17 @@ export function ShareList({ camera, shares }) {
   const listed = shares.filter(
     ({ cameraId, status }) => cameraId === camera.id && status !== 'revoked'
   )
-  if (!listed.length)
-    return (
-      <EmptyState
-        icon={Users}
-        title={t('sharing.nobody')}
-        description={t('sharing.nobodyHelp')}
-      />
-    )
+  const action = (share) =>
+    t(isLiveShare(share) ? 'sharing.revoke' : 'sharing.remove')
   return (
     <>
+      {!listed.length && (
+        <EmptyState
+          icon={Users}
+          title={t('sharing.nobody')}
+          description={t('sharing.nobodyHelp')}
+        />
+      )}
       {listed.map((share) => (
         <Row
           key={share.id}
@@ -32,9 +33,7 @@ export function ShareList({ camera, shares }) {
           trailing={
             <Button
               variant="outline"
-              label={t(
-                isLiveShare(share) ? 'sharing.revoke' : 'sharing.remove'
-              )}
+              label={action(share)}
               disabled={!online}
               onPress={() => setRevoking(share)}
             />
@@ -50,9 +49,7 @@ export function ShareList({ camera, shares }) {
             contact: revoking.inviteeContact,
             name: camera.name
           })}
-          confirmLabel={t(
-            isLiveShare(revoking) ? 'sharing.revoke' : 'sharing.remove'
-          )}
+          confirmLabel={action(revoking)}
           onConfirm={() => revoke(revoking.id).unwrap()}
           onClose={() => setRevoking(null)}
         />

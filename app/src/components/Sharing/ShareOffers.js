@@ -8,7 +8,7 @@ import { useOnline } from 'src/store/connection'
 import { usePref } from 'src/store/prefs'
 
 /** Offers to share the cameras that joined a group after it was shared. */
-export function ShareOffers({ group }) {
+export default function ShareOffers({ group }) {
   const { t } = useTranslation()
   const online = useOnline()
   const members = membersOf(useArrangement(), group.id)

@@ -15,7 +15,7 @@ export default {
     label: 'Server address',
     helper: 'Your server prints it when it starts.',
     format:
-      'Enter the address that your server prints, such as https://192.168.1.20:8443.',
+      'Enter the address that your server prints, such as https://192.168.1.20:8080.',
     plain:
       'Use the https:// address. Plain HTTP would show your password to others on the network.',
     silent:

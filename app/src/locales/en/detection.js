@@ -1,8 +1,5 @@
 export default {
   title: 'Detection',
-  updating: 'Settings are read-only while the camera updates.',
-  cameraOffline:
-    'The camera is offline. It takes your changes when it reconnects.',
   modes: {
     title: 'What to detect',
     motionHint: 'Anything that moves, including pets and cars.',

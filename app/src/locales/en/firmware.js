@@ -8,6 +8,5 @@ export default {
   failed: 'The update to {{version}} failed',
   needsOnline: 'The camera must be online to update.',
   progress: 'Update progress',
-  update: 'Update',
-  retry: 'Retry'
+  update: 'Update'
 }

@@ -72,8 +72,7 @@ export default {
     time: 'Time',
     past: 'That time has passed. Choose a later one.',
     start: 'Snooze',
-    until: 'Snoozed until {{time}}',
-    end: 'End snooze'
+    until: 'Snoozed until {{time}}'
   },
   detection: {
     title: 'Detection in {{name}}',

@@ -42,8 +42,6 @@ export default {
     settings: 'Settings',
     leave: 'Leave this camera'
   },
-  renameTitle: 'Rename camera',
-  cameraName: 'Camera name',
   selectMany: 'Select cameras to move',
   stopSelecting: 'Stop selecting',
   selected: '{{count}} selected',

@@ -12,7 +12,6 @@ export default {
   },
   wifi: {
     name: 'Network name',
-
     password: 'Wi-Fi password',
     help: {
       ssid: 'Exactly as it is spelled. Many cameras can only join 2.4 GHz networks.',

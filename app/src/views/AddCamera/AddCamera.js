@@ -1,7 +1,6 @@
-import { useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
-import { QueryState, Screen } from 'src/components'
+import { Awaiting, Screen } from 'src/components'
 import SetupSteps from 'src/components/AddCamera/SetupSteps'
 import OwnerOnly from 'src/layouts/OwnerOnly'
 
@@ -11,14 +10,14 @@ function ChangeWifi({ cameraId }) {
   if (query.data) return <SetupSteps camera={query.data} />
   return (
     <Screen narrow title={t('setup.change.title')}>
-      <QueryState query={query} />
+      <Awaiting query={query} />
     </Screen>
   )
 }
 
 /** Adds a camera or, given `cameraId`, moves an owned one to another network. */
-export default function AddCamera() {
-  const { cameraId, groupId } = useRoute().params ?? {}
+export default function AddCamera({ route }) {
+  const { cameraId, groupId } = route.params ?? {}
   if (!cameraId) return <SetupSteps groupId={groupId} />
   return (
     <OwnerOnly cameraId={cameraId}>

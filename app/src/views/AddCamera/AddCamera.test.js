@@ -13,14 +13,12 @@ import {
   HOME_KEY,
   HOUSE,
   listeningPage,
-  press,
   renderAddCamera,
   shows,
-  SLOWLY,
   switchApp,
-  tokenNumber,
-  type
+  tokenNumber
 } from 'src/components/AddCamera/testing'
+import { fillIn, press } from 'src/testing/actions'
 import { refusal } from 'src/testing/standIn'
 
 afterEach(() => {
@@ -40,7 +38,7 @@ async function showCode(wifi = HOUSE, options) {
 const codeOnScreen = () =>
   openSetup(screen.UNSAFE_getByType(QRCode).props.value[0].data, HOME_KEY)
 const reaches = (view, name) =>
-  waitFor(() => expect(view.currentRoute().name).toBe(name), SLOWLY)
+  waitFor(() => expect(view.currentRoute().name).toBe(name))
 
 async function returnAfter(ms) {
   await switchApp('background')
@@ -190,7 +188,7 @@ test('a camera on the network is added with its setup code', async () => {
   await press(/SC-NEW1/)
   await press('Add camera')
   await shows('Enter the setup code.')
-  await type('Setup code', 'ABCD-EFGH')
+  await fillIn({ 'Setup code': 'ABCD-EFGH' })
   await press('Add camera')
   await reaches(view, 'NameCamera')
   expect(view.server.calls('POST', '/cameras/bind')[0].body.token).toBe(

@@ -5,17 +5,16 @@ import { checkMultiple, requestMultiple } from 'react-native-permissions'
 import {
   fillWifi,
   HOUSE,
-  press,
   renderAddCamera,
-  shows,
-  SLOWLY
+  shows
 } from 'src/components/AddCamera/testing'
+import { press } from 'src/testing/actions'
 
 const { BlePlx } = NativeModules
 const emit = (name, payload) =>
   act(async () => DeviceEventEmitter.emit(name, payload))
 const scanning = () =>
-  waitFor(() => expect(BlePlx.startDeviceScan).toHaveBeenCalled(), SLOWLY)
+  waitFor(() => expect(BlePlx.startDeviceScan).toHaveBeenCalled())
 
 afterEach(() => jest.clearAllMocks())
 

@@ -6,13 +6,12 @@ import {
   fillWifi,
   HOUSE,
   listeningPage,
-  press,
   renderAddCamera,
   shows,
-  SLOWLY,
   switchApp,
   tokenNumber
 } from 'src/components/AddCamera/testing'
+import { press } from 'src/testing/actions'
 import { refusal } from 'src/testing/standIn'
 
 const ios = Platform.OS === 'ios'
@@ -25,11 +24,10 @@ afterEach(() => {
 
 const sounding = () =>
   RNSound.play.mock.calls.length - RNSound.release.mock.calls.length
-const isSounding = (count) =>
-  waitFor(() => expect(sounding()).toBe(count), SLOWLY)
+const isSounding = (count) => waitFor(() => expect(sounding()).toBe(count))
 
 async function playSound({ several, ...options } = {}) {
-  jest.useFakeTimers({ advanceTimers: true })
+  jest.useFakeTimers()
   const view = await renderAddCamera(options)
   await press(/^Sound wave/)
   await fillWifi(HOUSE)
@@ -37,7 +35,7 @@ async function playSound({ several, ...options } = {}) {
     await act(async () => fireEvent.press(screen.getByRole('switch')))
   await press('Play sound')
   await isSounding(1)
-  await screen.findByRole('button', { name: 'Stop' }, SLOWLY)
+  await screen.findByRole('button', { name: 'Stop' })
   return view
 }
 
@@ -61,12 +59,12 @@ test('before playing, an iPhone asks for volume and Android promises to set it',
 
 describe('a pairing is fetched before the tap', () => {
   async function fillForm() {
-    jest.useFakeTimers({ advanceTimers: true })
+    jest.useFakeTimers()
     const view = await renderAddCamera()
     const pairings = () => view.server.calls('POST', '/pairings').length
     await press(/^Sound wave/)
     await fillWifi(HOUSE)
-    await waitFor(() => expect(pairings()).toBe(1), SLOWLY)
+    await waitFor(() => expect(pairings()).toBe(1))
     async function play() {
       await act(() => jest.advanceTimersByTimeAsync(100))
       await press('Play sound')
@@ -81,7 +79,7 @@ describe('a pairing is fetched before the tap', () => {
   test('and seals one message only', async () => {
     const { pairings, play } = await fillForm()
     expect(await play()).toBe(tokenNumber(1))
-    await waitFor(() => expect(pairings()).toBe(2), SLOWLY)
+    await waitFor(() => expect(pairings()).toBe(2))
     expect(await play()).toBe(tokenNumber(2))
   })
 
@@ -141,10 +139,10 @@ test('after 30 seconds unheard there is advice, and a QR code needs no retyping'
 test('a double tap on Retry plays one tone', async () => {
   await playSound()
   await act(() => jest.advanceTimersByTimeAsync(SETUP_TONE_MS + 2500))
-  const retry = await screen.findByRole('button', { name: 'Retry' }, SLOWLY)
+  const retry = await screen.findByRole('button', { name: 'Retry' })
   const before = RNSound.play.mock.calls.length
   await act(async () => [1, 2].forEach(() => fireEvent.press(retry)))
-  await screen.findByRole('button', { name: 'Stop' }, SLOWLY)
+  await screen.findByRole('button', { name: 'Stop' })
   await act(() => jest.advanceTimersByTimeAsync(1000))
   expect(RNSound.play).toHaveBeenCalledTimes(before + 1)
   await stop()
@@ -187,13 +185,11 @@ test('with several cameras the tone plays on, each shows its own outcome, and on
   await press('Add 3 cameras')
   await shows(MESSAGES.otherAccount)
   await press('Continue')
-  await waitFor(
-    () =>
-      expect(view.currentRoute().params).toEqual({
-        cameraId: 'AAAA',
-        more: 'CCCC'
-      }),
-    SLOWLY
+  await waitFor(() =>
+    expect(view.currentRoute().params).toEqual({
+      cameraId: 'AAAA',
+      more: 'CCCC'
+    })
   )
   await isSounding(0)
 })

@@ -1,13 +1,13 @@
 import { DisplayName, RegisterBody } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { z } from 'zod'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Button, PasswordField, TextField } from 'src/components'
 import AuthForm from 'src/components/Auth/AuthForm'
 import SignedOut from 'src/layouts/SignedOut'
 import { codeRequested } from 'src/store/verification'
+import { z } from 'zod'
 
 const Fields = RegisterBody.extend({
   displayName: z.preprocess(

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
 import { useSettingsQuery } from 'src/api/settings'
-import { Note, QueryState, Row, Screen, Section } from 'src/components'
+import { QueryState, Row, Screen, Section } from 'src/components'
 import Controls from 'src/components/CameraSettings/Controls'
-import FirmwareRow from 'src/components/Firmware/FirmwareRow'
+import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'
 import General from 'src/components/CameraSettings/General'
 import Maintenance from 'src/components/CameraSettings/Maintenance'
+import StateNote from 'src/components/CameraSettings/StateNote'
 import { useOnline } from 'src/store/connection'
 
 function Sections({ camera }) {
@@ -17,10 +18,7 @@ function Sections({ camera }) {
 
   return (
     <>
-      {updating && <Note>{t('updating')}</Note>}
-      {online && camera.status === 'offline' && (
-        <Note tone="warning">{t('offline')}</Note>
-      )}
+      <StateNote camera={camera} />
       <General {...shared} />
       <QueryState query={settings}>
         {(data) => <Controls settings={data} {...shared} />}

@@ -32,7 +32,7 @@ test('each control is saved at once', async () => {
       volume: 35
     })
   )
-  expect(screen.getByText('35%')).toBeOnTheScreen()
+  await screen.findByText('35%')
 })
 
 test('of quick volume changes, only the last is sent', async () => {
@@ -57,10 +57,10 @@ test('a refused change goes back, with the reason', async () => {
 test('renames, refusing a blank name', async () => {
   const { server } = await openSettings()
   await press(/^Name/)
-  await fillIn({ Name: '   ' })
+  await fillIn({ 'Camera name': '   ' })
   await press('Save')
   await screen.findByText('Enter a name.')
-  await fillIn({ Name: '门口 / Süd #2 🐕' })
+  await fillIn({ 'Camera name': '门口 / Süd #2 🐕' })
   await press('Save')
   expect((await lastCall(server, 'PATCH', '/cameras/porch')).body).toEqual({
     name: '门口 / Süd #2 🐕'

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
 import { useDetection } from 'src/api/detection'
-import { Note, QueryState, Screen } from 'src/components'
+import { QueryState, Screen } from 'src/components'
+import StateNote from 'src/components/CameraSettings/StateNote'
 import Modes from 'src/components/Detection/Modes'
 import OwnAlerts from 'src/components/Detection/OwnAlerts'
 import Schedule from 'src/components/Detection/Schedule'
@@ -9,15 +10,11 @@ import Zones from 'src/components/Detection/Zones'
 import { useOnline } from 'src/store/connection'
 
 function Rules({ camera, config, online, change }) {
-  const { t } = useTranslation()
   const updating = camera.status === 'updating'
   const shared = { camera, disabled: updating || !online }
   return (
     <>
-      {updating && <Note>{t('detection.updating')}</Note>}
-      {!updating && !camera.online && (
-        <Note>{t('detection.cameraOffline')}</Note>
-      )}
+      <StateNote camera={camera} />
       <Modes {...shared} config={config} onChange={change} />
       <Zones
         {...shared}

@@ -7,6 +7,7 @@ import {
   getByGestureTestId
 } from 'react-native-gesture-handler/jest-utils'
 import { DIMMED } from 'src/components/Touchable'
+import { press } from 'src/testing/actions'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
 import Detection from 'src/views/Detection/Detection'
@@ -46,7 +47,6 @@ async function open({
 }
 
 const control = (role, name) => screen.getByRole(role, { name })
-const press = (role, name) => fireEvent.press(control(role, name))
 
 /** Drags on a picture of 400 by 200. */
 async function drag(gesture, ...points) {
@@ -70,10 +70,10 @@ async function drag(gesture, ...points) {
 
 test('switches and sensitivity show at once and are saved, the last tap winning', async () => {
   const { saved } = await open()
-  press('switch', /^Sound/)
-  press('switch', /^Motion/)
-  press('radio', 'Low')
-  press('radio', 'High')
+  await press(/^Sound/, 'switch')
+  await press(/^Motion/, 'switch')
+  await press('Low', 'radio')
+  await press('High', 'radio')
   expect(control('switch', /^Motion/)).not.toBeChecked()
   await saved({ motion: false, human: true, sound: true, sensitivity: 'high' })
   expect(control('radio', 'High')).toBeChecked()
@@ -81,7 +81,7 @@ test('switches and sensitivity show at once and are saved, the last tap winning'
 
 test('a refused change is taken back, with the reason', async () => {
   await open({ refuse: 'The camera is updating.' })
-  press('switch', /^Motion/)
+  await press(/^Motion/, 'switch')
   await screen.findByText('The camera is updating.')
   await waitFor(() => expect(control('switch', /^Motion/)).toBeChecked())
 })
@@ -116,11 +116,11 @@ test('zones are drawn, moved and resized by dragging', async () => {
 
 test('buttons do the same, up to four zones', async () => {
   const { saved } = await open({ zones: [ZONE, ZONE, ZONE] })
-  press('button', 'Add zone')
+  await press('Add zone')
   expect(control('button', /at most 4 zones/)).toBeDisabled()
-  press('button', 'Move left')
-  press('button', 'Shorter')
-  press('button', 'Remove zone 1')
+  await press('Move left')
+  await press('Shorter')
+  await press('Remove zone 1')
   await saved({ zones: [ZONE, ZONE, { x: 0.5, y: 0.55, w: 0.35, h: 0.3 }] })
 })
 
@@ -138,13 +138,13 @@ test('the zone editor says that its picture is on the way, until it has loaded',
 test('an offline camera has no picture, and its zones can still be changed', async () => {
   const { saved } = await open({ cameraId: 'garage', zones: [ZONE] })
   await screen.findByText('The camera has no picture at the moment.')
-  press('button', 'Remove zone 1')
+  await press('Remove zone 1')
   await saved({ zones: [] })
 })
 
 test('a weekly schedule begins with its first range, which needs a day', async () => {
   const { saved, server } = await open()
-  press('radio', 'Weekly')
+  await press('Weekly', 'radio')
   screen
     .getAllByRole('checkbox')
     .forEach((day) =>
@@ -153,8 +153,8 @@ test('a weekly schedule begins with its first range, which needs a day', async (
   await screen.findByText('Choose at least one day.')
   expect(server.calls('PATCH', '/cameras/porch/detection')).toEqual([])
 
-  press('checkbox', 'Saturday')
-  press('button', 'Save')
+  await press('Saturday', 'checkbox')
+  await press('Save')
   await saved({
     schedule: {
       mode: 'custom',
@@ -171,7 +171,7 @@ test('ranges with the same times share a row, and losing the last one is warned 
     end: '00:00'
   }))
   const { saved } = await open({ schedule: { mode: 'custom', ranges } })
-  press('button', 'Remove Mon, Sun, All day')
+  await press('Remove Mon, Sun, All day')
   await saved({ schedule: { ranges: [] } })
   expect(
     screen.getByText('Without a time range, nothing is detected.')
@@ -189,8 +189,8 @@ test('a family member has only their own push switch and the test alert', async 
   const { saved, server } = await open({ cameraId: 'cottage' })
   expect(screen.getAllByRole('switch')).toHaveLength(1)
   expect(screen.queryByText('Zones')).toBeNull()
-  press('switch', /^Push/)
-  press('button', 'Send a test alert')
+  await press(/^Push/, 'switch')
+  await press('Send a test alert')
   await saved({ pushEnabled: false })
   await waitFor(() =>
     expect(server.calls('POST', '/cameras/cottage/test-alert')).toHaveLength(1)

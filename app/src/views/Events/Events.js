@@ -11,10 +11,9 @@ import EventList from 'src/components/Events/EventList'
 import Filters from 'src/components/Events/Filters'
 import Playback from 'src/components/Events/Playback'
 import { useMarkSeen } from 'src/components/Events/useMarkSeen'
+import { RENEW_URLS } from 'src/components/renewUrls'
 import { dayOf } from 'src/dates'
 
-// Thumbnail URLs last fifteen minutes.
-const RENEW = { pollingInterval: 5 * 60_000 }
 const NO_FILTER = {
   cameraId: undefined,
   groupId: undefined,
@@ -30,8 +29,8 @@ export default function Events({ route, navigation }) {
   const { cameraId, groupId, eventId } = route.params ?? {}
   const [{ type, day }, setNarrowing] = useState({})
   const filter = { cameraId, groupId, type, day }
-  const list = useEventsInfiniteQuery(filter, RENEW)
-  const chosen = useEventQuery(eventId ?? skipToken)
+  const list = useEventsInfiniteQuery(filter, RENEW_URLS)
+  const chosen = useEventQuery(eventId ?? skipToken, RENEW_URLS)
   useMarkSeen(filter)
 
   const events = list.currentData?.pages.flatMap((page) => page.items)

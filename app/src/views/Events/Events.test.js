@@ -7,6 +7,7 @@ import {
 import { Response } from 'miragejs'
 import { dayOf, deviceTimeZone } from 'src/dates'
 import { saveToLibrary } from 'src/platform/photoLibrary'
+import { press } from 'src/testing/actions'
 import { anEvent, ORIGIN } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
@@ -34,7 +35,6 @@ const open = (params, change) =>
     }
   })
 
-const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }))
 const player = () =>
   screen.UNSAFE_queryAllByProps({ allowsFullscreenVideo: true })[0]
 const playing = (clip) =>
@@ -61,21 +61,21 @@ async function changeEvent({ server, socket }, id, changes) {
 test('the list spans several days, and narrows by type and camera', async () => {
   await open()
   await listed('Human', 'Sound', 'Motion')
-  press('radio', 'Sound')
+  await press('Sound', 'radio')
   await listed('Sound')
-  press('button', 'Camera: All cameras')
-  press('radio', 'Garage')
+  await press('Camera: All cameras')
+  await press('Garage', 'radio')
   await screen.findByText('No matching events')
-  press('button', 'Clear filters')
+  await press('Clear filters')
   await listed('Human', 'Sound', 'Motion')
 })
 
 test("a group replaces the camera, and a day is asked for in the phone's time zone", async () => {
   const { server } = await open({ cameraId: 'garage', eventId: 'car' })
   await playing('car.mp4')
-  press('button', 'Group: All groups')
-  press('radio', 'Outside')
-  press('button', 'Next day')
+  await press('Group: All groups')
+  await press('Outside', 'radio')
+  await press('Next day')
   const day = dayOf('2026-03-14T18:00Z')
   await waitFor(() =>
     expect(server.calls('GET', '/events').at(-1).query).toEqual({
@@ -99,9 +99,7 @@ test('earlier events are fetched by the link that the server gave', async () => 
           )
     )
   )
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Show earlier events' })
-  )
+  await press('Show earlier events')
   await listed('Motion', 'Sound')
   expect(screen.queryByText('Show earlier events')).toBeNull()
 })
@@ -126,7 +124,7 @@ test('an event that is still going on leads to its camera', async () => {
     })
   )
   await screen.findByText(/Still recording/)
-  press('button', 'Watch live')
+  await press('Watch live')
   await waitFor(() =>
     expect(view.currentRoute()).toMatchObject({
       name: 'Live',
@@ -178,7 +176,7 @@ test('a clip that will not play can be tried again', async () => {
   await playing('walk.mp4')
   fireEvent(player(), 'error')
   await screen.findByText('The clip could not be played.')
-  press('button', 'Retry')
+  await press('Retry')
   await playing('walk.mp4')
 })
 
@@ -205,14 +203,14 @@ test('a download goes to the photo library, and a denied one leads to the settin
   saveToLibrary
     .mockResolvedValueOnce('Saved')
     .mockRejectedValueOnce({ status: 'denied', message: 'Allow access' })
-  fireEvent.press(await screen.findByLabelText('Download clip'))
+  await press('Download clip')
   await screen.findByText('Saved')
   expect(saveToLibrary).toHaveBeenCalledWith({
     url: `${ORIGIN}/downloads/walk`,
     kind: 'video',
     name: 'Porch.mp4'
   })
-  fireEvent.press(await screen.findByLabelText('Download clip'))
+  await press('Download clip')
   await screen.findByRole('button', { name: 'Open system settings' })
 })
 
@@ -233,6 +231,6 @@ test('a list that fails offers Retry', async () => {
   )
   await screen.findByText('The database is busy.')
   server.get('/events', () => [])
-  press('button', 'Retry')
+  await press('Retry')
   await screen.findByText('No events yet')
 })

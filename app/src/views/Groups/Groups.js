@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState, Screen } from 'src/components'
-import { GroupList } from 'src/components/Groups/GroupList'
+import GroupList from 'src/components/Groups/GroupList'
 import { useArrangementQuery } from 'src/components/Groups/useArrangement'
 
 export default function Groups() {

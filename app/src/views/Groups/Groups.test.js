@@ -7,14 +7,16 @@ import {
 import {
   fromMenu,
   namesOf,
-  press,
-  renderHousehold,
-  typeInto
+  renderHousehold
 } from 'src/components/Groups/testing'
+import { fillIn, press } from 'src/testing/actions'
+import { refusal } from 'src/testing/standIn'
 import Groups from 'src/views/Groups/Groups'
 
 const open = (options) => renderHousehold(<Groups />, options)
-const typeName = (text) => typeInto('Group name', text)
+const typeName = (text) => fillIn({ 'Group name': text })
+
+afterEach(() => jest.useRealTimers())
 
 test('a suggested room becomes a group with its icon', async () => {
   const { held, settled } = await open()
@@ -41,12 +43,12 @@ test.each([
 })
 
 test('a rename sends only the name, and keeps it in the form if the server refuses', async () => {
-  const { server, held, settled } = await open()
+  const { server, settled } = await open()
   await fromMenu('Farm', 'Rename or change icon')
   await typeName('Ranch')
-  held.groups[1].name = 'Ranch'
+  server.patch('/groups/farm', () => refusal(409, 'That name is taken.'))
   await press('Save')
-  await screen.findAllByText('You already have a group named “Ranch”.')
+  await screen.findByText('That name is taken.')
   await settled()
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Ranch')
   expect(server.calls('PATCH', '/groups/farm')[0].body).toEqual({
@@ -55,6 +57,8 @@ test('a rename sends only the name, and keeps it in the form if the server refus
 })
 
 test('Undo brings back a group, without a camera that was filed elsewhere since', async () => {
+  // Undo lasts ten seconds, however slow the machine.
+  jest.useFakeTimers()
   const { held, socket, settled } = await open()
   await fromMenu('Farm', 'Delete group')
   await screen.findByText('Deleted Farm')

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Heading, QueryState, Screen } from 'src/components'
 import { useArrangementQuery } from 'src/components/Groups/useArrangement'
-import { CameraBrowser } from 'src/components/Home/CameraBrowser'
-import { NoCameras } from 'src/components/Home/NoCameras'
+import CameraBrowser from 'src/components/Home/CameraBrowser'
+import NoCameras from 'src/components/Home/NoCameras'
 import { useForgetLost } from 'src/components/Home/useForgetLost'
 
 export default function Home() {

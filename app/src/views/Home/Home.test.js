@@ -4,12 +4,12 @@ import { camerasApi } from 'src/api/cameras'
 import {
   aShare,
   fromMenu,
-  press,
   renderHousehold,
   sees,
   textsOf
 } from 'src/components/Groups/testing'
 import { serverSilent } from 'src/store/connection'
+import { press } from 'src/testing/actions'
 import { aCamera, aGroup } from 'src/testing/fixtures'
 import { refusal } from 'src/testing/standIn'
 import Home from 'src/views/Home/Home'
@@ -84,6 +84,7 @@ test("a reload during a save shows the other phone's change and keeps this one",
   await seesCards(['Barn', 'Cottage'])
 
   held.cameras[0].groupId = 'town'
+  await waitFor(() => expect(answer).toBeDefined())
   answer({})
   await settled()
   expect(textsOf('camera-name')).toEqual(['Barn', 'Cottage'])

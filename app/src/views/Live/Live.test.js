@@ -5,10 +5,9 @@ import {
   userEvent,
   waitFor
 } from '@testing-library/react-native'
+import { Response } from 'miragejs'
 import { AppState } from 'react-native'
 import { openSettings, requestMultiple } from 'react-native-permissions'
-import { api } from 'src/api/api'
-import { serverSilent } from 'src/store/connection'
 import { ORIGIN } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import Live from 'src/views/Live/Live'
@@ -67,6 +66,14 @@ test('switches quality and mutes inside the one page, and renews a link that has
   await waitFor(() => expect(pageUrl()).toBe(`${ORIGIN}/live/2?quality=SD`))
 })
 
+test('a page that reloads is told again to stay muted', async () => {
+  await play()
+  fireEvent.press(button('Mute'))
+  mockPosted.length = 0
+  await pageSays({ type: 'ready' })
+  expect(posted('set')).toMatchObject({ muted: true })
+})
+
 test('pauses in the background, which also closes the microphone', async () => {
   await play()
   fireEvent.press(button('Talk'))
@@ -85,22 +92,35 @@ test('pauses in the background, which also closes the microphone', async () => {
   expect([posted('set').active, posted('talk').on]).toEqual([true, false])
 })
 
-test('a tap turns talk on until the next, and a hold until it is let go', async () => {
-  await play()
-  // The clock stands still for the taps, so that a slow machine does not make them holds.
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now())
-  await userEvent.press(button('Talk'))
-  await waitFor(() => expect(posted('talk').on).toBe(true))
-  await pageSays({ type: 'talk', state: 'talking' })
-  expect(posted('talk').on).toBe(true)
-  await userEvent.press(button('Talking'))
-  await waitFor(() => expect(posted('talk').on).toBe(false))
-  clock.mockRestore()
+describe('the talk button', () => {
+  // The clock alone tells a tap from a hold, and React Native reports a release late.
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => jest.useRealTimers())
+  const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 
-  fireEvent(button('Talk'), 'pressIn')
-  await waitFor(() => expect(posted('talk').on).toBe(true))
-  fireEvent(button('Starting…'), 'pressOut')
-  await waitFor(() => expect(posted('talk').on).toBe(false))
+  test('stays on from one tap until the next', async () => {
+    await play()
+    await userEvent.press(button('Talk'))
+    await pass(1000)
+    await pageSays({ type: 'talk', state: 'talking' })
+    expect(posted('talk').on).toBe(true)
+    await userEvent.press(button('Talking'))
+    await pass(1000)
+    expect(posted('talk').on).toBe(false)
+  })
+
+  test.each([
+    ['a hold', 2000, ['pressOut', 'press']],
+    ['a touch that became a scroll', 100, ['pressOut']]
+  ])('is on only during %s', async (_, ms, ending) => {
+    await play()
+    fireEvent(button('Talk'), 'pressIn')
+    await pass(ms)
+    expect(posted('talk').on).toBe(true)
+    for (const event of ending) fireEvent(button(/Talk|Starting/), event)
+    await pass(1000)
+    expect(posted('talk').on).toBe(false)
+  })
 })
 
 test('a denied microphone leads to system settings', async () => {
@@ -133,11 +153,12 @@ test('an offline camera offers Retry, which finds it again', async () => {
 })
 
 test('an offline phone has no video, talk or settings', async () => {
-  const { store } = await play()
-  await act(async () => {
-    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()))
-    store.dispatch(serverSilent())
-  })
+  const { server, socket } = await play()
+  // A proxy's answer for a server that is down.
+  for (const path of ['/cameras', '/groups'])
+    server.get(path, () => new Response(502))
+  await socket.receive('changed', { topics: ['cameras'] })
+  await screen.findByText('No connection')
   expect(screen.queryByTestId('webview')).toBeNull()
   for (const name of ['Talk', 'Snapshot', 'Settings'])
     expect(button(name)).toBeDisabled()

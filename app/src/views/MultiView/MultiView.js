@@ -4,10 +4,10 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, QueryState, Screen } from 'src/components'
 import { useArrangementQuery } from 'src/components/Groups/useArrangement'
-import { AddCameraButton } from 'src/components/Home/AddCameraButton'
+import AddCameraButton from 'src/components/Home/AddCameraButton'
 import { camerasOf, currentChoice } from 'src/components/MultiView/choice'
-import { SourcePicker } from 'src/components/MultiView/SourcePicker'
-import { TileGrid } from 'src/components/MultiView/TileGrid'
+import SourcePicker from 'src/components/MultiView/SourcePicker'
+import TileGrid from 'src/components/MultiView/TileGrid'
 import { usePref } from 'src/store/prefs'
 
 /** The remembered choice, and its setter. A group that a link asks for becomes the choice. */

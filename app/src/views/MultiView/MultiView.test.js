@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { press, renderHousehold, sees } from 'src/components/Groups/testing'
+import { renderHousehold, sees } from 'src/components/Groups/testing'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
+import { press } from 'src/testing/actions'
 import { aCamera } from 'src/testing/fixtures'
 import MultiView from 'src/views/MultiView/MultiView'
 

@@ -1,17 +1,16 @@
 import { Box } from '@gluestack-ui/themed'
-import { useRoute } from '@react-navigation/native'
 import { ShareBody } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
 import { useShareCameraMutation, useSharesQuery } from 'src/api/shares'
 import { Form, QueryState, Screen, Section, SubmitButton } from 'src/components'
-import { ContactField } from 'src/components/Sharing/ContactField'
-import { ShareList } from 'src/components/Sharing/ShareList'
+import ContactField from 'src/components/Sharing/ContactField'
+import ShareList from 'src/components/Sharing/ShareList'
 import { useOnline } from 'src/store/connection'
 
-export default function Sharing() {
+export default function Sharing({ route }) {
   const { t } = useTranslation()
-  const { cameraId } = useRoute().params
+  const { cameraId } = route.params
   const online = useOnline()
   const cameraQuery = useCamera(cameraId)
   const sharesQuery = useSharesQuery()

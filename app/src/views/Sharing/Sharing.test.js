@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import {
-  aShare,
-  press,
-  renderHousehold,
-  typeInto
-} from 'src/components/Groups/testing'
+import { aShare, renderHousehold } from 'src/components/Groups/testing'
+import { fillIn, press } from 'src/testing/actions'
 import Sharing from 'src/views/Sharing/Sharing'
 
 const open = (shares) =>
@@ -14,7 +10,7 @@ const open = (shares) =>
   })
 
 async function invite(contact) {
-  await typeInto('Phone number or e-mail address', contact)
+  await fillIn({ 'Phone number or e-mail address': contact })
   await press('Invite')
 }
 

@@ -1,30 +1,11 @@
-import { Box, Text } from '@gluestack-ui/themed'
+import { Text } from '@gluestack-ui/themed'
 import { isUpdating } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import { useFirmware, useStartUpdateMutation } from 'src/api/firmware'
-import { Button, Note, Row } from 'src/components'
+import { Button, Note, ProgressBar, Row } from 'src/components'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
-
-function ProgressBar({ label, percent }) {
-  return (
-    <Box
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      h="$2"
-      rounded="$full"
-      bg="$selected"
-      overflow="hidden"
-    >
-      <Box h="$2" bg="$primary" style={{ width: `${percent}%` }} />
-    </Box>
-  )
-}
 
 export default function FirmwareRow({ camera }) {
   const { t } = useTranslation()
@@ -73,7 +54,7 @@ export default function FirmwareRow({ camera }) {
       trailing={
         canStart && (
           <Button
-            label={t(failed ? 'firmware.retry' : 'firmware.update')}
+            label={t(failed ? 'common.retry' : 'firmware.update')}
             loading={starting}
             disabled={!online || !camera.online}
             onPress={() => startUpdate(camera.id).unwrap().catch(showError)}

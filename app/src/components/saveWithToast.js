@@ -11,7 +11,7 @@ export async function saveWithToast(file) {
     if (error.status !== 'denied') return showError(error)
     const action = {
       label: i18n.t('common.openSettings'),
-      onPress: openSettings
+      onPress: () => openSettings().catch(showError)
     }
     showToast({ tone: 'warning', title: error.message, action })
   }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
-import { useForeground } from 'src/components/AddCamera/useForeground'
+import { useForeground } from 'src/components/useForeground'
 import { checkPermission, requestPermission } from 'src/platform/permissions'
+import { showError } from 'src/toasts'
 
 /** A permission's status, or null until it is known. The user is asked when it is first `needed`. */
 export function usePermission(name, needed) {
@@ -16,7 +17,7 @@ export function usePermission(name, needed) {
 
   // The user may have allowed it in the system's settings meanwhile.
   useEffect(() => {
-    if (foreground && refused) checkPermission(name).then(setStatus)
+    if (foreground && refused) checkPermission(name).then(setStatus, showError)
   }, [name, foreground, refused])
 
   return status

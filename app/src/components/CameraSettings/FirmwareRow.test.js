@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import FirmwareRow from 'src/components/Firmware/FirmwareRow'
+import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'
 import { renderScreen } from 'src/testing/render'
 
 const camera = { id: 'porch', online: true, firmwareVersion: '0.1.0' }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useColors } from 'src/theme'
 
 /** Filled when online and hollow when not, so that colour is not the only sign. */
-export function OnlineDot({ online }) {
+export default function OnlineDot({ online }) {
   const { t } = useTranslation()
   const colors = useColors()
   const paint = online

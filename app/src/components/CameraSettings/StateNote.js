@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next'
+import { Note } from 'src/components'
+import { useOnline } from 'src/store/connection'
+
+/** Says why a change to this camera cannot be made, or will have to wait. */
+export default function StateNote({ camera }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  if (camera.status === 'updating')
+    return <Note>{t('cameraSettings.updating')}</Note>
+  if (online && !camera.online)
+    return <Note tone="warning">{t('cameraSettings.offline')}</Note>
+  return null
+}
