@@ -1,7 +1,8 @@
 import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
+import { arrange, selectArrangement } from 'src/api/arrangement'
 import { useCamerasQuery } from 'src/api/cameras'
-import { arrange, selectArrangement, useGroupsQuery } from 'src/api/groups'
+import { useGroupsQuery } from 'src/api/groups'
 import { RENEW_URLS } from 'src/components/renewUrls'
 import { showError } from 'src/toasts'
 

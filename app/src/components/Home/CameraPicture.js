@@ -1,6 +1,6 @@
 import Video from 'lucide-react-native/icons/video'
 import VideoOff from 'lucide-react-native/icons/video-off'
-import { useCardSnapshotQuery } from 'src/api/groups'
+import { useCardSnapshotQuery } from 'src/api/snapshots'
 import { Thumbnail } from 'src/components'
 import { RENEW_URLS } from 'src/components/renewUrls'
 

@@ -1,0 +1,32 @@
+import { fromByteArray } from 'base64-js'
+import pLimit from 'p-limit'
+import { api } from 'src/api/api'
+import { authHeaders, client, selectOrigin } from 'src/api/client'
+import { fromAxios } from 'src/api/errors'
+import { selectToken } from 'src/store/session'
+
+// A browser has six connections to the server, and a camera that does not answer holds one for ten seconds.
+const inTurn = pLimit(3)
+
+/** It goes past the base query, since a picture that fails does not mean that the server is away. */
+async function loadSnapshot(id, { getState, signal }) {
+  try {
+    const { data } = await inTurn(client, {
+      baseURL: selectOrigin(getState()),
+      url: `/cameras/${id}/snapshot`,
+      headers: authHeaders(selectToken(getState())),
+      responseType: 'arraybuffer',
+      signal
+    })
+    const jpeg = fromByteArray(new Uint8Array(data))
+    return { data: `data:image/jpeg;base64,${jpeg}` }
+  } catch (thrown) {
+    return { error: fromAxios(thrown) }
+  }
+}
+
+export const { useCardSnapshotQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    cardSnapshot: build.query({ queryFn: loadSnapshot, keepUnusedDataFor: 120 })
+  })
+})
