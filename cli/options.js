@@ -1,6 +1,6 @@
 import { Option } from 'commander'
 import { DEFAULTS } from '../server/config.js'
-import { builtApp, path, port, secretUrl } from './values.js'
+import { builtApp, oneOf, path, port, secretUrl } from './values.js'
 import { variableFor } from './variables.js'
 
 /** An option that can also be set as SMARTCAM_<NAME>. */
@@ -11,10 +11,13 @@ export function option(flags, description, { parse, fallback } = {}) {
   return fallback === undefined ? made : made.default(fallback)
 }
 
+const LEVELS = ['debug', 'info', 'warn', 'error']
+
 export const logLevel = () =>
-  option('--log-level <level>', 'how much to log', {
+  option('--log-level <level>', `how much to log: ${LEVELS.join(', ')}`, {
+    parse: oneOf(LEVELS),
     fallback: 'info'
-  }).choices(['debug', 'info', 'warn', 'error'])
+  })
 
 export const listenPort = () =>
   option('--port <n>', 'port to listen on; 0 takes a free one', {

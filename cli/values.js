@@ -11,6 +11,14 @@ function insist(condition, message) {
 
 export const lowerCase = (text) => text.trim().toLowerCase()
 
+export const oneOf = (choices) => (text) => {
+  insist(
+    choices.includes(lowerCase(text)),
+    `Give one of ${choices.join(', ')}.`
+  )
+  return lowerCase(text)
+}
+
 export function port(text) {
   insist(
     /^\s*\d+\s*$/.test(text) && Number(text) <= 65535,

@@ -7,6 +7,7 @@ import { tempFolder } from '../tests/support/processes.js'
 import {
   builtApp,
   host,
+  oneOf,
   origin,
   path,
   port,
@@ -20,6 +21,7 @@ const smtp = secretUrl('--smtp', ['smtps', 'smtp'])
 test('what people type is read as they mean it', () => {
   for (const [read, typed, value] of [
     [port, ' 8080', 8080],
+    [oneOf(['warn']), 'WARN', 'warn'],
     [positive, '.5', 0.5],
     [host, 'LocalHost', 'localhost'],
     [host, '[::]', '::'],
@@ -38,6 +40,7 @@ test('what people type is read as they mean it', () => {
 test('what would be misread is refused with the remedy', () => {
   for (const [read, typed, remedy] of [
     [port, ['', '80.5', '65536'], /0 to 65535/],
+    [oneOf(['info', 'warn']), ['loud'], /one of info, warn/],
     [positive, ['0', '2,5', '20GB'], /above 0/],
     [host, ['', '0.0.0.0:8080', 'https://home', '192.168.1'], /address alone/],
     [origin, ['192.168.1.20:8080', 'https://home.test/cameras'], /no path/],
