@@ -1,5 +1,6 @@
 import {
   compand,
+  FRESH_MS,
   Outflow,
   pack,
   PACKET,
@@ -10,9 +11,6 @@ import {
   UploadMessage
 } from '#protocol'
 import { createSpeech } from './speech.js'
-
-// Older pictures are not the present, and are not shown as it.
-const FRESH_MS = 2000
 
 /** Sends one track from its last keyframe on. Returns the function that ends that. */
 function sendTrack(track, quality, flow) {
@@ -32,8 +30,7 @@ function sendTrack(track, quality, flow) {
   }
   const frames = track.current()
   if (frames.at(-1)?.at > performance.now() - FRESH_MS) replay(frames)
-  track.on('frame', onFrame)
-  return () => track.off('frame', onFrame)
+  return track.watch(onFrame)
 }
 
 function sendSound(media, flow) {

@@ -4,7 +4,7 @@ import { startFfmpeg } from './ffmpeg.js'
 import { readFlv } from './flv.js'
 import { lookCommands } from './look.js'
 import { inBlocks, readSound } from './pcm.js'
-import { captureArguments } from './plan.js'
+import { captureArguments, restCommand } from './plan.js'
 import { lastComplaint } from './source.js'
 
 const STARTUP_MS = 20_000
@@ -31,18 +31,18 @@ export function readVideo(size, toClock, onFrame) {
 export function startCapture(
   source,
   plan,
-  { look, sound, onVideo, onPicture, onSound }
+  { onVideo, onPicture, onSound, ...options }
 ) {
   const version = versionOf(source)
-  const ffmpeg = startFfmpeg(captureArguments(source, plan, { look, sound }), {
+  const ffmpeg = startFfmpeg(captureArguments(source, plan, options), {
     pipes: 4
   })
   const [hd, sd, pictures, pcm] = ffmpeg.pipes
   let outcome
-  let firstAt
-  let lastAt
+  let sawPicture = false
   let quietMs = FROZEN_MS - STARTUP_MS
-  let keyAt = performance.now()
+  const startedAt = performance.now()
+  let keyAt = startedAt
   let lastShownAt = -Infinity
   let reorders = false
 
@@ -63,8 +63,7 @@ export function startCapture(
   function onRaw(yuv) {
     const at = performance.now()
     quietMs = 0
-    firstAt ??= at
-    lastAt = at
+    sawPicture = true
     if (plan.copy && at - keyAt > LONGEST_KEY_INTERVAL_MS)
       end({ reason: 'its keyframes are rare', transcode: true })
     if (!outcome) onPicture({ at, ...plan.frames, yuv })
@@ -94,12 +93,13 @@ export function startCapture(
 
   return {
     setLook: (next) => ffmpeg.stdin.write(lookCommands(next)),
+    setResting: (resting) => ffmpeg.stdin.write(restCommand(resting)),
     stop: () => end({ reason: 'stopped' }),
     ended: ffmpeg.ended.then(({ errors }) => {
       clearInterval(watchdog)
       // ffmpeg cannot rewind every kind of file, and such a one is simply opened anew.
-      if (source.kind === 'file' && lastAt - firstAt > CHECK_MS)
-        outcome ??= { again: true }
+      const played = sawPicture && performance.now() - startedAt > CHECK_MS
+      if (source.kind === 'file' && played) outcome ??= { again: true }
       return outcome ?? { reason: lastComplaint(errors, source) || 'it ended' }
     })
   }

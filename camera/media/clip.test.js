@@ -1,40 +1,39 @@
 import assert from 'node:assert/strict'
+import { EventEmitter } from 'node:events'
 import { readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { test } from 'node:test'
-import { PACKET, unpack } from '#protocol'
-import { tempFolder, until } from '../../tests/support/index.js'
+import { tempFolder } from '../../tests/support/index.js'
 import { exportClip } from './clip.js'
-import { args } from './ffmpeg.js'
-import {
-  coloursOf,
-  H264,
-  isRed,
-  makeFile,
-  scene,
-  startMedia,
-  streamsOf
-} from './testing.js'
+import { SAMPLES_PER_MS } from './pcm.js'
+import { record } from './recorder.js'
+import { coloursOf, framesOf, isRed, scene, streamsOf } from './testing.js'
+import { Track } from './track.js'
 
-test('a clip starts before it was asked for, has sound, and can span a change of look', async (t) => {
-  const source = await makeFile(
-    t,
-    'scene.mp4',
-    args`-f lavfi -i ${scene()} -f lavfi -i sine -t 4`,
-    H264
-  )
-  const media = await startMedia(t, { source })
-  await until(() => media.tracks.HD.oldestAt < performance.now() - 2500)
-  const records = []
-  const askedAt = performance.now()
-  const recording = media.record((record) => records.push(record), {
-    preRollMs: 2000
+test('a clip starts before it was asked for, has sound, and can span a change of format', async (t) => {
+  const upright = await framesOf(scene(), { from: 0, seconds: 4 })
+  const turned = await framesOf(`${scene('160x120')},vflip`, {
+    from: 4000,
+    seconds: 1
   })
-  assert.ok(recording.startedAt <= askedAt - 1990)
-  media.configure({ rotation: 180 })
-  const count = (wanted) =>
-    records.filter((record) => unpack(record).kind === wanted).length
-  await until(() => count(PACKET.format) > 1)
+  const track = new Track(10_000)
+  const second = (at) => ({ at, pcm: Buffer.alloc(2000 * SAMPLES_PER_MS) })
+  const sounds = Object.assign(new EventEmitter(), {
+    recent: [0, 1000, 2000, 3000].map(second)
+  })
+  upright.forEach((frame) => track.push(frame))
+
+  const records = []
+  const clock = t.mock.method(performance, 'now', () => 4000)
+  const recording = record((packet) => records.push(packet), {
+    track,
+    sounds,
+    preRollMs: 1900
+  })
+  clock.mock.restore()
+  assert.equal(recording.startedAt, 2000)
+  turned.forEach((frame) => track.push(frame))
+  sounds.emit('block', second(4000))
   recording.close()
 
   const folder = await tempFolder(t)
@@ -43,16 +42,15 @@ test('a clip starts before it was asked for, has sound, and can span a change of
   )
   await exportClip(records, { durationMs: 1500 }, start)
   await exportClip(records, {}, whole)
-  const streams = await streamsOf(start)
-  assert.deepEqual(
-    streams.map(({ codec_name }) => codec_name),
-    ['h264', 'aac']
-  )
-  assert.ok(Math.abs(streams[0].duration - 1.5) < 0.3, streams[0].duration)
-  assert.ok(
-    isRed((await coloursOf(start)).top) &&
-      isRed((await coloursOf(whole)).bottom)
-  )
+  for (const [clip, seconds, redHalf] of [
+    [start, 1.5, 'top'],
+    [whole, 3, 'bottom']
+  ]) {
+    const [video, sound] = await streamsOf(clip)
+    assert.deepEqual([video.codec_name, sound.codec_name], ['h264', 'aac'])
+    assert.ok(Math.abs(video.duration - seconds) < 0.1, video.duration)
+    assert.ok(isRed((await coloursOf(clip))[redHalf]))
+  }
   const bytes = await readFile(whole)
   assert.ok(bytes.indexOf('moov') < bytes.indexOf('mdat'))
 

@@ -107,6 +107,7 @@ export function startFfmpeg(
   return {
     stdin: child.stdin,
     stdout: child.stdout,
+    stderr: child.stderr,
     pipes: child.stdio.slice(3),
     ended,
     stop

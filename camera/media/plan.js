@@ -6,6 +6,7 @@ import { liveInput } from './source.js'
 
 const LONGEST_SIDE = { HD: 1920, SD: 640, frames: 640 }
 const MOST_FPS = { HD: 30, SD: 20, frames: 10 }
+const RESTING_FPS = 5
 const PLAYABLE_PROFILES = ['Baseline', 'Constrained Baseline', 'Main', 'High']
 
 const turnOf = (video) =>
@@ -69,8 +70,9 @@ export function planFor(video, { transcode = false } = {}) {
 const atMost = (fps) =>
   `select='not(eq(floor(t*${fps}+0.25),floor(prev_selected_t*${fps}+0.25)))'`
 
+/** Recent ffmpeg would leave a webcam's full-range levels as they are, and darkness is judged by level. */
 export const scaleTo = ({ width, height }) =>
-  `scale=${width}:${height}:flags=bilinear,setsar=1,format=yuv420p`
+  `scale=${width}:${height}:flags=bilinear:out_range=tv,setsar=1,format=yuv420p`
 
 /** Output options that keep each frame's own time, adding and dropping none. */
 export const keepTiming = () =>
@@ -78,16 +80,36 @@ export const keepTiming = () =>
 const flvTo = (pipe) =>
   args`-flush_packets 1 -flvflags no_duration_filesize+no_metadata -f flv ${`pipe:${pipe}`}`
 
+const rateOf = (quality, plan) => Math.min(plan.fps, MOST_FPS[quality])
+
+/**
+ * While nobody watches SD, it gets only enough frames to give the next viewer a fresh picture, which spares most of its
+ * encoding.
+ */
+const restFilter = (plan, resting) =>
+  `framestep=${Math.ceil(rateOf('SD', plan) / RESTING_FPS)}:enable=${+resting}`
+export const restCommand = (resting) => `Cframestep -1 enable ${+resting}\n`
+
 export function encodeTo(pipe, quality, plan) {
   const { width, height } = plan[quality]
   const large = width * height > 1280 * 720
-  const [preset, rate, keySeconds] =
+  const fps = rateOf(quality, plan)
+  // SD counts frames between keyframes, so that at rest they don't use up the bits of its few frames.
+  const [preset, rate, keyDue] =
     quality === 'SD'
-      ? ['superfast', '500k', 1]
-      : [large ? 'ultrafast' : 'superfast', large ? '3000k' : '2000k', 2]
+      ? [
+          'superfast',
+          '500k',
+          `gte(n,prev_forced_n+${fps})+gte(t,prev_forced_t+4)`
+        ]
+      : [
+          large ? 'ultrafast' : 'superfast',
+          large ? '3000k' : '2000k',
+          'gte(t,prev_forced_t+2)'
+        ]
   return args`${keepTiming()} -c:v libx264 -preset ${preset} -tune zerolatency -coder cabac
-    -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -x264-params ${`scenecut=0:fps=${Math.min(plan.fps, MOST_FPS[quality])}`}
-    -force_key_frames ${`expr:if(isnan(prev_forced_t),1,gte(t,prev_forced_t+${keySeconds}))`} ${flvTo(pipe)}`
+    -threads ${large ? 2 : 1} -crf 25 -maxrate ${rate} -bufsize ${rate} -x264-params ${`scenecut=0:fps=${fps}`}
+    -force_key_frames ${`expr:if(isnan(prev_forced_t),1,${keyDue})`} ${flvTo(pipe)}`
 }
 
 /**
@@ -100,10 +122,10 @@ function decodingThreads({ original: { width, height }, copy, fps }) {
 }
 
 /** One ffmpeg decodes once and writes HD, SD, raw frames and sound to descriptors 3 to 6. */
-export function captureArguments(source, plan, { look, sound }) {
+export function captureArguments(source, plan, { look, resting, sound }) {
   const picture = `[0:${source.video.index}]`
   const small = `${atMost(MOST_FPS.SD)},${scaleTo(plan.frames)},split[a][b];[a]${atMost(MOST_FPS.frames)}[frames];
-    [b]${scaleTo(plan.SD)},${lookFilters(look)}[sd]`
+    [b]${restFilter(plan, resting)},${scaleTo(plan.SD)},${lookFilters(look)}[sd]`
   const graph = plan.copy
     ? `${picture}${small}`
     : `${picture}${atMost(MOST_FPS.HD)},${scaleTo(plan.HD)},split[c][d];[c]${lookFilters(look)}[hd];[d]${small}`
@@ -112,7 +134,8 @@ export function captureArguments(source, plan, { look, sound }) {
     : args`-map [hd] ${encodeTo(3, 'HD', plan)}`
   // A file's sound loops on its own: when its length differs from the picture's, one loop for both races or stalls.
   const soundApart = sound && source.kind === 'file'
-  return args`-nostats -threads ${decodingThreads(plan)} ${liveInput(source)}
+  // From version 7, ffmpeg reads one typed command in each period of its statistics.
+  return args`-nostats -stats_period 0.1 -threads ${decodingThreads(plan)} ${liveInput(source)}
     ${soundApart ? liveInput(source) : []} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
     -map [sd] ${encodeTo(4, 'SD', plan)}

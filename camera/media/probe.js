@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises'
 import { UserError } from '#protocol'
-import { args, ffprobePath, renamedOptions, runFfmpeg } from './ffmpeg.js'
+import { args, checkFfmpeg, ffprobePath, runFfmpeg } from './ffmpeg.js'
 import { describeSource, lastComplaint } from './source.js'
 import { webcamInput } from './webcam.js'
 
@@ -27,10 +27,14 @@ const CAUSES = [
     'it did not answer. Check that it is on, and on this network'
   ],
   [
+    /\bcertificate\b.*\b(verify|verification) failed/i,
+    'ffmpeg does not trust its certificate. Use its rtsp:// address, or add the certificate to those that this computer trusts'
+  ],
+  [
     /Permission denied/i,
     'permission was denied. Let this user read it (for a device, join the video or audio group)'
   ],
-  [/busy/i, 'another program is using it. Close that program'],
+  [/resource busy/i, 'another program is using it. Close that program'],
   [
     /Invalid data|moov atom/i,
     'it is not in a format that ffmpeg reads. Check that it plays elsewhere'
@@ -52,7 +56,7 @@ async function requirePath(source) {
 }
 
 async function inspect(given, signal) {
-  renamedOptions()
+  checkFfmpeg()
   const source = describeSource(given)
   if (source.path) await requirePath(source)
   if (source.kind === 'webcam') source.input = await webcamInput(source.path)

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
+import { writeFile } from 'node:fs/promises'
 import { createServer } from 'node:net'
+import { join } from 'node:path'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { freePort, tempFolder } from '../../tests/support/index.js'
@@ -37,13 +39,12 @@ test('a wrong file is refused in one line that names the cause', async (t) => {
   await refuses(probeSource('/no/such.mp4'), /no such file/)
   await refuses(probeSource(await tempFolder(t)), /is a folder/)
   await refuses(
-    probeSource(new URL('../../package.json', import.meta.url).pathname),
-    /not in a format/
-  )
-  await refuses(
     probeSource(await makeFile(t, 'a.wav', args`-f lavfi -i sine=d=0.1`)),
     /no picture/
   )
+  const damaged = join(await tempFolder(t), 'busy street.mp4')
+  await writeFile(damaged, 'damaged')
+  await refuses(probeSource(damaged), /not in a format/)
   await refuses(probeMicrophone(await makeScene(t, 'a.mp4')), /no sound/)
 })
 

@@ -6,6 +6,8 @@ import { encodeTo, scaleTo } from './plan.js'
 
 const MOST_BACKLOG_BYTES = 4 * 2 ** 20
 const RETRY_MS = 1000
+// ffmpeg's FLV times wrap after 24 days.
+const LONGEST_RUN_MS = 20 * 24 * 3_600_000
 
 /**
  * Feeds the HD track from a source's own H.264: untouched while the look is plain, and through a second ffmpeg
@@ -29,6 +31,7 @@ export function createRestyler({ original, output, plan, look, log }) {
     const toFlv = writeFlv(startedAt)
     const started = {
       ...ffmpeg,
+      startedAt,
       skipping: false,
       write: (frame) => ffmpeg.stdin.write(toFlv(frame))
     }
@@ -56,6 +59,7 @@ export function createRestyler({ original, output, plan, look, log }) {
 
   function onFrame(frame) {
     if (isPlain(look)) return output.push(frame)
+    if (frame.at - encoder?.startedAt > LONGEST_RUN_MS) stopEncoder()
     if (!encoder) return frame.at >= notBefore && startEncoder()
     // A machine that cannot keep up loses frames instead of falling ever further behind.
     if (frame.key)

@@ -66,6 +66,10 @@ function deviceSink(device, { log }) {
     const opened =
       startFfmpeg(args`-probesize 32 -analyzeduration 0 ${PCM_FORMAT} -i pipe:0
       -ar 48000 -ac 2 -f alsa ${device}`)
+    // From version 7, ffmpeg would wait for the next sound before it gave up.
+    opened.stderr.on('data', (text) => {
+      if (text.includes('cannot open audio device')) opened.stop()
+    })
     opened.ended.then(({ errors }) => {
       if (player !== opened) return
       log.warn(`The speaker ${device} does not play: ${lastComplaint(errors)}`)

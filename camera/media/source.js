@@ -7,8 +7,9 @@ const ADDRESS = /^[a-z][a-z0-9+.-]*:\/\//i
 const PLAIN_START = /^\w+:\/\/([^/?#]*@)?[\w-]+(\.[\w-]+)+(:\d+)?\//
 const SOUND_CARD =
   /^(default|pulse|pipewire|(plughw|hw|sysdefault|plug|dmix|dsnoop|front)(:.*)?)$/
-
-export const isSoundCard = (name) => SOUND_CARD.test(name)
+// What ffmpeg says around a typed command, and after it has named a fault.
+const CHATTER =
+  /^(Enter command|Command reply)|Could not write header|Error (initializing output|sending frames)|Task finished with|Terminating thread|Nothing was written/
 
 /** People paste passwords as they are, with the characters that end a URL's host part. */
 function escapePassword(address) {
@@ -40,7 +41,7 @@ export function describeSource(source) {
       input: args`-f lavfi -i ${source.lavfi}`
     }
   if (ADDRESS.test(source.trim())) return networkSource(source.trim())
-  if (isSoundCard(source))
+  if (SOUND_CARD.test(source))
     return { kind: 'device', label: source, input: args`-f alsa -i ${source}` }
   if (/^\/dev\/(video|v4l\/)/.test(source)) {
     return {
@@ -70,8 +71,6 @@ export function lastComplaint(errors, { address } = {}) {
     /[\r\n]+/
   )
   const line =
-    lines.findLast(
-      (text) => text.trim() && !/^(Enter command|Command reply)/.test(text)
-    ) ?? ''
+    lines.findLast((text) => text.trim() && !CHATTER.test(text)) ?? ''
   return line.replace(/\S*:\/\/\S*|^\[.*? @ \w+\]/g, '').replace(/^[\s:]+/, '')
 }

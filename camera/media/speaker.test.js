@@ -37,6 +37,9 @@ test('a file that cannot be written is refused, and a missing device is logged',
     log: { warn: (line) => lines.push(line) }
   })
   await speaker.play(level(1600), 16_000)
-  assert.match(await until(() => lines[0]), /The speaker hw:99 does not play/)
+  assert.match(
+    await until(() => lines[0]),
+    /The speaker hw:99 does not play: cannot open audio device/
+  )
   await speaker.close()
 })

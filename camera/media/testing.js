@@ -1,5 +1,6 @@
 import { join } from 'node:path'
 import { defer, ffmpeg, tempFolder, until } from '../../tests/support/index.js'
+import { readVideo } from './capture.js'
 import { args, ffprobePath, runFfmpeg } from './ffmpeg.js'
 import { createMedia } from './index.js'
 
@@ -17,6 +18,22 @@ export async function makeFile(t, name, ...options) {
 export const makeScene = (t, name, codec = H264, graph = scene()) =>
   makeFile(t, name, args`-f lavfi -i ${graph} -t 2`, codec)
 
+/** A scene's frames as a Track takes them, timed from `from`. */
+export async function framesOf(graph, { from, seconds }) {
+  const frames = []
+  const push = readVideo(
+    {},
+    (time) => from + time,
+    (frame) => frames.push(frame)
+  )
+  push(
+    await runFfmpeg(
+      args`-f lavfi -i ${graph} -t ${seconds} ${H264} -f flv pipe:1`
+    )
+  )
+  return frames
+}
+
 /** Media with its first picture, and the `lines` that it logs. */
 export async function startMedia(t, options) {
   const lines = []
@@ -27,7 +44,11 @@ export async function startMedia(t, options) {
   })
   defer(t, () => media.stop())
   if (!options.patient)
-    await until(() => media.healthy && media.tracks.HD.current().length)
+    await until(
+      () =>
+        media.healthy &&
+        Object.values(media.tracks).every((track) => track.current().length)
+    )
   return Object.assign(media, { lines })
 }
 

@@ -4,10 +4,11 @@ const MOST_BYTES = 32 * 2 ** 20
 
 /**
  * One video stream and its last seconds, cut at keyframes.
- * Emits `frame` `{ key, at, data, format: { width, height, avcC } }`.
+ * Emits `frame` `{ key, at, data, format: { width, height, avcC } }`, and `watched` when `watched` changes.
  */
 export class Track extends EventEmitter {
   #groups = []
+  #watchers = 0
   #bytes = 0
   #broken = true
   #lastAt = -Infinity
@@ -35,6 +36,20 @@ export class Track extends EventEmitter {
     }
     if (!this.#groups.length) this.#broken = true
     this.emit('frame', frame)
+  }
+
+  get watched() {
+    return this.#watchers > 0
+  }
+
+  /** Listens for frames on a viewer's behalf. Returns the function that ends that. */
+  watch(onFrame) {
+    this.on('frame', onFrame)
+    if (++this.#watchers === 1) this.emit('watched')
+    return () => {
+      this.off('frame', onFrame)
+      if (--this.#watchers === 0) this.emit('watched')
+    }
   }
 
   get oldestAt() {

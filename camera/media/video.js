@@ -19,7 +19,8 @@ export function startVideo({
   log
 }) {
   const original = new Track()
-  let running = []
+  let capture = null
+  let restyler = null
   let transcode = false
 
   async function start(signal) {
@@ -29,24 +30,30 @@ export function startVideo({
     const plan = planFor(found.video, { transcode })
     const onVideo = (quality, frame) =>
       (quality === 'HD' && plan.copy ? original : tracks[quality]).push(frame)
-    const restyler =
-      plan.copy &&
-      createRestyler({ original, output: tracks.HD, plan, look, log })
-    const capture = startCapture(found, plan, {
+    capture = startCapture(found, plan, {
       look,
+      resting: !tracks.SD.watched,
       sound: sound && !!found.audio,
       onVideo,
       onPicture,
       onSound
     })
-    running = restyler ? [capture, restyler] : [capture]
+    if (plan.copy)
+      restyler = createRestyler({
+        original,
+        output: tracks.HD,
+        plan,
+        look,
+        log
+      })
     log.debug(
       `${plan.copy ? 'Passing through' : 'Transcoding'} ${found.video.codec_name} from ${found.label}`
     )
 
     const outcome = await untilEnded(capture, signal)
-    running = []
-    if (restyler) await restyler.stop()
+    const stopping = restyler?.stop()
+    capture = restyler = null
+    await stopping
     for (const track of [original, tracks.HD, tracks.SD]) track.interrupt()
     if (outcome.transcode)
       log.info(`Transcoding ${found.label}, because ${outcome.reason}.`)
@@ -55,6 +62,7 @@ export function startVideo({
     throw new Error(`${found.label}: ${outcome.reason}`)
   }
 
+  tracks.SD.on('watched', () => capture?.setResting(!tracks.SD.watched))
   const { stop } = supervise({
     name: 'The video',
     log,
@@ -71,7 +79,8 @@ export function startVideo({
       [original, tracks.HD, tracks.SD].forEach((track) => track.clear()),
     setLook(next) {
       look = next
-      for (const part of running) part.setLook(next)
+      capture?.setLook(next)
+      restyler?.setLook(next)
     }
   }
 }

@@ -51,10 +51,12 @@ export function createPace(leastCushionMs = 0) {
     durationOf(time, aheadMs, now) {
       const step = last === null ? 0 : elapsed(time, last)
       last = time
-      if (step > 1)
-        interval += (Math.min(step, LONGEST_INTERVAL_MS) - interval) / 4
       measure(time, now)
-      if (elapsed(time, edge) < 0) return 1
+      const sinceEdge = elapsed(time, edge)
+      if (sinceEdge < 0) return 1
+      // A replay does not tell the rate, because SD has fewer frames while nobody watches.
+      if (sinceEdge > 0 && step > 1)
+        interval += (Math.min(step, LONGEST_INTERVAL_MS) - interval) / 4
       const spare =
         aheadMs - Math.max(leastCushionMs, jitter - UNNOTICED_JITTER_MS)
       if (spare > 300) return 1

@@ -28,6 +28,15 @@ test('replayed frames take a millisecond each', () => {
   )
 })
 
+test('the few frames of a resting stream do not slow the live ones', () => {
+  const pace = createPace()
+  pace.restart(600, 0)
+  assert.deepEqual(
+    [0, 200, 400, 600, 650].map((time) => pace.durationOf(time, 0, 0)),
+    [1, 1, 1, 50, 50]
+  )
+})
+
 test('frames that keep coming, but ever later, count as late until one is on time', () => {
   const pace = createPace()
   pace.restart(0, 0)

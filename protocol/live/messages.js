@@ -7,10 +7,11 @@ const Ack = message('ack', { count: z.int().min(0) })
 
 export const ViewerMessage = z.discriminatedUnion('type', [
   Ack,
-  // `after` is the time of the last frame that the viewer already has.
+  // `meanwhile` plays until `quality` has a keyframe. `after` is the time of the last frame that the viewer has.
   message('watch', {
     quality: Quality,
     sound: z.boolean(),
+    meanwhile: Quality.optional(),
     after: z.int().optional()
   }),
   message('talk', { on: z.boolean() }),

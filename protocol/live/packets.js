@@ -5,6 +5,8 @@ const SIZE_BYTES = 4
 
 export const QUALITIES = ['SD', 'HD']
 export const SOUND_RATE = 16_000
+// Older pictures are not the present, and are not shown as it.
+export const FRESH_MS = 2000
 
 export const PACKET = {
   /** Starts or restarts a video stream. Its time is that of the newest frame; earlier frames are a replay. */

@@ -1,9 +1,7 @@
-import { elapsed, pack, PACKET, unpack } from '#protocol'
+import { elapsed, FRESH_MS, pack, PACKET, unpack } from '#protocol'
 
 const MOST_BYTES = 16 * 2 ** 20
 const MOST_FRAMES = 2000
-// Older pictures are not the present, and are not shown as it.
-const FRESH_MS = 2000
 
 /** One stream's packets since its last keyframe, from which a new viewer starts at once. */
 export class Replay {
@@ -16,6 +14,13 @@ export class Replay {
   constructor(formatPacket) {
     this.#format = unpack(formatPacket)
     this.#edge = this.#format.time
+  }
+
+  /** Whether the newest frame is a keyframe, so that a viewer can start with nothing from the past. */
+  get atKeyframe() {
+    return (
+      this.#frames.length === 1 && unpack(this.#frames[0]).time === this.#edge
+    )
   }
 
   add(bytes, { kind, time }) {
