@@ -11,12 +11,14 @@ const REFUSED = [401, 403, 404, 410]
 
 /**
  * One attempt. The opening is fetched while the socket connects, and plays until that takes over.
+ * When the server is `far`, that is SD, which has a tenth of the bytes to catch up on; HD follows at its next keyframe.
  * `onEnd` gets the reason if the server refused.
  */
-function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
+function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
   const { quality } = wanted()
+  const meanwhile = far ? 'SD' : quality
   const opening = new AbortController()
-  const fetching = fetch(`${url}/opening?quality=${quality}`, {
+  const fetching = fetch(`${url}/opening?quality=${meanwhile}`, {
     signal: opening.signal
   })
   const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`)
@@ -55,8 +57,11 @@ function attempt({ url, wanted, onPacket, onMessage, onEnd }) {
 
   async function startWatching() {
     await opened
-    const after = wanted().quality === quality ? handover.last() : undefined
-    watching ||= send({ type: 'watch', ...wanted(), after })
+    const carryOn = wanted().quality === quality && {
+      meanwhile,
+      after: handover.last()
+    }
+    watching ||= send({ type: 'watch', ...wanted(), ...carryOn })
   }
 
   async function playOpening() {

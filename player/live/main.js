@@ -2,6 +2,10 @@ import { embedded, onMessage, send } from '../bridge.js'
 import { showControls } from './controls.js'
 import { createPlayer } from './player.js'
 
+// A server on the home's network answers sooner than this.
+const FAR_MS = 40
+
+const [load] = performance.getEntriesByType('navigation')
 const query = new URLSearchParams(location.search)
 const quality = query.get('quality') === 'SD' ? 'SD' : 'HD'
 
@@ -19,6 +23,7 @@ document.body.append(video)
 const player = createPlayer({
   video,
   url: location.origin + location.pathname,
+  far: load?.responseStart - load?.requestStart > FAR_MS,
   quality,
   onState: embedded
     ? (state) => send({ type: 'state', ...state })

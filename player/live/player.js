@@ -13,7 +13,7 @@ const FORGIVE_AFTER_S = 5
  * Plays one camera in `video`. `onState` gets `{ state, quality, slow }`, where `state` is connecting, playing, stalled,
  * paused, offline, noVideo, unsupported, expired or tooMany.
  */
-export function createPlayer({ video, url, quality, onState, onTalk }) {
+export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   const wanted = { quality, muted: true, active: true }
   const listening = createListening()
   const talk = createTalk({
@@ -82,6 +82,7 @@ export function createPlayer({ video, url, quality, onState, onTalk }) {
     stalls = watchStalls(performance.now())
     connection = connect({
       url,
+      far,
       wanted: () => ({ quality: wanted.quality, sound: !wanted.muted }),
       onPacket,
       onMessage,

@@ -4,6 +4,7 @@ import { Replay } from './replay.js'
 // Long enough for a page to open its socket, or for a viewer to come back from another screen.
 const LINGER_MS = 3000
 const CALL_AGAIN_MS = 5000
+const LONGEST_KEY_WAIT_MS = 3000
 const MOST_SPEECH_BYTES = 64 * 1024
 
 /** One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload. */
@@ -32,18 +33,19 @@ export class Channel {
     this.update()
   }
 
-  /** Adds a viewer, or changes what it gets. */
-  watch(viewer, { quality, sound, after }) {
-    const former = viewer.quality
-    Object.assign(viewer, { quality, sound })
+  /** Adds a viewer, or changes what it gets. It gets `meanwhile` until `quality` has its next keyframe. */
+  watch(viewer, { quality, meanwhile = quality, sound, after }) {
     this.viewers.add(viewer)
-    if (former !== quality) this.#replays[quality]?.sendTo(viewer.flow, after)
+    viewer.sound = sound
+    if (viewer.asked !== quality) {
+      Object.assign(viewer, { asked: quality, askedAt: performance.now() })
+      this.#feed(viewer, meanwhile, after)
+    }
     this.update()
   }
 
   leave(viewer) {
-    if (this.viewers.delete(viewer) && viewer.quality)
-      this.expect(viewer.quality)
+    if (this.viewers.delete(viewer) && viewer.asked) this.expect(viewer.asked)
   }
 
   /** Brings the upload in line with who is watching. */
@@ -54,7 +56,7 @@ export class Channel {
     for (const quality of QUALITIES) {
       wanted[quality] =
         this.#lingerUntil[quality] > now ||
-        viewers.some((viewer) => viewer.quality === quality)
+        viewers.some((viewer) => [viewer.asked, viewer.gets].includes(quality))
       if (!wanted[quality]) delete this.#replays[quality]
     }
     const changed = Object.keys(wanted).some(
@@ -101,6 +103,12 @@ export class Channel {
       this.#upload.send(packet)
   }
 
+  #feed(viewer, quality, after) {
+    if (viewer.gets === quality) return
+    viewer.gets = quality
+    this.#replays[quality]?.sendTo(viewer.flow, after)
+  }
+
   #receive(bytes) {
     const packet = unpack(bytes)
     if (!packet || packet.kind === PACKET.opus) return
@@ -111,11 +119,24 @@ export class Channel {
     } else if (kind === PACKET.format && this.#wanted[quality]) {
       this.#replays[quality] = new Replay(bytes)
       for (const viewer of this.viewers)
-        if (viewer.quality === quality) viewer.flow.replay([bytes])
+        if (viewer.gets === quality) viewer.flow.replay([bytes])
     } else if (this.#replays[quality]) {
-      this.#replays[quality].add(bytes, packet)
-      for (const viewer of this.viewers)
-        if (viewer.quality === quality) viewer.flow.offer(bytes)
+      this.#relayFrame(bytes, packet)
+    }
+  }
+
+  #relayFrame(bytes, packet) {
+    const { quality } = packet
+    const replay = this.#replays[quality]
+    replay.add(bytes, packet)
+    for (const viewer of this.viewers) {
+      if (viewer.gets === quality) viewer.flow.offer(bytes)
+      else if (
+        viewer.asked === quality &&
+        (replay.atKeyframe ||
+          performance.now() - viewer.askedAt > LONGEST_KEY_WAIT_MS)
+      )
+        this.#feed(viewer, quality)
     }
   }
 }

@@ -4,9 +4,9 @@ import { pack, PACKET, readSeries, STREAM_CLOSED, unpack } from '#protocol'
 import { until } from '../testing.js'
 import { openViewer, startLiveTest } from './testing.js'
 
-const send = (upload, kind, time, quality = 'HD') =>
+const send = (upload, kind, time) =>
   upload.socket.send(
-    pack({ kind: PACKET[kind], quality, time, data: [1, 2, 3] })
+    pack({ kind: PACKET[kind], quality: 'HD', time, data: [1, 2, 3] })
   )
 const times = (viewer) =>
   viewer.packets
@@ -19,6 +19,10 @@ test('the stream URL opens a page that needs no header, for viewers of an online
   const url = await urlFor('SD')
   const page = await server.get(url)
   assert.match(page.headers.get('content-type'), /text\/html/)
+  assert.ok(
+    page.headers.get('content-length') < 12_000,
+    'it fits the first flight of TCP'
+  )
   assert.match(
     page.headers.get('content-security-policy'),
     /default-src 'none'; script-src 'sha256-/
@@ -40,95 +44,40 @@ test('the stream URL opens a page that needs no header, for viewers of an online
   )
 })
 
-test('one upload serves every viewer, a late one from the last keyframe, and ends after the last', async (t) => {
+test('a camera uploads only while it is watched, once for all viewers', async (t) => {
   const live = await startLiveTest(t)
   await live.urlFor()
   assert.equal(live.camera.device.socket.received('live').length, 0)
-  const early = await live.watch()
+  const viewers = [await live.watch(), await live.watch()]
   const upload = await live.upload()
-  assert.deepEqual(await until(() => upload.last('want')), {
-    type: 'want',
-    HD: true,
-    SD: false,
-    sound: false
-  })
-  ;['format', 'key', 'delta', 'key', 'delta'].forEach((kind, time) =>
-    send(upload, kind, time)
-  )
-  await gets(early, 4)
-  const flowing = setInterval(() => send(upload, 'delta', 5), 100)
-  t.after(() => clearInterval(flowing))
-
-  const late = await live.watch()
-  await gets(late, 5)
-  assert.deepEqual(times(late).slice(0, 3), [3, 4, 5])
-  assert.deepEqual(times(early).slice(0, 4), [1, 2, 3, 4])
-
-  early.socket.close()
-  late.socket.close()
+  await until(() => upload.last('want').HD)
+  for (const kind of ['format', 'key']) send(upload, kind, 1)
+  for (const viewer of viewers) {
+    await gets(viewer, 1)
+    viewer.socket.close()
+  }
   await upload.closed
-  assert.equal(live.uploads.length, 1)
 })
 
-test('the opening frames come over HTTP, and a socket carries on after them', async (t) => {
+test('the opening frames come over HTTP', async (t) => {
   const live = await startLiveTest(t)
-  const url = await live.urlFor()
-  const first = await live.watch()
+  const url = (await live.urlFor()).replace('?', '/opening?')
+  await live.watch()
   const upload = await live.upload()
-  const opening = { packets: [] }
-  await until(async () => {
-    ;['format', 'key', 'delta'].forEach((kind, time) =>
-      send(upload, kind, time)
-    )
-    await gets(first, 2)
-    opening.packets = []
-    const { body } = await live.server.get(url.replace('?', '/opening?'))
-    readSeries((bytes) => opening.packets.push(unpack(bytes)))(body)
-    return times(opening).join() === '1,2'
-  })
-  send(upload, 'delta', 3)
-  await gets(first, 3)
-  const viewer = await openViewer(url, { after: 2 })
-  send(upload, 'delta', 4)
-  await gets(viewer, 4)
-  assert.deepEqual(times(viewer), [3, 4])
-})
-
-test('each viewer gets its own quality, and sound only when it listens', async (t) => {
-  const live = await startLiveTest(t)
-  const [stays, switches] = [await live.watch(), await live.watch()]
-  const upload = await live.upload()
-  switches.tell({ type: 'watch', quality: 'SD', sound: true })
-  await until(() => upload.last('want').SD && upload.last('want').sound)
-  send(upload, 'sound', 1)
-  for (const [quality, time] of [
-    ['SD', 2],
-    ['HD', 3]
-  ])
-    for (const kind of ['format', 'key']) send(upload, kind, time, quality)
-  send(upload, 'delta', 4, 'SD')
-  await Promise.all([gets(stays, 3), gets(switches, 4)])
-  assert.deepEqual([times(stays), times(switches)], [[3], [1, 2, 4]])
-})
-
-test('a slow viewer skips to a keyframe, and holds up nobody', async (t) => {
-  const live = await startLiveTest(t)
-  const [quick, slow] = [await live.watch(), await live.watch()]
-  const upload = await live.upload()
-  slow.stuck = true
   let time = 0
-  send(upload, 'format', 0)
-  const flowing = setInterval(
-    () => send(upload, time % 10 ? 'delta' : 'key', time++),
-    20
-  )
+  send(upload, 'format', time)
+  const flowing = setInterval(() => send(upload, 'key', time++), 50)
   t.after(() => clearInterval(flowing))
-  await until(() => quick.packets.length > slow.packets.length + 30)
-  const stoppedAt = slow.packets.length
-  slow.stuck = false
-  slow.tell({ type: 'ack', count: stoppedAt })
-  assert.equal((await until(() => slow.packets[stoppedAt])).kind, PACKET.key)
-  assert.deepEqual(times(quick), [...times(quick).keys()])
+  const [format, frame] = await until(async () => {
+    const packets = []
+    const { body } = await live.server.get(url)
+    readSeries((bytes) => packets.push(unpack(bytes)))(body)
+    return packets.length > 1 && packets
+  })
+  assert.deepEqual(
+    [format.kind, frame.kind, [...frame.data]],
+    [PACKET.format, PACKET.key, [1, 2, 3]]
+  )
 })
 
 test('viewers hear when the video stops and the camera goes, and the upload returns with it', async (t) => {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
+import { gzipSync } from 'node:zlib'
 import { build, stop } from 'esbuild'
 
 const PLAYER = new URL('../../player/', import.meta.url)
@@ -21,10 +22,14 @@ async function buildPage(name) {
     target: ['safari16', 'chrome90']
   })
   const script = outputFiles[0].text
-  return {
-    html: Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
+  const html =
+    Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-<style>${style}</style><body><script>${script}</script>`),
+<style>${style}</style><body><script>${script}</script>`)
+  return {
+    html,
+    // Small enough for the first flight of a new TCP connection, which saves a round trip.
+    gzipped: gzipSync(html),
     policy: `default-src 'none'; script-src ${hashOf(script)} blob:; style-src ${hashOf(style)}; img-src data:; media-src blob:; connect-src 'self'; base-uri 'none'; frame-ancestors 'self'`
   }
 }
@@ -39,11 +44,13 @@ export function pageNamed(name) {
 }
 
 export async function sendPage(reply, name) {
-  const { html, policy } = await pageNamed(name)
+  const { html, gzipped, policy } = await pageNamed(name)
   // These pages open no window, and the header would cost them a new browser process.
   reply.raw.removeHeader('cross-origin-opener-policy')
-  return reply
+  reply
     .type('text/html; charset=utf-8')
-    .header('content-security-policy', policy)
-    .send(html)
+    .headers({ 'content-security-policy': policy, vary: 'accept-encoding' })
+  return reply.request.headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(gzipped)
+    : reply.send(html)
 }

@@ -6,13 +6,7 @@ const HANDOVER_MS = 200
 const MOST_BLOCK_BYTES = 2000
 
 /** Lets one viewer at a time talk through each camera. `announce(cameraId, talking)` tells the other phones. */
-export function createTalk({
-  links,
-  peers,
-  announce,
-  log,
-  vanishedMs = VANISHED_MS
-}) {
+export function createTalk({ links, peers, announce, log }) {
   const turns = new Map()
 
   function turnOf(viewer) {
@@ -52,7 +46,7 @@ export function createTalk({
       const problem = problemFor(viewer)
       viewer.tell({ type: 'talk', problem })
       if (problem) return
-      const timer = setTimeout(() => end(viewer, 'failed'), vanishedMs)
+      const timer = setTimeout(() => end(viewer, 'failed'), VANISHED_MS)
       turns.set(viewer.camera.id, { viewer, timer, opusAt: -Infinity })
       viewer.channel.toCamera({ type: 'talk' })
       announce(viewer.camera.id, true)

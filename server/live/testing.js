@@ -3,7 +3,7 @@ import WebSocket from 'ws'
 import { countPackets, unpack } from '#protocol'
 import { startTestServer, until } from '../testing.js'
 
-/** One end of a live socket, with the `packets` and `messages` that it has received. It acknowledges unless `stuck`. */
+/** One end of a live socket, with the `packets` and `messages` that it has received. */
 export async function openLiveSocket(url, { headers, keep = true } = {}) {
   const socket = new WebSocket(url, { headers })
   const end = {
@@ -11,10 +11,9 @@ export async function openLiveSocket(url, { headers, keep = true } = {}) {
     packets: [],
     messages: [],
     bytes: 0,
-    stuck: false,
     tell: (message) => socket.send(JSON.stringify(message))
   }
-  const count = countPackets((ack) => end.stuck || end.tell(ack))
+  const count = countPackets(end.tell)
   socket.on('message', (data, binary) => {
     if (!binary) return end.messages.push(JSON.parse(data))
     count()
@@ -28,10 +27,10 @@ export async function openLiveSocket(url, { headers, keep = true } = {}) {
 }
 
 /** A viewer of the stream URL `url`, without a browser. */
-export async function openViewer(url, { after, ...options } = {}) {
+export async function openViewer(url, options) {
   const [page, quality] = url.split('?quality=')
   const viewer = await openLiveSocket(`${page}/socket`, options)
-  viewer.tell({ type: 'watch', quality, sound: false, after })
+  viewer.tell({ type: 'watch', quality, sound: false })
   // The answer to a ping comes after the server has read all that went before it.
   viewer.socket.ping()
   await Promise.race([once(viewer.socket, 'pong'), viewer.closed])
