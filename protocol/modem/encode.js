@@ -12,8 +12,9 @@ import {
 import { SAMPLE_RATE, soundingBins, SYMBOL } from './slots.js'
 import {
   addNotes,
-  chord,
-  evenChord,
+  amplified,
+  chords,
+  evenChords,
   fade,
   joinSymbols,
   saturate,
@@ -34,21 +35,24 @@ const TUNE = [
 const SOFT_TUNE_LEVEL = 0.24
 const FULL_TUNE_LEVEL = 0.7
 
-function renderOpening(symbols) {
+/** Made from the phrase's own `waves`, which spares their transforms. */
+function renderOpening(symbols, waves) {
   const { first, step, last } = SWELL_GAINS
-  const soft = symbols
-    .slice(0, SOFT_SYMBOLS)
-    .map((bins) => withPeak(evenChord(bins), SOFT_PEAK))
-  const swell = symbols
+  const soft = evenChords(symbols.slice(0, SOFT_SYMBOLS), waves, FULL_GAIN).map(
+    (wave) => withPeak(wave, SOFT_PEAK)
+  )
+  const swell = waves
     .slice(SOFT_SYMBOLS)
-    .map((bins, i) => chord(bins, Math.min(last, first + i * step)))
+    .map((wave, i) =>
+      amplified(wave, Math.min(last, first + i * step) / FULL_GAIN)
+    )
   const samples = joinSymbols([...soft, ...swell])
   saturate(samples.subarray(SOFT_SYMBOLS * SYMBOL))
   return fade(addNotes(samples, TUNE, SOFT_TUNE_LEVEL), 50, 150)
 }
 
-function renderPhrase(symbols) {
-  const samples = joinSymbols(symbols.map((bins) => chord(bins, FULL_GAIN)))
+function renderPhrase(waves) {
+  const samples = joinSymbols(waves)
   return fade(saturate(addNotes(samples, TUNE, FULL_TUNE_LEVEL)), 80, 80)
 }
 
@@ -61,9 +65,13 @@ export function renderPieces(bytes) {
   const symbols = PHRASE.map((symbol) =>
     soundingBins(symbol, message, bytes.length)
   )
+  const waves = chords(symbols, FULL_GAIN)
   return {
-    opening: renderOpening(symbols.slice(-OPENING_SYMBOLS)),
-    phrase: renderPhrase(symbols)
+    opening: renderOpening(
+      symbols.slice(-OPENING_SYMBOLS),
+      waves.slice(-OPENING_SYMBOLS)
+    ),
+    phrase: renderPhrase(waves)
   }
 }
 

@@ -2,7 +2,7 @@
 import { chime, CHIME_MS } from './chimes.js'
 import { BURST, REPLY_SLOTS, replySlot, sealReply } from './reply-format.js'
 import { SAMPLE_RATE, soundingBins, SYMBOL_MS } from './slots.js'
-import { chord, fade, joinSymbols, withPeak } from './synthesis.js'
+import { chords, fade, joinSymbols, withPeak } from './synthesis.js'
 
 const STAGGER_MS = [0, 224, 448]
 
@@ -16,9 +16,8 @@ export function encodeReply({ key, serial, status, slot = replySlot(serial) }) {
   }
   const notes = chime(status).samples
   const message = sealReply({ key, serial, status })
-  const waves = BURST.map((symbol) =>
-    withPeak(chord(soundingBins(symbol, message, slot)), 0.9)
-  )
+  const symbols = BURST.map((symbol) => soundingBins(symbol, message, slot))
+  const waves = chords(symbols).map((wave) => withPeak(wave, 0.9))
   const burst = fade(joinSymbols(waves), 4, 8)
   const wait = (STAGGER_MS[slot % STAGGER_MS.length] * SAMPLE_RATE) / 1000
   const samples = new Float32Array(wait + notes.length + burst.length)

@@ -12,48 +12,75 @@ const RISE = Float32Array.from(
 )
 
 const spectrum = new Float64Array(2 * SYMBOL)
+const transformed = new Float64Array(2 * SYMBOL)
 
-/** The Hartley transform, which is its own inverse and needs no complex numbers. */
-function hartley(values) {
-  fft.realTransform(spectrum, values)
-  const out = new Float32Array(SYMBOL)
-  for (let i = 0; i <= SYMBOL / 2; i++) {
-    out[i] = spectrum[2 * i] - spectrum[2 * i + 1]
-    out[(SYMBOL - i) % SYMBOL] = spectrum[2 * i] + spectrum[2 * i + 1]
+/** Adds tones `{at, phase}` to the spectrum of the real part, or with a quarter `turn` the imaginary one. */
+function addTones(tones, gain, turn) {
+  const level = gain / Math.sqrt(4 * tones.length)
+  for (const { at, phase } of tones) {
+    const mirror = SYMBOL - at
+    spectrum[2 * at] += level * Math.cos(turn + phase)
+    spectrum[2 * at + 1] += level * Math.sin(turn + phase)
+    spectrum[2 * mirror] += level * Math.cos(turn - phase)
+    spectrum[2 * mirror + 1] += level * Math.sin(turn - phase)
   }
-  return out
 }
 
-function sumTones(bins, phaseOf, gain = 1) {
-  const parts = new Float32Array(SYMBOL)
-  const scale = gain * Math.sqrt(0.5 / bins.length)
-  for (const bin of bins) {
-    const phase = phaseOf(LOW_BIN + bin)
-    parts[LOW_BIN + bin] = scale * Math.sin(phase)
-    parts[SYMBOL - LOW_BIN - bin] = scale * Math.cos(phase)
+/** One period of each list of tones. Transforms take most of the time, so each makes two waves. */
+function sumTones(lists, gain) {
+  const waves = []
+  for (let first = 0; first < lists.length; first += 2) {
+    spectrum.fill(0)
+    addTones(lists[first], gain, 0)
+    addTones(lists[first + 1] ?? [], gain, Math.PI / 2)
+    fft.transform(transformed, spectrum)
+    const real = new Float32Array(SYMBOL)
+    const imaginary = new Float32Array(SYMBOL)
+    for (let i = 0; i < SYMBOL; i++) {
+      real[i] = transformed[2 * i]
+      imaginary[i] = transformed[2 * i + 1]
+    }
+    waves.push(real, imaginary)
   }
-  return hartley(parts)
+  return waves.slice(0, lists.length)
 }
 
-/** One period of the sum of these bins, at `gain` times a full-scale sine. */
-export const chord = (bins, gain) =>
-  sumTones(bins, (at) => scramble(at, bins[0]), gain)
+const tonesOf = (bins, phaseOf) =>
+  bins.map((bin) => ({ at: LOW_BIN + bin, phase: phaseOf(LOW_BIN + bin) }))
+
+/** For each symbol, one period of the sum of its bins, at `gain` times a full-scale sine. */
+export const chords = (symbols, gain = 1) =>
+  sumTones(
+    symbols.map((bins) =>
+      tonesOf(bins, (at) => scramble(at, bins[0]) - Math.PI / 4)
+    ),
+    gain
+  )
+
+function evenTones(bins, wave, gain) {
+  const pushed = amplified(wave, 1 / gain)
+  for (let i = 0; i < SYMBOL; i++) {
+    const x = pushed[i]
+    if (x > CREST) pushed[i] -= PUSH * (x - CREST)
+    else if (x < -CREST) pushed[i] -= PUSH * (x + CREST)
+  }
+  fft.realTransform(transformed, pushed)
+  return tonesOf(bins, (at) =>
+    Math.atan2(-transformed[2 * at + 1], transformed[2 * at])
+  )
+}
 
 /**
- * The same tones with their phases pushed away from the highest peaks. At a
- * given peak they are 2 dB stronger, with no clipping.
+ * The tones of `waves = chords(symbols, gain)`, with their phases pushed away from
+ * the highest peaks. At a given peak they are 2 dB stronger, with no clipping.
  */
-export function evenChord(bins) {
-  const wave = chord(bins)
-  for (let i = 0; i < SYMBOL; i++) {
-    if (wave[i] > CREST) wave[i] -= PUSH * (wave[i] - CREST)
-    else if (wave[i] < -CREST) wave[i] -= PUSH * (wave[i] + CREST)
-  }
-  const parts = hartley(wave)
-  return sumTones(bins, (at) => Math.atan2(parts[at], parts[SYMBOL - at]))
-}
+export const evenChords = (symbols, waves, gain) =>
+  sumTones(
+    symbols.map((bins, i) => evenTones(bins, waves[i], gain)),
+    gain
+  )
 
-function amplified(wave, gain) {
+export function amplified(wave, gain) {
   const out = new Float32Array(wave.length)
   for (let i = 0; i < wave.length; i++) out[i] = wave[i] * gain
   return out
