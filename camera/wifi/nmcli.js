@@ -107,7 +107,11 @@ export function createNmcliWifi({ device, folder, log }) {
       'wifi.hidden': 'yes',
       // Power saving stalls live video.
       'wifi.powersave': 'disable',
-      ...(keyManagement && { 'wifi-sec.key-mgmt': keyManagement })
+      ...(keyManagement && {
+        'wifi-sec.key-mgmt': keyManagement,
+        // Otherwise NetworkManager tries push-button WPS whenever it asks for the password.
+        'wifi-sec.wps-method': 'disabled'
+      })
     }
     return nmcli(['connection', 'add', ...Object.entries(properties).flat()])
   }

@@ -56,6 +56,10 @@ for (const [kind, network] of Object.entries(NETWORKS)) {
     assert.equal(active()['wifi.ssid'], network.ssid)
     assert.equal(active().psk ?? '', network.password)
     assert.equal(active()['connection.autoconnect'], 'yes')
+    assert.equal(
+      active()['wifi-sec.wps-method'],
+      network.security ? 'disabled' : undefined
+    )
 
     const files = await Promise.all(
       (await readdir(folder)).map((name) =>
