@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { Id } from './fields.js'
 
 export const MOST_ZONES = 4
-export const MOST_RANGES = 50
+const MOST_RANGES = 50
 // A thinner zone could lie between the motion detector's cells, and watch nothing.
 const LEAST_EXTENT = 0.02
 // Sums such as 0.7 + 0.1 + 0.2 miss 1 by a rounding error.
@@ -121,7 +121,7 @@ function minuteOfWeek(epochMs, timeZone) {
 }
 
 /** A range that ends at or before its start runs into the next day. */
-export const rangeMinutes = ({ start, end }) =>
+const rangeMinutes = ({ start, end }) =>
   (minuteOfDay(end) - minuteOfDay(start) + DAY) % DAY || DAY
 
 /**

@@ -11,7 +11,7 @@ export const EVENT_TIMING = {
   longest: 300_000
 }
 
-export const MOST_EVENTS_PER_PAGE = 500
+const MOST_EVENTS_PER_PAGE = 500
 export const MOST_MARKERS = 5000
 export const MOST_CLIP_BYTES = 2 ** 30
 export const MOST_THUMBNAIL_BYTES = 200 * 2 ** 10

@@ -78,9 +78,12 @@ export function sealSetup({ token, key, ssid, password = '' }) {
   return concatBytes(hexToBytes(token), cipher(key).encrypt(details))
 }
 
+/** The token of a sealed message, in hex. Anyone can read it. */
+export const tokenOf = (sealed) => bytesToHex(sealed.subarray(0, TOKEN_BYTES))
+
 /** Returns null for anything that this home did not seal. */
 export function openSetup(bytes, homeKey) {
-  const token = bytesToHex(bytes.subarray(0, TOKEN_BYTES))
+  const token = tokenOf(bytes)
   const key = pairingKey(homeKey, token)
   let details
   try {

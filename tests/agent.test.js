@@ -1,21 +1,20 @@
 import assert from 'node:assert/strict'
-import { readFile, rename, writeFile } from 'node:fs/promises'
+import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
-import qrcode from 'qrcode'
 import { createReplyDecoder, sealSetup, setupWav } from '#protocol'
 import { fromPcm } from '../camera/media/pcm.js'
+import { filmCode } from '../camera/testing/codes.js'
 import { HOME, OLD, scriptNmcli } from '../camera/testing/network.js'
 import {
   ffmpeg,
-  makeVideo,
   runSmartcam,
   startHome,
+  stillScene,
   tempFolder,
   until
 } from './support/index.js'
 
-const patiently = (check) => until(check, { timeout: 90_000, every: 100 })
 const LONGEST = {
   ssid: '🏠'.repeat(8),
   password: '0123456789abcdef'.repeat(4),
@@ -34,13 +33,10 @@ async function arrange(t) {
   const owner = await home.user()
   const nmcli = await scriptNmcli(t, [HOME, LONGEST, OPEN, AWKWARD])
   const folder = await tempFolder(t)
-  const [source, speaker] = [
-    join(folder, 'view.mp4'),
-    join(folder, 'speaker.wav')
-  ]
-  await rename(await makeVideo(t), source)
+  const speaker = join(folder, 'speaker.wav')
+  const scene = await stillScene(t)
   const agent = await home.agent({
-    source,
+    source: scene.source,
     speaker,
     wifi: undefined,
     env: nmcli.env
@@ -51,7 +47,7 @@ async function arrange(t) {
     const pairing = await owner.ok.post('/pairings')
     const { token, key } = pairing
     const listed = () =>
-      patiently(
+      until(
         async () => (await owner.ok.get(`/pairings/${token}`)).cameras.length
       )
     const bind = () =>
@@ -63,27 +59,7 @@ async function arrange(t) {
 
   async function show(details) {
     const pairing = await pair(details)
-    await qrcode.toFile(
-      join(folder, 'code.png'),
-      [{ data: pairing.bytes, mode: 'byte' }],
-      { width: 300 }
-    )
-    await ffmpeg(
-      '-loop',
-      1,
-      '-r',
-      10,
-      '-i',
-      join(folder, 'code.png'),
-      '-vf',
-      'pad=640:360:-1:-1,hflip,format=yuv420p',
-      '-t',
-      2,
-      '-bf',
-      0,
-      join(folder, 'next.mp4')
-    )
-    await rename(join(folder, 'next.mp4'), source)
+    await scene.show(await filmCode(t, pairing.bytes))
     return pairing
   }
 
@@ -94,22 +70,15 @@ async function arrange(t) {
     await agent.program.stop()
     await writeFile(join(folder, 'tone.wav'), setupWav(pairing.bytes))
     await ffmpeg(
-      '-i',
-      join(folder, 'tone.wav'),
-      '-af',
-      'adelay=3000',
-      '-ar',
-      sampleRate,
-      '-ac',
-      2,
-      mic
+      ['-i', join(folder, 'tone.wav'), '-af', 'adelay=3000'],
+      ['-ar', sampleRate, '-ac', 2, mic]
     )
     await agent.start({ mic }).waitFor(/Connected to/)
     return pairing
   }
 
   const says = ({ key }, status) =>
-    patiently(async () => {
+    until(async () => {
       const decoder = createReplyDecoder(16_000, { key })
       const samples = fromPcm(
         Buffer.concat([
@@ -124,7 +93,7 @@ async function arrange(t) {
     })
 
   const isOn = ({ ssid, password }) =>
-    patiently(
+    until(
       () => nmcli.ssid() === ssid && (nmcli.active().psk ?? '') === password
     )
 
@@ -193,9 +162,7 @@ test('a killed camera goes back to its network, and one reset while away forgets
   await owner.ok.post(`/cameras/${id}/restart`)
   await agent.program.waitFor(/Restarting[^]*Connected to/)
   assert.equal(
-    (
-      await patiently(() => owner.ok.get(`/cameras/${id}/snapshot`))
-    ).readUInt16BE(),
+    (await until(() => owner.ok.get(`/cameras/${id}/snapshot`))).readUInt16BE(),
     0xffd8
   )
 

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process'
 import { existsSync, readdirSync } from 'node:fs'
-import { TOKEN_BYTES } from '#protocol'
+import { tokenOf } from '#protocol'
 
 const ADAPTERS = '/sys/class/bluetooth'
 
@@ -22,8 +22,7 @@ export function startBluetooth({ setup, serial, log, env = process.env }) {
 
   function receive({ connection, sealed }) {
     if (!setup.receive(sealed)) return answer(connection, 'refused')
-    const token = Buffer.from(sealed.subarray(0, TOKEN_BYTES)).toString('hex')
-    sender = { connection, token }
+    sender = { connection, token: tokenOf(sealed) }
     answer(connection, 'heard')
   }
 
@@ -47,6 +46,10 @@ export function startBluetooth({ setup, serial, log, env = process.env }) {
       news.problem ? warn(news.problem) : receive(news)
     )
     radio.on('error', (error) => warn(error.message))
+    radio.on(
+      'exit',
+      (_code, signal) => signal && warn(`its driver was ended by ${signal}`)
+    )
   }
 
   function follow(pairing) {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { EventEmitter } from 'node:events'
 import { test } from 'node:test'
-import { setTimeout as sleep } from 'node:timers/promises'
 import {
   BLUETOOTH,
   BLUETOOTH_RESULTS,
@@ -10,6 +9,7 @@ import {
   sealSetup,
   toPieces
 } from '#protocol'
+import { until } from '../testing/index.js'
 import { startBluetooth } from './index.js'
 import { startRadio } from './testing/controller.cjs'
 
@@ -18,11 +18,6 @@ const token = '0123456789abcdef'
 const wifi = { ssid: '🏠'.repeat(8), password: '0123456789abcdef'.repeat(4) }
 const sealFor = (home) =>
   sealSetup({ token, key: pairingKey(home, token), ...wifi })
-const patient = { timeout: 60_000 }
-
-async function until(t, check) {
-  while (!(await check())) await sleep(20, null, { signal: t.signal })
-}
 
 async function start(t, { pairing = true, env } = {}) {
   const radio = await startRadio()
@@ -55,62 +50,54 @@ async function send(phone, message) {
 }
 const resultOf = async (phone) =>
   BLUETOOTH_RESULTS[(await phone.read(BLUETOOTH.result))[0]]
-const reads = (t, phone, result) =>
-  until(t, async () => (await resultOf(phone)) === result)
+const reads = (phone, result) =>
+  until(async () => (await resultOf(phone)) === result)
 
-test('advertises only in pairing mode', patient, async (t) => {
+test('advertises only in pairing mode', async (t) => {
   const { radio, setup } = await start(t, { pairing: false })
   assert.equal(radio.scan(), null)
   for (let round = 0; round < 2; round++) {
     setup.emit('pairing', true)
-    await until(t, radio.scan)
+    await until(radio.scan)
     assert.deepEqual(radio.scan(), {
       name: 'Camera SC-1234',
       service: BLUETOOTH.service
     })
     setup.emit('pairing', false)
-    await until(t, () => !radio.scan())
+    await until(() => !radio.scan())
   }
 })
 
-test(
-  'the longest details arrive at 20 bytes a write, and only their sender reads the outcome',
-  patient,
-  async (t) => {
-    const { radio, setup, opened } = await start(t)
-    await until(t, radio.scan)
-    const [phone, other] = [await radio.connect(), await radio.connect()]
-    await send(phone, sealFor(HOME))
-    await reads(t, phone, 'heard')
-    assert.deepEqual(opened, [wifi])
-    assert.deepEqual(phone.writes, [20, 20, 20, 20, 20, 20, 8])
+test('the longest details arrive at 20 bytes a write, and only their sender reads the outcome', async (t) => {
+  const { radio, setup, opened } = await start(t)
+  await until(radio.scan)
+  const [phone, other] = [await radio.connect(), await radio.connect()]
+  await send(phone, sealFor(HOME))
+  await reads(phone, 'heard')
+  assert.deepEqual(opened, [wifi])
+  assert.deepEqual(phone.writes, [20, 20, 20, 20, 20, 20, 8])
 
-    setup.emit('status', { token, status: 'wrong-password' })
-    await reads(t, phone, 'wrong-password')
-    assert.equal(await resultOf(other), 'waiting')
-  }
-)
+  setup.emit('status', { token, status: 'wrong-password' })
+  await reads(phone, 'wrong-password')
+  assert.equal(await resultOf(other), 'waiting')
+})
 
-test(
-  "another home's message and stray pieces are refused, and the next try works",
-  patient,
-  async (t) => {
-    const { radio, opened } = await start(t)
-    await until(t, radio.scan)
-    const phone = await radio.connect({ mtu: 185 })
-    await send(phone, sealFor('cd'.repeat(32)))
-    await reads(t, phone, 'refused')
-    await assert.rejects(phone.write(BLUETOOTH.message, [5, 1]), /ATT error/)
-    assert.deepEqual(opened, [])
+test("another home's message and stray pieces are refused, and the next try works", async (t) => {
+  const { radio, opened } = await start(t)
+  await until(radio.scan)
+  const phone = await radio.connect({ mtu: 185 })
+  await send(phone, sealFor('cd'.repeat(32)))
+  await reads(phone, 'refused')
+  await assert.rejects(phone.write(BLUETOOTH.message, [5, 1]), /ATT error/)
+  assert.deepEqual(opened, [])
 
-    await send(phone, sealFor(HOME))
-    await reads(t, phone, 'heard')
-  }
-)
+  await send(phone, sealFor(HOME))
+  await reads(phone, 'heard')
+})
 
-test('a radio that fails leaves one warning', patient, async (t) => {
+test('a radio that fails leaves one warning', async (t) => {
   const env = { BLUETOOTH_HCI_SOCKET_UART_PORT: '/nonexistent/radio' }
   const { warnings } = await start(t, { env })
-  await until(t, () => warnings.length)
+  await until(() => warnings.length)
   assert.match(warnings[0], /^Bluetooth setup is off: .*ENOENT.*QR and sound/)
 })

@@ -7,8 +7,8 @@ const STATES = {
   unsupported: 'the adapter lacks Bluetooth Low Energy'
 }
 const name = `Camera ${process.argv[2]}`
-// A scan response holds no more.
-const LONGEST_NAME = 29
+// The most that bleno advertises.
+const LONGEST_NAME = 26
 
 const fail = (error) =>
   process.send({ problem: error.message.split('\n')[0] }, () => process.exit(1))

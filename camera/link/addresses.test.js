@@ -40,6 +40,7 @@ test('a silent address does not hold up one that works', async () => {
 })
 
 test("a local name resolves to its own answers, and not to another name's", async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] })
   const socket = createSocket('udp4')
   await once(socket.bind(0, '127.0.0.1'), 'listening')
   const responder = createMdns({ socket, bind: false, multicast: false })

@@ -75,5 +75,5 @@ test('dialling again after a change of network is not logged as a fault', async 
   const { link, log } = await startLink(t, await startTestServer(t))
   await up(link)
   await Promise.all([once(link, 'connect'), link.reconnect()])
-  assert.doesNotMatch(log.text, /No connection/)
+  assert.doesNotMatch(log.text, /hung up|client disconnect/)
 })

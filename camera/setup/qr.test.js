@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { EventEmitter } from 'node:events'
 import test from 'node:test'
-import qrcode from 'qrcode'
-import { args, runFfmpeg } from '../media/ffmpeg.js'
+import { args } from '../media/ffmpeg.js'
+import { renderCode } from '../testing/codes.js'
 import { recordingLog, until } from '../testing/index.js'
 import { readCodes, watchForCodes } from './qr.js'
 
@@ -11,13 +11,10 @@ const MESSAGE = Uint8Array.from({ length: 121 }, (_, index) => index * 37)
 const TILT = 'perspective=40:0:600:40:0:360:640:320'
 
 async function frameOf(filter) {
-  const input = await qrcode.toBuffer([{ data: MESSAGE, mode: 'byte' }], {
-    width: 280
-  })
-  const graph = `pad=640:360:-1:-1:black,format=yuv420p,${filter},noise=alls=12:all_seed=1`
-  const yuv = await runFfmpeg(
-    args`-f png_pipe -i pipe:0 -vf ${graph} -f rawvideo pipe:1`,
-    { input }
+  const yuv = await renderCode(
+    MESSAGE,
+    `${filter},noise=alls=12:all_seed=1`,
+    args`-f rawvideo pipe:1`
   )
   return { at: Infinity, width: 640, height: 360, yuv }
 }

@@ -1,9 +1,6 @@
-import { createDecoder, TOKEN_BYTES } from '#protocol'
+import { createDecoder, tokenOf } from '#protocol'
 import { SAMPLE_RATE } from '../media/pcm.js'
 import { startReplies } from './replies.js'
-
-const tokenOf = (sealed) =>
-  Buffer.from(sealed.subarray(0, TOKEN_BYTES)).toString('hex')
 
 /** Listens for setup tones during pairing mode, and answers through the speaker. */
 export function listenForTones({ media, setup, serial, log }) {

@@ -9,6 +9,7 @@ import { Link } from '../link/index.js'
 export { startTestServer, until } from '../../server/testing.js'
 export { defer, tempFolder }
 export * from './network.js'
+export * from './relay.js'
 
 /** A logger whose `text` is all that it was told. */
 export function recordingLog() {

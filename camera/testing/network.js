@@ -1,10 +1,8 @@
-import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { writeFile } from 'node:fs/promises'
-import { connect, createServer } from 'node:net'
 import { delimiter, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { defer, tempFolder } from '../../tests/support/processes.js'
+import { tempFolder } from '../../tests/support/processes.js'
 
 export const HOME = {
   ssid: 'Maple House',
@@ -53,34 +51,5 @@ export async function scriptNmcli(t, networks, more) {
     ssid: () => active()?.['wifi.ssid'],
     ssids: () =>
       Object.values(world().profiles).map((profile) => profile['wifi.ssid'])
-  }
-}
-
-/** A TCP relay to `url`. After `cut()` it swallows everything; `mend()` lets only new connections through. */
-export async function startRelay(t, url) {
-  const target = new URL(url)
-  const sockets = new Set()
-  let cut = false
-  const track = (socket) =>
-    sockets.add(socket.on('error', () => socket.destroy()))
-  const server = createServer((near) => {
-    track(near)
-    if (cut) return
-    const far = connect(target.port, target.hostname)
-    track(far)
-    near.pipe(far).pipe(near)
-  }).listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  defer(t, () => {
-    server.close()
-    sockets.forEach((socket) => socket.destroy())
-  })
-  return {
-    url: `${target.protocol}//127.0.0.1:${server.address().port}`,
-    cut() {
-      cut = true
-      sockets.forEach((socket) => socket.unpipe())
-    },
-    mend: () => (cut = false)
   }
 }

@@ -58,6 +58,7 @@ async function startRadio() {
   const server = createServer((socket) => {
     wire = socket
     const lose = () => {
+      if (wire !== socket) return
       settings = {}
       air.emit('lost')
     }
