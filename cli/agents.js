@@ -88,7 +88,13 @@ export function runAgent(services, identity, settings) {
   start()
 
   return Object.assign(agent, {
-    send: (message) => Boolean(child?.connected && child.send(message)),
+    /** False while the child is not running. */
+    send(message) {
+      if (!child?.connected) return false
+      // Its own result is false for a large message too, which is merely queued.
+      child.send(message)
+      return true
+    },
     async stop() {
       stopped = true
       clearTimeout(timer)
