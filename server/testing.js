@@ -136,6 +136,8 @@ export async function startTestServer(t, options = {}) {
     port: 0,
     log: pino({ level: 'error' }),
     print: (line) => printed.push(line),
+    // A slow disk must not leave a test's event without its thumbnail.
+    thumbnailWaitMs: 60_000,
     ...(await testStores()),
     ...options
   }
