@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js'
-import { REPLY_STATUSES } from './setup.js'
+import { REPLY_STATUSES } from './modem/reply-format.js'
 
 /** The phone writes the sealed setup message to `message` and reads `result`. */
 export const BLUETOOTH = {

@@ -12,12 +12,6 @@ import { Time } from './fields.js'
 
 export const TOKEN_BYTES = 8
 export const PAIRING_LIFE_MS = 3 * 60_000
-export const REPLY_STATUSES = [
-  'heard',
-  'not-found',
-  'wrong-password',
-  'unreachable'
-]
 
 const byteLength = (text) => utf8ToBytes(text).length
 // Half a surrogate pair has no UTF-8 form, and NUL ends a string in Wi-Fi tools.

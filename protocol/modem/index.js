@@ -6,7 +6,12 @@ export {
   LISTENING_GAPS,
   SETUP_TONE_MS
 } from './format.js'
-export { REPLY_SLOTS, replySlot, replyTag } from './reply-format.js'
+export {
+  REPLY_SLOTS,
+  REPLY_STATUSES,
+  replySlot,
+  replyTag
+} from './reply-format.js'
 export { encodeReply, REPLY_MS } from './reply-encode.js'
 export { createReplyDecoder } from './reply.js'
 export { setupWav, setupWavBase64, soundWav } from './wav.js'

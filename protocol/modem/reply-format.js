@@ -3,8 +3,14 @@ import { equalBytes } from '@noble/ciphers/utils.js'
 import { hmac } from '@noble/hashes/hmac.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js'
-import { REPLY_STATUSES } from '../setup.js'
 import { layOutSymbols } from './slots.js'
+
+export const REPLY_STATUSES = [
+  'heard',
+  'not-found',
+  'wrong-password',
+  'unreachable'
+]
 
 const TAG_LETTERS = 4
 const BODY_BYTES = 3

@@ -4,7 +4,6 @@ import fc from 'fast-check'
 import { g711 } from '../../bench/sound/devices.js'
 import { throughRoom } from '../../bench/sound/room.js'
 import { decodeAll, mix, scaled } from '../../bench/sound/signal.js'
-import { REPLY_STATUSES } from '../setup.js'
 import {
   chime,
   createReplyDecoder,
@@ -12,6 +11,7 @@ import {
   LISTENING_GAPS,
   REPLY_MS,
   REPLY_SLOTS,
+  REPLY_STATUSES,
   replySlot,
   replyTag
 } from './index.js'
