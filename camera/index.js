@@ -48,11 +48,9 @@ async function startModules(options, { use, restart }) {
   use(watchForCodes(parts))
   use(listenForTones(parts))
   if (bluetooth) use(startBluetooth(parts))
-  use(await startLive(parts))
-  const events = use(
-    await startEvents({ ...parts, secret, folder: join(folder, 'events') })
-  )
-  use(followOwnership({ ...parts, events }))
+  use(startLive(parts))
+  use(await startEvents({ ...parts, secret, folder: join(folder, 'events') }))
+  use(followOwnership(parts))
   use(startUpdates({ ...parts, firmwareKey, handOver: options.handOver }))
 
   if (onState) link.on('state', onState)
@@ -67,15 +65,12 @@ async function startModules(options, { use, restart }) {
  */
 export async function startCamera(options) {
   let setup
-  // The setup button. The listener comes first, since an unhandled SIGUSR2 ends the process.
-  const onButton = () => setup?.beginPairing()
-  process.on('SIGUSR2', onButton)
   const running = await runRestartable(async (controls) => {
     setup = (await startModules(options, controls)).setup
   }, options.log)
   return {
-    beginPairing: onButton,
+    beginPairing: () => setup.beginPairing(),
     receive: (bytes) => setup.receive(bytes),
-    stop: () => running.stop().finally(() => process.off('SIGUSR2', onButton))
+    stop: running.stop
   }
 }

@@ -6,15 +6,7 @@ import { openStateFile } from '../stateFile.js'
  * Carries out unbinding and factory resets. Both are read from the server's
  * state, so a camera that was offline at the time catches up when it returns.
  */
-export function followOwnership({
-  link,
-  media,
-  events,
-  wifi,
-  setup,
-  folder,
-  log
-}) {
+export function followOwnership({ link, media, wifi, setup, folder, log }) {
   const file = openStateFile(
     join(folder, 'reset.json'),
     { pending: false },
@@ -26,9 +18,9 @@ export function followOwnership({
   let cameraId = link.state?.binding?.cameraId
   let resetting = false
 
-  async function wipe() {
-    await media.clear()
-    await events.wipe()
+  // The events drop what is not of the present binding by themselves.
+  function wipe() {
+    media.clear()
     log.info('Unbound: everything recorded here was erased')
   }
 
@@ -47,7 +39,7 @@ export function followOwnership({
   }
 
   function onState({ binding, factoryReset }) {
-    if (cameraId && cameraId !== binding?.cameraId) queue(wipe)
+    if (cameraId && cameraId !== binding?.cameraId) wipe()
     cameraId = binding?.cameraId
     if (!factoryReset || binding || resetting) return
     resetting = true

@@ -23,17 +23,16 @@ export async function startPipeline(parts) {
   })
   let binding = null
 
-  function discard(entries) {
-    if (entries.some((entry) => entry.open)) recorder.cut()
-    const exported = entries.length > 0 && clipFiles.release()
-    return Promise.all([exported, ...entries.map(spool.remove)])
-  }
-
+  /** Nothing that was recorded for one owner may reach the next. */
   function follow(state) {
     binding = state.binding
     detectors.configure(binding?.detection ?? NOTHING)
-    const foreign = ({ facts }) => facts.cameraId !== binding?.cameraId
-    return discard(spool.entries.filter(foreign))
+    const foreign = spool.entries.filter(
+      ({ facts }) => facts.cameraId !== binding?.cameraId
+    )
+    if (foreign.some((entry) => entry.open)) recorder.cut()
+    const exported = foreign.length > 0 && clipFiles.release()
+    return Promise.all([exported, ...foreign.map(spool.remove)])
   }
 
   function detected(detection) {
@@ -58,8 +57,6 @@ export async function startPipeline(parts) {
   if (link.state) await follow(link.state)
 
   return {
-    wipe: () => discard(spool.entries),
-
     async stop() {
       for (const [emitter, name, listener] of subscriptions)
         emitter.off(name, listener)

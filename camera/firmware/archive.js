@@ -1,6 +1,14 @@
 // A release is the agent's code. Its packages come from the installation that it lands on.
 import { existsSync, readFileSync } from 'node:fs'
-import { cp, mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises'
+import {
+  cp,
+  mkdir,
+  mkdtemp,
+  open,
+  rm,
+  symlink,
+  writeFile
+} from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { dirname, join, relative } from 'node:path'
@@ -60,10 +68,24 @@ export async function packRelease(root, version) {
   }
 }
 
+async function flush(path) {
+  const handle = await open(path)
+  await handle.sync().finally(() => handle.close())
+}
+
+/** Resolves when the files would survive a power cut. Other programs' writes are not waited for. */
 export async function unpackRelease(file, folder) {
   const { extract } = await import('tar')
   await mkdir(folder, { recursive: true })
-  await extract({ file, cwd: folder, strict: true, preserveOwner: false })
+  const paths = [dirname(folder), folder]
+  await extract({
+    file,
+    cwd: folder,
+    strict: true,
+    preserveOwner: false,
+    onReadEntry: ({ path }) => paths.push(join(folder, path))
+  })
+  await Promise.all(paths.map(flush))
 }
 
 async function link(target, path) {

@@ -5,8 +5,6 @@ import pino from 'pino'
 import { UserError } from '#protocol'
 import { startAgent } from './agent.js'
 
-const STOP_LIMIT_MS = 15_000
-const launcher = process.ppid
 let agent
 
 const send = (message) => process.connected && process.send(message)
@@ -34,12 +32,8 @@ process.on('message', ({ call = 0, ...message }) =>
   )
 )
 
-// The launcher decides when to stop, by closing the channel; its death closes it too.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
-process.on('disconnect', async () => {
-  setTimeout(() => process.exit(1), STOP_LIMIT_MS)
-  // A launcher that was killed is started again, and must not find this still writing.
-  setInterval(() => process.ppid !== launcher && process.exit(1), 20)
-  await Promise.allSettled([agent?.then(({ stop }) => stop())])
-  process.exit(0)
-})
+// Signals are for the launcher, which passes them on as calls.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGUSR2'])
+  process.on(signal, () => {})
+// A launcher that was killed is started again, and must not find this still writing.
+process.on('disconnect', () => process.exit())

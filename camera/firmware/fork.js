@@ -3,7 +3,8 @@ import { join } from 'node:path'
 import { UserError } from '#protocol'
 import { RELEASE_ENTRY } from './archive.js'
 
-const STOP_LIMIT_MS = 20_000
+// The camera is blind until the next agent starts, and an agent survives being killed at any step.
+const STOP_LIMIT_MS = 3000
 
 /**
  * Runs the release in `folder` as a child process, where its faults cannot reach
@@ -50,15 +51,21 @@ export function forkRelease(folder, { log, handOver, ...options }) {
     }
   )
 
+  const call = async (name, ...args) =>
+    child.connected && send(++calls, { name, args })
+  const kill = () => child.kill('SIGKILL')
+
   return {
     // Options go through the channel: a source may hold a password, and arguments are public.
     started: send(0, { options, level: log.level }),
     ended,
-    call: async (name, ...args) =>
-      child.connected && send(++calls, { name, args }),
+    call,
     async stop() {
-      if (child.connected) child.disconnect()
-      const timer = setTimeout(() => child.kill('SIGKILL'), STOP_LIMIT_MS)
+      const timer = setTimeout(() => {
+        log.warn('The camera agent did not stop in time, and was killed')
+        kill()
+      }, STOP_LIMIT_MS)
+      call('stop').then(kill, kill)
       await ended
       clearTimeout(timer)
     }

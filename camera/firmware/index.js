@@ -1,7 +1,6 @@
 import { mkdir } from 'node:fs/promises'
 import { isNewer, UpdateOrder, UserError } from '#protocol'
 import { createTurns } from '../inTurn.js'
-import { runProgram } from '../runProgram.js'
 import { VERSION } from '../version.js'
 import { unpackRelease } from './archive.js'
 import { downloadRelease } from './download.js'
@@ -84,8 +83,6 @@ export function startUpdates({
     })
     tell(job, 'installing', PROGRESS.downloaded)
     await unpackRelease(file, slots.pathOf(version))
-    // The files must be on the disk before a record that points to them.
-    await runProgram('sync', ['-f', slots.pathOf(version)])
     if (!(await tell(job, 'installing', PROGRESS.unpacked)) || signal.aborted)
       return slots.sweep()
     slots.update({ trial: { id: job.id, version, needsVideo: media.healthy } })
@@ -110,7 +107,6 @@ export function startUpdates({
       await slots.sweep()
       if (signal.aborted) return
       log.warn(`The update to ${job.release.version} failed. ${explain(error)}`)
-      // If the link is what failed, this is lost, and the order comes again.
       await tell(job, 'failed', 0, explain(error))
     }
   }
@@ -118,24 +114,28 @@ export function startUpdates({
   const complain = (error) => log.error(`Could not update: ${error.message}`)
   const onSignOfLife = () => inTurn(confirm).catch(complain)
 
+  // What a lost link cuts short has not failed: the order comes again.
+  const interrupt = () => running.abort()
+
   function follow(message) {
     order = UpdateOrder.safeParse(message).data
     if (!order) return
-    running.abort()
+    interrupt()
     running = new AbortController()
     const [job, signal] = [order, running.signal]
     inTurn(() => obey(job, signal)).catch(complain)
   }
 
+  inTurn(slots.sweep).catch(complain)
   link.socket.on('update', follow)
-  link.on('connect', onSignOfLife)
+  link.on('connect', onSignOfLife).on('disconnect', interrupt)
   media.on('health', onSignOfLife)
   return {
     stop() {
       link.socket.off('update', follow)
-      link.off('connect', onSignOfLife)
+      link.off('connect', onSignOfLife).off('disconnect', interrupt)
       media.off('health', onSignOfLife)
-      running.abort()
+      interrupt()
       return inTurn(() => {})
     }
   }

@@ -90,7 +90,6 @@ export async function launchCamera({ trialMs = TRIAL_MS, ...options }) {
       )
       return
     }
-    await slots.sweep()
     // Upgrading the installation itself takes the place of an older release.
     const newer = current && isNewer(current, VERSION)
     const warn = (cause) =>
@@ -129,6 +128,7 @@ export async function launchCamera({ trialMs = TRIAL_MS, ...options }) {
     return inTurn(halt).finally(() => process.off('SIGUSR2', onButton))
   }
 
+  // The setup button. The listener comes first, since an unhandled SIGUSR2 ends the process.
   process.on('SIGUSR2', onButton)
   try {
     const { serial } = await readIdentity(options.identity)

@@ -16,8 +16,6 @@ import {
 import { PACKAGE_ROOT, packRelease, unpackRelease } from './archive.js'
 import { launchCamera } from './launcher.js'
 
-const patiently = (check) => until(check, { timeout: 90_000, every: 100 })
-
 async function arrange(t) {
   const server = await startTestServer(t)
   const owner = await server.user()
@@ -38,7 +36,7 @@ async function arrange(t) {
   }
   defer(t, () => camera.stop())
   await launch()
-  const { id } = await patiently(() =>
+  const { id } = await until(() =>
     owner.ok.post('/cameras/bind', {
       serial: identity.serial,
       token: identity.setupCode
@@ -46,14 +44,14 @@ async function arrange(t) {
   )
 
   const runs = (version) =>
-    patiently(async () => {
+    until(async () => {
       const { video, firmwareVersion } = await owner.ok.get(`/cameras/${id}`)
       return video && firmwareVersion === version
     })
 
   async function update() {
     await owner.ok.post(`/cameras/${id}/firmware`)
-    return patiently(async () => {
+    return until(async () => {
       const { job } = await owner.ok.get(`/cameras/${id}/firmware`)
       return ['done', 'failed'].includes(job.state) && job
     })
@@ -74,14 +72,23 @@ async function arrange(t) {
   const installed = (await owner.ok.get(`/cameras/${id}`)).firmwareVersion
   const releases = () => readdir(join(data, identity.serial, 'releases'))
   await runs(installed)
-  return { server, installed, launch, runs, update, publish, releases }
+  return {
+    log: options.log,
+    server,
+    installed,
+    launch,
+    runs,
+    update,
+    publish,
+    releases
+  }
 }
 
 const adding = (code) => (folder) =>
   appendFile(join(folder, 'camera/index.js'), code)
 
 test('a release that crashes or hangs gives way to the last good one, which outlasts a restart', async (t) => {
-  const { launch, runs, update, publish, releases } = await arrange(t)
+  const { log, launch, runs, update, publish, releases } = await arrange(t)
   await publish('90.0.0')
   assert.equal((await update()).state, 'done')
 
@@ -93,6 +100,7 @@ test('a release that crashes or hangs gives way to the last good one, which outl
   await runs('90.0.0')
   await publish('90.2.0', adding('await new Promise(() => {})'))
   assert.match((await update()).reason, /did not come up in time/)
+  assert.match(log.text, /did not stop in time/)
   await runs('90.0.0')
   assert.deepEqual(await releases(), ['90.0.0'])
 })
