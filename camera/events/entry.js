@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { rm, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import { readLog, SealedLog } from './sealedLog.js'
@@ -42,6 +43,7 @@ export class Entry {
 
   /** Reads what an earlier run left. An event that it never ended ends where it was cut off. */
   async recover() {
+    if (!existsSync(this.#path('notes'))) return
     for await (const note of readLog(this.#path('notes'), this.#key))
       Object.assign(this.facts, JSON.parse(note))
     const video = await stat(this.#path('video')).catch(() => null)

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { cp, readdir, readFile } from 'node:fs/promises'
+import { cp, mkdir, readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
 import jpeg from 'jpeg-js'
@@ -104,6 +104,16 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.deepEqual(second.link.reports.map(pictureOf), ['picture 1'])
     assert.equal(second.link.clips.length, 1)
     assert.match(second.link.clips[0].content, /pre-roll a visitor$/)
+  })
+
+  test('an event that cannot be read is passed over, and a recording without notes is erased', async (t) => {
+    const folder = await tempFolder(t)
+    await mkdir(join(folder, 'unreadable.notes'))
+    await writeFile(join(folder, 'orphan.video'), 'frames')
+    const { link, see } = await startScripted(t, { folder })
+    assert.deepEqual(await files(folder), ['unreadable.notes'])
+    see('motion', 10)
+    await until(() => link.clips.length)
   })
 
   test('a clip that the server already holds is not sent again after a restart', async (t) => {

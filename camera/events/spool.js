@@ -34,11 +34,14 @@ export async function openSpool({
   let entries = []
   for (const id of new Set(files.map(({ name }) => name))) {
     const entry = new Entry(place, id)
-    await entry.recover().catch((error) => {
-      if (error.code !== 'ENOENT') throw error
-    })
-    if (entry.facts.cameraId) entries.push(entry)
-    else await entry.remove()
+    // An event that the disk cannot read must not keep the camera from starting.
+    try {
+      await entry.recover()
+      if (entry.facts.cameraId) entries.push(entry)
+      else await entry.remove()
+    } catch (error) {
+      complain(error)
+    }
   }
   entries.sort((a, b) => a.facts.order - b.facts.order)
 
