@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 /** Presses the last control with this name, which is the dialog's when one is open. */
 export async function press(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name })
-  await act(async () => fireEvent.press(controls.at(-1)))
+  // What the handler returns is not awaited: it may wait on a fake timer.
+  await act(async () => void fireEvent.press(controls.at(-1)))
 }
 
 /** Fills in fields by their labels. */
