@@ -1,4 +1,6 @@
 const QUIET_MS = 1000
+// With many users waiting, each waits longer, so that their lists never take the server's whole time.
+const QUIET_MS_A_USER = 40
 
 /**
  * Returns `announce(userId, cameraId)`. The first goes to `send` at once, and those of the
@@ -12,11 +14,14 @@ export function gatherPresence(send) {
     send(userId, cameraId)
     const cameraIds = new Set()
     held.set(userId, cameraIds)
-    setTimeout(() => {
-      held.delete(userId)
-      const [first, second] = cameraIds
-      if (cameraIds.size) announce(userId, second ? undefined : first)
-    }, QUIET_MS).unref()
+    setTimeout(
+      () => {
+        held.delete(userId)
+        const [first, second] = cameraIds
+        if (cameraIds.size) announce(userId, second ? undefined : first)
+      },
+      Math.max(QUIET_MS, held.size * QUIET_MS_A_USER)
+    ).unref()
   }
   return announce
 }

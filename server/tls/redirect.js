@@ -1,4 +1,5 @@
 import { createServer } from 'node:http'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 
 /** The first byte of every TLS connection. */
 const HANDSHAKE = 0x16
@@ -32,9 +33,17 @@ export function redirectPlainHttp(app) {
       clearTimeout(timer)
       open.delete(socket)
     })
-    socket.once('data', (bytes) => {
-      socket.pause().unshift(bytes)
-      if (bytes[0] === HANDSHAKE) {
+    socket.once('data', async (first) => {
+      const chunks = [first]
+      const keep = (bytes) => chunks.push(bytes)
+      // One more look at the network shows whether the caller gave up while it queued.
+      // Handshakes with those who have left would keep a busy server from ever catching up.
+      socket.on('data', keep)
+      await nextTurn()
+      await nextTurn()
+      if (!socket.readable) return cut()
+      socket.off('data', keep).pause().unshift(Buffer.concat(chunks))
+      if (first[0] === HANDSHAKE) {
         clearTimeout(timer)
         beginTls.call(server, socket)
       } else {
