@@ -30,6 +30,10 @@ export const DEFAULTS = {
   s3: undefined,
   retentionDays: 30,
   retentionBytes: 20 * 1024 ** 3,
+  /** The longest that an alert waits for a slow store to take its thumbnail. */
+  thumbnailWaitMs: 1500,
+  /** How long a camera is offline before its viewers are told. */
+  offlineNoticeMs: 120_000,
   /** UDP port for talk. */
   talkPort: undefined,
   webRoot: fileURLToPath(new URL('../app/dist', import.meta.url)),

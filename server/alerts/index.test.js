@@ -175,9 +175,14 @@ test('a camera that stays offline raises one notice for each outage, restarts in
 
   gone.device.socket.close()
   await until(() => names(phone).length === 1)
-  const changes = phone.received('changed').length
+  const back = new Promise((resolve) =>
+    server.services.hooks.on(
+      'camera-online',
+      ({ serial }) => serial === gone.serial && resolve()
+    )
+  )
   await gone.device.connect()
-  await until(() => phone.received('changed').length > changes)
+  await back
   gone.device.socket.close()
   await until(() => names(phone).length === 2)
 

@@ -8,13 +8,13 @@ import { startTestServer, until } from '../testing.js'
 import { letterFor } from './letters.js'
 
 async function start(t) {
-  const post = { refusing: false, refused: 0, mails: [] }
+  const post = { refusing: false, mails: [] }
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onMailFrom: (_from, _session, done) =>
-      done(post.refusing && ++post.refused ? new Error('Busy') : null),
+      done(post.refusing ? new Error('Busy') : null),
     async onData(stream, { envelope }, done) {
       const raw = (await text(stream))
         .replaceAll('=\r\n', '')
@@ -31,18 +31,14 @@ async function start(t) {
   const owner = await server.user('owner@example.com')
   await owner.ok.patch('/account', { emailAlerts: true })
   const camera = await server.camera(owner, { name: '<img src=x> $(id)' })
-  const settled = () =>
-    until(
-      async () =>
-        !(
-          await server.services.db
-            .selectFrom('alerts')
-            .select('id')
-            .where('mailAt', 'is not', null)
-            .execute()
-        ).length
-    )
-  return { server, owner, camera, post, settled }
+  const waiting = () =>
+    server.services.db
+      .selectFrom('alerts')
+      .select(['alertedAt', 'mailAt'])
+      .where('mailAt', 'is not', null)
+      .executeTakeFirst()
+  const settled = () => until(async () => !(await waiting()))
+  return { server, owner, camera, post, waiting, settled }
 }
 
 test('only those who asked, and may still see the camera, get a mail with a link', async (t) => {
@@ -80,10 +76,13 @@ test('only those who asked, and may still see the camera, get a mail with a link
 })
 
 test('a mail that the mail server refuses is sent later, across a restart', async (t) => {
-  const { server, camera, post, settled } = await start(t)
+  const { server, camera, post, waiting, settled } = await start(t)
   post.refusing = true
   await addEvent(camera)
-  await until(() => post.refused)
+  await until(async () => {
+    const { alertedAt, mailAt } = await waiting()
+    return mailAt > alertedAt + 60_000
+  })
   await server.restart()
   post.refusing = false
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 120_000 })

@@ -1,7 +1,5 @@
 import { listenersOf } from './raising.js'
 
-const OFFLINE_MS = 120_000
-
 /**
  * Tells a camera's viewers when it has been offline for two minutes, once for each outage.
  * An agent whose source is dead counts as offline: that is how an unplugged IP camera looks.
@@ -40,10 +38,7 @@ export function watchOffline(app, notify) {
         report(serial).catch((error) =>
           log.warn(`Could not report an offline camera: ${error.message}`)
         )
-      timers.set(
-        serial,
-        setTimeout(overdue, config.offlineNoticeMs ?? OFFLINE_MS).unref()
-      )
+      timers.set(serial, setTimeout(overdue, config.offlineNoticeMs).unref())
     }
   }
 

@@ -4,9 +4,6 @@ import { StoreFull } from '../storage/errors.js'
 import { announce, ownEvent, receipt } from './intake.js'
 import { updateEvent } from './queries.js'
 
-/** The longest that an alert waits for a slow store to take its thumbnail. */
-const THUMBNAIL_WAIT_MS = 1500
-
 const upgrades = (event, { type }) => type === 'human' && event.type !== 'human'
 const wantsPicture = (event, { type }) =>
   !event?.thumbnailKey || upgrades({ type: event.thumbnailType }, { type })
@@ -27,7 +24,7 @@ function merged(event, report) {
 
 /** Gives the function that takes an EventReport, and raises its alert. */
 export function acceptReports(services) {
-  const { db, storage, phones, log } = services
+  const { db, storage, phones, config, log } = services
 
   async function save(trx, id, report, picture) {
     const { cameraId, type } = report
@@ -98,7 +95,7 @@ export function acceptReports(services) {
       )
     return Promise.race([
       stored,
-      delay(THUMBNAIL_WAIT_MS, { thumbnailWanted: true }, { ref: false })
+      delay(config.thumbnailWaitMs, { thumbnailWanted: true }, { ref: false })
     ])
   }
 

@@ -13,32 +13,36 @@ import {
 import { startTestServer, until } from '../testing.js'
 import { startBucket } from './testing.js'
 
-async function start(t, s3) {
-  const server = await startTestServer(t, { s3 })
+async function start(t, s3, options) {
+  const server = await startTestServer(t, { s3, ...options })
   const owner = await server.user()
   return { server, owner, camera: await server.camera(owner) }
 }
 
 test('while the store is down alerts go out, and the camera is told to keep its clip', async (t) => {
   const bucket = await startBucket(t)
-  const { owner, camera } = await start(t, bucket.s3)
+  const { server, owner, camera } = await start(t, bucket.s3, {
+    thumbnailWaitMs: 100
+  })
   const phone = await owner.connect()
   for (bucket.state of ['silent', 'refusing']) {
     const { id, body } = await reportEvent(camera, { id: bucket.state })
     assert.equal(body.thumbnailWanted, true)
     await until(() => phone.received('alert').some((alert) => alert.id === id))
   }
+  assert.equal(phone.received('alert').length, 2)
   const id = 'refusing'
   const clip = randomBytes(3_000_000)
   assert.equal((await uploadClip(camera, id, clip)).status, 503)
   assert.equal((await owner.ok.get(`/events/${id}`)).clipStatus, 'uploading')
 
   bucket.state = 'up'
+  await server.restart({ thumbnailWaitMs: 60_000 })
   assert.equal((await reportEvent(camera, { id })).body.thumbnailWanted, false)
   await uploadClip(camera, id, clip)
   assert.ok(clip.equals(await clipOf(owner, id)))
   assert.ok((await owner.ok.get(`/events/${id}`)).thumbnailUrl)
-  assert.equal(phone.received('alert').length, 2)
+  assert.equal((await owner.ok.get('/cameras'))[0].unseenAlerts, 2)
 })
 
 test('what is deleted while the store is down is erased when it returns', async (t) => {
