@@ -12,7 +12,7 @@ export default function ChoiceRow({ checked, multiple, ...props }) {
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={Boolean(checked)}
       mark={
-        <Icon as={checked ? on : off} color={checked ? 'heading' : 'offline'} />
+        <Icon as={checked ? on : off} color={checked ? 'heading' : 'muted'} />
       }
       {...props}
     />

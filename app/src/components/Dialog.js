@@ -62,6 +62,8 @@ export function Dialog({
         <Box
           bg="$modal"
           rounded="$lg"
+          borderWidth={1}
+          borderColor="$border"
           style={[
             styles.dialog,
             { marginTop: top + 16, marginBottom: bottom + 16 }

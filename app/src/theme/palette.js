@@ -7,7 +7,7 @@ const COLORS = {
   headerText: ['#4b5563', '#d1d5db'],
   sidebar: ['#f9fafb', '#000000'],
   selected: ['#e5e7eb', '#1f2937'],
-  modal: ['#f5f5f5', '#262626'],
+  modal: ['#f5f5f5', '#111827'],
   backdrop: ['#00000080', '#000000b3'],
   signIn: ['#ffffff', '#0f172a'],
 

@@ -1,7 +1,7 @@
 import { Center, Text, VStack } from '@gluestack-ui/themed'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
 import { SETUP_TONE_MS, setupWav } from 'protocol'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -40,7 +40,7 @@ function Player({ tone, practice }) {
         </Text>
         {tone.sounding && <Progress />}
         <Button
-          icon={playing ? Square : Play}
+          icon={playing ? CircleStop : Play}
           label={t(playing ? 'setup.sound.stop' : 'setup.sound.playAgain')}
           onPress={playing ? tone.stop : tone.play}
         />

@@ -6,6 +6,7 @@ import { messageOf } from 'src/api/errors'
 import { useEventMarkersQuery } from 'src/api/events'
 import { Button, IconButton, Section } from 'src/components'
 import Timeline from 'src/components/Events/Timeline'
+import { LaneIcons } from 'src/components/Events/TimelineDrawing'
 import { addDays, dayOf, hoursIn } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
 
@@ -61,12 +62,15 @@ export default function DayCard({
             onPress={() => pick(addDays(day, 1))}
           />
         </HStack>
-        <Timeline
-          day={day}
-          markers={markers ?? NONE}
-          selectedId={selectedId}
-          onSelect={onSelect}
-        />
+        <HStack space="sm">
+          <LaneIcons />
+          <Timeline
+            day={day}
+            markers={markers ?? NONE}
+            selectedId={selectedId}
+            onSelect={onSelect}
+          />
+        </HStack>
       </VStack>
       <HStack px="$3" minHeight={44} alignItems="center" space="sm">
         <Text flex={1} size="sm" color="$muted">

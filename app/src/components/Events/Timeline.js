@@ -50,7 +50,7 @@ export default function Timeline({
   }
 
   return (
-    <View>
+    <View style={styles.frame}>
       <View
         accessible
         tabIndex={0}
@@ -107,6 +107,7 @@ export default function Timeline({
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   track: { height: HEIGHT, borderRadius: 4, cursor: 'pointer' },
   drawing: { pointerEvents: 'none' },
   hours: { height: 22 },

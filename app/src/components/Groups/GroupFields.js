@@ -1,8 +1,8 @@
-import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { HStack, VStack } from '@gluestack-ui/themed'
 import { useFormikContext } from 'formik'
 import { GROUP_ICONS, groupNamed } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { Button, IconButton, TextField } from 'src/components'
+import { Button, FieldFrame, IconButton, TextField } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { useColors } from 'src/theme'
@@ -63,11 +63,8 @@ export default function GroupFields({ groupId, suggest }) {
         autoCapitalize="sentences"
       />
       {suggest && <Suggestions groupId={groupId} />}
-      <VStack space="xs" role="group" aria-label={t('groups.icon')}>
-        <Text size="sm" bold>
-          {t('groups.icon')}
-        </Text>
-        <HStack flexWrap="wrap">
+      <FieldFrame label={t('groups.icon')}>
+        <HStack role="group" aria-label={t('groups.icon')} flexWrap="wrap">
           {GROUP_ICONS.map((icon) => (
             <IconButton
               key={icon}
@@ -79,7 +76,7 @@ export default function GroupFields({ groupId, suggest }) {
             />
           ))}
         </HStack>
-      </VStack>
+      </FieldFrame>
     </VStack>
   )
 }

@@ -82,8 +82,16 @@ function GroupRow({
       t('groups.snooze.until', { time: formatSnoozeEnd(group.snoozedUntil) })
   ]
   return (
-    <VStack bg="$card" borderBottomWidth={1} borderColor="$border">
-      <HStack alignItems="center" pr="$2">
+    <VStack
+      mx="$4"
+      mb="$2"
+      bg="$card"
+      rounded="$lg"
+      borderWidth={1}
+      borderColor="$border"
+      overflow="hidden"
+    >
+      <HStack alignItems="center" pr="$1">
         <Touchable
           style={styles.head}
           aria-expanded={expanded}

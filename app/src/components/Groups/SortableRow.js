@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { Icon, IconButton } from 'src/components'
 
+const GAP = 4
+
 /** A row that moves by its handle, or by two buttons for keyboards and screen readers. */
 function SortableRow({
   id,
@@ -24,11 +26,13 @@ function SortableRow({
   return (
     <HStack
       bg="$card"
-      borderBottomWidth={1}
+      mx="$4"
+      rounded="$lg"
+      borderWidth={1}
       borderColor="$border"
       alignItems="center"
-      pr="$2"
-      style={{ height }}
+      pr="$1"
+      style={{ height: height - GAP, marginBottom: GAP }}
     >
       <GestureDetector gesture={gesture}>
         <View testID={`handle-${name}`} style={styles.handle} aria-hidden>
@@ -37,7 +41,7 @@ function SortableRow({
       </GestureDetector>
       {icon && <Icon as={icon} />}
       <Box flex={1} px="$2">
-        <Text bold numberOfLines={2}>
+        <Text bold color="$heading" numberOfLines={2}>
           {name}
         </Text>
       </Box>

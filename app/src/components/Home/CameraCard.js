@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Square from 'lucide-react-native/icons/square'
-import SquareCheck from 'lucide-react-native/icons/square-check-big'
+import SquareCheck from 'lucide-react-native/icons/square-check'
 import Users from 'lucide-react-native/icons/users'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'

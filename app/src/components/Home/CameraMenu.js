@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native'
-import Film from 'lucide-react-native/icons/film'
 import FolderInput from 'lucide-react-native/icons/folder-input'
 import LogOut from 'lucide-react-native/icons/log-out'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Radar from 'lucide-react-native/icons/radar'
-import Settings from 'lucide-react-native/icons/settings'
-import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLeaveCameraMutation } from 'src/api/shares'
 import { ConfirmDialog, MenuSheet } from 'src/components'
 import RenameDialog from 'src/components/CameraSettings/RenameDialog'
+import { useCameraLinks } from 'src/components/Live/useCameraLinks'
 import { useOnline } from 'src/store/connection'
 
 function LeaveDialog({ camera, onClose }) {
@@ -31,7 +27,7 @@ function LeaveDialog({ camera, onClose }) {
 
 export default function CameraMenu({ open, camera, onMove, onClose }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const links = useCameraLinks(camera)
   const online = useOnline()
   const [dialog, setDialog] = useState(null)
   const item = (name, icon, onPress) => ({
@@ -40,16 +36,11 @@ export default function CameraMenu({ open, camera, onMove, onClose }) {
     onPress,
     disabled: !online
   })
-  const go = (screen) => () =>
-    navigation.navigate(screen, { cameraId: camera.id })
   const owned = !camera.shared
   const items = [
     item('move', FolderInput, onMove),
-    item('events', Film, go('Events')),
-    item(owned ? 'detection' : 'alerts', Radar, go('Detection')),
     owned && item('rename', Pencil, () => setDialog('rename')),
-    owned && item('sharing', UserPlus, go('Sharing')),
-    owned && item('settings', Settings, go('CameraSettings')),
+    ...links,
     !owned && {
       ...item('leave', LogOut, () => setDialog('leave')),
       danger: true

@@ -1,15 +1,15 @@
-import { Text } from '@gluestack-ui/themed'
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Button, Note } from 'src/components'
-import CameraLinks from 'src/components/Live/CameraLinks'
+import { Button, Note, Row, Section } from 'src/components'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
 import LiveControls from 'src/components/Live/LiveControls'
+import LiveMark from 'src/components/Live/LiveMark'
+import { useCameraLinks } from 'src/components/Live/useCameraLinks'
 import { useTalk } from 'src/components/Live/useTalk'
 import { usePref } from 'src/store/prefs'
-import { useColors, useWide } from 'src/theme'
+import { useWide } from 'src/theme'
 
 const WITH_PICTURE = ['playing', 'stalled']
 const REACHABLE = [...WITH_PICTURE, 'noVideo']
@@ -17,19 +17,6 @@ const REACHABLE = [...WITH_PICTURE, 'noVideo']
 const AROUND_PICTURE = 300
 const LEAST_PICTURE_HEIGHT = 240
 const SIDE_BY_SIDE = 1200
-
-function LiveMark() {
-  const { t } = useTranslation()
-  const colors = useColors()
-  return (
-    <View style={[styles.mark, { backgroundColor: colors.scrim }]}>
-      <View style={[styles.dot, { backgroundColor: colors.online }]} />
-      <Text size="2xs" bold color="$white" textTransform="uppercase">
-        {t('live.live')}
-      </Text>
-    </View>
-  )
-}
 
 export default function LivePanel({ camera }) {
   const { t } = useTranslation()
@@ -42,6 +29,7 @@ export default function LivePanel({ camera }) {
   const [{ state, slow }, setStatus] = useState({ state: 'connecting' })
   const reachable = REACHABLE.includes(state)
   const talk = useTalk(camera.id, reachable)
+  const links = useCameraLinks(camera)
   const maxWidth =
     (Math.max(LEAST_PICTURE_HEIGHT, height - AROUND_PICTURE) * 16) / 9
 
@@ -90,7 +78,11 @@ export default function LivePanel({ camera }) {
           onMute={setMuted}
           talk={talk}
         />
-        <CameraLinks camera={camera} />
+        <Section>
+          {links.map(({ label, ...link }) => (
+            <Row key={label} title={label} {...link} />
+          ))}
+        </Section>
       </View>
     </View>
   )
@@ -102,17 +94,5 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   side: { width: 280, gap: 16 },
   padded: { paddingHorizontal: 16 },
-  rounded: { borderRadius: 8, overflow: 'hidden' },
-  mark: {
-    position: 'absolute',
-    top: 8,
-    right: 8,
-    paddingHorizontal: 8,
-    paddingVertical: 2,
-    borderRadius: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6
-  },
-  dot: { width: 8, height: 8, borderRadius: 4 }
+  rounded: { borderRadius: 8, overflow: 'hidden' }
 })

@@ -34,12 +34,7 @@ export default {
   cameraMenu: 'More for {{name}}',
   menu: {
     move: 'Move to group',
-    events: 'Playback',
-    detection: 'Detection',
-    alerts: 'Alerts',
     rename: 'Rename',
-    sharing: 'Sharing',
-    settings: 'Settings',
     leave: 'Leave this camera'
   },
   selectMany: 'Select cameras to move',

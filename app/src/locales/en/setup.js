@@ -14,7 +14,7 @@ export default {
     name: 'Network name',
     password: 'Wi-Fi password',
     help: {
-      ssid: 'Exactly as it is spelled. Many cameras can only join 2.4 GHz networks.',
+      ssid: 'Exactly as it is spelled. Many cameras can only join 2.4\u00a0GHz networks.',
       password:
         'Leave it empty for an open network. It is sent encrypted, and the app never stores it.'
     },

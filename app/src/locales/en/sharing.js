@@ -5,7 +5,7 @@ export default {
     'They can watch, talk, get alerts and play recordings. They cannot change the camera or share it.',
   contact: 'Phone number or e-mail address',
   contactHelp:
-    'The invitation waits on their Home screen. They can register with this later.',
+    'The invitation waits on their Home screen, even if they register later.',
   invite: 'Invite',
   invited: 'Invited {{people}}',
   hasAll: '{{people}} has these cameras already',
@@ -32,7 +32,7 @@ export default {
       '{{contact}} has no access to {{name}}. You can invite them again.'
   },
   groupTitle: 'Share {{name}}',
-  groupCameras: 'One invitation to {{names}}.',
+  groupCameras: 'The invitation covers these cameras: {{names}}.',
   groupLater:
     'Cameras that join the group later are not shared unless you say so.',
   groupOthers: 'Cameras that others share with you are left out.',

@@ -4,7 +4,6 @@ import Radar from 'lucide-react-native/icons/radar'
 import Settings from 'lucide-react-native/icons/settings'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
-import { Row, Section } from 'src/components'
 import { useOnline } from 'src/store/connection'
 
 const OWNER_LINKS = [
@@ -13,25 +12,19 @@ const OWNER_LINKS = [
   { screen: 'Sharing', icon: UserPlus },
   { screen: 'CameraSettings', icon: Settings }
 ]
-const FAMILY_LINKS = [OWNER_LINKS[0], { ...OWNER_LINKS[1], label: 'alerts' }]
+const FAMILY_LINKS = [OWNER_LINKS[0], { ...OWNER_LINKS[1], name: 'alerts' }]
 
-export default function CameraLinks({ camera }) {
+/** The screens about `camera` that this user may open, as menu items. */
+export function useCameraLinks(camera) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const online = useOnline()
-  return (
-    <Section>
-      {(camera.shared ? FAMILY_LINKS : OWNER_LINKS).map(
-        ({ screen, icon, label = screen }) => (
-          <Row
-            key={screen}
-            icon={icon}
-            title={t(`live.links.${label}`)}
-            disabled={!online}
-            onPress={() => navigation.navigate(screen, { cameraId: camera.id })}
-          />
-        )
-      )}
-    </Section>
+  return (camera.shared ? FAMILY_LINKS : OWNER_LINKS).map(
+    ({ screen, icon, name = screen }) => ({
+      label: t(`live.links.${name}`),
+      icon,
+      disabled: !online,
+      onPress: () => navigation.navigate(screen, { cameraId: camera.id })
+    })
   )
 }
