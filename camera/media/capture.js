@@ -31,15 +31,19 @@ export function readVideo(size, toClock, onFrame) {
 export function startCapture(
   source,
   plan,
-  { onVideo, onPicture, onSound, ...options }
+  { look, resting, sound, onVideo, onPicture, onSound }
 ) {
   const version = versionOf(source)
-  const ffmpeg = startFfmpeg(captureArguments(source, plan, options), {
-    pipes: 4
-  })
+  const ffmpeg = startFfmpeg(
+    captureArguments(source, plan, { look, resting, sound }),
+    {
+      pipes: 4
+    }
+  )
   const [hd, sd, pictures, pcm] = ffmpeg.pipes
   let outcome
   let sawPicture = false
+  const early = new Map()
   let quietMs = FROZEN_MS - STARTUP_MS
   const startedAt = performance.now()
   let keyAt = startedAt
@@ -50,6 +54,12 @@ export function startCapture(
     outcome ??= why
     return ffmpeg.stop()
   }
+
+  /** ffmpeg ignores commands until its first picture has set the filters up, so the last of each kind waits for that. */
+  const steer = (commandsFor) => (value) =>
+    sawPicture
+      ? ffmpeg.stdin.write(commandsFor(value))
+      : early.set(commandsFor, value)
 
   function onOriginal(frame, { time, shownAt }) {
     reorders ||= shownAt !== time
@@ -63,7 +73,10 @@ export function startCapture(
   function onRaw(yuv) {
     const at = performance.now()
     quietMs = 0
-    sawPicture = true
+    if (!sawPicture) {
+      sawPicture = true
+      early.forEach((value, commandsFor) => steer(commandsFor)(value))
+    }
     if (plan.copy && at - keyAt > LONGEST_KEY_INTERVAL_MS)
       end({ reason: 'its keyframes are rare', transcode: true })
     if (!outcome) onPicture({ at, ...plan.frames, yuv })
@@ -92,8 +105,8 @@ export function startCapture(
   }, CHECK_MS)
 
   return {
-    setLook: (next) => ffmpeg.stdin.write(lookCommands(next)),
-    setResting: (resting) => ffmpeg.stdin.write(restCommand(resting)),
+    setLook: steer(lookCommands),
+    setResting: steer(restCommand),
     stop: () => end({ reason: 'stopped' }),
     ended: ffmpeg.ended.then(({ errors }) => {
       clearInterval(watchdog)

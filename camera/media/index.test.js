@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
-import { rename } from 'node:fs/promises'
+import { readFile, rename, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 import { test } from 'node:test'
-import { until } from '../../tests/support/index.js'
+import { tempFolder, until } from '../../tests/support/index.js'
 import { args } from './ffmpeg.js'
 import { largeSnapshot } from './snapshot.js'
 import {
@@ -84,6 +85,19 @@ for (const [name, codec] of [
     assert.equal(media.lines.length, 1)
   })
 }
+
+test('a look that is set while ffmpeg starts holds, also after the source changes its size', async (t) => {
+  const [before, after] = await Promise.all(
+    ['320x240', '160x120'].map(async (size) =>
+      readFile(await makeScene(t, 'part.h264', H264, scene(size)))
+    )
+  )
+  const source = join(await tempFolder(t), 'both.h264')
+  await writeFile(source, Buffer.concat([before, ...Array(100).fill(after)]))
+  const media = await startMedia(t, { source, settings: { rotation: 180 } })
+  for (let count = 0; count < 30; count++) await once(media, 'frame')
+  await shows(media, ({ bottom }) => isRed(bottom))
+})
 
 test('night vision turns itself on in the dark', async (t) => {
   const media = await startMedia(t, {

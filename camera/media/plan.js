@@ -134,8 +134,9 @@ export function captureArguments(source, plan, { look, resting, sound }) {
     : args`-map [hd] ${encodeTo(3, 'HD', plan)}`
   // A file's sound loops on its own: when its length differs from the picture's, one loop for both races or stalls.
   const soundApart = sound && source.kind === 'file'
-  // From version 7, ffmpeg reads one typed command in each period of its statistics.
-  return args`-nostats -stats_period 0.1 -threads ${decodingThreads(plan)} ${liveInput(source)}
+  // From version 7, ffmpeg reads one typed command in each period of its statistics. Filters that it set up anew for a
+  // change of size would forget those commands.
+  return args`-nostats -stats_period 0.1 -reinit_filter:v 0 -threads ${decodingThreads(plan)} ${liveInput(source)}
     ${soundApart ? liveInput(source) : []} -filter_complex_threads 1 -filter_complex ${graph}
     ${hd}
     -map [sd] ${encodeTo(4, 'SD', plan)}

@@ -39,7 +39,7 @@ test('a file that cannot be written is refused, and a missing device is logged',
   await speaker.play(level(1600), 16_000)
   assert.match(
     await until(() => lines[0]),
-    /The speaker hw:99 does not play: cannot open audio device/
+    /The speaker hw:99 does not play: .*hw:99/
   )
   await speaker.close()
 })

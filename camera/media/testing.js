@@ -35,7 +35,7 @@ export async function framesOf(graph, { from, seconds }) {
 }
 
 /** Media with its first picture, and the `lines` that it logs. */
-export async function startMedia(t, options) {
+export async function startMedia(t, { settings = {}, ...options }) {
   const lines = []
   const note = (line) => lines.push(line)
   const media = await createMedia({
@@ -43,6 +43,7 @@ export async function startMedia(t, options) {
     log: { debug: note, info: note, warn: note, error: note }
   })
   defer(t, () => media.stop())
+  media.configure(settings)
   if (!options.patient)
     await until(
       () =>
