@@ -42,7 +42,11 @@ export function createPairingMode({ link, onChange }) {
 
   return {
     begin: () => set(true),
-    end: () => set(false),
+    /** The server approved. Its state may say so only later, and must not undo a new `begin()`. */
+    end() {
+      bound = true
+      set(false)
+    },
     stop() {
       link
         .off('state', onState)

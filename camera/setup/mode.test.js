@@ -39,6 +39,15 @@ test('unbinding begins it, binding ends it, and a change of settings does neithe
   assert.equal(after(1), true)
 })
 
+test('a press just after the approval outlasts the state that follows it', (t) => {
+  const { link, mode, after } = start(t, {})
+  mode.end()
+  assert.equal(after(0), false)
+  mode.begin()
+  link.emit('state', { binding: {} })
+  assert.equal(after(1), true)
+})
+
 test('ten minutes without the server begin it, for as long as that lasts', (t) => {
   const { link, after } = start(t, { binding: {}, connected: false })
   assert.equal(after(9), false)
