@@ -31,8 +31,9 @@ async function playSound({ several, ...options } = {}) {
   const view = await renderAddCamera(options)
   await press(/^Sound wave/)
   await fillWifi(HOUSE)
-  if (several)
-    await act(async () => fireEvent.press(screen.getByRole('switch')))
+  if (several) await press(/^Several cameras/, 'switch')
+  // The pairing that is fetched ahead arrives.
+  await act(() => jest.advanceTimersByTimeAsync(100))
   await press('Play sound')
   await isSounding(1)
   await screen.findByRole('button', { name: 'Stop' })
