@@ -2,9 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import {
   assertAccessible,
+  becomes,
   openApp,
   startHome,
-  until,
   waitForPicture
 } from '../support/index.js'
 import { makeSource } from '../support/player.js'
@@ -21,11 +21,11 @@ test('4. Tapping SD in Live View on HD resumes the stream at SD, and the toggle 
     path: `cameras/${camera.id}`
   })
   const picture = () => waitForPicture(page.frameLocator('iframe'))
-  assert.deepEqual(await picture(), { width: 1280, height: 720 })
+  await becomes(picture, { width: 1280, height: 720 })
   assert.ok(await page.getByRole('radio', { name: 'HD' }).isChecked())
 
   await page.getByRole('radio', { name: 'SD' }).click()
-  await until(async () => (await picture()).width === 640)
+  await becomes(picture, { width: 640, height: 360 })
   assert.ok(await page.getByRole('radio', { name: 'SD' }).isChecked())
   await page.getByText('Live', { exact: true }).waitFor()
   await assertAccessible(page)
