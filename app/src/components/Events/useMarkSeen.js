@@ -2,10 +2,13 @@ import { useEffect } from 'react'
 import { useCamerasQuery } from 'src/api/cameras'
 import { useMarkEventsSeenMutation } from 'src/api/events'
 import { useForeground } from 'src/components/useForeground'
+import { dayOf } from 'src/dates'
 
 /** Clears the unseen counts of the cameras whose events are in front of the user. */
-export function useMarkSeen({ cameraId, groupId }) {
+export function useMarkSeen({ cameraId, groupId, type, day }) {
   const foreground = useForeground()
+  // A new alert may be of another type or day than the list shows.
+  const whole = !type && (!day || day === dayOf(Date.now()))
   const { data: cameras = [] } = useCamerasQuery()
   const [markSeen] = useMarkEventsSeenMutation()
   const unseen = cameras
@@ -17,6 +20,6 @@ export function useMarkSeen({ cameraId, groupId }) {
     .reduce((sum, camera) => sum + camera.unseenAlerts, 0)
 
   useEffect(() => {
-    if (foreground && unseen) markSeen({ cameraId, groupId })
-  }, [foreground, unseen, cameraId, groupId, markSeen])
+    if (foreground && whole && unseen) markSeen({ cameraId, groupId })
+  }, [foreground, whole, unseen, cameraId, groupId, markSeen])
 }

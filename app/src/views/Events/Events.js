@@ -1,7 +1,7 @@
 import { Box, VStack } from '@gluestack-ui/themed'
 import { skipToken } from '@reduxjs/toolkit/query'
 import CirclePlay from 'lucide-react-native/icons/circle-play'
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useEventQuery, useEventsInfiniteQuery } from 'src/api/events'
@@ -32,6 +32,12 @@ export default function Events({ route, navigation }) {
   const list = useEventsInfiniteQuery(filter, RENEW_URLS)
   const chosen = useEventQuery(eventId ?? skipToken, RENEW_URLS)
   useMarkSeen(filter)
+
+  // The camera or group was taken away, and its events must not stay on show.
+  const lost = !list.isFetching && list.error?.status === 404
+  useEffect(() => {
+    if (lost) navigation.setParams({ cameraId: undefined, groupId: undefined })
+  }, [lost, navigation])
 
   const events = list.currentData?.pages.flatMap((page) => page.items)
   const event = chosen.currentData ?? events?.find(({ id }) => id === eventId)

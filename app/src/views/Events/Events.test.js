@@ -7,7 +7,7 @@ import {
 import { Response } from 'miragejs'
 import { dayOf, deviceTimeZone } from 'src/dates'
 import { saveToLibrary } from 'src/platform/photoLibrary'
-import { press } from 'src/testing/actions'
+import { lastCall, press } from 'src/testing/actions'
 import { anEvent, ORIGIN } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
@@ -224,6 +224,40 @@ test('the alerts of the cameras on show are marked as seen', async () => {
     ).toEqual([{ cameraId: 'porch' }])
   )
 })
+
+test.each([
+  ['type', ['Sound', 'radio'], ['All', 'radio']],
+  ['day', ['Previous day'], ['Show all days']]
+])(
+  'an alert stays unseen while a filter by %s may hide it',
+  async (_, narrow, widen) => {
+    const { server, socket } = await open()
+    await listed('Human', 'Sound', 'Motion')
+    await press(...narrow)
+    server.db.cameras.update('porch', { unseenAlerts: 1, name: 'Gate' })
+    await socket.receive('changed', { topics: ['cameras'] })
+    await press('Camera: All cameras')
+    await press('Gate', 'radio')
+    await screen.findByRole('button', { name: 'Camera: Gate' })
+    expect(server.calls('POST', '/events/seen')).toEqual([])
+
+    await press(...widen)
+    await lastCall(server, 'POST', '/events/seen')
+  }
+)
+
+test.each([{ cameraId: 'porch' }, { groupId: 'outside' }])(
+  'the filter %j and its events go once the server no longer knows it',
+  async (params) => {
+    const { server, socket } = await open(params)
+    await screen.findAllByTestId('event-row')
+    server.get('/events', (_, { queryParams: { cameraId, groupId } }) =>
+      cameraId || groupId ? refusal(404, 'Not found.') : []
+    )
+    await socket.receive('changed', { topics: ['events'] })
+    await screen.findByText('No events yet')
+  }
+)
 
 test('a list that fails offers Retry', async () => {
   const { server } = await open({}, (each) =>
