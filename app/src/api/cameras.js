@@ -43,13 +43,20 @@ export const camerasApi = api.injectEndpoints({
 
 export const { useCamerasQuery, useUpdateCameraMutation } = camerasApi
 
-/** A query result for one camera. It fails with 404 once a fresh list lacks the camera. */
+/** A query result for one camera. It is `gone`, and fails with 404, once a fresh list lacks the camera. */
 export function useCamera(id) {
   const list = useCamerasQuery()
   return useMemo(() => {
     const data = list.data?.find((camera) => camera.id === id)
     const gone = !data && list.isSuccess && !list.isFetching
     const error = gone ? { ...failure('noCamera'), status: 404 } : list.error
-    return { ...list, data, currentData: data, error, isError: Boolean(error) }
+    return {
+      ...list,
+      data,
+      currentData: data,
+      error,
+      isError: Boolean(error),
+      gone
+    }
   }, [list, id])
 }

@@ -1,10 +1,12 @@
 import { Center } from '@gluestack-ui/themed'
 import CloudAlert from 'lucide-react-native/icons/cloud-alert'
+import VideoOff from 'lucide-react-native/icons/video-off'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { messageOf } from 'src/api/errors'
 import Button from 'src/components/Button'
 import EmptyState from 'src/components/EmptyState'
+import { openFromHome } from 'src/navigation'
 import { useColors } from 'src/theme'
 
 function Loading() {
@@ -20,10 +22,28 @@ function Loading() {
   )
 }
 
+function CameraGone({ error }) {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      icon={VideoOff}
+      title={t('common.cameraGone')}
+      description={messageOf(error)}
+      action={
+        <Button
+          label={t('common.goHome')}
+          onPress={() => openFromHome('Home')}
+        />
+      }
+    />
+  )
+}
+
 /** What stands in for a query that has no data to show. */
-export function Awaiting({ query: { error, refetch, isFetching } }) {
+export function Awaiting({ query: { error, refetch, isFetching, gone } }) {
   const { t } = useTranslation()
   if (!error) return <Loading />
+  if (gone) return <CameraGone error={error} />
   const canRetry = ![403, 404].includes(error.status)
   return (
     <EmptyState

@@ -47,7 +47,13 @@ export default function PlayerPage({
       title={title}
       onMessage={receive}
       onError={fail}
-      style={StyleSheet.absoluteFill}
+      style={styles.page}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  // A page's height is rounded to whole pixels, and one that is a little short
+  // narrows the video. The frame cuts off the spare rows.
+  page: { position: 'absolute', top: -1, bottom: -1, left: 0, right: 0 }
+})

@@ -16,6 +16,8 @@ export default {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   couldNotLoad: 'This could not be loaded',
+  cameraGone: 'This camera is not available',
+  goHome: 'Go to Home',
   errors: {
     offline:
       'The server cannot be reached. Check your connection and try again.',
@@ -25,6 +27,6 @@ export default {
     unknown: 'Something went wrong. Try again.',
     storage:
       'This device could not save your sign-in and preferences. Free some space.',
-    noCamera: 'This camera is no longer in your account.'
+    noCamera: 'It was removed, or is no longer shared with you.'
   }
 }

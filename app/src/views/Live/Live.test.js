@@ -8,6 +8,7 @@ import {
 import { Response } from 'miragejs'
 import { AppState } from 'react-native'
 import { openSettings, requestMultiple } from 'react-native-permissions'
+import { WebPage } from 'src/platform/WebPage'
 import { ORIGIN } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import Live from 'src/views/Live/Live'
@@ -162,4 +163,24 @@ test('an offline phone has no video, talk or settings', async () => {
   expect(screen.queryByTestId('webview')).toBeNull()
   for (const name of ['Talk', 'Snapshot', 'Settings'])
     expect(button(name)).toBeDisabled()
+})
+
+test('a camera whose share has ended says so, and leads to Home', async () => {
+  const { server, socket, currentRoute } = await play('cottage')
+  server.db.cameras.remove('cottage')
+  await socket.receive('changed', { topics: ['cameras'] })
+  await screen.findByText('This camera is not available')
+  expect(screen.queryByTestId('webview')).toBeNull()
+  await userEvent.press(button('Go to Home'))
+  expect(currentRoute().name).toBe('Home')
+})
+
+test('the page overlaps its frame, so that rounding leaves no line beside the video', async () => {
+  await play()
+  expect(screen.UNSAFE_getByType(WebPage).props.style).toMatchObject({
+    top: -1,
+    bottom: -1,
+    left: 0,
+    right: 0
+  })
 })
