@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import SignalHigh from 'lucide-react-native/icons/signal-high'
 import SignalLow from 'lucide-react-native/icons/signal-low'
@@ -38,6 +39,7 @@ function Problem({ problem, onChoose }) {
       <QrInstead onPress={() => onChoose({ method: 'qr' })} />
       <Button
         variant="outline"
+        icon={AudioLines}
         label={t('setup.sound.instead')}
         onPress={() => onChoose({ method: 'sound' })}
       />

@@ -40,7 +40,7 @@ export default {
   reset: {
     title: 'Reset your password',
     how: 'You will get a code that lets you choose a new password.',
-    ifKnown: 'A code comes only if this contact has an account.',
+    ifKnown: 'A code comes only if this address or number has an account.',
     send: 'Send code',
     save: 'Save and sign in'
   }

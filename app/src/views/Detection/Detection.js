@@ -54,7 +54,11 @@ export default function Detection({ route }) {
   const { t } = useTranslation()
   const query = useCamera(route.params.cameraId)
   return (
-    <Screen narrow title={t('detection.title')} description={query.data?.name}>
+    <Screen
+      narrow
+      title={t(query.data?.shared ? 'live.links.alerts' : 'detection.title')}
+      description={query.data?.name}
+    >
       <QueryState query={query}>
         {(camera) => <Settings key={camera.id} camera={camera} />}
       </QueryState>

@@ -187,8 +187,9 @@ test('the rules are read-only during an update', async () => {
 
 test('a family member has only their own push switch and the test alert', async () => {
   const { saved, server } = await open({ cameraId: 'cottage' })
+  expect(screen.getByText('Alerts')).toBeOnTheScreen()
   expect(screen.getAllByRole('switch')).toHaveLength(1)
-  expect(screen.queryByText('Zones')).toBeNull()
+  expect(screen.queryByText(/^(Zones|Detection)$/)).toBeNull()
   await press(/^Push/, 'switch')
   await press('Send a test alert')
   await saved({ pushEnabled: false })
