@@ -98,7 +98,7 @@ export function addSignInRoutes(app, checkPassword) {
     const { body } = request
     const wrong = new HttpError(
       401,
-      'The contact or the password is not right.',
+      'The e-mail, phone number or password is not right.',
       { field: 'password' }
     )
     const user = await userByContact(services, body.contact)

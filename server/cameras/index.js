@@ -69,7 +69,8 @@ export default async function cameras(app) {
       })
       if (timeZone) await links.sendState(serial)
       if (owner) await phones.cameraChanged(id, ['cameras', 'events'])
-      if (groupId !== undefined) phones.changed([userId], ['cameras', 'groups'])
+      if (groupId !== undefined)
+        phones.changed([userId], ['cameras', 'groups', 'events'])
       return describeCamera(services, request, id)
     }
   )

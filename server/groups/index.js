@@ -48,7 +48,8 @@ export default async function groups(app) {
       await rearrange(services, trx, userId, change)
       return loadArrangement(services, userId, trx)
     })
-    phones.changed([userId], ['groups', 'cameras'])
+    // A list of events may be filtered by a group.
+    phones.changed([userId], ['groups', 'cameras', 'events'])
     return presentAll(arrangement)
   }
   const commitToGroup = async (session, change) =>

@@ -176,9 +176,10 @@ test('two phones that edit at once lose nothing, and each hears of it', async (t
     [name, icon, members],
     ['Ranch', 'farm', [...cameraIds].reverse()]
   )
-  await until(() =>
-    socket.received('changed').some(({ topics }) => topics.includes('groups'))
+  const { topics } = await until(() =>
+    socket.received('changed').find(({ topics }) => topics.includes('groups'))
   )
+  assert.ok(topics.includes('events'), 'they may be filtered by the group')
 })
 
 test("a snooze is one user's, outlasts a restart and ends by itself", async (t) => {

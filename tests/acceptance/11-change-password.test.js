@@ -41,7 +41,7 @@ test('11. Changing the password on one phone signs out the other', async (t) => 
   assert.equal((await user.get('/account')).status, 200)
 
   await signIn(y, user)
-  await shown(y, 'The contact or the password is not right.')
+  await shown(y, 'The e-mail, phone number or password is not right.')
   await signIn(y, { ...user, password: NEW_PASSWORD })
   await heading(y, 'No cameras yet')
   assert.deepEqual([...x.errors, ...y.errors], [])
