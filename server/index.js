@@ -6,6 +6,7 @@ import { createHooks } from './hooks.js'
 import { createHttp } from './http/index.js'
 import { addAddresses, listen } from './http/listen.js'
 import { describeApi } from './http/openapi.js'
+import { lockFolder } from './lock.js'
 import { createMessages } from './messages/index.js'
 import { modules } from './modules.js'
 import { createPhones } from './phones/index.js'
@@ -17,15 +18,17 @@ import { openTls } from './tls/index.js'
 export async function startServer(options) {
   const { close: closeStore, ...services } = await openStore(options)
   const { config, vault } = services
-  let app
+  let app, unlock
 
   async function close() {
     for (const part of ['links', 'tls', 'discovery']) services[part]?.close()
     await app?.close()
     await closeStore()
+    unlock?.()
   }
 
   try {
+    if (!config.database) unlock = await lockFolder(config.data)
     services.tls = await openTls(services)
     app = await createHttp(services)
     app.decorate('services', services)
