@@ -22,7 +22,7 @@ async function savedIdentity({ db }, path) {
   const identity = await readIdentity(path)
   const known = await db
     .selectFrom('devices')
-    .select('serial')
+    .select('revoked')
     .where('serial', '=', identity.serial)
     .executeTakeFirst()
   // It is not replaced: its camera and events may be in a database that was left out by mistake.
@@ -30,7 +30,8 @@ async function savedIdentity({ db }, path) {
     throw new UserError(
       `This database does not know the camera in ${path}. Give the server's own --database, or remove that file to start the camera anew.`
     )
-  return identity
+  // Its agent could never connect again, so the source starts over as a new camera.
+  return known.revoked ? null : identity
 }
 
 /** The identity of a camera that runs beside the server: enrolled once, and pointed at today's port. */
