@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { randomBytes } from 'node:crypto'
-import { readdir, rm, writeFile } from 'node:fs/promises'
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
 import { tempFolder } from '../../tests/support/processes.js'
@@ -92,6 +92,15 @@ test('nothing is overwritten, and a wrong key restores nothing', async (t) => {
     /not the one/
   )
   assert.equal((await restore(target, folder, key)).copied, 2)
+})
+
+test("a key pasted in place of its file's name is not repeated", async (t) => {
+  const { folder, target, key } = await backedUp(t)
+  const pasted = (await readFile(key, 'utf8')).trim()
+  await assert.rejects(restore(target, folder, pasted), ({ message }) => {
+    assert.match(message, /Save it in a file/)
+    return !message.includes(pasted)
+  })
 })
 
 test('a clip that the backup has lost is not shown as ready', async (t) => {

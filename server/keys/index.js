@@ -4,11 +4,18 @@ import { join } from 'node:path'
 import { UserError } from '#protocol'
 import { createVault } from './vault.js'
 
+const KEY_TEXT = /^[0-9a-f]{64}$/i
+
 export const keyPath = ({ keyFile, data }) =>
   keyFile ?? join(data, 'server.key')
 
 /** The vault for a key file, or null when there is no such file. */
 export async function readVault(path) {
+  // Pasted from a password manager, it would be shown in messages as a file's name.
+  if (KEY_TEXT.test(path.trim()))
+    throw new UserError(
+      'That is the key itself. Save it in a file, and give the name of the file.'
+    )
   let text
   try {
     text = (await readFile(path, 'utf8')).trim()
@@ -18,7 +25,7 @@ export async function readVault(path) {
       `Cannot read the key file ${path} (${error.code}). Check its name and permissions.`
     )
   }
-  if (!/^[0-9a-f]{64}$/i.test(text))
+  if (!KEY_TEXT.test(text))
     throw new UserError(
       `The key file ${path} is damaged: a key is one line of 64 digits and letters a to f. Put back your copy of it.`
     )
