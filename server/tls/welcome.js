@@ -25,6 +25,7 @@ const page = (fingerprint) => `<!doctype html>
   <h2>2. Trust it</h2>
   <p><b>iPhone:</b> open Settings, Profile Downloaded, Install. Then switch it on under General, About, Certificate Trust Settings.</p>
   <p><b>Android:</b> search Settings for “CA certificate”, and choose the downloaded file.</p>
+  <p><b>Computer:</b> search the browser's settings for “certificates”, and import the file as an authority that identifies websites.</p>
   <p>The phone shows its SHA-256 fingerprint under the certificate's details. Go on only if it is the one that the server printed:</p>
   <code>${fingerprint}</code>
   <h2>3. Sign in</h2>
