@@ -36,10 +36,14 @@ test('the main job with --camera leaves no secret, name, picture or video in the
     recursive: true,
     withFileTypes: true
   }))
-    if (entry.isFile())
-      places[join(entry.parentPath, entry.name)] = await readFile(
-        join(entry.parentPath, entry.name)
-      )
+    if (entry.isFile()) {
+      const path = join(entry.parentPath, entry.name)
+      places[path] = await readFile(path).catch((error) => {
+        // The agent outlives its server by a moment, and may still remove a delivered event.
+        if (error.code !== 'ENOENT') throw error
+        return Buffer.alloc(0)
+      })
+    }
   assert.ok(Object.keys(places).some((path) => path.includes('clips')))
 
   const media = ['ftypisom', 'ftypiso5', 'x264 - core', 'JFIF\0', '\0\x10Lavc']
