@@ -3,11 +3,15 @@ import { elapsed, FRESH_MS, pack, PACKET, unpack } from '#protocol'
 const MOST_BYTES = 16 * 2 ** 20
 const MOST_FRAMES = 2000
 
-/** One stream's packets since its last keyframe, from which a new viewer starts at once. */
+/**
+ * One stream's packets since its last keyframe, from which a new viewer starts at once. They are copied into one
+ * reused buffer: packets kept for seconds would outlive the quick garbage collections, and call for full ones.
+ */
 export class Replay {
   #format
+  #store = Buffer.alloc(0)
+  /** Each `{time, start, end}` in the store. */
   #frames = []
-  #bytes = 0
   #edge
   #heardAt = performance.now()
 
@@ -18,30 +22,38 @@ export class Replay {
 
   /** Whether the newest frame is a keyframe, so that a viewer can start with nothing from the past. */
   get atKeyframe() {
-    return (
-      this.#frames.length === 1 && unpack(this.#frames[0]).time === this.#edge
-    )
+    return this.#frames.length === 1 && this.#frames[0].time === this.#edge
+  }
+
+  get #used() {
+    return this.#frames.at(-1)?.end ?? 0
   }
 
   add(bytes, { kind, time }) {
     this.#heardAt = performance.now()
     if (elapsed(time, this.#edge) > 0) this.#edge = time
-    const full = this.#bytes > MOST_BYTES || this.#frames.length > MOST_FRAMES
-    if (kind === PACKET.key || full) {
-      this.#frames = []
-      this.#bytes = 0
-    }
+    const full = this.#used > MOST_BYTES || this.#frames.length > MOST_FRAMES
+    if (kind === PACKET.key || full) this.#frames = []
     if (kind !== PACKET.key && !this.#frames.length) return
-    this.#frames.push(bytes)
-    this.#bytes += bytes.length
+
+    const start = this.#used
+    const end = start + bytes.length
+    if (end > this.#store.length)
+      this.#store = Buffer.concat([this.#store], Math.ceil(end * 1.5))
+    this.#store.set(bytes, start)
+    this.#frames.push({ time, start, end })
   }
 
   /** Starts a viewer's flow: after the frame at time `after` if that is still here, else from the keyframe. */
   sendTo(flow, after) {
     const format = pack({ ...this.#format, time: this.#edge })
-    const had = this.#frames.findIndex((frame) => unpack(frame).time === after)
+    const had = this.#frames.findIndex(({ time }) => time === after)
     const fresh = performance.now() - this.#heardAt < FRESH_MS
     const frames = fresh || had >= 0 ? this.#frames.slice(had + 1) : []
-    flow.replay([format, ...frames], { continued: had >= 0 })
+    // Copies, because a slow socket may still hold them after the next keyframe.
+    const packets = frames.map(({ start, end }) =>
+      Buffer.from(this.#store.subarray(start, end))
+    )
+    flow.replay([format, ...packets], { continued: had >= 0 })
   }
 }
