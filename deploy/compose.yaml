@@ -1,4 +1,3 @@
-# Untried: no Docker engine has built or run this.
 services:
   server:
     build:
@@ -8,6 +7,7 @@ services:
     network_mode: host
     init: true
     restart: unless-stopped
+    # Compose expands $ in this file, except inside single quotes.
     env_file:
       - path: server.env
         required: false

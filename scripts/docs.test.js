@@ -7,7 +7,7 @@ import { referencePages } from './reference.js'
 import { ROOT } from './run.js'
 
 const read = (path) => readFileSync(join(ROOT, path), 'utf8')
-const manual = readdirSync(join(ROOT, 'docs'))
+const manual = readdirSync(join(ROOT, 'docs'), { recursive: true })
   .filter((name) => name.endsWith('.md'))
   .map((name) => `docs/${name}`)
 const pages = ['README.md', 'app/README.md', 'server/README.md', ...manual]

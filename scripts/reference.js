@@ -36,7 +36,7 @@ Every option can be set by its variable instead, which also keeps a password off
 export async function referencePages(t) {
   const server = await startTestServer(t)
   const pages = {
-    'docs/commands.md': [
+    'docs/reference/commands.md': [
       COMMANDS_INTRO,
       ...createProgram().commands.map(describeCommand)
     ].join('\n\n'),

@@ -36,7 +36,7 @@ const NEEDED = [
   'camera/detect/weights/nanodet.bin',
   'camera/detect/weights/NOTICE.txt',
   'deploy/smartcam-server.service',
-  'docs/install.md'
+  'docs/guide/install.md'
 ]
 
 async function holdsTheProduct(folder) {

@@ -32,7 +32,7 @@ export function startBluetooth({ setup, serial, log, env = process.env }) {
 
   const warn = (cause) =>
     log.warn(
-      `Bluetooth setup is off: ${cause}. QR and sound still work; docs/setup.md says how to set up the radio.`
+      `Bluetooth setup is off: ${cause}. QR and sound still work; docs/reference/setup.md says how to set up the radio.`
     )
 
   function open() {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { link, readFile, rm, writeFile } from 'node:fs/promises'
+import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { UserError } from '#protocol'
 import { createVault } from './vault.js'
@@ -32,15 +32,13 @@ export async function readVault(path) {
   return createVault(Buffer.from(text, 'hex'))
 }
 
-// Linking makes the file appear whole, and never replaces one that is there.
 async function createKey(path) {
-  const draft = `${path}.${process.pid}`
   try {
-    await writeFile(draft, `${randomBytes(32).toString('hex')}\n`, {
+    await writeFile(path, `${randomBytes(32).toString('hex')}\n`, {
+      flag: 'wx', // never replaces a key
       mode: 0o600,
       flush: true
     })
-    await link(draft, path).finally(() => rm(draft))
   } catch ({ code }) {
     throw new UserError(
       `Cannot write the key file ${path} (${code}). Give --key-file a place in a folder that this user can write to.`
