@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { Id } from './fields.js'
+import { DETECTION_KINDS, byEventType } from './kinds.js'
 
 export const MOST_ZONES = 4
 const MOST_RANGES = 50
@@ -48,9 +49,7 @@ export const Sensitivity = z.enum(
 
 /** What the owner decides and the camera applies. */
 export const DetectionRules = z.object({
-  motion: z.boolean(),
-  human: z.boolean(),
-  sound: z.boolean(),
+  ...byEventType(() => z.boolean()),
   sensitivity: Sensitivity,
   zones: z
     .array(Zone)
@@ -64,9 +63,7 @@ export const DetectionConfig = DetectionRules.extend({
 export const DetectionPatch = DetectionConfig.strict().partial()
 
 export const DEFAULT_DETECTION = {
-  motion: true,
-  human: true,
-  sound: false,
+  ...byEventType((type) => DETECTION_KINDS[type].onByDefault),
   sensitivity: 'medium',
   zones: [],
   schedule: { mode: 'always', ranges: [] }

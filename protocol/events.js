@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { Id, Time, TimeZone } from './fields.js'
+import { EventType } from './kinds.js'
 
 /** How events are cut, in ms. */
 export const EVENT_TIMING = {
@@ -15,11 +16,6 @@ const MOST_EVENTS_PER_PAGE = 500
 export const MOST_MARKERS = 5000
 export const MOST_CLIP_BYTES = 2 ** 30
 export const MOST_THUMBNAIL_BYTES = 200 * 2 ** 10
-
-export const EventType = z.enum(
-  ['motion', 'human', 'sound'],
-  'The type is motion, human or sound.'
-)
 
 export const Event = z.object({
   id: Id,
