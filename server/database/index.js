@@ -5,7 +5,6 @@ import { fileURLToPath } from 'node:url'
 import {
   CompiledQuery,
   FileMigrationProvider,
-  Kysely,
   Migrator,
   PostgresDialect,
   PostgresDriver,
@@ -14,6 +13,7 @@ import {
 } from 'kysely'
 import { UserError } from '#protocol'
 import { reuseStatements } from './statements.js'
+import { guardedKysely } from './transactions.js'
 
 const PACKAGE_FOLDER = fileURLToPath(new URL('../..', import.meta.url))
 
@@ -87,9 +87,7 @@ export async function openDatabase({ database, data, log }) {
   const file = database ?? sqlitePath(data)
   let db
   try {
-    db = new Kysely({
-      dialect: await (remote ? postgres(database, log) : sqlite(file))
-    })
+    db = guardedKysely(await (remote ? postgres(database, log) : sqlite(file)))
     await migrate(db)
     return db
   } catch (error) {
