@@ -1,0 +1,52 @@
+// The project's one way to talk between processes and threads.
+import { createBirpc } from 'birpc'
+import { UserError } from '#protocol'
+
+// Node would keep only an error's message and stack, and lose its class and its fields.
+function packError(error) {
+  const { name, message, stack } = error
+  const fields = Object.entries(error).filter(([, v]) => Object(v) !== v)
+  return { ...Object.fromEntries(fields), name, message, stack }
+}
+
+const unpackError = (fields) =>
+  Object.assign(
+    fields.name === 'UserError' ? new UserError() : new Error(),
+    fields
+  )
+
+/**
+ * Offers `functions` to `peer`: a child process (forked with `serialization: 'advanced'`),
+ * a worker, or from inside one, `process` or `parentPort`.
+ *
+ * `call(name, ...args)` gives the result of one of the peer's functions. It rejects with that
+ * function's error, when the peer ends, or after `timeoutMs`. `notify` waits for no answer.
+ */
+export function connect(peer, functions = {}, { timeoutMs = -1 } = {}) {
+  const post = (message) => {
+    if (peer.postMessage) peer.postMessage(message)
+    // A failed send means that the peer has gone, which `close` reports.
+    else peer.send(message, () => {})
+  }
+  const rpc = createBirpc(functions, {
+    post,
+    on: (listener) => peer.on('message', listener),
+    serialize: (sent) => (sent.e ? { ...sent, e: packError(sent.e) } : sent),
+    deserialize: (got) => (got.e ? { ...got, e: unpackError(got.e) } : got),
+    timeout: timeoutMs,
+    proxify: false
+  })
+
+  let ended = null
+  const close = (error) => rpc.$close((ended ??= error))
+  peer.on('error', close).on('exit', (code, signal) => {
+    const how = signal ? `was ended by ${signal}` : `exited with code ${code}`
+    close(new Error(`it ${how}`))
+  })
+
+  return {
+    call: (name, ...args) =>
+      ended ? Promise.reject(ended) : rpc.$call(name, ...args),
+    notify: (name, ...args) => void (ended || rpc.$callEvent(name, ...args))
+  }
+}
