@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises'
-import { createTurns } from './inTurn.js'
+import pLimit from 'p-limit'
 
 // Lets the acknowledgement of a restart leave before the link closes.
 const PARTING_MS = 200
@@ -10,7 +10,7 @@ const RETRY_MS = 5000
  * Modules stop in reverse order: on `stop()`, on `restart()`, and when `start` throws.
  */
 export async function runRestartable(start, log) {
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   const modules = []
   let stopped = false
   let retry

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { createTurns } from '../camera/inTurn.js'
+import pLimit from 'p-limit'
 import { SCENES } from '../camera/practice/scenes.js'
 import { boundCamera } from '../server/devices/queries.js'
 import { identityPath, localIdentity, runAgent } from './agents.js'
@@ -30,7 +30,7 @@ function createAsker() {
 /** Runs each practice camera that has been added, and one more that waits to be. */
 export async function startPractice(services) {
   const { db, hooks, log } = services
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   const ask = createAsker()
   const identities = []
   const agents = new Map()

@@ -1,5 +1,5 @@
+import pLimit from 'p-limit'
 import { UserError } from '#protocol'
-import { createTurns } from '../inTurn.js'
 import { findProgram, runProgram } from '../runProgram.js'
 
 const LIMIT_MS = 5000
@@ -15,7 +15,7 @@ export async function createHook(name, log) {
     throw new UserError(
       `--hook ${name} is not a program that can be run. Give the path of an executable file.`
     )
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   const applied = new Map()
 
   async function apply(part, value) {

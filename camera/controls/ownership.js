@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { createTurns } from '../inTurn.js'
+import pLimit from 'p-limit'
 import { openStateFile } from '../stateFile.js'
 
 /**
@@ -12,7 +12,7 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
     { pending: false },
     log
   )
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   const queue = (job) =>
     inTurn(job).catch((error) => log.error(`Could not reset: ${error.message}`))
   let cameraId = link.state?.binding?.cameraId

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises'
+import pLimit from 'p-limit'
 import { isNewer, UpdateOrder, UserError } from '#protocol'
-import { createTurns } from '../inTurn.js'
 import { VERSION } from '../version.js'
 import { unpackRelease } from './archive.js'
 import { downloadRelease } from './download.js'
@@ -35,7 +35,7 @@ export function startUpdates({
   log
 }) {
   const slots = openSlots(folder, log)
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   let running = new AbortController()
   let order = null
 

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit'
 import { isNewer, UserError } from '#protocol'
 import { cameraFolder } from '../dataFolder.js'
 import { readIdentity } from '../identity.js'
-import { createTurns } from '../inTurn.js'
 import { VERSION } from '../version.js'
 import { startAgent } from './agent.js'
 import { lendPackages } from './archive.js'
@@ -19,7 +19,7 @@ const RETRY_MS = 2000
  */
 export async function launchCamera({ trialMs = TRIAL_MS, ...options }) {
   const { log } = options
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   let slots
   let running = null
   let timer

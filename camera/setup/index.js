@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
 import { join } from 'node:path'
+import pLimit from 'p-limit'
 import { openSetup } from '#protocol'
-import { createTurns } from '../inTurn.js'
 import { openStateFile } from '../stateFile.js'
 import { createAttempts } from './attempt.js'
 import { createPairingMode } from './mode.js'
@@ -21,7 +21,7 @@ const LOG_LINES = {
  */
 export class Setup extends EventEmitter {
   pairing = false
-  #inTurn = createTurns()
+  #inTurn = pLimit(1)
   #stopping = new AbortController()
   #running = new Set()
   #homeKey

@@ -1,5 +1,5 @@
+import pLimit from 'p-limit'
 import { UserError } from '#protocol'
-import { createTurns } from '../inTurn.js'
 import { findProgram } from '../runProgram.js'
 import { createNmcliWifi, findWifiDevice } from './nmcli.js'
 import { createProgramWifi } from './program.js'
@@ -43,7 +43,7 @@ async function chooseDriver(how, options) {
  */
 export async function createWifi(how, { folder, log }) {
   const driver = await chooseDriver(how, { folder, log })
-  const inTurn = createTurns()
+  const inTurn = pLimit(1)
   return {
     available: driver.available,
     join: (details, signal) => inTurn(() => driver.join(details, signal)),

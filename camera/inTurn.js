@@ -1,5 +1,0 @@
-/** Gives `inTurn(job)`, which runs async jobs one after another, whether or not they fail. */
-export function createTurns() {
-  let last = Promise.resolve()
-  return (job) => (last = last.then(job, job))
-}
