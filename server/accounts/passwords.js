@@ -1,12 +1,23 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto'
+import { availableParallelism } from 'node:os'
 import { promisify } from 'node:util'
+import pLimit from 'p-limit'
+import { HttpError } from '../http/errors.js'
 
 // OWASP's scrypt setting that needs the least memory at this strength: 16 MB a hash.
 const COST = { N: 2 ** 14, r: 8, p: 5 }
 
-// Keyboards differ in how they compose the same letters.
-const derive = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost)
+const MAX_WAITING = 200
+
+// Hashes share Node's four threads with files, so they get at most half of those and of the cores.
+const hashing = pLimit(availableParallelism() >= 4 ? 2 : 1)
+
+function derive(password, salt, cost) {
+  if (hashing.pendingCount >= MAX_WAITING)
+    throw new HttpError(429, 'The server is busy. Try again in a minute.')
+  // Keyboards differ in how they compose the same letters.
+  return hashing(promisify(scrypt), password.normalize('NFKC'), salt, 32, cost)
+}
 
 export async function hashPassword(password) {
   const salt = randomBytes(16).toString('base64url')
