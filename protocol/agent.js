@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { CameraSettings, Capabilities, Serial } from './cameras.js'
-import { DetectionRules } from './detection.js'
+import { Capabilities, Serial, StoredSettings } from './cameras.js'
+import { StoredDetection } from './detection.js'
 import { Id } from './fields.js'
 
 const Key = z.string().regex(/^[0-9a-f]{64}$/)
@@ -21,6 +21,7 @@ export const Identity = z.object({
 /** Every certificate from the server's own authority holds this name, whatever its address. */
 export const SERVER_NAME = 'smartcam.home.arpa'
 
+/** What a camera says about itself when it connects, and whenever that changes. */
 export const AgentReport = z.object({
   model: z.string().max(60),
   firmwareVersion: z.string().max(40),
@@ -29,17 +30,21 @@ export const AgentReport = z.object({
   video: z.boolean()
 })
 
+/**
+ * All that the server wants of a camera, sent at each change and each connection. An agent
+ * that cannot read it cannot be updated, so a field added later needs a `catch`.
+ */
 export const AgentState = z.object({
   binding: z
     .object({
       cameraId: Id,
       timeZone: z.string(),
-      settings: CameraSettings.omit({ cameraId: true }),
-      detection: DetectionRules
+      settings: StoredSettings,
+      detection: StoredDetection
     })
     .nullable(),
-  factoryReset: z.boolean(),
+  factoryReset: z.boolean().catch(false),
   serverTime: z.int(),
   /** Other URLs of this server, to try when the enrolled one is silent. */
-  addresses: z.array(z.string())
+  addresses: z.array(z.string()).catch([])
 })

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { EventType } from './events.js'
 import { Id, Time, TimeZone, visibleName } from './fields.js'
+import { tolerant } from './tolerant.js'
 
 export const MOST_CAMERAS = 500
 
@@ -12,10 +13,10 @@ export const Serial = z
   .regex(/^[A-Z0-9-]{4,32}$/, 'This is not a camera serial.')
 
 export const Capabilities = z.object({
-  microphone: z.boolean(),
-  speaker: z.boolean(),
-  wifi: z.boolean(),
-  light: z.boolean()
+  microphone: z.boolean().default(false),
+  speaker: z.boolean().default(false),
+  wifi: z.boolean().default(false),
+  light: z.boolean().default(false)
 })
 
 export const Camera = z.object({
@@ -94,6 +95,8 @@ export const DEFAULT_SETTINGS = {
   volume: 80,
   indicatorLight: true
 }
+/** Reads settings that another release stored or sent. It never fails. */
+export const StoredSettings = tolerant(z.object(settings), DEFAULT_SETTINGS)
 
 export const Quality = z.enum(['SD', 'HD'], 'Quality is SD or HD.')
 export const MediaUrl = z.object({ url: z.string() })

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { Id } from './fields.js'
-import { DETECTION_KINDS, byEventType } from './kinds.js'
+import { byEventType, DETECTION_KINDS } from './kinds.js'
+import { tolerant } from './tolerant.js'
 
 export const MOST_ZONES = 4
 const MOST_RANGES = 50
@@ -68,6 +69,8 @@ export const DEFAULT_DETECTION = {
   zones: [],
   schedule: { mode: 'always', ranges: [] }
 }
+/** Reads rules that another release stored or sent. It never fails. */
+export const StoredDetection = tolerant(DetectionRules, DEFAULT_DETECTION)
 
 const tidy = (value) => Math.max(0, Number(value.toFixed(6)))
 

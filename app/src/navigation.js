@@ -1,6 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native'
 import uuid from 'react-native-uuid'
-import { retracesMenu } from 'src/platform/history'
+import { menuKeepsHistory } from 'src/platform/history'
 
 /** For code outside the screens, such as the menu and notifications. */
 export const navigationRef = createNavigationContainerRef()
@@ -17,14 +17,14 @@ const FROM_MENU = 'menu-'
 
 export const cameFromMenu = (route) => route.key.startsWith(FROM_MENU)
 
-/** True for a screen that was left through the menu, and stays only for Back to find. */
-export function isLeftBehind({ routes }, key) {
+/** True for a screen that the user left through the menu. It stays in the stack, undrawn, for Back. */
+export function isHiddenByMenu({ routes }, key) {
   const index = routes.findIndex((route) => route.key === key)
   return index >= 0 && routes.slice(index + 1).some(cameFromMenu)
 }
 
 export function openFromMenu(name) {
-  if (!retracesMenu) return openFromHome(name)
+  if (!menuKeepsHistory) return openFromHome(name)
   const state = navigationRef.getRootState()
   const shown = state.routes.at(-1)
   if (shown.name === name && !shown.params) return

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react'
 import uuid from 'react-native-uuid'
 import { messageOf } from 'src/api/errors'
 
-const MOST_SHOWN = 3
+const MAX_SHOWN = 3
 
 let toasts = []
 const listeners = new Set()
@@ -25,7 +25,7 @@ export const clearToasts = () => publish([])
 /** A toast with the `id` of one on screen replaces it. */
 export function showToast({ id = uuid.v4(), tone = 'info', ...content }) {
   const others = toasts.filter((toast) => toast.id !== id)
-  publish([...others, { id, tone, ...content }].slice(-MOST_SHOWN))
+  publish([...others, { id, tone, ...content }].slice(-MAX_SHOWN))
 }
 
 export function showError(error) {

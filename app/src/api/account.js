@@ -1,6 +1,6 @@
 import { ServerInfo, Session, User } from 'protocol'
 import { api } from 'src/api/api'
-import { showAtOnce } from 'src/api/optimistic'
+import { useEditable } from 'src/api/optimistic'
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -22,8 +22,6 @@ export const accountApi = api.injectEndpoints({
     updateAccount: build.mutation({
       query: (data) => ({ url: '/account', method: 'PATCH', data }),
       responseSchema: User,
-      onQueryStarted: (changes, lifecycle) =>
-        showAtOnce(lifecycle, 'account', undefined, changes),
       invalidatesTags: ['account']
     }),
     changePassword: build.mutation({
@@ -44,3 +42,6 @@ export const accountApi = api.injectEndpoints({
 })
 
 export const { useInfoQuery, useAccountQuery, useSessionsQuery } = accountApi
+
+const { account, updateAccount } = accountApi.endpoints
+export const useEditableAccount = () => useEditable(account, updateAccount)

@@ -1,4 +1,9 @@
-import { createApi } from '@reduxjs/toolkit/query/react'
+import {
+  buildCreateApi,
+  coreModule,
+  reactHooksModule
+} from '@reduxjs/toolkit/query/react'
+import { tolerant } from 'protocol'
 import { authHeaders, client, selectOrigin } from 'src/api/client'
 import { failure, fromAxios } from 'src/api/errors'
 import { serverAnswered, serverSilent } from 'src/store/connection'
@@ -40,13 +45,30 @@ async function baseQuery(request, { dispatch, getState, signal, endpoint }) {
     if (error.status === 401 && token && token === selectToken(getState())) {
       dispatch(signedOut({ expired: true }))
     }
-    // Our idea of the user's role was wrong; the fresh list hides the control.
+    // The user's role has changed. Reloading the cameras hides the controls that they lost.
     if (error.status === 403 && endpoint !== 'cameras') {
       dispatch(api.util.invalidateTags(['cameras']))
     }
     return { error }
   }
 }
+
+/** Makes every endpoint accept fields and values that only a newer server knows. */
+const tolerantReplies = {
+  name: Symbol('tolerantReplies'),
+  init: () => ({
+    injectEndpoint(_, endpoint) {
+      endpoint.responseSchema &&= tolerant(endpoint.responseSchema)
+      endpoint.rawResponseSchema &&= tolerant(endpoint.rawResponseSchema)
+    }
+  })
+}
+
+const createApi = buildCreateApi(
+  coreModule(),
+  reactHooksModule(),
+  tolerantReplies
+)
 
 export const api = createApi({
   baseQuery,

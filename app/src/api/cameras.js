@@ -1,4 +1,4 @@
-import { Camera } from 'protocol'
+import { Camera, MediaUrl } from 'protocol'
 import { useMemo } from 'react'
 import { api } from 'src/api/api'
 import { failure } from 'src/api/errors'
@@ -18,6 +18,14 @@ export const camerasApi = api.injectEndpoints({
       }),
       responseSchema: Camera,
       invalidatesTags: ['cameras', 'groups']
+    }),
+    // A mutation, because each call makes a new short-lived URL that no cache should keep.
+    streamUrl: build.mutation({
+      query: ({ cameraId, quality }) => ({
+        url: `/cameras/${cameraId}/stream`,
+        params: { quality }
+      }),
+      responseSchema: MediaUrl
     }),
     restartCamera: build.mutation({
       query: (id) => ({ url: `/cameras/${id}/restart`, method: 'POST' })

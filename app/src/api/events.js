@@ -36,7 +36,7 @@ const eventsApi = api.injectEndpoints({
       responseSchema: Event,
       providesTags: ['events']
     }),
-    // Asked for by {id, clipKey}, and with no tag: only a new clip may interrupt the player.
+    // Takes {id, clipKey} and has no tag, so that only a new clip restarts the player.
     clipUrl: build.query({
       query: clipRequest,
       responseSchema: ClipUrl,

@@ -1,4 +1,4 @@
-import { FirmwareJob, FirmwareStatus } from 'protocol'
+import { FirmwareJob, FirmwareStatus, tolerant } from 'protocol'
 import { useDispatch } from 'react-redux'
 import { api } from 'src/api/api'
 import { useSocketEvent } from 'src/api/socket'
@@ -23,11 +23,13 @@ const firmwareApi = api.injectEndpoints({
 
 export const { useStartUpdateMutation } = firmwareApi
 
+const JobMessage = tolerant(FirmwareJob)
+
 /** A camera's version and update, with progress from the socket. */
 export function useFirmware(cameraId) {
   const dispatch = useDispatch()
   useSocketEvent('firmware', (message) => {
-    const job = FirmwareJob.safeParse(message).data
+    const job = JobMessage.safeParse(message).data
     if (job?.cameraId !== cameraId) return
     dispatch(
       firmwareApi.util.updateQueryData('firmware', cameraId, (status) => ({
@@ -36,7 +38,7 @@ export function useFirmware(cameraId) {
       }))
     )
   })
-  // Nothing announces a newly published release, so each visit asks.
+  // The socket does not report a new release, so each visit asks.
   return firmwareApi.useFirmwareQuery(cameraId, {
     refetchOnMountOrArgChange: true
   })

@@ -1,8 +1,8 @@
 import { CameraSettings } from 'protocol'
 import { api } from 'src/api/api'
-import { showAtOnce } from 'src/api/optimistic'
+import { useEditable } from 'src/api/optimistic'
 
-export const settingsApi = api.injectEndpoints({
+const { settings, updateSettings } = api.injectEndpoints({
   endpoints: (build) => ({
     settings: build.query({
       query: (id) => ({ url: `/cameras/${id}/settings` }),
@@ -16,12 +16,10 @@ export const settingsApi = api.injectEndpoints({
         data
       }),
       responseSchema: CameraSettings,
-      onQueryStarted: ({ id, ...changes }, lifecycle) =>
-        showAtOnce(lifecycle, 'settings', id, changes),
       // Zones turn with the picture.
       invalidatesTags: ['settings', 'detection']
     })
   })
-})
+}).endpoints
 
-export const { useSettingsQuery } = settingsApi
+export const useSettings = (id) => useEditable(settings, updateSettings, id)

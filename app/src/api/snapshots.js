@@ -6,12 +6,12 @@ import { fromAxios } from 'src/api/errors'
 import { selectToken } from 'src/store/session'
 
 // A browser has six connections to the server, and a camera that does not answer holds one for ten seconds.
-const inTurn = pLimit(3)
+const queue = pLimit(3)
 
-/** It goes past the base query, since a picture that fails does not mean that the server is away. */
+/** Skips the base query, which would take a failed picture to mean that the server is offline. */
 async function loadSnapshot(id, { getState, signal }) {
   try {
-    const { data } = await inTurn(client, {
+    const { data } = await queue(client, {
       baseURL: selectOrigin(getState()),
       url: `/cameras/${id}/snapshot`,
       headers: authHeaders(selectToken(getState())),

@@ -12,7 +12,7 @@ const PACES = {
 const listeners = new Set()
 let socket = null
 
-const announce = (name, ...values) =>
+const notifyListeners = (name, ...values) =>
   [...listeners]
     .filter((listener) => listener.name === name)
     .forEach(({ handler }) => handler(...values))
@@ -43,9 +43,9 @@ export function openSocket(origin, token, pace) {
     ...PACES[pace]
   })
   socket = opened
-  opened.onAny(announce)
+  opened.onAny(notifyListeners)
   for (const name of ['connect', 'disconnect', 'connect_error']) {
-    opened.on(name, (...values) => announce(name, ...values))
+    opened.on(name, (...values) => notifyListeners(name, ...values))
   }
   return opened
 }

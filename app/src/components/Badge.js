@@ -2,7 +2,7 @@ import { HStack, Text } from '@gluestack-ui/themed'
 import Icon from 'src/components/Icon'
 
 export default function Badge({ label, icon, tone }) {
-  const ink = tone ?? 'onBadge'
+  const foreground = tone ?? 'onBadge'
   return (
     <HStack
       bg={tone ? `$${tone}Tint` : '$badge'}
@@ -16,14 +16,14 @@ export default function Badge({ label, icon, tone }) {
       <Text
         size="2xs"
         fontWeight="$medium"
-        color={`$${ink}`}
+        color={`$${foreground}`}
         textTransform="uppercase"
         numberOfLines={1}
         flexShrink={1}
       >
         {label}
       </Text>
-      {icon && <Icon as={icon} size={12} color={ink} />}
+      {icon && <Icon as={icon} size={12} color={foreground} />}
     </HStack>
   )
 }

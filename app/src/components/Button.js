@@ -5,11 +5,11 @@ import Touchable from 'src/components/Touchable'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 
 const VARIANTS = {
-  primary: { fill: 'primary', ink: 'onPrimary' },
-  accent: { fill: 'accent', ink: 'onAccent' },
-  danger: { fill: 'error', ink: 'onPrimary' },
-  outline: { edge: 'inputBorder', ink: 'link' },
-  link: { ink: 'link' }
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  accent: { background: 'accent', foreground: 'onAccent' },
+  danger: { background: 'error', foreground: 'onPrimary' },
+  outline: { border: 'inputBorder', foreground: 'link' },
+  link: { foreground: 'link' }
 }
 
 export default function Button({
@@ -24,10 +24,10 @@ export default function Button({
   ...props
 }) {
   const colors = useColors()
-  const { fill, edge, ink } = VARIANTS[variant]
-  const look = {
-    backgroundColor: colors[fill],
-    borderColor: colors[edge] ?? 'transparent',
+  const { background, border, foreground } = VARIANTS[variant]
+  const appearance = {
+    backgroundColor: colors[background],
+    borderColor: colors[border] ?? 'transparent',
     borderRadius: pill ? 999 : 4,
     paddingHorizontal: variant === 'link' ? 8 : 16
   }
@@ -37,17 +37,21 @@ export default function Button({
       aria-busy={loading}
       // Disabling a busy button would take the keyboard's focus away.
       onPress={loading ? undefined : onPress}
-      style={[styles.button, look, style]}
+      style={[styles.button, appearance, style]}
       {...props}
     >
       {loading && (
-        <ActivityIndicator aria-hidden size="small" color={colors[ink]} />
+        <ActivityIndicator
+          aria-hidden
+          size="small"
+          color={colors[foreground]}
+        />
       )}
-      {icon && !loading && <Icon as={icon} size={18} color={ink} />}
+      {icon && !loading && <Icon as={icon} size={18} color={foreground} />}
       <Text
         size="sm"
         bold
-        color={`$${ink}`}
+        color={`$${foreground}`}
         style={[styles.label, variant === 'link' && styles.link]}
       >
         {label}

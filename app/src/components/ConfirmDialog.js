@@ -5,7 +5,7 @@ import { messageOf } from 'src/api/errors'
 import Button from 'src/components/Button'
 import { Dialog } from 'src/components/Dialog'
 import Note from 'src/components/Note'
-import { useAttempt } from 'src/components/useAttempt'
+import { useSave } from 'src/components/useSave'
 
 function Question({
   message,
@@ -16,12 +16,12 @@ function Question({
   children
 }) {
   const { t } = useTranslation()
-  const attempt = useAttempt()
+  const save = useSave()
   const [{ busy, error }, setProgress] = useState({})
 
   function confirm() {
     setProgress({ busy: true })
-    attempt(onConfirm, {
+    save(onConfirm, {
       onDone: () => onClose(),
       onError: (thrown) => setProgress({ error: thrown })
     })

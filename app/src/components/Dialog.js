@@ -13,7 +13,7 @@ import IconButton from 'src/components/IconButton'
 import Layer from 'src/platform/Layer'
 import { useColors } from 'src/theme'
 
-/** Pointers close by tapping it. Keyboards and screen readers have the cross. */
+/** A tap on it closes the dialog. Keyboards and screen readers use the Close button. */
 export function Backdrop({ onPress }) {
   return (
     <View

@@ -9,7 +9,7 @@ import Button from 'src/components/Button'
 import IconButton from 'src/components/IconButton'
 import Input from 'src/components/Input'
 import Note from 'src/components/Note'
-import { useAttempt } from 'src/components/useAttempt'
+import { useSave } from 'src/components/useSave'
 
 /** Formik's errors from zod's issues: the first one for each field. */
 function errorsOf(schema, values) {
@@ -23,7 +23,7 @@ function errorsOf(schema, values) {
 /** The names of the fields that show their own errors. */
 const Fields = createContext(null)
 
-/** A field's value and error, be it the schema's or the server's. */
+/** A field's value, and its error from the schema or from the server. */
 export function useFormField(name) {
   const fields = useContext(Fields)
   const { status } = useFormikContext()
@@ -43,11 +43,11 @@ export function useFormField(name) {
 /** `onDone` gets the result of `onSubmit`, unless the form has gone meanwhile. */
 export function Form({ schema, onSubmit, onDone, children, ...props }) {
   const [fields] = useState(() => new Set())
-  const attempt = useAttempt()
+  const save = useSave()
 
   function submit(values, helpers) {
     helpers.setStatus(undefined)
-    return attempt(() => onSubmit(schema.parse(values), helpers), {
+    return save(() => onSubmit(schema.parse(values), helpers), {
       onDone,
       onError: (error) =>
         helpers.setStatus({ ...error, message: messageOf(error), values })

@@ -56,13 +56,13 @@ export default function Input({
   const colors = useColors()
   const hintId = useId()
   const [focused, setFocused] = useState(false)
-  const restingEdge = focused ? colors.focus : colors.inputBorder
+  const borderColor = focused ? colors.focus : colors.inputBorder
   return (
     <FieldFrame {...{ label, hideLabel, error, helper, hintId }}>
       <View
         style={[
           fieldBox,
-          { borderColor: error ? colors.error : restingEdge },
+          { borderColor: error ? colors.error : borderColor },
           focused && {
             boxShadow: `0 0 0 1px ${error ? colors.error : colors.focus}`
           }

@@ -6,14 +6,14 @@ import { useColors } from 'src/theme'
 export default function OnlineDot({ online }) {
   const { t } = useTranslation()
   const colors = useColors()
-  const paint = online
+  const colorStyle = online
     ? { backgroundColor: colors.online, borderColor: colors.online }
     : { borderColor: colors.muted }
   return (
     <View
       role="img"
       aria-label={t(online ? 'common.online' : 'common.offline')}
-      style={[styles.dot, paint]}
+      style={[styles.dot, colorStyle]}
     />
   )
 }

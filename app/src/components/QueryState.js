@@ -39,7 +39,7 @@ function CameraGone({ error }) {
   )
 }
 
-/** What stands in for a query that has no data to show. */
+/** A spinner or an error, for a query that has no data to show. */
 export function Awaiting({ query: { error, refetch, isFetching, gone } }) {
   const { t } = useTranslation()
   if (!error) return <Loading />

@@ -12,7 +12,7 @@ function Title({ title, description, action }) {
   const inner = useContext(IsInnerScreen)
   return (
     <HStack p="$4" space="sm" alignItems="center">
-      {/* On phones the header holds it. */}
+      {/* On phones the back button is in the header. */}
       {wide && inner && <BackButton style={{ marginLeft: -12 }} />}
       <VStack flex={1}>
         <Heading level={1}>{title}</Heading>

@@ -22,12 +22,12 @@ const Handle = () => (
 )
 
 function Background({ style }) {
-  const look = {
+  const appearance = {
     backgroundColor: useColors().modal,
     borderTopLeftRadius: 8,
     borderTopRightRadius: 8
   }
-  return <View style={[style, look]} />
+  return <View style={[style, appearance]} />
 }
 
 export default function Sheet({ open, title, onClose, children }) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import CrashGuard from 'src/layouts/CrashGuard'
 import OwnerOnly from 'src/layouts/OwnerOnly'
 import SignedIn from 'src/layouts/SignedIn'
-import { isLeftBehind } from 'src/navigation'
+import { isHiddenByMenu } from 'src/navigation'
 import { routes } from 'src/routes'
 import { selectToken } from 'src/store/session'
 
@@ -12,7 +12,7 @@ const Stack = createNativeStackNavigator()
 const entries = routes.filter((route) => route.menu)
 
 function Slot({ route, children }) {
-  const left = useNavigationState((state) => isLeftBehind(state, route.key))
+  const left = useNavigationState((state) => isHiddenByMenu(state, route.key))
   return left ? null : <CrashGuard>{children}</CrashGuard>
 }
 

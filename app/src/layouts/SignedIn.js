@@ -1,19 +1,51 @@
-import { Box, HStack } from '@gluestack-ui/themed'
+import { Box, HStack, Text } from '@gluestack-ui/themed'
 import MenuIcon from 'lucide-react-native/icons/menu'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { IconButton } from 'src/components'
+import { IconButton, Note } from 'src/components'
 import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
-import Header from 'src/layouts/Header'
-import OfflineBanner from 'src/layouts/OfflineBanner'
 import Sidebar from 'src/layouts/Sidebar'
 import { cameFromMenu, openFromMenu } from 'src/navigation'
 import Layer from 'src/platform/Layer'
 import { useAlertAccess } from 'src/push/useAlertAccess'
+import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
+
+function Header({ role = 'banner', leading, trailing }) {
+  const { t } = useTranslation()
+  return (
+    <HStack
+      role={role}
+      h="$16"
+      px="$1.5"
+      $md-px={18}
+      space="xs"
+      alignItems="center"
+      borderBottomWidth={1}
+      borderColor="$border"
+    >
+      {leading}
+      <Text flex={1} size="lg" bold color="$headerText" numberOfLines={1}>
+        {t('common.appName')}
+      </Text>
+      {trailing}
+    </HStack>
+  )
+}
+
+function OfflineBanner() {
+  const { t } = useTranslation()
+  if (useOnline()) return null
+  return (
+    <Note role="alert" tone="warning" icon={WifiOff} px="$4" rounded="$none">
+      {t('shell.offline')}
+    </Note>
+  )
+}
 
 function Frame({ children }) {
   const { top, left, right } = useSafeAreaInsets()

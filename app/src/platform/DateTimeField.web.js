@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { FieldFrame } from 'src/components/Input'
 import { TOUCH_SIZE, useColors, useScheme } from 'src/theme'
 
-// A year is typed digit by digit, and 0020 is not yet a choice.
+// A year is typed digit by digit, and 0020 must not count as a finished date.
 const FIRST_DAY = '2000-01-01'
 
 export default function DateTimeField({

@@ -1,2 +1,2 @@
 /** A phone's Back leads from any menu screen to Home. */
-export const retracesMenu = false
+export const menuKeepsHistory = false

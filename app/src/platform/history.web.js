@@ -1,2 +1,2 @@
 /** A browser's Back retraces every step, those through the menu too. */
-export const retracesMenu = true
+export const menuKeepsHistory = true

@@ -13,7 +13,8 @@ function when(time) {
 const NOTICES = {
   offline: { tone: 'warning', name: 'Live' },
   'clip-failed': { tone: 'warning', name: 'Events' },
-  test: { tone: 'success', name: 'Live' }
+  test: { tone: 'success', name: 'Live' },
+  unknown: { tone: 'info', name: 'Live' }
 }
 
 /** What to show for a PushChannel message, and the screen that a tap opens. */

@@ -1,9 +1,9 @@
-import { Alert, CaughtUp, Notice } from 'protocol'
+import { Alert, CaughtUp, Notice, tolerant } from 'protocol'
 import { emitOnSocket, onSocketEvent } from 'src/api/socket'
 import { prefsChanged } from 'src/store/prefs'
 import { selectToken } from 'src/store/session'
 
-const MOST_SHOWN_SINGLY = 3
+const MAX_SHOWN_SINGLY = 3
 
 /**
  * A PushChannel delivers alerts, by whatever means:
@@ -35,7 +35,7 @@ export function createSocketChannel({ dispatch, getState }) {
         const { data } = CaughtUp.safeParse(reply)
         if (!data || token !== selectToken(getState())) return
         backlog = null
-        if (data.missed > MOST_SHOWN_SINGLY) deliver({ missed: data.missed })
+        if (data.missed > MAX_SHOWN_SINGLY) deliver({ missed: data.missed })
         else resent.forEach(deliver)
         advance(data.until)
       })
@@ -52,8 +52,8 @@ export function createSocketChannel({ dispatch, getState }) {
 
     const stops = [
       onSocketEvent('connect', catchUp),
-      listen('alert', Alert),
-      listen('notice', Notice)
+      listen('alert', tolerant(Alert)),
+      listen('notice', tolerant(Notice))
     ]
     return () => stops.forEach((stop) => stop())
   }

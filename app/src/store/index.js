@@ -1,16 +1,15 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { api } from 'src/api/api'
-import { keepInStep } from 'src/api/keepInStep'
+import { startSync } from 'src/api/sync'
+import { pendingChanges } from 'src/api/optimistic'
 import { reportCrashes } from 'src/diagnostics/crashReports'
 import { showAlerts } from 'src/push/alerts'
 import { createSocketChannel } from 'src/push/socketChannel'
 import { connection } from 'src/store/connection'
-import { pendingChanges } from 'src/store/pendingChanges'
 import { persist } from 'src/store/persistence'
 import { prefs } from 'src/store/prefs'
-import { session } from 'src/store/session'
+import { selectToken, session } from 'src/store/session'
 import { verification } from 'src/store/verification'
-import { whileSignedIn } from 'src/store/whileSignedIn'
 
 const reducer = combineSlices(
   api,
@@ -20,6 +19,23 @@ const reducer = combineSlices(
   session,
   verification
 )
+
+/**
+ * Runs `start(store)` for each session, and the function that it returns when
+ * that session ends. This lives outside React, so that the socket outlasts the
+ * screen when Android keeps the app running for alerts.
+ */
+function whileSignedIn(store, start) {
+  let token = null
+  let stop
+  store.subscribe(() => {
+    const next = selectToken(store.getState())
+    if (next === token) return
+    token = next
+    stop?.()
+    stop = token ? start(store) : undefined
+  })
+}
 
 export function createStore({ pushChannel, pollMs } = {}) {
   const store = configureStore({
@@ -33,7 +49,7 @@ export function createStore({ pushChannel, pollMs } = {}) {
       )
   })
   const channel = pushChannel ?? createSocketChannel(store)
-  whileSignedIn(store, () => keepInStep(store, pollMs))
+  whileSignedIn(store, () => startSync(store, pollMs))
   whileSignedIn(store, () => showAlerts(store, channel))
   whileSignedIn(store, reportCrashes)
   persist(store)

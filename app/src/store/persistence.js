@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { Camera, Group } from 'protocol'
+import { Camera, Group, tolerant } from 'protocol'
 import uuid from 'react-native-uuid'
 import { api } from 'src/api/api'
 import 'src/api/cameras'
 import 'src/api/groups'
-import { prefsChanged } from 'src/store/prefs'
+import { prefsChanged, readPrefs } from 'src/store/prefs'
 import { selectToken, sessionRestored } from 'src/store/session'
 import { showToast } from 'src/toasts'
 import i18n from 'src/i18n'
 
 /** The endpoints whose last reply is kept for offline use. */
-export const KEPT_LISTS = { cameras: Camera.array(), groups: Group.array() }
+export const CACHED_LISTS = { cameras: Camera.array(), groups: Group.array() }
 
 const listOf = (name) => (state) =>
   selectToken(state) && state.api.queries[`${name}(undefined)`]?.data
@@ -42,10 +42,10 @@ const write = (name, value) =>
     })
   )
 
-async function keptLists() {
+async function cachedLists() {
   const entries = []
-  for (const [endpointName, schema] of Object.entries(KEPT_LISTS)) {
-    const { data: value } = schema.safeParse(await read(endpointName))
+  for (const [endpointName, schema] of Object.entries(CACHED_LISTS)) {
+    const { data: value } = tolerant(schema).safeParse(await read(endpointName))
     if (value) entries.push({ endpointName, value })
   }
   return entries
@@ -66,13 +66,14 @@ function saveChanges(store) {
 
 /** Loads the token, prefs and lists from the phone, and saves each change from then on. */
 export async function persist(store) {
-  const [token, prefs, lists] = await Promise.all([
+  const [token, stored, lists] = await Promise.all([
     read('token'),
     read('prefs'),
-    keptLists()
+    cachedLists()
   ])
+  const prefs = readPrefs(stored)
   store.dispatch(
-    prefsChanged({ ...prefs, deviceId: prefs?.deviceId ?? uuid.v4() })
+    prefsChanged({ ...prefs, deviceId: prefs.deviceId ?? uuid.v4() })
   )
   if (token) store.dispatch(api.util.upsertQueryEntries(lists))
   store.dispatch(sessionRestored(token))

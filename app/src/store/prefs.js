@@ -1,37 +1,52 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { Quality } from 'protocol'
 import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { signedOut } from 'src/store/session'
+import { z } from 'zod'
 
-const PHONE_DEFAULTS = {
-  serverAddress: '',
-  deviceId: null,
-  quality: 'HD',
-  muted: false,
-  backgroundAlerts: true,
-  askedToNotify: false
-}
+const text = z.string().nullable().catch(null)
+const object = z.looseObject({}).nullable().catch(null)
+
+const PhonePrefs = z.looseObject({
+  serverAddress: z.string().catch(''),
+  deviceId: text,
+  quality: Quality.catch('HD'),
+  muted: z.boolean().catch(false),
+  backgroundAlerts: z.boolean().catch(true),
+  askedToNotify: z.boolean().catch(false)
+})
 
 // Forgotten at sign-out.
-const USER_DEFAULTS = {
-  lastTab: null,
-  multiView: null,
-  privateCameraIds: [],
-  wifiName: '',
-  pendingSetup: null,
-  alertsSeenUntil: null,
-  diagnostics: false,
-  crashReport: null
-}
+const UserPrefs = z.object({
+  lastTab: text,
+  multiView: z
+    .object({ source: z.string(), cameraIds: z.array(z.string()).catch([]) })
+    .nullable()
+    .catch(null),
+  privateCameraIds: z.array(z.string()).catch([]),
+  wifiName: z.string().catch(''),
+  pendingSetup: object,
+  alertsSeenUntil: text,
+  diagnostics: z.boolean().catch(false),
+  crashReport: object
+})
+
+/** A stored value that is missing or not understood reads as its default. */
+export const readPrefs = (stored) =>
+  PhonePrefs.extend(UserPrefs.shape).parse({ ...stored })
 
 export const prefs = createSlice({
   name: 'prefs',
-  initialState: { ...PHONE_DEFAULTS, ...USER_DEFAULTS },
+  initialState: readPrefs(),
   reducers: {
     prefsChanged: (state, { payload }) => ({ ...state, ...payload })
   },
   extraReducers: (builder) =>
-    builder.addCase(signedOut, (state) => ({ ...state, ...USER_DEFAULTS }))
+    builder.addCase(signedOut, (state) => ({
+      ...state,
+      ...UserPrefs.parse({})
+    }))
 })
 
 export const { prefsChanged } = prefs.actions

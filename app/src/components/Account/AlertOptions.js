@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { accountApi, useAccountQuery, useInfoQuery } from 'src/api/account'
-import { useCall } from 'src/api/useCall'
+import { useEditableAccount, useInfoQuery } from 'src/api/account'
 import { Button, Row, Section, SettingsButton, SwitchRow } from 'src/components'
 import { useForeground } from 'src/components/useForeground'
 import { backgroundKind } from 'src/platform/notifications'
@@ -63,9 +62,8 @@ function BackgroundRow() {
 
 function EmailRow() {
   const { t } = useTranslation()
-  const call = useCall()
   const online = useOnline()
-  const { data: user } = useAccountQuery()
+  const [{ data: user }, change] = useEditableAccount()
   const { data: info } = useInfoQuery()
   if (!user || !info) return null
   const title = t('account.emailAlerts')
@@ -79,11 +77,7 @@ function EmailRow() {
       description={t('account.emailAlertsTo', { email: user.email })}
       value={user.emailAlerts}
       disabled={!online}
-      onChange={(emailAlerts) =>
-        call(accountApi.endpoints.updateAccount, { emailAlerts }).catch(
-          showError
-        )
-      }
+      onChange={(on) => change('emailAlerts', on)}
     />
   )
 }

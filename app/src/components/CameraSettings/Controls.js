@@ -1,27 +1,17 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { settingsApi } from 'src/api/settings'
-import { useCall } from 'src/api/useCall'
 import { Row, Section, Segmented, SwitchRow } from 'src/components'
 import Slider from 'src/platform/Slider'
-import { showError } from 'src/toasts'
 
 const ROTATIONS = [0, 180].map((value) => ({ value, label: `${value}°` }))
-const SETTLE_MS = 250
 const NIGHT_MODES = ['auto', 'on', 'off']
 
 function VolumeRow({ title, value, disabled, onChange }) {
   const [draft, setDraft] = useState(null)
-  const timer = useRef()
 
-  // Arrow keys make many small changes. Only the last is sent, so none overtakes another.
-  function settle(volume) {
-    setDraft(volume)
-    clearTimeout(timer.current)
-    timer.current = setTimeout(async () => {
-      await onChange(volume)
-      setDraft((latest) => (latest === volume ? null : latest))
-    }, SETTLE_MS)
+  function release(volume) {
+    setDraft(null)
+    onChange(volume)
   }
 
   return (
@@ -31,23 +21,18 @@ function VolumeRow({ title, value, disabled, onChange }) {
         value={draft ?? value}
         disabled={disabled}
         onSlide={setDraft}
-        onChange={settle}
+        onChange={release}
       />
     </Row>
   )
 }
 
-export default function Controls({ camera, settings, disabled }) {
+export default function Controls({ camera, settings, disabled, onChange }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
-  const call = useCall()
   const control = (name) => ({
     value: settings[name],
     disabled,
-    onChange: (value) =>
-      call(settingsApi.endpoints.updateSettings, {
-        id: camera.id,
-        [name]: value
-      }).catch(showError)
+    onChange: (value) => onChange(name, value)
   })
   const nightModes = NIGHT_MODES.map((value) => ({
     value,

@@ -44,8 +44,8 @@ function Weekdays({ value, error, onChange }) {
   )
 }
 
-/** Edits `group`: `{start, end, weekdays}`. */
-export default function RangeDialog({ group, onSubmit, onClose }) {
+/** Edits `slot`: `{start, end, weekdays}`. */
+export default function RangeDialog({ slot, onSubmit, onClose }) {
   const { t } = useTranslation()
   const schema = z.looseObject({
     weekdays: z.array(z.int()).min(1, t('detection.schedule.noDay'))
@@ -54,7 +54,7 @@ export default function RangeDialog({ group, onSubmit, onClose }) {
     <FormDialog
       open
       title={t('detection.schedule.edit')}
-      initialValues={group}
+      initialValues={slot}
       {...{ schema, onSubmit, onClose }}
     >
       {({ values, errors, setFieldValue }) => (

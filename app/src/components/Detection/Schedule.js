@@ -10,8 +10,8 @@ import { IconButton, Note, Row, Section, Segmented } from 'src/components'
 import RangeDialog from 'src/components/Detection/RangeDialog'
 import {
   describeTimes,
-  groupRanges,
-  replaceGroup,
+  toSlots,
+  replaceSlot,
   WEEK,
   weekdayName
 } from 'src/components/Detection/weeklyRanges'
@@ -20,15 +20,13 @@ import { showError } from 'src/toasts'
 
 const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
 
-function RangeRow({ group, disabled, onEdit, onRemove }) {
+function RangeRow({ slot, disabled, onEdit, onRemove }) {
   const { t } = useTranslation()
-  const times = describeTimes(group, t)
+  const times = describeTimes(slot, t)
   const days =
-    group.weekdays.length === WEEK.length
+    slot.weekdays.length === WEEK.length
       ? t('detection.schedule.everyDay')
-      : group.weekdays
-          .map((weekday) => weekdayName(weekday, 'short'))
-          .join(', ')
+      : slot.weekdays.map((weekday) => weekdayName(weekday, 'short')).join(', ')
   return (
     <Row
       title={days}
@@ -74,7 +72,7 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
   function replace(removed, added) {
     const { data, error } = ScheduleSchema.safeParse({
       mode: 'custom',
-      ranges: replaceGroup(ranges, removed, added)
+      ranges: replaceSlot(ranges, removed, added)
     })
     if (error) throw error.issues[0]
     onChange(data)
@@ -82,7 +80,7 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
 
   function chooseMode(next) {
     // An empty schedule would switch detection off, so the first range comes first.
-    if (next === 'custom' && !ranges.length) setEditing({ group: null })
+    if (next === 'custom' && !ranges.length) setEditing({ slot: null })
     else onChange({ mode: next, ranges })
   }
 
@@ -113,13 +111,13 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
       </VStack>
       {weekly && (
         <>
-          {groupRanges(ranges).map((group) => (
+          {toSlots(ranges).map((slot) => (
             <RangeRow
-              key={`${group.start}-${group.end}`}
-              group={group}
+              key={`${slot.start}-${slot.end}`}
+              slot={slot}
               disabled={disabled}
-              onEdit={() => setEditing({ group })}
-              onRemove={() => replace(group, null)}
+              onEdit={() => setEditing({ slot })}
+              onRemove={() => replace(slot, null)}
             />
           ))}
           <Row
@@ -127,15 +125,15 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
             title={t('detection.schedule.add')}
             mark={null}
             disabled={disabled}
-            onPress={() => setEditing({ group: null })}
+            onPress={() => setEditing({ slot: null })}
           />
           <TimeZoneRow camera={camera} disabled={disabled} />
         </>
       )}
       {editing && (
         <RangeDialog
-          group={editing.group ?? NIGHTS}
-          onSubmit={(group) => replace(editing.group, group)}
+          slot={editing.slot ?? NIGHTS}
+          onSubmit={(slot) => replace(editing.slot, slot)}
           onClose={() => setEditing(null)}
         />
       )}

@@ -14,8 +14,8 @@ import {
 } from 'src/components/Detection/zoneGeometry'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 
-/** The look of a zone, which must show on any picture. */
-export function useZoneLook(selected) {
+/** The appearance of a zone, which must show on any picture. */
+export function useZoneAppearance(selected) {
   const { accent, tab, scrim } = useColors()
   const color = selected ? accent : tab
   return {
@@ -36,7 +36,7 @@ export default function ZoneBox({
   disabled,
   onChange
 }) {
-  const look = useZoneLook(selected)
+  const appearance = useZoneAppearance(selected)
   const { x, y, w, h } = zone
   const { width, height } = size
   const shown = useSharedValue(zone)
@@ -87,7 +87,7 @@ export default function ZoneBox({
       <GestureDetector gesture={drag('move', moveZone)}>
         <Animated.View
           testID={`zone-${number}`}
-          style={[look, styles.grab, box]}
+          style={[appearance, styles.grab, box]}
         >
           <Text
             size="xs"
@@ -107,7 +107,11 @@ export default function ZoneBox({
           style={[styles.corner, styles.grab, corner]}
         >
           <View
-            style={[look, styles.knob, { backgroundColor: look.borderColor }]}
+            style={[
+              appearance,
+              styles.knob,
+              { backgroundColor: appearance.borderColor }
+            ]}
           />
         </Animated.View>
       </GestureDetector>

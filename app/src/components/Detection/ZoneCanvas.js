@@ -10,16 +10,16 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from 'src/components'
-import ZoneBox, { useZoneLook } from 'src/components/Detection/ZoneBox'
+import ZoneBox, { useZoneAppearance } from 'src/components/Detection/ZoneBox'
 import { zoneBetween, zoneStyle } from 'src/components/Detection/zoneGeometry'
 import Picture from 'src/platform/Picture'
 import { useColors } from 'src/theme'
 
-const TALLEST = 420
+const MAX_HEIGHT = 420
 
 /** Draws a new zone. It waits for a sideways move, so that the page still scrolls. */
 function DrawingSurface({ size, disabled, onDraw }) {
-  const look = useZoneLook(true)
+  const appearance = useZoneAppearance(true)
   const start = useSharedValue(null)
   const drawn = useSharedValue(null)
   const pointOf = ({ x, y }) => {
@@ -44,7 +44,7 @@ function DrawingSurface({ size, disabled, onDraw }) {
   return (
     <GestureDetector gesture={draw} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[look, outline]} />
+        <Animated.View style={[appearance, outline]} />
       </View>
     </GestureDetector>
   )
@@ -93,7 +93,7 @@ export default function ZoneCanvas({
         }
         style={[
           styles.picture,
-          { aspectRatio, maxWidth: TALLEST * aspectRatio }
+          { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }
         ]}
       >
         {!(url && loaded) && <NoPicture failed={failed} />}

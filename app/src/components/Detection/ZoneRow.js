@@ -52,8 +52,8 @@ export default function ZoneRow({
   const { t } = useTranslation()
 
   function describe({ x, y, w, h }) {
-    const [left, right, top, bottom] = [x, x + w, y, y + h].map((share) =>
-      Math.round(share * 100)
+    const [left, right, top, bottom] = [x, x + w, y, y + h].map((fraction) =>
+      Math.round(fraction * 100)
     )
     return t('detection.zones.place', { left, right, top, bottom })
   }

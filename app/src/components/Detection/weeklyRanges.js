@@ -1,6 +1,6 @@
 import { formatClock } from 'src/dates'
 
-// The API has one range per weekday. People think of one range on several days.
+// The API has one range per weekday. The screen shows slots: one pair of times on several days.
 
 export const WEEK = [1, 2, 3, 4, 5, 6, 0]
 
@@ -13,7 +13,7 @@ export const weekdayName = (weekday, length) =>
 const sameTimes = (a, b) => a.start === b.start && a.end === b.end
 
 /** `{start, end, weekdays}` for each pair of times, earliest first. */
-export function groupRanges(ranges) {
+export function toSlots(ranges) {
   return ranges
     .filter(
       (range, index) =>
@@ -32,12 +32,12 @@ export function groupRanges(ranges) {
     .sort((a, b) => a.start.localeCompare(b.start))
 }
 
-/** `ranges` without the group `removed` and with the group `added`; either may be null. */
-export function replaceGroup(ranges, removed, added) {
+/** `ranges` without the slot `removed` and with the slot `added`; either may be null. */
+export function replaceSlot(ranges, removed, added) {
   const expand = ({ start, end, weekdays }) =>
     weekdays.map((weekday) => ({ weekday, start, end }))
   const kept = ranges.filter((range) => !removed || !sameTimes(range, removed))
-  return groupRanges([...kept, ...(added ? expand(added) : [])]).flatMap(expand)
+  return toSlots([...kept, ...(added ? expand(added) : [])]).flatMap(expand)
 }
 
 export function describeTimes({ start, end }, t) {

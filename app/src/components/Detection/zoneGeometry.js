@@ -1,11 +1,11 @@
 // These run on the UI thread while a finger drags, hence the 'worklet' marks.
 
-const SMALLEST = 0.05
+const MIN_SIZE = 0.05
 const NEAR_EDGE = 0.04
 
-function clamp(value, least, most) {
+function clamp(value, min, max) {
   'worklet'
-  return Math.round(Math.max(least, Math.min(most, value)) * 1e6) / 1e6
+  return Math.round(Math.max(min, Math.min(max, value)) * 1e6) / 1e6
 }
 
 export function moveZone({ x, y, w, h }, dx, dy) {
@@ -17,17 +17,17 @@ export function moveZone({ x, y, w, h }, dx, dy) {
 export function resizeZone({ x, y, w, h }, dx, dy) {
   'worklet'
   const size = {
-    w: clamp(w + dx, SMALLEST, 1 - x),
-    h: clamp(h + dy, SMALLEST, 1 - y)
+    w: clamp(w + dx, MIN_SIZE, 1 - x),
+    h: clamp(h + dy, MIN_SIZE, 1 - y)
   }
   return moveZone({ x, y, w: size.w, h: size.h }, 0, 0)
 }
 
 /** A finger cannot land on the very edge, so near it counts as on it. */
-function snap(share) {
+function snap(fraction) {
   'worklet'
-  if (share < NEAR_EDGE) return 0
-  return share > 1 - NEAR_EDGE ? 1 : clamp(share, 0, 1)
+  if (fraction < NEAR_EDGE) return 0
+  return fraction > 1 - NEAR_EDGE ? 1 : clamp(fraction, 0, 1)
 }
 
 /** The zone that a drag from one point to another draws. */

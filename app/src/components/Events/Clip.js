@@ -7,12 +7,12 @@ import { useServer } from 'src/api/client'
 import { messageOf } from 'src/api/errors'
 import { useClipUrlQuery } from 'src/api/events'
 import { Button, Thumbnail } from 'src/components'
-import { useStranded } from 'src/components/Events/useStranded'
+import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import ClipVideo from 'src/platform/ClipVideo'
 import { useColors } from 'src/theme'
 
-/** The event's picture, with what keeps its clip from playing. */
-function Still({ event, waiting, message, action }) {
+/** The event's thumbnail, with the reason why its clip is not playing. */
+function Poster({ event, waiting, message, action }) {
   const { t } = useTranslation()
   const colors = useColors()
   return (
@@ -85,9 +85,9 @@ function ReadyClip({ event }) {
       />
     )
   }
-  if (isFetching) return <Still waiting event={event} />
+  if (isFetching) return <Poster waiting event={event} />
   return (
-    <Still
+    <Poster
       event={event}
       message={error ? messageOf(error) : t('events.player.broken')}
       action={{ label: t('common.retry'), onPress: retry }}
@@ -99,19 +99,19 @@ function ReadyClip({ event }) {
 export default function Clip({ event, active }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const stranded = useStranded(event)
-  if (stranded)
-    return <Still event={event} message={t('events.player.stranded')} />
+  const waitsForCamera = useWaitsForCamera(event)
+  if (waitsForCamera)
+    return <Poster event={event} message={t('events.player.waitsForCamera')} />
   if (event.clipStatus === 'failed')
-    return <Still event={event} message={t('events.player.failed')} />
+    return <Poster event={event} message={t('events.player.failed')} />
   if (event.clipStatus === 'uploading') {
     if (event.durationSec)
       return (
-        <Still waiting event={event} message={t('events.player.uploading')} />
+        <Poster waiting event={event} message={t('events.player.uploading')} />
       )
     // An event can last five minutes, and whoever tapped its alert wants to see it now.
     return (
-      <Still
+      <Poster
         waiting
         event={event}
         message={t('events.player.recording')}
@@ -123,7 +123,7 @@ export default function Clip({ event, active }) {
       />
     )
   }
-  return active ? <ReadyClip event={event} /> : <Still event={event} />
+  return active ? <ReadyClip event={event} /> : <Poster event={event} />
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { messageOf } from 'src/api/errors'
 import { useEventMarkersQuery } from 'src/api/events'
 import { Button, IconButton, Section } from 'src/components'
 import Timeline from 'src/components/Events/Timeline'
-import { LaneIcons } from 'src/components/Events/TimelineDrawing'
+import { RowIcons } from 'src/components/Events/TimelineDrawing'
 import { addDays, dayOf, hoursIn } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
 
@@ -28,7 +28,7 @@ export default function DayCard({
   const today = dayOf(Date.now())
   const hours = hoursIn(day)
   const pick = (next) => onChange({ day: next })
-  const facts = [
+  const summary = [
     markers
       ? t('events.timeline.count', { count: markers.length })
       : error
@@ -63,7 +63,7 @@ export default function DayCard({
           />
         </HStack>
         <HStack space="sm">
-          <LaneIcons />
+          <RowIcons />
           <Timeline
             day={day}
             markers={markers ?? NONE}
@@ -74,7 +74,7 @@ export default function DayCard({
       </VStack>
       <HStack px="$3" minHeight={44} alignItems="center" space="sm">
         <Text flex={1} size="sm" color="$muted">
-          {facts.filter(Boolean).join('. ')}
+          {summary.filter(Boolean).join('. ')}
         </Text>
         {filter.day && (
           <Button

@@ -49,7 +49,7 @@ function NoEvents({ onClear }) {
   )
 }
 
-function Ending({ query, events, onClear }) {
+function ListFooter({ query, events, onClear }) {
   const { t } = useTranslation()
   if (!events) return <Awaiting query={query} />
   if (!events.length) return <NoEvents onClear={onClear} />
@@ -99,7 +99,7 @@ export default function EventList({
       }
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Ending query={query} events={events} onClear={onClear} />
+        <ListFooter query={query} events={events} onClear={onClear} />
       }
       contentContainerStyle={styles.content}
       style={styles.list}

@@ -3,16 +3,16 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Badge, Thumbnail, Touchable } from 'src/components'
-import { describeLength, TYPE_LOOKS } from 'src/components/Events/eventLook'
-import { useStranded } from 'src/components/Events/useStranded'
+import { describeLength, TYPE_STYLES } from 'src/components/Events/eventTypes'
+import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
 function EventRow({ event, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
-  const stranded = useStranded(event)
-  const { icon, tone } = TYPE_LOOKS[event.type]
+  const waitsForCamera = useWaitsForCamera(event)
+  const { icon, tone } = TYPE_STYLES[event.type]
   return (
     <Touchable
       testID="event-row"
@@ -52,7 +52,9 @@ function EventRow({ event, selected, onSelect }) {
           {formatTime(event.startedAt)}
         </Text>
         <Text size="xs" color="$muted">
-          {stranded ? t('events.stranded') : describeLength(event, t)}
+          {waitsForCamera
+            ? t('events.waitsForCamera')
+            : describeLength(event, t)}
         </Text>
       </VStack>
     </Touchable>

@@ -7,7 +7,7 @@ import { useGroupsQuery } from 'src/api/groups'
 import { Picker, Segmented } from 'src/components'
 import KeptNote from 'src/components/Events/KeptNote'
 
-function Among({ label, all, items, ...choice }) {
+function FilterPicker({ label, all, items, ...choice }) {
   const options = [
     { value: undefined, label: all },
     ...items.map(({ id, name }) => ({ value: id, label: name }))
@@ -42,7 +42,7 @@ export default function Filters({ filter, onChange, onErased }) {
         onChange={(type) => onChange({ type })}
       />
       <HStack space="sm">
-        <Among
+        <FilterPicker
           label={t('events.camera')}
           all={t('events.allCameras')}
           items={[...cameras, ...unbound]}
@@ -50,7 +50,7 @@ export default function Filters({ filter, onChange, onErased }) {
           onChange={(cameraId) => onChange({ cameraId, groupId: undefined })}
         />
         {groups.length > 0 && (
-          <Among
+          <FilterPicker
             label={t('events.group')}
             all={t('events.allGroups')}
             items={groups}

@@ -12,21 +12,21 @@ import {
 } from 'src/components'
 import Clip from 'src/components/Events/Clip'
 import DownloadButton from 'src/components/Events/DownloadButton'
-import { describeLength } from 'src/components/Events/eventLook'
-import { useStranded } from 'src/components/Events/useStranded'
+import { describeLength } from 'src/components/Events/eventTypes'
+import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-function Player({ event, tallest, onClose }) {
+function Player({ event, maxHeight, onClose }) {
   const { t } = useTranslation()
   const colors = useColors()
   const focused = useIsFocused()
-  const stranded = useStranded(event)
+  const waitsForCamera = useWaitsForCamera(event)
   const { startedAt } = event
   return (
     <>
       <View style={[styles.stage, { backgroundColor: colors.black }]}>
-        <View style={[styles.picture, { maxWidth: (tallest * 16) / 9 }]}>
+        <View style={[styles.picture, { maxWidth: (maxHeight * 16) / 9 }]}>
           <Clip event={event} active={focused} />
         </View>
       </View>
@@ -39,7 +39,9 @@ function Player({ event, tallest, onClose }) {
             {[
               formatDay(dayOf(startedAt)),
               formatTime(startedAt),
-              stranded ? t('events.stranded') : describeLength(event, t)
+              waitsForCamera
+                ? t('events.waitsForCamera')
+                : describeLength(event, t)
             ].join(' · ')}
           </Text>
         </VStack>
@@ -54,8 +56,8 @@ function Player({ event, tallest, onClose }) {
   )
 }
 
-/** The chosen event. `share` is how much of the window's height its picture may take. */
-export default function Playback({ event, query, share, onClose }) {
+/** The chosen event. `heightFraction` is how much of the window's height its picture may take. */
+export default function Playback({ event, query, heightFraction, onClose }) {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
   if ([400, 403, 404].includes(query.error?.status)) {
@@ -78,7 +80,7 @@ export default function Playback({ event, query, share, onClose }) {
       <Player
         key={event.id}
         event={event}
-        tallest={height * share}
+        maxHeight={height * heightFraction}
         onClose={onClose}
       />
     )

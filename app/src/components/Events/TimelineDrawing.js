@@ -2,45 +2,48 @@ import { EventType } from 'protocol'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { Icon } from 'src/components'
-import { TYPE_LOOKS } from 'src/components/Events/eventLook'
+import { TYPE_STYLES } from 'src/components/Events/eventTypes'
 import { scaleOf } from 'src/components/Events/timelineScale'
 import { atHour } from 'src/dates'
 import { useColors } from 'src/theme'
 
-const LANE = 16
+const ROW_HEIGHT = 16
 const BAR = 12
-const NARROWEST = 3
+const MIN_WIDTH = 3
 const RULED_HOURS = [3, 6, 9, 12, 15, 18, 21]
-export const HEIGHT = LANE * EventType.options.length + 4
+export const HEIGHT = ROW_HEIGHT * EventType.options.length + 4
 
-/** The icon of each lane's type, as on the badges in the list. */
-export const LaneIcons = () => (
-  <View style={{ paddingTop: 4, gap: LANE - BAR }}>
+/** A type that only a newer server knows goes in the first row. */
+const rowOf = ({ type }) => Math.max(0, EventType.options.indexOf(type))
+
+/** The icon of each row's type, as on the badges in the list. */
+export const RowIcons = () => (
+  <View style={{ paddingTop: 4, gap: ROW_HEIGHT - BAR }}>
     {EventType.options.map((type) => (
       <Icon
         key={type}
-        as={TYPE_LOOKS[type].icon}
+        as={TYPE_STYLES[type].icon}
         size={BAR}
-        color={TYPE_LOOKS[type].tone}
+        color={TYPE_STYLES[type].tone}
       />
     ))}
   </View>
 )
 
-/** One lane and one path for each type, however many events the day has. */
+/** One row and one path for each type, however many events the day has. */
 export default function TimelineDrawing({ day, markers, selected, width }) {
   const colors = useColors()
   const place = scaleOf(day)
-  const xOf = (time) => place(time) * (width - NARROWEST)
-  const line = (time) => `M${xOf(time) + NARROWEST / 2} 0v${HEIGHT}`
+  const xOf = (time) => place(time) * (width - MIN_WIDTH)
+  const line = (time) => `M${xOf(time) + MIN_WIDTH / 2} 0v${HEIGHT}`
 
-  function bar({ startedAt, durationSec }, lane) {
+  function bar({ startedAt, durationSec }, row) {
     const x = xOf(startedAt)
     const length = Math.max(
-      NARROWEST,
+      MIN_WIDTH,
       xOf(Date.parse(startedAt) + durationSec * 1000) - x
     )
-    return `M${x} ${4 + lane * LANE}h${length}v${BAR}h${-length}z`
+    return `M${x} ${4 + row * ROW_HEIGHT}h${length}v${BAR}h${-length}z`
   }
 
   return (
@@ -49,15 +52,15 @@ export default function TimelineDrawing({ day, markers, selected, width }) {
         d={RULED_HOURS.map((hour) => line(atHour(day, hour))).join('')}
         stroke={colors.inputBorder}
       />
-      {EventType.options.map((type, lane) => (
+      {EventType.options.map((type, row) => (
         <Path
           key={type}
           testID={`${type}-markers`}
           d={markers
-            .filter((marker) => marker.type === type)
-            .map((marker) => bar(marker, lane))
+            .filter((marker) => rowOf(marker) === row)
+            .map((marker) => bar(marker, row))
             .join('')}
-          fill={colors[TYPE_LOOKS[type].tone]}
+          fill={colors[TYPE_STYLES[type].tone]}
         />
       ))}
       {selected && (

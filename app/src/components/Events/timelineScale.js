@@ -6,10 +6,10 @@ export function scaleOf(day) {
   return (time) => (new Date(time) - start) / (end - start)
 }
 
-/** The marker that starts nearest to `share` of the day. */
-export function nearestMarker(markers, day, share) {
+/** The marker that starts nearest to `fraction` of the day. */
+export function nearestMarker(markers, day, fraction) {
   const place = scaleOf(day)
-  const distance = ({ startedAt }) => Math.abs(place(startedAt) - share)
+  const distance = ({ startedAt }) => Math.abs(place(startedAt) - fraction)
   return markers.reduce((best, marker) =>
     distance(marker) < distance(best) ? marker : best
   )

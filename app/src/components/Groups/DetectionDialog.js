@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useSwitchGroupDetectionMutation } from 'src/api/groups'
 import { Button, Dialog, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
-import { useAttempt } from 'src/components/useAttempt'
+import { useSave } from 'src/components/useSave'
 
 function Results({ results, enabled }) {
   const { t } = useTranslation()
@@ -27,14 +27,14 @@ function Results({ results, enabled }) {
 /** Turns detection on or off across a group, then says what became of each camera. */
 export default function DetectionDialog({ group, onClose }) {
   const { t } = useTranslation()
-  const attempt = useAttempt()
+  const save = useSave()
   const [send, { data, isLoading, originalArgs }] =
     useSwitchGroupDetectionMutation()
   const [error, setError] = useState(null)
 
   function turn(enabled) {
     setError(null)
-    attempt(() => send({ id: group.id, enabled }).unwrap(), {
+    save(() => send({ id: group.id, enabled }).unwrap(), {
       onError: setError
     })
   }

@@ -14,7 +14,7 @@ const formSchema = (arrangement, id) =>
     if (message) context.addIssue({ code: 'custom', path: ['name'], message })
   })
 
-/** Sending only these keeps what another phone changed while the form was open. */
+/** Only edited fields are sent, so that another phone's change to the others is kept. */
 const editedFields = (values, initial) =>
   Object.fromEntries(
     Object.entries(values).filter(([field, value]) => value !== initial[field])

@@ -17,7 +17,7 @@ const USUAL_ROOMS = [
   'baby',
   'office'
 ]
-const MOST_SUGGESTIONS = 4
+const MAX_SUGGESTIONS = 4
 
 function Suggestions({ groupId }) {
   const { t } = useTranslation()
@@ -36,7 +36,7 @@ function Suggestions({ groupId }) {
       flexWrap="wrap"
       gap="$2"
     >
-      {rooms.slice(0, MOST_SUGGESTIONS).map((room) => (
+      {rooms.slice(0, MAX_SUGGESTIONS).map((room) => (
         <Button
           key={room.icon}
           variant="outline"

@@ -3,7 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Folder from 'lucide-react-native/icons/folder'
 import Plus from 'lucide-react-native/icons/plus'
 import { membersOf } from 'protocol'
-import { memo, useCallback, useState } from 'react'
+import { memo, useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import { Button, EmptyState, MenuSheet } from 'src/components'
@@ -15,8 +15,27 @@ import ReorderPanel from 'src/components/Groups/ReorderPanel'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
-import { useShowLast } from 'src/components/Groups/useShowLast'
 import { useOnline } from 'src/store/connection'
+
+const SETTLE_MS = 2000
+
+/**
+ * Scrolls a FlatList to its end. Rows that are not drawn yet have no height, so
+ * the end is followed for as long as it takes them to appear.
+ */
+function useShowLast() {
+  const ref = useRef(null)
+  const followUntil = useRef(0)
+  function follow() {
+    if (Date.now() < followUntil.current)
+      ref.current?.getNativeScrollRef().scrollToEnd({ animated: false })
+  }
+  function showLast() {
+    followUntil.current = Date.now() + SETTLE_MS
+    follow()
+  }
+  return { list: { ref, onContentSizeChange: follow }, showLast }
+}
 
 function GroupList({ arrangement }) {
   const { t } = useTranslation()

@@ -28,7 +28,7 @@ export function useDrag({ rowHeight, count, onDrop }) {
   const scrollTravel = useSharedValue(0)
   const ref = useRef(null)
   const viewport = useRef({ offset: 0, height: 0 })
-  // A new object at each start and end, so that even the shortest drag is drawn.
+  // An object, so that React renders even when a drag starts and ends within one frame.
   const [drawn, setDrawn] = useState({ dragging: false })
   const { dragging } = drawn
 

@@ -43,7 +43,7 @@ function useDeleteGroup() {
     const members = new Set(membersOf(now(), id).map((camera) => camera.id))
     if (!(await arrange({ type: 'deleteGroup', id }))) return
     const undo = () => {
-      // A camera that has been filed elsewhere since stays there.
+      // A camera that has been moved to another group since stays there.
       const cameraIds = membersOf(now(), null)
         .map((camera) => camera.id)
         .filter((cameraId) => members.has(cameraId))

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { memo, useDeferredValue, useMemo, useState } from 'react'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CameraOrderPanel from 'src/components/Groups/CameraOrderPanel'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
@@ -12,10 +12,26 @@ import { ALL, searchCameras, tabsOf } from 'src/components/Home/tabs'
 import TabScene from 'src/components/Home/TabScene'
 import TabStrip from 'src/components/Home/TabStrip'
 import Toolbar from 'src/components/Home/Toolbar'
-import { useOpenTab } from 'src/components/Home/useOpenTab'
 import { toggled } from 'src/components/toggled'
 import { useOnline } from 'src/store/connection'
+import { usePref } from 'src/store/prefs'
 import { useWide } from 'src/theme'
+
+/** The open tab's index, and a function that opens one by key. It is remembered; a link may ask for another. */
+function useOpenTab(tabs) {
+  const navigation = useNavigation()
+  const asked = useRoute().params?.tab
+  const [remembered, open] = usePref('lastTab')
+  const index = tabs.findIndex(({ key }) => key === (asked ?? remembered))
+
+  useEffect(() => {
+    if (index < 0) open(ALL)
+    else if (asked) open(asked)
+    if (asked) navigation.setParams({ tab: undefined })
+  }, [asked, index, navigation, open])
+
+  return [Math.max(index, 0), open]
+}
 
 /** Home for someone who has cameras: the tabs, their toolbar and the cards. */
 function CameraBrowser({ arrangement }) {

@@ -2,13 +2,60 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import Users from 'lucide-react-native/icons/users'
+import Video from 'lucide-react-native/icons/video'
+import VideoOff from 'lucide-react-native/icons/video-off'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
-import { Badge, Icon, IconButton, OnlineDot, Touchable } from 'src/components'
-import CameraPicture from 'src/components/Home/CameraPicture'
-import CameraStatus from 'src/components/Home/CameraStatus'
+import { useCardSnapshotQuery } from 'src/api/snapshots'
+import {
+  Badge,
+  Icon,
+  IconButton,
+  OnlineDot,
+  Thumbnail,
+  Touchable
+} from 'src/components'
+import { RENEW_URLS } from 'src/components/renewUrls'
+import { useTimeAgo } from 'src/components/useTimeAgo'
 import { useColors } from 'src/theme'
+
+/** The latest event's thumbnail, or what the camera sees now if it has had no event. */
+function CameraPicture({ camera }) {
+  const thumbnail = camera.latestEvent?.thumbnailUrl
+  const { currentData: snapshot } = useCardSnapshotQuery(camera.id, {
+    ...RENEW_URLS,
+    skip: Boolean(thumbnail) || !camera.online || !camera.video
+  })
+  return (
+    <Thumbnail
+      url={thumbnail ?? snapshot ?? null}
+      icon={camera.online ? Video : VideoOff}
+      style={{ borderRadius: 0, opacity: camera.online ? 1 : 0.45 }}
+    />
+  )
+}
+
+function statusOf({ status, online, video, lastSeen, latestEvent }) {
+  if (status === 'updating') return { key: 'updating' }
+  if (!online) return { key: 'offline', at: lastSeen }
+  if (!video) return { key: 'noVideo' }
+  if (!latestEvent) return { key: 'quiet' }
+  return { key: latestEvent.type, at: latestEvent.startedAt }
+}
+
+/** The one line under a camera's name: what is wrong with it, or else what it last saw. */
+function CameraStatus({ camera }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { key, at } = statusOf(camera)
+  const ago = useTimeAgo(at)
+  return (
+    <Text numberOfLines={1} style={{ fontSize: 14, color: colors.muted }}>
+      {t(`home.status.${key}`, { ago })}
+    </Text>
+  )
+}
 
 /**
  * `selected` is undefined unless cameras are being selected. Plain views keep a
@@ -20,17 +67,17 @@ function CameraCard({ camera, groupName, selected, inset, handlers }) {
   const colors = useColors()
   const { name, unseenAlerts: count } = camera
   const selecting = selected !== undefined
-  const paint = {
+  const colorStyle = {
     backgroundColor: colors.card,
     borderColor: selected ? colors.tab : colors.border
   }
   return (
     <View
       testID="camera-card"
-      style={[styles.card, inset && styles.inset, paint]}
+      style={[styles.card, inset && styles.inset, colorStyle]}
     >
       <Touchable
-        // It stays a button: with another role, a browser would swap the element under the holding finger.
+        // Changing its role would make a browser replace the element in the middle of a long press.
         aria-pressed={selected}
         accessibilityState={{ selected }}
         onPress={() => onPress(camera)}

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-const NARROWEST_CARD = 290
+const MIN_CARD_WIDTH = 290
 const GAP = 12
 
 /** One column from edge to edge on a phone, and inset columns where more fit. */
@@ -12,7 +12,7 @@ export default function CameraGrid({
   empty,
   renderCard
 }) {
-  const fitting = Math.max(1, Math.floor((width - 32) / NARROWEST_CARD))
+  const fitting = Math.max(1, Math.floor((width - 32) / MIN_CARD_WIDTH))
   const [columns, setColumns] = useState(fitting)
   // In a browser the width is zero while another screen covers Home, and the list must keep its place.
   if (width > 0 && fitting !== columns) setColumns(fitting)

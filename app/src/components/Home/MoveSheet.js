@@ -5,7 +5,7 @@ import { useGroupChoice } from 'src/components/Groups/useGroupChoice'
 import { useShareOffer } from 'src/components/Sharing/useShareOffer'
 import { showToast } from 'src/toasts'
 
-/** Files `cameras` in a group. It stays mounted while closed, since a new group is made after it closes. */
+/** Moves `cameras` to a group. It stays mounted while closed, since a new group is made after it closes. */
 export default function MoveSheet({ open, cameras, onMoved, onClose }) {
   const { t } = useTranslation()
   const arrange = useArrange()

@@ -20,7 +20,7 @@ function Notes({ group }) {
       <Invites />
       {snoozed && <SnoozeNote group={group} />}
       {group && <ShareOffers group={group} />}
-      {/* Takes the gap that parts the last note from the cards. */}
+      {/* Adds one more gap, between the last note and the cards. */}
       <View />
     </View>
   )

@@ -82,7 +82,7 @@ export default function Toolbar({
           />
         </View>
       </View>
-      {/* The bell shows how things are, where the menu shows what would happen. */}
+      {/* This icon shows the present state. The menu's icon shows the action. */}
       {group && (
         <IconButton {...actions.snooze} icon={snoozed ? BellOff : Bell} />
       )}

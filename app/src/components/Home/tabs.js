@@ -14,15 +14,15 @@ const tab = (key, cameras, group = null) => ({
 /** "All", the groups in order, then "No group" when it would differ from "All" and hold something. */
 export function tabsOf({ groups, cameras }) {
   const members = new Map(groups.map(({ id }) => [id, []]))
-  const loose = []
+  const ungrouped = []
   for (const camera of cameras)
-    (members.get(camera.groupId) ?? loose).push(camera)
+    (members.get(camera.groupId) ?? ungrouped).push(camera)
   const tabs = [
     tab(ALL, cameras),
     ...groups.map((group) => tab(group.id, members.get(group.id), group))
   ]
-  if (loose.length > 0 && loose.length < cameras.length)
-    tabs.push(tab(NO_GROUP, loose))
+  if (ungrouped.length > 0 && ungrouped.length < cameras.length)
+    tabs.push(tab(NO_GROUP, ungrouped))
   return tabs
 }
 

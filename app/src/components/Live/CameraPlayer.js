@@ -48,8 +48,8 @@ export default function CameraPlayer({
   const state = stateOf({ online, camera, stream, report })
   const slow = Boolean(report?.slow)
 
-  const announce = useEffectEvent(() => onState?.(state, { slow }))
-  useEffect(() => void announce(), [state, slow])
+  const reportState = useEffectEvent(() => onState?.(state, { slow }))
+  useEffect(() => void reportState(), [state, slow])
 
   function onPageState(next) {
     setReport({ ...next, url: stream.url })

@@ -12,7 +12,7 @@ const TONES = {
 /** A round button with its label below. */
 export default function Control({ icon, label, tone = 'quiet', ...props }) {
   const colors = useColors()
-  const [fill, ink] = TONES[tone]
+  const [background, foreground] = TONES[tone]
   const size = tone === 'quiet' ? 52 : 72
   return (
     <Touchable style={styles.control} {...props}>
@@ -20,10 +20,10 @@ export default function Control({ icon, label, tone = 'quiet', ...props }) {
         <View
           style={[
             styles.disc,
-            { width: size, height: size, backgroundColor: colors[fill] }
+            { width: size, height: size, backgroundColor: colors[background] }
           ]}
         >
-          <Icon as={icon} size={size * 0.4} color={ink} />
+          <Icon as={icon} size={size * 0.4} color={foreground} />
         </View>
       </View>
       <Text size="sm" textAlign="center">

@@ -2,15 +2,31 @@ import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
+import { Note, SettingsButton } from 'src/components'
 import Control from 'src/components/Live/Control'
 import SnapshotButton from 'src/components/Live/SnapshotButton'
 import TalkButton from 'src/components/Live/TalkButton'
-import TalkProblem from 'src/components/Live/TalkProblem'
+import { openSettings } from 'src/platform/permissions'
 
 function hintsFor({ microphone, speaker }, talk) {
   if (!speaker) return [microphone ? 'missing.speaker' : 'missing.both']
   const hint = talk.state === 'idle' ? 'talk.hint' : 'talk.stopHint'
   return microphone ? [hint] : [hint, 'missing.microphone']
+}
+
+function TalkProblem({ problem }) {
+  const { t } = useTranslation()
+  if (problem !== 'denied')
+    return <Note tone="warning">{t(`live.talk.${problem}`)}</Note>
+  return (
+    <Note
+      tone="warning"
+      title={t('live.talk.denied')}
+      action={openSettings && <SettingsButton />}
+    >
+      {t(openSettings ? 'live.talk.deniedPhone' : 'live.talk.deniedBrowser')}
+    </Note>
+  )
 }
 
 /** `reachable` is whether the camera can be heard and spoken to; `hasPicture`, whether it can be photographed. */

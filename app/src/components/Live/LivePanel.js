@@ -15,7 +15,7 @@ const WITH_PICTURE = ['playing', 'stalled']
 const REACHABLE = [...WITH_PICTURE, 'noVideo']
 // The header, the title and the controls stay in view with the picture.
 const AROUND_PICTURE = 300
-const LEAST_PICTURE_HEIGHT = 240
+const MIN_PICTURE_HEIGHT = 240
 const SIDE_BY_SIDE = 1200
 
 export default function LivePanel({ camera }) {
@@ -31,7 +31,7 @@ export default function LivePanel({ camera }) {
   const talk = useTalk(camera.id, reachable)
   const links = useCameraLinks(camera)
   const maxWidth =
-    (Math.max(LEAST_PICTURE_HEIGHT, height - AROUND_PICTURE) * 16) / 9
+    (Math.max(MIN_PICTURE_HEIGHT, height - AROUND_PICTURE) * 16) / 9
 
   return (
     <View

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { TIMEOUT_MS } from 'src/api/client'
 import { WebPage } from 'src/platform/WebPage'
 
-/** One load of the player page, kept in step with the props. */
+/** The player page. It is sent the props whenever they change. */
 export default function PlayerPage({
   url,
   title,
@@ -15,7 +15,7 @@ export default function PlayerPage({
   onTalk
 }) {
   const page = useRef()
-  // Counted, since a page that reloads must be told again.
+  // A page that has reloaded needs the props again.
   const [loads, setLoads] = useState(0)
   const fail = () => onState({ state: 'failed' })
   const giveUp = useEffectEvent(fail)

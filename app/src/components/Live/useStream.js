@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
+import { camerasApi } from 'src/api/cameras'
 import { useServer } from 'src/api/client'
-import { streamUrl } from 'src/api/live'
 import { useCall } from 'src/api/useCall'
 
 /**
@@ -14,7 +14,10 @@ export function useStream({ cameraId, quality, enabled }) {
   const [result, setResult] = useState({})
 
   const load = useEffectEvent(async () => {
-    const { url } = await call(streamUrl, { cameraId, quality })
+    const { url } = await call(camerasApi.endpoints.streamUrl, {
+      cameraId,
+      quality
+    })
     // The server may name its public address; the page is opened where this device reaches it.
     const { pathname, search } = new URL(resolve(url))
     return resolve(pathname + search)

@@ -29,7 +29,7 @@ export function useTalk(cameraId, possible) {
       PERMISSION_PROBLEMS[
         await requestPermission('microphone').catch(() => 'unavailable')
       ]
-    // Answering the system's question means letting go of the button, and a refusal is still worth explaining.
+    // A refusal is shown even if the user let go of the button to answer the permission prompt.
     if (problem) setTalk({ ...IDLE, problem })
     else if (mine === turn.current) setTalk({ state: 'starting', on: true })
   }

@@ -11,13 +11,13 @@ import Tile, { CAPTION_HEIGHT } from 'src/components/MultiView/Tile'
 const PADDING = 4
 // The app's header, the title, the picker and the pager.
 const HEIGHT_AROUND = 64 + 76 + 52
-const NARROWEST = 560
+const MIN_WIDTH = 560
 
 /** The widest grid whose two rows fit in the window. A phone on its side scrolls instead. */
 function useGridWidth() {
   const { height } = useWindowDimensions()
   const picture = (height - HEIGHT_AROUND) / 2 - CAPTION_HEIGHT - 4 * PADDING
-  return Math.max(NARROWEST, 2 * ((picture * 16) / 9 + 2 * PADDING))
+  return Math.max(MIN_WIDTH, 2 * ((picture * 16) / 9 + 2 * PADDING))
 }
 
 /** Two by two, in pages. Only the page on screen has players, so no other streams. */

@@ -24,10 +24,10 @@ export default function ShareGroupDialog({ group, onClose }) {
       inviteeContact,
       cameraIds
     }).unwrap()
-    const isNews = made.some(({ status }) => status === 'pending')
+    const invited = made.some(({ status }) => status === 'pending')
     showToast({
       tone: 'success',
-      title: t(isNews ? 'sharing.invited' : 'sharing.hasAll', {
+      title: t(invited ? 'sharing.invited' : 'sharing.hasAll', {
         people: inviteeContact
       })
     })

@@ -4,8 +4,8 @@ import { shareGaps } from 'src/components/Sharing/shareGaps'
 import { showError, showToast } from 'src/toasts'
 
 /**
- * Moving a camera grants nobody access. This gives a function that words the offer
- * to share `cameras` with those who have the group, or gives null if none is due.
+ * Moving a camera grants nobody access. This gives a function that returns the text and
+ * action of an offer to share `cameras` with those who have the group, or null.
  */
 export function useShareOffer() {
   const { t } = useTranslation()

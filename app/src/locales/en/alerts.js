@@ -3,7 +3,8 @@ export default {
   event: {
     motion: 'Motion at {{camera}}',
     human: 'Person at {{camera}}',
-    sound: 'Sound at {{camera}}'
+    sound: 'Sound at {{camera}}',
+    unknown: 'Event at {{camera}}'
   },
   notice: {
     offline: {
@@ -17,6 +18,10 @@ export default {
     test: {
       title: 'Test alert from {{camera}}',
       body: 'Alerts reach this device.'
+    },
+    unknown: {
+      title: 'A message about {{camera}}',
+      body: '{{time}}. Update the app to read it.'
     }
   },
   missed: '{{count}} alerts while you were away',

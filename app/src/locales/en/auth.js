@@ -28,6 +28,7 @@ export default {
     label: 'Verification code',
     verify: 'Verify',
     mail: 'Look for a 6-digit code in the e-mail to {{contact}}, and in its spam folder.',
+    unknown: 'Enter the 6-digit code that was sent for {{contact}}.',
     sms: 'Look for a 6-digit code in the text message to {{contact}}.',
     console:
       'The 6-digit code for {{contact}} is printed in the server’s console, the window where the server runs. Look there, or ask the person who runs it.',

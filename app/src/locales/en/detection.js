@@ -1,6 +1,6 @@
 export default {
   title: 'Detection',
-  modes: {
+  kinds: {
     title: 'What to detect',
     motionHint: 'Anything that moves, including pets and cars.',
     humanHint: 'People. With Motion off, pets and cars raise no alert.',

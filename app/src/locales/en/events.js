@@ -1,6 +1,12 @@
 export default {
   title: 'Events',
-  types: { all: 'All', motion: 'Motion', human: 'Human', sound: 'Sound' },
+  types: {
+    all: 'All',
+    motion: 'Motion',
+    human: 'Human',
+    sound: 'Sound',
+    unknown: 'Event'
+  },
   type: 'Event type',
   camera: 'Camera',
   allCameras: 'All cameras',
@@ -16,7 +22,7 @@ export default {
   cutShort: 'Cut short',
   seconds: '{{seconds}} s',
   minutes: '{{minutes}} min {{seconds}} s',
-  stranded: 'Camera offline',
+  waitsForCamera: 'Camera offline',
   noClip: 'No clip',
   more: 'Show earlier events',
   kept: {
@@ -55,7 +61,7 @@ export default {
     recording: 'Still recording. The clip plays here when the event ends.',
     watchLive: 'Watch live',
     uploading: 'The clip is uploading and plays here in a moment.',
-    stranded: 'The camera is offline. Its clip arrives when it is back.',
+    waitsForCamera: 'The camera is offline. Its clip arrives when it is back.',
     failed: 'The clip could not be saved. Only this picture remains.',
     broken: 'The clip could not be played.',
     gone: 'This event is no longer available',

@@ -6,6 +6,7 @@ export default {
   installing: 'Installing {{version}}… {{progress}}%',
   done: 'Updated to {{version}}',
   failed: 'The update to {{version}} failed',
+  unknown: 'The update to {{version}} is under way',
   needsOnline: 'The camera must be online to update.',
   progress: 'Update progress',
   update: 'Update'

@@ -29,7 +29,8 @@ export default {
     quiet: 'No events yet',
     motion: 'Motion · {{ago}}',
     human: 'Person · {{ago}}',
-    sound: 'Sound · {{ago}}'
+    sound: 'Sound · {{ago}}',
+    unknown: 'Event · {{ago}}'
   },
   cameraMenu: 'More for {{name}}',
   menu: {

@@ -13,6 +13,7 @@ export default {
   nobody: 'Not shared with anyone',
   nobodyHelp: 'Only you can see this camera.',
   status: {
+    unknown: 'Update the app to see this',
     pending: 'Invited, no answer yet',
     accepted: 'Has access',
     declined: 'Declined or left'

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
-import { useSettingsQuery } from 'src/api/settings'
+import { useSettings } from 'src/api/settings'
 import { QueryState, Row, Screen, Section } from 'src/components'
 import Controls from 'src/components/CameraSettings/Controls'
 import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'
@@ -11,24 +11,24 @@ import { useOnline } from 'src/store/connection'
 
 function Sections({ camera }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
-  const settings = useSettingsQuery(camera.id)
+  const [settings, change] = useSettings(camera.id)
   const online = useOnline()
   const updating = camera.status === 'updating'
-  const shared = { camera, disabled: updating || !online }
+  const common = { camera, disabled: updating || !online }
 
   return (
     <>
       <StateNote camera={camera} />
-      <General {...shared} />
+      <General {...common} />
       <QueryState query={settings}>
-        {(data) => <Controls settings={data} {...shared} />}
+        {(data) => <Controls settings={data} onChange={change} {...common} />}
       </QueryState>
       <Section title={t('about')}>
         <Row title={t('model')} value={camera.model} />
         <Row title={t('serial')} value={camera.serial} />
         <FirmwareRow camera={camera} />
       </Section>
-      <Maintenance {...shared} />
+      <Maintenance {...common} />
     </>
   )
 }

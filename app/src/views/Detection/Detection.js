@@ -3,7 +3,7 @@ import { useCamera } from 'src/api/cameras'
 import { useDetection } from 'src/api/detection'
 import { QueryState, Screen } from 'src/components'
 import StateNote from 'src/components/CameraSettings/StateNote'
-import Modes from 'src/components/Detection/Modes'
+import Kinds from 'src/components/Detection/Kinds'
 import OwnAlerts from 'src/components/Detection/OwnAlerts'
 import Schedule from 'src/components/Detection/Schedule'
 import Zones from 'src/components/Detection/Zones'
@@ -11,18 +11,18 @@ import { useOnline } from 'src/store/connection'
 
 function Rules({ camera, config, online, change }) {
   const updating = camera.status === 'updating'
-  const shared = { camera, disabled: updating || !online }
+  const common = { camera, disabled: updating || !online }
   return (
     <>
       <StateNote camera={camera} />
-      <Modes {...shared} config={config} onChange={change} />
+      <Kinds {...common} config={config} onChange={change} />
       <Zones
-        {...shared}
+        {...common}
         zones={config.zones}
         onChange={(zones) => change('zones', zones)}
       />
       <Schedule
-        {...shared}
+        {...common}
         schedule={config.schedule}
         onChange={(schedule) => change('schedule', schedule)}
       />

@@ -4,14 +4,19 @@ import CirclePlay from 'lucide-react-native/icons/circle-play'
 import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
-import { useEventQuery, useEventsInfiniteQuery } from 'src/api/events'
+import { useCamerasQuery } from 'src/api/cameras'
+import {
+  useEventQuery,
+  useEventsInfiniteQuery,
+  useMarkEventsSeenMutation
+} from 'src/api/events'
 import { EmptyState, Screen } from 'src/components'
 import DayCard from 'src/components/Events/DayCard'
 import EventList from 'src/components/Events/EventList'
 import Filters from 'src/components/Events/Filters'
 import Playback from 'src/components/Events/Playback'
-import { useMarkSeen } from 'src/components/Events/useMarkSeen'
 import { RENEW_URLS } from 'src/components/renewUrls'
+import { useForeground } from 'src/components/useForeground'
 import { dayOf } from 'src/dates'
 
 const NO_FILTER = {
@@ -23,11 +28,31 @@ const NO_FILTER = {
 const CARD = { rounded: '$lg', borderWidth: 1, overflow: 'hidden' }
 const BAND = { mb: '$2', borderBottomWidth: 1 }
 
+/** Clears the unseen counts of the cameras whose events are in front of the user. */
+function useMarkSeen({ cameraId, groupId, type, day }) {
+  const foreground = useForeground()
+  // A new alert may be of another type or day than the list shows.
+  const whole = !type && (!day || day === dayOf(Date.now()))
+  const { data: cameras = [] } = useCamerasQuery()
+  const [markSeen] = useMarkEventsSeenMutation()
+  const unseen = cameras
+    .filter(
+      (camera) =>
+        (!cameraId || camera.id === cameraId) &&
+        (!groupId || camera.groupId === groupId)
+    )
+    .reduce((sum, camera) => sum + camera.unseenAlerts, 0)
+
+  useEffect(() => {
+    if (foreground && whole && unseen) markSeen({ cameraId, groupId })
+  }, [foreground, whole, unseen, cameraId, groupId, markSeen])
+}
+
 export default function Events({ route, navigation }) {
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
   const { cameraId, groupId, eventId } = route.params ?? {}
-  const [{ type, day }, setNarrowing] = useState({})
+  const [{ type, day }, setLocalFilter] = useState({})
   const filter = { cameraId, groupId, type, day }
   const list = useEventsInfiniteQuery(filter, RENEW_URLS)
   const chosen = useEventQuery(eventId ?? skipToken, RENEW_URLS)
@@ -48,7 +73,7 @@ export default function Events({ route, navigation }) {
 
   function changeFilter(changes) {
     const next = { ...filter, ...changes }
-    setNarrowing({ type: next.type, day: next.day })
+    setLocalFilter({ type: next.type, day: next.day })
     navigation.setParams({ cameraId: next.cameraId, groupId: next.groupId })
   }
 
@@ -66,7 +91,7 @@ export default function Events({ route, navigation }) {
     <Playback
       event={event}
       query={chosen}
-      share={sideBySide ? 0.5 : 0.3}
+      heightFraction={sideBySide ? 0.5 : 0.3}
       onClose={() => select(undefined)}
     />
   )

@@ -1,15 +1,57 @@
+import { VStack } from '@gluestack-ui/themed'
+import Cctv from 'lucide-react-native/icons/cctv'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Heading, QueryState, Screen } from 'src/components'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { EmptyState, Heading, QueryState, Screen } from 'src/components'
 import { useArrangementQuery } from 'src/components/Groups/useArrangement'
+import AddCameraButton from 'src/components/Home/AddCameraButton'
 import CameraBrowser from 'src/components/Home/CameraBrowser'
-import NoCameras from 'src/components/Home/NoCameras'
-import { useForgetLost } from 'src/components/Home/useForgetLost'
+import { currentChoice } from 'src/components/MultiView/choice'
+import Invites from 'src/components/Sharing/Invites'
+import { usePref } from 'src/store/prefs'
+
+function NoCameras() {
+  const { t } = useTranslation()
+  return (
+    <ScrollView>
+      <VStack p="$4" space="sm">
+        <Invites />
+        <EmptyState
+          icon={Cctv}
+          title={t('home.empty')}
+          description={t('home.emptyHelp')}
+          action={<AddCameraButton />}
+        />
+      </VStack>
+    </ScrollView>
+  )
+}
+
+/** Takes cameras and groups that are gone out of this phone's preferences. */
+function usePrunePrefs(arrangement) {
+  const [choice, setChoice] = usePref('multiView')
+  const [kept, setKept] = usePref('privateCameraIds')
+  useEffect(() => {
+    if (!arrangement) return
+    const current = currentChoice(choice, arrangement)
+    const lost =
+      choice &&
+      (current.source !== choice.source ||
+        current.cameraIds.length !== choice.cameraIds?.length)
+    if (lost) setChoice(current)
+
+    const held = kept.filter((id) =>
+      arrangement.cameras.some((camera) => camera.id === id)
+    )
+    if (held.length < kept.length) setKept(held)
+  }, [arrangement, choice, kept, setChoice, setKept])
+}
 
 export default function Home() {
   const { t } = useTranslation()
   const query = useArrangementQuery()
-  useForgetLost(query.data)
+  usePrunePrefs(query.data)
   return (
     <Screen scroll={false} padded={false}>
       <View style={styles.unseen}>

@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react'
 import { showError } from 'src/toasts'
 
 /**
- * Gives `attempt(work, {onDone, onError})`. The user may close a dialog or leave a screen during
+ * Gives `save(work, {onDone, onError})`. The user may close a dialog or leave a screen during
  * a slow save. Then neither is called, and a failure is shown as a toast.
  */
-export function useAttempt() {
+export function useSave() {
   const shown = useRef(false)
   useEffect(() => {
     shown.current = true
@@ -14,7 +14,7 @@ export function useAttempt() {
     }
   }, [])
 
-  return async function attempt(work, { onDone, onError }) {
+  return async function save(work, { onDone, onError }) {
     try {
       const result = await work()
       if (shown.current) onDone?.(result)

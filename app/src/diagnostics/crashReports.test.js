@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { DiagnosticsBody } from 'protocol'
-import { scrub } from 'src/diagnostics/scrub'
+import { scrub } from 'src/diagnostics/crashReports'
 
 test('keeps the kind of fault and its places', () => {
   const error = new TypeError(

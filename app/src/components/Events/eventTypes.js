@@ -2,10 +2,11 @@ import Activity from 'lucide-react-native/icons/activity'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import PersonStanding from 'lucide-react-native/icons/person-standing'
 
-export const TYPE_LOOKS = {
+export const TYPE_STYLES = {
   motion: { icon: Activity, tone: 'info' },
   human: { icon: PersonStanding, tone: 'warning' },
-  sound: { icon: AudioLines, tone: 'success' }
+  sound: { icon: AudioLines, tone: 'success' },
+  unknown: { icon: Activity, tone: 'info' }
 }
 
 export function describeLength({ durationSec, clipStatus }, t) {

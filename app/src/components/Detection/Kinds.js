@@ -2,25 +2,25 @@ import { Text, VStack } from '@gluestack-ui/themed'
 import { EventType, Sensitivity } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { Note, Section, Segmented, SwitchRow } from 'src/components'
-import { TYPE_LOOKS } from 'src/components/Events/eventLook'
+import { TYPE_STYLES } from 'src/components/Events/eventTypes'
 
-export default function Modes({ camera, config, disabled, onChange }) {
+export default function Kinds({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
   const isAvailable = (type) =>
     type !== 'sound' || camera.capabilities.microphone
   const isOn = (type) => config[type] && isAvailable(type)
   return (
     <>
-      <Section title={t('detection.modes.title')}>
+      <Section title={t('detection.kinds.title')}>
         {EventType.options.map((type) => (
           <SwitchRow
             key={type}
-            icon={TYPE_LOOKS[type].icon}
+            icon={TYPE_STYLES[type].icon}
             title={t(`events.types.${type}`)}
             description={t(
               isAvailable(type)
-                ? `detection.modes.${type}Hint`
-                : 'detection.modes.noMicrophone'
+                ? `detection.kinds.${type}Hint`
+                : 'detection.kinds.noMicrophone'
             )}
             value={isOn(type)}
             disabled={disabled || !isAvailable(type)}
@@ -29,7 +29,7 @@ export default function Modes({ camera, config, disabled, onChange }) {
         ))}
         {!EventType.options.some(isOn) && (
           <Note tone="warning" m="$4">
-            {t('detection.modes.allOff')}
+            {t('detection.kinds.allOff')}
           </Note>
         )}
       </Section>

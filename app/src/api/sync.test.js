@@ -1,3 +1,4 @@
+import notifee from '@notifee/react-native'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -86,7 +87,7 @@ test('while the socket is down, the data is polled', async () => {
   await screen.findByText('Gate')
 })
 
-test('offline, the kept list shows under a banner, which goes when the server returns', async () => {
+test('offline, the cached list shows under a banner, which goes when the server returns', async () => {
   const { cameras, groups } = seeds()
   failWith('ERR_NETWORK')
   await renderApp({
@@ -138,7 +139,56 @@ test('in the background nothing is polled, until the server refuses the socket',
   }
 })
 
-test('a damaged kept list is ignored', async () => {
+test('fields and values that only a newer server knows do not fail the list', async () => {
+  const [porch] = seeds().cameras
+  const latestEvent = { id: 'van', type: 'parcel', startedAt: porch.lastSeen }
+  const newer = { ...porch, status: 'charging', battery: 80, latestEvent }
+  await renderApp({
+    before: (server) => server.get('/cameras', () => [newer])
+  })
+  await screen.findByText('Porch')
+  expect(screen.getByText(/^Event · /)).toBeOnTheScreen()
+})
+
+test('what another release stored is read with defaults', async () => {
+  const older = { ...seeds().cameras[0], name: 'Cached', capabilities: {} }
+  delete older.latestEvent
+  failWith('ERR_NETWORK')
+  const { store } = await renderApp({
+    stored: { cameras: [older], groups: [] },
+    prefs: { quality: '4K', multiView: 7, muted: true, theme: 'sepia' }
+  })
+  await screen.findByText('Cached')
+  expect(store.getState().prefs).toMatchObject({
+    quality: 'HD',
+    multiView: null,
+    muted: true,
+    theme: 'sepia'
+  })
+})
+
+test('an alert and a notice of unknown kinds are still shown', async () => {
+  const { socket } = await renderApp()
+  await screen.findByText('Porch')
+  const [event] = seeds().events
+  const sent = { ...event, alertedAt: event.startedAt, missed: false }
+  await socket.receive('alert', { ...sent, type: 'parcel', silent: false })
+  await socket.receive('notice', {
+    ...sent,
+    id: 'low',
+    kind: 'battery',
+    at: event.startedAt
+  })
+  await waitFor(() =>
+    expect(
+      notifee.displayNotification.mock.calls.map(([{ title }]) => title)
+    ).toEqual(
+      expect.arrayContaining(['Event at Porch', 'A message about Porch'])
+    )
+  )
+})
+
+test('a damaged cached list is ignored', async () => {
   await renderApp({ stored: { cameras: [{ id: 7 }] } })
   await screen.findByText('Porch')
 })

@@ -4,7 +4,7 @@ import { selectOrigin } from 'src/api/client'
 import { changePace, onSocketEvent, openSocket } from 'src/api/socket'
 import { onNetworkChange } from 'src/platform/network'
 import { socketClosed, socketOpened } from 'src/store/connection'
-import { KEPT_LISTS } from 'src/store/persistence'
+import { CACHED_LISTS } from 'src/store/persistence'
 import { selectToken } from 'src/store/session'
 
 const POLL_MS = 5000
@@ -13,7 +13,7 @@ const paceFor = (appState) =>
   Platform.OS !== 'web' && appState === 'background' ? 'idle' : 'quick'
 
 /** Keeps one session's data fresh: by socket, and by polling while that is down. */
-export function keepInStep({ dispatch, getState }, pollMs = POLL_MS) {
+export function startSync({ dispatch, getState }, pollMs = POLL_MS) {
   const socket = openSocket(
     selectOrigin(getState()),
     selectToken(getState()),
@@ -21,7 +21,7 @@ export function keepInStep({ dispatch, getState }, pollMs = POLL_MS) {
   )
   const reload = (topics) => dispatch(api.util.invalidateTags(topics))
 
-  for (const name of Object.keys(KEPT_LISTS)) {
+  for (const name of Object.keys(CACHED_LISTS)) {
     dispatch(api.endpoints[name].initiate(undefined, { forceRefetch: true }))
   }
 
@@ -47,10 +47,10 @@ export function keepInStep({ dispatch, getState }, pollMs = POLL_MS) {
     }),
     onSocketEvent('disconnect', () => {
       dispatch(socketClosed())
-      // The answers tell a lost connection from an ended session.
+      // The replies show whether the connection was lost or the session has ended.
       reload(TOPICS)
     }),
-    onSocketEvent('changed', ({ topics }) =>
+    onSocketEvent('changed', ({ topics = [] }) =>
       reload(topics.filter((topic) => TOPICS.includes(topic)))
     ),
     // A socket on the former network would look alive until its ping timed out.
