@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { EventType } from './events.js'
 import { Id, Time, TimeZone, visibleName } from './fields.js'
+import { EventType } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
 export const MOST_CAMERAS = 500
