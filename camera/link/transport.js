@@ -43,9 +43,6 @@ export function createTransport({ authority, lastKnownTime }) {
       headers,
       agent: agentFor(url),
       perMessageDeflate: false,
-      // Masks guard plain-HTTP proxies against hostile pages, and neither is here. ws skips
-      // a mask of zeros, which spares both ends a pass over every byte of video.
-      generateMask: (mask) => mask.fill(0),
       handshakeTimeout: HANDSHAKE_MS
     })
     sockets.add(socket)
