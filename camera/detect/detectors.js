@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events'
 import { isDeepStrictEqual } from 'node:util'
+import { DETECTION_KINDS, DETECTION_OFF } from '#protocol'
 import { createMotionDetector } from './motion/index.js'
 import { createPersonDetector } from './person/index.js'
 import { sharedModel } from './person/model.js'
@@ -7,7 +8,6 @@ import { createSoundDetector } from './sound.js'
 
 const REPEAT_MS = 250
 const MODEL_RETRY_MS = 60_000
-const OFF = { motion: false, human: false, sound: false }
 
 /**
  * Emits `detection` {type, at} a few times a second while something that is
@@ -16,16 +16,17 @@ const OFF = { motion: false, human: false, sound: false }
  */
 export function createDetectors({ log, model = sharedModel }) {
   const detectors = new EventEmitter()
-  const lastAt = { motion: -Infinity, human: -Infinity, sound: -Infinity }
-  let rules = OFF
+  const lastAt = {}
+  let rules = DETECTION_OFF
   let watchers = null
   let listener = null
   let modelFailure = null
 
-  function report(type, at, frame) {
-    if (at - lastAt[type] < REPEAT_MS) return
-    lastAt[type] = at
-    detectors.emit('detection', { type, at, frame })
+  function report(kind, at, subject) {
+    if (at - lastAt[kind] < REPEAT_MS) return
+    lastAt[kind] = at
+    const { type, label } = DETECTION_KINDS[kind]
+    detectors.emit('detection', { kind, type, label, at, ...subject })
   }
 
   function configure({ motion, human, sound, sensitivity, zones }) {
@@ -70,17 +71,19 @@ export function createDetectors({ log, model = sharedModel }) {
     if (!rules.motion && !rules.human) return
     const current = watchersFor(frame)
     const movement = current.motion.push(frame)
-    if (rules.motion && movement.moving) report('motion', frame.at)
+    if (rules.motion && movement.moving)
+      report('motion', frame.at, { frame, box: movement.blobs[0] })
     if (!rules.human) return
     const seen = await seesPerson(current.person, frame, movement)
-    if (seen && current === watchers) report('human', frame.at, frame)
+    if (seen && current === watchers)
+      report('human', frame.at, { frame, box: seen, score: seen.score })
   }
 
   function pushAudio(samples, { speakerActive, at = performance.now() } = {}) {
     if (listener?.push(samples, { speakerActive })) report('sound', at)
   }
 
-  const stop = () => configure(OFF)
+  const stop = () => configure(DETECTION_OFF)
 
   return Object.assign(detectors, { configure, pushFrame, pushAudio, stop })
 }

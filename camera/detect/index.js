@@ -1,2 +1,3 @@
 export { createDetectors } from './detectors.js'
 export { detectFile } from './file.js'
+export { createThumbnailPicker } from './thumbnail.js'

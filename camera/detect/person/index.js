@@ -72,7 +72,7 @@ export function createPersonDetector({ model, sensitivity }) {
     lastLook = { at, view, candidate }
     sightings = [...sightings, seen].slice(-LOOKS_REMEMBERED)
     misses = seen ? 0 : misses + 1
-    return seen && confirmed()
+    return seen && confirmed() && candidate
   }
 
   /** Takes a frame and its motion; resolves to whether it shows a person. */
