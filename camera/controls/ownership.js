@@ -1,5 +1,6 @@
 import { join } from 'node:path'
 import pLimit from 'p-limit'
+import { retry } from '../../protocol/retry.js'
 import { openStateFile } from '../stateFile.js'
 
 /**
@@ -13,8 +14,13 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
     log
   )
   const inTurn = pLimit(1)
+  const stopping = new AbortController()
+  const { signal } = stopping
   const queue = (job) =>
-    inTurn(job).catch((error) => log.error(`Could not reset: ${error.message}`))
+    inTurn(job).catch(
+      (error) =>
+        signal.aborted || log.error(`Could not reset: ${error.message}`)
+    )
   let cameraId = link.state?.binding?.cameraId
   let resetting = false
 
@@ -25,7 +31,17 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
   }
 
   async function forgetNetwork() {
-    await wifi.forget()
+    // A camera that has been added again keeps its new owner's network.
+    let forget = link.state?.binding ? wifi.finishForgetting : wifi.forget
+    await retry(() => forget(), {
+      signal,
+      longestPauseMs: 60_000,
+      onFailure(error, isNew) {
+        forget = wifi.finishForgetting
+        if (isNew)
+          log.error(`Could not reset, and will try again: ${error.message}`)
+      }
+    })
     file.update({ pending: false })
     log.info('Factory reset: the Wi-Fi network was forgotten')
   }
@@ -51,6 +67,7 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
   return {
     async stop() {
       link.off('state', onState)
+      stopping.abort()
       await queue(() => {})
     }
   }

@@ -11,7 +11,8 @@ const NO_WIFI = {
   join: async () => 'joined',
   keep: nothing,
   revert: nothing,
-  forget: nothing
+  forget: nothing,
+  finishForgetting: nothing
 }
 
 async function chooseDriver(how, options) {
@@ -40,6 +41,7 @@ async function chooseDriver(how, options) {
  * - `keep()` makes the trial's network the camera's own.
  * - `revert()` ends a trial, if there is one, and returns to the former network.
  * - `forget()` drops the network that was kept, and leaves a trial alone.
+ * - `finishForgetting()` tries again after `forget` failed. It spares a network kept since.
  */
 export async function createWifi(how, { folder, log }) {
   const driver = await chooseDriver(how, { folder, log })
@@ -49,6 +51,7 @@ export async function createWifi(how, { folder, log }) {
     join: (details, signal) => inTurn(() => driver.join(details, signal)),
     keep: () => inTurn(driver.keep),
     revert: () => inTurn(driver.revert),
-    forget: () => inTurn(driver.forget)
+    forget: () => inTurn(driver.forget),
+    finishForgetting: () => inTurn(driver.finishForgetting)
   }
 }

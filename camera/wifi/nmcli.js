@@ -155,6 +155,7 @@ export function createNmcliWifi({ device, folder, log }) {
 
   return {
     available: true,
+    finishForgetting: deleteUnused,
 
     async join(details, signal) {
       await nmcli(['radio', 'wifi', 'on'], { allow: [1] })

@@ -13,7 +13,8 @@ const LIMIT_MS = 90_000
 export function createProgramWifi({ program, folder, log }) {
   const file = openStateFile(
     join(folder, 'wifi-program.json'),
-    { kept: null, trial: null },
+    // `leftover`: the program still holds a network that it should forget.
+    { kept: null, trial: null, leftover: false },
     log
   )
 
@@ -26,10 +27,24 @@ export function createProgramWifi({ program, folder, log }) {
     return OUTCOMES[code] ?? 'unreachable'
   }
 
+  async function forgetLeftover() {
+    if (file.value.leftover && (await run(['forget'])) === 'joined')
+      file.update({ leftover: false })
+  }
+
+  async function finishForgetting() {
+    // During a trial the program would forget the wrong network.
+    if (!file.value.trial) await forgetLeftover()
+    if (file.value.leftover)
+      throw new Error(`${program} has not forgotten the network`)
+  }
+
   return {
     available: true,
+    finishForgetting,
 
     async join({ ssid, password }, signal) {
+      await forgetLeftover()
       file.update({ trial: { ssid, password } })
       const outcome = await run([], file.value.trial, signal)
       // Nothing was joined and nothing was left, so there is nothing to undo.
@@ -38,22 +53,22 @@ export function createProgramWifi({ program, folder, log }) {
     },
 
     async keep() {
-      if (file.value.trial) file.update({ kept: file.value.trial, trial: null })
+      const { trial } = file.value
+      if (trial) file.update({ kept: trial, trial: null, leftover: false })
     },
 
     async revert() {
       const { kept, trial } = file.value
-      if (!trial) return
-      if (!kept) await run(['forget'])
-      // The trial stays written down, so that the next start tries again.
-      else if ((await run([], kept)) !== 'joined')
+      if (trial && kept && (await run([], kept)) !== 'joined')
+        // The trial stays written down, so that the next start tries again.
         throw new Error('the former network refused')
-      file.update({ trial: null })
+      if (trial) file.update({ trial: null, leftover: !kept })
+      await finishForgetting()
     },
 
     async forget() {
-      if (file.value.kept && !file.value.trial) await run(['forget'])
-      file.update({ kept: null })
+      if (file.value.kept) file.update({ kept: null, leftover: true })
+      await finishForgetting()
     }
   }
 }
