@@ -1,19 +1,17 @@
 import { setTimeout as delay } from 'node:timers/promises'
-import pLimit from 'p-limit'
+import { retry } from '../protocol/retry.js'
 
 // Lets the acknowledgement of a restart leave before the link closes.
-const PARTING_MS = 200
-const RETRY_MS = 5000
+const ACKNOWLEDGE_MS = 200
 
 /**
  * Runs `start({use, restart})`, which passes each module that it starts to `use`.
  * Modules stop in reverse order: on `stop()`, on `restart()`, and when `start` throws.
  */
 export async function runRestartable(start, log) {
-  const inTurn = pLimit(1)
   const modules = []
-  let stopped = false
-  let retry
+  const stopping = new AbortController()
+  let restarting = null
 
   function use(module) {
     modules.push(module)
@@ -39,25 +37,30 @@ export async function runRestartable(start, log) {
     }
   }
 
-  function restart() {
-    inTurn(async () => {
-      await delay(PARTING_MS)
-      if (stopped) return
-      log.info('Restarting')
-      await stopAll()
-      await startAll()
-    }).catch((error) => {
-      log.error(`Could not restart, and will try again: ${error.message}`)
-      if (!stopped) retry = setTimeout(restart, RETRY_MS)
+  async function stopAndStart({ signal }) {
+    await delay(ACKNOWLEDGE_MS, null, { signal })
+    log.info('Restarting')
+    await stopAll()
+    await retry(startAll, {
+      signal,
+      firstPauseMs: 5000,
+      onFailure: ({ message }) =>
+        log.error(`Could not restart, and will try again: ${message}`)
     })
   }
 
-  await inTurn(startAll)
+  function restart() {
+    // It rejects only when the camera is stopped meanwhile.
+    const done = () => (restarting = null)
+    restarting ??= stopAndStart(stopping).then(done, done)
+  }
+
+  await startAll()
   return {
-    stop() {
-      stopped = true
-      clearTimeout(retry)
-      return inTurn(stopAll)
+    async stop() {
+      stopping.abort()
+      await restarting
+      await stopAll()
     }
   }
 }

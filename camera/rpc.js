@@ -21,11 +21,12 @@ const unpackError = (fields) =>
  *
  * `call(name, ...args)` gives the result of one of the peer's functions. It rejects with that
  * function's error, when the peer ends, or after `timeoutMs`. `notify` waits for no answer.
+ * `ended` resolves with an error that says how the peer ended.
  */
 export function connect(peer, functions = {}, { timeoutMs = -1 } = {}) {
   const post = (message) => {
     if (peer.postMessage) peer.postMessage(message)
-    // A failed send means that the peer has gone, which `close` reports.
+    // A failed send means that the peer has gone, which `ended` reports.
     else peer.send(message, () => {})
   }
   const rpc = createBirpc(functions, {
@@ -37,16 +38,22 @@ export function connect(peer, functions = {}, { timeoutMs = -1 } = {}) {
     proxify: false
   })
 
-  let ended = null
-  const close = (error) => rpc.$close((ended ??= error))
-  peer.on('error', close).on('exit', (code, signal) => {
-    const how = signal ? `was ended by ${signal}` : `exited with code ${code}`
-    close(new Error(`it ${how}`))
+  let endedBy = null
+  const ended = new Promise((resolve) => {
+    function close(error) {
+      resolve((endedBy ??= error))
+      rpc.$close(endedBy)
+    }
+    peer.on('error', close).on('exit', (code, signal) => {
+      const how = signal ? `was ended by ${signal}` : `exited with code ${code}`
+      close(new Error(`it ${how}`))
+    })
   })
 
   return {
+    ended,
     call: (name, ...args) =>
-      ended ? Promise.reject(ended) : rpc.$call(name, ...args),
-    notify: (name, ...args) => void (ended || rpc.$callEvent(name, ...args))
+      endedBy ? Promise.reject(endedBy) : rpc.$call(name, ...args),
+    notify: (name, ...args) => void (endedBy || rpc.$callEvent(name, ...args))
   }
 }

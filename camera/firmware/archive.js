@@ -1,28 +1,23 @@
-// A release is the agent's code. Its packages come from the installation that it lands on.
-import { existsSync, readFileSync } from 'node:fs'
+// A release is an archive of the agent's code, with the packages that it cannot borrow.
+import { existsSync } from 'node:fs'
 import {
   cp,
   mkdir,
   mkdtemp,
   open,
+  readdir,
   rm,
-  symlink,
   writeFile
 } from 'node:fs/promises'
-import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
-import { dirname, join, relative } from 'node:path'
+import { dirname, join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
-import { fileURLToPath } from 'node:url'
 import { UserError, Version } from '#protocol'
-import { WEIGHTS_FOLDER } from '../detect/person/weights.js'
+import { carryPackages, manifestOf } from './packages.js'
 
-export const PACKAGE_ROOT = fileURLToPath(new URL('../..', import.meta.url))
+export { PACKAGE_ROOT } from './packages.js'
 export const RELEASE_ENTRY = 'camera/firmware/child.js'
 const PARTS = ['camera', 'protocol']
-
-const manifestOf = (folder) =>
-  JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'))
 
 /** Packs the agent in `root`. `version` defaults to that of its package.json. */
 export async function packRelease(root, version) {
@@ -52,15 +47,19 @@ export async function packRelease(root, version) {
         dereference: true,
         filter
       })
+    const borrowed = await carryPackages(root, stage)
+    // A camera compares these with its own, so they name only what the agent borrows.
+    manifest.dependencies = Object.fromEntries(
+      Object.entries(manifest.dependencies).filter(([name]) =>
+        borrowed.includes(name)
+      )
+    )
     await writeFile(
       join(stage, 'package.json'),
       JSON.stringify(manifest, null, 2)
     )
     const archive = await buffer(
-      create({ cwd: stage, gzip: true, portable: true }, [
-        'package.json',
-        ...PARTS
-      ])
+      create({ cwd: stage, gzip: true, portable: true }, await readdir(stage))
     )
     return { version: manifest.version, archive }
   } finally {
@@ -86,38 +85,4 @@ export async function unpackRelease(file, folder) {
     onReadEntry: ({ path }) => paths.push(join(folder, path))
   })
   await Promise.all(paths.map(flush))
-}
-
-async function link(target, path) {
-  await mkdir(dirname(path), { recursive: true })
-  await rm(path, { force: true })
-  await symlink(target, path)
-}
-
-/** Lends an unpacked release this installation's packages. Throws if it needs others. */
-export async function lendPackages(folder) {
-  const { dependencies, optionalDependencies } = manifestOf(folder)
-  const installed = manifestOf(PACKAGE_ROOT).dependencies
-  const lacking = Object.keys(dependencies).find(
-    (name) => dependencies[name] !== installed[name]
-  )
-  if (lacking)
-    throw new UserError(
-      `This release needs ${lacking} ${dependencies[lacking]}. Install it on the camera with npm instead.`
-    )
-
-  const { resolve } = createRequire(import.meta.url)
-  for (const name of Object.keys({
-    ...dependencies,
-    ...optionalDependencies
-  })) {
-    const found = resolve
-      .paths(name)
-      .map((parent) => join(parent, name))
-      .find(existsSync)
-    if (found) await link(found, join(folder, 'node_modules', name))
-  }
-  const weights = join(folder, relative(PACKAGE_ROOT, WEIGHTS_FOLDER))
-  if (!existsSync(weights) && existsSync(WEIGHTS_FOLDER))
-    await link(WEIGHTS_FOLDER, weights)
 }

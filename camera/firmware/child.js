@@ -1,39 +1,31 @@
-// Where the launcher enters a release. Every release must keep these messages:
-// down `{options, level}`, then `{call, name, args}`; up `{call, result}` or
-// `{call, error}`, `{log: [level, text]}` and `{handOver}`. Call 0 is the start.
+// Where a launcher enters a release. A launcher is never updated over the air, so every
+// release must keep this file's path, and the calls `start`, `call`, `log` and `handOver`.
 import pino from 'pino'
-import { UserError } from '#protocol'
+import { connect } from '../rpc.js'
 import { startAgent } from './agent.js'
+import { launcherChannel } from './launcherChannel.js'
 
 let agent
 
-const send = (message) => process.connected && process.send(message)
+const launcher = connect(launcherChannel(process), {
+  async start(options, level) {
+    agent = startAgent({
+      ...options,
+      handOver: () => launcher.notify('handOver'),
+      log: pino({ level }, { write })
+    })
+    await agent
+  },
+  call: async (name, ...args) => (await agent)[name](...args)
+})
 
 function write(line) {
   const { level, msg } = JSON.parse(line)
-  send({ log: [pino.levels.labels[level], msg] })
+  launcher.notify('log', pino.levels.labels[level], msg)
 }
-
-async function perform({ options, level, name, args }) {
-  if (!options) return (await agent)[name](...args)
-  const handOver = () => send({ handOver: true })
-  agent = startAgent({ ...options, handOver, log: pino({ level }, { write }) })
-  await agent
-}
-
-process.on('message', ({ call = 0, ...message }) =>
-  perform(message).then(
-    (result) => send({ call, result }),
-    (error) =>
-      send({
-        call,
-        error: { message: error.message, forUser: error instanceof UserError }
-      })
-  )
-)
 
 // Signals are for the launcher, which passes them on as calls.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGUSR2'])
   process.on(signal, () => {})
-// A launcher that was killed is started again, and must not find this still writing.
+// A launcher that was killed starts again, and must not find this process still writing.
 process.on('disconnect', () => process.exit())

@@ -1,64 +1,37 @@
 import { fork } from 'node:child_process'
 import { join } from 'node:path'
 import { UserError } from '#protocol'
+import { connect } from '../rpc.js'
 import { RELEASE_ENTRY } from './archive.js'
 
-// The camera is blind until the next agent starts, and an agent survives being killed at any step.
+// Short, since nothing is recorded until the next agent starts. An agent survives being killed.
 const STOP_LIMIT_MS = 3000
 
 /**
  * Runs the release in `folder` as a child process, where its faults cannot reach
- * the launcher. `started` settles as `startCamera` does; `ended` gives the reason.
+ * the launcher. `started` settles as `startCamera` does; `exited` gives the reason.
  */
 export function forkRelease(folder, { log, handOver, ...options }) {
   const child = fork(join(folder, RELEASE_ENTRY), {
     execArgv: [],
     serialization: 'advanced'
   })
-  const waiting = new Map()
-  let calls = 0
-
-  const ended = new Promise((resolve) => {
-    child.on('exit', (code, signal) =>
-      resolve(
-        signal ? `it was ended by ${signal}` : `it exited with code ${code}`
-      )
-    )
-    child.on('error', (error) => child.pid ?? resolve(error.message))
+  const release = connect(child, {
+    log: (level, text) => log[level](text),
+    handOver
   })
-
-  function send(call, message) {
-    child.send({ call, ...message })
-    return new Promise((resolve, reject) =>
-      waiting.set(call, { resolve, reject })
-    )
-  }
-
-  ended.then((reason) =>
-    waiting.forEach(({ reject }) =>
-      reject(new UserError(`The camera agent stopped: ${reason}.`))
-    )
-  )
-  child.on(
-    'message',
-    ({ call, result, error, log: line, handOver: wanted }) => {
-      if (line) return log[line[0]](line[1])
-      if (wanted) return handOver()
-      const { resolve, reject } = waiting.get(call)
-      waiting.delete(call)
-      if (error) reject(new (error.forUser ? UserError : Error)(error.message))
-      else resolve(result)
-    }
-  )
-
-  const call = async (name, ...args) =>
-    child.connected && send(++calls, { name, args })
+  const call = (name, ...args) => release.call('call', name, ...args)
   const kill = () => child.kill('SIGKILL')
 
   return {
     // Options go through the channel: a source may hold a password, and arguments are public.
-    started: send(0, { options, level: log.level }),
-    ended,
+    started: Promise.race([
+      release.ended.then(({ message }) => {
+        throw new UserError(`The camera agent stopped: ${message}.`)
+      }),
+      release.call('start', options, log.level)
+    ]),
+    exited: release.ended.then(({ message }) => message),
     call,
     async stop() {
       const timer = setTimeout(() => {
@@ -66,7 +39,7 @@ export function forkRelease(folder, { log, handOver, ...options }) {
         kill()
       }, STOP_LIMIT_MS)
       call('stop').then(kill, kill)
-      await ended
+      await release.ended
       clearTimeout(timer)
     }
   }

@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events'
 import { join } from 'node:path'
 import { finished } from 'node:stream/promises'
-import { setTimeout as delay } from 'node:timers/promises'
 import { io } from 'socket.io-client'
 import { AgentState } from '#protocol'
+import { keepRunning } from '../../protocol/retry.js'
 import { openStateFile } from '../stateFile.js'
 import { addressesToTry, findServer, knownAddresses } from './addresses.js'
 import { createClock } from './clock.js'
@@ -11,7 +11,6 @@ import { createTransport } from './transport.js'
 
 const ON_PURPOSE = 'the camera hung up'
 const ANSWER_MS = 4000
-const RETRY_MS = [100, 250, 500, 1000, 2000]
 
 /**
  * The camera's one way to its server. It dials out after `start()` and again
@@ -21,7 +20,7 @@ const RETRY_MS = [100, 250, 500, 1000, 2000]
 export class Link extends EventEmitter {
   connected = false
   #report = {}
-  #stopping = new AbortController()
+  #running
   #identity
   #log
   #file
@@ -29,6 +28,7 @@ export class Link extends EventEmitter {
   #transport
   #address
   #hangUp
+  #lost = false
 
   constructor({ identity, folder, log }) {
     super().setMaxListeners(30)
@@ -56,11 +56,20 @@ export class Link extends EventEmitter {
   }
 
   start() {
-    this.#stayConnected()
+    this.#running = keepRunning(this.#dial.bind(this), {
+      firstPauseMs: 100,
+      longestPauseMs: 1600,
+      onFailure: ({ message, code }, isNew) => {
+        if (isNew && message !== ON_PURPOSE)
+          this.#log.warn(
+            `No connection to the server at ${this.#address}: ${(message || code).replace(/\.$/, '')}. Still trying`
+          )
+      }
+    })
   }
 
   stop() {
-    this.#stopping.abort()
+    this.#running?.stop().then(this.#transport.dropAll)
     this.reconnect()
   }
 
@@ -112,25 +121,27 @@ export class Link extends EventEmitter {
 
   #receive(message) {
     const { data: state } = AgentState.safeParse(message)
-    if (!state)
-      return this.#log.error(
-        'The server sent an unknown state; update this camera'
-      )
+    const first = !this.connected
+    // Connected even with a state that it cannot read, since an update may be the cure.
+    this.connected = true
+    if (state) this.#keep(state)
+    else this.#log.error('The server sent an unknown state; update this camera')
+    if (!first) return
+    this.#log.info(`Connected to ${this.#address}`)
+    // The report may have changed since the handshake carried it.
+    this.report({})
+    this.emit('connect')
+  }
+
+  #keep(state) {
     this.state = state
     this.#clock.set(state.serverTime)
-    const first = !this.connected
-    this.connected = true
     try {
       this.#file.update(state)
     } catch (error) {
       this.#log.error(`Could not save the camera's settings: ${error.message}`)
     }
     this.emit('state', state)
-    if (!first) return
-    this.#log.info(`Connected to ${this.#address}`)
-    // The report may have changed since the handshake carried it.
-    this.report({})
-    this.emit('connect')
   }
 
   async #probe(address, signal) {
@@ -144,8 +155,10 @@ export class Link extends EventEmitter {
     if (status !== 200) throw new Error(`it answered with status ${status}`)
   }
 
-  /** One connection, from finding the server to its end. Gives the reason for the end. */
-  async #dial(signal, lost) {
+  /** One connection, from finding the server to its end. Rejects with the reason for the end. */
+  async #dial(signal, markSteady) {
+    const lost = this.#lost
+    this.#lost = true
     const probe = this.#probe.bind(this)
     this.#address = await findServer(
       await addressesToTry(this.#addresses(), lost),
@@ -155,7 +168,7 @@ export class Link extends EventEmitter {
     signal.throwIfAborted()
     this.socket.io.uri = this.#address
     this.socket.io.opts.agent = this.#transport.agentFor(this.#address)
-    return new Promise((resolve) => {
+    return new Promise((_resolve, reject) => {
       const timer = setTimeout(
         () => this.connected || this.#hangUp('no answer'),
         ANSWER_MS
@@ -170,35 +183,14 @@ export class Link extends EventEmitter {
         // A polite close waits 30 s for a peer that may be gone.
         wire?.terminate()
         this.#transport.dropAll()
-        if (wasConnected) this.emit('disconnect')
-        resolve({ reason, wasConnected })
+        if (wasConnected) {
+          this.#lost = false
+          markSteady()
+          this.emit('disconnect')
+        }
+        reject(new Error(reason))
       }
       this.socket.connect()
     })
-  }
-
-  async #stayConnected() {
-    const { signal } = this.#stopping
-    let failures = 0
-    let lastReason
-    while (!signal.aborted) {
-      const { reason, wasConnected } = await this.#dial(
-        signal,
-        failures > 0
-      ).catch((error) => ({
-        reason: error.message || error.code
-      }))
-      if (signal.aborted) break
-      if (reason !== ON_PURPOSE && (wasConnected || reason !== lastReason))
-        this.#log.warn(
-          `No connection to the server at ${this.#address}: ${String(reason).replace(/\.$/, '')}. Still trying`
-        )
-      lastReason = reason
-      failures = wasConnected ? 0 : Math.min(failures + 1, RETRY_MS.length - 1)
-      // The spread keeps a restarted server's cameras from all calling at once.
-      const pause = RETRY_MS[failures] * (0.5 + Math.random() / 2)
-      await delay(pause, null, { signal }).catch(() => null)
-    }
-    this.#transport.dropAll()
   }
 }
