@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Smart Camera API
-  version: 0.1.0
+  version: 0.2.0
   description: 'Errors are `{ "message": … }`, with `field` where one input is at fault.'
 components:
   securitySchemes:
@@ -765,12 +765,16 @@ paths:
                     type: object
                     properties:
                       microphone:
+                        default: false
                         type: boolean
                       speaker:
+                        default: false
                         type: boolean
                       wifi:
+                        default: false
                         type: boolean
                       light:
+                        default: false
                         type: boolean
                     required:
                       - microphone
@@ -881,12 +885,16 @@ paths:
                     type: object
                     properties:
                       microphone:
+                        default: false
                         type: boolean
                       speaker:
+                        default: false
                         type: boolean
                       wifi:
+                        default: false
                         type: boolean
                       light:
+                        default: false
                         type: boolean
                     required:
                       - microphone
@@ -1068,12 +1076,16 @@ paths:
                       type: object
                       properties:
                         microphone:
+                          default: false
                           type: boolean
                         speaker:
+                          default: false
                           type: boolean
                         wifi:
+                          default: false
                           type: boolean
                         light:
+                          default: false
                           type: boolean
                       required:
                         - microphone
@@ -1198,12 +1210,16 @@ paths:
                     type: object
                     properties:
                       microphone:
+                        default: false
                         type: boolean
                       speaker:
+                        default: false
                         type: boolean
                       wifi:
+                        default: false
                         type: boolean
                       light:
+                        default: false
                         type: boolean
                     required:
                       - microphone
@@ -1347,12 +1363,16 @@ paths:
                     type: object
                     properties:
                       microphone:
+                        default: false
                         type: boolean
                       speaker:
+                        default: false
                         type: boolean
                       wifi:
+                        default: false
                         type: boolean
                       light:
+                        default: false
                         type: boolean
                     required:
                       - microphone
