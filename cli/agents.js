@@ -14,8 +14,8 @@ const SMARTCAM = fileURLToPath(new URL('smartcam.js', import.meta.url))
 const RESTART_MS = 3000
 
 export const agentsFolder = ({ config }) => join(config.data, 'cameras')
-export const identityPath = (services, name) =>
-  join(agentsFolder(services), `${name}.json`)
+export const identityPath = (parts, name) =>
+  join(agentsFolder(parts), `${name}.json`)
 
 async function savedIdentity({ db }, path) {
   if (!existsSync(path)) return null
@@ -35,14 +35,14 @@ async function savedIdentity({ db }, path) {
 }
 
 /** The identity of a camera that runs beside the server: enrolled once, and pointed at today's port. */
-export async function localIdentity(services, name) {
-  const path = identityPath(services, name)
-  const server = services.localUrl
-  const saved = await savedIdentity(services, path)
+export async function localIdentity(parts, name) {
+  const path = identityPath(parts, name)
+  const server = parts.addresses.localUrl
+  const saved = await savedIdentity(parts, path)
   const identity = saved
-    ? { ...saved, ...(await serverDetails(services, server)) }
-    : await enroll(services, { server })
-  await mkdir(agentsFolder(services), { recursive: true, mode: 0o700 })
+    ? { ...saved, ...(await serverDetails(parts, server)) }
+    : await enroll(parts, { server })
+  await mkdir(agentsFolder(parts), { recursive: true, mode: 0o700 })
   await writeWhole(path, JSON.stringify(identity, null, 2), { mode: 0o600 })
   return { ...identity, path }
 }
@@ -52,14 +52,14 @@ export async function localIdentity(services, name) {
  * `settings` travel as variables, which other users of the machine cannot read.
  * The result has `send` and `stop`, and emits the child's `message`s.
  */
-export function runAgent(services, identity, settings) {
+export function runAgent(parts, identity, settings) {
   const agent = new EventEmitter()
   const inherited = Object.entries(process.env).filter(
     ([name]) => !isOurs(name.toUpperCase())
   )
   const own = {
     IDENTITY: identity.path,
-    DATA: agentsFolder(services),
+    DATA: agentsFolder(parts),
     WIFI: 'none',
     LOG_LEVEL: 'warn',
     ...settings
@@ -79,7 +79,7 @@ export function runAgent(services, identity, settings) {
     })
     child.on('message', (message) => agent.emit('message', message))
     child.on('error', (error) =>
-      services.log.warn(`Camera ${identity.serial}: ${error.message}`)
+      parts.log.warn(`Camera ${identity.serial}: ${error.message}`)
     )
     child.once('exit', () => {
       child = null

@@ -6,30 +6,27 @@ import { startTestServer } from '../server/testing.js'
 import { localIdentity } from './agents.js'
 
 test('a camera beside the server keeps its identity, and one that cannot work is reported', async (t) => {
-  const { services } = await startTestServer(t)
-  const first = await localIdentity(services, 'porch')
-  assert.deepEqual(await localIdentity(services, 'porch'), first)
+  const { parts } = await startTestServer(t)
+  const first = await localIdentity(parts, 'porch')
+  assert.deepEqual(await localIdentity(parts, 'porch'), first)
 
-  await services.db.deleteFrom('devices').execute()
+  await parts.db.deleteFrom('devices').execute()
   await assert.rejects(
-    localIdentity(services, 'porch'),
+    localIdentity(parts, 'porch'),
     /does not know the camera/
   )
 
   const { path, secret } = first
   await writeFile(path, `{"secret": "${secret}`)
-  await assert.rejects(
-    localIdentity(services, 'porch'),
-    /porch\.json is damaged/
-  )
+  await assert.rejects(localIdentity(parts, 'porch'), /porch\.json is damaged/)
 })
 
 test('a revoked camera beside the server comes back as a new one', async (t) => {
-  const { services } = await startTestServer(t)
-  const revoked = await localIdentity(services, 'porch')
-  await revoke(services, revoked.serial)
-  const fresh = await localIdentity(services, 'porch')
+  const { parts } = await startTestServer(t)
+  const revoked = await localIdentity(parts, 'porch')
+  await revoke(parts, revoked.serial)
+  const fresh = await localIdentity(parts, 'porch')
   assert.notEqual(fresh.serial, revoked.serial)
   assert.notEqual(fresh.secret, revoked.secret)
-  assert.deepEqual(await localIdentity(services, 'porch'), fresh)
+  assert.deepEqual(await localIdentity(parts, 'porch'), fresh)
 })

@@ -28,8 +28,8 @@ function createAsker() {
 }
 
 /** Runs each practice camera that has been added, and one more that waits to be. */
-export async function startPractice(services) {
-  const { db, hooks, log } = services
+export async function startPractice(parts) {
+  const { db, signals, practice, log } = parts
   const inTurn = pLimit(1)
   const ask = createAsker()
   const identities = []
@@ -38,15 +38,12 @@ export async function startPractice(services) {
   let stopped = false
 
   const identityOf = async (scene) =>
-    (identities[scene] ??= await localIdentity(services, nameOf(scene)))
+    (identities[scene] ??= await localIdentity(parts, nameOf(scene)))
 
   async function isAdded(scene) {
-    if (!existsSync(identityPath(services, nameOf(scene)))) return false
+    if (!existsSync(identityPath(parts, nameOf(scene)))) return false
     const { serial } = await identityOf(scene)
-    // A transaction waits for the one that is adding the camera.
-    return Boolean(
-      await db.transaction().execute((trx) => boundCamera(trx, serial))
-    )
+    return Boolean(await boundCamera(db, serial))
   }
 
   async function arrange() {
@@ -61,7 +58,7 @@ export async function startPractice(services) {
       } else if (!agents.has(scene)) {
         agents.set(
           scene,
-          runAgent(services, await identityOf(scene), {
+          runAgent(parts, await identityOf(scene), {
             SOURCE: `practice:${scene + 1}`
           })
         )
@@ -73,11 +70,11 @@ export async function startPractice(services) {
     void inTurn(arrange).catch((error) =>
       log.error(`Could not start a practice camera: ${error.message}`)
     )
-  hooks.on('binding', rearrange)
-  hooks.on('unbound', rearrange)
+  signals.cameraBound.listen(rearrange)
+  signals.cameraUnbound.listen(rearrange)
   await inTurn(arrange)
 
-  services.practice = {
+  practice.cameras = {
     waiting: () => inTurn(() => identities[waiting]),
     perceive: async (sense, bytes) => {
       const agent = await inTurn(() => agents.get(waiting))

@@ -14,13 +14,13 @@ function nameOf({ vault }, source) {
 }
 
 /** Enrols and runs a camera for each `--camera`. Returns the agents, and a line about each. */
-export async function startSources(services, sources) {
+export async function startSources(parts, sources) {
   const named = new Map(
-    sources.map((source) => [nameOf(services, source), source])
+    sources.map((source) => [nameOf(parts, source), source])
   )
   // A camera that has worked before may merely be off; its agent keeps trying.
   const untried = [...named].filter(
-    ([name]) => !existsSync(identityPath(services, name))
+    ([name]) => !existsSync(identityPath(parts, name))
   )
   await Promise.all(untried.map(([, source]) => probeSource(source)))
 
@@ -28,14 +28,14 @@ export async function startSources(services, sources) {
   const lines = []
   let waiting = false
   for (const [name, source] of named) {
-    const identity = await localIdentity(services, name)
+    const identity = await localIdentity(parts, name)
     const about = `Camera ${identity.serial} (${describeSource(source).label})`
-    const added = await boundCamera(services.db, identity.serial)
+    const added = await boundCamera(parts.db, identity.serial)
     waiting ||= !added
     lines.push(
       `${about}${added ? ', already added,' : ''} has the setup code ${identity.setupCode}`
     )
-    agents.push(runAgent(services, identity, { SOURCE: source }))
+    agents.push(runAgent(parts, identity, { SOURCE: source }))
   }
   if (waiting)
     lines.push(

@@ -1,40 +1,49 @@
 import { setTimeout as delay } from 'node:timers/promises'
 
 // A chore that waits on a silent store or mail server must not hold up a shutdown.
-const CLOSE_WAIT_MS = 2000
+const STOP_WAIT_MS = 2000
 
-/**
- * Runs `work(signal)` in the background: once the server listens, every `everyMs`, and whenever
- * the returned function is called. Runs never overlap; calls during one lead to one more.
- */
-export function addChore(app, { what, everyMs }, work) {
-  const closing = new AbortController()
-  let current = Promise.resolve()
-  let next = null
-  let timer
+/** The server's background jobs. */
+export function createChores(log) {
+  const stopping = new AbortController()
+  const chores = []
 
-  function run() {
-    next ??= current.then(async () => {
-      current = next
-      next = null
-      try {
-        if (!closing.signal.aborted) await work(closing.signal)
-      } catch (error) {
-        if (!closing.signal.aborted)
-          app.services.log.warn(`Could not ${what}: ${error.message}`)
+  return {
+    /**
+     * Runs `work(signal)` at the start, every `everyMs`, and whenever the returned
+     * function is called. Runs never overlap; calls during one lead to one more.
+     */
+    add({ what, everyMs }, work) {
+      const chore = { everyMs, current: Promise.resolve(), next: null }
+      chore.run = () =>
+        (chore.next ??= chore.current.then(async () => {
+          chore.current = chore.next
+          chore.next = null
+          try {
+            if (!stopping.signal.aborted) await work(stopping.signal)
+          } catch (error) {
+            if (!stopping.signal.aborted)
+              log.warn(`Could not ${what}: ${error.message}`)
+          }
+        }))
+      chores.push(chore)
+      return chore.run
+    },
+
+    start() {
+      for (const chore of chores) {
+        chore.timer = setInterval(chore.run, chore.everyMs).unref()
+        setImmediate(chore.run)
       }
-    })
-    return next
-  }
+    },
 
-  app.addHook('onListen', async () => {
-    timer = setInterval(run, everyMs).unref()
-    setImmediate(run)
-  })
-  app.addHook('onClose', async () => {
-    clearInterval(timer)
-    closing.abort()
-    await Promise.race([current, delay(CLOSE_WAIT_MS, null, { ref: false })])
-  })
-  return run
+    async stop() {
+      stopping.abort()
+      for (const { timer } of chores) clearInterval(timer)
+      await Promise.race([
+        Promise.all(chores.map(({ current }) => current)),
+        delay(STOP_WAIT_MS, null, { ref: false })
+      ])
+    }
+  }
 }

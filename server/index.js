@@ -1,53 +1,36 @@
-import { createGrants } from './access/grants.js'
-import { guardRoutes } from './access/guard.js'
-import { createAccess } from './access/index.js'
-import { createLinks } from './devices/links.js'
-import { createHooks } from './hooks.js'
-import { createHttp } from './http/index.js'
-import { addAddresses, listen } from './http/listen.js'
-import { describeApi } from './http/openapi.js'
+import { isLoopback } from '#protocol'
+import { listen } from './http/listen.js'
 import { lockFolder } from './lock.js'
-import { createMessages } from './messages/index.js'
-import { modules } from './modules.js'
-import { createPhones } from './phones/index.js'
-import { createIo } from './phones/io.js'
+import { createParts } from './parts.js'
+import { addRoutes } from './routes.js'
 import { openStore } from './store.js'
-import { openTls } from './tls/index.js'
+import { answerToLocalName } from './tls/discovery.js'
 
 /** Starts the server. `options` are those of config.js, and `log`. */
 export async function startServer(options) {
-  const { close: closeStore, ...services } = await openStore(options)
-  const { config, vault } = services
-  let app, unlock
+  const { config, log, db, vault, close: closeStore } = await openStore(options)
+  const cleanUps = [closeStore]
+  const onClose = (cleanUp) => cleanUps.push(cleanUp)
 
+  /** Stops what was started, last first. */
   async function close() {
-    for (const part of ['links', 'tls', 'discovery']) services[part]?.close()
-    await app?.close()
-    await closeStore()
-    unlock?.()
+    while (cleanUps.length) await cleanUps.pop()()
   }
 
   try {
-    if (!config.database) unlock = await lockFolder(config.data)
-    services.tls = await openTls(services)
-    app = await createHttp(services)
-    app.decorate('services', services)
-    addAddresses(app)
-    services.hooks = createHooks()
-    services.messages = await createMessages(config)
-    services.grants = createGrants(vault)
-    services.access = createAccess(services)
-    services.io = createIo(app, services)
-    services.phones = createPhones(services)
-    services.links = createLinks(services)
-
-    guardRoutes(app)
-    await describeApi(app)
-    for (const module of modules) app.register(module)
+    if (!config.database) cleanUps.unshift(await lockFolder(config.data))
+    const parts = await createParts({ config, log, db, vault }, onClose)
+    const { app, tls, chores, addresses } = parts
+    await addRoutes(parts)
     await app.ready()
-    await config.beforeListening?.(services)
-    await listen(app)
-    return { app, services, url: services.url, close }
+    await config.beforeListening?.(parts)
+
+    await listen(app, config)
+    chores.start()
+    if (tls) onClose(tls.keepFresh(app.server))
+    if (!isLoopback(config.host))
+      onClose(await answerToLocalName({ config, vault, log }))
+    return { app, parts, url: addresses.url, close }
   } catch (error) {
     await close()
     throw error

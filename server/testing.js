@@ -153,14 +153,14 @@ export async function startTestServer(t, options = {}) {
     return socket
   }
   const inTransaction = (work) =>
-    server.services.db
+    server.parts.db
       .transaction()
-      .execute((trx) => work(server.services, trx))
+      .execute((trx) => work(trx, server.parts.vault))
 
   /** Another phone of this user. */
   async function signIn({ id, contact }) {
-    const token = await inTransaction((services, trx) =>
-      createSession(services, trx, id, 'Test phone')
+    const token = await inTransaction((trx, vault) =>
+      createSession(trx, vault, id, 'Test phone')
     )
     return {
       id,
@@ -173,7 +173,7 @@ export async function startTestServer(t, options = {}) {
 
   /** An enrolled, connected, scripted camera. */
   async function device(report) {
-    const identity = await enroll(server.services, { server: server.url })
+    const identity = await enroll(server.parts, { server: server.url })
     const { serial, secret } = identity
     const scripted = {
       ...identity,
@@ -212,8 +212,8 @@ export async function startTestServer(t, options = {}) {
     /** A signed-in account whose password is PASSWORD. `contact` is in its stored spelling. */
     async user(contact = `${newId()}@example.com`) {
       passwordHash ??= await hashPassword(PASSWORD)
-      const { id } = await inTransaction((services, trx) =>
-        createUser(services, trx, { contact, passwordHash })
+      const { id } = await inTransaction((trx, vault) =>
+        createUser(trx, vault, { contact, passwordHash })
       )
       return signIn({ id, contact })
     },

@@ -71,9 +71,9 @@ for (const format of readdirSync(FIXTURES))
       (await until(() => camera.received('state')[0])).binding.cameraId,
       id
     )
-    assert.equal(server.services.vault.homeKey, homeKey)
+    assert.equal(server.parts.vault.homeKey, homeKey)
     assert.equal(
-      sha256((await openAuthority(server.services)).root),
+      sha256((await openAuthority(server.parts)).root),
       expected.authority
     )
   })

@@ -52,9 +52,9 @@ async function fillAndFree(t) {
     (await owner.ok.get('/events')).map(({ clipStatus }) => clipStatus)
 
   // By themselves clips take half the volume at most, because the oldest make way.
-  assert.equal(server.services.storage.retention.bytes, 16 * MB)
+  assert.equal(server.parts.storage.retention.bytes, 16 * MB)
   for (let count = 0; count < 20; count++) await addEvent(camera, { clip })
-  await server.services.storage.tidy()
+  await server.parts.storage.tidy()
   assert.deepEqual(await statuses(), Array(7).fill('ready'))
 
   const { bavail, bsize } = await statfs(server.data)

@@ -20,7 +20,7 @@ async function arrange(t) {
   const server = await startTestServer(t)
   const owner = await server.user()
   const data = await tempFolder(t)
-  const identity = await enroll(server.services, { server: server.url })
+  const identity = await enroll(server.parts, { server: server.url })
   const options = {
     identity: join(data, 'identity.json'),
     data,
@@ -58,7 +58,7 @@ async function arrange(t) {
   }
 
   /** Publishes this agent, after `change(folder)` has had its way with a copy. */
-  async function publish(version, change, services = server.services) {
+  async function publish(version, change, parts = server.parts) {
     const folder = await tempFolder(t)
     await writeFile(
       join(folder, 'copy.tgz'),
@@ -66,7 +66,7 @@ async function arrange(t) {
     )
     await unpackRelease(join(folder, 'copy.tgz'), folder)
     await change?.(folder)
-    return publishRelease(services, await packRelease(folder))
+    return publishRelease(parts, await packRelease(folder))
   }
 
   const installed = (await owner.ok.get(`/cameras/${id}`)).firmwareVersion
@@ -108,7 +108,7 @@ test('a release that crashes or hangs gives way to the last good one, which outl
 test('a tampered, cut-off, foreign or unfit release changes nothing', async (t) => {
   const { server, installed, runs, update, publish, releases } =
     await arrange(t)
-  const path = archivePath(server.services.config, await publish('90.0.0'))
+  const path = archivePath(server.parts.config, await publish('90.0.0'))
   const whole = await readFile(path)
 
   await writeFile(path, whole.subarray(0, -1))
@@ -117,7 +117,7 @@ test('a tampered, cut-off, foreign or unfit release changes nothing', async (t) 
   assert.match((await update()).reason, /not the release that was signed/)
 
   const vault = { firmwareSigner: generateKeyPairSync('ed25519').privateKey }
-  await publish('90.1.0', null, { ...server.services, vault })
+  await publish('90.1.0', null, { ...server.parts, vault })
   assert.match((await update()).reason, /this home's signature/)
 
   await publish('90.2.0', async (folder) => {

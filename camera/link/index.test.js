@@ -55,7 +55,7 @@ test("the server's time is used, whatever the camera's clock says or does", asyn
   const { link } = await startLink(t, server)
   await up(link)
   const serverTime = Date.parse('2040-01-01T00:00Z')
-  server.services.io.of('/agent').emit('state', { ...link.state, serverTime })
+  server.parts.io.of('/agent').emit('state', { ...link.state, serverTime })
   await until(() => link.state.serverTime === serverTime)
   t.mock.method(Date, 'now', () => 0)
   assert.ok(link.now() >= serverTime && link.now() < serverTime + 60_000)
@@ -63,8 +63,8 @@ test("the server's time is used, whatever the camera's clock says or does", asyn
 
 test('a revoked camera says why it cannot connect, without its secret', async (t) => {
   const server = await startTestServer(t)
-  const identity = await enroll(server.services, { server: server.url })
-  await revoke(server.services, identity.serial)
+  const identity = await enroll(server.parts, { server: server.url })
+  await revoke(server.parts, identity.serial)
   const { link, log } = await startLink(t, server, { identity })
   await until(() => log.text.includes('revoked'))
   assert.equal(link.connected, false)

@@ -29,7 +29,7 @@ export async function startLink(
   server,
   { address = server.url, identity, folder, report } = {}
 ) {
-  identity ??= await enroll(server.services, { server: address })
+  identity ??= await enroll(server.parts, { server: address })
   folder ??= await tempFolder(t)
   const log = recordingLog()
   const link = new Link({ identity, folder, log })

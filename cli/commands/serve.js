@@ -54,7 +54,7 @@ async function serve(
     log: createLog(logLevel)
   })
   const running = []
-  const lines = await greeting(server.services)
+  const lines = await greeting(server.parts)
   stopOnExit(async () => {
     await Promise.all(running.map((part) => part.stop()))
     await server.close()
@@ -62,13 +62,13 @@ async function serve(
 
   if (sources.length) {
     const { startSources } = await import('../sources.js')
-    const started = await startSources(server.services, sources)
+    const started = await startSources(server.parts, sources)
     running.push(...started.agents)
     lines.push(...started.lines)
   }
   if (options.practice) {
     const { startPractice } = await import('../practice.js')
-    running.push(await startPractice(server.services))
+    running.push(await startPractice(server.parts))
     lines.push('A practice camera is waiting. Choose Add in the app to try it.')
   }
   console.log(lines.join('\n'))

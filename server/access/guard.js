@@ -7,14 +7,13 @@ const bearer = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
 
 /** Makes every route declare `config.access`, and enforces it before a body is read. */
-export function guardRoutes(app) {
-  const { access, config } = app.services
-  const calls = createLimit({ most: 12_000, seconds: 60 })
+export function guardRoutes(app, { config, access }) {
+  const calls = createLimit({ max: 12_000, seconds: 60 })
 
   const user = async (request) => ({
     session: await access.session(bearer(request))
   })
-  const watcher =
+  const cameraRule =
     (owner) =>
     async (request, { cameraOf, unbound, thing }) => {
       const { session } = await user(request)
@@ -31,8 +30,8 @@ export function guardRoutes(app) {
   const rules = {
     public: () => ({}),
     user,
-    viewer: watcher(false),
-    owner: watcher(true),
+    viewer: cameraRule(false),
+    owner: cameraRule(true),
     grant: (request, { grant, unbound }) =>
       access.grant(grant, request.params.grant, { unbound }),
     async camera(request) {

@@ -7,7 +7,7 @@ test('a caller who leaves while a media URL is checked is not held on to', async
   const owner = await server.user()
   const camera = await server.camera(owner)
   const { url } = await owner.ok.get(`/cameras/${camera.id}/stream?quality=SD`)
-  const { access } = server.services
+  const { access } = server.parts
 
   const leaving = new AbortController()
   const closed = new Promise((resolve) =>

@@ -4,9 +4,9 @@ import { HttpError, notFound } from '../http/errors.js'
 import { findCamera } from './queries.js'
 
 /** Decides who may do what, for routes, sockets, streams and files alike. */
-export function createAccess(services) {
-  const { db, grants, log } = services
-  const holders = new Set()
+export function createAccess({ db, vault, grants, log }) {
+  // The open sockets, streams and downloads, each with what allowed it.
+  const connections = new Set()
 
   async function isStillAllowed({ session, camera, device }) {
     if (device)
@@ -26,23 +26,24 @@ export function createAccess(services) {
     return now?.shareId === camera.shareId
   }
 
-  async function review(holder) {
-    const allowed = await isStillAllowed(holder).catch((error) => {
+  async function review(connection) {
+    const allowed = await isStillAllowed(connection).catch((error) => {
       log.warn(
         `Ending a connection whose access could not be checked: ${error.message}`
       )
       return false
     })
-    if (!allowed && holders.delete(holder)) holder.end()
+    if (!allowed && connections.delete(connection)) connection.end()
   }
 
   const reviewAll = (matches) =>
-    Promise.all([...holders].filter(matches).map(review))
+    Promise.all([...connections].filter(matches).map(review))
 
   return {
     async session(token) {
       const session =
-        typeof token === 'string' && (await findSession(services, token))
+        typeof token === 'string' &&
+        (await findSession({ db, vault, log }, token))
       if (!session) throw new HttpError(401, 'Sign in to go on.')
       return session
     },
@@ -63,7 +64,7 @@ export function createAccess(services) {
     },
 
     async device(serial, secret) {
-      const device = await authenticateDevice(services, serial, secret)
+      const device = await authenticateDevice(db, vault, serial, secret)
       if (!device)
         throw new HttpError(
           401,
@@ -89,11 +90,11 @@ export function createAccess(services) {
 
     /** Calls `end` as soon as this access is lost. Returns the function that lets go. */
     hold({ session, camera, device }, end) {
-      const holder = { session, camera, device, end }
-      holders.add(holder)
+      const connection = { session, camera, device, end }
+      connections.add(connection)
       // It may have been lost since it was checked.
-      review(holder)
-      return () => holders.delete(holder)
+      review(connection)
+      return () => connections.delete(connection)
     },
 
     /** Call after committing anything that may take access from these users. */

@@ -50,7 +50,7 @@ const openSocket = (url, headers) =>
 
 test('every route admits only those it should', async (t) => {
   const server = await startTestServer(t, { practice: true })
-  server.services.practice = {
+  server.parts.practice.cameras = {
     waiting: () => ({ serial: 'SC-TEST', setupCode: 'AAAA-AAAA' })
   }
   const routes = server.app.routeTable.filter(
@@ -217,9 +217,9 @@ test("sockets admit only their own kind, and carry nothing of another's camera",
     progress: 1
   }
   const replies = []
-  for (const event of server.services.links.events())
+  for (const event of server.parts.links.events())
     replies.push(await otherCamera.socket.emitWithAck(event, aimed))
-  for (const event of server.services.phones.events())
+  for (const event of server.parts.phones.events())
     for (const phone of phones.slice(2, 4))
       replies.push(await phone.emitWithAck(event, aimed))
   assert.deepEqual(

@@ -5,7 +5,7 @@ import { newId } from '../ids.js'
 import { contactHash, userByContact } from './users.js'
 
 const LIFE_MINUTES = 10
-const MOST_GUESSES = 5
+const MAX_GUESSES = 5
 
 const expired = () =>
   new HttpError(400, 'This code has expired. Start again to get a new one.', {
@@ -17,13 +17,12 @@ const expired = () =>
  * attempt, which holds what it confirms. Replies are the same whether or not the
  * contact has an account.
  */
-export function createCodes(services) {
-  const { db, vault, config, messages, log } = services
+export function createCodes({ config, db, vault, messages, log }) {
   // The daily limit bounds the odds of someone who guesses for months.
   const what = 'codes for this contact'
   const sendLimits = [
-    createLimit({ most: 10, seconds: 3600, what }),
-    createLimit({ most: 20, seconds: 86_400, what })
+    createLimit({ max: 10, seconds: 3600, what }),
+    createLimit({ max: 20, seconds: 86_400, what })
   ]
   const hashOf = (id, code) => vault.hash('code', `${id} ${code}`)
   const exists = async (query) =>
@@ -38,7 +37,7 @@ export function createCodes(services) {
       .orderBy('expiresAt', 'desc')
 
   async function deliver({ contact, purpose, code, invitedOnly }) {
-    const known = Boolean(await userByContact(services, contact))
+    const known = Boolean(await userByContact(db, vault, contact))
     if (purpose === 'reset' && !known)
       return config.print(
         'Someone asked to reset the password of a contact that has no account, so there is no code.'
@@ -124,7 +123,7 @@ export function createCodes(services) {
         const live = await attemptsOf(trx, contact, attempt)
           .where('purpose', '=', purpose)
           .where('expiresAt', '>', Date.now())
-          .where('guesses', '<', MOST_GUESSES)
+          .where('guesses', '<', MAX_GUESSES)
           .execute()
         if (!live.length)
           throw new HttpError(

@@ -1,40 +1,43 @@
-import { announceUnbound, endBinding } from '../cameras/unbinding.js'
+import { endBinding } from '../cameras/unbinding.js'
+import { schedulePurge } from '../storage/purge.js'
 
-/** Unbinds the user's cameras and erases everything of theirs. */
-export async function deleteAccount(services, user) {
-  const { db, hooks, access, phones } = services
-  const { ended, owners } = await db.transaction().execute(async (trx) => {
-    const cameras = await trx
-      .selectFrom('cameras')
-      .selectAll()
-      .where('ownerId', '=', user.id)
-      .execute()
-    const ended = []
-    for (const camera of cameras)
-      ended.push(await endBinding(services, trx, camera, { keepEvents: false }))
+/** Returns `deleteAccount(user)`, which unbinds the user's cameras and erases everything of theirs. */
+export const createAccountDeletion =
+  ({ db, access, phones, storage, unbinding }) =>
+  async (user) => {
+    const { ended, owners } = await db.transaction().execute(async (trx) => {
+      const cameras = await trx
+        .selectFrom('cameras')
+        .selectAll()
+        .where('ownerId', '=', user.id)
+        .execute()
+      const ended = []
+      for (const camera of cameras)
+        ended.push(await endBinding(trx, camera, { keepEvents: false }))
 
-    const invitations = await trx
-      .deleteFrom('shares')
-      .where('inviteeHash', '=', user.contactHash)
-      .returning('cameraId')
-      .execute()
-    const cameraIds = ['', ...invitations.map(({ cameraId }) => cameraId)]
-    const owners = await trx
-      .selectFrom('cameras')
-      .select('ownerId')
-      .distinct()
-      .where('id', 'in', cameraIds)
-      .execute()
+      const invitations = await trx
+        .deleteFrom('shares')
+        .where('inviteeHash', '=', user.contactHash)
+        .returning('cameraId')
+        .execute()
+      const cameraIds = ['', ...invitations.map(({ cameraId }) => cameraId)]
+      const owners = await trx
+        .selectFrom('cameras')
+        .select('ownerId')
+        .distinct()
+        .where('id', 'in', cameraIds)
+        .execute()
 
-    await hooks.run('deleting-account', { trx, user })
-    await trx
-      .deleteFrom('attempts')
-      .where('contactHash', '=', user.contactHash)
-      .execute()
-    await trx.deleteFrom('users').where('id', '=', user.id).execute()
-    return { ended, owners: owners.map(({ ownerId }) => ownerId) }
-  })
-  await access.recheck([user.id])
-  for (const binding of ended) await announceUnbound(services, binding)
-  phones.changed(owners, ['shares'])
-}
+      await schedulePurge(trx, user.id)
+      await trx
+        .deleteFrom('attempts')
+        .where('contactHash', '=', user.contactHash)
+        .execute()
+      await trx.deleteFrom('users').where('id', '=', user.id).execute()
+      return { ended, owners: owners.map(({ ownerId }) => ownerId) }
+    })
+    await access.recheck([user.id])
+    for (const binding of ended) await unbinding.finishUnbinding(binding)
+    storage.purge()
+    phones.changed(owners, ['shares'])
+  }

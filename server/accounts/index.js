@@ -9,19 +9,14 @@ import {
 import { HttpError, notFound } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
-import { deleteAccount } from './deletion.js'
-import { createPasswordCheck } from './guesses.js'
 import { hashPassword } from './passwords.js'
 import { sessionById, sessionsChanged } from './sessions.js'
-import { addSignInRoutes } from './signIn.js'
 import { presentUser, replacePassword, userById } from './users.js'
 
-export default async function accounts(app) {
-  const { services } = app
-  const { db, vault, phones, messages } = services
-  const checkPassword = createPasswordCheck()
-  addSignInRoutes(app, checkPassword)
-
+export function addAccountRoutes(
+  app,
+  { db, vault, access, phones, messages, checkPassword, deleteAccount }
+) {
   const caller = (request) => userById(db, request.session.userId)
 
   // A 403, because a 401 would sign the caller out.
@@ -46,7 +41,7 @@ export default async function accounts(app) {
       .where('userId', '=', userId)
       .executeTakeFirst()
     if (!numDeletedRows) throw notFound('session')
-    await sessionsChanged(services, userId)
+    await sessionsChanged({ access, phones }, userId)
     return reply.code(204).send()
   }
 
@@ -68,7 +63,7 @@ export default async function accounts(app) {
           throw new HttpError(401, 'Sign in to go on.')
         await replacePassword(trx, user, passwordHash, request.session.id)
       })
-      await sessionsChanged(services, user.id)
+      await sessionsChanged({ access, phones }, user.id)
       return reply.code(204).send()
     }
   )
@@ -149,7 +144,7 @@ export default async function accounts(app) {
       body: DeleteAccountBody
     }),
     async (request, reply) => {
-      await deleteAccount(services, await retyped(request, 'password'))
+      await deleteAccount(await retyped(request, 'password'))
       return reply.code(204).send()
     }
   )

@@ -57,7 +57,7 @@ test('deleting an account unbinds its cameras and leaves no row or clip of it', 
   assert.deepEqual(await member.ok.get('/cameras'), [])
   await until(() => camera.device.state().binding === null)
   assert.deepEqual(await storedObjects(server), [])
-  const { db } = server.services
+  const { db } = server.parts
   for (const { name } of await db.introspection.getTables()) {
     const rows = JSON.stringify(await db.selectFrom(name).selectAll().execute())
     assert.ok(!rows.includes(owner.id) && !rows.includes(camera.id), name)

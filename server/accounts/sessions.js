@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { newId } from '../ids.js'
 
-const MOST_SESSIONS = 50
+const MAX_SESSIONS = 50
 const LAST_SEEN_STEP_MS = 60_000
 
 const select = (db) =>
@@ -27,14 +27,14 @@ export async function findSession({ db, vault, log }, token) {
 }
 
 /** Returns the token, which is stored only as a hash. The longest unused session makes way. */
-export async function createSession({ vault }, trx, userId, deviceLabel) {
+export async function createSession(trx, vault, userId, deviceLabel) {
   const token = randomBytes(32).toString('base64url')
   const recent = trx
     .selectFrom('sessions')
     .select('id')
     .where('userId', '=', userId)
     .orderBy('lastSeen', 'desc')
-    .limit(MOST_SESSIONS - 1)
+    .limit(MAX_SESSIONS - 1)
   await trx
     .deleteFrom('sessions')
     .where('userId', '=', userId)

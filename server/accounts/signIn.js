@@ -11,7 +11,6 @@ import {
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
-import { createCodes } from './codes.js'
 import { hashPassword } from './passwords.js'
 import { createSession, sessionsChanged } from './sessions.js'
 import {
@@ -23,12 +22,12 @@ import {
 } from './users.js'
 
 /** The calls that lead to a session. */
-export function addSignInRoutes(app, checkPassword) {
-  const { services } = app
-  const { db, vault } = services
-  const codes = createCodes(services)
+export function addSignInRoutes(
+  app,
+  { db, vault, access, phones, codes, checkPassword, signals }
+) {
   const calls = createLimit({
-    most: 300,
+    max: 300,
     seconds: 60,
     what: 'sign-in attempts'
   })
@@ -44,12 +43,12 @@ export function addSignInRoutes(app, checkPassword) {
     )
 
   const signIn = async (trx, user, { deviceLabel }) => ({
-    userId: user.id,
-    token: await createSession(services, trx, user.id, deviceLabel)
+    user,
+    token: await createSession(trx, vault, user.id, deviceLabel)
   })
 
-  async function announce({ userId, token }) {
-    await sessionsChanged(services, userId)
+  async function finishSignIn({ user, token }) {
+    await sessionsChanged({ access, phones }, user.id)
     return { token }
   }
 
@@ -78,20 +77,22 @@ export function addSignInRoutes(app, checkPassword) {
     'Confirm a new account and sign in',
     VerifyBody,
     SignedIn,
-    async ({ body }) =>
-      announce(
-        await codes.redeem('register', body, async (trx, details) => {
-          if (await userByContact(services, body.contact, trx)) return null
-          return signIn(
-            trx,
-            await createUser(services, trx, {
-              ...details,
-              contact: body.contact
-            }),
-            body
-          )
-        })
+    async ({ body }) => {
+      const signedIn = await codes.redeem(
+        'register',
+        body,
+        async (trx, details) => {
+          if (await userByContact(trx, vault, body.contact)) return null
+          const user = await createUser(trx, vault, {
+            ...details,
+            contact: body.contact
+          })
+          return signIn(trx, user, body)
+        }
       )
+      await signals.accountCreated.send({ user: signedIn.user })
+      return finishSignIn(signedIn)
+    }
   )
 
   post('/auth/login', 'Sign in', LoginBody, SignedIn, async (request) => {
@@ -101,7 +102,7 @@ export function addSignInRoutes(app, checkPassword) {
       'The e-mail, phone number or password is not right.',
       { field: 'password' }
     )
-    const user = await userByContact(services, body.contact)
+    const user = await userByContact(db, vault, body.contact)
     if (
       !(await checkPassword(
         request,
@@ -111,7 +112,7 @@ export function addSignInRoutes(app, checkPassword) {
       ))
     )
       throw wrong
-    return announce(
+    return finishSignIn(
       await db.transaction().execute(async (trx) => {
         // The password may have changed while it was being checked.
         if ((await userById(trx, user.id))?.passwordHash !== user.passwordHash)
@@ -136,9 +137,9 @@ export function addSignInRoutes(app, checkPassword) {
     SignedIn,
     async ({ body }) => {
       const passwordHash = await hashPassword(body.newPassword)
-      return announce(
+      return finishSignIn(
         await codes.redeem('reset', body, async (trx) => {
-          const user = await userByContact(services, body.contact, trx)
+          const user = await userByContact(trx, vault, body.contact)
           if (!user) return null
           await replacePassword(trx, user, passwordHash)
           return signIn(trx, user, body)

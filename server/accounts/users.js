@@ -3,8 +3,8 @@ import { isoTime, newId } from '../ids.js'
 
 export const contactHash = (vault, contact) => vault.hash('contact', contact)
 
-export const userByContact = ({ db, vault }, contact, trx = db) =>
-  trx
+export const userByContact = (db, vault, contact) =>
+  db
     .selectFrom('users')
     .selectAll()
     .where('contactHash', '=', contactHash(vault, contact))
@@ -14,8 +14,8 @@ export const userById = (db, id) =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
 
 export async function createUser(
-  { vault, hooks },
   trx,
+  vault,
   { contact, passwordHash, displayName }
 ) {
   const user = {
@@ -29,7 +29,6 @@ export async function createUser(
     createdAt: Date.now()
   }
   await trx.insertInto('users').values(user).execute()
-  await hooks.run('account-created', { trx, user })
   return user
 }
 

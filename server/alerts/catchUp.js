@@ -1,20 +1,18 @@
 import { visibleCameras } from '../access/queries.js'
 import { eventById } from '../events/queries.js'
 import { isoTime } from '../ids.js'
-import { deliver } from './delivery.js'
 import { alertTime } from './raising.js'
 import { currentVisit } from './unseen.js'
 
-const MOST_RESENT = 20
+const MAX_RESENT = 20
 const KINDS_RESENT = ['event', 'offline', 'clip-failed']
 
 /** Sends a phone that was away what it has missed and its user has not seen elsewhere. */
 export async function catchUp(
-  services,
+  { db, alerts },
   { until },
   { session: { userId }, socket }
 ) {
-  const { db } = services
   const now = alertTime()
   if (!until) return { until: isoTime(now), missed: 0 }
 
@@ -39,17 +37,17 @@ export async function catchUp(
   const { count } = await missed
     .select((eb) => eb.fn.countAll().as('count'))
     .executeTakeFirst()
-  const alerts = await missed
+  const resent = await missed
     .selectAll()
     .orderBy('alertedAt', 'desc')
-    .limit(MOST_RESENT)
+    .limit(MAX_RESENT)
     .execute()
 
-  const newest = alerts.find(({ eventId }) => eventId)
-  for (const alert of alerts.reverse()) {
+  const newest = resent.find(({ eventId }) => eventId)
+  for (const alert of resent.reverse()) {
     const event = alert.eventId && (await eventById(db, alert.eventId))
     if (alert.eventId && !event) continue
-    await deliver(services, [socket], {
+    await alerts.sendTo([socket], {
       alert,
       event,
       missed: true,

@@ -15,11 +15,10 @@ function originOf({ url, trustProxy }, { handshake: { headers, secure } }) {
 
 /** Sends a row of `alerts` to phones of its user, if that user may see the camera at this moment. */
 export async function deliver(
-  services,
+  { config, db, vault, grants },
   sockets,
   { alert, event, silent = false, missed = false }
 ) {
-  const { db, vault, grants, config } = services
   const camera =
     sockets.length > 0 && (await findCamera(db, alert.userId, alert.cameraId))
   if (!camera) return

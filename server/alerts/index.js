@@ -1,52 +1,34 @@
-import { CatchUp } from '#protocol'
-import { addChore } from '../chores.js'
+import { CatchUp, SeenBody } from '#protocol'
+import { camerasInScope } from '../events/listing.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { catchUp } from './catchUp.js'
-import { addMailing } from './mail.js'
-import { watchOffline } from './offline.js'
-import { createRaising } from './raising.js'
-import { addUnseenCounts } from './unseen.js'
+import { markSeen } from './unseen.js'
 
-const HOUR_MS = 3_600_000
-const NOTICES_KEPT_MS = 7 * 24 * HOUR_MS
+export function addAlertRoutes(app, { db, vault, access, phones, alerts }) {
+  const tests = createLimit({ max: 10, seconds: 60, what: 'test alerts' })
 
-export default async function alerts(app) {
-  const { services } = app
-  const { db, phones, config } = services
-  const { prepare, notify } = createRaising(services)
-  const tests = createLimit({ most: 10, seconds: 60, what: 'test alerts' })
-
-  services.alerts = {
-    prepare,
-    /** The owner hears of it whatever they have silenced, once an hour at most. */
-    async clipFailed(cameraId) {
-      const owners = await db
-        .selectFrom('cameras')
-        .select('ownerId')
-        .where('id', '=', cameraId)
-        .execute()
-      await notify(
-        owners.map(({ ownerId }) => ownerId),
-        { cameraId, kind: 'clip-failed', unlessSince: Date.now() - HOUR_MS }
-      )
-    }
-  }
-
-  addUnseenCounts(app)
-  watchOffline(app, notify)
-  if (config.smtp) addMailing(app)
   phones.handle('seen-alerts', CatchUp, (payload, phone) =>
-    catchUp(services, payload, phone)
+    catchUp({ db, alerts }, payload, phone)
   )
-  addChore(app, { what: 'forget old notices', everyMs: HOUR_MS }, () =>
-    // Offline notices stay, to show that an outage has been reported.
-    db
-      .deleteFrom('alerts')
-      .where('eventId', 'is', null)
-      .where('kind', '!=', 'offline')
-      .where('alertedAt', '<', Date.now() - NOTICES_KEPT_MS)
-      .execute()
+
+  app.post(
+    '/events/seen',
+    route(
+      'user',
+      "Clear the caller's unseen alerts: all, or those of a camera or group",
+      { body: SeenBody.nullish() }
+    ),
+    async ({ session: { userId }, body }, reply) => {
+      const cameras = await camerasInScope(
+        { db, vault, access },
+        userId,
+        body ?? {}
+      )
+      if (await markSeen(db, userId, cameras))
+        phones.changed([userId], ['cameras'])
+      return reply.code(204).send()
+    }
   )
 
   app.post(
@@ -57,7 +39,7 @@ export default async function alerts(app) {
     ),
     async ({ session: { userId }, camera }, reply) => {
       await tests.take(userId)
-      await notify([userId], { cameraId: camera.id, kind: 'test' })
+      await alerts.notify([userId], { cameraId: camera.id, kind: 'test' })
       return reply.code(204).send()
     }
   )

@@ -82,7 +82,7 @@ test('a person updates the alert, which sounds again only after 60 s', async (t)
   for (const id of ['soon', 'late']) await addEvent(camera, { id })
   await reportEvent(camera, { id: 'soon', durationSec: 40 })
   await reportEvent(camera, { id: 'soon', type: 'human' })
-  await server.services.db
+  await server.parts.db
     .updateTable('alerts')
     .set({ at: Date.now() - 61_000 })
     .execute()
@@ -176,8 +176,7 @@ test('a camera that stays offline raises one notice for each outage, restarts in
   gone.device.socket.close()
   await until(() => names(phone).length === 1)
   const back = new Promise((resolve) =>
-    server.services.hooks.on(
-      'camera-online',
+    server.parts.signals.cameraOnline.listen(
       ({ serial }) => serial === gone.serial && resolve()
     )
   )

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon'
 
-const MOST_LINES = 50
+const MAX_LINES = 50
 
 const HEADLINES = {
   motion: (name) => `Motion at ${name}`,
@@ -27,7 +27,7 @@ function paragraph(item, url) {
 
 /** One mail for all of a person's waiting alerts. It is plain text with no picture, which would outlive its event. */
 export function letterFor(items, url) {
-  const shown = items.slice(-MOST_LINES).map((item) => paragraph(item, url))
+  const shown = items.slice(-MAX_LINES).map((item) => paragraph(item, url))
   const left = items.length - shown.length
   const more = items.length > 1 ? `, and ${items.length - 1} more` : ''
   return {

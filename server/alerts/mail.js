@@ -1,17 +1,13 @@
 import { isEmail } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
 import { userById } from '../accounts/users.js'
-import { addChore } from '../chores.js'
 import { letterFor } from './letters.js'
 
 const RETRY_MS = 60_000
 const GIVE_UP_MS = 86_400_000
 
 /** Mails the alerts that are due to those who asked for it, and tries again for a day when that fails. */
-export function addMailing(app) {
-  const { services } = app
-  const { db, vault, messages, log } = services
-
+export function mailAlerts({ db, vault, messages, addresses, chores, log }) {
   async function mailTo(userId, now) {
     const due = (query) =>
       query.where('userId', '=', userId).where('mailAt', '<=', now)
@@ -45,7 +41,7 @@ export function addMailing(app) {
         cameraName: vault.open(row.name)
       }))
       await messages
-        .send(contact, letterFor(items, services.url))
+        .send(contact, letterFor(items, addresses.url))
         .catch((error) => {
           log.warn(`An alert mail waits: ${error.message}`)
           mailAt = Date.now() + RETRY_MS
@@ -54,7 +50,7 @@ export function addMailing(app) {
     await due(db.updateTable('alerts')).set({ mailAt }).execute()
   }
 
-  addChore(app, { what: 'mail alerts', everyMs: 1000 }, async (signal) => {
+  chores.add({ what: 'mail alerts', everyMs: 1000 }, async (signal) => {
     const now = Date.now()
     const waiting = await db
       .selectFrom('alerts')

@@ -32,7 +32,7 @@ async function start(t) {
   await owner.ok.patch('/account', { emailAlerts: true })
   const camera = await server.camera(owner, { name: '<img src=x> $(id)' })
   const waiting = () =>
-    server.services.db
+    server.parts.db
       .selectFrom('alerts')
       .select(['alertedAt', 'mailAt'])
       .where('mailAt', 'is not', null)

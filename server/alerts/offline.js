@@ -1,12 +1,19 @@
+import { snoozedUserIds } from '../groups/queries.js'
 import { listenersOf } from './raising.js'
 
 /**
  * Tells a camera's viewers when it has been offline for two minutes, once for each outage.
  * An agent whose source is dead counts as offline: that is how an unplugged IP camera looks.
+ * Returns the function that stops watching.
  */
-export function watchOffline(app, notify) {
-  const { services } = app
-  const { db, hooks, links, config, log } = services
+export async function watchOffline({
+  config,
+  db,
+  links,
+  alerts,
+  signals,
+  log
+}) {
   const timers = new Map()
   const bound = db
     .selectFrom('cameras')
@@ -18,11 +25,11 @@ export function watchOffline(app, notify) {
       .where('boundSerial', '=', serial)
       .executeTakeFirst()
     if (!camera) return
-    const snoozers = await services.groups.snoozedUserIds(camera.id)
+    const snoozers = await snoozedUserIds(db, camera.id)
     const userIds = (await listenersOf(db, camera.id)).filter(
       (userId) => !snoozers.includes(userId)
     )
-    await notify(userIds, {
+    await alerts.notify(userIds, {
       cameraId: camera.id,
       kind: 'offline',
       unlessSince: camera.lastSeen
@@ -42,11 +49,11 @@ export function watchOffline(app, notify) {
     }
   }
 
-  for (const change of ['online', 'report', 'offline'])
-    hooks.on(`camera-${change}`, review)
+  signals.cameraOnline.listen(review)
+  signals.cameraReported.listen(review)
+  signals.cameraOffline.listen(review)
   // Cameras get the same two minutes to find a server that has just started.
-  app.addHook('onReady', async () =>
-    (await bound.select('cameras.serial').execute()).forEach(review)
-  )
-  app.addHook('onClose', async () => timers.forEach(clearTimeout))
+  for (const camera of await bound.select('cameras.serial').execute())
+    review(camera)
+  return () => timers.forEach(clearTimeout)
 }

@@ -14,7 +14,7 @@ test('mailing, catching up and counting never walk a month of alerts', async (t)
     database: undefined,
     smtp: `smtp://127.0.0.1:${await freePort()}`
   })
-  const { db } = server.services
+  const { db } = server.parts
   const owner = await server.user()
   const camera = await server.camera(owner)
   const spy = t.mock.method(db.getExecutor(), 'executeQuery')

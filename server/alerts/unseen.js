@@ -1,7 +1,3 @@
-import { SeenBody } from '#protocol'
-import { camerasInScope } from '../events/scope.js'
-import { route } from '../http/route.js'
-
 // `visits` counts how often a user has looked at a camera's events, and an alert notes that
 // count when it is raised. It is unseen until the count moves on. So one row clears any
 // number of alerts, and no clock, neither a camera's nor the server's, has a say.
@@ -32,7 +28,7 @@ const selectCameras = (db, cameras) =>
     .where('cameras.id', 'in', ['', ...cameras.map(({ id }) => id)])
 
 /** Says whether any of these cameras had unseen alerts. */
-const markSeen = (db, userId, cameras) =>
+export const markSeen = (db, userId, cameras) =>
   db.transaction().execute(async (trx) => {
     const unseen = await selectCameras(trx, cameras)
       .where((eb) => eb.exists(unseenOfEach(eb, userId).select('visit')))
@@ -50,36 +46,12 @@ const markSeen = (db, userId, cameras) =>
     return true
   })
 
-/** Gives each listed camera its `unseenAlerts`, and adds the call that clears them. */
-export function addUnseenCounts(app) {
-  const { services } = app
-  const { db, hooks, phones } = services
-
-  hooks.on('listing-cameras', async ({ session, cameras }) => {
-    const rows = await selectCameras(db, cameras)
-      .select((eb) =>
-        unseenOfEach(eb, session.userId)
-          .select(eb.fn.countAll().as('count'))
-          .as('count')
-      )
-      .execute()
-    const counts = new Map(rows.map((row) => [row.id, row.count]))
-    for (const camera of cameras)
-      camera.unseenAlerts = counts.get(camera.id) ?? 0
-  })
-
-  app.post(
-    '/events/seen',
-    route(
-      'user',
-      "Clear the caller's unseen alerts: all, or those of a camera or group",
-      { body: SeenBody.nullish() }
-    ),
-    async ({ session: { userId }, body }, reply) => {
-      const cameras = await camerasInScope(services, userId, body ?? {})
-      if (await markSeen(db, userId, cameras))
-        phones.changed([userId], ['cameras'])
-      return reply.code(204).send()
-    }
-  )
+/** The number of the user's unseen alerts, by camera id. */
+export async function countUnseen(db, userId, cameras) {
+  const rows = await selectCameras(db, cameras)
+    .select((eb) =>
+      unseenOfEach(eb, userId).select(eb.fn.countAll().as('count')).as('count')
+    )
+    .execute()
+  return new Map(rows.map((row) => [row.id, row.count]))
 }

@@ -38,7 +38,7 @@ test('a seen event is unseen again only when its alert sounds again, and notices
   const { server, owner, camera, path, look, unseen } = await start(t)
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() })
   await owner.ok.post(`${path}/test-alert`)
-  await server.services.alerts.clipFailed(camera.id)
+  await server.parts.alerts.clipFailed(camera.id)
   for (const id of ['soon', 'late']) await addEvent(camera, { id })
   assert.equal(await unseen(), 2)
 

@@ -26,21 +26,21 @@ async function backedUp(t, moreRows = 0) {
     clipStatus: 'failed'
   }))
   if (rows.length)
-    await server.services.db.insertInto('events').values(rows).execute()
+    await server.parts.db.insertInto('events').values(rows).execute()
 
   const root = await tempFolder(t)
   const folder = join(root, 'backup')
-  await backUp(server.services, folder)
+  await backUp(server.parts, folder)
   const target = {
     data: join(root, 'new'),
-    log: server.services.log,
+    log: server.parts.log,
     ...(await testStores())
   }
   async function open() {
     const restored = await startTestServer(t, target)
     return {
       ...apiClient(restored.url, `Bearer ${owner.token}`),
-      db: restored.services.db
+      db: restored.parts.db
     }
   }
   return {
@@ -82,8 +82,8 @@ test('a backup of a running server restores whole, and holds no key', async (t) 
 
 test('nothing is overwritten, and a wrong key restores nothing', async (t) => {
   const { server, root, folder, target, key } = await backedUp(t)
-  await assert.rejects(backUp(server.services, folder), /not empty/)
-  await assert.rejects(restore(server.services.config, folder), /already used/)
+  await assert.rejects(backUp(server.parts, folder), /not empty/)
+  await assert.rejects(restore(server.parts.config, folder), /already used/)
   await assert.rejects(restore(target, root, key), /not a backup/)
   await assert.rejects(restore(target, folder), /no key at/)
   await writeFile(join(root, 'other.key'), '0'.repeat(64))
@@ -119,7 +119,7 @@ test('a backup leaves out what is deleted but not yet erased', async (t) => {
   await addEvent(camera, { clip: Buffer.from('clip') })
   await deleteUnannounced(server, camera)
   const folder = join(await tempFolder(t), 'backup')
-  assert.deepEqual(await backUp(server.services, folder), {
+  assert.deepEqual(await backUp(server.parts, folder), {
     copied: 0,
     missing: []
   })

@@ -8,42 +8,34 @@ import {
   DetectionPatch,
   KeepEventsQuery
 } from '#protocol'
+import { rearrange } from '../groups/arrangements.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
-import {
-  changeDetection,
-  changeSettings,
-  detectionOf,
-  settingsOf
-} from './configuration.js'
-import { describeCamera, listCameras } from './list.js'
-import { addSnapshotRoutes } from './snapshots.js'
-import { unbind } from './unbinding.js'
+import { detectionOf, settingsOf } from './configuration.js'
 
-export default async function cameras(app) {
-  const { services } = app
-  const { db, vault, access, hooks, links, phones } = services
-  addSnapshotRoutes(app)
-
+export function addCameraRoutes(
+  app,
+  { db, vault, access, links, phones, cameraList, cameraConfig, unbinding }
+) {
   app.get(
     '/cameras',
     route('user', "The caller's cameras, own and shared, in their order", {
       reply: z.array(Camera)
     }),
-    (request) => listCameras(services, request)
+    (request) => cameraList.all(request)
   )
 
   app.get(
     '/cameras/:id',
     route('viewer', 'One camera', { reply: Camera }),
-    (request) => describeCamera(services, request, request.camera.id)
+    (request) => cameraList.one(request, request.camera.id)
   )
 
   app.patch(
     '/cameras/:id',
     route(
       'viewer',
-      "Rename a camera or set its time zone (owner), or file it in one of the caller's groups",
+      "Rename a camera or set its time zone (owner), or move it to one of the caller's groups",
       { body: CameraPatch, reply: Camera }
     ),
     async (request) => {
@@ -60,10 +52,9 @@ export default async function cameras(app) {
             .where('id', '=', id)
             .execute()
         if (groupId !== undefined)
-          await hooks.run('filing-camera', {
-            trx,
-            userId,
-            cameraId: id,
+          await rearrange(trx, vault, userId, {
+            type: 'moveCameras',
+            cameraIds: [id],
             groupId
           })
       })
@@ -71,12 +62,12 @@ export default async function cameras(app) {
       if (owner) await phones.cameraChanged(id, ['cameras', 'events'])
       if (groupId !== undefined)
         phones.changed([userId], ['cameras', 'groups', 'events'])
-      return describeCamera(services, request, id)
+      return cameraList.one(request, id)
     }
   )
 
   const remove = (factoryReset) => async (request, reply) => {
-    await unbind(services, request, {
+    await unbinding.unbind(request.session.userId, request.camera.id, {
       keepEvents: request.query.keepEvents,
       factoryReset
     })
@@ -123,7 +114,7 @@ export default async function cameras(app) {
       { body: CameraSettingsPatch, reply: CameraSettings }
     ),
     ({ session, camera, body }) =>
-      changeSettings(services, session.userId, camera.id, body)
+      cameraConfig.changeSettings(session.userId, camera.id, body)
   )
 
   app.get(
@@ -142,6 +133,6 @@ export default async function cameras(app) {
       { body: DetectionPatch, reply: DetectionConfig }
     ),
     ({ session, camera, body }) =>
-      changeDetection(services, session.userId, camera.id, body)
+      cameraConfig.changeDetection(session.userId, camera.id, body)
   )
 }

@@ -129,7 +129,7 @@ test('a factory reset waits for a camera that is offline', async (t) => {
 test('a revoked camera is cut off and cannot return, and its events stay', async (t) => {
   const { server, owner, camera, device } = await scene(t)
   await addEvent(camera)
-  await revoke(server.services, device.serial)
+  await revoke(server.parts, device.serial)
   await until(() => device.socket.disconnected)
   await assert.rejects(device.connect(), /revoked/)
   await assert.rejects(addEvent(camera), /401/)

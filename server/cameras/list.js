@@ -1,40 +1,13 @@
 import { visibleCameras } from '../access/queries.js'
+import { countUnseen } from '../alerts/unseen.js'
+import { thumbnailUrl } from '../events/present.js'
+import { latestEvents } from '../events/queries.js'
 import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 
-function present({ vault, links }, row, ownerName) {
-  const live = links.reportOf(row.serial)
-  const report = live ?? JSON.parse(row.report)
-  const presence = live ? 'online' : 'offline'
-  return {
-    id: row.id,
-    serial: row.serial,
-    ownerId: row.ownerId,
-    ownerName,
-    shared: row.shareId !== null,
-    name: vault.open(row.name),
-    groupId: row.groupId,
-    timeZone: row.timeZone,
-    model: report.model,
-    firmwareVersion: report.firmwareVersion,
-    capabilities: report.capabilities,
-    online: Boolean(live),
-    video: Boolean(live?.video),
-    lastSeen: isoTime(live ? Date.now() : row.lastSeen),
-    status: row.updating ? 'updating' : presence,
-    latestEvent: null,
-    unseenAlerts: 0
-  }
-}
-
-/** The caller's cameras in their own order, or just `cameraId`, in a fixed number of queries. */
-export async function listCameras(services, { session, origin }, cameraId) {
-  const { db, vault, hooks } = services
-  const rows = await inUsersOrder(
-    visibleCameras(db, session.userId),
-    session.userId
-  )
+const selectCameras = (db, userId) =>
+  inUsersOrder(visibleCameras(db, userId), userId)
     .innerJoin('devices', 'devices.serial', 'cameras.serial')
     .innerJoin('users', 'users.id', 'cameras.ownerId')
     .select([
@@ -47,22 +20,71 @@ export async function listCameras(services, { session, origin }, cameraId) {
       'lastSeen',
       'displayName'
     ])
-    .$if(Boolean(cameraId), (query) => query.where('cameras.id', '=', cameraId))
-    .execute()
 
-  const sealedNames = new Map(rows.map((row) => [row.ownerId, row.displayName]))
-  const ownerNames = new Map(
-    [...sealedNames].map(([id, name]) => [id, vault.open(name)])
-  )
-  const cameras = rows.map((row) =>
-    present(services, row, ownerNames.get(row.ownerId))
-  )
-  await hooks.run('listing-cameras', { session, origin, rows, cameras })
-  return cameras
-}
+/** Cameras as the API shows them to one caller, in a fixed number of queries. */
+export function createCameraList({ db, vault, grants, links }) {
+  function present(row) {
+    const live = links.reportOf(row.serial)
+    const report = live ?? JSON.parse(row.report)
+    const presence = live ? 'online' : 'offline'
+    return {
+      id: row.id,
+      serial: row.serial,
+      ownerId: row.ownerId,
+      shared: row.shareId !== null,
+      name: vault.open(row.name),
+      groupId: row.groupId,
+      timeZone: row.timeZone,
+      model: report.model,
+      firmwareVersion: report.firmwareVersion,
+      capabilities: report.capabilities,
+      online: Boolean(live),
+      video: Boolean(live?.video),
+      lastSeen: isoTime(live ? Date.now() : row.lastSeen),
+      status: row.updating ? 'updating' : presence
+    }
+  }
 
-export async function describeCamera(services, request, cameraId) {
-  const [camera] = await listCameras(services, request, cameraId)
-  if (!camera) throw notFound('camera')
-  return camera
+  const presentLatest = (event, viewer) => ({
+    id: event.id,
+    type: event.type,
+    startedAt: isoTime(event.startedAt),
+    thumbnailUrl: thumbnailUrl(grants, event, viewer)
+  })
+
+  async function list({ session, origin }, query) {
+    const rows = await query.execute()
+    const latest = await latestEvents(
+      db,
+      rows.map(({ id }) => id)
+    )
+    const unseen = await countUnseen(db, session.userId, rows)
+    const ownerNames = {}
+    return rows.map((row) => ({
+      ...present(row),
+      ownerName: (ownerNames[row.ownerId] ??= vault.open(row.displayName)),
+      latestEvent: latest.has(row.id)
+        ? presentLatest(latest.get(row.id), { session, origin, camera: row })
+        : null,
+      unseenAlerts: unseen.get(row.id) ?? 0
+    }))
+  }
+
+  return {
+    /** In the caller's own order. */
+    all: (request) => list(request, selectCameras(db, request.session.userId)),
+
+    async one(request, cameraId) {
+      const [camera] = await list(
+        request,
+        selectCameras(db, request.session.userId).where(
+          'cameras.id',
+          '=',
+          cameraId
+        )
+      )
+      if (!camera) throw notFound('camera')
+      return camera
+    }
+  }
 }

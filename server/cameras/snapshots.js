@@ -2,8 +2,7 @@ import { MESSAGES, MediaUrl } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 
-export function addSnapshotRoutes(app) {
-  const { links, grants } = app.services
+export function addSnapshotRoutes(app, { links, grants }) {
   // Viewers who ask at the same time share one picture.
   const pending = new Map()
 

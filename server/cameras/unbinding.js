@@ -1,5 +1,81 @@
 import { DEFAULT_DETECTION, DEFAULT_SETTINGS } from '#protocol'
+import { failUploads } from '../events/queries.js'
 import { schedulePurge } from '../storage/purge.js'
+
+/** What belongs to a binding, and so goes even when the camera's events are kept. */
+const BINDING_TABLES = [
+  'shares',
+  'placements',
+  'pushMutes',
+  'pausedDetection',
+  'firmwareJobs'
+]
+
+export function createUnbinding({
+  db,
+  access,
+  links,
+  phones,
+  storage,
+  signals
+}) {
+  /** `choices` is `{keepEvents, factoryReset}`. */
+  async function unbind(userId, cameraId, choices) {
+    const ended = await db.transaction().execute(async (trx) => {
+      const camera = await access.camera(userId, cameraId, { owner: true, trx })
+      return endBinding(trx, camera, choices)
+    })
+    await finishUnbinding(ended)
+  }
+
+  /** What follows the commit of `endBinding`. */
+  async function finishUnbinding({ camera, userIds }) {
+    await access.recheck(userIds)
+    await links.sendState(camera.serial)
+    storage.purge()
+    await signals.cameraUnbound.send({ camera })
+    phones.changed(
+      userIds,
+      ['cameras', 'groups', 'shares', 'invites', 'events'],
+      camera.id
+    )
+  }
+
+  return { unbind, finishUnbinding }
+}
+
+/** The database's part of unbinding. Pass the result to `finishUnbinding`. */
+export async function endBinding(trx, camera, { keepEvents, factoryReset }) {
+  const invitees = await trx
+    .selectFrom('shares')
+    .innerJoin('users', 'users.contactHash', 'shares.inviteeHash')
+    .select('users.id')
+    .where('cameraId', '=', camera.id)
+    .where('status', 'in', ['pending', 'accepted'])
+    .execute()
+  if (keepEvents) await keepOnlyEvents(trx, camera.id)
+  else await deleteCamera(trx, camera.id)
+  if (factoryReset) await orderFactoryReset(trx, camera.serial)
+  return { camera, userIds: [camera.ownerId, ...invitees.map(({ id }) => id)] }
+}
+
+/** The camera's row stays, unbound, to name its events for the former owner. */
+async function keepOnlyEvents(trx, id) {
+  for (const table of BINDING_TABLES)
+    await trx.deleteFrom(table).where('cameraId', '=', id).execute()
+  // An unbound camera wipes what it has not sent.
+  await failUploads(trx).where('cameraId', '=', id).execute()
+  await trx
+    .updateTable('cameras')
+    .set({
+      boundSerial: null,
+      updating: 0,
+      settings: JSON.stringify(DEFAULT_SETTINGS),
+      detection: JSON.stringify(DEFAULT_DETECTION)
+    })
+    .where('id', '=', id)
+    .execute()
+}
 
 /** The one way to delete a camera. Its events are out of reach at once, and purged afterwards. */
 export async function deleteCamera(trx, id) {
@@ -10,74 +86,16 @@ export async function deleteCamera(trx, id) {
   if (numDeletedRows) await schedulePurge(trx, id)
 }
 
-/**
- * Ends a binding inside a transaction. With `keepEvents` the row stays, unbound,
- * to name its events for the former owner. Pass the result to `announceUnbound`.
- */
-export async function endBinding(
-  { hooks },
-  trx,
-  camera,
-  { keepEvents, factoryReset = false }
-) {
-  const invitees = await trx
-    .selectFrom('shares')
-    .innerJoin('users', 'users.contactHash', 'shares.inviteeHash')
-    .select('users.id')
-    .where('cameraId', '=', camera.id)
-    .where('status', 'in', ['pending', 'accepted'])
+async function orderFactoryReset(trx, serial) {
+  await trx
+    .updateTable('devices')
+    .set({ factoryReset: 1 })
+    .where('serial', '=', serial)
     .execute()
-  await hooks.run('unbinding', { trx, camera, keepEvents, factoryReset })
-
-  if (keepEvents) {
-    for (const table of ['shares', 'placements', 'pushMutes'])
-      await trx.deleteFrom(table).where('cameraId', '=', camera.id).execute()
-    await trx
-      .updateTable('cameras')
-      .set({
-        boundSerial: null,
-        updating: 0,
-        settings: JSON.stringify(DEFAULT_SETTINGS),
-        detection: JSON.stringify(DEFAULT_DETECTION)
-      })
-      .where('id', '=', camera.id)
-      .execute()
-  } else await deleteCamera(trx, camera.id)
-
-  if (factoryReset)
-    await trx
-      .updateTable('devices')
-      .set({ factoryReset: 1 })
-      .where('serial', '=', camera.serial)
-      .execute()
-  return {
-    camera,
-    keepEvents,
-    userIds: [camera.ownerId, ...invitees.map(({ id }) => id)]
-  }
-}
-
-export async function announceUnbound(
-  { access, links, phones, hooks },
-  { camera, keepEvents, userIds }
-) {
-  await access.recheck(userIds)
-  await links.sendState(camera.serial)
-  await hooks.run('unbound', { camera, keepEvents })
-  phones.changed(
-    userIds,
-    ['cameras', 'groups', 'shares', 'invites', 'events'],
-    camera.id
-  )
-}
-
-export async function unbind(services, { session, camera }, options) {
-  const ended = await services.db.transaction().execute(async (trx) => {
-    const current = await services.access.camera(session.userId, camera.id, {
-      owner: true,
-      trx
-    })
-    return endBinding(services, trx, current, options)
-  })
-  await announceUnbound(services, ended)
+  // A camera that has yet to hear that it was approved must not keep that network.
+  await trx
+    .updateTable('pairingReports')
+    .set({ verdict: 'refused' })
+    .where('serial', '=', serial)
+    .execute()
 }

@@ -1,4 +1,4 @@
-const MOST_KEPT = 300
+const MAX_KEPT = 300
 const LONGEST_KEPT = 4000
 
 /**
@@ -14,7 +14,7 @@ export function reuseStatements(database) {
     // A Map keeps its order, so the first key is the one longest unused.
     kept.delete(sql)
     kept.set(sql, statement)
-    if (kept.size > MOST_KEPT) kept.delete(kept.keys().next().value)
+    if (kept.size > MAX_KEPT) kept.delete(kept.keys().next().value)
     return statement
   }
 }

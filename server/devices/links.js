@@ -4,25 +4,30 @@ import { AgentReport, MESSAGES } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { boundCamera } from './queries.js'
-import { createSightings } from './sightings.js'
 
 const REVOCATION_CHECK_MS = 1000
-const SIGHTING_MS = 5 * 60_000
+const LAST_SEEN_STEP_MS = 5 * 60_000
 
 /** The control sockets that cameras dial in on. */
-export function createLinks(services) {
-  const { io, db, access, phones, hooks, log } = services
+export function createLinks({
+  io,
+  db,
+  access,
+  addresses,
+  phones,
+  signals,
+  log
+}) {
   const sockets = new Map()
   const handlers = new Map()
-  const saveSighting = createSightings(db)
   let closing = false
-  const complain = (error) =>
+  const logFailure = (error) =>
     closing || log.error(`A camera's link failed: ${error.stack}`)
 
   async function sendState(serial) {
     const socket = sockets.get(serial)
     if (!socket) return
-    const turn = ++socket.data.turn
+    const read = ++socket.data.stateReads
     const row = await db
       .selectFrom('devices')
       .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
@@ -30,7 +35,7 @@ export function createLinks(services) {
       .where('devices.serial', '=', serial)
       .executeTakeFirstOrThrow()
     // A later read has begun, and may finish first.
-    if (turn !== socket.data.turn) return
+    if (read !== socket.data.stateReads) return
     socket.emit('state', {
       binding: row.id && {
         cameraId: row.id,
@@ -40,18 +45,26 @@ export function createLinks(services) {
       },
       factoryReset: Boolean(row.factoryReset),
       serverTime: Date.now(),
-      addresses: services.addresses
+      addresses: addresses.all
     })
   }
 
-  /** Stores what a camera last said, and tells its viewers and the hook. */
-  async function note(socket, hook) {
+  const saveReport = (serial, report) =>
+    db
+      .updateTable('devices')
+      .set({ report: JSON.stringify(report), lastSeen: Date.now() })
+      .where('serial', '=', serial)
+      .execute()
+      .catch(logFailure)
+
+  /** Stores what a camera last said, sends the signal, and tells the camera's viewers. */
+  async function noteChange(socket, signal) {
     const { device, report } = socket.data
     const { serial } = device
-    await saveSighting(serial, report).catch(complain)
+    await saveReport(serial, report)
     const camera = await boundCamera(db, serial)
-    await hooks.run(hook, { serial, camera, report })
-    if (camera) await phones.presenceChanged(camera.id)
+    await signal.send({ serial, camera, report })
+    if (camera) await phones.cameraChanged(camera.id)
   }
 
   async function identify({ serial, secret, report }) {
@@ -62,7 +75,7 @@ export function createLinks(services) {
         400,
         "The camera's report is not valid. Update its agent."
       )
-    return { device, report: parsed.data, turn: 0 }
+    return { device, report: parsed.data, stateReads: 0 }
   }
 
   const agents = io.of('/agent').use(admit(identify, log))
@@ -78,7 +91,7 @@ export function createLinks(services) {
       // An agent repeats its report as soon as it has connected.
       if (isDeepStrictEqual(report, socket.data.report)) return
       socket.data.report = report
-      return note(socket, 'camera-report')
+      return noteChange(socket, signals.cameraReported)
     })
     answer(socket, log, 'reset-done', z.unknown(), async () => {
       await db
@@ -97,11 +110,11 @@ export function createLinks(services) {
       release()
       if (sockets.get(serial) !== socket) return
       sockets.delete(serial)
-      if (!closing) note(socket, 'camera-offline').catch(complain)
+      if (!closing) noteChange(socket, signals.cameraOffline).catch(logFailure)
     })
     sendState(serial)
-      .then(() => note(socket, 'camera-online'))
-      .catch(complain)
+      .then(() => noteChange(socket, signals.cameraOnline))
+      .catch(logFailure)
   })
 
   // `smartcam revoke` is another process, so the database is the only way to hear of it.
@@ -120,10 +133,9 @@ export function createLinks(services) {
   }, REVOCATION_CHECK_MS).unref()
 
   // Keeps "last seen" true for a camera that is gone when the server starts again.
-  const sightings = setInterval(() => {
-    for (const [serial, { data }] of sockets)
-      saveSighting(serial, data.report).catch(complain)
-  }, SIGHTING_MS).unref()
+  const lastSeenUpdates = setInterval(() => {
+    for (const [serial, { data }] of sockets) saveReport(serial, data.report)
+  }, LAST_SEEN_STEP_MS).unref()
 
   return {
     sendState,
@@ -154,7 +166,7 @@ export function createLinks(services) {
     close() {
       closing = true
       clearInterval(revocations)
-      clearInterval(sightings)
+      clearInterval(lastSeenUpdates)
     }
   }
 }

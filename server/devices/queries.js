@@ -1,7 +1,7 @@
 import { Serial } from '#protocol'
 
 /** The device, with `cameraId` while it is bound; undefined when the credentials are wrong. */
-export async function authenticateDevice({ db, vault }, serial, secret) {
+export async function authenticateDevice(db, vault, serial, secret) {
   if (!Serial.safeParse(serial).success || typeof secret !== 'string')
     return undefined
   return db

@@ -19,10 +19,9 @@ export async function listDiagnostics({ db, vault }) {
   }))
 }
 
-export default async function diagnostics(app) {
-  const { db, vault } = app.services
+export function addDiagnosticsRoutes(app, { db, vault }) {
   const reports = createLimit({
-    most: 60,
+    max: 60,
     seconds: 3600,
     what: 'crash reports'
   })

@@ -1,12 +1,10 @@
 import { HttpError } from '../http/errors.js'
 import { StoreDown, StoreFull } from '../storage/errors.js'
-import { announce, gone, ownEvent, receipt } from './intake.js'
+import { notifyPhones, gone, ownEvent, receipt } from './intake.js'
 import { updateEvent } from './queries.js'
 
 /** Gives the function that takes a ClipUpload with its `size` and `body`, an iterable of bytes. */
-export function acceptClips(services) {
-  const { db, storage, phones, log } = services
-
+export function acceptClips({ db, storage, alerts, phones, log }) {
   /** Notes that a version has been dealt with: stored as `clipKey`, or refused without one. */
   async function settleClip(cameraId, id, { version, durationSec }, clipKey) {
     const settled = await db.transaction().execute(async (trx) => {
@@ -26,7 +24,7 @@ export function acceptClips(services) {
         durationSec: Math.max(durationSec, event.durationSec)
       })
     })
-    await announce(phones, cameraId)
+    await notifyPhones(phones, cameraId)
     return settled
   }
 
@@ -50,7 +48,7 @@ export function acceptClips(services) {
           'The clip store cannot be reached. Send the clip again later.'
         )
       await settleClip(cameraId, id, upload, null)
-      await services.alerts.clipFailed(cameraId)
+      await alerts.clipFailed(cameraId)
       throw new HttpError(507, 'There is no room for this clip.')
     }
   }

@@ -1,18 +1,11 @@
 import { ClipUrl, Event } from '#protocol'
 import { GRANT_LIFE_MS } from '../access/grants.js'
-import { addChore } from '../chores.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
-import { acceptClips } from './clips.js'
 import { clipFileName } from './fileName.js'
-import { addKeptRoutes } from './kept.js'
-import { addListRoutes } from './listing.js'
-import { addMediaRoutes } from './media.js'
 import { presentEvent } from './present.js'
-import { eventById } from './queries.js'
-import { acceptReports } from './reports.js'
-import { addUploadRoutes } from './uploads.js'
+import { eventById, failUploads } from './queries.js'
 
 /** After this a missing clip shows as failed. It still turns ready if it comes. */
 const PATIENCE_MS = 86_400_000
@@ -22,24 +15,7 @@ const NOT_READY = {
   failed: 'The clip of this event could not be saved.'
 }
 
-const failUploads = (db) =>
-  db
-    .updateTable('events')
-    .set({ clipStatus: 'failed' })
-    .where('clipStatus', '=', 'uploading')
-
-export default async function events(app) {
-  const { services } = app
-  const { db, vault, grants, hooks } = services
-  services.events = {
-    report: acceptReports(services),
-    storeClip: acceptClips(services)
-  }
-  addUploadRoutes(app, services.events)
-  addListRoutes(app)
-  addKeptRoutes(app)
-  addMediaRoutes(app)
-
+export function addEventRoutes(app, { db, vault, grants, chores }) {
   app.decorateRequest('event', null)
   async function cameraOf(request) {
     request.event = /^[\w-]+$/.test(request.params.id)
@@ -84,13 +60,7 @@ export default async function events(app) {
     }
   )
 
-  // An unbound camera wipes what it has not sent.
-  hooks.on('unbinding', async ({ trx, camera, keepEvents }) => {
-    if (keepEvents)
-      await failUploads(trx).where('cameraId', '=', camera.id).execute()
-  })
-
-  addChore(app, { what: 'give up on late clips', everyMs: 3_600_000 }, () =>
+  chores.add({ what: 'give up on late clips', everyMs: 3_600_000 }, () =>
     failUploads(db)
       .where('startedAt', '<', Date.now() - PATIENCE_MS)
       .execute()

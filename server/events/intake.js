@@ -23,5 +23,5 @@ export const receipt = ({ clipVersion }, thumbnailWanted = false) => ({
   clipVersion
 })
 
-export const announce = (phones, cameraId) =>
+export const notifyPhones = (phones, cameraId) =>
   phones.cameraChanged(cameraId, ['events', 'cameras'])

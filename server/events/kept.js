@@ -1,15 +1,14 @@
 import { z } from 'zod'
 import { KeptEvents } from '#protocol'
 import { deleteCamera } from '../cameras/unbinding.js'
-import { addChore } from '../chores.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 
 /** The events that an owner chose to keep when unbinding a camera. */
-export function addKeptRoutes(app) {
-  const { services } = app
-  const { db, vault } = services
-
+export function addKeptRoutes(
+  app,
+  { db, vault, access, phones, storage, chores }
+) {
   app.get(
     '/events/kept',
     route('user', 'The unbound cameras whose events the caller kept', {
@@ -46,15 +45,15 @@ export function addKeptRoutes(app) {
           'This camera is still in use. Unbind it to delete its events.'
         )
       await db.transaction().execute((trx) => deleteCamera(trx, camera.id))
-      await services.access.recheck([session.userId])
-      services.storage.purge()
-      services.phones.changed([session.userId], ['events'])
+      await access.recheck([session.userId])
+      storage.purge()
+      phones.changed([session.userId], ['events'])
       return reply.code(204).send()
     }
   )
 
   // An unbound camera is kept only to name its events.
-  addChore(app, { what: 'forget unbound cameras', everyMs: 3_600_000 }, () =>
+  chores.add({ what: 'forget unbound cameras', everyMs: 3_600_000 }, () =>
     db.transaction().execute(async (trx) => {
       const anyEvent = trx
         .selectFrom('events')

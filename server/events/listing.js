@@ -6,11 +6,28 @@ import {
   EventQuery,
   MOST_MARKERS
 } from '#protocol'
+import { visibleCameras } from '../access/queries.js'
+import { findGroup } from '../groups/queries.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
-import { presentEvent, thumbnailUrl } from './present.js'
-import { cursorAfter, eventsMatching, latestEvents } from './queries.js'
-import { camerasInScope } from './scope.js'
+import { presentEvent } from './present.js'
+import { cursorAfter, eventsMatching } from './queries.js'
+
+/** The cameras whose events a call is about: the caller's, with those unbound whose events they kept. */
+export async function camerasInScope(
+  { db, vault, access },
+  userId,
+  { cameraId, groupId }
+) {
+  const cameras = cameraId
+    ? [await access.camera(userId, cameraId, { unbound: true })]
+    : await visibleCameras(db, userId, { unbound: true })
+        .select('cameras.name')
+        .execute()
+  if (!groupId) return cameras
+  const { cameraIds } = await findGroup(db, vault, userId, groupId)
+  return cameras.filter(({ id }) => cameraIds.includes(id))
+}
 
 /** `?cameraId=&type=` is how forms and URL templates say "any". */
 async function dropEmptyFilters({ query }) {
@@ -18,12 +35,13 @@ async function dropEmptyFilters({ query }) {
     if (query[name] === '') delete query[name]
 }
 
-export function addListRoutes(app) {
-  const { services } = app
-  const { db, vault, grants, hooks } = services
-
+export function addListRoutes(app, { db, vault, access, grants }) {
   async function search({ session, query }) {
-    const cameras = await camerasInScope(services, session.userId, query)
+    const cameras = await camerasInScope(
+      { db, vault, access },
+      session.userId,
+      query
+    )
     const tz = query.tz ?? ((query.cameraId && cameras[0]?.timeZone) || 'UTC')
     const ids = cameras.map(({ id }) => id)
     return { cameras, matching: eventsMatching(db, ids, { ...query, tz }) }
@@ -92,22 +110,4 @@ export function addListRoutes(app) {
       }))
     }
   )
-
-  hooks.on('listing-cameras', async ({ session, origin, rows, cameras }) => {
-    if (!rows.length) return
-    const places = new Map(rows.map(({ id }, index) => [id, index]))
-    for (const event of await latestEvents(db, [...places.keys()])) {
-      const index = places.get(event.cameraId)
-      cameras[index].latestEvent = {
-        id: event.id,
-        type: event.type,
-        startedAt: isoTime(event.startedAt),
-        thumbnailUrl: thumbnailUrl(grants, event, {
-          session,
-          origin,
-          camera: rows[index]
-        })
-      }
-    }
-  })
 }

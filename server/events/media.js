@@ -24,9 +24,7 @@ function wantedRange({ range, 'if-range': ifRange }, { size, etag }) {
 }
 
 /** Thumbnails and clips. A grant names one stored object, so its URL always serves the same bytes. */
-export function addMediaRoutes(app) {
-  const { db, vault, storage, log } = app.services
-
+export function addMediaRoutes(app, { db, vault, storage, log }) {
   async function findObject({ grant, camera }, thing) {
     const object = await db
       .selectFrom('objects')

@@ -11,6 +11,12 @@ export const updateEvent = (trx, id, changes) =>
     .returningAll()
     .executeTakeFirstOrThrow()
 
+export const failUploads = (db) =>
+  db
+    .updateTable('events')
+    .set({ clipStatus: 'failed' })
+    .where('clipStatus', '=', 'uploading')
+
 /** A day lasts 23 or 25 hours when the clocks change. */
 function dayBounds(day, zone) {
   const start = DateTime.fromISO(day, { zone }).startOf('day')
@@ -43,14 +49,15 @@ export function eventsMatching(
 
 export const cursorAfter = ({ startedAt, id }) => `${startedAt}.${id}`
 
-export const latestEvents = (db, cameraIds) =>
-  db
+/** Each camera's newest event, by camera id. */
+export async function latestEvents(db, cameraIds) {
+  const events = await db
     .selectFrom('events')
     .select(['id', 'cameraId', 'type', 'startedAt', 'thumbnailKey'])
     .where('id', 'in', (eb) =>
       eb
         .selectFrom('cameras')
-        .where('cameras.id', 'in', cameraIds)
+        .where('cameras.id', 'in', ['', ...cameraIds])
         .select((each) =>
           each
             .selectFrom('events as own')
@@ -63,3 +70,5 @@ export const latestEvents = (db, cameraIds) =>
         )
     )
     .execute()
+  return new Map(events.map((event) => [event.cameraId, event]))
+}

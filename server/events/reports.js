@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import { HttpError } from '../http/errors.js'
 import { StoreFull } from '../storage/errors.js'
-import { announce, ownEvent, receipt } from './intake.js'
+import { notifyPhones, ownEvent, receipt } from './intake.js'
 import { updateEvent } from './queries.js'
 
 const upgrades = (event, { type }) => type === 'human' && event.type !== 'human'
@@ -23,9 +23,7 @@ function merged(event, report) {
 }
 
 /** Gives the function that takes an EventReport, and raises its alert. */
-export function acceptReports(services) {
-  const { db, storage, phones, config, log } = services
-
+export function acceptReports({ config, db, storage, alerts, phones, log }) {
   async function save(trx, id, report, picture) {
     const { cameraId, type } = report
     const before = await ownEvent(trx, cameraId, id)
@@ -58,27 +56,28 @@ export function acceptReports(services) {
 
   async function apply(id, report, { picture, alert }) {
     const { cameraId } = report
-    const alerting = alert && (await services.alerts.prepare(cameraId))
-    const { before, event, changed } = await db
+    const { before, event, changed, raised } = await db
       .transaction()
       .execute(async (trx) => {
         const saved = await save(trx, id, report, picture)
-        if (alerting && saved.event.type !== saved.before?.type)
-          await alerting.raise(trx, saved)
-        return saved
+        const needsAlert = alert && saved.event.type !== saved.before?.type
+        return {
+          ...saved,
+          raised: needsAlert ? await alerts.raise(trx, saved) : []
+        }
       })
-    if (alerting) await alerting.deliver()
+    await alerts.send(raised)
     if (
       alert &&
       event.clipStatus === 'failed' &&
       before?.clipStatus !== 'failed'
     )
-      await services.alerts.clipFailed(cameraId)
-    if (changed) await announce(phones, cameraId)
+      await alerts.clipFailed(cameraId)
+    if (changed) await notifyPhones(phones, cameraId)
     return event
   }
 
-  /** The event with its picture; or, without it, whether the store is worth another try. */
+  /** Saves the event with its thumbnail. If that fails, says whether the camera should send it again. */
   async function applyWithPicture(id, report, alert) {
     const jpeg = Buffer.from(report.thumbnail, 'base64')
     const stored = storage

@@ -44,9 +44,9 @@ export const clipOf = async (user, id) =>
   user.ok.get((await user.ok.get(`/events/${id}/clip-url`)).url)
 
 /** The names of the objects that a test server still keeps once it has tidied up. */
-export async function storedObjects({ services }) {
-  await services.storage.tidy()
-  return (await services.db.selectFrom('objects').select('name').execute()).map(
+export async function storedObjects({ parts }) {
+  await parts.storage.tidy()
+  return (await parts.db.selectFrom('objects').select('name').execute()).map(
     ({ name }) => name
   )
 }

@@ -17,9 +17,9 @@ const STALL_MS = 60_000
 const schemas = { params: z.object({ id: Id }), reply: EventReceipt }
 
 /** The calls by which a camera delivers its events. */
-export function addUploadRoutes(app, intake) {
+export function addUploadRoutes(app, { takeReport, takeClip }) {
   // Twice what a camera's spool holds after an outage.
-  const newEvents = createLimit({ most: 2000, seconds: 3600, what: 'events' })
+  const newEvents = createLimit({ max: 2000, seconds: 3600, what: 'events' })
 
   app.put(
     '/agent/events/:id',
@@ -36,7 +36,7 @@ export function addUploadRoutes(app, intake) {
     },
     ({ device, params, body }) => {
       if (body.cameraId !== device.cameraId) throw gone()
-      return intake.report(params.id, body, {
+      return takeReport(params.id, body, {
         admitNew: () => newEvents.take(body.cameraId)
       })
     }
@@ -66,7 +66,7 @@ export function addUploadRoutes(app, intake) {
         try {
           // A store that fails must leave the connection whole, for the camera to hear why.
           const body = raw.iterator({ destroyOnReturn: false })
-          return await intake.storeClip(device.cameraId, params.id, {
+          return await takeClip(device.cameraId, params.id, {
             ...query,
             size,
             body

@@ -91,7 +91,7 @@ test('a resumed event gets a new clip, while the old URL keeps its bytes', async
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 15 * 60_000 + 1000 })
   assert.equal((await server.get(url)).status, 403)
   t.mock.timers.reset()
-  await server.services.db
+  await server.parts.db
     .updateTable('objects')
     .set((eb) => ({ eraseAt: eb('eraseAt', '-', 15 * 60_000 + 1000) }))
     .execute()

@@ -1,38 +1,17 @@
 import { open } from 'node:fs/promises'
-import {
-  FirmwareJob,
-  FirmwareStatus,
-  isUpdating,
-  UpdateProgress
-} from '#protocol'
-import { addChore } from '../chores.js'
+import { FirmwareJob, FirmwareStatus, isUpdating } from '#protocol'
 import { notFound } from '../http/errors.js'
 import { route } from '../http/route.js'
-import { createJobs, findJob } from './jobs.js'
+import { findJob } from './jobs.js'
 import { archivePath } from './releases.js'
 
-export default async function firmware(app) {
-  const { config, db, hooks, links } = app.services
-  const jobs = createJobs(app.services)
-
-  links.handle('update-progress', UpdateProgress, jobs.advance)
-  hooks.on('camera-online', ({ camera }) => camera && jobs.resume(camera))
-  hooks.on('unbinding', ({ trx, camera }) =>
-    trx.deleteFrom('firmwareJobs').where('cameraId', '=', camera.id).execute()
-  )
-
-  addChore(
-    app,
-    { what: 'look for stalled updates', everyMs: 5000 },
-    jobs.failStalled
-  )
-
+export function addFirmwareRoutes(app, { config, db, firmwareJobs }) {
   app.get(
     '/cameras/:id/firmware',
     route('owner', "A camera's version, and its update if there is one", {
       reply: FirmwareStatus
     }),
-    ({ camera }) => jobs.status(camera)
+    ({ camera }) => firmwareJobs.status(camera)
   )
 
   app.post(
@@ -40,7 +19,7 @@ export default async function firmware(app) {
     route('owner', 'Update an online camera, or try again', {
       reply: FirmwareJob
     }),
-    ({ session, camera }) => jobs.start(session.userId, camera)
+    ({ session, camera }) => firmwareJobs.start(session.userId, camera)
   )
 
   app.get(

@@ -13,7 +13,7 @@ async function arrange(t) {
   const { device } = camera
   const path = `/cameras/${camera.id}`
   const publish = (version) =>
-    publishRelease(server.services, { version, archive })
+    publishRelease(server.parts, { version, archive })
   const job = async () => (await owner.ok.get(`${path}/firmware`)).job
   const order = () => until(() => device.socket.received('update').at(-1))
   const tell = (id, state, progress) =>
@@ -95,7 +95,7 @@ test('ten minutes without progress fail the job, and Retry starts a new one', as
   await publish('0.2.0')
   await owner.ok.post(`${path}/firmware`)
   const { id } = await order()
-  await server.services.db
+  await server.parts.db
     .updateTable('firmwareJobs')
     .set({ advancedAt: Date.now() - FIRMWARE_STALL_MS })
     .execute()

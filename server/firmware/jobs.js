@@ -1,4 +1,10 @@
-import { FIRMWARE_STALL_MS, isNewer, isUpdating, MESSAGES } from '#protocol'
+import {
+  FIRMWARE_STALL_MS,
+  isNewer,
+  isUpdating,
+  MESSAGES,
+  UpdateProgress
+} from '#protocol'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { newId } from '../ids.js'
@@ -24,7 +30,15 @@ export async function findJob(db, cameraId) {
 }
 
 /** Each camera's latest update. A job and the camera's `updating` flag always change together. */
-export function createJobs({ config, db, access, links, phones }) {
+export function createFirmwareJobs({
+  config,
+  db,
+  access,
+  links,
+  phones,
+  signals,
+  chores
+}) {
   async function save(trx, job) {
     const row = { ...job, release: JSON.stringify(job.release) }
     await trx
@@ -57,8 +71,59 @@ export function createJobs({ config, db, access, links, phones }) {
     return job
   }
 
-  const order = (serial, { id, release }) =>
+  const sendOrder = (serial, { id, release }) =>
     links.emit(serial, 'update', { id, release })
+
+  /** Reminds a camera that has restarted, or lost its link, of its job. */
+  async function resume({ id, serial }) {
+    const job = await findJob(db, id)
+    if (isUpdating(job)) sendOrder(serial, job)
+  }
+
+  async function advance({ id, state, progress, reason = null }, { serial }) {
+    const camera = await boundCamera(db, serial)
+    const job =
+      camera &&
+      (await change(camera.id, (_trx, current) => {
+        if (current?.id !== id || !isUpdating(current)) return null
+        // A download that begins again is no progress until it passes its former mark.
+        const advancedAt =
+          progress > current.progress ? Date.now() : current.advancedAt
+        return {
+          ...current,
+          state,
+          reason,
+          advancedAt,
+          progress: Math.max(progress, current.progress)
+        }
+      }))
+    return { wanted: Boolean(job) }
+  }
+
+  async function failStalled() {
+    const limit = Date.now() - FIRMWARE_STALL_MS
+    const rows = await db
+      .selectFrom('firmwareJobs')
+      .select('cameraId')
+      .where('state', 'in', ['downloading', 'installing'])
+      .where('advancedAt', '<', limit)
+      .execute()
+    for (const { cameraId } of rows)
+      await change(
+        cameraId,
+        (_trx, job) =>
+          isUpdating(job) &&
+          job.advancedAt < limit && {
+            ...job,
+            state: 'failed',
+            reason: STALLED
+          }
+      )
+  }
+
+  signals.cameraOnline.listen(({ camera }) => camera && resume(camera))
+  links.handle('update-progress', UpdateProgress, advance)
+  chores.add({ what: 'look for stalled updates', everyMs: 5000 }, failStalled)
 
   return {
     async status({ id: cameraId, serial }) {
@@ -74,10 +139,10 @@ export function createJobs({ config, db, access, links, phones }) {
         latestRelease(config)
       ])
       const behind = release && isNewer(release.version, version)
-      const telling = behind
+      const isRelevant = behind
         ? job?.state === 'failed' && job.release.version === release.version
         : job?.state === 'done' && job.release.version === version
-      if (isUpdating(job) || telling) return { version, job: present(job) }
+      if (isUpdating(job) || isRelevant) return { version, job: present(job) }
       return {
         version,
         job: behind
@@ -112,55 +177,8 @@ export function createJobs({ config, db, access, links, phones }) {
           advancedAt: Date.now()
         }
       })
-      if (job) order(serial, job)
+      if (job) sendOrder(serial, job)
       return present(job ?? (await findJob(db, cameraId)))
-    },
-
-    /** Reminds a camera that has restarted, or lost its link, of its job. */
-    async resume({ id, serial }) {
-      const job = await findJob(db, id)
-      if (isUpdating(job)) order(serial, job)
-    },
-
-    async advance({ id, state, progress, reason = null }, { serial }) {
-      const camera = await boundCamera(db, serial)
-      const job =
-        camera &&
-        (await change(camera.id, (_trx, current) => {
-          if (current?.id !== id || !isUpdating(current)) return null
-          // A download that begins again is no progress until it passes its former mark.
-          const advancedAt =
-            progress > current.progress ? Date.now() : current.advancedAt
-          return {
-            ...current,
-            state,
-            reason,
-            advancedAt,
-            progress: Math.max(progress, current.progress)
-          }
-        }))
-      return { wanted: Boolean(job) }
-    },
-
-    async failStalled() {
-      const limit = Date.now() - FIRMWARE_STALL_MS
-      const rows = await db
-        .selectFrom('firmwareJobs')
-        .select('cameraId')
-        .where('state', 'in', ['downloading', 'installing'])
-        .where('advancedAt', '<', limit)
-        .execute()
-      for (const { cameraId } of rows)
-        await change(
-          cameraId,
-          (_trx, job) =>
-            isUpdating(job) &&
-            job.advancedAt < limit && {
-              ...job,
-              state: 'failed',
-              reason: STALLED
-            }
-        )
     }
   }
 }

@@ -44,17 +44,17 @@ export async function publishRelease({ config, vault }, { version, archive }) {
       `A release holds at most ${MOST_RELEASE_BYTES / 1024 ** 2} MB. Remove stray files from camera/.`
     )
 
-  const facts = {
+  const metadata = {
     version,
     size: archive.length,
     sha256: createHash('sha256').update(archive).digest('hex')
   }
   const signature = sign(
     null,
-    Buffer.from(releaseStatement(facts)),
+    Buffer.from(releaseStatement(metadata)),
     vault.firmwareSigner
   ).toString('hex')
-  const release = { ...facts, signature }
+  const release = { ...metadata, signature }
   const folder = folderOf(config)
   await mkdir(folder, { recursive: true })
   await writeWhole(archivePath(config, release), archive)

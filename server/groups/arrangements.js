@@ -4,14 +4,14 @@ import { HttpError, notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 
 /** One user's groups and cameras, in order, as protocol/arrangement.js takes them. */
-export async function loadArrangement({ db, vault }, userId, trx = db) {
-  const rows = await trx
+export async function loadArrangement(db, vault, userId) {
+  const rows = await db
     .selectFrom('groups')
     .selectAll()
     .where('ownerId', '=', userId)
     .orderBy('position')
     .execute()
-  const cameras = await inUsersOrder(visibleCameras(trx, userId), userId)
+  const cameras = await inUsersOrder(visibleCameras(db, userId), userId)
     .select('placements.position')
     .execute()
   const now = Date.now()
@@ -67,7 +67,7 @@ const upsert = (trx, table, key, rows) =>
     )
     .execute()
 
-async function save({ vault }, trx, userId, before, after) {
+async function save(trx, vault, userId, before, after) {
   const groups = changedItems(before.groups, after.groups).map((group) => ({
     id: group.id,
     ownerId: userId,
@@ -101,11 +101,11 @@ async function isOthersGroup(trx, userId, id) {
 }
 
 /** Makes one change inside a transaction, or refuses all of it. */
-export async function rearrange(services, trx, userId, change) {
-  const before = await loadArrangement(services, userId, trx)
+export async function rearrange(trx, vault, userId, change) {
+  const before = await loadArrangement(trx, vault, userId)
   const refusal = refusalOf(before, change)
   if (refusal) throw new HttpError(refusal.status, refusal.message)
   if (change.id && (await isOthersGroup(trx, userId, change.id)))
     throw notFound('group')
-  await save(services, trx, userId, before, applyChange(before, change))
+  await save(trx, vault, userId, before, applyChange(before, change))
 }

@@ -1,5 +1,4 @@
 import { DEFAULT_DETECTION } from '#protocol'
-import { changeDetection } from '../cameras/configuration.js'
 import { HttpError } from '../http/errors.js'
 import { findGroup } from './queries.js'
 
@@ -34,19 +33,24 @@ function modesFor({ db, access }, userId, cameraId, enabled) {
 }
 
 /** Each camera is changed by itself, so one that refuses does not hold back the rest. */
-export async function switchGroupDetection(services, userId, groupId, enabled) {
-  const { cameraIds } = await findGroup(services, userId, groupId)
+export async function switchGroupDetection(
+  { db, vault, access, links, cameraConfig },
+  userId,
+  groupId,
+  enabled
+) {
+  const { cameraIds } = await findGroup(db, vault, userId, groupId)
   const results = []
   for (const cameraId of cameraIds) {
     try {
       const { camera, modes } = await modesFor(
-        services,
+        { db, access },
         userId,
         cameraId,
         enabled
       )
-      if (modes) await changeDetection(services, userId, cameraId, modes)
-      const online = services.links.reportOf(camera.serial)
+      if (modes) await cameraConfig.changeDetection(userId, cameraId, modes)
+      const online = links.reportOf(camera.serial)
       results.push({ cameraId, result: online ? 'applied' : 'waiting' })
     } catch (error) {
       if (!(error instanceof HttpError)) throw error

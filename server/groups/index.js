@@ -13,40 +13,19 @@ import {
 import { route } from '../http/route.js'
 import { loadArrangement, presentGroup, rearrange } from './arrangements.js'
 import { switchGroupDetection } from './detection.js'
-import { findGroup, snoozedUserIds } from './queries.js'
 
 const presentAll = (arrangement) =>
   arrangement.groups.map((group) => presentGroup(arrangement, group))
 
-export default async function groups(app) {
-  const { services } = app
-  const { db, hooks, phones } = services
-
-  services.groups = {
-    snoozedUserIds: (cameraId) => snoozedUserIds(db, cameraId),
-    cameraIds: async (userId, groupId) =>
-      (await findGroup(services, userId, groupId)).cameraIds
-  }
-
-  hooks.on('filing-camera', ({ trx, userId, cameraId, groupId }) =>
-    rearrange(services, trx, userId, {
-      type: 'moveCameras',
-      cameraIds: [cameraId],
-      groupId
-    })
-  )
-  hooks.on('unbinding', ({ trx, camera }) =>
-    trx
-      .deleteFrom('pausedDetection')
-      .where('cameraId', '=', camera.id)
-      .execute()
-  )
-
+export function addGroupRoutes(
+  app,
+  { db, vault, access, links, phones, cameraConfig }
+) {
   /** Saves a change, tells the user's phones, and gives their groups as they now are. */
   async function commit({ userId }, change) {
     const arrangement = await db.transaction().execute(async (trx) => {
-      await rearrange(services, trx, userId, change)
-      return loadArrangement(services, userId, trx)
+      await rearrange(trx, vault, userId, change)
+      return loadArrangement(trx, vault, userId)
     })
     // A list of events may be filtered by a group.
     phones.changed([userId], ['groups', 'cameras', 'events'])
@@ -60,7 +39,7 @@ export default async function groups(app) {
     '/groups',
     route('user', "The caller's groups, in their order", { reply }),
     async ({ session }) =>
-      presentAll(await loadArrangement(services, session.userId))
+      presentAll(await loadArrangement(db, vault, session.userId))
   )
 
   app.post(
@@ -130,6 +109,11 @@ export default async function groups(app) {
       }
     ),
     ({ session, params, body }) =>
-      switchGroupDetection(services, session.userId, params.id, body.enabled)
+      switchGroupDetection(
+        { db, vault, access, links, cameraConfig },
+        session.userId,
+        params.id,
+        body.enabled
+      )
   )
 }

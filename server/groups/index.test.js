@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { MOST_GROUPS } from '#protocol'
+import { snoozedUserIds } from './queries.js'
 import { startTestServer, until } from '../testing.js'
 import { namesOf, startHousehold } from './testing.js'
 
@@ -194,7 +195,7 @@ test("a snooze is one user's, outlasts a restart and ends by itself", async (t) 
     cameraIds: [attic]
   })
   await owner.ok.post('/groups', { name: 'Farm', cameraIds })
-  const snoozed = (cameraId) => server.services.groups.snoozedUserIds(cameraId)
+  const snoozed = (cameraId) => snoozedUserIds(server.parts.db, cameraId)
   const snooze = (snoozedUntil) =>
     relative.patch(`/groups/${id}`, { snoozedUntil })
 
@@ -231,13 +232,13 @@ test("a group's detection gives a result per camera, and comes back as it was", 
     motion: false,
     sound: true
   })
-  await server.services.db
+  await server.parts.db
     .updateTable('cameras')
     .set({ updating: 1 })
     .where('id', '=', cellar.id)
     .execute()
   barn.device.socket.close()
-  await until(() => !server.services.links.reportOf(barn.serial))
+  await until(() => !server.parts.links.reportOf(barn.serial))
   const turn = (enabled) => owner.ok.put(`/groups/${id}/detection`, { enabled })
   const modes = ({ device }) => {
     const { motion, human, sound } = device.state().binding.detection
@@ -264,10 +265,7 @@ test('group names are encrypted at rest', async (t) => {
     inviteeContact: 'nanny@example.com'
   })
   for (const table of ['groups', 'shares']) {
-    const rows = await server.services.db
-      .selectFrom(table)
-      .selectAll()
-      .execute()
+    const rows = await server.parts.db.selectFrom(table).selectAll().execute()
     assert.equal(rows.length, 1)
     assert.doesNotMatch(JSON.stringify(rows), /Nursery|nanny/)
   }

@@ -2,8 +2,8 @@ import { notFound } from '../http/errors.js'
 import { loadArrangement, presentGroup } from './arrangements.js'
 
 /** The user's own group, with `cameraIds`. Anyone else's is not found. */
-export async function findGroup(services, userId, groupId, trx) {
-  const arrangement = await loadArrangement(services, userId, trx)
+export async function findGroup(db, vault, userId, groupId) {
+  const arrangement = await loadArrangement(db, vault, userId)
   const group = arrangement.groups.find(({ id }) => id === groupId)
   if (!group) throw notFound('group')
   return presentGroup(arrangement, group)

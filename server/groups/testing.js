@@ -21,7 +21,7 @@ export async function startHousehold(t, names = []) {
 
 /** How many statements the server runs while `work` does. */
 export async function countQueries(server, work) {
-  const executor = server.services.db.getExecutor()
+  const executor = server.parts.db.getExecutor()
   const spy = mock.method(executor, 'executeQuery')
   // The server's background work can only add to a count, so the least of several is the true one.
   const counts = []

@@ -38,7 +38,7 @@ test('a screen gets the page, and an asset its smallest accepted form', async (t
   const page = await open('/app/cameras/12')
   assert.deepEqual(
     [page.body, page['content-type'], page['cache-control']],
-    ['dist/index.html', 'text/html', 'public, max-age=0']
+    ['dist/index.html', 'text/html; charset=utf-8', 'public, max-age=0']
   )
   assert.equal(
     (await open('/app/', { 'if-none-match': page.etag })).status,

@@ -48,7 +48,7 @@ function parseJson(app) {
 }
 
 /** Fastify with the limits, headers and error format that every route shares. */
-export async function createHttp({ config, log, tls }) {
+export async function createHttp({ config, tls, access, log }) {
   const app = Fastify({
     https: tls?.options,
     bodyLimit: BODY_BYTES,
@@ -64,7 +64,7 @@ export async function createHttp({ config, log, tls }) {
     throw notFound('address')
   })
   parseJson(app)
-  routeUpgrades(app)
+  routeUpgrades(app, access)
   if (tls) redirectPlainHttp(app)
 
   app.decorateRequest('origin', {

@@ -10,9 +10,9 @@ function inWords(ms) {
   return minutes > 1 ? `${minutes} minutes` : 'a minute'
 }
 
-/** Allows `most` uses of each key in `seconds`; `take` throws a 429 beyond that. */
-export function createLimit({ most, seconds, what = 'requests' }) {
-  const limiter = new RateLimiterMemory({ points: most, duration: seconds })
+/** Allows `max` uses of each key in `seconds`; `take` throws a 429 beyond that. */
+export function createLimit({ max, seconds, what = 'requests' }) {
+  const limiter = new RateLimiterMemory({ points: max, duration: seconds })
   return {
     take: (key) =>
       limiter.consume(key).catch(({ msBeforeNext }) => {

@@ -1,12 +1,6 @@
 import { UserError, isLoopback } from '#protocol'
-import { answerToLocalName } from '../tls/discovery.js'
 import { isEveryAddress, localName, reachableAddresses } from '../tls/names.js'
 import { urlFor } from './addresses.js'
-
-// When a crowd of cameras calls at once, a long queue makes each give up before its turn,
-// and a slow server does nothing but handshakes with callers who have left. Beyond this
-// queue the system ignores a caller, who tries again at no cost to the server.
-const TLS_BACKLOG = 64
 
 const unknownName = ({ host }) =>
   `The name ${host} is unknown. Use --host 0.0.0.0 to listen on every address.`
@@ -21,51 +15,40 @@ const REMEDIES = {
   EAI_AGAIN: unknownName
 }
 
-/** Gives the services their `url`, `localUrl` and `addresses`. */
-export function addAddresses(app) {
-  const { services } = app
-  const { config, tls, vault } = services
+/** Where the server can be reached. Getters, because the machine's addresses can change. */
+export function createAddresses({ app, config, tls, vault }) {
   const at = (host) =>
     urlFor(
       tls ? 'https' : 'http',
       host,
       app.server.address()?.port ?? config.port
     )
-  const exposed = !isLoopback(config.host)
-  const localUrl = () =>
-    at(isEveryAddress(config.host) ? '127.0.0.1' : config.host)
 
-  // Getters, because the machine's addresses can change while it runs.
-  Object.defineProperties(services, {
-    localUrl: { get: localUrl },
-    url: {
-      get: () =>
-        config.url ?? reachableAddresses(config.host).map(at)[0] ?? localUrl()
+  return {
+    /** For programs on this machine. */
+    get localUrl() {
+      return at(isEveryAddress(config.host) ? '127.0.0.1' : config.host)
     },
-    addresses: {
-      get: () =>
-        [
-          config.url ?? [],
-          exposed
-            ? [...reachableAddresses(config.host), localName(vault)].map(at)
-            : []
-        ].flat()
+    /** The one that people are given. In a request, use `request.origin`. */
+    get url() {
+      return (
+        config.url ??
+        reachableAddresses(config.host).map(at)[0] ??
+        this.localUrl
+      )
+    },
+    /** Every URL that another machine may use. */
+    get all() {
+      const hosts = isLoopback(config.host)
+        ? []
+        : [...reachableAddresses(config.host), localName(vault)]
+      return [config.url ?? [], hosts.map(at)].flat()
     }
-  })
+  }
 }
 
-export async function listen(app) {
-  const { services } = app
-  const { config, tls } = services
-  const backlog = tls ? TLS_BACKLOG : undefined
-  await app
-    .listen({ host: config.host, port: config.port, backlog })
-    .catch((error) => {
-      throw REMEDIES[error.code]
-        ? new UserError(REMEDIES[error.code](config))
-        : error
-    })
-  tls?.keepFresh(app.server)
-  if (!isLoopback(config.host))
-    services.discovery = await answerToLocalName(services)
-}
+export const listen = (app, { host, port }) =>
+  app.listen({ host, port }).catch((error) => {
+    const remedy = REMEDIES[error.code]
+    throw remedy ? new UserError(remedy({ host, port })) : error
+  })

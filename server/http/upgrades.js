@@ -10,7 +10,7 @@ const ACCESS_ENDED = 4403
  * Adds `app.socketRoute(url, options, (socket, request) => …)`. Upgrades go
  * through the router, so the access rule guards them like any other route.
  */
-export function routeUpgrades(app) {
+export function routeUpgrades(app, access) {
   const upgrades = new WeakMap()
   // Sockets are cut, not closed in turn: a peer may be gone, and the rest reconnect by themselves.
   const open = new Set()
@@ -55,7 +55,7 @@ export function routeUpgrades(app) {
             upgrades.get(request.raw),
             (socket) => {
               socket.on('error', () => socket.terminate())
-              const release = app.services.access.hold(request, () => {
+              const release = access.hold(request, () => {
                 socket.close(ACCESS_ENDED)
                 // A peer that ignores the close must not go on talking.
                 socket.removeAllListeners('message')

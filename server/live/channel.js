@@ -5,7 +5,7 @@ import { Replay } from './replay.js'
 const LINGER_MS = 3000
 const CALL_AGAIN_MS = 5000
 const LONGEST_KEY_WAIT_MS = 3000
-const MOST_SPEECH_BYTES = 64 * 1024
+const MAX_SPEECH_BYTES = 64 * 1024
 
 /** One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload. */
 export class Channel {
@@ -99,7 +99,7 @@ export class Channel {
 
   /** Speech that the camera cannot take now is not worth hearing later. */
   speak(packet) {
-    if (this.#upload?.bufferedAmount < MOST_SPEECH_BYTES)
+    if (this.#upload?.bufferedAmount < MAX_SPEECH_BYTES)
       this.#upload.send(packet)
   }
 

@@ -3,7 +3,7 @@ import { Channel } from './channel.js'
 const TICK_MS = 1000
 
 /** The cameras that are being watched. One that nobody watches costs nothing here. */
-export function createChannels({ links, hooks }) {
+export function createChannels({ links, signals }) {
   const open = new Map()
 
   function troubleOf(serial) {
@@ -13,7 +13,7 @@ export function createChannels({ links, hooks }) {
   }
 
   // Sent on every tick too, so that a player can tell a dead connection from a quiet one.
-  function announce({ channel, serial }) {
+  function sendStatus({ channel, serial }) {
     for (const viewer of channel.viewers)
       viewer.tell?.({ type: 'status', trouble: troubleOf(serial) })
   }
@@ -29,20 +29,27 @@ export function createChannels({ links, hooks }) {
     for (const [id, entry] of open) {
       entry.channel.update()
       if (entry.channel.idle) drop(id)
-      else if (ticks % 2) announce(entry)
+      else if (ticks % 2) sendStatus(entry)
     }
   }, TICK_MS).unref()
 
-  for (const name of ['camera-online', 'camera-report', 'camera-offline']) {
-    hooks.on(name, ({ camera }) => {
+  const onChange =
+    (change) =>
+    ({ camera }) => {
       const entry = open.get(camera?.id)
       if (!entry) return
-      if (name !== 'camera-report') entry.channel.hangUp()
-      entry.channel.update({ callNow: name === 'camera-online' })
-      announce(entry)
+      change(entry.channel)
+      sendStatus(entry)
+    }
+  const reconnect = (callNow) =>
+    onChange((channel) => {
+      channel.hangUp()
+      channel.update({ callNow })
     })
-  }
-  hooks.on('unbound', ({ camera }) => drop(camera.id))
+  signals.cameraOnline.listen(reconnect(true))
+  signals.cameraOffline.listen(reconnect(false))
+  signals.cameraReported.listen(onChange((channel) => channel.update()))
+  signals.cameraUnbound.listen(({ camera }) => drop(camera.id))
 
   return {
     troubleOf,

@@ -3,7 +3,6 @@ import { MediaUrl, MESSAGES, Quality } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
-import { createChannels } from './channels.js'
 import { openingOf } from './opening.js'
 import { pageNamed, sendPage } from './pages.js'
 import { createPeers } from './peers.js'
@@ -24,10 +23,11 @@ function refuseInWords(error, { headers }, reply) {
   reply.code(error.status).type('text/plain; charset=utf-8').send(error.message)
 }
 
-export default async function live(app) {
-  const { config, db, grants, links, phones, log } = app.services
+export async function addLiveRoutes(
+  app,
+  { config, db, grants, links, phones, channels, log }
+) {
   await pageNamed('live')
-  const channels = createChannels(app.services)
   const peers = createPeers(() => {
     const { address, port } = app.server.address()
     return { address, port: config.talkPort ?? port }
@@ -37,7 +37,6 @@ export default async function live(app) {
       .then((userIds) => phones.emit(userIds, 'talk', { cameraId, talking }))
       .catch((error) => log.debug(`Could not announce talk: ${error.message}`))
   const talk = createTalk({ links, peers, announce, log })
-  app.addHook('onClose', async () => channels.close())
 
   app.get(
     '/cameras/:id/stream',

@@ -1,7 +1,7 @@
 import { elapsed, FRESH_MS, pack, PACKET, unpack } from '#protocol'
 
-const MOST_BYTES = 16 * 2 ** 20
-const MOST_FRAMES = 2000
+const MAX_BYTES = 16 * 2 ** 20
+const MAX_FRAMES = 2000
 
 /**
  * One stream's packets since its last keyframe, from which a new viewer starts at once. They are copied into one
@@ -32,7 +32,7 @@ export class Replay {
   add(bytes, { kind, time }) {
     this.#heardAt = performance.now()
     if (elapsed(time, this.#edge) > 0) this.#edge = time
-    const full = this.#used > MOST_BYTES || this.#frames.length > MOST_FRAMES
+    const full = this.#used > MAX_BYTES || this.#frames.length > MAX_FRAMES
     if (kind === PACKET.key || full) this.#frames = []
     if (kind !== PACKET.key && !this.#frames.length) return
 

@@ -1,5 +1,5 @@
 const HEADER_BYTES = 12
-const MOST_REORDERED = 100
+const MAX_REORDERED = 100
 
 /** The sequence number and payload of an RTP packet; null for RTCP, which shares the port, and for anything cut short. */
 export function readRtp(packet) {
@@ -21,7 +21,7 @@ export function inSequence(onPayload) {
     const rtp = readRtp(packet)
     if (
       !rtp ||
-      (last !== null && ((last - rtp.sequence) & 0xffff) < MOST_REORDERED)
+      (last !== null && ((last - rtp.sequence) & 0xffff) < MAX_REORDERED)
     )
       return
     last = rtp.sequence

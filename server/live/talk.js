@@ -3,7 +3,7 @@ import { pack, PACKET, unpack } from '#protocol'
 // A phone sends sound all the while that it talks, silence included.
 const VANISHED_MS = 3000
 const HANDOVER_MS = 200
-const MOST_BLOCK_BYTES = 2000
+const MAX_BLOCK_BYTES = 2000
 
 /** Lets one viewer at a time talk through each camera. `announce(cameraId, talking)` tells the other phones. */
 export function createTalk({ links, peers, announce, log }) {
@@ -57,7 +57,7 @@ export function createTalk({ links, peers, announce, log }) {
       const turn = turnOf(viewer)
       if (
         !turn ||
-        bytes.length > MOST_BLOCK_BYTES ||
+        bytes.length > MAX_BLOCK_BYTES ||
         unpack(bytes)?.kind !== PACKET.sound
       )
         return

@@ -46,7 +46,7 @@ test('the lock frees itself when the talker falls silent with its socket open', 
 
 test('an offer that is no SDP leaves talk on the socket', async (t) => {
   const live = await startLiveTest(t)
-  const warn = t.mock.method(live.server.services.log, 'warn')
+  const warn = t.mock.method(live.server.parts.log, 'warn')
   const viewer = await live.watch()
   const upload = await live.upload()
   await askToTalk(viewer)

@@ -1,9 +1,9 @@
 import { Outflow, readMessage, STREAM_CLOSED, ViewerMessage } from '#protocol'
 
-const MOST_STREAMS_A_USER = 128
-const MOST_MESSAGES_A_SECOND = 500
+const MAX_STREAMS_A_USER = 128
+const MAX_MESSAGES_A_SECOND = 500
 // Only a viewer that acknowledges what it has not read gets this far.
-const MOST_UNREAD_BYTES = 32 * 2 ** 20
+const MAX_UNREAD_BYTES = 32 * 2 ** 20
 const SILENCE_MS = 30_000
 
 /** Returns the handler of viewers' sockets. */
@@ -19,7 +19,7 @@ export function serveViewers({ channels, talk }) {
 
   return (socket, { camera, session }) => {
     socket.on('close', () => countStream(session.userId, -1))
-    if (countStream(session.userId, 1) > MOST_STREAMS_A_USER)
+    if (countStream(session.userId, 1) > MAX_STREAMS_A_USER)
       return socket.close(STREAM_CLOSED.tooMany)
 
     const channel = channels.of(camera)
@@ -27,7 +27,7 @@ export function serveViewers({ channels, talk }) {
       camera,
       channel,
       flow: new Outflow((packet) =>
-        socket.bufferedAmount > MOST_UNREAD_BYTES
+        socket.bufferedAmount > MAX_UNREAD_BYTES
           ? socket.terminate()
           : socket.send(packet)
       ),
@@ -49,7 +49,7 @@ export function serveViewers({ channels, talk }) {
       messages = now === second ? messages + 1 : 1
       second = now
       heard = true
-      if (messages > MOST_MESSAGES_A_SECOND) return socket.terminate()
+      if (messages > MAX_MESSAGES_A_SECOND) return socket.terminate()
       if (binary) return talk.speak(viewer, data)
       const message = readMessage(ViewerMessage, data)
       if (message) handlers[message.type](message)

@@ -19,7 +19,7 @@ import {
   verdictOf
 } from './queries.js'
 
-export async function ownPairing({ vault }, db, userId, token) {
+export async function ownPairing(db, vault, userId, token) {
   const pairing = await findPairing(db, tokenHash(vault, token))
   if (pairing?.userId !== userId)
     throw new HttpError(404, 'There is no such pairing.')
@@ -29,8 +29,8 @@ export async function ownPairing({ vault }, db, userId, token) {
 }
 
 export async function createBinding(
-  { vault, hooks },
   trx,
+  vault,
   { serial, userId, timeZone, name }
 ) {
   const visible = await visibleCameras(trx, userId).execute()
@@ -57,21 +57,19 @@ export async function createBinding(
     .set({ factoryReset: 0 })
     .where('serial', '=', serial)
     .execute()
-  await hooks.run('binding', { trx, camera })
   return camera
 }
 
 /** Returns `bind(userId, {serial, token, timeZone})`, which gives `{camera, created}`. */
-export function createBinder(services) {
-  const { db, vault, links, phones } = services
+export function createBinder({ db, vault, links, phones, signals }) {
   const guesses = createLimit({
-    most: 10,
+    max: 10,
     seconds: 15 * 60,
     what: 'wrong setup codes'
   })
 
   async function provePairing(trx, userId, { serial, token }) {
-    const pairing = await ownPairing(services, trx, userId, token)
+    const pairing = await ownPairing(trx, vault, userId, token)
     const verdict = await verdictOf(trx, pairing.tokenHash, serial)
     if (!verdict)
       throw new HttpError(
@@ -122,8 +120,7 @@ export function createBinder(services) {
       }
       await (paired ? provePairing : proveSetupCode)(trx, userId, request)
       const camera =
-        bound ??
-        (await createBinding(services, trx, { serial, userId, timeZone }))
+        bound ?? (await createBinding(trx, vault, { serial, userId, timeZone }))
       return { camera, created: !bound, verdict: paired && 'approved' }
     })
 
@@ -131,6 +128,8 @@ export function createBinder(services) {
       links.emit(serial, 'verdict', { token, verdict: outcome.verdict })
     if (!outcome.camera) throw new HttpError(409, MESSAGES.otherAccount)
     await links.sendState(serial)
+    if (outcome.created)
+      await signals.cameraBound.send({ camera: outcome.camera })
     phones.changed([userId], ['cameras', 'pairings'])
     return outcome
   }

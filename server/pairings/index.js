@@ -10,35 +10,17 @@ import {
   TOKEN_BYTES,
   pairingKey
 } from '#protocol'
-import { describeCamera } from '../cameras/list.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
-import { createBinder, ownPairing } from './binding.js'
+import { ownPairing } from './binding.js'
 import { settle, tokenHash } from './queries.js'
-import { answerCameras } from './reports.js'
 
 // A camera that crashed just as it was approved can still learn so when it returns.
 const REMEMBER_MS = 30 * 24 * 3_600_000
 
-export default async function pairings(app) {
-  const { services } = app
-  const { db, vault, links } = services
-  const bind = createBinder(services)
-  const starts = createLimit({ most: 600, seconds: 3600, what: 'setups' })
-  answerCameras(services)
-
-  // A camera that has yet to hear that it was approved must not keep the network after a reset.
-  services.hooks.on(
-    'unbinding',
-    ({ trx, camera, factoryReset }) =>
-      factoryReset &&
-      trx
-        .updateTable('pairingReports')
-        .set({ verdict: 'refused' })
-        .where('serial', '=', camera.serial)
-        .execute()
-  )
+export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
+  const starts = createLimit({ max: 600, seconds: 3600, what: 'setups' })
 
   app.post(
     '/pairings',
@@ -74,12 +56,7 @@ export default async function pairings(app) {
       reply: PairingStatus
     }),
     async ({ session, params }) => {
-      const pairing = await ownPairing(
-        services,
-        db,
-        session.userId,
-        params.token
-      )
+      const pairing = await ownPairing(db, vault, session.userId, params.token)
       const rows = await db
         .selectFrom('pairingReports')
         .innerJoin('devices', 'devices.serial', 'pairingReports.serial')
@@ -105,7 +82,7 @@ export default async function pairings(app) {
     ),
     async ({ session, params: { token } }, reply) => {
       const waiting = await db.transaction().execute(async (trx) => {
-        const pairing = await ownPairing(services, trx, session.userId, token)
+        const pairing = await ownPairing(trx, vault, session.userId, token)
         await trx
           .updateTable('pairings')
           .set({ expiresAt: Date.now() })
@@ -151,7 +128,7 @@ export default async function pairings(app) {
         request.body
       )
       reply.code(created ? 201 : 200)
-      return describeCamera(services, request, camera.id)
+      return cameraList.one(request, camera.id)
     }
   )
 }

@@ -1,6 +1,5 @@
 import { viewersOf } from '../access/queries.js'
 import { admit, answer, limitEvents } from './io.js'
-import { gatherPresence } from './presence.js'
 
 /** The sockets of signed-in phones. Recipients are worked out at each send. */
 export function createPhones({ io, db, access, log }) {
@@ -28,10 +27,6 @@ export function createPhones({ io, db, access, log }) {
     if (userIds.length) io.to(userIds).emit(event, payload)
   }
 
-  const announce = gatherPresence((userId, cameraId) =>
-    emit([userId], 'changed', { topics: ['cameras'], cameraId })
-  )
-
   return {
     emit,
     /** The connected sockets of one user, each with `data.session`. */
@@ -44,11 +39,6 @@ export function createPhones({ io, db, access, log }) {
       emit(userIds, 'changed', { topics, cameraId }),
     async cameraChanged(cameraId, topics = ['cameras']) {
       emit(await viewersOf(db, cameraId), 'changed', { topics, cameraId })
-    },
-    /** For a camera's coming and going, which can happen to many at once. */
-    async presenceChanged(cameraId) {
-      for (const userId of await viewersOf(db, cameraId))
-        announce(userId, cameraId)
     },
     /** Answers an event from phones: `handle(payload, {session, socket})`. */
     handle: (event, schema, handle) => handlers.set(event, { schema, handle }),

@@ -13,7 +13,7 @@ export const isForSocketIo = ({ url }) =>
   HEARTBEATS.some(({ path }) => url.startsWith(path))
 
 /** The socket.io server that phones and cameras share. */
-export function createIo(app, { config }) {
+export function createIo({ app, config }) {
   const io = new Server({
     serveClient: false,
     // Other upgrades belong to the router.
@@ -52,7 +52,7 @@ export const admit = (identify, log) => (socket, next) =>
     }
   )
 
-const MOST_EVENTS_A_SECOND = 200
+const MAX_EVENTS_A_SECOND = 200
 
 /** Disconnects a socket that floods. */
 export function limitEvents(socket) {
@@ -62,7 +62,7 @@ export function limitEvents(socket) {
     const now = Math.floor(Date.now() / 1000)
     count = now === second ? count + 1 : 1
     second = now
-    if (count > MOST_EVENTS_A_SECOND) socket.disconnect(true)
+    if (count > MAX_EVENTS_A_SECOND) socket.disconnect(true)
     else next()
   })
 }

@@ -4,7 +4,7 @@ import { HttpError, notFound } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 
-const MOST_BYTES = 8 * 1024 ** 2
+const MAX_BYTES = 8 * 1024 ** 2
 const SENSES = {
   picture: {
     type: 'image/png',
@@ -20,23 +20,22 @@ const SENSES = {
 
 /**
  * Lets the browser reach the practice camera, which has no lens or microphone.
- * Whoever runs those cameras sets `services.practice` to `{waiting(), perceive(sense, bytes)}`.
+ * `practice.cameras` is null, or `{waiting(), perceive(sense, bytes)}`.
  */
-export default async function practice(app) {
-  const { services } = app
+export function addPracticeRoutes(app, { practice }) {
   const attempts = createLimit({
-    most: 60,
+    max: 60,
     seconds: 60,
     what: 'pictures and sounds'
   })
 
   app.addHook('onRequest', async (request) => {
-    if (!services.practice || !isDirectLoopback(request.raw))
+    if (!practice.cameras || !isDirectLoopback(request.raw))
       throw notFound('address')
   })
 
   async function waiting() {
-    const camera = await services.practice.waiting()
+    const camera = await practice.cameras.waiting()
     if (!camera)
       throw new HttpError(404, 'All four practice cameras have been added.')
     return camera
@@ -54,21 +53,21 @@ export default async function practice(app) {
   for (const [sense, { type, summary, refusal }] of Object.entries(SENSES)) {
     app.addContentTypeParser(
       type,
-      { parseAs: 'buffer', bodyLimit: MOST_BYTES },
+      { parseAs: 'buffer', bodyLimit: MAX_BYTES },
       async (_request, body) => body
     )
     app.post(
       `/practice/${sense}`,
       {
         ...route('user', summary, { consumes: [type] }),
-        bodyLimit: MOST_BYTES
+        bodyLimit: MAX_BYTES
       },
       async ({ session, body }, reply) => {
         if (!Buffer.isBuffer(body))
           throw new HttpError(415, `Send the ${sense} as ${type}.`)
         await attempts.take(session.userId)
         await waiting()
-        const { found, error } = await services.practice.perceive(sense, body)
+        const { found, error } = await practice.cameras.perceive(sense, body)
         if (error) throw new HttpError(503, error)
         if (!found) throw new HttpError(422, refusal)
         return reply.code(204).send()

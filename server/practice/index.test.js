@@ -10,7 +10,7 @@ test('the practice camera is reached only when it runs, signed in, and not throu
   assert.equal((await user.get('/practice')).status, 404)
 
   const perceive = t.mock.fn(async () => ({ found: true }))
-  server.services.practice = {
+  server.parts.practice.cameras = {
     waiting: () => ({ serial: 'SC-1234', setupCode: 'ABCD-EFGH' }),
     perceive
   }

@@ -12,16 +12,20 @@ import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { endShare } from './ending.js'
 import { answerInvite, listInvites } from './invites.js'
-import { shareCamera, shareGroup } from './inviting.js'
+import { createInviting } from './inviting.js'
 import { presentShare, selectShares, shareById } from './queries.js'
 
 const ANSWERS = { accept: 'accepted', decline: 'declined' }
 
-export default async function shares(app) {
-  const { services } = app
-  const { db, vault } = services
+export function addShareRoutes(app, { db, vault, access, phones }) {
+  const { shareCamera, shareGroup } = createInviting({
+    db,
+    vault,
+    access,
+    phones
+  })
   const invitations = createLimit({
-    most: 1000,
+    max: 1000,
     seconds: 3600,
     what: 'invitations'
   })
@@ -52,9 +56,7 @@ export default async function shares(app) {
     }),
     async ({ session: { userId }, camera, body }) => {
       await invitations.take(userId)
-      return present(
-        await shareCamera(services, userId, camera.id, body.inviteeContact)
-      )
+      return present(await shareCamera(userId, camera.id, body.inviteeContact))
     }
   )
 
@@ -66,7 +68,7 @@ export default async function shares(app) {
     }),
     async ({ session: { userId }, params, body }) => {
       await invitations.take(userId)
-      return (await shareGroup(services, userId, params.id, body)).map(present)
+      return (await shareGroup(userId, params.id, body)).map(present)
     }
   )
 
@@ -79,7 +81,7 @@ export default async function shares(app) {
       'Revoke a share or an invitation'
     ),
     async ({ params }, reply) => {
-      await endShare(services, params.id, 'revoked')
+      await endShare({ db, access, phones }, params.id, 'revoked')
       return reply.code(204).send()
     }
   )
@@ -90,7 +92,7 @@ export default async function shares(app) {
     async ({ camera }, reply) => {
       if (!camera.shareId)
         throw new HttpError(409, 'This camera is yours. Unbind it instead.')
-      await endShare(services, camera.shareId, 'declined')
+      await endShare({ db, access, phones }, camera.shareId, 'declined')
       return reply.code(204).send()
     }
   )
@@ -98,7 +100,7 @@ export default async function shares(app) {
   app.get(
     '/invites',
     route('user', "The caller's open invitations", { reply: z.array(Invite) }),
-    ({ session }) => listInvites(services, session.userId)
+    ({ session }) => listInvites(db, vault, session.userId)
   )
 
   for (const [answer, status] of Object.entries(ANSWERS))
@@ -108,6 +110,13 @@ export default async function shares(app) {
         reply: Share
       }),
       async ({ session, params }) =>
-        present(await answerInvite(services, session.userId, params.id, status))
+        present(
+          await answerInvite(
+            { db, vault, phones },
+            session.userId,
+            params.id,
+            status
+          )
+        )
     )
 }

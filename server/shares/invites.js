@@ -30,7 +30,7 @@ async function openInvitations(db, userId) {
   )
 }
 
-export async function listInvites({ db, vault }, userId) {
+export async function listInvites(db, vault, userId) {
   return (await openInvitations(db, userId)).map((shares) => {
     const [first] = shares
     return {
@@ -46,9 +46,9 @@ export async function listInvites({ db, vault }, userId) {
 }
 
 /** The invitee's group for a shared one: the one that it became before, one of that name, or a new one. */
-async function groupFor(services, trx, userId, arrangement, share) {
+async function groupFor(trx, vault, userId, arrangement, share) {
   const { groupId: sourceId, groupIcon: icon } = share
-  const name = services.vault.open(share.groupName)
+  const name = vault.open(share.groupName)
   const existing =
     arrangement.groups.find((group) => group.sourceId === sourceId) ??
     groupNamed(arrangement, name)
@@ -56,13 +56,13 @@ async function groupFor(services, trx, userId, arrangement, share) {
   const change = existing
     ? { type: 'editGroup', id: existing.id, sourceId }
     : { type: 'createGroup', id: randomUUID(), name, icon, sourceId }
-  await rearrange(services, trx, userId, change)
+  await rearrange(trx, vault, userId, change)
   return change.id
 }
 
-async function takeIn(services, trx, userId, shares) {
-  const change = (made) => rearrange(services, trx, userId, made)
-  const before = await loadArrangement(services, userId, trx)
+async function acceptShares(trx, vault, userId, shares) {
+  const change = (made) => rearrange(trx, vault, userId, made)
+  const before = await loadArrangement(trx, vault, userId)
   if (before.cameras.length + shares.length > MOST_CAMERAS)
     throw new HttpError(
       409,
@@ -76,13 +76,17 @@ async function takeIn(services, trx, userId, shares) {
 
   const [first] = shares
   if (!first.groupId) return
-  const groupId = await groupFor(services, trx, userId, before, first)
+  const groupId = await groupFor(trx, vault, userId, before, first)
   await change({ type: 'moveCameras', cameraIds, groupId })
 }
 
 /** `status` is `accepted` or `declined`. Giving the same answer twice changes nothing. */
-export async function answerInvite(services, userId, shareId, status) {
-  const { db, phones } = services
+export async function answerInvite(
+  { db, vault, phones },
+  userId,
+  shareId,
+  status
+) {
   const share = await db.transaction().execute(async (trx) => {
     const load = () =>
       sharesFor(trx, userId).where('shares.id', '=', shareId).executeTakeFirst()
@@ -93,7 +97,7 @@ export async function answerInvite(services, userId, shareId, status) {
       invitation.some(({ id }) => id === shareId)
     )
     if (!shares) throw new HttpError(409, 'This invitation is no longer open.')
-    if (status === 'accepted') await takeIn(services, trx, userId, shares)
+    if (status === 'accepted') await acceptShares(trx, vault, userId, shares)
     else await updateShares(trx, shares, { status })
     return load()
   })

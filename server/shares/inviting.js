@@ -22,7 +22,7 @@ async function refuseCrowded(trx, cameraIds) {
 }
 
 /** Gives each camera one live share for the contact, and keeps those that it has already. */
-async function makeShares({ vault }, trx, contact, { cameraIds, origin }) {
+async function makeShares(trx, vault, contact, { cameraIds, origin }) {
   const inviteeHash = contactHash(vault, contact)
   const load = () =>
     selectShares(trx)
@@ -55,38 +55,6 @@ async function makeShares({ vault }, trx, contact, { cameraIds, origin }) {
   return load()
 }
 
-/**
- * `choose(trx)` names the cameras. Nothing here depends on whether the contact
- * has an account, so the reply cannot tell.
- */
-async function invite(services, userId, contact, choose) {
-  const { db, vault, phones } = services
-  const inviteeHash = contactHash(vault, contact)
-  const shares = await db.transaction().execute(async (trx) => {
-    const chosen = await choose(trx)
-    if ((await userById(trx, userId)).contactHash === inviteeHash)
-      throw new HttpError(
-        400,
-        'That is your own account. Invite someone else.',
-        {
-          field: 'inviteeContact'
-        }
-      )
-    return makeShares(services, trx, contact, chosen)
-  })
-  phones.changed([userId], ['shares'])
-  phones.changed(await inviteeIds(db, inviteeHash), ['invites'])
-  return shares
-}
-
-export async function shareCamera(services, userId, cameraId, contact) {
-  const [share] = await invite(services, userId, contact, async (trx) => {
-    await services.access.camera(userId, cameraId, { owner: true, trx })
-    return { cameraIds: [cameraId] }
-  })
-  return share
-}
-
 async function ownCamerasOf(trx, userId, group, asked) {
   const owned = await trx
     .selectFrom('cameras')
@@ -105,16 +73,51 @@ async function ownCamerasOf(trx, userId, group, asked) {
     : new HttpError(409, 'This group has no cameras to share. Add some first.')
 }
 
-/** Shares the user's own cameras that are in the group now, as one invitation. */
-export const shareGroup = (services, userId, groupId, body) =>
-  invite(services, userId, body.inviteeContact, async (trx) => {
-    const group = await findGroup(services, userId, groupId, trx)
-    return {
-      cameraIds: await ownCamerasOf(trx, userId, group, body.cameraIds),
-      origin: {
-        groupId,
-        groupName: services.vault.seal(group.name),
-        groupIcon: group.icon
+export function createInviting({ db, vault, access, phones }) {
+  /**
+   * `choose(trx)` names the cameras. Nothing here depends on whether the contact
+   * has an account, so the reply cannot tell.
+   */
+  async function invite(userId, contact, choose) {
+    const inviteeHash = contactHash(vault, contact)
+    const shares = await db.transaction().execute(async (trx) => {
+      const chosen = await choose(trx)
+      if ((await userById(trx, userId)).contactHash === inviteeHash)
+        throw new HttpError(
+          400,
+          'That is your own account. Invite someone else.',
+          {
+            field: 'inviteeContact'
+          }
+        )
+      return makeShares(trx, vault, contact, chosen)
+    })
+    phones.changed([userId], ['shares'])
+    phones.changed(await inviteeIds(db, inviteeHash), ['invites'])
+    return shares
+  }
+
+  async function shareCamera(userId, cameraId, contact) {
+    const [share] = await invite(userId, contact, async (trx) => {
+      await access.camera(userId, cameraId, { owner: true, trx })
+      return { cameraIds: [cameraId] }
+    })
+    return share
+  }
+
+  /** Shares the user's own cameras that are in the group now, as one invitation. */
+  const shareGroup = (userId, groupId, body) =>
+    invite(userId, body.inviteeContact, async (trx) => {
+      const group = await findGroup(trx, vault, userId, groupId)
+      return {
+        cameraIds: await ownCamerasOf(trx, userId, group, body.cameraIds),
+        origin: {
+          groupId,
+          groupName: vault.seal(group.name),
+          groupIcon: group.icon
+        }
       }
-    }
-  })
+    })
+
+  return { shareCamera, shareGroup }
+}

@@ -19,9 +19,9 @@ const listed = async (user) =>
   (await user.ok.get('/events')).map(({ id }) => id)
 
 /** Waits until the store itself has none of these. */
-function erased({ services }, names) {
+function erased({ parts }, names) {
   assert.ok(names.length > 0)
-  const store = storeFor(services.config)
+  const store = storeFor(parts.config)
   const missing = (name) =>
     store.read(name).then(
       (stream) => !stream.destroy(),
@@ -32,7 +32,7 @@ function erased({ services }, names) {
   )
 }
 
-async function rowCounts({ services: { db } }) {
+async function rowCounts({ parts: { db } }) {
   const counts = {}
   for (const table of ['events', 'alerts', 'objects', 'purges'])
     counts[table] = (await db.selectFrom(table).selectAll().execute()).length
@@ -56,7 +56,7 @@ async function start(t) {
 
 test('nothing at rest shows a clip or a thumbnail', async (t) => {
   const { server, names } = await start(t)
-  const store = storeFor(server.services.config)
+  const store = storeFor(server.parts.config)
   const files = (
     await readdir(server.data, { recursive: true, withFileTypes: true })
   ).filter((entry) => entry.isFile())
@@ -122,7 +122,7 @@ test('what is deleted is out of reach while its rows are still there', async (t)
   const { server, owner, relative, cameras, id } = await start(t)
   const { url } = await owner.ok.get(`/events/${id}/clip-url`)
   const { thumbnailUrl } = await owner.ok.get(`/events/${id}`)
-  await server.services.db.deleteFrom('cameras').execute()
+  await server.parts.db.deleteFrom('cameras').execute()
   const { serial, setupCode: token } = cameras[0].device
   await owner.ok.post('/cameras/bind', { serial, token })
 

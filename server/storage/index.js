@@ -1,18 +1,22 @@
-import { addChore } from '../chores.js'
 import { DEFAULTS } from '../config.js'
 import { inBatches } from '../database/batches.js'
 import { ObjectMissing, StoreFull } from './errors.js'
 import { createObjects } from './objects.js'
-import { purgeSome, schedulePurge } from './purge.js'
+import { purgeSome } from './purge.js'
 import { createRetention } from './retention.js'
 import { storeFor } from './stores.js'
 
-/** Offers `services.storage`, and keeps what it holds within the retention limits. */
-export default async function storage(app) {
-  const { services } = app
-  const { config, db, hooks, phones, log } = services
+/** Keeps clips and thumbnails, within the retention limits. */
+export async function createStorage({
+  config,
+  db,
+  vault,
+  phones,
+  chores,
+  log
+}) {
   const store = storeFor(config)
-  const objects = createObjects(services, store)
+  const objects = createObjects({ db, vault }, store)
 
   // The default must not fill a small disk; a limit that the operator chose stands.
   const ceiling =
@@ -25,13 +29,11 @@ export default async function storage(app) {
   }
   const retention = createRetention(db, limits)
 
-  const erase = addChore(
-    app,
+  const erase = chores.add(
     { what: 'erase deleted clips', everyMs: 60_000 },
     objects.eraseAbandoned
   )
-  const purge = addChore(
-    app,
+  const purge = chores.add(
     { what: 'purge deleted events', everyMs: 60_000 },
     (signal) =>
       inBatches(signal, async () => {
@@ -40,8 +42,7 @@ export default async function storage(app) {
         return purged
       })
   )
-  const expire = addChore(
-    app,
+  const expire = chores.add(
     { what: 'apply retention', everyMs: 600_000 },
     async (signal) => {
       const cameraIds = await retention.apply(signal)
@@ -50,12 +51,6 @@ export default async function storage(app) {
         await phones.cameraChanged(id, ['events', 'cameras'])
     }
   )
-  hooks.on('unbound', () => void purge())
-  hooks.on('deleting-account', async ({ trx, user }) => {
-    await schedulePurge(trx, user.id)
-    // Its first transaction waits for this one.
-    purge()
-  })
 
   // A wrong bucket or key should show at the start, not at the first event.
   if (config.s3)
@@ -68,7 +63,7 @@ export default async function storage(app) {
         )
     )
 
-  services.storage = {
+  return {
     retention: limits,
     attach: objects.attach,
     read: objects.read,

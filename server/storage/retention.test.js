@@ -34,11 +34,11 @@ test('over the size limit, the camera that holds the most loses its oldest', asy
 
 test('clips that wait to be purged cost no other event its place', async (t) => {
   const { server, door, street, add, listed } = await start(t)
-  await server.services.db
+  await server.parts.db
     .deleteFrom('cameras')
     .where('id', '=', door.id)
     .execute()
   await add(street, ['s1', 's2', 's3', 's4', 's5'])
-  await server.services.storage.tidy()
+  await server.parts.storage.tidy()
   assert.deepEqual(await listed(), ['s5', 's4', 's3', 's2', 's1'])
 })

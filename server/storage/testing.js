@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers'
 import { deleteCamera } from '../cameras/unbinding.js'
 
 /** Leaves a test server as if it had died right after the commit that deletes a camera. */
-export const deleteUnannounced = ({ services: { db } }, camera) =>
+export const deleteUnannounced = ({ parts: { db } }, camera) =>
   db.transaction().execute((trx) => deleteCamera(trx, camera.id))
 
 /** A bucket in memory whose `state` is up, refusing or silent. */

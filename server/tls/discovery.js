@@ -19,7 +19,10 @@ const addressesNear = (asker, host) =>
     .map(({ address }) => address)
     .filter((address) => reachableAddresses(host).includes(address))
 
-/** Answers to the server's .local name, by which cameras find a changed address. It announces nothing. */
+/**
+ * Answers to the server's .local name, by which cameras find a changed address.
+ * It announces nothing. Returns the function that stops it.
+ */
 export async function answerToLocalName({ config, vault, log }) {
   const { default: multicastDns } = await import('multicast-dns')
   const name = localName(vault)
@@ -49,5 +52,5 @@ export async function answerToLocalName({ config, vault, log }) {
     if (from.port === MDNS_PORT) mdns.respond({ answers }, sent)
     else mdns.respond({ id, questions: asked, answers }, from, sent)
   })
-  return { close: () => mdns.destroy() }
+  return () => mdns.destroy()
 }

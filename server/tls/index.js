@@ -13,12 +13,12 @@ const RENEW_MS = 30 * 86_400_000
  */
 export async function openTls(store) {
   const { config, log } = store
-  const operated = Boolean(config.tlsCert || config.tlsKey)
-  if (!operated && isLoopback(config.host)) return null
+  const hasOperatorCertificate = Boolean(config.tlsCert || config.tlsKey)
+  if (!hasOperatorCertificate && isLoopback(config.host)) return null
   const authority = await openAuthority(store)
   const { issueServerCertificate } = await import('./certificates.js')
   if (
-    !operated &&
+    !hasOperatorCertificate &&
     config.url &&
     !config.trustProxy.length &&
     !isWithin(authority.limits, hostOf(config.url))
@@ -27,7 +27,7 @@ export async function openTls(store) {
       `The server's own authority was made before it had the name ${hostOf(config.url)}, and cannot vouch for it. Give a certificate with --tls-cert and --tls-key, or leave --url out.`
     )
 
-  let own, timer
+  let own
   async function currentPair(known) {
     const names = currentNames(store).filter((name) =>
       isWithin(authority.limits, name)
@@ -44,30 +44,31 @@ export async function openTls(store) {
         issuedAt: Date.now()
       }
     }
-    return operated ? readOperatorPair(config, known) : own.pair
+    return hasOperatorCertificate ? readOperatorPair(config, known) : own.pair
   }
   let shown = await currentPair()
 
   return {
     root: authority.root,
-    operated,
+    hasOperatorCertificate,
     options: {
       ...shown,
       // Cameras ask for this name, so they are not affected by the operator's certificate.
       SNICallback: (name, done) =>
         done(null, name === SERVER_NAME ? own.context : undefined)
     },
+    /** Returns the function that stops it. */
     keepFresh(server) {
-      let complaint
-      timer = setInterval(async () => {
+      let lastWarning
+      const timer = setInterval(async () => {
         try {
           const pair = await currentPair(shown)
           if (pair.cert !== shown.cert) server.setSecureContext((shown = pair))
         } catch ({ message }) {
-          if (message !== complaint) log.warn((complaint = message))
+          if (message !== lastWarning) log.warn((lastWarning = message))
         }
       }, CHECK_MS).unref()
-    },
-    close: () => clearInterval(timer)
+      return () => clearInterval(timer)
+    }
   }
 }

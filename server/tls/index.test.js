@@ -47,7 +47,7 @@ test("the operator's certificate is read again when it changes, and the server's
   const toPhones = () => shownBy(port, { ca: theirs.root })
   const toCameras = (options) =>
     shownBy(port, {
-      ca: server.services.tls.root,
+      ca: server.parts.tls.root,
       servername: SERVER_NAME,
       ...options
     })

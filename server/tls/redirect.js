@@ -1,9 +1,8 @@
 import { createServer } from 'node:http'
-import { setImmediate as nextTurn } from 'node:timers/promises'
 
 /** The first byte of every TLS connection. */
 const HANDSHAKE = 0x16
-const PATIENCE_MS = 10_000
+const FIRST_BYTE_WAIT_MS = 10_000
 
 function sendToHttps({ method, url, headers }, response) {
   const location = `https://${headers.host}${url}`
@@ -18,7 +17,10 @@ function sendToHttps({ method, url, headers }, response) {
       .end(JSON.stringify({ message: "Use this server's https:// address." }))
 }
 
-/** Answers plain HTTP on the TLS port, since a browser assumes it for an address typed bare. */
+/**
+ * Answers plain HTTP on the TLS port, since a browser assumes it for an address typed bare.
+ * httpolyglot would hand both kinds to one server, and so open the sockets to plain HTTP.
+ */
 export function redirectPlainHttp(app) {
   const { server } = app
   const plain = createServer(sendToHttps)
@@ -27,22 +29,14 @@ export function redirectPlainHttp(app) {
 
   server.off('connection', beginTls).on('connection', (socket) => {
     const cut = () => socket.destroy()
-    const timer = setTimeout(cut, PATIENCE_MS)
+    const timer = setTimeout(cut, FIRST_BYTE_WAIT_MS)
     open.add(socket.on('error', cut))
     socket.once('close', () => {
       clearTimeout(timer)
       open.delete(socket)
     })
-    socket.once('data', async (first) => {
-      const chunks = [first]
-      const keep = (bytes) => chunks.push(bytes)
-      // One more look at the network shows whether the caller gave up while it queued.
-      // Handshakes with those who have left would keep a busy server from ever catching up.
-      socket.on('data', keep)
-      await nextTurn()
-      await nextTurn()
-      if (!socket.readable) return cut()
-      socket.off('data', keep).pause().unshift(Buffer.concat(chunks))
+    socket.once('data', (first) => {
+      socket.pause().unshift(first)
       if (first[0] === HANDSHAKE) {
         clearTimeout(timer)
         beginTls.call(server, socket)

@@ -36,9 +36,8 @@ const page = (fingerprint) => `<!doctype html>
 export const fingerprintOf = (pem) => new X509Certificate(pem).fingerprint256
 
 /** The page that the printed QR code leads to. */
-export default async function welcome(app) {
-  const { tls } = app.services
-  const root = tls && !tls.operated && tls.root
+export function addWelcomePage(app, { tls }) {
+  const root = tls && !tls.hasOperatorCertificate && tls.root
 
   app.get('/welcome', PUBLIC_PAGE, (_request, reply) =>
     root

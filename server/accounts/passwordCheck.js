@@ -4,8 +4,8 @@ import { matchesPassword } from './passwords.js'
 /** Password checks that refuse guessing. One address cannot lock a person out elsewhere. */
 export function createPasswordCheck() {
   const what = 'wrong passwords'
-  const fromAddress = createLimit({ most: 10, seconds: 15 * 60, what })
-  const fromAnywhere = createLimit({ most: 100, seconds: 60 * 60, what })
+  const fromAddress = createLimit({ max: 10, seconds: 15 * 60, what })
+  const fromAnywhere = createLimit({ max: 100, seconds: 60 * 60, what })
 
   return async (request, contactHash, password, stored) => {
     const key = `${contactHash} ${request.ip}`

@@ -1,0 +1,139 @@
+import { createGrants } from './access/grants.js'
+import { createAccess } from './access/index.js'
+import { createCodes } from './accounts/codes.js'
+import { createAccountDeletion } from './accounts/deletion.js'
+import { createPasswordCheck } from './accounts/passwordCheck.js'
+import { mailAlerts } from './alerts/mail.js'
+import { watchOffline } from './alerts/offline.js'
+import { createAlerts } from './alerts/raising.js'
+import { createCameraConfig } from './cameras/configuration.js'
+import { createCameraList } from './cameras/list.js'
+import { createUnbinding } from './cameras/unbinding.js'
+import { createChores } from './chores.js'
+import { createLinks } from './devices/links.js'
+import { acceptClips } from './events/clips.js'
+import { acceptReports } from './events/reports.js'
+import { createFirmwareJobs } from './firmware/jobs.js'
+import { createHttp } from './http/index.js'
+import { createAddresses } from './http/listen.js'
+import { createChannels } from './live/channels.js'
+import { createMessages } from './messages/index.js'
+import { createBinder } from './pairings/binding.js'
+import { answerCameras } from './pairings/reports.js'
+import { createPhones } from './phones/index.js'
+import { createIo } from './phones/io.js'
+import { createSignals } from './signals.js'
+import { createStorage } from './storage/index.js'
+import { openTls } from './tls/index.js'
+
+/**
+ * Builds each part of the server from the parts that it needs, which are above it.
+ * `onClose(cleanUp)` notes what must be stopped; the last one noted stops first.
+ */
+export async function createParts({ config, log, db, vault }, onClose) {
+  const signals = createSignals()
+  const chores = createChores(log)
+  onClose(chores.stop)
+
+  // Who may do what
+  const grants = createGrants(vault)
+  const access = createAccess({ db, vault, grants, log })
+
+  // Connections to phones and cameras
+  const tls = await openTls({ config, db, vault, log })
+  const app = await createHttp({ config, tls, access, log })
+  onClose(() => app.close())
+  const addresses = createAddresses({ app, config, tls, vault })
+  const io = createIo({ app, config })
+  const phones = createPhones({ io, db, access, log })
+  const links = createLinks({ io, db, access, addresses, phones, signals, log })
+  onClose(links.close)
+  const messages = await createMessages(config)
+
+  // Alerts
+  const alerts = createAlerts({ config, db, vault, grants, phones, chores })
+  onClose(await watchOffline({ config, db, links, alerts, signals, log }))
+  if (config.smtp) mailAlerts({ db, vault, messages, addresses, chores, log })
+
+  // Events and their clips
+  const storage = await createStorage({
+    config,
+    db,
+    vault,
+    phones,
+    chores,
+    log
+  })
+  const takeReport = acceptReports({ config, db, storage, alerts, phones, log })
+  const takeClip = acceptClips({ db, storage, alerts, phones, log })
+
+  // Cameras
+  answerCameras({ db, vault, links, phones })
+  const bind = createBinder({ db, vault, links, phones, signals })
+  const unbinding = createUnbinding({
+    db,
+    access,
+    links,
+    phones,
+    storage,
+    signals
+  })
+  const cameraList = createCameraList({ db, vault, grants, links })
+  const cameraConfig = createCameraConfig({ db, access, links, phones })
+  const firmwareJobs = createFirmwareJobs({
+    config,
+    db,
+    access,
+    links,
+    phones,
+    signals,
+    chores
+  })
+  const channels = createChannels({ links, signals })
+  onClose(channels.close)
+  // The command that runs practice cameras puts them here.
+  const practice = { cameras: null }
+
+  // Accounts
+  const codes = createCodes({ config, db, vault, messages, log })
+  const checkPassword = createPasswordCheck()
+  const deleteAccount = createAccountDeletion({
+    db,
+    access,
+    phones,
+    storage,
+    unbinding
+  })
+
+  return Object.freeze({
+    config,
+    log,
+    db,
+    vault,
+    signals,
+    chores,
+    grants,
+    access,
+    tls,
+    app,
+    addresses,
+    io,
+    phones,
+    links,
+    messages,
+    alerts,
+    storage,
+    takeReport,
+    takeClip,
+    bind,
+    unbinding,
+    cameraList,
+    cameraConfig,
+    firmwareJobs,
+    channels,
+    practice,
+    codes,
+    checkPassword,
+    deleteAccount
+  })
+}

@@ -1,0 +1,110 @@
+import { guardRoutes } from './access/guard.js'
+import { addAccountRoutes } from './accounts/index.js'
+import { addSignInRoutes } from './accounts/signIn.js'
+import { addAlertRoutes } from './alerts/index.js'
+import { addCameraRoutes } from './cameras/index.js'
+import { addSnapshotRoutes } from './cameras/snapshots.js'
+import { addDiagnosticsRoutes } from './diagnostics/index.js'
+import { addEventRoutes } from './events/index.js'
+import { addKeptRoutes } from './events/kept.js'
+import { addListRoutes } from './events/listing.js'
+import { addMediaRoutes } from './events/media.js'
+import { addUploadRoutes } from './events/uploads.js'
+import { addFirmwareRoutes } from './firmware/index.js'
+import { addGroupRoutes } from './groups/index.js'
+import { addAboutRoutes } from './http/about.js'
+import { addBrowserApp } from './http/browserApp.js'
+import { describeApi } from './http/openapi.js'
+import { addLiveRoutes } from './live/index.js'
+import { addPairingRoutes } from './pairings/index.js'
+import { addPracticeRoutes } from './practice/index.js'
+import { addShareRoutes } from './shares/index.js'
+import { addWelcomePage } from './tls/welcome.js'
+
+/** Adds every resource's routes, each with the parts that it needs (see parts.js). */
+export async function addRoutes({
+  access,
+  alerts,
+  app,
+  bind,
+  cameraConfig,
+  cameraList,
+  channels,
+  checkPassword,
+  chores,
+  codes,
+  config,
+  db,
+  deleteAccount,
+  firmwareJobs,
+  grants,
+  links,
+  log,
+  messages,
+  phones,
+  practice,
+  signals,
+  storage,
+  takeClip,
+  takeReport,
+  tls,
+  unbinding,
+  vault
+}) {
+  // Each gets a Fastify scope of its own, so its hooks and body parsers stay with it.
+  const add = (routes, parts) =>
+    app.register(async (scope) => routes(scope, parts))
+
+  guardRoutes(app, { config, access })
+  await describeApi(app)
+  add(addAboutRoutes, { config, db, storage })
+  add(addBrowserApp, { config })
+  add(addWelcomePage, { tls })
+
+  add(addSignInRoutes, {
+    db,
+    vault,
+    access,
+    phones,
+    codes,
+    checkPassword,
+    signals
+  })
+  add(addAccountRoutes, {
+    db,
+    vault,
+    access,
+    phones,
+    messages,
+    checkPassword,
+    deleteAccount
+  })
+  add(addDiagnosticsRoutes, { db, vault })
+
+  add(addPairingRoutes, { db, vault, links, bind, cameraList })
+  add(addCameraRoutes, {
+    db,
+    vault,
+    access,
+    links,
+    phones,
+    cameraList,
+    cameraConfig,
+    unbinding
+  })
+  add(addSnapshotRoutes, { links, grants })
+  add(addFirmwareRoutes, { config, db, firmwareJobs })
+  add(addPracticeRoutes, { practice })
+
+  add(addGroupRoutes, { db, vault, access, links, phones, cameraConfig })
+  add(addShareRoutes, { db, vault, access, phones })
+
+  add(addUploadRoutes, { takeReport, takeClip })
+  add(addEventRoutes, { db, vault, grants, chores })
+  add(addListRoutes, { db, vault, access, grants })
+  add(addKeptRoutes, { db, vault, access, phones, storage, chores })
+  add(addMediaRoutes, { db, vault, storage, log })
+  add(addAlertRoutes, { db, vault, access, phones, alerts })
+
+  add(addLiveRoutes, { config, db, grants, links, phones, channels, log })
+}
