@@ -27,12 +27,13 @@ test('a forgotten password is replaced with a resent code', async (t) => {
     )
   const page = await openApp(t, home, { size: 'desktop', dark: true })
 
-  await button(page, 'Forgot password?').click()
   await fillIn(page, { [CONTACT]: '+44 (0)20 7946 0123' })
+  await button(page, 'Forgot password?').click()
   await button(page, 'Send code').click()
   const first = await nextCode(used)
+  await page.reload()
   await button(page, 'Send a new code').click()
-  await shown(page, 'A new code is on its way')
+  await shown(page, 'The earlier code no longer works')
   await fillIn(page, {
     'Verification code': await nextCode(first),
     'New password': NEW_PASSWORD
@@ -102,8 +103,16 @@ test('a crash is reported with consent and without its text; the account can be 
   await button(page, 'Delete account').click()
   await fillIn(page, { Password: user.password })
   await assertAccessible(page)
+  // The reply is held until the app has found that its session is over.
+  await page.route('**/account', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.fallback()
+    const response = await route.fetch()
+    await heading(page, 'Sign in')
+    await route.fulfill({ response })
+  })
   await button(dialog(page), 'Delete account').click()
   await shown(page, 'Your account is deleted')
+  assert.equal(await page.getByText(/Aborted|was signed out/).count(), 0)
   assert.equal(
     (
       await home.post('/auth/login', {

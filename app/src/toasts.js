@@ -29,6 +29,8 @@ export function showToast({ id = uuid.v4(), tone = 'info', ...content }) {
 }
 
 export function showError(error) {
+  // Signing out cancels the calls that are under way, which is no fault.
+  if (error?.name === 'AbortError') return
   const title = messageOf(error)
   showToast({ id: title, title, tone: 'error' })
 }

@@ -32,9 +32,6 @@ export const accountApi = api.injectEndpoints({
       query: (id) => ({ url: `/sessions/${id}`, method: 'DELETE' }),
       invalidatesTags: ['sessions']
     }),
-    deleteAccount: build.mutation({
-      query: (data) => ({ url: '/account', method: 'DELETE', data })
-    }),
     reportCrash: build.mutation({
       query: (data) => ({ url: '/diagnostics', method: 'POST', data })
     })

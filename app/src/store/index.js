@@ -9,16 +9,8 @@ import { connection } from 'src/store/connection'
 import { persist } from 'src/store/persistence'
 import { prefs } from 'src/store/prefs'
 import { selectToken, session } from 'src/store/session'
-import { verification } from 'src/store/verification'
 
-const reducer = combineSlices(
-  api,
-  connection,
-  pendingChanges,
-  prefs,
-  session,
-  verification
-)
+const reducer = combineSlices(api, connection, pendingChanges, prefs, session)
 
 /**
  * Runs `start(store)` for each session, and the function that it returns when

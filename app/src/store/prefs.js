@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit'
 import { Quality } from 'protocol'
 import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { signedOut } from 'src/store/session'
+import { signedIn, signedOut } from 'src/store/session'
 import { z } from 'zod'
 
 const text = z.string().nullable().catch(null)
@@ -14,7 +14,8 @@ const PhonePrefs = z.looseObject({
   quality: Quality.catch('HD'),
   muted: z.boolean().catch(false),
   backgroundAlerts: z.boolean().catch(true),
-  askedToNotify: z.boolean().catch(false)
+  askedToNotify: z.boolean().catch(false),
+  pendingCode: object
 })
 
 // Forgotten at sign-out.
@@ -43,10 +44,12 @@ export const prefs = createSlice({
     prefsChanged: (state, { payload }) => ({ ...state, ...payload })
   },
   extraReducers: (builder) =>
-    builder.addCase(signedOut, (state) => ({
-      ...state,
-      ...UserPrefs.parse({})
-    }))
+    builder
+      .addCase(signedIn, (state) => ({ ...state, pendingCode: null }))
+      .addCase(signedOut, (state) => ({
+        ...state,
+        ...UserPrefs.parse({})
+      }))
 })
 
 export const { prefsChanged } = prefs.actions

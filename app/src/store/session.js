@@ -3,17 +3,25 @@ import { createSlice } from '@reduxjs/toolkit'
 export const session = createSlice({
   name: 'session',
   // `expired`: the server ended the last session, not the user.
-  initialState: { restored: false, token: null, expired: false },
+  // `typedContact` goes from one sign-in screen to the next. A route parameter would show in a browser's history.
+  initialState: {
+    restored: false,
+    token: null,
+    expired: false,
+    typedContact: ''
+  },
   reducers: {
     sessionRestored: (state, { payload: token }) => ({
       ...state,
       restored: true,
       token
     }),
+    contactTyped: (state, { payload }) => ({ ...state, typedContact: payload }),
     signedIn: (state, { payload: token }) => ({
       ...state,
       token,
-      expired: false
+      expired: false,
+      typedContact: ''
     }),
     signedOut: (state, { payload }) => ({
       ...state,
@@ -23,5 +31,6 @@ export const session = createSlice({
   }
 })
 
-export const { sessionRestored, signedIn, signedOut } = session.actions
+export const { contactTyped, sessionRestored, signedIn, signedOut } =
+  session.actions
 export const selectToken = (state) => state.session.token

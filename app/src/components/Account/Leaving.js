@@ -5,8 +5,8 @@ import { DeleteAccountBody } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { accountApi } from 'src/api/account'
-import { useCall } from 'src/api/useCall'
+import { authHeaders, client, selectOrigin } from 'src/api/client'
+import { fromAxios } from 'src/api/errors'
 import {
   ConfirmDialog,
   FormDialog,
@@ -14,24 +14,56 @@ import {
   Row,
   Section
 } from 'src/components'
-import { signOut } from 'src/components/Account/signOut'
+import i18n from 'src/i18n'
 import { useOnline } from 'src/store/connection'
-import { signedOut } from 'src/store/session'
+import { selectToken, signedOut } from 'src/store/session'
 import { showToast } from 'src/toasts'
+
+// Not through RTK Query, which cancels its calls when the session ends.
+const lastCall = (state, request) =>
+  client({
+    baseURL: selectOrigin(state),
+    headers: authHeaders(selectToken(state)),
+    ...request
+  }).catch((thrown) => Promise.reject(fromAxios(thrown)))
+
+/** Signs this device out at once, whether or not the server can be told. */
+const signOut = () => (dispatch, getState) => {
+  const state = getState()
+  dispatch(signedOut())
+  lastCall(state, { url: '/auth/logout', method: 'POST' }).catch(
+    ({ status }) => {
+      if (status !== 401)
+        showToast({
+          tone: 'warning',
+          title: i18n.t('account.untold'),
+          body: i18n.t('account.untoldBody')
+        })
+    }
+  )
+}
+
+const deleteAccount = (data) => async (dispatch, getState) => {
+  const token = selectToken(getState())
+  // The server ends the session before it replies, and someone else may sign in meanwhile.
+  const endSession = (how) =>
+    [token, null].includes(selectToken(getState())) && dispatch(signedOut(how))
+  try {
+    await lastCall(getState(), { url: '/account', method: 'DELETE', data })
+  } catch (error) {
+    if (error.status !== 401 && token === selectToken(getState())) throw error
+    return endSession({ expired: true })
+  }
+  endSession()
+  showToast({ tone: 'success', title: i18n.t('account.deleted') })
+}
 
 export default function Leaving() {
   const { t } = useTranslation()
-  const call = useCall()
   const dispatch = useDispatch()
   const online = useOnline()
   const [dialog, setDialog] = useState(null)
   const close = () => setDialog(null)
-
-  async function deleteAccount(values) {
-    await call(accountApi.endpoints.deleteAccount, values)
-    dispatch(signedOut())
-    showToast({ tone: 'success', title: t('account.deleted') })
-  }
 
   return (
     <Section>
@@ -62,7 +94,7 @@ export default function Leaving() {
         submitLabel={t('account.delete')}
         schema={DeleteAccountBody}
         initialValues={{ password: '' }}
-        onSubmit={deleteAccount}
+        onSubmit={(values) => dispatch(deleteAccount(values))}
         onClose={close}
       >
         <Text>{t('account.deleteWhy')}</Text>

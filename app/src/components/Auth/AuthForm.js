@@ -1,12 +1,32 @@
+import { useField } from 'formik'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Form, SubmitButton, TextField } from 'src/components'
 import { ServerAddress } from 'src/components/Auth/serverAddress'
 import { fixedOrigin } from 'src/platform/origin'
 import { usePref } from 'src/store/prefs'
+import { contactTyped } from 'src/store/session'
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
+
+function ContactField() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [{ value }] = useField('contact')
+  useEffect(() => void dispatch(contactTyped(value)), [dispatch, value])
+  return (
+    <TextField
+      name="contact"
+      label={t('auth.contact')}
+      inputMode="email"
+      autoComplete="username"
+      {...VERBATIM}
+    />
+  )
+}
 
 /** A form that begins with the contact, and on phones with the server's address. */
 export default function AuthForm({
@@ -19,10 +39,11 @@ export default function AuthForm({
   const { t } = useTranslation()
   const call = useCall()
   const [address, setAddress] = usePref('serverAddress')
+  const contact = useSelector((state) => state.session.typedContact)
 
   // No password goes to an address until it has answered as our server. On iOS
   // this first call also raises the question about the local network.
-  async function adopt(server) {
+  async function checkServer(server) {
     try {
       await call(authApi.endpoints.probeServer, server)
     } catch ({ status }) {
@@ -39,14 +60,14 @@ export default function AuthForm({
   }
 
   async function submit({ server, ...values }) {
-    if (server) await adopt(server)
+    if (server) await checkServer(server)
     await onSubmit(values)
   }
 
   return (
     <Form
       schema={fixedOrigin ? schema : schema.extend({ server: ServerAddress })}
-      initialValues={{ server: address, contact: '', ...initialValues }}
+      initialValues={{ server: address, contact, ...initialValues }}
       onSubmit={submit}
     >
       {!fixedOrigin && (
@@ -58,13 +79,7 @@ export default function AuthForm({
           {...VERBATIM}
         />
       )}
-      <TextField
-        name="contact"
-        label={t('auth.contact')}
-        inputMode="email"
-        autoComplete="username"
-        {...VERBATIM}
-      />
+      <ContactField />
       {children}
       <SubmitButton pill variant="accent" label={submitLabel} />
     </Form>

@@ -1,19 +1,31 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Button, Form, Note, SubmitButton } from 'src/components'
 import CodeInput from 'src/components/Auth/CodeInput'
+import { usePref } from 'src/store/prefs'
 import { signedIn } from 'src/store/session'
 import { showError, showToast } from 'src/toasts'
 
+// For this long, the server can send a new code for the same attempt.
+const ATTEMPT_KEPT_MS = 70 * 60_000
+
 /**
- * Trades a code for a session. `sent` is the server's CodeSent with the contact.
- * Without further fields, the last digit sends the form.
+ * The code that this device waits for, which outlasts a reload: the server's CodeSent with
+ * `contact` and `purpose` (register or reset), or null.
  */
+export function usePendingCode() {
+  const [pending, setPending] = usePref('pendingCode')
+  return [
+    pending && Date.now() - pending.askedAt < ATTEMPT_KEPT_MS ? pending : null,
+    (sent) => setPending(sent && { ...sent, askedAt: Date.now() })
+  ]
+}
+
+/** Trades the pending code for a session. Without further fields, the last digit sends the form. */
 export default function CodeForm({
-  sent: first,
+  sent,
   endpoint,
   schema,
   initialValues,
@@ -23,7 +35,8 @@ export default function CodeForm({
   const { t } = useTranslation()
   const call = useCall()
   const dispatch = useDispatch()
-  const [{ contact, attempt, delivery, invitedOnly }, setSent] = useState(first)
+  const [, setSent] = usePendingCode()
+  const { contact, attempt, delivery, invitedOnly } = sent
 
   async function submit(values) {
     const { token } = await call(endpoint, { ...values, contact, attempt })
@@ -32,11 +45,15 @@ export default function CodeForm({
 
   async function resend(form) {
     setSent({
-      contact,
+      ...sent,
       ...(await call(authApi.endpoints.resendCode, { contact, attempt }))
     })
     form.resetForm({ values: { ...form.values, code: '' } })
-    showToast({ id: 'resent', tone: 'success', title: t('auth.code.resent') })
+    showToast({
+      id: 'resent',
+      title: t('auth.code.resent'),
+      body: t('auth.code.resentBody')
+    })
   }
 
   return (
@@ -49,9 +66,8 @@ export default function CodeForm({
         <>
           <Note>
             {t(`auth.code.${delivery}`, { contact })}
-            {invitedOnly &&
-              delivery !== 'console' &&
-              ` ${t('auth.code.invitedOnly')}`}
+            {delivery !== 'console' &&
+              ` ${t(invitedOnly ? 'auth.code.invitedOnly' : 'auth.code.nothingCame')}`}
           </Note>
           <CodeInput onComplete={children ? undefined : form.submitForm} />
           {children}

@@ -32,10 +32,14 @@ export default {
     sms: 'Look for a 6-digit code in the text message to {{contact}}.',
     console:
       'The 6-digit code for {{contact}} is printed in the server’s console, the window where the server runs. Look there, or ask the person who runs it.',
+    nothingCame:
+      'If nothing comes within a minute, ask the person who runs the server: a code that cannot be sent is printed in its console.',
     invitedOnly:
-      'If nobody invited you, the code is in the server’s console instead.',
+      'If nobody invited you, or nothing comes within a minute, ask the person who runs the server: the code is then printed in its console.',
+    waiting: 'You asked for a code for {{contact}}.',
     resend: 'Send a new code',
-    resent: 'A new code is on its way',
+    resent: 'You asked for a new code',
+    resentBody: 'The earlier code no longer works.',
     lost: 'No code is waiting on this page. Go back and register to get one.'
   },
   reset: {

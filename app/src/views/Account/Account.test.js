@@ -5,6 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { checkNotifications, openSettings } from 'react-native-permissions'
 import { openFromHome } from 'src/navigation'
+import { signedOut } from 'src/store/session'
 import { fillIn, lastCall, press } from 'src/testing/actions'
 import { PASSWORD, TOKEN } from 'src/testing/fixtures'
 import { renderApp } from 'src/testing/render'
@@ -98,6 +99,28 @@ test('deleting the account takes the password', async () => {
   await press('Delete account')
   await screen.findByText('Your account is deleted')
   expect(server.calls('DELETE', '/account')).toHaveLength(1)
+})
+
+test('a deletion whose reply comes after the session has ended is still a success', async () => {
+  let reply
+  const { store } = await openAccount({
+    before: (server) =>
+      server.delete(
+        '/account',
+        () => new Promise((resolve) => (reply = resolve))
+      )
+  })
+  await press('Delete account')
+  await fillIn({ Password: PASSWORD })
+  await press('Delete account')
+  await waitFor(() => expect(reply).toBeDefined())
+  await act(async () => store.dispatch(signedOut({ expired: true })))
+  await screen.findByText(/was signed out/)
+  expect(screen.queryByText('Aborted')).toBeNull()
+
+  reply({})
+  await screen.findByText('Your account is deleted')
+  expect(screen.queryByText(/was signed out/)).toBeNull()
 })
 
 test('a crash is reported only with consent, and still reaches the system', async () => {

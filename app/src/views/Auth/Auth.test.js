@@ -99,3 +99,36 @@ test('a forgotten password is replaced with a code', async () => {
     'maple-stream-7'
   )
 })
+
+test('Forgot password keeps the typed contact, and says what to do when no code comes', async () => {
+  await signedOut()
+  await fillIn({ [CONTACT]: 'Owner@example.com' })
+  await press('Forgot password?')
+  await screen.findByText('Reset your password')
+  expect(screen.getByLabelText(CONTACT)).toHaveDisplayValue('Owner@example.com')
+  await press('Send code')
+  await screen.findByText(/If nothing comes within a minute.*console/)
+})
+
+test.each([
+  ['register', 'Verify'],
+  ['reset', 'Save and sign in']
+])('a code to %s can be entered after a restart', async (purpose, button) => {
+  const pendingCode = {
+    purpose,
+    contact: 'owner@example.com',
+    attempt: 'attempt',
+    delivery: 'mail',
+    askedAt: Date.now()
+  }
+  const { store } = await renderApp({ signedIn: false, prefs: { pendingCode } })
+  await press('Enter your code')
+  await screen.findByRole('button', { name: button })
+  await fillIn({ 'Verification code': CODE })
+  if (purpose === 'reset') {
+    await fillIn({ 'New password': 'maple-stream-7' })
+    await press(button)
+  }
+  await screen.findByText('Porch')
+  expect(store.getState().prefs.pendingCode).toBeNull()
+})

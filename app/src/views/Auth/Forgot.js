@@ -1,20 +1,21 @@
 import { ForgotBody, ResetBody } from 'protocol'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Button, PasswordField } from 'src/components'
 import AuthForm from 'src/components/Auth/AuthForm'
-import CodeForm from 'src/components/Auth/CodeForm'
+import CodeForm, { usePendingCode } from 'src/components/Auth/CodeForm'
 import SignedOut from 'src/layouts/SignedOut'
 
 export default function Forgot({ navigation }) {
   const { t } = useTranslation()
   const call = useCall()
-  const [sent, setSent] = useState(null)
+  const [pending, setSent] = usePendingCode()
+  const sent = pending?.purpose === 'reset' && pending
 
   async function ask({ contact }) {
     setSent({
+      purpose: 'reset',
       contact,
       ...(await call(authApi.endpoints.forgotPassword, { contact }))
     })
@@ -50,7 +51,10 @@ export default function Forgot({ navigation }) {
       <Button
         variant="link"
         label={t('auth.backToSignIn')}
-        onPress={() => navigation.popTo('SignIn')}
+        onPress={() => {
+          setSent(null)
+          navigation.popTo('SignIn')
+        }}
       />
     </SignedOut>
   )

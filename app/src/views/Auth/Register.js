@@ -1,12 +1,11 @@
 import { DisplayName, RegisterBody } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Button, PasswordField, TextField } from 'src/components'
 import AuthForm from 'src/components/Auth/AuthForm'
+import { usePendingCode } from 'src/components/Auth/CodeForm'
 import SignedOut from 'src/layouts/SignedOut'
-import { codeRequested } from 'src/store/verification'
 import { z } from 'zod'
 
 const Fields = RegisterBody.extend({
@@ -19,11 +18,11 @@ const Fields = RegisterBody.extend({
 export default function Register({ navigation }) {
   const { t } = useTranslation()
   const call = useCall()
-  const dispatch = useDispatch()
+  const [, setSent] = usePendingCode()
 
   async function register(values) {
     const sent = await call(authApi.endpoints.register, values)
-    dispatch(codeRequested({ ...sent, contact: values.contact }))
+    setSent({ ...sent, purpose: 'register', contact: values.contact })
     navigation.navigate('Verify')
   }
 

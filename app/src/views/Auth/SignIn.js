@@ -5,6 +5,7 @@ import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
 import { Button, Note, PasswordField } from 'src/components'
 import AuthForm from 'src/components/Auth/AuthForm'
+import { usePendingCode } from 'src/components/Auth/CodeForm'
 import SignedOut from 'src/layouts/SignedOut'
 import { signedIn } from 'src/store/session'
 
@@ -13,6 +14,7 @@ export default function SignIn({ navigation }) {
   const call = useCall()
   const dispatch = useDispatch()
   const expired = useSelector((state) => state.session.expired)
+  const [pending] = usePendingCode()
 
   async function signIn(values) {
     const { token } = await call(authApi.endpoints.login, values)
@@ -22,6 +24,23 @@ export default function SignIn({ navigation }) {
   return (
     <SignedOut title={t('auth.signIn')}>
       {expired && <Note>{t('auth.expired')}</Note>}
+      {pending && (
+        <Note
+          action={
+            <Button
+              variant="outline"
+              label={t('auth.code.title')}
+              onPress={() =>
+                navigation.navigate(
+                  pending.purpose === 'reset' ? 'Forgot' : 'Verify'
+                )
+              }
+            />
+          }
+        >
+          {t('auth.code.waiting', { contact: pending.contact })}
+        </Note>
+      )}
       <AuthForm
         schema={LoginBody}
         initialValues={{ password: '' }}

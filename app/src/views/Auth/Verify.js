@@ -1,17 +1,16 @@
 import { VerifyBody } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 import { authApi } from 'src/api/auth'
 import { Button, Note } from 'src/components'
-import CodeForm from 'src/components/Auth/CodeForm'
+import CodeForm, { usePendingCode } from 'src/components/Auth/CodeForm'
 import SignedOut from 'src/layouts/SignedOut'
 
 export default function Verify({ navigation }) {
   const { t } = useTranslation()
-  const sent = useSelector((state) => state.verification)
+  const [sent, setSent] = usePendingCode()
   return (
     <SignedOut title={t('auth.code.title')}>
-      {sent ? (
+      {sent?.purpose === 'register' ? (
         <CodeForm
           sent={sent}
           endpoint={authApi.endpoints.verify}
@@ -24,7 +23,10 @@ export default function Verify({ navigation }) {
       <Button
         variant="link"
         label={t('common.back')}
-        onPress={() => navigation.popTo('Register')}
+        onPress={() => {
+          setSent(null)
+          navigation.popTo('Register')
+        }}
       />
     </SignedOut>
   )
