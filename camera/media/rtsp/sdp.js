@@ -1,0 +1,49 @@
+const STATIC_TYPES = { 0: 'PCMU/8000', 8: 'PCMA/8000', 26: 'JPEG/90000' }
+
+const attribute = (section, name) =>
+  new RegExp(`^a=${name}[: ]\\s*(.*?)\\s*$`, 'mi').exec(section)?.[1]
+
+/** Cameras expect a relative address to be appended to the base, after any query. */
+function resolveControl(section, base) {
+  const control = attribute(section, 'control') ?? '*'
+  if (control === '*') return base
+  if (/^rtsps?:\/\//i.test(control)) return control
+  return `${base.replace(/\/$/, '')}/${control.replace(/^\//, '')}`
+}
+
+function readTrack(section, base) {
+  const [kind, , profile, first] = section.split(/\s+/)
+  const type = parseInt(first)
+  const [codec, rate, channels = 1] = (
+    attribute(section, `rtpmap:${type}`) ??
+    STATIC_TYPES[type] ??
+    ''
+  ).split('/')
+  const parameters = (attribute(section, `fmtp:${type}`) ?? '').matchAll(
+    /([\w-]+)=([^;\s]*)/g
+  )
+  return {
+    kind,
+    type,
+    codec: codec.toUpperCase(),
+    rate: Number(rate),
+    channels: Number(channels),
+    parameters: Object.fromEntries(
+      [...parameters].map(([, name, value]) => [name.toLowerCase(), value])
+    ),
+    encrypted: profile?.includes('SAVP') || /^a=crypto/m.test(section),
+    // ONVIF marks the way to the camera's speaker like this.
+    backchannel: /^a=sendonly/m.test(section),
+    url: resolveControl(section, base)
+  }
+}
+
+/** What the answer to DESCRIBE `address` offers: the `url` for PLAY, and the `tracks` with their own for SETUP. */
+export function readDescription({ headers, body }, address) {
+  const base = headers['content-base'] ?? headers['content-location'] ?? address
+  const [session, ...sections] = body.split(/^m=/m)
+  return {
+    url: resolveControl(session, base),
+    tracks: sections.map((section) => readTrack(section, base))
+  }
+}
