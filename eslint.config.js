@@ -39,6 +39,7 @@ export default [
     languageOptions: { globals: globals.nodeBuiltin }
   },
   { files: TESTS, languageOptions: { globals: globals.nodeBuiltin } },
+  { files: ['**/*.cjs'], languageOptions: { globals: globals.node } },
   {
     files: ['protocol/**'],
     languageOptions: { globals: globals['shared-node-browser'] }

@@ -1,28 +1,26 @@
 #!/usr/bin/env bash
 # Runs a command with PostgreSQL and an S3 store (SeaweedFS) on loopback, named in
 # SMARTCAM_TEST_DATABASE and SMARTCAM_TEST_S3. Installs them if they are missing.
-#   .ci/stores.sh node --test server/
+#   .ci/stores.sh npm test -- server
 set -euo pipefail
 [ $# -gt 0 ] || { echo "usage: $0 COMMAND [ARGUMENT]..." >&2; exit 2; }
 
 root=$(cd "$(dirname "$0")/.." && pwd)
 export PATH=$PATH:$root/.cache/seaweedfs/bin
 
-as_root() { if [ "$(id -u)" = 0 ]; then "$@"; else sudo "$@"; fi; }
 # PostgreSQL refuses to run as root.
 as_postgres() { if [ "$(id -u)" = 0 ]; then (cd / && runuser -u postgres -- "$@"); else "$@"; fi; }
 postgres_bin() { printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1; }
 
 if [ ! -x "$(postgres_bin)/initdb" ] || ! command -v curl >/dev/null; then
-  as_root apt-get update -qq
-  as_root env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql curl
+  bash "$root/.ci/install.sh"
 fi
 if ! command -v weed >/dev/null; then
   command -v micromamba >/dev/null || {
     echo 'SeaweedFS is missing. Put "weed" on PATH, or install micromamba so that it can be fetched.' >&2
     exit 1
   }
-  micromamba create -q -y -p "$root/.cache/seaweedfs" -c conda-forge seaweedfs
+  micromamba create -q -y -p "$root/.cache/seaweedfs" --override-channels -c conda-forge seaweedfs
 fi
 
 work=$(mktemp -d)
@@ -53,7 +51,7 @@ if [ "$(id -u)" = 0 ]; then chmod 711 "$work" && chown -R postgres "$work/pg"; f
 as_postgres "$(postgres_bin)/initdb" -D "$work/pg/data" -U smartcam -E UTF8 --no-sync \
   -A scram-sha-256 --pwfile "$work/pg/password" >/dev/null
 as_postgres "$(postgres_bin)/pg_ctl" -s -w -D "$work/pg/data" -l "$work/pg/log" \
-  -o "-h 127.0.0.1 -p $pg -k $work/pg -c max_connections=300" start
+  -o "-h 127.0.0.1 -p $pg -k $work/pg -c max_connections=300 -c fsync=off" start
 
 cat >"$work/weed/s3.json" <<JSON
 { "identities": [{ "name": "smartcam", "actions": ["Admin", "Read", "Write", "List"],

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 import test from 'node:test'
 import { createProgram } from '../cli/program.js'
 import { referencePages } from './reference.js'
-import { ROOT } from './run.js'
+import { ROOT } from './programs.js'
 
 const read = (path) => readFileSync(join(ROOT, path), 'utf8')
 const manual = readdirSync(join(ROOT, 'docs'), { recursive: true })

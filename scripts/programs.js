@@ -1,5 +1,28 @@
+// Finding and running other programs.
+import { spawnSync } from 'node:child_process'
 import { accessSync, constants, statSync } from 'node:fs'
 import { delimiter, resolve } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url))
+
+export function fail(message) {
+  console.error(message)
+  process.exit(1)
+}
+
+export const printStep = (step) => console.error(`\n> ${step}`)
+
+/** Runs a program in the project's root with its output on show. Returns whether it succeeded. */
+export const run = (command, args, options) =>
+  spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options })
+    .status === 0
+
+/** The npm that started this script. */
+export const npm = (args, options) =>
+  process.env.npm_execpath
+    ? run(process.execPath, [process.env.npm_execpath, ...args], options)
+    : run('npm', args, options)
 
 function isProgram(path) {
   try {

@@ -1,9 +1,16 @@
 // Runs before any package is installed, so it imports only Node's own modules.
 import { existsSync, readFileSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
-import { findChromium, findProgram } from './programs.js'
-import { ROOT, announce, fail, npm, run } from './run.js'
-import { installProgram } from './system.js'
+import {
+  ROOT,
+  fail,
+  findChromium,
+  findProgram,
+  npm,
+  printStep,
+  run
+} from './programs.js'
+import { installProgram } from './systemPackages.js'
 import { buildWebApp } from './webApp.js'
 
 const readJson = (path) => JSON.parse(readFileSync(join(ROOT, path), 'utf8'))
@@ -12,7 +19,7 @@ function checkNode() {
   const least = readJson('package.json').engines.node.replace('>=', '')
   if (process.versions.node.localeCompare(least, 'en', { numeric: true }) < 0)
     fail(
-      `This is Node ${process.versions.node}. Install Node ${least} or later, then run this again.`
+      `This is Node ${process.versions.node}. Install Node 24 (or ${least} at least), then run this again.`
     )
 }
 
@@ -26,12 +33,25 @@ function hasPackages() {
   )
 }
 
+/** better-sqlite3 is built for one major version of Node, so it stops loading when Node is upgraded. */
+const sqliteLoads = () =>
+  run(process.execPath, ['--eval', "require('better-sqlite3')(':memory:')"], {
+    stdio: 'ignore'
+  })
+
 async function installPackages() {
-  if (hasPackages()) return
-  announce('Installing packages (a few minutes, once)')
-  // better-sqlite3 is compiled wherever its ready-made build cannot be fetched.
-  const env = { JOBS: 'max', ...process.env }
-  const install = () => npm(['ci', '--include=dev'], { env })
+  if (!hasPackages()) {
+    printStep('Installing packages (a few minutes, once)')
+    await npmWithCompiler(['ci', '--include=dev'])
+  } else if (!sqliteLoads()) {
+    printStep(`Rebuilding better-sqlite3 for Node ${process.versions.node}`)
+    await npmWithCompiler(['rebuild', 'better-sqlite3'])
+  }
+}
+
+/** better-sqlite3 is compiled wherever its ready-made build cannot be fetched. */
+async function npmWithCompiler(args) {
+  const install = () => npm(args, { env: { JOBS: 'max', ...process.env } })
   if (install()) return
   if (!['make', 'c++', 'python3'].every((name) => findProgram(name))) {
     await installProgram('a C++ compiler', {
@@ -63,7 +83,7 @@ export async function installFfmpeg() {
 /** Cameras work without it, apart from telling people from other movement. */
 export async function installPersonModel({ needed = false } = {}) {
   const { installWeights } = await import('../camera/detect/install.js')
-  await installWeights({ log: { info: announce } }).catch((error) =>
+  await installWeights({ log: { info: printStep } }).catch((error) =>
     needed
       ? fail(error.message)
       : console.error(`Person detection is off: ${error.message}`)
@@ -87,7 +107,7 @@ export function installMediaMtx() {
   if (findProgram('mediamtx')) return true
   const conda = findProgram('micromamba', 'mamba', 'conda')
   if (!conda) return false
-  announce('Installing MediaMTX from conda-forge')
+  printStep('Installing MediaMTX from conda-forge')
   return run(conda, [
     'create',
     '-y',

@@ -10,7 +10,7 @@ import {
 } from 'node:fs'
 import { join } from 'node:path'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
-import { ROOT, announce, fail, npm } from './run.js'
+import { ROOT, printStep, fail, npm } from './programs.js'
 
 const SOURCES = [
   'app/src',
@@ -58,7 +58,7 @@ export function buildWebApp() {
     readFileSync(STAMP, 'utf8') === wanted
   )
     return
-  announce('Building the browser app')
+  printStep('Building the browser app')
   // Built aside, so that neither a running server nor a second build meets half an app.
   const draft = join(ROOT, `.cache/web-app-${process.pid}`)
   const build = ['run', 'build:web', '-w', 'app', '--global=false']

@@ -81,7 +81,6 @@ test('a link survives sign-in, Account works by keyboard, and signing out leaves
   await until(async () => (await user.ok.get('/sessions')).length === 1)
   await signIn(page, user)
   await heading(page, 'No cameras yet')
-  assert.deepEqual(page.errors, [])
 })
 
 test('a crash is reported with consent and without its text; the account can be deleted', async (t) => {
@@ -96,6 +95,7 @@ test('a crash is reported with consent and without its text; the account can be 
     user.token
   )
   await stored
+  assert.match(page.errors.pop().message, /is not a function/)
   const { output } = await runSmartcam(t, ['diagnostics', ...home.storeArgs])
   assert.match(output, /TypeError: is not a function/)
   assert.ok(!output.includes(user.token))

@@ -20,7 +20,9 @@ const env = {
       .filter((name) => /^(npm_|SMARTCAM_)/.test(name))
       .map((name) => [name, undefined])
   ),
-  JOBS: 'max'
+  // Unoptimised, SQLite compiles in a fraction of the time.
+  CFLAGS: '-O0',
+  CXXFLAGS: '-O0'
 }
 
 async function npm(t, cwd, ...args) {

@@ -11,12 +11,17 @@ export const SMARTCAM = join(ROOT, 'cli/smartcam.js')
 
 const cleanups = new WeakMap()
 
-/** Runs `cleanup` when the test ends, latest first. */
+/** Runs `cleanup` when the test ends, latest first. One that throws fails the test, after the rest have run. */
 export function defer(t, cleanup) {
   if (!cleanups.has(t)) {
     cleanups.set(t, [])
     t.after(async () => {
-      for (const each of cleanups.get(t).reverse()) await each()
+      const errors = []
+      for (const each of cleanups.get(t).reverse())
+        await Promise.resolve()
+          .then(each)
+          .catch((error) => errors.push(error))
+      if (errors.length) throw errors[0]
     })
   }
   cleanups.get(t).push(cleanup)
