@@ -1,11 +1,11 @@
 /*
- * An arrangement is how one person has filed their cameras:
+ * An arrangement is one person's groups and cameras, in order:
  * `{groups: [{id, name, icon, snoozedUntil}], cameras: [{id, groupId}]}`.
  * There is one camera order, and a group shows its members in it.
  *
  * The server saves what `applyChange` gives, and the app shows it while it
- * waits. A change names only what it touches and may be applied twice, so one
- * made on a phone that is a moment behind undoes nothing else.
+ * waits. A change names only what it touches, so a phone with an outdated list
+ * undoes nobody else's change. Applying it twice is the same as once.
  */
 import { MOST_GROUPS, foldName } from './groups.js'
 
@@ -89,7 +89,7 @@ const CHANGES = {
   orderCameras
 }
 
-/** Gives a new arrangement. Ids that it does not hold are passed over. */
+/** Gives a new arrangement. Unknown ids are ignored. */
 export const applyChange = (arrangement, { type, ...change }) =>
   CHANGES[type](arrangement, change)
 

@@ -17,7 +17,7 @@ const Extent = Position.min(
   `A zone needs a width and a height of at least ${LEAST_EXTENT}.`
 )
 
-/** A rectangle in shares of the picture as it is shown, after rotation. */
+/** A rectangle in fractions of the picture as it is shown, after rotation. */
 export const Zone = z
   .object({ x: Position, y: Position, w: Extent, h: Extent }, BOUNDS)
   .refine(
@@ -72,12 +72,12 @@ export const DEFAULT_DETECTION = {
 /** Reads rules that another release stored or sent. It never fails. */
 export const StoredDetection = tolerant(DetectionRules, DEFAULT_DETECTION)
 
-const tidy = (value) => Math.max(0, Number(value.toFixed(6)))
+const round = (value) => Math.max(0, Number(value.toFixed(6)))
 
-/** The same part of the scene after the picture turns by half. */
+/** The same part of the scene after the picture is rotated by 180°. */
 export const turnZone = ({ x, y, w, h }) => ({
-  x: tidy(1 - x - w),
-  y: tidy(1 - y - h),
+  x: round(1 - x - w),
+  y: round(1 - y - h),
   w,
   h
 })
@@ -98,11 +98,11 @@ const minuteOfDay = (time) =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 
 // Building a formatter costs far more than using one.
-const clocks = new Map()
+const formatters = new Map()
 
 function minuteOfWeek(epochMs, timeZone) {
-  if (!clocks.has(timeZone)) {
-    clocks.set(
+  if (!formatters.has(timeZone)) {
+    formatters.set(
       timeZone,
       new Intl.DateTimeFormat('en-US', {
         timeZone,
@@ -113,7 +113,7 @@ function minuteOfWeek(epochMs, timeZone) {
       })
     )
   }
-  const parts = clocks.get(timeZone).formatToParts(epochMs)
+  const parts = formatters.get(timeZone).formatToParts(epochMs)
   const { weekday, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value])
   )

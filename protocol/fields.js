@@ -9,8 +9,8 @@ const CONTROL = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u
 // The longest emoji takes 15 code units; only stacked marks need more.
 const UNITS_PER_CHARACTER = 32
 
-/** A trimmed, one-line name of 1 to `most` characters as a person counts them. */
-export const visibleName = (most) =>
+/** A trimmed, one-line name of 1 to `max` characters as a person counts them. */
+export const visibleName = (max) =>
   z
     .string('Enter a name.')
     .trim()
@@ -20,9 +20,8 @@ export const visibleName = (most) =>
     })
     .refine(
       (name) =>
-        name.length <= most * UNITS_PER_CHARACTER &&
-        countGraphemes(name) <= most,
-      `Use at most ${most} characters.`
+        name.length <= max * UNITS_PER_CHARACTER && countGraphemes(name) <= max,
+      `Use at most ${max} characters.`
     )
     .refine(
       (name) => !CONTROL.test(name) && !/\p{Cs}/u.test(name),

@@ -52,10 +52,10 @@ export const FirmwareStatus = z.object({
 export const isUpdating = (job) =>
   job?.state === 'downloading' || job?.state === 'installing'
 
-/** Down, as `update`: when a job starts, and whenever its camera connects. */
+/** The server sends it as `update` when a job starts, and whenever its camera connects. */
 export const UpdateOrder = z.object({ id: Id, release: Release })
 
-/** Up, as `update-progress`. The answer, `{wanted}`, says whether the job still stands. */
+/** The camera sends it as `update-progress`. The answer, `{wanted}`, is false once the job is cancelled. */
 export const UpdateProgress = z.object({
   id: Id,
   state: FirmwareJob.shape.state.exclude(['available']),

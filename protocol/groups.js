@@ -23,11 +23,11 @@ export const GROUP_ICONS = [
   'building'
 ]
 
-/** Equal for two names that differ only in case, Unicode form, spacing or unseen marks. */
+/** Equal for two names that differ only in case, Unicode form, spacing or invisible marks. */
 export const foldName = (name) =>
   name
     .normalize('NFKC')
-    // Down, up and down again takes ß, ẞ and SS to one spelling.
+    // Lower, upper and lower case again gives ß, ẞ and SS one spelling.
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()
@@ -47,10 +47,10 @@ export const GroupName = visibleName(20).refine(
 
 const GroupIcon = z.enum(GROUP_ICONS, 'Choose one of the listed icons.')
 
-const distinctIds = (most, things) =>
+const distinctIds = (max, things) =>
   z
     .array(Id, `Send a list of ${things}.`)
-    .max(most, `Send at most ${most} ${things}.`)
+    .max(max, `Send at most ${max} ${things}.`)
     .refine(
       (ids) => new Set(ids).size === ids.length,
       `Name each of the ${things} once.`
@@ -62,8 +62,8 @@ const SNOOZE_FORM =
 // A later time has no four-digit year in UTC, and so cannot be given back.
 const LAST_TIME = Date.parse('9999-12-31T23:59:59.999Z')
 
-/** Takes a space for the T, no seconds and +0100 to the one form that zod checks. */
-const spellOut = (time) =>
+/** Accepts a space for the T, missing seconds and +0100, by rewriting them as zod expects. */
+const normalizeTime = (time) =>
   time
     .replace(' ', 'T')
     .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
@@ -72,7 +72,7 @@ const spellOut = (time) =>
 const SnoozedUntil = z
   .string(SNOOZE_FORM)
   .trim()
-  .overwrite(spellOut)
+  .overwrite(normalizeTime)
   .check(z.iso.datetime({ offset: true, error: SNOOZE_FORM, abort: true }))
   .refine(
     (time) => Date.parse(time) <= LAST_TIME,

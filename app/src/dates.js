@@ -51,3 +51,16 @@ export const formatTime = (time) =>
     second: '2-digit',
     timeZoneName: hoursIn(dayOf(time)) === 24 ? undefined : 'short'
   })
+
+/** "7:00 AM" today, and "Thu 7:00 AM" within a week. Beyond that it adds the date, and the year if it differs. */
+export function formatMoment(time, now = new Date()) {
+  const date = new Date(time)
+  const far = Math.abs(date - now) > 6 * 24 * 3_600_000
+  return date.toLocaleString(undefined, {
+    ...(dayOf(date) !== dayOf(now) && { weekday: 'short' }),
+    ...(far && { day: 'numeric', month: 'short' }),
+    ...(far && date.getFullYear() !== now.getFullYear() && { year: 'numeric' }),
+    hour: 'numeric',
+    minute: '2-digit'
+  })
+}

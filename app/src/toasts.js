@@ -22,7 +22,7 @@ export const hideToast = (id) =>
   publish(toasts.filter((toast) => toast.id !== id))
 export const clearToasts = () => publish([])
 
-/** A toast with the `id` of one on screen replaces it. */
+/** A toast with the `id` of one on screen replaces it. A `sticky` one stays until it is dismissed. */
 export function showToast({ id = uuid.v4(), tone = 'info', ...content }) {
   const others = toasts.filter((toast) => toast.id !== id)
   publish([...others, { id, tone, ...content }].slice(-MAX_SHOWN))

@@ -9,7 +9,6 @@ import Icon from 'src/components/Icon'
 import IconButton from 'src/components/IconButton'
 import { TONE_ICONS } from 'src/components/Note'
 import Thumbnail from 'src/components/Thumbnail'
-import { useWide } from 'src/theme'
 import { hideToast, useToasts } from 'src/toasts'
 
 const READ_MS = 5000
@@ -21,6 +20,7 @@ function Toast({ toast }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.title)
+    if (toast.sticky) return undefined
     const timer = setTimeout(
       () => hideToast(toast.id),
       toast.action ? ACT_MS : READ_MS
@@ -65,8 +65,7 @@ function Toast({ toast }) {
 }
 
 export default function Toasts() {
-  // On phones they stay clear of Home's floating button.
-  const bottom = useSafeAreaInsets().bottom + (useWide() ? 16 : 80)
+  const bottom = useSafeAreaInsets().bottom + 16
   return (
     <View role="status" testID="toasts" style={[styles.stack, { bottom }]}>
       {useToasts().map((toast) => (

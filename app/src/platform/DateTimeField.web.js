@@ -4,17 +4,26 @@ import { TOUCH_SIZE, useColors, useScheme } from 'src/theme'
 
 // A year is typed digit by digit, and 0020 must not count as a finished date.
 const FIRST_DAY = '2000-01-01'
+// Without a last day, a browser takes years of up to six digits.
+const LAST_DAY = '9998-12-31'
 
+/** `onUnfinished(true)` says that the field holds text that is not yet a day or a time. */
 export default function DateTimeField({
   label,
   hideLabel,
   mode,
   value,
   max,
-  onChange
+  onChange,
+  onUnfinished
 }) {
   const colors = useColors()
-  const [unfinished, setUnfinished] = useState(null)
+  const [unfinished, setText] = useState(null)
+
+  function setUnfinished(text) {
+    setText(text)
+    onUnfinished?.(text !== null)
+  }
 
   function onType({ target }) {
     setUnfinished(target.validity.valid ? null : target.value)
@@ -29,7 +38,7 @@ export default function DateTimeField({
         aria-label={label}
         value={unfinished ?? value}
         min={mode === 'date' ? FIRST_DAY : undefined}
-        max={max}
+        max={mode === 'date' ? (max ?? LAST_DAY) : undefined}
         onChange={onType}
         onBlur={() => setUnfinished(null)}
         style={{

@@ -10,9 +10,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, Icon, IconButton, OnlineDot, Touchable } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
-import { formatSnoozeEnd, useSnoozed } from 'src/components/Groups/snooze'
+import { useSnoozed } from 'src/components/Groups/snooze'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import ShareOffers from 'src/components/Sharing/ShareOffers'
+import { formatMoment } from 'src/dates'
 import { useOnline } from 'src/store/connection'
 
 function Members({ group, onFill, onReorder }) {
@@ -79,7 +80,7 @@ function GroupRow({
   const summary = [
     t('groups.cameraCount', { count }),
     snoozed &&
-      t('groups.snooze.until', { time: formatSnoozeEnd(group.snoozedUntil) })
+      t('groups.snooze.until', { time: formatMoment(group.snoozedUntil) })
   ]
   return (
     <VStack

@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useTranslation } from 'react-i18next'
 import { Button, Note } from 'src/components'
-import { formatSnoozeEnd } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
+import { formatMoment } from 'src/dates'
 import { useOnline } from 'src/store/connection'
 
 export default function SnoozeNote({ group }) {
@@ -16,7 +16,7 @@ export default function SnoozeNote({ group }) {
       tone="warning"
       icon={BellOff}
       title={t('groups.snooze.until', {
-        time: formatSnoozeEnd(group.snoozedUntil)
+        time: formatMoment(group.snoozedUntil)
       })}
       action={
         <Button

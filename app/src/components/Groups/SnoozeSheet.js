@@ -5,22 +5,18 @@ import Sunrise from 'lucide-react-native/icons/sunrise'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Dialog, Note, Row, Sheet } from 'src/components'
-import {
-  formatSnoozeEnd,
-  inAnHour,
-  momentOf,
-  nextMorning
-} from 'src/components/Groups/snooze'
+import { inAnHour, momentOf, nextMorning } from 'src/components/Groups/snooze'
 import { useArrange } from 'src/components/Groups/useArrangement'
-import { clockOf, dayOf } from 'src/dates'
+import { clockOf, dayOf, formatMoment } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
 
 function ChosenTime({ onChoose }) {
   const { t } = useTranslation()
   const [day, setDay] = useState(() => dayOf(inAnHour(new Date())))
   const [clock, setClock] = useState(() => clockOf(inAnHour(new Date())))
+  const [unfinished, setUnfinished] = useState(false)
   const end = momentOf(day, clock)
-  const past = end <= new Date()
+  const problem = unfinished ? 'unfinished' : end <= new Date() && 'past'
   return (
     <VStack space="lg">
       <DateTimeField
@@ -28,17 +24,19 @@ function ChosenTime({ onChoose }) {
         mode="date"
         value={day}
         onChange={setDay}
+        onUnfinished={setUnfinished}
       />
       <DateTimeField
         label={t('groups.snooze.time')}
         mode="time"
         value={clock}
         onChange={setClock}
+        onUnfinished={setUnfinished}
       />
-      {past && <Note tone="error">{t('groups.snooze.past')}</Note>}
+      {problem && <Note tone="error">{t(`groups.snooze.${problem}`)}</Note>}
       <Button
         label={t('groups.snooze.start')}
-        disabled={past}
+        disabled={Boolean(problem)}
         onPress={() => onChoose(end)}
       />
     </VStack>
@@ -62,7 +60,7 @@ export default function SnoozeSheet({ group, onClose }) {
     <Row
       title={t(`groups.snooze.${name}`)}
       icon={icon}
-      value={formatSnoozeEnd(endFrom(new Date()))}
+      value={formatMoment(endFrom(new Date()))}
       onPress={() => snoozeUntil(endFrom(new Date()))}
     />
   )

@@ -15,19 +15,6 @@ export function nextMorning(now) {
   return today > now ? today : momentOf(addDays(dayOf(now), 1), MORNING)
 }
 
-/** "7:00 AM" today, "Thu 7:00 AM" on another day, and the date too beyond this week. */
-export function formatSnoozeEnd(end, now = new Date()) {
-  const date = new Date(end)
-  const today = dayOf(date) === dayOf(now)
-  const far = date - now > 6 * 24 * HOUR
-  return date.toLocaleString(undefined, {
-    ...(!today && { weekday: 'short' }),
-    ...(far && { day: 'numeric', month: 'short' }),
-    hour: 'numeric',
-    minute: '2-digit'
-  })
-}
-
 /** Whether the group is snoozed. It turns false by itself, with no word from the server. */
 export function useSnoozed(group) {
   const [wakeUps, setWakeUps] = useState(0)

@@ -52,7 +52,7 @@ export const aShare = (fields) => ({
   ...fields
 })
 
-function serve(server, held) {
+export function serve(server, held) {
   for (const list of ['cameras', 'shares', 'invites'])
     server.get(`/${list}`, () => held[list])
   server.get('/groups', () =>

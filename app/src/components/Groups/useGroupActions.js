@@ -11,7 +11,8 @@ import { membersOf } from 'protocol'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
-import { selectArrangement } from 'src/api/arrangement'
+import { arrange as saveChange, selectArrangement } from 'src/api/arrangement'
+import { messageOf } from 'src/api/errors'
 import DetectionDialog from 'src/components/Groups/DetectionDialog'
 import GroupDialog from 'src/components/Groups/GroupDialog'
 import MembersSheet from 'src/components/Groups/MembersSheet'
@@ -42,13 +43,23 @@ function useDeleteGroup() {
     const position = now().groups.findIndex((group) => group.id === id)
     const members = new Set(membersOf(now(), id).map((camera) => camera.id))
     if (!(await arrange({ type: 'deleteGroup', id }))) return
-    const undo = () => {
+    async function undo() {
       // A camera that has been moved to another group since stays there.
       const cameraIds = membersOf(now(), null)
         .map((camera) => camera.id)
         .filter((cameraId) => members.has(cameraId))
       const group = { id, name, icon, snoozedUntil, position, cameraIds }
-      return arrange({ type: 'createGroup', ...group })
+      try {
+        await store.dispatch(saveChange({ type: 'createGroup', ...group }))
+      } catch (error) {
+        showToast({
+          tone: 'error',
+          title: t('groups.notRestored', { name }),
+          body: messageOf(error),
+          action: { label: t('common.retry'), onPress: undo },
+          sticky: true
+        })
+      }
     }
     showToast({
       title: t('groups.deleted', { name }),

@@ -3,7 +3,6 @@ import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CameraOrderPanel from 'src/components/Groups/CameraOrderPanel'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
-import AddCameraButton from 'src/components/Home/AddCameraButton'
 import CameraMenu from 'src/components/Home/CameraMenu'
 import MoveSheet from 'src/components/Home/MoveSheet'
 import SelectionBar from 'src/components/Home/SelectionBar'
@@ -15,7 +14,6 @@ import Toolbar from 'src/components/Home/Toolbar'
 import { toggled } from 'src/components/toggled'
 import { useOnline } from 'src/store/connection'
 import { usePref } from 'src/store/prefs'
-import { useWide } from 'src/theme'
 
 /** The open tab's index, and a function that opens one by key. It is remembered; a link may ask for another. */
 function useOpenTab(tabs) {
@@ -37,7 +35,6 @@ function useOpenTab(tabs) {
 function CameraBrowser({ arrangement }) {
   const navigation = useNavigation()
   const online = useOnline()
-  const wide = useWide()
   const tabs = useMemo(() => tabsOf(arrangement), [arrangement])
   const groupNames = useMemo(
     () => new Map(arrangement.groups.map(({ id, name }) => [id, name])),
@@ -122,11 +119,6 @@ function CameraBrowser({ arrangement }) {
           />
         )}
       />
-      {!wide && !selecting && (
-        <View style={styles.floating}>
-          <AddCameraButton pill groupId={tab.group?.id} />
-        </View>
-      )}
       {!selecting && subjects[0] && (
         <CameraMenu
           open={menuOpen}
@@ -149,6 +141,5 @@ function CameraBrowser({ arrangement }) {
 export default memo(CameraBrowser)
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  floating: { position: 'absolute', right: 16, bottom: 16 }
+  fill: { flex: 1 }
 })

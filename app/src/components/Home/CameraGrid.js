@@ -45,8 +45,7 @@ export default function CameraGrid({
 const styles = StyleSheet.create({
   // Otherwise a browser takes the swipe to the previous tab for its own Back.
   list: { touchAction: 'pan-y pinch-zoom' },
-  // The last card can scroll clear of the floating Add button.
-  content: { paddingBottom: 88 },
+  content: { paddingBottom: 16 },
   row: { paddingHorizontal: 16 - GAP / 2 },
   fullCell: { paddingBottom: 8 }
 })

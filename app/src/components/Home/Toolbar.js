@@ -36,11 +36,7 @@ export default function Toolbar({
     icon: LayoutGrid,
     label: t('multiView.title'),
     disabled: !online,
-    onPress: () =>
-      navigation.navigate(
-        'MultiView',
-        group ? { groupId: group.id } : undefined
-      )
+    onPress: () => navigation.navigate('MultiView', { groupId: tab.key })
   }
   const items = [
     cameras.length > 0 && {
@@ -92,7 +88,10 @@ export default function Toolbar({
           <AddCameraButton groupId={group?.id} />
         </View>
       ) : (
-        <IconButton {...multiView} />
+        <>
+          <IconButton {...multiView} />
+          <AddCameraButton iconOnly groupId={group?.id} />
+        </>
       )}
       <Menu label={t('groups.menu', { name })} title={name} items={items} />
     </View>

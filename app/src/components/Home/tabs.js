@@ -1,7 +1,8 @@
 import { foldName } from 'protocol'
 
+// A tab's key is one of these or a group's id. Multi-View takes the same keys.
 export const ALL = 'all'
-const NO_GROUP = 'none'
+export const NO_GROUP = 'none'
 
 const tab = (key, cameras, group = null) => ({
   key,

@@ -1,3 +1,4 @@
+import FolderMinus from 'lucide-react-native/icons/folder-minus'
 import Hand from 'lucide-react-native/icons/hand'
 import LayoutList from 'lucide-react-native/icons/layout-list'
 import ListChecks from 'lucide-react-native/icons/list-checks'
@@ -7,7 +8,8 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton, Picker, Sheet } from 'src/components'
 import CameraChecklist from 'src/components/Groups/CameraChecklist'
 import { groupOption } from 'src/components/Groups/useGroupChoice'
-import { ALL_CAMERAS, BY_HAND } from 'src/components/MultiView/choice'
+import { ALL, NO_GROUP } from 'src/components/Home/tabs'
+import { BY_HAND } from 'src/components/MultiView/choice'
 import { toggled } from 'src/components/toggled'
 
 export default function SourcePicker({ groups, choice, onChange }) {
@@ -15,10 +17,15 @@ export default function SourcePicker({ groups, choice, onChange }) {
   const [choosing, setChoosing] = useState(false)
   const close = () => setChoosing(false)
   const options = [
-    { value: ALL_CAMERAS, label: t('multiView.all'), icon: LayoutList },
+    { value: ALL, label: t('multiView.all'), icon: LayoutList },
     { value: BY_HAND, label: t('multiView.byHand'), icon: Hand },
-    ...groups.map(groupOption)
-  ]
+    ...groups.map(groupOption),
+    (groups.length > 0 || choice.source === NO_GROUP) && {
+      value: NO_GROUP,
+      label: t('groups.noGroup'),
+      icon: FolderMinus
+    }
+  ].filter(Boolean)
   function pick(source) {
     onChange({ ...choice, source })
     setChoosing(source === BY_HAND && !choice.cameraIds.length)

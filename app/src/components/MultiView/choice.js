@@ -1,15 +1,15 @@
 import { membersOf } from 'protocol'
+import { ALL, NO_GROUP } from 'src/components/Home/tabs'
 
-// What Multi-View shows is `{source, cameraIds}`. The source is one of these or a group's id.
-export const ALL_CAMERAS = 'all'
+// What Multi-View shows is `{source, cameraIds}`. The source is this, or the key of a tab on Home.
 export const BY_HAND = 'hand'
 export const TILES = 4
 
 /** The choice without the cameras and groups that the user no longer has. */
 export function currentChoice(choice, { cameras, groups }) {
-  const sources = [BY_HAND, ...groups.map(({ id }) => id)]
+  const sources = [NO_GROUP, BY_HAND, ...groups.map(({ id }) => id)]
   return {
-    source: sources.includes(choice?.source) ? choice.source : ALL_CAMERAS,
+    source: sources.includes(choice?.source) ? choice.source : ALL,
     cameraIds: cameras
       .map(({ id }) => id)
       .filter((id) => choice?.cameraIds?.includes(id))
@@ -17,8 +17,8 @@ export function currentChoice(choice, { cameras, groups }) {
 }
 
 export function camerasOf({ source, cameraIds }, arrangement) {
-  if (source === ALL_CAMERAS) return arrangement.cameras
+  if (source === ALL) return arrangement.cameras
   if (source === BY_HAND)
     return arrangement.cameras.filter(({ id }) => cameraIds.includes(id))
-  return membersOf(arrangement, source)
+  return membersOf(arrangement, source === NO_GROUP ? null : source)
 }

@@ -52,6 +52,7 @@ export default {
     'A camera is in one group at a time. Each tick is saved at once.',
   showMore: 'Show more',
   deleted: 'Deleted {{name}}',
+  notRestored: '{{name}} could not be brought back',
   freed_one: 'Its camera is in no group now.',
   freed_other: 'Its {{count}} cameras are in no group now.',
   order: {
@@ -71,6 +72,7 @@ export default {
     day: 'Day',
     time: 'Time',
     past: 'That time has passed. Choose a later one.',
+    unfinished: 'Enter a whole day and time, with a year of four digits.',
     start: 'Snooze',
     until: 'Snoozed until {{time}}'
   },

@@ -28,18 +28,16 @@ function NoCameras() {
   )
 }
 
-/** Takes cameras and groups that are gone out of this phone's preferences. */
+/** Takes cameras that are gone out of this phone's preferences. */
 function usePrunePrefs(arrangement) {
   const [choice, setChoice] = usePref('multiView')
   const [kept, setKept] = usePref('privateCameraIds')
   useEffect(() => {
     if (!arrangement) return
-    const current = currentChoice(choice, arrangement)
-    const lost =
-      choice &&
-      (current.source !== choice.source ||
-        current.cameraIds.length !== choice.cameraIds?.length)
-    if (lost) setChoice(current)
+    // Its source stays, since a deleted group may be brought back.
+    const { cameraIds } = currentChoice(choice, arrangement)
+    if (choice && cameraIds.length !== choice.cameraIds.length)
+      setChoice({ ...choice, cameraIds })
 
     const held = kept.filter((id) =>
       arrangement.cameras.some((camera) => camera.id === id)

@@ -4,10 +4,13 @@ import { camerasApi } from 'src/api/cameras'
 import {
   aShare,
   fromMenu,
+  namesOf,
   renderHousehold,
   sees,
+  serve,
   textsOf
 } from 'src/components/Groups/testing'
+import { camerasOf, currentChoice } from 'src/components/MultiView/choice'
 import { serverSilent } from 'src/store/connection'
 import { press } from 'src/testing/actions'
 import { aCamera, aGroup } from 'src/testing/fixtures'
@@ -17,6 +20,8 @@ import Home from 'src/views/Home/Home'
 const open = (options) => renderHousehold(<Home />, options)
 const seesCards = (names) => sees('camera-name', names)
 const onFarm = { prefs: { lastTab: 'farm' } }
+
+afterEach(() => jest.useRealTimers())
 
 test('with no cameras it offers to add one', async () => {
   const { currentRoute } = await open({ holds: { cameras: [] } })
@@ -130,6 +135,26 @@ test('a camera that joins a shared group is offered, and can be kept private', a
   expect(server.calls('POST', '/groups/farm/shares')).toEqual([])
 })
 
+test("Undo outlasts a failed request, and keeps Multi-View's choice", async () => {
+  jest.useFakeTimers()
+  const multiView = { source: 'farm', cameraIds: [] }
+  const { server, held, store, settled } = await open({
+    prefs: { lastTab: 'farm', multiView }
+  })
+  await fromMenu('Farm', 'Delete group')
+  await screen.findByText('Deleted Farm')
+  server.post('/groups', () => refusal(507, 'The disk is full.'))
+  await press('Undo')
+  await screen.findByText('The disk is full.')
+  await settled()
+  await act(async () => jest.advanceTimersByTime(60_000))
+  serve(server, held)
+  await press('Retry')
+  await settled()
+  expect(namesOf(held.groups)).toEqual(['Farm', 'Town'])
+  expect(store.getState().prefs.multiView).toEqual(multiView)
+})
+
 test('a snooze lasts an hour, and one tap ends it', async () => {
   const { held, settled } = await open(onFarm)
   await press('Snooze alerts')
@@ -166,6 +191,17 @@ test('an invitation can be declined', async () => {
   )
 })
 
+test.each([
+  ['farm', ['Attic', 'Barn']],
+  ['all', ['Attic', 'Barn', 'Cottage']],
+  ['none', ['Cottage']]
+])('Multi-View opens on the cameras of the tab "%s"', async (tab, names) => {
+  const { currentRoute, held } = await open({ prefs: { lastTab: tab } })
+  await press('Multi-View')
+  const choice = currentChoice({ source: currentRoute().params.groupId }, held)
+  expect(namesOf(camerasOf(choice, held))).toEqual(names)
+})
+
 test('preferences forget the cameras and groups that are gone', async () => {
   const multiView = { source: 'gone', cameraIds: ['attic', 'gone'] }
   const { store } = await open({
@@ -174,7 +210,7 @@ test('preferences forget the cameras and groups that are gone', async () => {
   await seesCards(['Attic', 'Barn', 'Cottage'])
   expect(store.getState().prefs).toMatchObject({
     lastTab: 'all',
-    multiView: { source: 'all', cameraIds: ['attic'] },
+    multiView: { cameraIds: ['attic'] },
     privateCameraIds: []
   })
 })
