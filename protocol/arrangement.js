@@ -7,7 +7,7 @@
  * waits. A change names only what it touches, so a phone with an outdated list
  * undoes nobody else's change. Applying it twice is the same as once.
  */
-import { MOST_GROUPS, foldName } from './groups.js'
+import { MAX_GROUPS, foldName } from './groups.js'
 
 /** The named items trade places to follow `ids`; the others stay where they are. */
 function reorder(items, ids) {
@@ -66,7 +66,7 @@ function editGroup(arrangement, { id, cameraIds, ...fields }) {
   return orderCameras(filled, { cameraIds })
 }
 
-function createGroup(arrangement, { position = MOST_GROUPS, ...group }) {
+function createGroup(arrangement, { position = MAX_GROUPS, ...group }) {
   const groups = [...arrangement.groups]
   if (!hasGroup(arrangement, group.id)) {
     const { id, name } = group
@@ -118,10 +118,10 @@ export function refusalOf(arrangement, change) {
   const conflict = name && nameConflict(arrangement, { id, name })
   if (conflict) return { status: 409, message: conflict }
   const grows = creates && !hasGroup(arrangement, id)
-  if (grows && arrangement.groups.length >= MOST_GROUPS)
+  if (grows && arrangement.groups.length >= MAX_GROUPS)
     return {
       status: 409,
-      message: `You can have at most ${MOST_GROUPS} groups. Delete one first.`
+      message: `You can have at most ${MAX_GROUPS} groups. Delete one first.`
     }
   return null
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { applyChange, membersOf, refusalOf } from './arrangement.js'
-import { GroupName, MOST_GROUPS } from './groups.js'
+import { GroupName, MAX_GROUPS } from './groups.js'
 
 const ids = (items) => items.map(({ id }) => id)
 const group = (id, name = id) => ({
@@ -70,7 +70,7 @@ test('the names of the built-in tabs are reserved', () => {
 })
 
 test('the group after the last allowed one is refused', () => {
-  const groups = Array.from({ length: MOST_GROUPS }, (_, n) => group(`g${n}`))
+  const groups = Array.from({ length: MAX_GROUPS }, (_, n) => group(`g${n}`))
   const change = { type: 'createGroup', id: 'new', name: 'New' }
   assert.match(refusalOf({ groups, cameras: [] }, change).message, /100 groups/)
 })

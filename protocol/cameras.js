@@ -3,7 +3,7 @@ import { Id, Time, TimeZone, visibleName } from './fields.js'
 import { EventType } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
-export const MOST_CAMERAS = 500
+export const MAX_CAMERAS = 500
 
 export const CameraName = visibleName(30)
 export const Serial = z

@@ -3,18 +3,18 @@ import { Id } from './fields.js'
 import { byEventType, DETECTION_KINDS } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
-export const MOST_ZONES = 4
-const MOST_RANGES = 50
+export const MAX_ZONES = 4
+const MAX_RANGES = 50
 // A thinner zone could lie between the motion detector's cells, and watch nothing.
-const LEAST_EXTENT = 0.02
+const MIN_EXTENT = 0.02
 // Sums such as 0.7 + 0.1 + 0.2 miss 1 by a rounding error.
 const ROUNDING = 1e-6
 
 const BOUNDS = "A zone's x, y, w and h are numbers from 0 to 1."
 const Position = z.number(BOUNDS).min(0, BOUNDS).max(1, BOUNDS)
 const Extent = Position.min(
-  LEAST_EXTENT,
-  `A zone needs a width and a height of at least ${LEAST_EXTENT}.`
+  MIN_EXTENT,
+  `A zone needs a width and a height of at least ${MIN_EXTENT}.`
 )
 
 /** A rectangle in fractions of the picture as it is shown, after rotation. */
@@ -39,7 +39,7 @@ export const Schedule = z.object({
         end: ClockTime
       })
     )
-    .max(MOST_RANGES, `A schedule has at most ${MOST_RANGES} ranges.`)
+    .max(MAX_RANGES, `A schedule has at most ${MAX_RANGES} ranges.`)
     .default([])
 })
 
@@ -54,7 +54,7 @@ export const DetectionRules = z.object({
   sensitivity: Sensitivity,
   zones: z
     .array(Zone)
-    .max(MOST_ZONES, `A camera has at most ${MOST_ZONES} zones.`),
+    .max(MAX_ZONES, `A camera has at most ${MAX_ZONES} zones.`),
   schedule: Schedule
 })
 export const DetectionConfig = DetectionRules.extend({

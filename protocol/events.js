@@ -12,10 +12,10 @@ export const EVENT_TIMING = {
   longest: 300_000
 }
 
-const MOST_EVENTS_PER_PAGE = 500
-export const MOST_MARKERS = 5000
-export const MOST_CLIP_BYTES = 2 ** 30
-export const MOST_THUMBNAIL_BYTES = 200 * 2 ** 10
+const MAX_EVENTS_PER_PAGE = 500
+export const MAX_MARKERS = 5000
+export const MAX_CLIP_BYTES = 2 ** 30
+export const MAX_THUMBNAIL_BYTES = 200 * 2 ** 10
 
 export const Event = z.object({
   id: Id,
@@ -57,7 +57,7 @@ export const EventFilter = z
   })
   .partial()
 
-const PAGE_SIZE = `The limit is a whole number from 1 to ${MOST_EVENTS_PER_PAGE}.`
+const PAGE_SIZE = `The limit is a whole number from 1 to ${MAX_EVENTS_PER_PAGE}.`
 
 export const EventQuery = EventFilter.extend({
   /** Begin with the newest event that started at or before this time. */
@@ -71,7 +71,7 @@ export const EventQuery = EventFilter.extend({
     .number(PAGE_SIZE)
     .int(PAGE_SIZE)
     .min(1, PAGE_SIZE)
-    .max(MOST_EVENTS_PER_PAGE, PAGE_SIZE)
+    .max(MAX_EVENTS_PER_PAGE, PAGE_SIZE)
     .default(100)
 })
 
@@ -128,7 +128,7 @@ export const EventReport = z.object({
   /** A JPEG of the moment at which the event took this type. */
   thumbnail: z
     .base64()
-    .max(Math.ceil(MOST_THUMBNAIL_BYTES / 3) * 4)
+    .max(Math.ceil(MAX_THUMBNAIL_BYTES / 3) * 4)
     .optional(),
   /** The camera cannot deliver the clip. */
   clipLost: z.boolean().default(false)

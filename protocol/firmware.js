@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { Id } from './fields.js'
 
 export const FIRMWARE_STALL_MS = 10 * 60_000
-export const MOST_RELEASE_BYTES = 100 * 1024 ** 2
+export const MAX_RELEASE_BYTES = 100 * 1024 ** 2
 
 export const Version = z
   .string()
@@ -24,7 +24,7 @@ export function isNewer(version, than) {
 /** A published archive of the agent. `signature` is Ed25519 over `releaseStatement`, in hex. */
 export const Release = z.object({
   version: Version,
-  size: z.int().positive().max(MOST_RELEASE_BYTES),
+  size: z.int().positive().max(MAX_RELEASE_BYTES),
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
   signature: z.string().regex(/^[0-9a-f]{128}$/)
 })

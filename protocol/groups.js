@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { MOST_CAMERAS } from './cameras.js'
+import { MAX_CAMERAS } from './cameras.js'
 import { Id, Time, visibleName } from './fields.js'
 
-export const MOST_GROUPS = 100
+export const MAX_GROUPS = 100
 
 export const GROUP_ICONS = [
   'folder',
@@ -55,7 +55,7 @@ const distinctIds = (max, things) =>
       (ids) => new Set(ids).size === ids.length,
       `Name each of the ${things} once.`
     )
-const CameraIds = distinctIds(MOST_CAMERAS, 'cameras')
+const CameraIds = distinctIds(MAX_CAMERAS, 'cameras')
 
 const SNOOZE_FORM =
   'Give the end of the snooze with its zone, such as 2030-06-01T07:00+02:00.'
@@ -102,7 +102,7 @@ export const GroupBody = z.strictObject({
 export const GroupPatch = GroupBody.omit({ id: true, position: true }).partial()
 
 export const GroupOrderBody = z.strictObject({
-  groupIds: distinctIds(MOST_GROUPS, 'groups')
+  groupIds: distinctIds(MAX_GROUPS, 'groups')
 })
 export const CameraOrderBody = z.strictObject({ cameraIds: CameraIds })
 export const MoveCamerasBody = z.strictObject({

@@ -1,16 +1,16 @@
 import { z } from 'zod'
 import { Contact } from './accounts.js'
-import { MOST_CAMERAS } from './cameras.js'
+import { MAX_CAMERAS } from './cameras.js'
 import { Id, Time } from './fields.js'
 
 /** People that one camera can be shared with, counting open invitations. */
-export const MOST_SHARES = 100
+export const MAX_SHARES = 100
 
 export const ShareBody = z.object({ inviteeContact: Contact })
 
 /** `cameraIds` limits the invitation to some of the group's cameras. */
 export const GroupShareBody = ShareBody.extend({
-  cameraIds: z.array(Id).min(1).max(MOST_CAMERAS).optional()
+  cameraIds: z.array(Id).min(1).max(MAX_CAMERAS).optional()
 })
 
 export const Share = z.object({

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises'
-import { EVENT_TIMING, MOST_THUMBNAIL_BYTES } from '#protocol'
+import { EVENT_TIMING, MAX_THUMBNAIL_BYTES } from '#protocol'
 import { smallSnapshot } from '../media/snapshot.js'
 import { Cutter } from './cutter.js'
 
@@ -29,7 +29,7 @@ export function startRecorder({ media, spool, eventTime, onChange, log }) {
   async function announce(target, { type, frame }) {
     const picture = thumbnailOf(frame).then(
       (jpeg) => {
-        if (jpeg.length > MOST_THUMBNAIL_BYTES) return
+        if (jpeg.length > MAX_THUMBNAIL_BYTES) return
         if (target.facts.pictured === 'human') return
         target.note({ thumbnail: jpeg.toString('base64'), pictured: type })
         onChange()

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream'
 import { setTimeout as delay } from 'node:timers/promises'
-import { MOST_CLIP_BYTES } from '#protocol'
+import { MAX_CLIP_BYTES } from '#protocol'
 import { createCalls } from './calls.js'
 import { createLane, ServerAway } from './lane.js'
 
@@ -63,7 +63,7 @@ export function startUploader({ link, spool, eventTime, clipFiles, log }) {
   async function makeClip(entry) {
     try {
       const clip = await clipFiles.make(entry)
-      if (clip.size <= MOST_CLIP_BYTES) return clip
+      if (clip.size <= MAX_CLIP_BYTES) return clip
       throw new Error('it is larger than the server takes')
     } catch (error) {
       // The recording is sound, and room may be made.

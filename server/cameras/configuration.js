@@ -1,9 +1,10 @@
 import { turnZone } from '#protocol'
 import { HttpError } from '../http/errors.js'
+import { readDetection, readSettings } from './stored.js'
 
 export const settingsOf = (camera) => ({
   cameraId: camera.id,
-  ...JSON.parse(camera.settings)
+  ...readSettings(camera)
 })
 
 export async function detectionOf(db, userId, camera) {
@@ -15,7 +16,7 @@ export async function detectionOf(db, userId, camera) {
     .executeTakeFirst()
   return {
     cameraId: camera.id,
-    ...JSON.parse(camera.detection),
+    ...readDetection(camera),
     pushEnabled: !muted
   }
 }
@@ -51,8 +52,8 @@ export function createCameraConfig({ db, access, links, phones }) {
     const camera = await configure(
       { userId, cameraId, topics: ['settings', 'detection'] },
       (_trx, camera) => {
-        const settings = JSON.parse(camera.settings)
-        const detection = JSON.parse(camera.detection)
+        const settings = readSettings(camera)
+        const detection = readDetection(camera)
         // Zones are drawn on the picture, so they turn with it.
         if ((patch.rotation ?? settings.rotation) !== settings.rotation)
           detection.zones = detection.zones.map(turnZone)
@@ -88,7 +89,7 @@ export function createCameraConfig({ db, access, links, phones }) {
         return (
           Object.keys(rules).length > 0 && {
             detection: JSON.stringify({
-              ...JSON.parse(camera.detection),
+              ...readDetection(camera),
               ...rules
             })
           }

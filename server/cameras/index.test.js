@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
-import { DEFAULT_DETECTION } from '#protocol'
+import { DEFAULT_DETECTION, DEFAULT_SETTINGS } from '#protocol'
 import { revoke } from '../devices/enrolment.js'
 import { addEvent } from '../events/testing.js'
 import { startTestServer, until } from '../testing.js'
@@ -134,4 +134,36 @@ test('a revoked camera is cut off and cannot return, and its events stay', async
   await assert.rejects(device.connect(), /revoked/)
   await assert.rejects(addEvent(camera), /401/)
   assert.equal((await owner.ok.get('/events')).length, 1)
+})
+
+test('settings, rules and a report that another release stored are read with defaults', async (t) => {
+  const server = await startTestServer(t)
+  const owner = await server.user()
+  const { id, device } = await server.camera(owner)
+  device.socket.close()
+  await server.restart()
+  const { db } = server.parts
+  await db
+    .updateTable('cameras')
+    .set({
+      settings: JSON.stringify({ volume: 5, nightVision: 'colour' }),
+      detection: JSON.stringify({ sound: true, parcel: true })
+    })
+    .execute()
+  await db
+    .updateTable('devices')
+    .set({ report: JSON.stringify({ model: 'Old', firmwareVersion: '0.0.1' }) })
+    .execute()
+
+  const [camera] = await owner.ok.get('/cameras')
+  assert.equal(camera.capabilities.speaker, false)
+  const settings = { ...DEFAULT_SETTINGS, volume: 5 }
+  assert.deepEqual(await owner.ok.get(`/cameras/${id}/settings`), {
+    cameraId: id,
+    ...settings
+  })
+  await device.connect()
+  const { binding } = device.state()
+  assert.deepEqual(binding.settings, settings)
+  assert.deepEqual(binding.detection, { ...DEFAULT_DETECTION, sound: true })
 })

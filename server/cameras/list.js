@@ -5,6 +5,7 @@ import { latestEvents } from '../events/queries.js'
 import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
+import { readReport } from './stored.js'
 
 const selectCameras = (db, userId) =>
   inUsersOrder(visibleCameras(db, userId), userId)
@@ -25,7 +26,7 @@ const selectCameras = (db, userId) =>
 export function createCameraList({ db, vault, grants, links }) {
   function present(row) {
     const live = links.reportOf(row.serial)
-    const report = live ?? JSON.parse(row.report)
+    const report = live ?? readReport(row)
     const presence = live ? 'online' : 'offline'
     return {
       id: row.id,

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
 import { AgentReport, MESSAGES } from '#protocol'
+import { readDetection, readSettings } from '../cameras/stored.js'
 import { HttpError } from '../http/errors.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { boundCamera } from './queries.js'
@@ -40,8 +41,8 @@ export function createLinks({
       binding: row.id && {
         cameraId: row.id,
         timeZone: row.timeZone,
-        settings: JSON.parse(row.settings),
-        detection: JSON.parse(row.detection)
+        settings: readSettings(row),
+        detection: readDetection(row)
       },
       factoryReset: Boolean(row.factoryReset),
       serverTime: Date.now(),

@@ -4,7 +4,7 @@ import {
   EventFilter,
   EventMarker,
   EventQuery,
-  MOST_MARKERS
+  MAX_MARKERS
 } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
 import { findGroup } from '../groups/queries.js'
@@ -91,7 +91,7 @@ export function addListRoutes(app, { db, vault, access, grants }) {
     {
       ...route(
         'user',
-        `The newest ${MOST_MARKERS} events in brief, for a timeline`,
+        `The newest ${MAX_MARKERS} events in brief, for a timeline`,
         { querystring: EventFilter, reply: z.array(EventMarker) }
       ),
       preValidation: dropEmptyFilters,
@@ -102,7 +102,7 @@ export function addListRoutes(app, { db, vault, access, grants }) {
       const { matching } = await search(request)
       const events = await matching
         .select(['id', 'type', 'startedAt', 'durationSec'])
-        .limit(MOST_MARKERS)
+        .limit(MAX_MARKERS)
         .execute()
       return events.map((event) => ({
         ...event,

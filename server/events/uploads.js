@@ -4,8 +4,8 @@ import {
   EventReceipt,
   EventReport,
   Id,
-  MOST_CLIP_BYTES,
-  MOST_THUMBNAIL_BYTES
+  MAX_CLIP_BYTES,
+  MAX_THUMBNAIL_BYTES
 } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
@@ -32,7 +32,7 @@ export function addUploadRoutes(app, { takeReport, takeClip }) {
           body: EventReport
         }
       ),
-      bodyLimit: 2 * MOST_THUMBNAIL_BYTES
+      bodyLimit: 2 * MAX_THUMBNAIL_BYTES
     },
     ({ device, params, body }) => {
       if (body.cameraId !== device.cameraId) throw gone()
@@ -58,7 +58,7 @@ export function addUploadRoutes(app, { takeReport, takeClip }) {
         const size = Number(headers['content-length'])
         if (!size)
           throw new HttpError(411, 'A clip needs a Content-Length above 0.')
-        if (size > MOST_CLIP_BYTES)
+        if (size > MAX_CLIP_BYTES)
           throw new HttpError(413, 'A clip may be at most 1 GiB.', {
             headers: { connection: 'close' }
           })

@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import {
   isNewer,
-  MOST_RELEASE_BYTES,
+  MAX_RELEASE_BYTES,
   Release,
   releaseStatement,
   UserError
@@ -39,9 +39,9 @@ export async function publishRelease({ config, vault }, { version, archive }) {
     throw new UserError(
       `Version ${former.version} is already published. Give a higher one with --as.`
     )
-  if (archive.length > MOST_RELEASE_BYTES)
+  if (archive.length > MAX_RELEASE_BYTES)
     throw new UserError(
-      `A release holds at most ${MOST_RELEASE_BYTES / 1024 ** 2} MB. Remove stray files from camera/.`
+      `A release holds at most ${MAX_RELEASE_BYTES / 1024 ** 2} MB. Remove stray files from camera/.`
     )
 
   const metadata = {

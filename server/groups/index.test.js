@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { MOST_GROUPS } from '#protocol'
+import { MAX_GROUPS } from '#protocol'
 import { snoozedUserIds } from './queries.js'
 import { startTestServer, until } from '../testing.js'
 import { namesOf, startHousehold } from './testing.js'
@@ -144,14 +144,14 @@ test('the limit on groups holds when requests race, and a repeated request makes
   const repeated = { id: randomUUID(), name: 'Once' }
   await Promise.all([1, 2].map(() => owner.ok.post('/groups', repeated)))
   const replies = await Promise.all(
-    Array.from({ length: MOST_GROUPS + 2 }, (_, n) =>
+    Array.from({ length: MAX_GROUPS + 2 }, (_, n) =>
       owner.post('/groups', { name: `Group ${n}` })
     )
   )
   const refused = replies.filter(({ status }) => status === 409)
   assert.equal(refused.length, 3)
   assert.match(refused[0].body.message, /at most 100 groups/)
-  assert.equal((await owner.ok.get('/groups')).length, MOST_GROUPS)
+  assert.equal((await owner.ok.get('/groups')).length, MAX_GROUPS)
 })
 
 test('two phones that edit at once lose nothing, and each hears of it', async (t) => {

@@ -2,7 +2,7 @@ import {
   DEFAULT_DETECTION,
   DEFAULT_SETTINGS,
   MESSAGES,
-  MOST_CAMERAS,
+  MAX_CAMERAS,
   PairingToken
 } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
@@ -34,11 +34,8 @@ export async function createBinding(
   { serial, userId, timeZone, name }
 ) {
   const visible = await visibleCameras(trx, userId).execute()
-  if (visible.length >= MOST_CAMERAS)
-    throw new HttpError(
-      409,
-      `An account holds at most ${MOST_CAMERAS} cameras.`
-    )
+  if (visible.length >= MAX_CAMERAS)
+    throw new HttpError(409, `An account holds at most ${MAX_CAMERAS} cameras.`)
   const camera = {
     id: newId(),
     serial,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { MOST_SHARES } from '#protocol'
+import { MAX_SHARES } from '#protocol'
 import { namesOf, startHousehold } from '../groups/testing.js'
 import { PASSWORD, apiClient, until } from '../testing.js'
 
@@ -211,8 +211,8 @@ test('an empty group cannot be shared, nor a camera with too many people', async
   })
   assert.match(empty.body.message, /no cameras to share/)
 
-  for (let n = 0; n < MOST_SHARES; n++)
+  for (let n = 0; n < MAX_SHARES; n++)
     await invite(cameraIds[0], `guest${n}@example.com`)
   await assert.rejects(invite(cameraIds[0]), /409.*at most 100 people/)
-  assert.equal((await owner.ok.get('/shares')).length, MOST_SHARES)
+  assert.equal((await owner.ok.get('/shares')).length, MAX_SHARES)
 })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { MOST_CAMERAS, MOST_GROUPS, groupNamed } from '#protocol'
+import { MAX_CAMERAS, MAX_GROUPS, groupNamed } from '#protocol'
 import { loadArrangement, rearrange } from '../groups/arrangements.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { presentShare, sharesFor, updateShares } from './queries.js'
@@ -52,7 +52,7 @@ async function groupFor(trx, vault, userId, arrangement, share) {
   const existing =
     arrangement.groups.find((group) => group.sourceId === sourceId) ??
     groupNamed(arrangement, name)
-  if (!existing && arrangement.groups.length >= MOST_GROUPS) return null
+  if (!existing && arrangement.groups.length >= MAX_GROUPS) return null
   const change = existing
     ? { type: 'editGroup', id: existing.id, sourceId }
     : { type: 'createGroup', id: randomUUID(), name, icon, sourceId }
@@ -63,10 +63,10 @@ async function groupFor(trx, vault, userId, arrangement, share) {
 async function acceptShares(trx, vault, userId, shares) {
   const change = (made) => rearrange(trx, vault, userId, made)
   const before = await loadArrangement(trx, vault, userId)
-  if (before.cameras.length + shares.length > MOST_CAMERAS)
+  if (before.cameras.length + shares.length > MAX_CAMERAS)
     throw new HttpError(
       409,
-      `You can have at most ${MOST_CAMERAS} cameras. Leave or unbind some first.`
+      `You can have at most ${MAX_CAMERAS} cameras. Leave or unbind some first.`
     )
   // Placing the present cameras first puts the new ones after them.
   await change({ type: 'orderCameras', cameraIds: [] })

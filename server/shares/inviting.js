@@ -1,4 +1,4 @@
-import { MOST_SHARES } from '#protocol'
+import { MAX_SHARES } from '#protocol'
 import { contactHash, userById } from '../accounts/users.js'
 import { findGroup } from '../groups/queries.js'
 import { HttpError, notFound } from '../http/errors.js'
@@ -12,12 +12,12 @@ async function refuseCrowded(trx, cameraIds) {
     .where('cameraId', 'in', cameraIds)
     .where('status', 'in', ['pending', 'accepted'])
     .groupBy('cameraId')
-    .having((eb) => eb.fn.countAll(), '>', MOST_SHARES)
+    .having((eb) => eb.fn.countAll(), '>', MAX_SHARES)
     .executeTakeFirst()
   if (crowded)
     throw new HttpError(
       409,
-      `A camera can be shared with at most ${MOST_SHARES} people. Revoke a share first.`
+      `A camera can be shared with at most ${MAX_SHARES} people. Revoke a share first.`
     )
 }
 

@@ -1,6 +1,6 @@
 import { mkdir, open, rename, rm, statfs } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import { MOST_THUMBNAIL_BYTES } from '#protocol'
+import { MAX_THUMBNAIL_BYTES } from '#protocol'
 import { ObjectMissing, StoreDown, StoreFull } from './errors.js'
 
 // Clips never take the last of the disk, which the database needs for signing in.
@@ -56,7 +56,7 @@ export function diskStore(folder) {
         const { total, free } = await volume()
         const reserve = Math.min(RESERVE_BYTES, total * RESERVE_SHARE)
         // Thumbnails may take half of it, so that an event whose clip failed has a picture.
-        const kept = size > MOST_THUMBNAIL_BYTES ? reserve : reserve / 2
+        const kept = size > MAX_THUMBNAIL_BYTES ? reserve : reserve / 2
         if (free - promisedBytes < kept) throw new StoreFull('The disk is full')
         await writeFile(name, source).catch(async (error) => {
           await rm(partOf(name), { force: true })

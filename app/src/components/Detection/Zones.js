@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
-import { MOST_ZONES } from 'protocol'
+import { MAX_ZONES } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useZoneBackdropQuery } from 'src/api/detection'
@@ -19,7 +19,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   })
   const url = backdrop.data?.url
   const failed = backdrop.isError || url === brokenUrl
-  const full = zones.length >= MOST_ZONES
+  const full = zones.length >= MAX_ZONES
 
   const put = (index, zone) =>
     onChange(Object.assign([...zones], { [index]: zone }))
@@ -79,7 +79,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
         icon={Plus}
         title={t('detection.zones.add')}
         description={
-          full ? t('detection.zones.most', { count: MOST_ZONES }) : undefined
+          full ? t('detection.zones.most', { count: MAX_ZONES }) : undefined
         }
         mark={null}
         disabled={disabled || full}
