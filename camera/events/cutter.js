@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events'
-import { EVENT_TIMING } from '#protocol'
+import { EVENT_TIMING, outranks } from '#protocol'
 
 const { tail, merge, longest } = EVENT_TIMING
 
@@ -37,7 +37,7 @@ export class Cutter extends EventEmitter {
     }
     // The person detector reports late, about frames that motion has already passed.
     if (at > event.lastAt) Object.assign(event, { lastAt: at, ended: false })
-    if (type === 'human' && event.type !== 'human') {
+    if (outranks(type, event.type)) {
       event.type = type
       this.emit('upgrade', detection)
     }

@@ -1,11 +1,9 @@
-import { isScheduled } from '#protocol'
+import { DETECTION_OFF, isScheduled } from '#protocol'
 import { createClipFiles } from './clipFile.js'
 import { createEventTime } from './eventTime.js'
 import { startRecorder } from './recorder.js'
 import { openSpool } from './spool.js'
 import { startUploader } from './uploader.js'
-
-const NOTHING = { motion: false, human: false, sound: false }
 
 /** Wires picture and sound to the detectors, and their findings to the spool and the server. */
 export async function startPipeline(parts) {
@@ -26,7 +24,7 @@ export async function startPipeline(parts) {
   /** Nothing that was recorded for one owner may reach the next. */
   function follow(state) {
     binding = state.binding
-    detectors.configure(binding?.detection ?? NOTHING)
+    detectors.configure(binding?.detection ?? DETECTION_OFF)
     const foreign = spool.entries.filter(
       ({ facts }) => facts.cameraId !== binding?.cameraId
     )

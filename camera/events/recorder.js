@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises'
-import { EVENT_TIMING, MAX_THUMBNAIL_BYTES } from '#protocol'
+import { EVENT_TIMING, MAX_THUMBNAIL_BYTES, outranks } from '#protocol'
 import { smallSnapshot } from '../media/snapshot.js'
 import { Cutter } from './cutter.js'
 
@@ -30,7 +30,7 @@ export function startRecorder({ media, spool, eventTime, onChange, log }) {
     const picture = thumbnailOf(frame).then(
       (jpeg) => {
         if (jpeg.length > MAX_THUMBNAIL_BYTES) return
-        if (target.facts.pictured === 'human') return
+        if (outranks(target.facts.pictured, type)) return
         target.note({ thumbnail: jpeg.toString('base64'), pictured: type })
         onChange()
       },

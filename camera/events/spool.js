@@ -1,6 +1,7 @@
 import { hkdfSync, randomUUID } from 'node:crypto'
 import { mkdir, readdir, statfs } from 'node:fs/promises'
 import { parse } from 'node:path'
+import { rankOf } from '#protocol'
 import { Entry } from './entry.js'
 
 export const SPOOL_LIMITS = {
@@ -10,9 +11,11 @@ export const SPOOL_LIMITS = {
   freeBytes: 128 * 2 ** 20
 }
 
-/** What goes first when room runs out: the oldest, those with a person last. */
+/** What goes first when room runs out: the oldest of the lowest rank, and the open event last. */
 const leastValued = (entries) =>
-  entries.find(({ facts, open }) => !open && facts.type !== 'human') ??
+  entries
+    .filter(({ open }) => !open)
+    .sort((a, b) => rankOf(a.facts.type) - rankOf(b.facts.type))[0] ??
   entries[0]
 
 /** Events that the server does not hold in full yet, oldest first, encrypted on disk. */

@@ -1,3 +1,4 @@
+import { mainKind } from 'protocol'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import i18n from 'src/i18n'
 
@@ -23,7 +24,9 @@ export function describeMessage({ alert, notice, missed }) {
     return {
       // The event's own id, so that "person" replaces "motion".
       id: alert.id,
-      title: t(`event.${alert.type}`, { camera: alert.cameraName }),
+      title: i18n.t(`kinds.${mainKind(alert)}.alert`, {
+        camera: alert.cameraName
+      }),
       body: when(alert.startedAt),
       thumbnailUrl: alert.thumbnailUrl,
       silent: alert.silent,

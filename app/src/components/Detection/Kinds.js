@@ -2,7 +2,7 @@ import { Text, VStack } from '@gluestack-ui/themed'
 import { EventType, Sensitivity } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { Note, Section, Segmented, SwitchRow } from 'src/components'
-import { TYPE_STYLES } from 'src/components/Events/eventTypes'
+import { KIND_STYLES } from 'src/components/Events/kinds'
 
 export default function Kinds({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
@@ -15,11 +15,11 @@ export default function Kinds({ camera, config, disabled, onChange }) {
         {EventType.options.map((type) => (
           <SwitchRow
             key={type}
-            icon={TYPE_STYLES[type].icon}
-            title={t(`events.types.${type}`)}
+            icon={KIND_STYLES[type].icon}
+            title={t(`kinds.${type}.name`)}
             description={t(
               isAvailable(type)
-                ? `detection.kinds.${type}Hint`
+                ? `kinds.${type}.hint`
                 : 'detection.kinds.noMicrophone'
             )}
             value={isOn(type)}

@@ -1,9 +1,10 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { mainKind } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Badge, Thumbnail, Touchable } from 'src/components'
-import { describeLength, TYPE_STYLES } from 'src/components/Events/eventTypes'
+import { describeLength, KIND_STYLES } from 'src/components/Events/kinds'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
@@ -12,7 +13,8 @@ function EventRow({ event, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
   const waitsForCamera = useWaitsForCamera(event)
-  const { icon, tone } = TYPE_STYLES[event.type]
+  const kind = mainKind(event)
+  const { icon, tone } = KIND_STYLES[kind]
   return (
     <Touchable
       testID="event-row"
@@ -37,11 +39,7 @@ function EventRow({ event, selected, onSelect }) {
           {event.cameraName}
         </Text>
         <HStack alignItems="center" space="sm" flexWrap="wrap">
-          <Badge
-            label={t(`events.types.${event.type}`)}
-            icon={icon}
-            tone={tone}
-          />
+          <Badge label={t(`kinds.${kind}.name`)} icon={icon} tone={tone} />
           {event.clipStatus === 'failed' && (
             <Badge label={t('events.noClip')} />
           )}

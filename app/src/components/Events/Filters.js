@@ -36,7 +36,7 @@ export default function Filters({ filter, onChange, onErased }) {
         label={t('events.type')}
         options={[undefined, ...EventType.options].map((value) => ({
           value,
-          label: t(`events.types.${value ?? 'all'}`)
+          label: t(value ? `kinds.${value}.name` : 'events.allTypes')
         }))}
         value={filter.type}
         onChange={(type) => onChange({ type })}

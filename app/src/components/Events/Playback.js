@@ -1,6 +1,7 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import { useIsFocused } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
+import { mainKind } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import {
@@ -12,7 +13,7 @@ import {
 } from 'src/components'
 import Clip from 'src/components/Events/Clip'
 import DownloadButton from 'src/components/Events/DownloadButton'
-import { describeLength } from 'src/components/Events/eventTypes'
+import { describeLength } from 'src/components/Events/kinds'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
@@ -33,7 +34,7 @@ function Player({ event, maxHeight, onClose }) {
       <HStack pl="$4" pr="$1" py="$2" alignItems="center">
         <VStack flex={1}>
           <Heading numberOfLines={1}>
-            {t(`alerts.event.${event.type}`, { camera: event.cameraName })}
+            {t(`kinds.${mainKind(event)}.alert`, { camera: event.cameraName })}
           </Heading>
           <Text size="xs" color="$muted">
             {[

@@ -62,7 +62,7 @@ export default function Timeline({
         aria-valuetext={
           selected
             ? t('events.timeline.position', {
-                type: t(`events.types.${selected.type}`),
+                type: t(`kinds.${selected.type}.name`),
                 time: formatTime(selected.startedAt)
               })
             : t('events.timeline.count', { count: markers.length })

@@ -2,7 +2,7 @@ import { EventType } from 'protocol'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { Icon } from 'src/components'
-import { TYPE_STYLES } from 'src/components/Events/eventTypes'
+import { KIND_STYLES } from 'src/components/Events/kinds'
 import { scaleOf } from 'src/components/Events/timelineScale'
 import { atHour } from 'src/dates'
 import { useColors } from 'src/theme'
@@ -22,9 +22,9 @@ export const RowIcons = () => (
     {EventType.options.map((type) => (
       <Icon
         key={type}
-        as={TYPE_STYLES[type].icon}
+        as={KIND_STYLES[type].icon}
         size={BAR}
-        color={TYPE_STYLES[type].tone}
+        color={KIND_STYLES[type].tone}
       />
     ))}
   </View>
@@ -60,7 +60,7 @@ export default function TimelineDrawing({ day, markers, selected, width }) {
             .filter((marker) => rowOf(marker) === row)
             .map((marker) => bar(marker, row))
             .join('')}
-          fill={colors[TYPE_STYLES[type].tone]}
+          fill={colors[KIND_STYLES[type].tone]}
         />
       ))}
       {selected && (

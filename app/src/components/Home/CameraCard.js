@@ -4,6 +4,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check'
 import Users from 'lucide-react-native/icons/users'
 import Video from 'lucide-react-native/icons/video'
 import VideoOff from 'lucide-react-native/icons/video-off'
+import { mainKind } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
@@ -41,18 +42,22 @@ function statusOf({ status, online, video, lastSeen, latestEvent }) {
   if (!online) return { key: 'offline', at: lastSeen }
   if (!video) return { key: 'noVideo' }
   if (!latestEvent) return { key: 'quiet' }
-  return { key: latestEvent.type, at: latestEvent.startedAt }
+  return {
+    key: 'event',
+    kind: mainKind(latestEvent),
+    at: latestEvent.startedAt
+  }
 }
 
 /** The one line under a camera's name: what is wrong with it, or else what it last saw. */
 function CameraStatus({ camera }) {
   const { t } = useTranslation()
   const colors = useColors()
-  const { key, at } = statusOf(camera)
+  const { key, kind, at } = statusOf(camera)
   const ago = useTimeAgo(at)
   return (
     <Text numberOfLines={1} style={{ fontSize: 14, color: colors.muted }}>
-      {t(`home.status.${key}`, { ago })}
+      {t(`home.status.${key}`, { ago, noun: kind && t(`kinds.${kind}.noun`) })}
     </Text>
   )
 }

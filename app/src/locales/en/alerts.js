@@ -1,11 +1,5 @@
 export default {
   view: 'View',
-  event: {
-    motion: 'Motion at {{camera}}',
-    human: 'Person at {{camera}}',
-    sound: 'Sound at {{camera}}',
-    unknown: 'Event at {{camera}}'
-  },
   notice: {
     offline: {
       title: '{{camera}} is offline',

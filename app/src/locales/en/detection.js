@@ -2,9 +2,6 @@ export default {
   title: 'Detection',
   kinds: {
     title: 'What to detect',
-    motionHint: 'Anything that moves, including pets and cars.',
-    humanHint: 'People. With Motion off, pets and cars raise no alert.',
-    soundHint: 'Voices, barking and other noises above the usual level.',
     noMicrophone: 'Unavailable: this camera has no microphone.',
     allOff: 'Everything is off, so this camera records no events.'
   },

@@ -1,12 +1,6 @@
 export default {
   title: 'Events',
-  types: {
-    all: 'All',
-    motion: 'Motion',
-    human: 'Human',
-    sound: 'Sound',
-    unknown: 'Event'
-  },
+  allTypes: 'All',
   type: 'Event type',
   camera: 'Camera',
   allCameras: 'All cameras',

@@ -27,10 +27,7 @@ export default {
     offline: 'Offline · last seen {{ago}}',
     noVideo: 'Connected, but sending no video',
     quiet: 'No events yet',
-    motion: 'Motion · {{ago}}',
-    human: 'Person · {{ago}}',
-    sound: 'Sound · {{ago}}',
-    unknown: 'Event · {{ago}}'
+    event: '{{noun}} · {{ago}}'
   },
   cameraMenu: 'More for {{name}}',
   menu: {

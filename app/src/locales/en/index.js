@@ -8,6 +8,7 @@ import events from 'src/locales/en/events'
 import firmware from 'src/locales/en/firmware'
 import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
+import kinds from 'src/locales/en/kinds'
 import live from 'src/locales/en/live'
 import multiView from 'src/locales/en/multiView'
 import setup from 'src/locales/en/setup'
@@ -25,6 +26,7 @@ export default {
   firmware,
   groups,
   home,
+  kinds,
   live,
   multiView,
   setup,
