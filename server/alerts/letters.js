@@ -1,18 +1,24 @@
 import { DateTime } from 'luxon'
+import { DETECTION_KINDS, mainKind, outranks } from '#protocol'
 
 const MAX_LINES = 50
 
-const HEADLINES = {
-  motion: (name) => `Motion at ${name}`,
-  human: (name) => `Person at ${name}`,
-  sound: (name) => `Sound at ${name}`,
+const NOTICES = {
   offline: (name) => `${name} is offline`,
   'clip-failed': (name) => `A clip from ${name} could not be saved`,
   test: (name) => `Test alert from ${name}`
 }
 
-const headline = ({ type, kind, cameraName }) =>
-  HEADLINES[type ?? kind](cameraName)
+const headline = (item) =>
+  item.type
+    ? `${DETECTION_KINDS[mainKind(item)].noun} at ${item.cameraName}`
+    : NOTICES[item.kind](item.cameraName)
+
+/** The latest of the items that rank highest. */
+const foremost = (items) =>
+  items.reduce((best, item) =>
+    outranks(mainKind(best), mainKind(item)) ? best : item
+  )
 
 function paragraph(item, url) {
   const time = DateTime.fromMillis(item.startedAt ?? item.at, {
@@ -31,9 +37,7 @@ export function letterFor(items, url) {
   const left = items.length - shown.length
   const more = items.length > 1 ? `, and ${items.length - 1} more` : ''
   return {
-    subject:
-      headline(items.findLast(({ type }) => type === 'human') ?? items.at(-1)) +
-      more,
+    subject: headline(foremost(items)) + more,
     text: [
       ...shown,
       ...(left ? [`${left} earlier alerts are in the app.`] : []),

@@ -1,18 +1,18 @@
 import { setTimeout as delay } from 'node:timers/promises'
+import { outranks } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { StoreFull } from '../storage/errors.js'
 import { notifyPhones, ownEvent, receipt } from './intake.js'
 import { updateEvent } from './queries.js'
 
-const upgrades = (event, { type }) => type === 'human' && event.type !== 'human'
 const wantsPicture = (event, { type }) =>
-  !event?.thumbnailKey || upgrades({ type: event.thumbnailType }, { type })
+  !event?.thumbnailKey || outranks(type, event.thumbnailType)
 
 /** An event only ever grows, so reports may come twice or out of order. */
 function merged(event, report) {
   const ready = event.clipStatus === 'ready'
   return {
-    type: upgrades(event, report) ? report.type : event.type,
+    type: outranks(report.type, event.type) ? report.type : event.type,
     // A ready event grows together with its clip.
     durationSec:
       ready && !report.clipLost

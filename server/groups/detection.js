@@ -1,9 +1,8 @@
-import { DEFAULT_DETECTION } from '#protocol'
+import { DEFAULT_DETECTION, DETECTION_OFF, byEventType } from '#protocol'
 import { HttpError } from '../http/errors.js'
 import { findGroup } from './queries.js'
 
-const OFF = { motion: false, human: false, sound: false }
-const modesOf = ({ motion, human, sound }) => ({ motion, human, sound })
+const modesOf = (detection) => byEventType((type) => detection[type])
 const RESULT_OF_REFUSAL = { 403: 'not-owner', 409: 'updating' }
 
 /** The modes to set, or null when the camera is as asked already. Off remembers what On restores. */
@@ -28,7 +27,7 @@ function modesFor({ db, access }, userId, cameraId, enabled) {
       .values({ cameraId, modes })
       .onConflict((row) => row.column('cameraId').doUpdateSet({ modes }))
       .execute()
-    return { camera, modes: OFF }
+    return { camera, modes: DETECTION_OFF }
   })
 }
 
