@@ -1,6 +1,6 @@
 import { isLoopback } from '#protocol'
 import { listen } from './http/listen.js'
-import { lockFolder } from './lock.js'
+import { lockHome } from './lock.js'
 import { createParts } from './parts.js'
 import { addRoutes } from './routes.js'
 import { openStore } from './store.js'
@@ -18,7 +18,7 @@ export async function startServer(options) {
   }
 
   try {
-    if (!config.database) cleanUps.unshift(await lockFolder(config.data))
+    cleanUps.unshift(await lockHome(config, close))
     const parts = await createParts({ config, log, db, vault }, onClose)
     const { app, tls, chores, addresses } = parts
     await addRoutes(parts)

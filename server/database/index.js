@@ -1,72 +1,24 @@
-import { closeSync, openSync } from 'node:fs'
 import * as fs from 'node:fs/promises'
 import * as path from 'node:path'
 import { fileURLToPath } from 'node:url'
-import {
-  CompiledQuery,
-  FileMigrationProvider,
-  Migrator,
-  PostgresDialect,
-  PostgresDriver,
-  SqliteDialect,
-  SqliteDriver
-} from 'kysely'
+import { FileMigrationProvider, Migrator } from 'kysely'
 import { UserError } from '#protocol'
-import { reuseStatements } from './statements.js'
 import { guardedKysely } from './transactions.js'
 
 const PACKAGE_FOLDER = fileURLToPath(new URL('../..', import.meta.url))
 
+export const RESTORE_ADVICE =
+  'Bring back a backup with "smartcam restore BACKUP --data NEW_FOLDER --key KEY_FILE".'
+
 export const sqlitePath = (data) => path.join(data, 'smartcam.db')
+export const isPostgres = (database) =>
+  /^postgres(ql)?:\/\//.test(database ?? '')
 
-// Transactions run one at a time on both databases, so a rule that reads and
-// then writes needs no locks of its own.
-async function sqlite(file) {
-  const { default: Database } = await import('better-sqlite3')
-  if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600))
-  const database = new Database(file)
-  for (const pragma of [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'foreign_keys = ON',
-    'secure_delete = FAST'
-  ])
-    database.pragma(pragma)
-  reuseStatements(database)
-  const driver = Object.assign(new SqliteDriver({ database }), {
-    beginTransaction: (connection) =>
-      connection.executeQuery(CompiledQuery.raw('begin immediate'))
-  })
-  return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => driver
-  })
-}
+const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB)/.test(error?.code)
+const damaged = new WeakSet()
 
-async function postgres(connectionString, log) {
-  const { default: pg } = await import('pg')
-  const types = new pg.TypeOverrides()
-  types.setTypeParser(pg.types.builtins.INT8, Number)
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number)
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    connectionTimeoutMillis: 10_000
-  })
-  const lost = (error) =>
-    log.warn(`Lost a database connection: ${error.message}`)
-  pool.on('error', lost).on('connect', (client) => client.on('error', lost))
-  const driver = Object.assign(new PostgresDriver({ pool }), {
-    async beginTransaction(connection) {
-      await connection.executeQuery(CompiledQuery.raw('begin'))
-      await connection.executeQuery(
-        CompiledQuery.raw('select pg_advisory_xact_lock(1)')
-      )
-    }
-  })
-  return Object.assign(new PostgresDialect({ pool }), {
-    createDriver: () => driver
-  })
-}
+/** Whether a query has met a damaged page since the database was opened. */
+export const isDamaged = (db) => damaged.has(db)
 
 async function migrate(db) {
   const migrationFolder = fileURLToPath(new URL('migrations', import.meta.url))
@@ -77,32 +29,44 @@ async function migrate(db) {
   if (error) throw error
 }
 
-/** Opens the database and brings its tables up to date. */
+function explain(error, file) {
+  const reason = error.message || error.code
+  if (isDamage(error))
+    return `The database ${file} is damaged (${reason}). ${RESTORE_ADVICE}`
+  if (error.code === 'ERR_DLOPEN_FAILED' || /bindings file/.test(reason))
+    return `The SQLite module is not built for Node ${process.versions.node}. Run "npm rebuild better-sqlite3" in ${PACKAGE_FOLDER}, with npm allowed to run its install script.`
+  if (!isPostgres(file))
+    return `Cannot open the database (${reason}). Check ${file}, or restore a backup.`
+  if (/SSL|certificate/i.test(reason))
+    return `Cannot open the database over verified TLS (${reason}). Add "?sslrootcert=FILE" to the URL for your own authority, or "?sslmode=disable" on a network that you trust.`
+  return `Cannot open the database (${reason}). Check the URL and that PostgreSQL runs.`
+}
+
+/**
+ * Opens the database and brings its tables up to date. Transactions run one at a time on
+ * SQLite and PostgreSQL alike, so a rule that reads and then writes needs no locks of its own.
+ */
 export async function openDatabase({ database, data, log }) {
-  const remote = /^postgres(ql)?:\/\//.test(database ?? '')
-  if (database && !remote && database !== ':memory:')
+  if (database && !isPostgres(database) && database !== ':memory:')
     throw new UserError(
       'The database must be a postgres:// URL. Leave the option out to use SQLite.'
     )
   const file = database ?? sqlitePath(data)
   let db
+  function onQuery({ error }) {
+    if (!isDamage(error) || damaged.has(db)) return
+    damaged.add(db)
+    log.error(explain(error, file))
+  }
   try {
-    db = guardedKysely(await (remote ? postgres(database, log) : sqlite(file)))
+    const dialect = isPostgres(database)
+      ? (await import('./postgres.js')).postgresDialect(database, log)
+      : (await import('./sqlite.js')).sqliteDialect(file)
+    db = guardedKysely({ dialect, log: onQuery })
     await migrate(db)
     return db
   } catch (error) {
     await db?.destroy()
-    // The data is sound, so nobody should be sent to a backup.
-    if (
-      error.code === 'ERR_DLOPEN_FAILED' ||
-      /bindings file/.test(error.message)
-    )
-      throw new UserError(
-        `The SQLite module is not built for Node ${process.versions.node}. Run "npm rebuild better-sqlite3" in ${PACKAGE_FOLDER}, with npm allowed to run its install script.`
-      )
-    throw new UserError(
-      `Cannot open the database (${error.message || error.code}). ${remote ? 'Check the URL and that PostgreSQL runs.' : `Check ${file}, or restore a backup.`}`,
-      { cause: error }
-    )
+    throw new UserError(explain(error, file), { cause: error })
   }
 }

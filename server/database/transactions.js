@@ -5,7 +5,7 @@ import { Kysely } from 'kysely'
  * A Kysely whose `db` throws when it is used inside one of its own transactions.
  * Such a query would wait for the transaction, which waits for the query.
  */
-export function guardedKysely(dialect) {
+export function guardedKysely({ dialect, log }) {
   const context = new AsyncLocalStorage()
   const driver = dialect.createDriver()
   const acquire = driver.acquireConnection.bind(driver)
@@ -16,7 +16,7 @@ export function guardedKysely(dialect) {
   }
   dialect.createDriver = () => driver
 
-  const db = new Kysely({ dialect })
+  const db = new Kysely({ dialect, log })
   const begin = db.transaction.bind(db)
   db.transaction = () => ({
     execute: (work) =>

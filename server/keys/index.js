@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto'
+import { existsSync, readdirSync } from 'node:fs'
 import { readFile, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 import { UserError } from '#protocol'
+import { RESTORE_ADVICE, sqlitePath } from '../database/index.js'
 import { createVault } from './vault.js'
 
 const KEY_TEXT = /^[0-9a-f]{64}$/i
@@ -47,6 +49,23 @@ async function createKey(path) {
   return readVault(path)
 }
 
+/** An empty database in a folder that a home has used is a lost one, or the wrong one. */
+function refuseLostDatabase({ data, database }) {
+  const clips = join(data, 'clips')
+  const used =
+    ['server.key', 'server.lock'].some((name) =>
+      existsSync(join(data, name))
+    ) ||
+    (existsSync(clips) && readdirSync(clips).some((name) => name.length === 2))
+  if (!used || database === ':memory:') return
+  const problem = database
+    ? 'the database is empty. Check --database'
+    : `its database ${sqlitePath(resolve(data))} is missing or empty. If it uses PostgreSQL, give its --database`
+  throw new UserError(
+    `${resolve(data)} holds a home's key or clips, but ${problem}. ${RESTORE_ADVICE} For a new home, choose another --data.`
+  )
+}
+
 /** Names a key without revealing it. */
 export const fingerprint = (vault) => vault.hash('key', 'fingerprint')
 
@@ -61,6 +80,7 @@ export const openVault = (db, config) =>
       .executeTakeFirst()
     const found = await readVault(path)
     if (!expected) {
+      refuseLostDatabase(config)
       if (config.mustExist)
         throw new UserError(
           "No server has used this database. Give the server's own --data and --database."

@@ -42,7 +42,8 @@ function parseAddress(address) {
 async function refusal(response) {
   const code = /<Code>(\w+)</.exec(await text(response))?.[1] ?? ''
   const message = `The S3 store answered ${response.statusCode} ${code}`.trim()
-  if (code === 'NoSuchKey') return new ObjectMissing(message)
+  if (code === 'NoSuchKey' || code === 'NoSuchVersion')
+    return new ObjectMissing(message)
   return response.statusCode === 507 || FULL.test(code)
     ? new StoreFull(message)
     : new StoreDown(message, { untouched: response.statusCode < 500 })
@@ -100,9 +101,22 @@ export function s3Store(address) {
         headers: range && { range: `bytes=${range.start}-${range.end}` }
       }),
 
+    // A versioned bucket, as all of Backblaze's are, only hides what is deleted by name.
     async remove(name) {
       try {
-        ;(await send('DELETE', name)).resume()
+        for (let version, former; ; former = version) {
+          const found = await send('GET', name, {
+            headers: { range: 'bytes=0-0' }
+          })
+          version = found.resume().headers['x-amz-version-id']
+          if (version && version === former)
+            throw new StoreDown('The S3 store keeps what it was told to delete')
+          const query = version
+            ? `?versionId=${encodeURIComponent(version)}`
+            : ''
+          ;(await send('DELETE', name + query)).resume()
+          if (!version) return
+        }
       } catch (error) {
         if (!(error instanceof ObjectMissing)) throw error
       }

@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { after, test } from 'node:test'
+import { AwsClient } from 'aws4fetch'
 import { diskStore } from './disk.js'
 import { ObjectMissing, StoreDown, StoreFull } from './errors.js'
 import { memoryStore } from './memory.js'
@@ -109,3 +110,33 @@ test('S3: a wrong address is explained without its secret', () => {
       ({ name, message }) => name === 'UserError' && !message.includes('hush')
     )
 })
+
+test(
+  'S3: a versioned bucket keeps no version of a removed object',
+  { skip: !S3 },
+  async () => {
+    const { origin, username, password } = new URL(S3)
+    const client = new AwsClient({
+      accessKeyId: username,
+      secretAccessKey: password,
+      service: 's3'
+    })
+    const bucket = `versioned-${randomUUID()}`
+    const call = async (method, query, body) =>
+      (
+        await client.fetch(`${origin}/${bucket}${query}`, { method, body })
+      ).text()
+    await call('PUT', '')
+    await call(
+      'PUT',
+      '?versioning',
+      '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>'
+    )
+    const store = s3Store(new URL(`/${bucket}`, S3).href)
+    for (const text of ['a', 'b'])
+      await store.write('dd1', [Buffer.from(text)], 1)
+    assert.match(await call('GET', '?versions'), /dd1.*dd1/s)
+    await store.remove('dd1')
+    assert.doesNotMatch(await call('GET', '?versions'), /dd1/)
+  }
+)

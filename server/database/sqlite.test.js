@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import Database from 'better-sqlite3'
-import { reuseStatements } from './statements.js'
+import { reuseStatements } from './sqlite.js'
 
 function open(t) {
   const database = new Database(':memory:')

@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict'
+import { open, rm, truncate } from 'node:fs/promises'
+import test from 'node:test'
+import { sql } from 'kysely'
+import { openStore } from '../store.js'
+import { startTestServer } from '../testing.js'
+import { sqlitePath } from './index.js'
+
+/** A stopped home, and where the first page of its users lies. */
+async function stoppedHome(t) {
+  const server = await startTestServer(t, { database: undefined })
+  await server.user()
+  await server.close()
+  const { db, close } = await openStore(server.settings)
+  const { rows } =
+    await sql`select rootpage from sqlite_master where name = 'users'`.execute(
+      db
+    )
+  await close()
+  const start = () => openStore(server.settings).then((store) => store.close())
+  return { start, file: sqlitePath(server.data), page: rows[0].rootpage }
+}
+
+test('an emptied or removed database is refused, and no new home begins', async (t) => {
+  const { start, file } = await stoppedHome(t)
+  for (const lose of [truncate, rm]) {
+    await lose(file)
+    await assert.rejects(
+      start(),
+      /smartcam.db is missing or empty.*smartcam restore/
+    )
+  }
+})
+
+test('one zeroed page is refused at the start', async (t) => {
+  const { start, file, page } = await stoppedHome(t)
+  const handle = await open(file, 'r+')
+  await handle.write(Buffer.alloc(4096), 0, 4096, (page - 1) * 4096)
+  await handle.close()
+  await assert.rejects(start(), /smartcam.db is damaged.*smartcam restore/)
+})
