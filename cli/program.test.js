@@ -4,10 +4,10 @@ import { readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
 import { sqlitePath } from '../server/database/index.js'
-import { openStore } from '../server/store.js'
+import { openHome } from '../server/home.js'
 import { openAuthority } from '../server/tls/authority.js'
 import { runSmartcam, tempFolder } from '../tests/support/processes.js'
-import { withStore } from './store.js'
+import { withHome } from './home.js'
 
 async function enrolledHome(t) {
   const data = await tempFolder(t)
@@ -44,15 +44,15 @@ test('variables are read as a file leaves them, and a misspelt one is named', as
 })
 
 test("enrolling before the first start leaves an authority that covers the server's name", async (t) => {
-  const store = await openStore({ data: (await enrolledHome(t)).data })
-  const { limits } = await openAuthority(store).finally(store.close)
+  const home = await openHome({ data: (await enrolledHome(t)).data })
+  const { limits } = await openAuthority(home).finally(home.close)
   assert.ok(limits.domains.includes('cameras.test'))
 })
 
 test("a command that is given the wrong database does not take it for the server's", async (t) => {
   const { data, enroll } = await enrolledHome(t)
   await assert.rejects(
-    withStore({ data, database: ':memory:' }, assert.fail),
+    withHome({ data, database: ':memory:' }, assert.fail),
     /No server has used this database/
   )
 

@@ -3,13 +3,13 @@ import { listen } from './http/listen.js'
 import { lockHome } from './lock.js'
 import { createParts } from './parts.js'
 import { addRoutes } from './routes.js'
-import { openStore } from './store.js'
+import { openHome } from './home.js'
 import { answerToLocalName } from './tls/discovery.js'
 
 /** Starts the server. `options` are those of config.js, and `log`. */
 export async function startServer(options) {
-  const { config, log, db, vault, close: closeStore } = await openStore(options)
-  const cleanUps = [closeStore]
+  const { config, log, db, vault, close: closeHome } = await openHome(options)
+  const cleanUps = [closeHome]
   const onClose = (cleanUp) => cleanUps.push(cleanUp)
 
   /** Stops what was started, last first. */

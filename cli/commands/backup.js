@@ -1,6 +1,6 @@
 import { resolve } from 'node:path'
 import { addStoreOptions, s3 } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 
 export default (program) =>
   addStoreOptions(
@@ -17,8 +17,8 @@ export default (program) =>
         import('../../server/backup/index.js'),
         import('../../server/keys/index.js')
       ])
-      const { copied, missing } = await withStore(options, (store) =>
-        backUp(store, folder)
+      const { copied, missing } = await withHome(options, (home) =>
+        backUp(home, folder)
       )
       console.log(
         `Backed up to ${resolve(folder)}, with ${copied} clips and thumbnails.`

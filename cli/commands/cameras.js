@@ -1,12 +1,12 @@
 import { addStoreOptions } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 
 export default (program) =>
   addStoreOptions(
     program.command('cameras').description('list the enrolled cameras')
   ).action(async (options) => {
     const { listDevices } = await import('../../server/devices/enrolment.js')
-    const devices = await withStore(options, listDevices)
+    const devices = await withHome(options, listDevices)
     if (!devices.length) console.error('No camera is enrolled yet.')
     for (const { serial, name, revoked } of devices)
       console.log(

@@ -1,5 +1,5 @@
 import { addStoreOptions } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 
 export default (program) =>
   addStoreOptions(
@@ -11,6 +11,6 @@ export default (program) =>
   ).action(async (options) => {
     const { listDiagnostics } =
       await import('../../server/diagnostics/index.js')
-    for (const report of await withStore(options, listDiagnostics))
+    for (const report of await withHome(options, listDiagnostics))
       console.log(JSON.stringify(report))
   })

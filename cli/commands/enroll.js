@@ -2,7 +2,7 @@ import { open, rm } from 'node:fs/promises'
 import { UserError } from '#protocol'
 import { readAuthority } from '../authority.js'
 import { addStoreOptions, option } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 import { origin } from '../values.js'
 
 async function enrollCamera({ server, out, authority, ...options }) {
@@ -17,10 +17,10 @@ async function enrollCamera({ server, out, authority, ...options }) {
   })
   try {
     const { enroll } = await import('../../server/devices/enrolment.js')
-    const identity = await withStore(
+    const identity = await withHome(
       // If this makes the home's authority, it must be able to vouch for the server's name.
       { ...options, url: server },
-      (store) => enroll(store, { server, authority: pem }),
+      (home) => enroll(home, { server, authority: pem }),
       { create: true }
     )
     await file.writeFile(`${JSON.stringify(identity, null, 2)}\n`)

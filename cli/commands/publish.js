@@ -1,6 +1,6 @@
 import { resolve } from 'node:path'
 import { addStoreOptions, option } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 
 async function publish(folder, { as: wanted, ...options }) {
   const [{ PACKAGE_ROOT, packRelease }, { publishRelease }] = await Promise.all(
@@ -10,9 +10,9 @@ async function publish(folder, { as: wanted, ...options }) {
     ]
   )
   const root = folder ? resolve(folder) : PACKAGE_ROOT
-  const { version, size } = await withStore(options, async (store) =>
+  const { version, size } = await withHome(options, async (home) =>
     publishRelease(
-      store,
+      home,
       await packRelease(root, wanted?.trim().replace(/^v/i, ''))
     )
   )

@@ -1,5 +1,5 @@
 import { addStoreOptions } from '../options.js'
-import { withStore } from '../store.js'
+import { withHome } from '../home.js'
 
 export default (program) =>
   addStoreOptions(
@@ -14,7 +14,7 @@ export default (program) =>
     .action(async (typed, options) => {
       const serial = typed.trim().toUpperCase()
       const { revoke } = await import('../../server/devices/enrolment.js')
-      await withStore(options, (store) => revoke(store, serial))
+      await withHome(options, (home) => revoke(home, serial))
       console.log(
         `Camera ${serial} is revoked. It knows your Wi-Fi password, so change that too.`
       )

@@ -55,8 +55,8 @@ async function withDatabase(options, work) {
   return work(db).finally(() => db.destroy())
 }
 
-async function writeBackup(store, folder) {
-  const { config, vault, log } = store
+async function writeBackup(home, folder) {
+  const { config, vault, log } = home
   await writeFile(
     join(folder, IDENTITIES),
     vault.seal(JSON.stringify(await readIdentities(config.data))),
@@ -67,7 +67,7 @@ async function writeBackup(store, folder) {
     await copy
       .transaction()
       .execute((trx) =>
-        atOneMoment(store, (source) => copyTables(tables, source, trx))
+        atOneMoment(home, (source) => copyTables(tables, source, trx))
       )
     // What the server is still purging is deleted already, and must not be kept.
     while (await purgeSome(copy));
@@ -82,7 +82,7 @@ async function writeBackup(store, folder) {
 }
 
 /** Writes everything but the key to a new folder, which appears only once it is whole. */
-export async function backUp(store, destination) {
+export async function backUp(home, destination) {
   const folder = resolve(destination)
   const failed = explained('backup')
   if (existsSync(folder) && (await readdir(folder).catch(failed)).length)
@@ -92,7 +92,7 @@ export async function backUp(store, destination) {
   await mkdir(join(folder, '..'), { recursive: true }).catch(failed)
   const draft = await mkdtemp(`${folder}.unfinished-`).catch(failed)
   try {
-    const objects = await writeBackup(store, draft)
+    const objects = await writeBackup(home, draft)
     await rename(draft, folder)
     return objects
   } catch (error) {

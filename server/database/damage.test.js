@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { open, rm, truncate } from 'node:fs/promises'
 import test from 'node:test'
 import { sql } from 'kysely'
-import { openStore } from '../store.js'
+import { openHome } from '../home.js'
 import { startTestServer } from '../testing.js'
 import { sqlitePath } from './index.js'
 
@@ -11,13 +11,13 @@ async function stoppedHome(t) {
   const server = await startTestServer(t, { database: undefined })
   await server.user()
   await server.close()
-  const { db, close } = await openStore(server.settings)
+  const { db, close } = await openHome(server.settings)
   const { rows } =
     await sql`select rootpage from sqlite_master where name = 'users'`.execute(
       db
     )
   await close()
-  const start = () => openStore(server.settings).then((store) => store.close())
+  const start = () => openHome(server.settings).then((home) => home.close())
   return { start, file: sqlitePath(server.data), page: rows[0].rootpage }
 }
 

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 import { readFile, rm, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
-import { openStore } from '../store.js'
+import { openHome } from '../home.js'
 import { startTestServer } from '../testing.js'
 
 test('a missing, damaged or wrong key stops the server, and is never replaced', async (t) => {
@@ -14,14 +14,14 @@ test('a missing, damaged or wrong key stops the server, and is never replaced', 
   assert.equal((await stat(path)).mode & 0o777, 0o600)
 
   await rm(path)
-  await assert.rejects(openStore(server.settings), /key file .* is missing/)
+  await assert.rejects(openHome(server.settings), /key file .* is missing/)
   assert.ok(!existsSync(path))
   for (const [text, reason] of [
     [key.slice(0, 20), /is damaged/],
     ['0'.repeat(64), /not the one/]
   ]) {
     await writeFile(path, text)
-    await assert.rejects(openStore(server.settings), reason)
+    await assert.rejects(openHome(server.settings), reason)
     assert.equal(await readFile(path, 'utf8'), text)
   }
 

@@ -5,7 +5,7 @@ import { openDatabase } from './database/index.js'
 import { openVault } from './keys/index.js'
 
 /** The database and its key: all that a command needs, whether or not a server runs. */
-export async function openStore(options) {
+export async function openHome(options) {
   const config = withDefaults(options)
   await mkdir(config.data, { recursive: true, mode: 0o700 }).catch(
     ({ code }) => {

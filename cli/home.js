@@ -3,12 +3,12 @@ import { resolve } from 'node:path'
 import { UserError } from '#protocol'
 
 /** Runs `work` on a server's data. Unless `create` is set, the data must be there already. */
-export async function withStore(options, work, { create = false } = {}) {
-  const [{ sqlitePath }, { keyPath }, { openStore }, { createLog }] =
+export async function withHome(options, work, { create = false } = {}) {
+  const [{ sqlitePath }, { keyPath }, { openHome }, { createLog }] =
     await Promise.all([
       import('../server/database/index.js'),
       import('../server/keys/index.js'),
-      import('../server/store.js'),
+      import('../server/home.js'),
       import('./log.js')
     ])
   const { data, database } = options
@@ -23,10 +23,10 @@ export async function withStore(options, work, { create = false } = {}) {
     )
   }
   const log = createLog('warn')
-  const store = await openStore({ ...options, mustExist: !create, log })
+  const home = await openHome({ ...options, mustExist: !create, log })
   try {
-    return await work(store)
+    return await work(home)
   } finally {
-    await store.close()
+    await home.close()
   }
 }
