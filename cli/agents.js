@@ -1,17 +1,21 @@
 import { fork } from 'node:child_process'
-import { EventEmitter, once } from 'node:events'
+import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { isDeepStrictEqual } from 'node:util'
 import { UserError } from '#protocol'
 import { readIdentity } from '../camera/identity.js'
+import { connect } from '../camera/rpc.js'
+import { keepRunning } from '../protocol/retry.js'
 import { enroll, serverDetails } from '../server/devices/enrolment.js'
 import { writeWhole } from '../server/files.js'
-import { isOurs, variableFor } from './variables.js'
+import { isOurs } from './variables.js'
 
-const SMARTCAM = fileURLToPath(new URL('smartcam.js', import.meta.url))
-const RESTART_MS = 3000
+const HOST = fileURLToPath(new URL('host.js', import.meta.url))
+const PULSE_MS = 10_000
+const ANSWER_MS = 45_000
 
 export const agentsFolder = ({ config }) => join(config.data, 'cameras')
 export const identityPath = (parts, name) =>
@@ -48,58 +52,72 @@ export async function localIdentity(parts, name) {
 }
 
 /**
- * Keeps `smartcam camera` running as a child process, which ends with this one.
- * `settings` travel as variables, which other users of the machine cannot read.
- * The result has `send` and `stop`, and emits the child's `message`s.
+ * Runs the server's own cameras, all in one child process (host.js) that ends with this one.
+ * The process starts with the first camera, and again if it dies or stops answering.
  */
-export function runAgent(parts, identity, settings) {
-  const agent = new EventEmitter()
-  const inherited = Object.entries(process.env).filter(
-    ([name]) => !isOurs(name.toUpperCase())
-  )
-  const own = {
-    IDENTITY: identity.path,
-    DATA: agentsFolder(parts),
-    WIFI: 'none',
-    LOG_LEVEL: 'warn',
-    ...settings
-  }
-  const env = Object.fromEntries([
-    ...inherited,
-    ...Object.entries(own).map(([name, value]) => [variableFor(name), value])
-  ])
-  let child, timer
-  let stopped = false
+export function createAgents({ folder, log }) {
+  const wanted = new Map()
+  let host = null
+  let keeper = null
 
-  function start() {
-    child = fork(SMARTCAM, ['camera'], {
-      env,
+  async function runHost(signal) {
+    const child = fork(HOST, {
+      // The server's settings hold secrets that no camera needs.
+      env: Object.fromEntries(
+        Object.entries(process.env).filter(
+          ([name]) => !isOurs(name.toUpperCase())
+        )
+      ),
       execArgv: [],
       serialization: 'advanced'
     })
-    child.on('message', (message) => agent.emit('message', message))
-    child.on('error', (error) =>
-      parts.log.warn(`Camera ${identity.serial}: ${error.message}`)
+    host = connect(
+      child,
+      { log: (level, text) => log[level](text) },
+      { timeoutMs: ANSWER_MS }
     )
-    child.once('exit', () => {
-      child = null
-      if (!stopped) timer = setTimeout(start, RESTART_MS)
-    })
-  }
-  start()
-
-  return Object.assign(agent, {
-    /** False while the child is not running. */
-    send(message) {
-      if (!child?.connected) return false
-      // Its own result is false for a large message too, which is merely queued.
-      child.send(message)
-      return true
-    },
-    async stop() {
-      stopped = true
-      clearTimeout(timer)
-      if (child?.kill()) await once(child, 'exit')
+    // Options go through the channel: they may hold a password, and arguments are public.
+    wanted.forEach((options, serial) => host.notify('run', serial, options))
+    const pulse = setInterval(
+      () => host.call('ping').catch(() => child.kill('SIGKILL')),
+      PULSE_MS
+    )
+    const leave = () => child.kill()
+    signal.addEventListener('abort', leave)
+    try {
+      const [code, killedBy] = await once(child, 'exit')
+      throw new Error(`it ended with ${killedBy ?? `code ${code}`}`)
+    } finally {
+      clearInterval(pulse)
+      signal.removeEventListener('abort', leave)
     }
-  })
+  }
+
+  return {
+    /** Starts a camera with the options of `startCamera`, or restarts it if they have changed. */
+    run({ serial, path }, given) {
+      const options = { identity: path, data: folder, wifi: 'none', ...given }
+      if (isDeepStrictEqual(options, wanted.get(serial))) return
+      wanted.set(serial, options)
+      host?.notify('run', serial, options)
+      keeper ??= keepRunning(runHost, {
+        onFailure: ({ message }) =>
+          log.error(`The cameras' process will start again: ${message}`)
+      })
+    },
+
+    async stop(serial) {
+      if (!wanted.delete(serial)) return
+      // If the process has ended, so has the camera.
+      await host?.call('stop', serial).catch(() => null)
+    },
+
+    /** Calls a function of a running camera, such as a practice camera's `perceive`. */
+    async call(serial, name, ...args) {
+      if (!host || !wanted.has(serial)) throw new Error('it is not running')
+      return host.call('call', serial, name, ...args)
+    },
+
+    close: async () => keeper?.stop()
+  }
 }

@@ -40,6 +40,9 @@ export function createProgram() {
 }
 
 export async function run(args, { newcomer = false } = {}) {
+  // Any user can read a command line, and a URL on it may hold a password. A title replaces it.
+  if (args.some((arg) => /:\/\/.*[@?=]/.test(arg)))
+    process.title = `smartcam ${args[0]}`
   const program = createProgram().setOptionValue('newcomer', newcomer)
   tidyVariables(process.env)
   for (const name of unknownVariables(program, process.env))

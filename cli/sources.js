@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs'
 import { probeSource } from '../camera/media/probe.js'
 import { describeSource } from '../camera/media/source.js'
 import { boundCamera } from '../server/devices/queries.js'
-import { identityPath, localIdentity, runAgent } from './agents.js'
+import { identityPath, localIdentity } from './agents.js'
 
 /** A source stays the same camera when its password changes. */
 function nameOf({ vault }, source) {
@@ -13,8 +13,8 @@ function nameOf({ vault }, source) {
     .slice(0, 16)
 }
 
-/** Enrols and runs a camera for each `--camera`. Returns the agents, and a line about each. */
-export async function startSources(parts, sources) {
+/** Enrols and runs a camera for each `--camera`. Returns a line about each. */
+export async function startSources(parts, agents, sources) {
   const named = new Map(
     sources.map((source) => [nameOf(parts, source), source])
   )
@@ -24,7 +24,6 @@ export async function startSources(parts, sources) {
   )
   await Promise.all(untried.map(([, source]) => probeSource(source)))
 
-  const agents = []
   const lines = []
   let waiting = false
   for (const [name, source] of named) {
@@ -35,11 +34,11 @@ export async function startSources(parts, sources) {
     lines.push(
       `${about}${added ? ', already added,' : ''} has the setup code ${identity.setupCode}`
     )
-    agents.push(runAgent(parts, identity, { SOURCE: source }))
+    agents.run(identity, { source })
   }
   if (waiting)
     lines.push(
       'To add it, choose Add in the app, then the cameras on this network.'
     )
-  return { agents, lines }
+  return lines
 }

@@ -13,14 +13,6 @@ async function runCamera({ logLevel, ...options }) {
     log: createLog(logLevel, 'camera')
   })
   stopOnExit(camera.stop)
-  // The server shows pictures and plays sounds to its practice cameras this way.
-  process.on('message', async ({ id, sense, bytes }) => {
-    const answer = await camera.call('perceive', sense, bytes).then(
-      (found) => ({ found }),
-      (error) => ({ error: error.message })
-    )
-    if (process.connected) process.send({ id, ...answer })
-  })
 }
 
 export default (program) =>

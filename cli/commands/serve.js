@@ -43,32 +43,39 @@ async function serve(
   if (options.practice || sources.length)
     (await import('../../camera/media/ffmpeg.js')).checkFfmpeg()
 
-  const [{ startServer }, { createLog }, { greeting }] = await Promise.all([
+  const [
+    { startServer },
+    { createLog },
+    { greeting },
+    { agentsFolder, createAgents }
+  ] = await Promise.all([
     import('../../server/index.js'),
     import('../log.js'),
-    import('../greeting.js')
+    import('../greeting.js'),
+    import('../agents.js')
   ])
   const server = await startServer({
     ...options,
     retentionBytes: Math.round(retentionGb * GB),
     log: createLog(logLevel)
   })
+  const { parts } = server
+  const agents = createAgents({ folder: agentsFolder(parts), log: parts.log })
   const running = []
-  const lines = await greeting(server.parts)
+  const lines = await greeting(parts)
   stopOnExit(async () => {
     await Promise.all(running.map((part) => part.stop()))
+    await agents.close()
     await server.close()
   })
 
   if (sources.length) {
     const { startSources } = await import('../sources.js')
-    const started = await startSources(server.parts, sources)
-    running.push(...started.agents)
-    lines.push(...started.lines)
+    lines.push(...(await startSources(parts, agents, sources)))
   }
   if (options.practice) {
     const { startPractice } = await import('../practice.js')
-    running.push(await startPractice(server.parts))
+    running.push(await startPractice(parts, agents))
     lines.push('A practice camera is waiting. Choose Add in the app to try it.')
   }
   console.log(lines.join('\n'))
