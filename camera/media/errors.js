@@ -63,7 +63,7 @@ export function explain(complaints, lastLine = complaints) {
 export function sourceFailure(source, error) {
   if (error instanceof UserError && !(error instanceof SourceError))
     return error
-  const { reason, message } =
+  const { reason, message, challenges, headers } =
     error instanceof SourceError
       ? error
       : explain(`${error.code} ${error.message}`, error.message)
@@ -73,6 +73,6 @@ export function sourceFailure(source, error) {
       : ''
   return Object.assign(
     new UserError(`Cannot use ${source.label}: ${message}${hint}.`),
-    { reason }
+    { reason, challenges, headers }
   )
 }

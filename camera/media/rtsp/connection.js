@@ -26,7 +26,7 @@ function readChallenge(text) {
 }
 
 /** Returns a function that gives a request's Authorization header, by the best of the camera's `challenges`. */
-function answerChallenge(challenges, { username, password }) {
+export function answerChallenge(challenges, { username, password }) {
   const digests = challenges.filter((text) => /^digest/i.test(text))
   // MD5 comes first, because some cameras offer SHA-256 and then refuse it.
   const [challenge] = Object.keys(HASHES).flatMap((name) =>
@@ -206,12 +206,16 @@ export async function openRtsp(
   async function request(...sent) {
     let answer = await exchange(...sent)
     // A login that has worked is asked for again when its nonce has expired.
-    if (answer.status === 401 && (username || password)) {
-      if (authorize && !loggedIn) throw new SourceError('login')
+    const mayLogIn = (username || password) && (!authorize || loggedIn)
+    if (answer.status === 401 && mayLogIn) {
       authorize = answerChallenge(answer.challenges, { username, password })
       answer = await exchange(...sent)
     }
-    if (answer.status === 401) throw new SourceError('login')
+    if (answer.status === 401)
+      throw Object.assign(new SourceError('login'), {
+        challenges: answer.challenges,
+        headers: answer.headers
+      })
     loggedIn ||= !!authorize
     session ??= answer.headers.session?.split(';')[0].trim()
     return answer

@@ -11,9 +11,7 @@ function resolveControl(section, base) {
   return `${base.replace(/\/$/, '')}/${control.replace(/^\//, '')}`
 }
 
-function readTrack(section, base) {
-  const [kind, , profile, first] = section.split(/\s+/)
-  const type = parseInt(first)
+function readPayloadType(section, type) {
   const [codec, rate, channels = 1] = (
     attribute(section, `rtpmap:${type}`) ??
     STATIC_TYPES[type] ??
@@ -23,14 +21,24 @@ function readTrack(section, base) {
     /([\w-]+)=([^;\s]*)/g
   )
   return {
-    kind,
     type,
     codec: codec.toUpperCase(),
     rate: Number(rate),
     channels: Number(channels),
     parameters: Object.fromEntries(
       [...parameters].map(([, name, value]) => [name.toLowerCase(), value])
-    ),
+    )
+  }
+}
+
+/** A track has the fields of its first format, which is the one that a camera sends. */
+function readTrack(section, base) {
+  const [kind, , profile, ...types] = section.split('\n')[0].trim().split(/\s+/)
+  const formats = types.map((type) => readPayloadType(section, parseInt(type)))
+  return {
+    kind,
+    ...formats[0],
+    formats,
     encrypted: profile?.includes('SAVP') || /^a=crypto/m.test(section),
     // ONVIF marks the way to the camera's speaker like this.
     backchannel: /^a=sendonly/m.test(section),
