@@ -1,5 +1,6 @@
 import { Command } from 'commander'
 import { VERSION } from '../server/config.js'
+import administrator from './commands/administrator.js'
 import backup from './commands/backup.js'
 import camera from './commands/camera.js'
 import cameras from './commands/cameras.js'
@@ -22,6 +23,7 @@ const COMMANDS = [
   detect,
   cameras,
   revoke,
+  administrator,
   publish,
   backup,
   restore,

@@ -471,6 +471,9 @@ paths:
                       - 'null'
                   displayName:
                     type: string
+                  administrator:
+                    default: false
+                    type: boolean
                   emailAlerts:
                     type: boolean
                   createdAt:
@@ -482,6 +485,7 @@ paths:
                   - phone
                   - email
                   - displayName
+                  - administrator
                   - emailAlerts
                   - createdAt
                 additionalProperties: false
@@ -524,6 +528,9 @@ paths:
                       - 'null'
                   displayName:
                     type: string
+                  administrator:
+                    default: false
+                    type: boolean
                   emailAlerts:
                     type: boolean
                   createdAt:
@@ -535,6 +542,7 @@ paths:
                   - phone
                   - email
                   - displayName
+                  - administrator
                   - emailAlerts
                   - createdAt
                 additionalProperties: false
@@ -969,67 +977,6 @@ paths:
                   - latestEvent
                   - unseenAlerts
                 additionalProperties: false
-  /cameras/{id}/snapshot:
-    get:
-      summary: The picture now, as a JPEG
-      tags:
-        - cameras
-      description: For the camera's owner and those with an accepted share.
-      security: &a3
-        - session: []
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: id
-          required: true
-      responses:
-        '200':
-          description: Default Response
-  /snapshots/{grant}/snapshot.jpg:
-    get:
-      summary: The picture now, as a JPEG
-      tags:
-        - snapshots
-      description:
-        The URL is the credential. It lasts 15 minutes, and no longer than
-        the access behind it.
-      security: &a6 []
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: grant
-          required: true
-      responses:
-        '200':
-          description: Default Response
-  /cameras/{id}/snapshot-url:
-    get:
-      summary: A URL for the snapshot that needs no header
-      tags:
-        - cameras
-      description: For the camera's owner and those with an accepted share.
-      security: *a3
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: id
-          required: true
-      responses:
-        '200':
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  url:
-                    type: string
-                required:
-                  - url
-                additionalProperties: false
   /cameras:
     get:
       summary: The caller's cameras, own and shared, in their order
@@ -1166,7 +1113,8 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: &a3
+        - session: []
       parameters:
         - schema:
             type: string
@@ -1296,7 +1244,7 @@ paths:
                 additionalProperties: false
     patch:
       summary:
-        Rename a camera or set its time zone (owner), or file it in one of the
+        Rename a camera or set its time zone (owner), or move it to one of the
         caller's groups
       tags:
         - cameras
@@ -1929,6 +1877,66 @@ paths:
                   - schedule
                   - cameraId
                   - pushEnabled
+                additionalProperties: false
+  /cameras/{id}/snapshot:
+    get:
+      summary: The picture now, as a JPEG
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /snapshots/{grant}/snapshot.jpg:
+    get:
+      summary: The picture now, as a JPEG
+      tags:
+        - snapshots
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: &a6 []
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /cameras/{id}/snapshot-url:
+    get:
+      summary: A URL for the snapshot that needs no header
+      tags:
+        - cameras
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                required:
+                  - url
                 additionalProperties: false
   /cameras/{id}/firmware:
     get:
@@ -3152,6 +3160,160 @@ paths:
                   - thumbnailWanted
                   - clipVersion
                 additionalProperties: false
+  /agent/events/{id}/clip:
+    put:
+      summary: Upload a version of an event's clip, as video/mp4
+      tags:
+        - agent
+      description: For camera agents.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+          in: query
+          name: version
+          required: true
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 300
+          in: query
+          name: durationSec
+          required: true
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: path
+          name: id
+          required: true
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  thumbnailWanted:
+                    type: boolean
+                  clipVersion:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - thumbnailWanted
+                  - clipVersion
+                additionalProperties: false
+  /events/{id}:
+    get:
+      summary: One event
+      tags:
+        - events
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  cameraName:
+                    type: string
+                  type:
+                    type: string
+                    enum:
+                      - motion
+                      - human
+                      - sound
+                  startedAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  durationSec:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  thumbnailKey:
+                    type: string
+                  thumbnailUrl:
+                    type:
+                      - string
+                      - 'null'
+                  clipKey:
+                    type:
+                      - string
+                      - 'null'
+                  clipStatus:
+                    type: string
+                    enum:
+                      - uploading
+                      - ready
+                      - failed
+                required:
+                  - id
+                  - cameraId
+                  - cameraName
+                  - type
+                  - startedAt
+                  - durationSec
+                  - thumbnailKey
+                  - thumbnailUrl
+                  - clipKey
+                  - clipStatus
+                additionalProperties: false
+  /events/{id}/clip-url:
+    get:
+      summary: A URL of the event's clip, valid for 15 minutes; 409 until it is ready
+      tags:
+        - events
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                  downloadUrl:
+                    type: string
+                  fileName:
+                    type: string
+                  expiresAt:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                required:
+                  - url
+                  - downloadUrl
+                  - fileName
+                  - expiresAt
+                additionalProperties: false
   /events:
     get:
       summary:
@@ -3440,160 +3602,6 @@ paths:
       responses:
         '200':
           description: Default Response
-  /events/{id}:
-    get:
-      summary: One event
-      tags:
-        - events
-      description: For the camera's owner and those with an accepted share.
-      security: *a3
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: id
-          required: true
-      responses:
-        '200':
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  id:
-                    type: string
-                    pattern: ^[\w-]{1,64}$
-                  cameraId:
-                    type: string
-                    pattern: ^[\w-]{1,64}$
-                  cameraName:
-                    type: string
-                  type:
-                    type: string
-                    enum:
-                      - motion
-                      - human
-                      - sound
-                  startedAt:
-                    type: string
-                    format: date-time
-                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
-                  durationSec:
-                    type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  thumbnailKey:
-                    type: string
-                  thumbnailUrl:
-                    type:
-                      - string
-                      - 'null'
-                  clipKey:
-                    type:
-                      - string
-                      - 'null'
-                  clipStatus:
-                    type: string
-                    enum:
-                      - uploading
-                      - ready
-                      - failed
-                required:
-                  - id
-                  - cameraId
-                  - cameraName
-                  - type
-                  - startedAt
-                  - durationSec
-                  - thumbnailKey
-                  - thumbnailUrl
-                  - clipKey
-                  - clipStatus
-                additionalProperties: false
-  /events/{id}/clip-url:
-    get:
-      summary: A URL of the event's clip, valid for 15 minutes; 409 until it is ready
-      tags:
-        - events
-      description: For the camera's owner and those with an accepted share.
-      security: *a3
-      parameters:
-        - schema:
-            type: string
-          in: path
-          name: id
-          required: true
-      responses:
-        '200':
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  url:
-                    type: string
-                  downloadUrl:
-                    type: string
-                  fileName:
-                    type: string
-                  expiresAt:
-                    type: string
-                    format: date-time
-                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
-                required:
-                  - url
-                  - downloadUrl
-                  - fileName
-                  - expiresAt
-                additionalProperties: false
-  /agent/events/{id}/clip:
-    put:
-      summary: Upload a version of an event's clip, as video/mp4
-      tags:
-        - agent
-      description: For camera agents.
-      parameters:
-        - schema:
-            type: integer
-            minimum: 1
-            maximum: 1000
-          in: query
-          name: version
-          required: true
-        - schema:
-            type: integer
-            minimum: 0
-            maximum: 300
-          in: query
-          name: durationSec
-          required: true
-        - schema:
-            type: string
-            pattern: ^[\w-]{1,64}$
-          in: path
-          name: id
-          required: true
-      security: *a5
-      responses:
-        '200':
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  thumbnailWanted:
-                    type: boolean
-                  clipVersion:
-                    type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                required:
-                  - thumbnailWanted
-                  - clipVersion
-                additionalProperties: false
   /events/seen:
     post:
       summary: "Clear the caller's unseen alerts: all, or those of a camera or group"

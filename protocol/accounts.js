@@ -100,6 +100,8 @@ export const User = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   displayName: z.string(),
+  /** Whether this account sets up the home's IP cameras, mail and alert addresses. */
+  administrator: z.boolean().default(false),
   emailAlerts: z.boolean(),
   createdAt: Time
 })

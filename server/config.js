@@ -26,6 +26,8 @@ export const DEFAULTS = {
   mailFrom: undefined,
   smsGateway: undefined,
   openRegistration: false,
+  /** How long a code may take to send before it is printed too. */
+  codeWaitMs: 20_000,
   /** URL of an S3 bucket, with its credentials. Clips go to the data folder when unset. */
   s3: undefined,
   retentionDays: 30,

@@ -61,6 +61,18 @@ for (const format of readdirSync(FIXTURES))
       await server.ok.post('/auth/login', { contact, password: PASSWORD })
     }
 
+    const accounts = await Promise.all(
+      expected.users.map(({ token }) =>
+        apiClient(server.url, `Bearer ${token}`).ok.get('/account')
+      )
+    )
+    assert.deepEqual(
+      accounts.filter((account) => account.administrator),
+      accounts
+        .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+        .slice(0, 1)
+    )
+
     const { serial, secret, homeKey, id } = expected.camera
     const camera = await connectSocket(`${server.url}/agent`, {
       serial,

@@ -30,6 +30,9 @@ export function guardRoutes(app, { config, access }) {
   const rules = {
     public: () => ({}),
     user,
+    admin: async (request) => ({
+      session: await access.administrator(bearer(request))
+    }),
     viewer: cameraRule(false),
     owner: cameraRule(true),
     grant: (request, { grant, unbound }) =>

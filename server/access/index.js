@@ -1,6 +1,7 @@
 import { findSession, sessionById } from '../accounts/sessions.js'
+import { userById } from '../accounts/users.js'
 import { authenticateDevice } from '../devices/queries.js'
-import { HttpError, notFound } from '../http/errors.js'
+import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { findCamera } from './queries.js'
 
 /** Decides who may do what, for routes, sockets, streams and files alike. */
@@ -44,7 +45,16 @@ export function createAccess({ db, vault, grants, log }) {
       const session =
         typeof token === 'string' &&
         (await findSession({ db, vault, log }, token))
-      if (!session) throw new HttpError(401, 'Sign in to go on.')
+      if (!session) throw signedOut()
+      return session
+    },
+
+    hasEnded: async (session) => !(await sessionById(db, session.id)),
+
+    async administrator(token) {
+      const session = await this.session(token)
+      if (!(await userById(db, session.userId))?.administrator)
+        throw new HttpError(403, "Only the home's administrator can do this.")
       return session
     },
 

@@ -8,6 +8,7 @@ import { household } from './testing.js'
 // Written apart from the routes' own declarations, so that a wrong one fails here.
 const PUBLIC =
   /^GET \/(openapi\.json|health|info|app|app\/\*|welcome|authority\.crt|player\/\w+)?$|^POST \/auth\/(register|resend|verify|login|forgot|reset)$/
+const FOR_ADMINISTRATOR = /^\w+ \/(ip-cameras|mail-server|alert-addresses)\b/
 const FOR_FAMILY =
   /^GET \/cameras\/:id(\/(snapshot|snapshot-url|detection|stream))?$|^PATCH \/cameras\/:id(\/detection)?$|^POST \/cameras\/:id\/(leave|test-alert)$|^GET \/events\/:id/
 
@@ -20,16 +21,18 @@ function admitted({ method, url }) {
       'family',
       'revoked',
       'stranger',
+      'administrator',
       'signedOut',
       'nobody',
       'otherCamera'
     ]
   if (url.startsWith('/agent/')) return ['otherCamera']
   if (/\/(accept|decline)$/.test(url)) return ['stranger']
+  if (FOR_ADMINISTRATOR.test(name)) return ['administrator']
   if (FOR_FAMILY.test(name)) return ['owner', 'family']
   return url.includes(':')
     ? ['owner']
-    : ['owner', 'family', 'revoked', 'stranger']
+    : ['owner', 'family', 'revoked', 'stranger', 'administrator']
 }
 
 const BODIES = {

@@ -1,3 +1,4 @@
+import { nameAdministrator } from '../accounts/users.js'
 import { addEvent } from '../events/testing.js'
 import { apiClient } from '../testing.js'
 
@@ -25,6 +26,8 @@ export async function household(server) {
   await family.ok.post(`/shares/${kept.id}/accept`)
   await revoked.ok.post(`/shares/${ended.id}/accept`)
   const eventId = await addEvent(camera, { clip: Buffer.from('clip') })
+  const administrator = await server.user()
+  await nameAdministrator(server.parts, administrator.contact)
   const signedOut = await server.signIn(owner)
   const nobody = apiClient(server.url)
   const otherCamera = (await server.camera(await server.user())).device
@@ -50,6 +53,7 @@ export async function household(server) {
       signedOut,
       revoked,
       stranger,
+      administrator,
       family,
       owner
     },

@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto'
+import { setTimeout as delay } from 'node:timers/promises'
+import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { newId } from '../ids.js'
-import { contactHash, userByContact } from './users.js'
+import { contactHash, hasUsers, userByContact } from './users.js'
 
 const LIFE_MINUTES = 10
 const MAX_GUESSES = 5
@@ -24,9 +26,18 @@ export function createCodes({ config, db, vault, messages, log }) {
     createLimit({ max: 10, seconds: 3600, what }),
     createLimit({ max: 20, seconds: 86_400, what })
   ]
+  const guessesFromAddress = createLimit({
+    max: 20,
+    seconds: 86_400,
+    what: 'wrong codes'
+  })
+  // A stranger can invent any number of contacts, and may have many addresses.
+  const guessesToRegister = createLimit({
+    max: 100,
+    seconds: 86_400,
+    what: 'wrong codes on this server'
+  })
   const hashOf = (id, code) => vault.hash('code', `${id} ${code}`)
-  const exists = async (query) =>
-    Boolean(await query.select('id').limit(1).executeTakeFirst())
 
   const attemptsOf = (trx, contact, attempt) =>
     trx
@@ -36,7 +47,25 @@ export function createCodes({ config, db, vault, messages, log }) {
       .$if(Boolean(attempt), (query) => query.where('id', '=', attempt))
       .orderBy('expiresAt', 'desc')
 
-  async function deliver({ contact, purpose, code, invitedOnly }) {
+  const isInvited = (contact) =>
+    db
+      .selectFrom('shares')
+      .select('id')
+      .where('inviteeHash', '=', contactHash(vault, contact))
+      .where('status', '=', 'pending')
+      .executeTakeFirst()
+
+  /** Counts one guess at `count` codes, and returns the function that takes it back. */
+  async function countGuess(request, purpose, count) {
+    const limits = [[guessesFromAddress, request.ip]]
+    if (purpose === 'register' && !isDirectLoopback(request.raw))
+      limits.push([guessesToRegister, 'all'])
+    for (const [limit, key] of limits) await limit.take(key, count)
+    return () =>
+      Promise.all(limits.map(([limit, key]) => limit.refund(key, count)))
+  }
+
+  async function sendCode({ contact, purpose, code, delivery, invitedOnly }) {
     const known = Boolean(await userByContact(db, vault, contact))
     if (purpose === 'reset' && !known)
       return config.print(
@@ -49,13 +78,9 @@ export function createCodes({ config, db, vault, messages, log }) {
           ? 'Someone tried to register a contact that already has an account, so there is no code. They can sign in, or use "Forgot password".'
           : `Verification code for ${contact}: ${code}`
       )
-    const invited = db
-      .selectFrom('shares')
-      .where('inviteeHash', '=', contactHash(vault, contact))
-      .where('status', '=', 'pending')
     if (
-      messages.channelFor(contact) === 'console' ||
-      (invitedOnly && !known && !(await exists(invited)))
+      delivery === 'console' ||
+      (invitedOnly && !known && !(await isInvited(contact)))
     )
       return print()
 
@@ -63,12 +88,15 @@ export function createCodes({ config, db, vault, messages, log }) {
       ? 'You already have a Smart Camera account. Sign in, or use "Forgot password".'
       : `Your Smart Camera code is ${code}. It lasts ${LIFE_MINUTES} minutes. If you did not ask for it, ignore this message.`
     // Not awaited: how long sending takes would tell who has an account.
-    messages
+    const sent = messages
       .send(contact, { subject: 'Your Smart Camera code', text })
-      .catch((error) => {
-        log.warn(error.message)
-        print()
-      })
+      .then(
+        () => true,
+        (error) => void log.warn(error.message)
+      )
+    Promise.race([sent, delay(config.codeWaitMs, false, { ref: false })]).then(
+      (inTime) => inTime || print()
+    )
   }
 
   async function issue({ id = newId(), purpose, contact, details }) {
@@ -97,13 +125,15 @@ export function createCodes({ config, db, vault, messages, log }) {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(fresh))
       .execute()
 
-    const delivery = messages.channelFor(contact)
+    // The first account runs the home, so only whoever runs the server may have it.
+    const delivery = (await hasUsers(db))
+      ? messages.channelFor(contact)
+      : 'console'
     const invitedOnly =
       purpose === 'register' &&
       delivery !== 'console' &&
-      !config.openRegistration &&
-      (await exists(db.selectFrom('users')))
-    await deliver({ contact, purpose, code, invitedOnly })
+      !config.openRegistration
+    await sendCode({ contact, purpose, code, delivery, invitedOnly })
     return { attempt: id, delivery, invitedOnly }
   }
 
@@ -118,7 +148,8 @@ export function createCodes({ config, db, vault, messages, log }) {
     },
 
     /** Uses the code up and runs `confirm(trx, details)`, in one transaction. */
-    async redeem(purpose, { contact, code, attempt }, confirm) {
+    async redeem(purpose, request, confirm) {
+      const { contact, code, attempt } = request.body
       const outcome = await db.transaction().execute(async (trx) => {
         const live = await attemptsOf(trx, contact, attempt)
           .where('purpose', '=', purpose)
@@ -131,18 +162,20 @@ export function createCodes({ config, db, vault, messages, log }) {
             'This code has expired, or was tried too often. Ask for a new one.',
             { field: 'code' }
           )
+        const refund = await countGuess(request, purpose, live.length)
         const match = live.find(
           ({ id, codeHash }) => codeHash === hashOf(id, code)
         )
         const result =
           match && (await confirm(trx, JSON.parse(vault.open(match.details))))
         const ids = live.map(({ id }) => id)
-        if (result)
+        if (result) {
+          await refund()
           await trx
             .deleteFrom('attempts')
             .where('contactHash', '=', match.contactHash)
             .execute()
-        else
+        } else
           await trx
             .updateTable('attempts')
             .set((eb) => ({ guesses: eb('guesses', '+', 1) }))

@@ -1,11 +1,14 @@
 import { endBinding } from '../cameras/unbinding.js'
+import { signedOut } from '../http/errors.js'
 import { schedulePurge } from '../storage/purge.js'
+import { userById } from './users.js'
 
 /** Returns `deleteAccount(user)`, which unbinds the user's cameras and erases everything of theirs. */
 export const createAccountDeletion =
   ({ db, access, phones, storage, unbinding }) =>
   async (user) => {
     const { ended, owners } = await db.transaction().execute(async (trx) => {
+      if (!(await userById(trx, user.id))) throw signedOut()
       const cameras = await trx
         .selectFrom('cameras')
         .selectAll()

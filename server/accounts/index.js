@@ -6,7 +6,7 @@ import {
   Session,
   User
 } from '#protocol'
-import { HttpError, notFound } from '../http/errors.js'
+import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { hashPassword } from './passwords.js'
@@ -59,8 +59,7 @@ export function addAccountRoutes(
       const passwordHash = await hashPassword(request.body.newPassword)
       await db.transaction().execute(async (trx) => {
         // Of two phones that change it at once, the one that was signed out loses.
-        if (!(await sessionById(trx, request.session.id)))
-          throw new HttpError(401, 'Sign in to go on.')
+        if (!(await sessionById(trx, request.session.id))) throw signedOut()
         await replacePassword(trx, user, passwordHash, request.session.id)
       })
       await sessionsChanged({ access, phones }, user.id)

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { request } from 'node:http'
 import test from 'node:test'
 import { addEvent, storedObjects } from '../events/testing.js'
 import { PASSWORD, startTestServer, until } from '../testing.js'
+import { nameAdministrator } from './users.js'
 
 test('changing the password ends the other sessions and their sockets', async (t) => {
   const server = await startTestServer(t)
@@ -74,4 +77,59 @@ test('alerts by e-mail are refused on a server that cannot send mail', async (t)
     (await user.ok.patch('/account', { displayName: ' Nana ' })).displayName,
     'Nana'
   )
+})
+
+test('a call that loses a race with the deletion of its account is signed out', async (t) => {
+  const server = await startTestServer(t)
+  const x = await server.user()
+  const y = await server.signIn(x)
+  await server.camera(x)
+  const replies = await Promise.all(
+    [x, y].map((phone) => phone.delete('/account', { password: PASSWORD }))
+  )
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [204, 401])
+
+  // The access rule runs before the body is read, so a slow body comes after the deletion.
+  for (const [method, path, body] of [
+    ['DELETE', '/account', { password: PASSWORD }],
+    ['PATCH', '/account', { displayName: 'Late' }],
+    ['POST', '/diagnostics', { deviceId: 'a', platform: 'b', message: 'c' }]
+  ]) {
+    const user = await server.user()
+    const late = request(server.url + path, {
+      method,
+      headers: {
+        authorization: `Bearer ${user.token}`,
+        'content-type': 'application/json',
+        'transfer-encoding': 'chunked'
+      }
+    })
+    const response = once(late, 'response')
+    late.flushHeaders()
+    await user.ok.delete('/account', { password: PASSWORD })
+    late.end(JSON.stringify(body))
+    assert.equal((await response)[0].resume().statusCode, 401, path)
+  }
+})
+
+test('the first account is the administrator, until the operator names another', async (t) => {
+  const server = await startTestServer(t)
+  const users = [await server.user(), await server.user('second@example.com')]
+  const flags = () =>
+    Promise.all(
+      users.map(async (user) => (await user.ok.get('/account')).administrator)
+    )
+  assert.deepEqual(await flags(), [true, false])
+
+  await nameAdministrator(server.parts, 'second@example.com')
+  await assert.rejects(
+    nameAdministrator(server.parts, 'nobody@example.com'),
+    /No account/
+  )
+  assert.deepEqual(await flags(), [false, true])
+
+  // It could fall to a guest, so it is not handed on.
+  await users.pop().ok.delete('/account', { password: PASSWORD })
+  users.push(await server.user())
+  assert.deepEqual(await flags(), [false, false])
 })

@@ -8,15 +8,21 @@ export function createPasswordCheck() {
   const fromAnywhere = createLimit({ max: 100, seconds: 60 * 60, what })
 
   return async (request, contactHash, password, stored) => {
-    const key = `${contactHash} ${request.ip}`
+    // The stored hash is part of the key, so a new password starts both counts again.
+    const account = `${contactHash} ${stored}`
+    const key = `${account} ${request.ip}`
     await fromAddress.take(key)
-    await fromAnywhere.take(contactHash)
-    const right = await matchesPassword(password, stored)
-    if (right)
-      await Promise.all([
-        fromAddress.refund(key),
-        fromAnywhere.refund(contactHash)
-      ])
-    return right
+    await fromAnywhere.take(account)
+    let right
+    try {
+      right = await matchesPassword(password, stored)
+      return right
+    } finally {
+      if (right !== false)
+        await Promise.all([
+          fromAddress.refund(key),
+          fromAnywhere.refund(account)
+        ])
+    }
   }
 }

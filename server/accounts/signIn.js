@@ -77,10 +77,11 @@ export function addSignInRoutes(
     'Confirm a new account and sign in',
     VerifyBody,
     SignedIn,
-    async ({ body }) => {
+    async (request) => {
+      const { body } = request
       const signedIn = await codes.redeem(
         'register',
-        body,
+        request,
         async (trx, details) => {
           if (await userByContact(trx, vault, body.contact)) return null
           const user = await createUser(trx, vault, {
@@ -135,10 +136,11 @@ export function addSignInRoutes(
     'Set a new password with a code, ending every session',
     ResetBody,
     SignedIn,
-    async ({ body }) => {
+    async (request) => {
+      const { body } = request
       const passwordHash = await hashPassword(body.newPassword)
       return finishSignIn(
-        await codes.redeem('reset', body, async (trx) => {
+        await codes.redeem('reset', request, async (trx) => {
           const user = await userByContact(trx, vault, body.contact)
           if (!user) return null
           await replacePassword(trx, user, passwordHash)

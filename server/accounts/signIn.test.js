@@ -208,3 +208,63 @@ test('a contact gets ten codes an hour, and twenty a day', async (t) => {
   }
   assert.match((await ask()).body.message, /in 22 hours/)
 })
+
+test('a reset clears the count of wrong passwords', async (t) => {
+  const server = await startTestServer(t)
+  await server.user(contact)
+  const login = (password) => server.post('/auth/login', { contact, password })
+  await Promise.all(Array.from({ length: 10 }, () => login('wrong-pass-1')))
+  assert.equal((await login(PASSWORD)).status, 429)
+
+  await server.ok.post('/auth/forgot', { contact })
+  await server.ok.post('/auth/reset', {
+    contact,
+    code: lastCode(server),
+    newPassword: 'new-secret-7'
+  })
+  assert.equal((await login('new-secret-7')).status, 200)
+})
+
+test('guesses at codes are limited for each address, and for the whole home', async (t) => {
+  const server = await startTestServer(t, { trustProxy: ['127.0.0.1'] })
+  const from = (host) => ({ 'x-forwarded-for': `192.0.2.${host}` })
+  let count = 0
+  /** Five wrong guesses for a new contact. Returns the last status. */
+  async function guess(headers) {
+    const contact = `guest${++count}@example.com`
+    await server.parts.codes.start('register', contact)
+    const body = { contact, code: otherThan(lastCode(server)) }
+    let reply
+    for (let tries = 0; tries < 5; tries++)
+      reply = await server.post('/auth/verify', body, headers)
+    return reply.status
+  }
+
+  for (const host of [1, 2, 3, 4, 5]) {
+    for (let round = 0; round < 4; round++)
+      assert.equal(await guess(from(host)), 400)
+    assert.equal(await guess(from(host)), 429)
+  }
+  assert.equal(await guess(from(6)), 429)
+  // Whoever sits at the server can still register.
+  const { code } = await register(server)
+  await server.ok.post('/auth/verify', { contact, code })
+})
+
+test('one guess at several codes counts as several', async (t) => {
+  const server = await startTestServer(t)
+  for (let codes = 0; codes < 10; codes++)
+    await server.ok.post('/auth/forgot', { contact })
+  const guess = async () =>
+    (
+      await server.post('/auth/reset', {
+        contact,
+        code: '000000',
+        newPassword: PASSWORD
+      })
+    ).status
+  assert.deepEqual(
+    [await guess(), await guess(), await guess()],
+    [400, 400, 429]
+  )
+})

@@ -1,4 +1,4 @@
-import { isEmail } from '#protocol'
+import { UserError, isEmail } from '#protocol'
 import { isoTime, newId } from '../ids.js'
 
 export const contactHash = (vault, contact) => vault.hash('contact', contact)
@@ -13,6 +13,9 @@ export const userByContact = (db, vault, contact) =>
 export const userById = (db, id) =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
 
+export const hasUsers = async (db) =>
+  Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst())
+
 export async function createUser(
   trx,
   vault,
@@ -26,6 +29,7 @@ export async function createUser(
       displayName ?? [...contact.split('@')[0]].slice(0, 40).join('')
     ),
     passwordHash,
+    administrator: Number(!(await hasUsers(trx))),
     createdAt: Date.now()
   }
   await trx.insertInto('users').values(user).execute()
@@ -62,7 +66,27 @@ export function presentUser(vault, user) {
     email: isEmail(contact) ? contact : null,
     phone: isEmail(contact) ? null : contact,
     displayName: vault.open(user.displayName),
+    administrator: Boolean(user.administrator),
     emailAlerts: Boolean(user.emailAlerts),
     createdAt: isoTime(user.createdAt)
   }
 }
+
+/** Makes this account the home's one administrator. */
+export const nameAdministrator = ({ db, vault }, contact) =>
+  db.transaction().execute(async (trx) => {
+    const user = await userByContact(trx, vault, contact)
+    if (!user)
+      throw new UserError(`No account has ${contact}. Register it first.`)
+    await trx
+      .updateTable('users')
+      .set((eb) => ({
+        administrator: eb
+          .case()
+          .when('id', '=', user.id)
+          .then(eb.lit(1))
+          .else(eb.lit(0))
+          .end()
+      }))
+      .execute()
+  })

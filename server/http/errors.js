@@ -11,6 +11,8 @@ export class HttpError extends Error {
 export const notFound = (thing) =>
   new HttpError(404, `There is no such ${thing}.`)
 
+export const signedOut = () => new HttpError(401, 'Sign in to go on.')
+
 const FRAMEWORK_MESSAGES = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'The request is too large.',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'This call does not take that content type.',

@@ -5,7 +5,7 @@ import {
   validatorCompiler
 } from 'fastify-type-provider-zod'
 import { redirectPlainHttp } from '../tls/redirect.js'
-import { HttpError, errorHandler, notFound } from './errors.js'
+import { HttpError, errorHandler, notFound, signedOut } from './errors.js'
 import { BODY_BYTES, JSON_DEPTH, nestsTooDeep } from './limits.js'
 import { routeUpgrades } from './upgrades.js'
 
@@ -59,7 +59,15 @@ export async function createHttp({ config, tls, access, log }) {
   })
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
-  app.setErrorHandler(errorHandler(log))
+  app.setErrorHandler(async (error, request, reply) => {
+    // A call whose account is deleted under it finds its rows gone. That is no fault of the server's.
+    const ended =
+      request.session &&
+      !(error instanceof HttpError) &&
+      (await access.hasEnded(request.session).catch(() => false))
+    errorHandler(log)(ended ? signedOut() : error, request, reply)
+    return reply
+  })
   app.setNotFoundHandler(() => {
     throw notFound('address')
   })

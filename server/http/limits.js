@@ -14,8 +14,8 @@ function inWords(ms) {
 export function createLimit({ max, seconds, what = 'requests' }) {
   const limiter = new RateLimiterMemory({ points: max, duration: seconds })
   return {
-    take: (key) =>
-      limiter.consume(key).catch(({ msBeforeNext }) => {
+    take: (key, uses = 1) =>
+      limiter.consume(key, uses).catch(({ msBeforeNext }) => {
         throw new HttpError(
           429,
           `Too many ${what}. Try again in ${inWords(msBeforeNext)}.`,
@@ -23,7 +23,7 @@ export function createLimit({ max, seconds, what = 'requests' }) {
         )
       }),
     /** Gives a use back, so that only failures count. */
-    refund: (key) => limiter.reward(key)
+    refund: (key, uses = 1) => limiter.reward(key, uses)
   }
 }
 

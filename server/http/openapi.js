@@ -6,6 +6,10 @@ import { PUBLIC_PAGE } from './route.js'
 const ACCESS = {
   public: ['Open to anyone.', []],
   user: ['For anyone who is signed in.', [{ session: [] }]],
+  admin: [
+    "For the home's administrator. Anyone else gets 403.",
+    [{ session: [] }]
+  ],
   viewer: [
     "For the camera's owner and those with an accepted share.",
     [{ session: [] }]

@@ -8,7 +8,7 @@ export function transportOptions(url) {
   return {
     url,
     requireTLS: Boolean(username) && !isLoopback(hostname),
-    // The defaults are minutes, and a code is printed only once sending it has failed.
+    // The defaults are minutes.
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: 4 * TIMEOUT_MS

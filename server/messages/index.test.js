@@ -18,7 +18,7 @@ async function listening(t, server) {
 const register = (server, contact) =>
   server.ok.post('/auth/register', { contact, password: PASSWORD })
 
-test('codes are mailed to the first account and to invited people; the rest go to the console', async (t) => {
+test("codes are mailed to invited people; the rest go to the console, the first account's too", async (t) => {
   const mail = new Map()
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -34,12 +34,11 @@ test('codes are mailed to the first account and to invited people; the rest go t
   const codeFor = (contact) =>
     until(() => /code is (\d{6})/.exec(mail.get(contact))?.[1])
 
-  assert.equal((await register(server, 'first@example.com')).delivery, 'mail')
-  await server.ok.post('/auth/verify', {
-    contact: 'first@example.com',
-    code: await codeFor('first@example.com')
-  })
-  assert.deepEqual(server.printed, [])
+  assert.equal(
+    (await register(server, 'first@example.com')).delivery,
+    'console'
+  )
+  assert.match(server.printed.pop(), /for first@example.com: \d{6}$/)
 
   const owner = await server.user()
   await owner.ok.post(`/cameras/${(await server.camera(owner)).id}/shares`, {
@@ -51,7 +50,7 @@ test('codes are mailed to the first account and to invited people; the rest go t
   ]
   await codeFor('invited@example.com')
   assert.ok(replies.every(({ invitedOnly }) => invitedOnly))
-  assert.ok(!mail.has('stranger@example.com'))
+  assert.ok(!mail.has('stranger@example.com') && !mail.has('first@example.com'))
   assert.match(
     server.printed.join(),
     /^Verification code for stranger@example.com: \d{6}$/
@@ -70,8 +69,10 @@ test('a text goes to the gateway, and to the console when the gateway refuses', 
   const logged = []
   const server = await startTestServer(t, {
     smsGateway: `http://home:p%40ss@${await listening(t, gateway)}/send`,
+    openRegistration: true,
     log: pino({}, { write: (line) => logged.push(line) })
   })
+  await server.user()
 
   assert.equal((await register(server, '+44 20 7946 0123')).delivery, 'sms')
   const call = await until(() => calls[0])
@@ -83,6 +84,25 @@ test('a text goes to the gateway, and to the console when the gateway refuses', 
   assert.match(await until(() => server.printed[0]), /\+442079460124: \d{6}/)
   assert.match(logged.join(), /SMS gateway did not take a message \(500\)/)
   assert.doesNotMatch(logged.join(), /7946/)
+})
+
+test('a code is printed when the mail server hangs', async (t) => {
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream) => stream.resume()
+  })
+  t.after(() => smtp.connections.forEach((connection) => connection.close()))
+  const server = await startTestServer(t, {
+    smtp: `smtp://${await listening(t, smtp.server)}`,
+    codeWaitMs: 100
+  })
+  const { contact } = await server.user()
+  await server.ok.post('/auth/forgot', { contact })
+  assert.match(
+    await until(() => server.printed[0], { timeout: 30_000 }),
+    /: \d{6}$/
+  )
 })
 
 test('a mail password is sent to another machine only over TLS', () => {

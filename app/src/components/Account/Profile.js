@@ -41,6 +41,12 @@ export default function Profile({ user }) {
         title={t(user.email ? 'account.email' : 'account.phone')}
         value={user.email ?? user.phone}
       />
+      {user.administrator && (
+        <Row
+          title={t('account.administrator')}
+          description={t('account.administratorWhy')}
+        />
+      )}
       <Row
         title={t('account.changePassword')}
         disabled={!online}

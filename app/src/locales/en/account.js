@@ -3,6 +3,9 @@ export default {
   changeName: 'Change your name',
   email: 'E-mail',
   phone: 'Phone',
+  administrator: 'Administrator',
+  administratorWhy:
+    'You add this home’s IP cameras, and set up its mail and alert addresses.',
   changePassword: 'Change password',
   currentPassword: 'Current password',
   signsOutOthers: 'Saving signs out your other devices.',
