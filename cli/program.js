@@ -12,6 +12,7 @@ import publish from './commands/publish.js'
 import restore from './commands/restore.js'
 import revoke from './commands/revoke.js'
 import serve from './commands/serve.js'
+import tunnel from './commands/tunnel.js'
 import { readSwitches, tidyVariables, unknownVariables } from './variables.js'
 
 // Each command imports its part only when it runs, so the agent never loads the server.
@@ -27,6 +28,7 @@ const COMMANDS = [
   publish,
   backup,
   restore,
+  tunnel,
   diagnostics
 ]
 

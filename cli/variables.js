@@ -16,9 +16,15 @@ export function tidyVariables(env) {
   }
 }
 
+/** The commands that can be run, also those under another, such as `tunnel add`. */
+export const runnableCommands = ({ commands }) =>
+  commands.flatMap((command) =>
+    command.commands.length ? runnableCommands(command) : command
+  )
+
 /** The variables that no command reads. Those of the test suites are left out. */
 export function unknownVariables(program, env) {
-  const known = program.commands.flatMap(({ options }) =>
+  const known = runnableCommands(program).flatMap(({ options }) =>
     options.map(({ envVar }) => envVar)
   )
   return Object.keys(env).filter(

@@ -1,10 +1,14 @@
 // The pages that are written from the code. `npm run docs` writes them; a test keeps them true.
 import { format, resolveConfig } from 'prettier'
 import { createProgram } from '../cli/program.js'
+import { runnableCommands } from '../cli/variables.js'
 import { startTestServer } from '../server/testing.js'
 
 const cell = (text) =>
   text.replaceAll('|', '\\|').replace(/\S*(:\/\/|\{")\S*/g, '`$&`')
+
+const fullName = (command) =>
+  command ? [...fullName(command.parent), command.name()] : []
 
 function describeCommand(command) {
   const rows = command.options.map(
@@ -22,10 +26,13 @@ function describeCommand(command) {
     (each) => `\`${each.name()}\` is ${each.description}.`
   )
   return [
-    `## smartcam ${[command.name(), ...command.registeredArguments.map((each) => each.name().toUpperCase())].join(' ')}`,
+    `## ${[...fullName(command), ...command.registeredArguments.map((each) => each.name().toUpperCase())].join(' ')}`,
     [sentence(command.description()), ...operands].join(' '),
-    ['| Option | Variable | Meaning |', '|-|-|-|', ...rows].join('\n')
-  ].join('\n\n')
+    rows.length &&
+      ['| Option | Variable | Meaning |', '|-|-|-|', ...rows].join('\n')
+  ]
+    .filter(Boolean)
+    .join('\n\n')
 }
 
 const COMMANDS_INTRO = `# Commands
@@ -38,7 +45,7 @@ export async function referencePages(t) {
   const pages = {
     'docs/reference/commands.md': [
       COMMANDS_INTRO,
-      ...createProgram().commands.map(describeCommand)
+      ...runnableCommands(createProgram()).map(describeCommand)
     ].join('\n\n'),
     'docs/openapi.yaml': server.app.swagger({ yaml: true })
   }

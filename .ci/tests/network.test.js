@@ -8,7 +8,6 @@ import { limitsFor } from '../../server/tls/names.js'
 import {
   SMARTCAM,
   assertAccessible,
-  defer,
   openApp,
   runSmartcam,
   startProgram,
@@ -16,22 +15,14 @@ import {
   tempFolder
 } from '../../tests/support/index.js'
 import { doMainJob } from '../../tests/support/mainJob.js'
-import { sh, trustingBrowser } from './support.js'
+import { namespace, sh, trustingBrowser } from './support.js'
 
 function homeNetwork(t) {
-  const namespace = (name) => {
-    const id = `smartcam-${process.pid}-${name}`
-    sh('ip', 'netns', 'add', id)
-    defer(t, () => sh('ip', 'netns', 'delete', id))
-    const ip = (words) => sh('ip', '-n', id, ...words.split(' '))
-    ip('link set lo up')
-    return { id, ip, prefix: ['ip', 'netns', 'exec', id] }
-  }
-  const router = namespace('router')
+  const router = namespace(t, 'router')
   router.ip('link add lan up type bridge')
 
   return function machine(name, address) {
-    const { id, ip, prefix } = namespace(name)
+    const { id, ip, prefix } = namespace(t, name)
     router.ip(
       `link add ${name} up master lan type veth peer name eth0 netns ${id}`
     )

@@ -2,10 +2,20 @@ import { execFileSync } from 'node:child_process'
 import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { findChromium } from '../../scripts/programs.js'
-import { launchBrowser, tempFolder } from '../../tests/support/index.js'
+import { defer, launchBrowser, tempFolder } from '../../tests/support/index.js'
 
 export const sh = (command, ...args) =>
   execFileSync(command, args, { encoding: 'utf8' })
+
+/** A network namespace that ends with the test. Commands that begin with `prefix` run in it. */
+export function namespace(t, name) {
+  const id = `smartcam-${process.pid}-${name}`
+  sh('ip', 'netns', 'add', id)
+  defer(t, () => sh('ip', 'netns', 'delete', id))
+  const ip = (words) => sh('ip', '-n', id, ...words.split(' '))
+  ip('link set lo up')
+  return { id, ip, prefix: ['ip', 'netns', 'exec', id] }
+}
 
 /** Chromium with `authority` installed as a phone would have it, started through `prefix`. */
 export async function trustingBrowser(t, authority, prefix = []) {

@@ -20,7 +20,7 @@ export async function register(page, server) {
   await page.getByText('No cameras yet').waitFor()
 }
 
-async function add(page, nearby) {
+export async function addCamera(page, nearby) {
   await button(page, /^Add/).first().click()
   if (nearby) {
     await button(page, new RegExp(nearby.serial)).click({ timeout: 90_000 })
@@ -57,7 +57,7 @@ export async function doMainJob(page, server, { nearby, move } = {}) {
   )
 
   await register(page, server)
-  await add(page, nearby)
+  await addCamera(page, nearby)
   await watchLive(page)
   await move?.()
   await page
