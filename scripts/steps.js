@@ -1,6 +1,7 @@
 // Runs before any package is installed, so it imports only Node's own modules.
 import { existsSync, readFileSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
+import { buildPlayer } from './player.js'
 import {
   ROOT,
   fail,
@@ -96,6 +97,7 @@ export async function setUpProduct() {
   await installFfmpeg()
   await installPackages()
   await installPersonModel()
+  await buildPlayer()
   buildWebApp()
 }
 

@@ -5,12 +5,16 @@ import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import pino from 'pino'
 import { io } from 'socket.io-client'
+import { buildPlayer } from '../scripts/player.js'
 import { hashPassword } from './accounts/passwords.js'
 import { createSession } from './accounts/sessions.js'
 import { createUser } from './accounts/users.js'
 import { enroll } from './devices/enrolment.js'
 import { newId } from './ids.js'
 import { startServer } from './index.js'
+
+// So that one test file can be run by itself, straight after a change to the player.
+await buildPlayer()
 
 export const PASSWORD = 'tulip-river-42'
 let passwordHash

@@ -5,7 +5,7 @@ import { compand, pack, PACKET, unpack } from '#protocol'
 import { Track } from '../media/track.js'
 import { serveUpload } from './upload.js'
 
-const FORMAT = { width: 640, height: 360, avcC: Buffer.of(1) }
+const FORMAT = { width: 640, height: 360, config: Buffer.of(1) }
 const KINDS = Object.keys(PACKET)
 
 function start() {

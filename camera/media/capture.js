@@ -18,8 +18,8 @@ const versionOf = ({ kind, path }) =>
 /** Returns a function that takes FLV chunks and calls `onFrame` with frames as a Track takes them. */
 export function readVideo(size, toClock, onFrame) {
   let format
-  return readFlv(({ key, time, shownAt, data, avcC }) => {
-    if (format?.avcC !== avcC) format = { ...size, avcC }
+  return readFlv(({ key, time, shownAt, data, config }) => {
+    if (format?.config !== config) format = { ...size, config }
     onFrame({ key, at: toClock(time), data, format }, { time, shownAt })
   })
 }

@@ -26,7 +26,7 @@ async function* videoOf(packets, found) {
       found.sound = true
     } else if (kind === PACKET.format) {
       const next = readFormat(data)
-      found.mixed ||= !!format && !format.avcC.equals(next.avcC)
+      found.mixed ||= !!format && !format.config.equals(next.config)
       format = next
     } else if (format) {
       found.video = true

@@ -2,7 +2,7 @@ const DARK_BELOW = 42
 const LIGHT_ABOVE = 62
 const SETTLE_MS = 2000
 const RELAPSE_MS = 15_000
-const LONGEST_HOLD_MS = 30 * 60_000
+const MAX_HOLD_MS = 30 * 60_000
 const SAMPLE_STEP = 61
 
 function meanLuma({ width, height, yuv }) {
@@ -31,7 +31,7 @@ export function watchDarkness() {
     if (dark)
       holdMs =
         frame.at - leftAt < RELAPSE_MS
-          ? Math.min(holdMs * 4, LONGEST_HOLD_MS)
+          ? Math.min(holdMs * 4, MAX_HOLD_MS)
           : SETTLE_MS
     else leftAt = frame.at
     return dark

@@ -7,26 +7,26 @@ const TAG_TRAILER = 4
 const VIDEO_TAG = 9
 const [CONFIG, FRAME] = [0, 1]
 
-/** Returns a function that takes chunks and calls `onFrame({ key, time, shownAt, data, avcC })`. */
+/** Returns a function that takes chunks and calls `onFrame({ key, time, shownAt, data, config })`. */
 export function readFlv(onFrame) {
   let chunks = []
   let length = 0
   let skip = FILE_HEADER.length
   let needed = skip + TAG_HEADER
-  let avcC
+  let config
 
   function readTag(tag) {
     if (tag[0] !== VIDEO_TAG || tag.length <= TAG_HEADER + VIDEO_HEADER) return
     const data = tag.subarray(TAG_HEADER + VIDEO_HEADER)
-    if (tag[12] === CONFIG) avcC = Buffer.from(data)
-    if (tag[12] !== FRAME || !avcC) return
+    if (tag[12] === CONFIG) config = Buffer.from(data)
+    if (tag[12] !== FRAME || !config) return
     const time = tag.readUIntBE(4, 3) + tag[7] * 2 ** 24
     onFrame({
       key: tag[11] >> 4 === 1,
       time,
       shownAt: time + tag.readIntBE(13, 3),
       data,
-      avcC
+      config
     })
   }
 
@@ -70,9 +70,9 @@ export function writeFlv(startedAt) {
   return ({ key, at, data, format }) => {
     const time = Math.max(0, Math.round(at - startedAt))
     const parts = written ? [] : [FILE_HEADER]
-    if (!written?.equals(format.avcC))
-      parts.push(videoTag(CONFIG, true, time, format.avcC))
-    written = format.avcC
+    if (!written?.equals(format.config))
+      parts.push(videoTag(CONFIG, true, time, format.config))
+    written = format.config
     const tag = videoTag(FRAME, key, time, data)
     return parts.length ? Buffer.concat([...parts, tag]) : tag
   }

@@ -10,7 +10,7 @@ const frame = fc.record({
   key: fc.boolean(),
   time: fc.integer({ min: 0, max: 2 ** 31 }),
   data: bytes,
-  avcC: bytes
+  config: bytes
 })
 
 test('frames come back as written, however the stream is cut into chunks', () => {

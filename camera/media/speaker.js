@@ -11,7 +11,7 @@ import { openSink } from './sinks.js'
 
 // The room and the microphone's buffers keep a sound around for a moment.
 const ECHO_MS = 500
-const MOST_BACKLOG_MS = 1000
+const MAX_BACKLOG_MS = 1000
 
 async function resample(samples, sampleRate) {
   if (sampleRate === SAMPLE_RATE) return samples
@@ -44,7 +44,7 @@ export function createSpeaker(destination, { log }) {
     },
     /** Plays the next 16 kHz block of live speech, unless it would come too late. */
     stream(samples) {
-      if (busyUntil - performance.now() < MOST_BACKLOG_MS) write(samples)
+      if (busyUntil - performance.now() < MAX_BACKLOG_MS) write(samples)
     },
     close: async () => sink?.close()
   }

@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events'
 
-const MOST_BYTES = 32 * 2 ** 20
+const MAX_BYTES = 32 * 2 ** 20
 
 /**
  * One video stream and its last seconds, cut at keyframes.
- * Emits `frame` `{ key, at, data, format: { width, height, avcC } }`, and `watched` when `watched` changes.
+ * Emits `frame` `{ key, at, data, format: { width, height, config } }`, and `watched` when `watched` changes.
  */
 export class Track extends EventEmitter {
   #groups = []
@@ -29,7 +29,7 @@ export class Track extends EventEmitter {
     this.#groups.at(-1).push(frame)
     this.#bytes += frame.data.length
     while (
-      this.#bytes > MOST_BYTES ||
+      this.#bytes > MAX_BYTES ||
       this.#groups[1]?.[0].at <= frame.at - this.#keepMs
     ) {
       for (const { data } of this.#groups.shift()) this.#bytes -= data.length

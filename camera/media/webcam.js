@@ -1,6 +1,6 @@
 import { args, startFfmpeg } from './ffmpeg.js'
 
-const MOST_PIXELS = { compressed: 1280 * 720, raw: 640 * 480 }
+const MAX_PIXELS = { compressed: 1280 * 720, raw: 640 * 480 }
 
 /**
  * Picks a mode from ffmpeg's list of a webcam's formats. Left alone, most webcams give 640x480, and USB 2 carries
@@ -21,7 +21,7 @@ export function chooseMode(listing) {
           size,
           pixels: width * height
         }))
-        .filter(({ pixels }) => pixels <= MOST_PIXELS[kind.toLowerCase()])
+        .filter(({ pixels }) => pixels <= MAX_PIXELS[kind.toLowerCase()])
     )
   const [best] = modes.sort((a, b) => b.pixels - a.pixels)
   return best ? args`-input_format ${best.format} -video_size ${best.size}` : []

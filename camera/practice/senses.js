@@ -6,8 +6,8 @@ import { fromPcm, PCM_FORMAT, SAMPLE_RATE } from '../media/pcm.js'
 import { readCodes } from '../setup/qr.js'
 
 const FRAME = { width: 640, height: 640 }
-const MOST_PIXELS = 4096 * 4096
-const MOST_SECONDS = 35
+const MAX_PIXELS = 4096 * 4096
+const MAX_SECONDS = 35
 const BLOCK = SAMPLE_RATE / 10
 const LIMIT_MS = 20_000
 
@@ -16,7 +16,7 @@ export async function readPicture(png) {
   const { width, height } = FRAME
   const fit = `scale=${width}:${height}:force_original_aspect_ratio=decrease,pad=${width}:${height}:-1:-1:white`
   const yuv = await runFfmpeg(
-    args`-max_pixels ${MOST_PIXELS} -f png_pipe -i pipe:0 -vf ${fit} -frames:v 1 -pix_fmt yuv420p -f rawvideo pipe:1`,
+    args`-max_pixels ${MAX_PIXELS} -f png_pipe -i pipe:0 -vf ${fit} -frames:v 1 -pix_fmt yuv420p -f rawvideo pipe:1`,
     { input: png, timeout: LIMIT_MS }
   )
   return yuv.length > 0 ? readCodes({ ...FRAME, yuv }) : []
@@ -25,7 +25,7 @@ export async function readPicture(png) {
 /** The first message in the setup tone of a WAV, as a list. */
 export async function readSound(wav) {
   const pcm = await runFfmpeg(
-    args`-f wav -i pipe:0 -t ${MOST_SECONDS} ${PCM_FORMAT} pipe:1`,
+    args`-f wav -i pipe:0 -t ${MAX_SECONDS} ${PCM_FORMAT} pipe:1`,
     {
       input: wav,
       timeout: LIMIT_MS

@@ -1,10 +1,9 @@
-import { STREAM_CLOSED } from '../../protocol/live/closing.js'
 import { countPackets } from '../../protocol/live/flow.js'
-import { unpack } from '../../protocol/live/packets.js'
+import { STREAM_CLOSED, unpack } from '../../protocol/live/packets.js'
 import { readSeries } from '../../protocol/live/series.js'
+import { keepRunning } from '../../protocol/retry.js'
 import { createHandover } from './handover.js'
 
-const RETRY_MS = [100, 500, 1000, 2000, 4000]
 // The server speaks at least every two seconds, so a longer silence is a dead connection.
 const SILENCE_MS = 8000
 const REFUSED = [401, 403, 404, 410]
@@ -15,10 +14,10 @@ const REFUSED = [401, 403, 404, 410]
  * `onEnd` gets the reason if the server refused.
  */
 function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
-  const { quality } = wanted()
+  const { quality, h265 = false } = wanted()
   const meanwhile = far ? 'SD' : quality
   const opening = new AbortController()
-  const fetching = fetch(`${url}/opening?quality=${meanwhile}`, {
+  const fetching = fetch(`${url}/opening?quality=${meanwhile}&h265=${h265}`, {
     signal: opening.signal
   })
   const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`)
@@ -59,7 +58,7 @@ function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
     await opened
     const carryOn = wanted().quality === quality && {
       meanwhile,
-      after: handover.last()
+      after: handover.last(meanwhile)
     }
     watching ||= send({ type: 'watch', ...wanted(), ...carryOn })
   }
@@ -67,7 +66,9 @@ function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
   async function playOpening() {
     const { ok, status, body } = await fetching
     if (!ok) return end(REFUSED.includes(status) ? 'expired' : undefined)
-    const push = readSeries((bytes) => handover.fromOpening(unpack(bytes)))
+    const push = readSeries(
+      (bytes) => closed || handover.fromOpening(unpack(bytes))
+    )
     const reader = body.getReader()
     for (let read; !(read = await reader.read()).done;) push(read.value)
   }
@@ -76,6 +77,7 @@ function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
   playOpening().then(startWatching, startWatching)
   socket.binaryType = 'arraybuffer'
   socket.onmessage = ({ data }) => {
+    if (closed) return
     expectMore()
     if (typeof data === 'string') return onMessage(JSON.parse(data))
     count()
@@ -103,33 +105,29 @@ function attempt({ url, far, wanted, onPacket, onMessage, onEnd }) {
 /** A viewer's connection, which comes back by itself until `close()` or a refusal. `watch()` sends `wanted()` anew. */
 export function connect({ onMessage, onLost, onRefused, ...options }) {
   let current
-  let retry
-  let failures = 0
-
-  function open() {
-    current = attempt({
-      ...options,
-      onMessage(message) {
-        failures = 0
-        onMessage(message)
-      },
-      onEnd(refusal) {
-        if (refusal) return onRefused(refusal)
-        retry = setTimeout(
-          open,
-          RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)]
-        )
-        onLost()
-      }
+  const run = (signal, markSteady) =>
+    new Promise((resolve, reject) => {
+      current = attempt({
+        ...options,
+        onMessage(message) {
+          markSteady()
+          onMessage(message)
+        },
+        onEnd: (refusal) => reject(Object.assign(new Error(), { refusal }))
+      })
     })
-  }
-
-  open()
+  const running = keepRunning(run, {
+    firstPauseMs: 100,
+    longestPauseMs: 4000,
+    shouldRetry: ({ refusal }) => !refusal,
+    onFailure: onLost
+  })
+  running.ended.then((error) => error && onRefused(error.refusal))
   return {
     send: (message) => current.send(message),
     watch: () => current.watch(),
     close() {
-      clearTimeout(retry)
+      running.stop()
       current.close()
     }
   }

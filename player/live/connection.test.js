@@ -12,7 +12,7 @@ function start(t, { far = false, status = 200 } = {}) {
   t.mock.method(globalThis, 'fetch', async (url) => {
     seen.opening = url
     const packets = [PACKET.format, PACKET.key].map((kind) =>
-      pack({ kind, time: 7, data: [1] })
+      pack({ kind, quality: far ? 'SD' : 'HD', time: 7, data: [1] })
     )
     return new Response(
       Buffer.concat(packets.flatMap((packet) => [lengthOf(packet), packet])),
@@ -49,7 +49,7 @@ for (const [far, meanwhile] of [
     const { opening, watch } = start(t, { far })
     assert.equal(
       opening,
-      `http://home.test/live/grant/opening?quality=${meanwhile}`
+      `http://home.test/live/grant/opening?quality=${meanwhile}&h265=false`
     )
     assert.deepEqual(await watch, {
       type: 'watch',

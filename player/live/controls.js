@@ -6,6 +6,7 @@ const TEXTS = {
   paused: 'Paused',
   offline: 'Camera offline',
   noVideo: 'The camera has stopped sending video',
+  keyframe: 'Waiting for the camera’s next keyframe…',
   unsupported: 'This browser cannot play the camera’s H.264 video',
   expired: 'This link has expired. Open the camera in the app again',
   tooMany: 'Too many streams are open. Close one, then reload'
@@ -38,5 +39,6 @@ export function showControls({ quality, onChange }) {
     quality === 'HD',
     (hd) => ({ quality: hd ? 'HD' : 'SD' })
   )
-  return ({ state }) => (status.textContent = TEXTS[state])
+  return ({ state, reason }) =>
+    (status.textContent = TEXTS[reason === 'keyframe' ? reason : state])
 }

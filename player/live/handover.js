@@ -10,7 +10,9 @@ export function createHandover({ onPacket, onPresent }) {
   let handedOver = false
 
   return {
-    last: () => last,
+    /** The time of the newest frame, if that was of `quality`. */
+    last: (quality) =>
+      (format?.quality === 'SD') === (quality === 'SD') ? last : undefined,
 
     fromOpening(packet) {
       if (handedOver) return

@@ -9,7 +9,7 @@ function play(...steps) {
   const handover = createHandover({
     onPacket: ({ kind, time }) =>
       kind === PACKET.format || result.frames.push(time),
-    onPresent: () => (result.after ??= handover.last())
+    onPresent: () => (result.after ??= handover.last('HD'))
   })
   for (const [way, kind, time, quality = 'HD'] of steps.map((step) =>
     step.split(' ')

@@ -1,7 +1,7 @@
 import { expand, SOUND_RATE } from '../../protocol/live/packets.js'
 
 const CUSHION_S = 0.08
-const MOST_BEHIND_S = 0.5
+const MAX_BEHIND_S = 0.5
 const DUCKED_GAIN = 0.25
 
 /** Plays the camera's sound. */
@@ -26,7 +26,7 @@ export function createListening() {
         if (navigator.userActivation?.hasBeenActive !== false) context.resume()
         return
       }
-      if (next > context.currentTime + MOST_BEHIND_S) return
+      if (next > context.currentTime + MAX_BEHIND_S) return
       if (next < context.currentTime) next = context.currentTime + CUSHION_S
       const buffer = context.createBuffer(1, data.length, SOUND_RATE)
       buffer.copyToChannel(expand(data), 0)

@@ -1,41 +1,55 @@
-// Wraps H.264 as the fragmented MP4 that Media Source Extensions take.
+// Wraps H.264 and H.265 as the fragmented MP4 that Media Source Extensions take.
 import generator from 'mux.js/lib/mp4/mp4-generator.js'
 
 const TICKS_PER_MS = 90
 const TRACK = { id: 1, type: 'video' }
+// What mux.js writes into an avcC record besides one parameter set.
+const RECORD_FIELDS_BYTES = 9
 
-/** The SPS and PPS lists of an avcC record. */
-export function parameterSets(avcC) {
-  let at = 5
-  const readList = (mask) =>
-    Array.from({ length: avcC[at++] & mask }, () => {
-      const start = at + 2
-      at = start + ((avcC[at] << 8) | avcC[at + 1])
-      return avcC.subarray(start, at)
-    })
-  return { sps: readList(31), pps: readList(255) }
+const hex = (bytes) =>
+  Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0'))
+
+/** The name that ISO 14496-15 gives an H.265 stream: profile, compatible profiles, tier and level, constraints. */
+function h265Name(hvcC) {
+  let compatible = 0
+  for (let bit = 0; bit < 32; bit++)
+    compatible += ((hvcC[2 + (bit >> 3)] >> (7 - (bit & 7))) & 1) * 2 ** bit
+  const level = (hvcC[1] & 32 ? 'H' : 'L') + hvcC[12]
+  return `hvc1.${hvcC[1] & 31}.${compatible.toString(16)}.${level}.${hex([hvcC[6]])}`
 }
 
-export function mimeType({ avcC }) {
-  const profile = Array.from(avcC.subarray(1, 4), (byte) =>
-    byte.toString(16).padStart(2, '0')
-  )
-  return `video/mp4; codecs="avc1.${profile.join('')}"`
+export function mimeType({ codec, config }) {
+  const name =
+    codec === 'h265'
+      ? h265Name(config)
+      : `avc1.${hex(config.subarray(1, 4)).join('')}`
+  return `video/mp4; codecs="${name}"`
 }
 
-export function header({ width, height, avcC }) {
-  const [, profileIdc, profileCompatibility, levelIdc] = avcC
-  return generator.initSegment([
+/**
+ * mux.js writes only H.264 headers. One for H.265 differs in two box names and the configuration record, so a header is
+ * made with a blank record of the right length, and those three are then written over.
+ */
+export function header({ codec, width, height, shownWidth, config }) {
+  const bytes = generator.initSegment([
     {
       ...TRACK,
       width,
       height,
-      profileIdc,
-      profileCompatibility,
-      levelIdc,
-      ...parameterSets(avcC)
+      sarRatio: [shownWidth, width],
+      sps: [new Uint8Array(config.length - RECORD_FIELDS_BYTES)],
+      pps: []
     }
   ])
+  const text = String.fromCharCode(...bytes)
+  const write = (name, at) => bytes.set(new TextEncoder().encode(name), at)
+  const record = text.indexOf('avcC')
+  bytes.set(config, record + 4)
+  if (codec === 'h265') {
+    write('hvc1', text.lastIndexOf('avc1', record))
+    write('hvcC', record)
+  }
+  return bytes
 }
 
 export function join(parts) {

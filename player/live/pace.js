@@ -1,9 +1,9 @@
 import { elapsed } from '../../protocol/live/packets.js'
 
 const USUAL_INTERVAL_MS = 50
-const LONGEST_INTERVAL_MS = 200
+const MAX_INTERVAL_MS = 200
 const UNNOTICED_JITTER_MS = 80
-const MOST_CUSHION_MS = 500
+const MAX_CUSHION_MS = 500
 const JITTER_DECAY = 0.99
 const DRIFT_PER_FRAME_MS = 0.5
 const LATE_MS = 1500
@@ -30,7 +30,7 @@ export function createPace(leastCushionMs = 0) {
     if (sinceEdge > SETTLING_MS) {
       jitter = Math.max(
         jitter * JITTER_DECAY,
-        Math.min(lateness, MOST_CUSHION_MS + UNNOTICED_JITTER_MS)
+        Math.min(lateness, MAX_CUSHION_MS + UNNOTICED_JITTER_MS)
       )
     }
   }
@@ -56,7 +56,7 @@ export function createPace(leastCushionMs = 0) {
       if (sinceEdge < 0) return 1
       // A replay does not tell the rate, because SD has fewer frames while nobody watches.
       if (sinceEdge > 0 && step > 1)
-        interval += (Math.min(step, LONGEST_INTERVAL_MS) - interval) / 4
+        interval += (Math.min(step, MAX_INTERVAL_MS) - interval) / 4
       const spare =
         aheadMs - Math.max(leastCushionMs, jitter - UNNOTICED_JITTER_MS)
       if (spare > 300) return 1

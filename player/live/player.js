@@ -1,17 +1,17 @@
 import { PACKET, readFormat } from '../../protocol/live/packets.js'
 import { connect } from './connection.js'
 import { createListening } from './listening.js'
-import { canShow, hasMediaSource, openScreen } from './screen.js'
+import { canShow, hasMediaSource, openScreen, showsH265 } from './screen.js'
 import { watchStalls } from './stalls.js'
 import { createTalk } from './talk.js'
 
 const CHECK_MS = 250
-const MOST_DECODE_FAILURES = 3
+const MAX_DECODE_FAILURES = 3
 const FORGIVE_AFTER_S = 5
 
 /**
- * Plays one camera in `video`. `onState` gets `{ state, quality, slow }`, where `state` is connecting, playing, stalled,
- * paused, offline, noVideo, unsupported, expired or tooMany.
+ * Plays one camera in `video`. `onState` gets `{ state, quality, slow, reason }`, where `state` is connecting, playing,
+ * stalled, paused, offline, noVideo, unsupported, expired or tooMany. `reason` says why a camera has no video.
  */
 export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   const wanted = { quality, muted: true, active: true }
@@ -27,6 +27,9 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   let screen = null
   let stalls = watchStalls(performance.now())
   let trouble = null
+  let reason
+  let h265 = showsH265
+  let codec
   let streaming = quality
   let decodeFailures = 0
   let position = 0
@@ -40,7 +43,8 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     const next = {
       state,
       quality: streaming,
-      slow: awake() && !trouble && stalls.slow(now)
+      slow: awake() && !trouble && stalls.slow(now),
+      reason: state === 'noVideo' ? reason : undefined
     }
     if (JSON.stringify(next) === JSON.stringify(reported)) return
     reported = next
@@ -48,12 +52,12 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     onState(next)
   }
 
-  function disconnect(reason) {
+  function disconnect(why) {
     talk.finish()
     listening.stop()
     connection?.close()
     connection = null
-    trouble = reason
+    trouble = why
     report()
   }
 
@@ -62,16 +66,26 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     if (kind !== PACKET.format)
       return screen?.show({ key: kind === PACKET.key, time, data })
     const format = readFormat(data)
-    if (!canShow(format)) return disconnect('unsupported')
+    codec = format.codec
+    if (!canShow(format)) return giveUpH265() || disconnect('unsupported')
     screen ??= openScreen(video)
     screen.restart(format, time)
-    streaming = quality
+    streaming = quality === 'SD' ? 'SD' : 'HD'
+  }
+
+  /** A device may claim H.265 and still fail on this camera's. It then asks for H.264. */
+  function giveUpH265() {
+    if (!h265 || codec !== 'h265') return false
+    h265 = false
+    if (connection) reconnect()
+    return true
   }
 
   function onMessage(message) {
     if (message.type !== 'status') return talk.receive(message)
     if (trouble && !message.trouble) stalls = watchStalls(performance.now())
     trouble = message.trouble
+    reason = message.reason
     report()
   }
 
@@ -83,7 +97,7 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     connection = connect({
       url,
       far,
-      wanted: () => ({ quality: wanted.quality, sound: !wanted.muted }),
+      wanted: () => ({ quality: wanted.quality, sound: !wanted.muted, h265 }),
       onPacket,
       onMessage,
       onLost: () => talk.finish('offline'),
@@ -110,7 +124,8 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
 
   video.addEventListener('error', () => {
     screen = null
-    if (++decodeFailures >= MOST_DECODE_FAILURES) disconnect('unsupported')
+    if (giveUpH265()) return
+    if (++decodeFailures >= MAX_DECODE_FAILURES) disconnect('unsupported')
     else if (connection) reconnect()
   })
   video.addEventListener('loadeddata', () => {

@@ -9,6 +9,10 @@ const SAFARI_CUSHION_MS = 200
 const Source = window.MediaSource ?? window.ManagedMediaSource
 
 export const hasMediaSource = Boolean(Source)
+// Main profile at level 5.1, which covers 4K.
+export const showsH265 =
+  hasMediaSource &&
+  Source.isTypeSupported('video/mp4; codecs="hvc1.1.6.L153.B0"')
 export const canShow = (format) =>
   hasMediaSource && Source.isTypeSupported(mimeType(format))
 
@@ -76,8 +80,9 @@ export function openScreen(video) {
     restart(next, edge) {
       pace.restart(edge, performance.now())
       // A header makes the decoder wait for a keyframe, which a stream that only carries on does not bring.
-      if (String(next.avcC) === current) return
-      current = String(next.avcC)
+      const name = `${next.shownWidth} ${next.config}`
+      if (name === current) return
+      current = name
       format = next
       frames = []
     },

@@ -1,4 +1,3 @@
-export * from './closing.js'
 export * from './flow.js'
 export * from './messages.js'
 export * from './packets.js'

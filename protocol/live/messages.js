@@ -11,6 +11,7 @@ export const ViewerMessage = z.discriminatedUnion('type', [
   message('watch', {
     quality: Quality,
     sound: z.boolean(),
+    h265: z.boolean().optional(),
     meanwhile: Quality.optional(),
     after: z.int().optional()
   }),
@@ -21,7 +22,12 @@ export const ViewerMessage = z.discriminatedUnion('type', [
 /** From the server to a camera, on its upload socket. */
 export const UploadMessage = z.discriminatedUnion('type', [
   Ack,
-  message('want', { SD: z.boolean(), HD: z.boolean(), sound: z.boolean() }),
+  message('want', {
+    SD: z.boolean(),
+    HD: z.boolean(),
+    H265: z.boolean().default(false),
+    sound: z.boolean()
+  }),
   message('talk')
 ])
 

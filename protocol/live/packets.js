@@ -1,12 +1,16 @@
 // The binary messages of a live stream, the same from camera to server and from server to viewer:
 // kind (1 byte), quality (1 byte), time in milliseconds (4 bytes, wrapping), then the payload.
 const HEADER_BYTES = 6
-const SIZE_BYTES = 4
+const CODECS = ['h264', 'h265']
 
-export const QUALITIES = ['SD', 'HD']
+/** SD and HD are H.264. H265 is HD for players that can show H.265, and holds whichever codec costs the camera least. */
+export const QUALITIES = ['SD', 'HD', 'H265']
 export const SOUND_RATE = 16_000
 // Older pictures are not the present, and are not shown as it.
 export const FRESH_MS = 2000
+
+/** Why the server closes a viewer's socket. After any code but `expired` and `tooMany`, the player tries again. */
+export const STREAM_CLOSED = { invalid: 4400, expired: 4403, tooMany: 4429 }
 
 export const PACKET = {
   /** Starts or restarts a video stream. Its time is that of the newest frame; earlier frames are a replay. */
@@ -51,19 +55,38 @@ export const elapsed = (time, earlier) => (time - earlier) | 0
 export const packFrame = (quality, time, { key, data }) =>
   pack({ kind: key ? PACKET.key : PACKET.delta, quality, time, data })
 
-/** `avcC` is H.264's decoder configuration record. */
-export function packFormat(quality, time, { width, height, avcC }) {
-  const data = new Uint8Array(SIZE_BYTES + avcC.length)
-  data.set([width >> 8, width, height >> 8, height])
-  data.set(avcC, SIZE_BYTES)
+/**
+ * `config` is the codec's decoder configuration record (avcC or hvcC). The picture is to be stretched to `shownWidth`,
+ * and turned by `rotation` degrees. The payload is the width and the height (2 bytes each), a zero, the codec, the half
+ * turns, the shown width (2 bytes) and `config`.
+ */
+export function packFormat(quality, time, format) {
+  const { codec = 'h264', width, height, config } = format
+  const { shownWidth = width, rotation = 0 } = format
+  const data = Uint8Array.of(
+    ...[width >> 8, width, height >> 8, height, 0],
+    ...[CODECS.indexOf(codec), rotation / 180, shownWidth >> 8, shownWidth],
+    ...config
+  )
   return pack({ kind: PACKET.format, quality, time, data })
 }
 
-export const readFormat = (data) => ({
-  width: (data[0] << 8) | data[1],
-  height: (data[2] << 8) | data[3],
-  avcC: data.subarray(SIZE_BYTES)
-})
+export function readFormat(data) {
+  const number = (at) => (data[at] << 8) | data[at + 1]
+  const size = { width: number(0), height: number(2) }
+  // Cameras and waiting events of release 0.1.0 have an avcC, which begins with a one, straight after the size.
+  if (data[4] !== 0) {
+    const rest = { rotation: 0, shownWidth: size.width }
+    return { codec: 'h264', ...size, ...rest, config: data.subarray(4) }
+  }
+  return {
+    codec: CODECS[data[5]],
+    ...size,
+    rotation: data[6] * 180,
+    shownWidth: number(7),
+    config: data.subarray(9)
+  }
+}
 
 // Live sound is µ-law: half the bytes of PCM, and no decoder is needed.
 export const compand = (samples) =>

@@ -51,13 +51,17 @@ test('any bytes are a packet or null, and any text a message or null', () => {
   })
 })
 
-test('a format keeps its size and configuration', () => {
-  const format = {
-    width: 3840,
-    height: 2160,
-    avcC: Uint8Array.of(1, 100, 0, 51)
-  }
+test('a format comes back as it was packed, and so does one of release 0.1.0', () => {
+  const config = Uint8Array.of(1, 100, 0, 51)
+  const size = { width: 960, height: 1080, config }
+  const format = { ...size, codec: 'h265', rotation: 180, shownWidth: 1920 }
   assert.deepEqual(readFormat(unpack(packFormat('HD', 0, format)).data), format)
+  assert.deepEqual(readFormat(Uint8Array.of(3, 192, 4, 56, ...config)), {
+    ...size,
+    codec: 'h264',
+    rotation: 0,
+    shownWidth: 960
+  })
 })
 
 test('time runs on across the wrap after 49 days', () => {

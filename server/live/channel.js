@@ -4,10 +4,13 @@ import { Replay } from './replay.js'
 // Long enough for a page to open its socket, or for a viewer to come back from another screen.
 const LINGER_MS = 3000
 const CALL_AGAIN_MS = 5000
-const LONGEST_KEY_WAIT_MS = 3000
+const MAX_KEY_WAIT_MS = 3000
 const MAX_SPEECH_BYTES = 64 * 1024
 
-/** One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload. */
+/**
+ * One watched camera: its single upload, fanned out to its viewers. `call()` asks the camera to open that upload, and
+ * `hdState()` gives the `hd` of its latest report.
+ */
 export class Channel {
   viewers = new Set()
   #upload = null
@@ -16,8 +19,10 @@ export class Channel {
   #lingerUntil = {}
   #calledAt = -Infinity
   #call
+  #hdState
 
-  constructor(call) {
+  constructor(call, hdState = () => 'ready') {
+    this.#hdState = hdState
     this.#call = call
   }
 
@@ -27,25 +32,37 @@ export class Channel {
     )
   }
 
-  /** Starts the upload for a viewer who is about to arrive. */
-  expect(quality) {
-    this.#lingerUntil[quality] = performance.now() + LINGER_MS
+  /**
+   * Starts the upload for a page that is loading. SD may be needed as a stopgap. H.265 is left until the page says
+   * whether it can show it, so that nothing is transcoded in vain.
+   */
+  expectPage(quality) {
+    this.#linger('SD')
+    if (this.#hdState() !== 'h265') this.#linger(quality)
     this.update()
   }
 
-  /** Adds a viewer, or changes what it gets. It gets `meanwhile` until `quality` has its next keyframe. */
-  watch(viewer, { quality, meanwhile = quality, sound, after }) {
+  /**
+   * Adds a viewer, or changes what it gets. It gets SD until HD has its next keyframe, when `meanwhile` is SD or when
+   * the camera needs a moment to make HD.
+   */
+  watch(viewer, { quality, h265, meanwhile, sound, after }) {
+    const hd = this.#hdState()
+    const asked = quality === 'HD' && h265 && hd === 'h265' ? 'H265' : quality
+    const delayed = asked === 'HD' && hd !== 'ready' && !this.#replays.HD
     this.viewers.add(viewer)
     viewer.sound = sound
-    if (viewer.asked !== quality) {
-      Object.assign(viewer, { asked: quality, askedAt: performance.now() })
-      this.#feed(viewer, meanwhile, after)
+    if (viewer.asked !== asked) {
+      Object.assign(viewer, { asked, askedAt: performance.now() })
+      this.#feed(viewer, meanwhile === 'SD' || delayed ? 'SD' : asked, after)
     }
     this.update()
   }
 
   leave(viewer) {
-    if (this.viewers.delete(viewer) && viewer.asked) this.expect(viewer.asked)
+    if (!this.viewers.delete(viewer) || !viewer.asked) return
+    this.#linger(viewer.asked)
+    this.update()
   }
 
   /** Brings the upload in line with who is watching. */
@@ -103,6 +120,10 @@ export class Channel {
       this.#upload.send(packet)
   }
 
+  #linger(quality) {
+    this.#lingerUntil[quality] = performance.now() + LINGER_MS
+  }
+
   #feed(viewer, quality, after) {
     if (viewer.gets === quality) return
     viewer.gets = quality
@@ -134,7 +155,7 @@ export class Channel {
       else if (
         viewer.asked === quality &&
         (replay.atKeyframe ||
-          performance.now() - viewer.askedAt > LONGEST_KEY_WAIT_MS)
+          performance.now() - viewer.askedAt > MAX_KEY_WAIT_MS)
       )
         this.#feed(viewer, quality)
     }

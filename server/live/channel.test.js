@@ -7,11 +7,14 @@ import { Channel } from './channel.js'
 const KINDS = Object.keys(PACKET)
 
 /** A channel with a scripted upload, on a clock that moves only by `pass`. Packets are written `quality kind time`. */
-function start(t) {
+function start(t, hd = 'ready') {
   let now = 0
   t.mock.method(performance, 'now', () => now)
   t.mock.timers.enable({ apis: ['setTimeout'] })
-  const channel = new Channel(() => {})
+  const channel = new Channel(
+    () => {},
+    () => hd
+  )
   let wanted
   const upload = Object.assign(new EventEmitter(), {
     send: (text) => (wanted = JSON.parse(text))
@@ -136,4 +139,37 @@ test('the upload is wanted until three seconds after the last viewer', (t) => {
   assert.deepEqual([wanted(), channel.idle], [['HD'], false])
   pass(200)
   assert.deepEqual([wanted(), channel.idle], [[], true])
+})
+
+test('H.265 goes to those who can show it, and is transcoded only while another is watching, who gets SD meanwhile', (t) => {
+  const { channel, viewer, send, wanted, pass } = start(t, 'h265')
+  channel.expectPage('HD')
+  const able = viewer({ quality: 'HD', h265: true })
+  assert.deepEqual(wanted(), ['SD', 'H265'])
+  send('SD format 0', 'SD key 0', 'H265 format 0', 'H265 key 0')
+
+  const unable = viewer({ quality: 'HD' })
+  assert.deepEqual(wanted(), ['SD', 'HD', 'H265'])
+  send('HD format 1', 'HD key 1', 'H265 delta 1', 'SD delta 1')
+  assert.deepEqual(able.taken(), [
+    'H265 format 0',
+    'H265 key 0',
+    'H265 delta 1'
+  ])
+  assert.deepEqual(unable.taken(), [
+    'SD format 0',
+    'SD key 0',
+    'HD format 1',
+    'HD key 1'
+  ])
+
+  channel.leave(unable)
+  pass(3001)
+  assert.deepEqual(wanted(), ['H265'])
+})
+
+test('an H.264 camera has one HD upload, whatever its viewers can show', (t) => {
+  const { viewer, wanted } = start(t)
+  viewer({ quality: 'HD', h265: true })
+  assert.deepEqual(wanted(), ['HD'])
 })

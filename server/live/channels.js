@@ -6,16 +6,17 @@ const TICK_MS = 1000
 export function createChannels({ links, signals }) {
   const open = new Map()
 
-  function troubleOf(serial) {
+  /** What a viewer is told: the `trouble` if there is any, and the camera's `reason` for having no video. */
+  function statusOf(serial) {
     const report = links.reportOf(serial)
-    if (!report) return 'offline'
-    return report.video ? null : 'noVideo'
+    if (report?.video) return { type: 'status', trouble: null }
+    const trouble = report ? 'noVideo' : 'offline'
+    return { type: 'status', trouble, reason: report?.trouble ?? undefined }
   }
 
   // Sent on every tick too, so that a player can tell a dead connection from a quiet one.
   function sendStatus({ channel, serial }) {
-    for (const viewer of channel.viewers)
-      viewer.tell?.({ type: 'status', trouble: troubleOf(serial) })
+    for (const viewer of channel.viewers) viewer.tell?.(statusOf(serial))
   }
 
   function drop(id) {
@@ -52,13 +53,16 @@ export function createChannels({ links, signals }) {
   signals.cameraUnbound.listen(({ camera }) => drop(camera.id))
 
   return {
-    troubleOf,
+    statusOf,
     find: (id) => open.get(id)?.channel,
     of({ id, serial }) {
       if (!open.has(id))
         open.set(id, {
           serial,
-          channel: new Channel(() => links.emit(serial, 'live'))
+          channel: new Channel(
+            () => links.emit(serial, 'live'),
+            () => links.reportOf(serial)?.hd ?? 'ready'
+          )
         })
       return open.get(id).channel
     },

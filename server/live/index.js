@@ -1,15 +1,16 @@
+import { PassThrough } from 'node:stream'
 import { z } from 'zod'
-import { MediaUrl, MESSAGES, Quality } from '#protocol'
+import { lengthOf, MediaUrl, MESSAGES, Outflow, Quality } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
-import { openingOf } from './opening.js'
-import { pageNamed, sendPage } from './pages.js'
+import { sendPage } from './pages.js'
 import { createPeers } from './peers.js'
 import { createTalk } from './talk.js'
 import { serveViewers } from './viewer.js'
 
-const LARGEST_FRAME_BYTES = 8 * 2 ** 20
+const MAX_FRAME_BYTES = 8 * 2 ** 20
+const OPENING_MS = 1500
 const querystring = z.object({ quality: Quality.default('HD') })
 const granted = (summary, schema) => ({
   config: { access: 'grant', grant: 'stream' },
@@ -23,20 +24,43 @@ function refuseInWords(error, { headers }, reply) {
   reply.code(error.status).type('text/plain; charset=utf-8').send(error.message)
 }
 
+/**
+ * The frames from the last keyframe on, as a short stream. A page fetches this on the connection that it came by, and
+ * so is live before its socket is open.
+ */
+function openingOf(channel, wanted) {
+  const body = new PassThrough()
+  const viewer = {
+    flow: new Outflow((packet) => {
+      body.write(lengthOf(packet))
+      body.write(packet)
+    })
+  }
+  const timer = setTimeout(finish, OPENING_MS)
+  function finish() {
+    clearTimeout(timer)
+    channel.leave(viewer)
+    if (body.writable) body.end()
+  }
+  channel.watch(viewer, wanted)
+  return body.on('close', finish)
+}
+
 export async function addLiveRoutes(
   app,
   { config, db, grants, links, phones, channels, log }
 ) {
-  await pageNamed('live')
   const peers = createPeers(() => {
     const { address, port } = app.server.address()
     return { address, port: config.talkPort ?? port }
   })
-  const announce = (cameraId, talking) =>
+  const notifyPhones = (cameraId, talking) =>
     viewersOf(db, cameraId)
       .then((userIds) => phones.emit(userIds, 'talk', { cameraId, talking }))
-      .catch((error) => log.debug(`Could not announce talk: ${error.message}`))
-  const talk = createTalk({ links, peers, announce, log })
+      .catch((error) =>
+        log.debug(`Could not tell phones of talk: ${error.message}`)
+      )
+  const talk = createTalk({ links, peers, notifyPhones, log })
 
   app.get(
     '/cameras/:id/stream',
@@ -60,7 +84,7 @@ export async function addLiveRoutes(
       errorHandler: refuseInWords
     },
     ({ camera, query }, reply) => {
-      channels.of(camera).expect(query.quality)
+      channels.of(camera).expectPage(query.quality)
       return sendPage(reply, 'live')
     }
   )
@@ -68,7 +92,7 @@ export async function addLiveRoutes(
   app.get(
     '/live/:grant/opening',
     granted('The first moments of the stream, from its last keyframe', {
-      querystring,
+      querystring: querystring.extend({ h265: z.stringbool().default(false) }),
       produces: ['application/octet-stream']
     }),
     ({ camera, query }, reply) =>
@@ -76,7 +100,7 @@ export async function addLiveRoutes(
         .type('application/octet-stream')
         // Tells nginx not to hold the frames back until the stream ends.
         .header('x-accel-buffering', 'no')
-        .send(openingOf(channels.of(camera), query.quality))
+        .send(openingOf(channels.of(camera), query))
   )
 
   app.socketRoute(
@@ -89,7 +113,7 @@ export async function addLiveRoutes(
     '/agent/live',
     {
       ...route('camera', "A watched camera's upload"),
-      maxPayload: LARGEST_FRAME_BYTES
+      maxPayload: MAX_FRAME_BYTES
     },
     (socket, { device }) => {
       const channel = channels.find(device.cameraId)

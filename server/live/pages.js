@@ -1,27 +1,26 @@
 import { createHash } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
-import { fileURLToPath } from 'node:url'
 import { gzipSync } from 'node:zlib'
-import { build, stop } from 'esbuild'
+import { HttpError } from '../http/errors.js'
 
 const PLAYER = new URL('../../player/', import.meta.url)
-const TITLES = { live: 'Live video', listen: 'Listening for the camera' }
+const TITLES = {
+  live: 'Live video',
+  watch: 'Recording',
+  listen: 'Listening for the camera'
+}
 const pages = {}
 
 const hashOf = (text) =>
   `'sha256-${createHash('sha256').update(text).digest('base64')}'`
 
-async function buildPage(name) {
-  const style = await readFile(new URL('page.css', PLAYER), 'utf8')
-  const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL(`${name}/main.js`, PLAYER))],
-    bundle: true,
-    minify: true,
-    write: false,
-    logLevel: 'silent',
-    target: ['safari16', 'chrome90']
+/** A page of player/ as one document, so that it opens in one round trip. scripts/player.js bundles its script. */
+async function readPage(name) {
+  const read = (path) => readFile(new URL(path, PLAYER), 'utf8')
+  const style = await read('page.css')
+  const script = await read(`dist/${name}.js`).catch(() => {
+    throw new HttpError(503, 'The player is not built. Run "npm run setup".')
   })
-  const script = outputFiles[0].text
   const html =
     Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
@@ -34,17 +33,8 @@ async function buildPage(name) {
   }
 }
 
-/** A page of player/ as one document, so that it opens in one round trip. It is bundled once in a process. */
-export function pageNamed(name) {
-  // One after another, because the bundler's process is ended after each.
-  pages[name] ??= Promise.allSettled(Object.values(pages)).then(() =>
-    buildPage(name).finally(stop)
-  )
-  return pages[name]
-}
-
 export async function sendPage(reply, name) {
-  const { html, gzipped, policy } = await pageNamed(name)
+  const { html, gzipped, policy } = (pages[name] ??= await readPage(name))
   // These pages open no window, and the header would cost them a new browser process.
   reply.raw.removeHeader('cross-origin-opener-policy')
   reply

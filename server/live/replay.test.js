@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { packFormat, packFrame, unpack } from '#protocol'
 import { Replay } from './replay.js'
 
-const FORMAT = { width: 640, height: 360, avcC: Uint8Array.of(1) }
+const FORMAT = { width: 640, height: 360, config: Uint8Array.of(1) }
 const frame = fc.record({
   key: fc.boolean(),
   data: fc.uint8Array({ minLength: 1, maxLength: 300, size: 'max' })

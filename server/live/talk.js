@@ -5,8 +5,8 @@ const VANISHED_MS = 3000
 const HANDOVER_MS = 200
 const MAX_BLOCK_BYTES = 2000
 
-/** Lets one viewer at a time talk through each camera. `announce(cameraId, talking)` tells the other phones. */
-export function createTalk({ links, peers, announce, log }) {
+/** Lets one viewer at a time talk through each camera. `notifyPhones(cameraId, talking)` tells the other phones. */
+export function createTalk({ links, peers, notifyPhones, log }) {
   const turns = new Map()
 
   function turnOf(viewer) {
@@ -28,7 +28,7 @@ export function createTalk({ links, peers, announce, log }) {
     clearTimeout(turn.timer)
     turn.peer?.close()
     if (problem) viewer.tell({ type: 'talk', problem })
-    announce(viewer.camera.id, false)
+    notifyPhones(viewer.camera.id, false)
   }
 
   function forward({ viewer, timer }, packet) {
@@ -49,7 +49,7 @@ export function createTalk({ links, peers, announce, log }) {
       const timer = setTimeout(() => end(viewer, 'failed'), VANISHED_MS)
       turns.set(viewer.camera.id, { viewer, timer, opusAt: -Infinity })
       viewer.channel.toCamera({ type: 'talk' })
-      announce(viewer.camera.id, true)
+      notifyPhones(viewer.camera.id, true)
     },
 
     /** Sound from the socket, which gives way as soon as WebRTC delivers. */

@@ -1,7 +1,7 @@
 import { Outflow, readMessage, STREAM_CLOSED, ViewerMessage } from '#protocol'
 
-const MAX_STREAMS_A_USER = 128
-const MAX_MESSAGES_A_SECOND = 500
+const MAX_STREAMS_PER_USER = 128
+const MAX_MESSAGES_PER_SECOND = 500
 // Only a viewer that acknowledges what it has not read gets this far.
 const MAX_UNREAD_BYTES = 32 * 2 ** 20
 const SILENCE_MS = 30_000
@@ -19,7 +19,7 @@ export function serveViewers({ channels, talk }) {
 
   return (socket, { camera, session }) => {
     socket.on('close', () => countStream(session.userId, -1))
-    if (countStream(session.userId, 1) > MAX_STREAMS_A_USER)
+    if (countStream(session.userId, 1) > MAX_STREAMS_PER_USER)
       return socket.close(STREAM_CLOSED.tooMany)
 
     const channel = channels.of(camera)
@@ -49,7 +49,7 @@ export function serveViewers({ channels, talk }) {
       messages = now === second ? messages + 1 : 1
       second = now
       heard = true
-      if (messages > MAX_MESSAGES_A_SECOND) return socket.terminate()
+      if (messages > MAX_MESSAGES_PER_SECOND) return socket.terminate()
       if (binary) return talk.speak(viewer, data)
       const message = readMessage(ViewerMessage, data)
       if (message) handlers[message.type](message)
@@ -68,7 +68,7 @@ export function serveViewers({ channels, talk }) {
       channel.leave(viewer)
     })
 
-    viewer.tell({ type: 'status', trouble: channels.troubleOf(camera.serial) })
+    viewer.tell(channels.statusOf(camera.serial))
     channel.watch(viewer, {})
   }
 }

@@ -76,7 +76,11 @@ export default function CameraPlayer({
           onTalk={onTalk}
         />
       )}
-      <PlayerStatus state={state} onRetry={detailed ? retry : undefined} />
+      <PlayerStatus
+        state={state}
+        reason={state === 'noVideo' && report.reason}
+        onRetry={detailed ? retry : undefined}
+      />
     </View>
   )
 }

@@ -10,11 +10,14 @@ const WAITING = ['connecting', 'stalled']
 const RETRYABLE = ['offline', 'unsupported', 'tooMany', 'failed']
 
 /** Lies over the picture whenever that is not live. Without `onRetry` it is a tile's short form. */
-export default function PlayerStatus({ state, onRetry }) {
+export default function PlayerStatus({ state, reason, onRetry }) {
   const { t } = useTranslation()
   const colors = useColors()
   if (state === 'playing' || state === 'paused') return null
   const waiting = WAITING.includes(state)
+  // A camera's own reason for having no video is more exact, where the app knows it.
+  const textOf = (part) =>
+    t([`live.reason.${reason}.${part}`, `live.${part}.${state}`])
   return (
     <View
       role="status"
@@ -35,11 +38,11 @@ export default function PlayerStatus({ state, onRetry }) {
         color="$white"
         textAlign="center"
       >
-        {t(`live.state.${state}`)}
+        {textOf('state')}
       </Text>
       {onRetry && !waiting && (
         <Text size="sm" color="$white" textAlign="center">
-          {t(`live.remedy.${state}`)}
+          {textOf('remedy')}
         </Text>
       )}
       {onRetry && RETRYABLE.includes(state) && (

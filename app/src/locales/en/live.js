@@ -26,6 +26,21 @@ export default {
     tooMany: 'Close live video on another device.',
     failed: 'Check your connection.'
   },
+  reason: {
+    keyframe: {
+      state: 'Waiting for a full picture',
+      remedy:
+        'The camera is connected, but sends a keyframe only now and then. To shorten the wait, turn off H.264+ or Smart Codec in its own settings.'
+    },
+    login: {
+      state: 'The camera refused its password',
+      remedy: 'Its owner can enter the right one in Camera Settings.'
+    },
+    busy: {
+      state: 'The camera has too many connections',
+      remedy: 'Close another app or recorder that uses it.'
+    }
+  },
   slow: {
     title: 'The video keeps stalling',
     text: 'SD needs much less of your connection.',
