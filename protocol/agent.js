@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { Capabilities, Serial, StoredSettings } from './cameras.js'
 import { StoredDetection } from './detection.js'
 import { Id } from './fields.js'
+import { Guard } from './modes.js'
 
 const Key = z.string().regex(/^[0-9a-f]{64}$/)
 
@@ -27,8 +28,13 @@ export const AgentReport = z.object({
   firmwareVersion: z.string().max(40),
   capabilities: Capabilities,
   pairing: z.boolean(),
+  /** The guard that it follows. Agents before 0.2.0 send none. */
+  guard: Guard.optional().catch(undefined),
   video: z.boolean()
 })
+
+/** Whether a camera that should have a picture has none. */
+export const lacksVideo = ({ video, guard }) => !video && guard !== 'off'
 
 /**
  * All that the server wants of a camera, sent at each change and each connection. An agent
@@ -40,6 +46,8 @@ export const AgentState = z.object({
       cameraId: Id,
       timeZone: z.string(),
       settings: StoredSettings,
+      guard: Guard.catch('alert'),
+      /** With every kind off while the guard records nothing. */
       detection: StoredDetection
     })
     .nullable(),

@@ -1,13 +1,14 @@
 /*
  * An arrangement is one person's groups and cameras, in order:
- * `{groups: [{id, name, icon, snoozedUntil}], cameras: [{id, groupId}]}`.
+ * `{groups: [{id, name, icon, snoozedUntil, modes}], cameras: [{id, groupId}]}`.
  * There is one camera order, and a group shows its members in it.
  *
  * The server saves what `applyChange` gives, and the app shows it while it
  * waits. A change names only what it touches, so a phone with an outdated list
  * undoes nobody else's change. Applying it twice is the same as once.
  */
-import { MAX_GROUPS, foldName } from './groups.js'
+import { foldName, MAX_GROUPS } from './groups.js'
+import { DEFAULT_MODES } from './modes.js'
 
 /** The named items trade places to follow `ids`; the others stay where they are. */
 function reorder(items, ids) {
@@ -55,10 +56,12 @@ const emptyGroup = (arrangement, groupId) =>
     groupId: null
   })
 
-function editGroup(arrangement, { id, cameraIds, ...fields }) {
+function editGroup(arrangement, { id, cameraIds, modes, ...fields }) {
   if (!hasGroup(arrangement, id)) return arrangement
   const groups = arrangement.groups.map((group) =>
-    group.id === id ? { ...group, ...fields } : group
+    group.id === id
+      ? { ...group, ...fields, modes: { ...group.modes, ...modes } }
+      : group
   )
   const edited = { ...arrangement, groups }
   if (!cameraIds) return edited
@@ -70,7 +73,14 @@ function createGroup(arrangement, { position = MAX_GROUPS, ...group }) {
   const groups = [...arrangement.groups]
   if (!hasGroup(arrangement, group.id)) {
     const { id, name } = group
-    groups.splice(position, 0, { id, name, icon: 'folder', snoozedUntil: null })
+    groups.splice(position, 0, {
+      id,
+      name,
+      icon: 'folder',
+      snoozedUntil: null,
+      modes: DEFAULT_MODES,
+      sourceId: null
+    })
   }
   return editGroup({ ...arrangement, groups }, group)
 }

@@ -3,13 +3,16 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { applyChange, membersOf, refusalOf } from './arrangement.js'
 import { GroupName, MAX_GROUPS } from './groups.js'
+import { DEFAULT_MODES } from './modes.js'
 
 const ids = (items) => items.map(({ id }) => id)
 const group = (id, name = id) => ({
   id,
   name,
   icon: 'folder',
-  snoozedUntil: null
+  snoozedUntil: null,
+  modes: DEFAULT_MODES,
+  sourceId: null
 })
 const home = {
   groups: [group('farm', 'Straße'), group('town', 'Café')],

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { Id, Time, TimeZone, visibleName } from './fields.js'
 import { EventType } from './kinds.js'
+import { Guard } from './modes.js'
 import { tolerant } from './tolerant.js'
 
 export const MAX_CAMERAS = 500
@@ -34,6 +35,15 @@ export const Camera = z.object({
   online: z.boolean(),
   /** False while the camera is connected but its video source has stopped. */
   video: z.boolean(),
+  /** When it stopped. Null while there is video, and while the camera is offline or off. */
+  videoLostAt: Time.nullable(),
+  /** Worked out from the owner's mode and the owner's group for this camera. */
+  guard: Guard.default('alert'),
+  /** True until the camera has confirmed that it follows `guard`. */
+  guardPending: z.boolean().default(false),
+  /** Why its own detection settings find nothing now, or null. */
+  notDetecting: z.enum(['no-kinds', 'schedule']).nullable(),
+  rotation: z.int().default(0),
   lastSeen: Time,
   status: z.enum(['pairing', 'online', 'offline', 'updating', 'unbound']),
   latestEvent: z

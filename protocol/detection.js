@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { Id } from './fields.js'
+import { ClockTime, Id, Weekday } from './fields.js'
 import { byEventType, DETECTION_KINDS } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
@@ -25,16 +25,12 @@ export const Zone = z
     'A zone must lie inside the picture: x + w and y + h are at most 1.'
   )
 
-const CLOCK = 'Write a time as HH:mm, from 00:00 to 23:59.'
-const ClockTime = z.string(CLOCK).regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK)
-const WEEKDAY = 'A weekday is a whole number from 0 (Sunday) to 6 (Saturday).'
-
 export const Schedule = z.object({
   mode: z.enum(['always', 'custom'], 'A schedule is always or custom.'),
   ranges: z
     .array(
       z.object({
-        weekday: z.int(WEEKDAY).min(0, WEEKDAY).max(6, WEEKDAY),
+        weekday: Weekday,
         start: ClockTime,
         end: ClockTime
       })

@@ -8,5 +8,6 @@ export const MESSAGES = {
   otherAccount:
     'This camera belongs to another account; the owner must unbind it first.',
   cameraOffline: 'Camera offline',
+  cameraOff: 'This camera is off in the present mode.',
   someoneTalking: 'Someone else is talking'
 }

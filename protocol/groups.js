@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { MAX_CAMERAS } from './cameras.js'
 import { Id, Time, visibleName } from './fields.js'
+import { DEFAULT_MODES, GroupModes } from './modes.js'
 
 export const MAX_GROUPS = 100
 
@@ -86,20 +87,34 @@ export const Group = z.object({
   name: z.string(),
   icon: z.string(),
   cameraIds: z.array(Id),
-  snoozedUntil: Time.nullable()
+  snoozedUntil: Time.nullable(),
+  /** They apply to the members that the group's owner owns. */
+  modes: GroupModes.default(DEFAULT_MODES),
+  /** The other person's group that this one came from, by invitation. */
+  sourceId: Id.nullable()
 })
 
-/** With `id` and `position`, this also puts a deleted group back as it was. */
+/** With `id`, `position` and `sourceId`, this also puts a deleted group back as it was. */
 export const GroupBody = z.strictObject({
   id: z.uuid('A group id is a UUID.').toLowerCase().optional(),
   name: GroupName,
   icon: GroupIcon.optional(),
   cameraIds: CameraIds.optional(),
   snoozedUntil: SnoozedUntil.optional(),
+  modes: GroupModes.partial().optional(),
+  sourceId: Id.nullable().optional(),
   position: z.int().min(0).optional()
 })
 
-export const GroupPatch = GroupBody.omit({ id: true, position: true }).partial()
+export const GroupPatch = GroupBody.omit({
+  id: true,
+  position: true,
+  sourceId: true
+}).partial()
+
+/** A snooze of all the user's cameras. */
+export const Snooze = z.object({ snoozedUntil: Time.nullable() })
+export const SnoozeBody = z.strictObject({ snoozedUntil: SnoozedUntil })
 
 export const GroupOrderBody = z.strictObject({
   groupIds: distinctIds(MAX_GROUPS, 'groups')
@@ -117,7 +132,7 @@ export const GroupDetectionBody = z.strictObject({
 /** `waiting`: saved, and the camera takes it when it is back online. */
 export const GroupDetectionResult = z.object({
   cameraId: Id,
-  result: z.enum(['applied', 'waiting', 'not-owner', 'updating'])
+  result: z.enum(['applied', 'waiting', 'not-owner'])
 })
 
 export const isSnoozed = ({ snoozedUntil }, now) =>

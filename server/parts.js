@@ -8,6 +8,7 @@ import { watchOffline } from './alerts/offline.js'
 import { createAlerts } from './alerts/raising.js'
 import { createCameraConfig } from './cameras/configuration.js'
 import { createCameraList } from './cameras/list.js'
+import { watchDetectionSchedules } from './cameras/status.js'
 import { createUnbinding } from './cameras/unbinding.js'
 import { createChores } from './chores.js'
 import { createLinks } from './devices/links.js'
@@ -18,6 +19,8 @@ import { createHttp } from './http/index.js'
 import { createAddresses } from './http/listen.js'
 import { createChannels } from './live/channels.js'
 import { createMessages } from './messages/index.js'
+import { createGuards } from './modes/guards.js'
+import { createModes } from './modes/switching.js'
 import { createBinder } from './pairings/binding.js'
 import { answerCameras } from './pairings/reports.js'
 import { createPhones } from './phones/index.js'
@@ -79,6 +82,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
     signals
   })
   const cameraList = createCameraList({ db, vault, grants, links })
+  watchDetectionSchedules({ db, phones, chores })
   const cameraConfig = createCameraConfig({ db, access, links, phones })
   const firmwareJobs = createFirmwareJobs({
     config,
@@ -93,6 +97,10 @@ export async function createParts({ config, log, db, vault }, onClose) {
   onClose(channels.close)
   // The command that runs practice cameras puts them here.
   const practice = { cameras: null }
+
+  // Modes
+  const guards = createGuards({ db, access, links, phones, signals })
+  const modes = createModes({ db, vault, guards, phones, chores })
 
   // Accounts
   const codes = createCodes({ config, db, vault, messages, log })
@@ -132,6 +140,8 @@ export async function createParts({ config, log, db, vault }, onClose) {
     firmwareJobs,
     channels,
     practice,
+    guards,
+    modes,
     codes,
     checkPassword,
     deleteAccount

@@ -16,6 +16,7 @@ import { addAboutRoutes } from './http/about.js'
 import { addBrowserApp } from './http/browserApp.js'
 import { describeApi } from './http/openapi.js'
 import { addLiveRoutes } from './live/index.js'
+import { addModeRoutes } from './modes/index.js'
 import { addPairingRoutes } from './pairings/index.js'
 import { addPracticeRoutes } from './practice/index.js'
 import { addShareRoutes } from './shares/index.js'
@@ -38,9 +39,11 @@ export async function addRoutes({
   deleteAccount,
   firmwareJobs,
   grants,
+  guards,
   links,
   log,
   messages,
+  modes,
   phones,
   practice,
   signals,
@@ -90,13 +93,15 @@ export async function addRoutes({
     phones,
     cameraList,
     cameraConfig,
+    guards,
     unbinding
   })
   add(addSnapshotRoutes, { links, grants })
   add(addFirmwareRoutes, { config, db, firmwareJobs })
   add(addPracticeRoutes, { practice })
 
-  add(addGroupRoutes, { db, vault, access, links, phones, cameraConfig })
+  add(addGroupRoutes, { db, vault, links, phones, guards })
+  add(addModeRoutes, { modes })
   add(addShareRoutes, { db, vault, access, phones })
 
   add(addUploadRoutes, { takeReport, takeClip })

@@ -20,6 +20,8 @@ export const createSignals = () => ({
   cameraBound: createSignal(),
   /** `{camera}` */
   cameraUnbound: createSignal(),
+  /** `{camera}`, with its new `guard` */
+  guardChanged: createSignal(),
   // These three carry `{serial, report}`, and `camera` while the device is bound.
   cameraOnline: createSignal(),
   cameraReported: createSignal(),

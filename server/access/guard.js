@@ -1,4 +1,5 @@
 import { finished } from 'node:stream'
+import { MESSAGES } from '#protocol'
 import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
@@ -70,6 +71,8 @@ export function guardRoutes(app, { config, access }) {
         request.session?.id ?? request.device?.serial ?? request.ip
       )
     }
+    if (options.live && request.camera.guard === 'off')
+      throw new HttpError(409, MESSAGES.cameraOff)
     // Ids never hold NUL, and PostgreSQL refuses it.
     if (request.url.includes('%00'))
       throw new HttpError(

@@ -9,7 +9,7 @@ export function createAccess({ db, vault, grants, log }) {
   // The open sockets, streams and downloads, each with what allowed it.
   const connections = new Set()
 
-  async function isStillAllowed({ session, camera, device }) {
+  async function isStillAllowed({ session, camera, device, live }) {
     if (device)
       return Boolean(
         await db
@@ -24,6 +24,7 @@ export function createAccess({ db, vault, grants, log }) {
     const now = await findCamera(db, session.userId, camera.id, {
       unbound: !camera.boundSerial
     })
+    if (live && now?.guard === 'off') return false
     return now?.shareId === camera.shareId
   }
 
@@ -99,8 +100,9 @@ export function createAccess({ db, vault, grants, log }) {
     },
 
     /** Calls `end` as soon as this access is lost. Returns the function that lets go. */
-    hold({ session, camera, device }, end) {
-      const connection = { session, camera, device, end }
+    hold({ session, camera, device, routeOptions }, end) {
+      const live = routeOptions?.config.live
+      const connection = { session, camera, device, live, end }
       connections.add(connection)
       // It may have been lost since it was checked.
       review(connection)

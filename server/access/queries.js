@@ -1,3 +1,5 @@
+import { guardInForce } from '../modes/queries.js'
+
 /**
  * The one rule of who may see a camera: its owner, and each person with an
  * accepted share. Selects from `cameras`, with `shareId` null for the owner.
@@ -43,7 +45,8 @@ export const findCamera = (db, userId, cameraId, options) =>
       'settings',
       'detection',
       'updating',
-      'boundAt'
+      'boundAt',
+      guardInForce
     ])
     .where('cameras.id', '=', cameraId)
     .executeTakeFirst()

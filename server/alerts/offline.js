@@ -1,3 +1,4 @@
+import { lacksVideo } from '#protocol'
 import { snoozedUserIds } from '../groups/queries.js'
 import { listenersOf } from './raising.js'
 
@@ -37,7 +38,8 @@ export async function watchOffline({
   }
 
   function review({ serial }) {
-    if (links.reportOf(serial)?.video) {
+    const reported = links.reportOf(serial)
+    if (reported && !lacksVideo(reported)) {
       clearTimeout(timers.get(serial))
       timers.delete(serial)
     } else if (!timers.has(serial)) {

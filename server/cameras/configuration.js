@@ -50,7 +50,7 @@ export function createCameraConfig({ db, access, links, phones }) {
 
   async function changeSettings(userId, cameraId, { cameraId: _, ...patch }) {
     const camera = await configure(
-      { userId, cameraId, topics: ['settings', 'detection'] },
+      { userId, cameraId, topics: ['settings', 'detection', 'cameras'] },
       (_trx, camera) => {
         const settings = readSettings(camera)
         const detection = readDetection(camera)
@@ -73,7 +73,7 @@ export function createCameraConfig({ db, access, links, phones }) {
     { cameraId: _, pushEnabled, ...rules }
   ) {
     const camera = await configure(
-      { userId, cameraId, topics: ['detection'] },
+      { userId, cameraId, topics: ['detection', 'cameras'] },
       async (trx, camera) => {
         if (pushEnabled !== undefined)
           await trx

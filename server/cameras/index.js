@@ -15,7 +15,17 @@ import { detectionOf, settingsOf } from './configuration.js'
 
 export function addCameraRoutes(
   app,
-  { db, vault, access, links, phones, cameraList, cameraConfig, unbinding }
+  {
+    db,
+    vault,
+    access,
+    links,
+    phones,
+    cameraList,
+    cameraConfig,
+    guards,
+    unbinding
+  }
 ) {
   app.get(
     '/cameras',
@@ -43,7 +53,7 @@ export function addCameraRoutes(
       const { id, serial } = request.camera
       const { name, timeZone, groupId } = request.body
       const owner = Boolean(name || timeZone)
-      await db.transaction().execute(async (trx) => {
+      await guards.transaction(userId, async (trx) => {
         await access.camera(userId, id, { owner, trx })
         if (owner)
           await trx

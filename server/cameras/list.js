@@ -5,7 +5,9 @@ import { latestEvents } from '../events/queries.js'
 import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
-import { readReport } from './stored.js'
+import { guardInForce } from '../modes/queries.js'
+import { statusOf } from './status.js'
+import { readReport, readSettings } from './stored.js'
 
 const selectCameras = (db, userId) =>
   inUsersOrder(visibleCameras(db, userId), userId)
@@ -19,6 +21,10 @@ const selectCameras = (db, userId) =>
       'updating',
       'report',
       'lastSeen',
+      'videoLostAt',
+      'settings',
+      'detection',
+      guardInForce,
       'displayName'
     ])
 
@@ -41,6 +47,8 @@ export function createCameraList({ db, vault, grants, links }) {
       capabilities: report.capabilities,
       online: Boolean(live),
       video: Boolean(live?.video),
+      ...statusOf(row, report, Boolean(live)),
+      rotation: readSettings(row).rotation,
       lastSeen: isoTime(live ? Date.now() : row.lastSeen),
       status: row.updating ? 'updating' : presence
     }

@@ -19,8 +19,10 @@ export function addSnapshotRoutes(app, { links, grants }) {
   }
 
   const picture = (access) =>
-    route(access, 'The picture now, as a JPEG', { produces: ['image/jpeg'] })
-  app.get('/cameras/:id/snapshot', picture('viewer'), send)
+    route({ ...access, live: true }, 'The picture now, as a JPEG', {
+      produces: ['image/jpeg']
+    })
+  app.get('/cameras/:id/snapshot', picture({ access: 'viewer' }), send)
   app.get(
     '/snapshots/:grant/snapshot.jpg',
     picture({ access: 'grant', grant: 'snapshot' }),
@@ -29,9 +31,13 @@ export function addSnapshotRoutes(app, { links, grants }) {
 
   app.get(
     '/cameras/:id/snapshot-url',
-    route('viewer', 'A URL for the snapshot that needs no header', {
-      reply: MediaUrl
-    }),
+    route(
+      { access: 'viewer', live: true },
+      'A URL for the snapshot that needs no header',
+      {
+        reply: MediaUrl
+      }
+    ),
     ({ session, camera, origin }) => {
       if (!links.reportOf(camera.serial))
         throw new HttpError(409, MESSAGES.cameraOffline)

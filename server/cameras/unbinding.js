@@ -7,7 +7,7 @@ const BINDING_TABLES = [
   'shares',
   'placements',
   'pushMutes',
-  'pausedDetection',
+  'guardChanges',
   'firmwareJobs'
 ]
 

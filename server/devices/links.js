@@ -1,8 +1,15 @@
 import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
-import { AgentReport, MESSAGES } from '#protocol'
+import {
+  AgentReport,
+  DETECTION_OFF,
+  lacksVideo,
+  MESSAGES,
+  records
+} from '#protocol'
 import { readDetection, readSettings } from '../cameras/stored.js'
 import { HttpError } from '../http/errors.js'
+import { guardInForce } from '../modes/queries.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { boundCamera } from './queries.js'
 
@@ -32,7 +39,14 @@ export function createLinks({
     const row = await db
       .selectFrom('devices')
       .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-      .select(['factoryReset', 'id', 'timeZone', 'settings', 'detection'])
+      .select([
+        'factoryReset',
+        'id',
+        'timeZone',
+        'settings',
+        'detection',
+        guardInForce
+      ])
       .where('devices.serial', '=', serial)
       .executeTakeFirstOrThrow()
     // A later read has begun, and may finish first.
@@ -42,7 +56,11 @@ export function createLinks({
         cameraId: row.id,
         timeZone: row.timeZone,
         settings: readSettings(row),
-        detection: readDetection(row)
+        guard: row.guard,
+        detection: {
+          ...readDetection(row),
+          ...(!records(row.guard) && DETECTION_OFF)
+        }
       },
       factoryReset: Boolean(row.factoryReset),
       serverTime: Date.now(),
@@ -53,7 +71,13 @@ export function createLinks({
   const saveReport = (serial, report) =>
     db
       .updateTable('devices')
-      .set({ report: JSON.stringify(report), lastSeen: Date.now() })
+      .set((eb) => ({
+        report: JSON.stringify(report),
+        lastSeen: Date.now(),
+        videoLostAt: lacksVideo(report)
+          ? eb.fn.coalesce('videoLostAt', eb.val(Date.now()))
+          : null
+      }))
       .where('serial', '=', serial)
       .execute()
       .catch(logFailure)

@@ -1,8 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises'
-import { outranks } from '#protocol'
+import { outranks, records } from '#protocol'
 import { HttpError } from '../http/errors.js'
+import { guardAt } from '../modes/queries.js'
 import { StoreFull } from '../storage/errors.js'
-import { notifyPhones, ownEvent, receipt } from './intake.js'
+import { gone, notifyPhones, ownEvent, receipt } from './intake.js'
 import { updateEvent } from './queries.js'
 
 const wantsPicture = (event, { type }) =>
@@ -60,7 +61,10 @@ export function acceptReports({ config, db, storage, alerts, phones, log }) {
       .transaction()
       .execute(async (trx) => {
         const saved = await save(trx, id, report, picture)
-        const needsAlert = alert && saved.event.type !== saved.before?.type
+        const needsAlert =
+          alert &&
+          (await guardAt(trx, cameraId, saved.event.startedAt)) === 'alert' &&
+          saved.event.type !== saved.before?.type
         return {
           ...saved,
           raised: needsAlert ? await alerts.raise(trx, saved) : []
@@ -100,6 +104,12 @@ export function acceptReports({ config, db, storage, alerts, phones, log }) {
 
   return async (id, report, { alert = true, admitNew } = {}) => {
     const known = await ownEvent(db, report.cameraId, id)
+    // A camera that was offline may have recorded after it was told not to.
+    if (
+      !known &&
+      !records(await guardAt(db, report.cameraId, report.startedAt))
+    )
+      throw gone()
     if (!known) await admitNew?.()
     const tried =
       report.thumbnail && wantsPicture(known, report)

@@ -18,6 +18,7 @@ export async function loadArrangement(db, vault, userId) {
   const groups = rows.map((row) => ({
     ...row,
     name: vault.open(row.name),
+    modes: { home: row.homeGuard, away: row.awayGuard, night: row.nightGuard },
     snoozedUntil: row.snoozedUntil > now ? isoTime(row.snoozedUntil) : null
   }))
   return { groups, cameras }
@@ -75,7 +76,10 @@ async function save(trx, vault, userId, before, after) {
     icon: group.icon,
     position: group.position,
     snoozedUntil: group.snoozedUntil && Date.parse(group.snoozedUntil),
-    sourceId: group.sourceId ?? null
+    homeGuard: group.modes.home,
+    awayGuard: group.modes.away,
+    nightGuard: group.modes.night,
+    sourceId: group.sourceId
   }))
   await upsert(trx, 'groups', ['id'], groups)
 

@@ -8,23 +8,34 @@ import {
   GroupDetectionResult,
   GroupOrderBody,
   GroupPatch,
-  MoveCamerasBody
+  MoveCamerasBody,
+  Snooze,
+  SnoozeBody
 } from '#protocol'
+import { visibleCameras } from '../access/queries.js'
 import { route } from '../http/route.js'
-import { loadArrangement, presentGroup, rearrange } from './arrangements.js'
-import { switchGroupDetection } from './detection.js'
+import { modeOf } from '../modes/queries.js'
+import {
+  inUsersOrder,
+  loadArrangement,
+  presentGroup,
+  rearrange
+} from './arrangements.js'
+import { findGroup, snoozeOf } from './queries.js'
 
 const presentAll = (arrangement) =>
   arrangement.groups.map((group) => presentGroup(arrangement, group))
 
-export function addGroupRoutes(
-  app,
-  { db, vault, access, links, phones, cameraConfig }
-) {
-  /** Saves a change, tells the user's phones, and gives their groups as they now are. */
+export function addGroupRoutes(app, { db, vault, links, phones, guards }) {
+  /** Saves a change, tells the user's phones, and gives their groups as they now are. `change` may be a function of the transaction. */
   async function commit({ userId }, change) {
-    const arrangement = await db.transaction().execute(async (trx) => {
-      await rearrange(trx, vault, userId, change)
+    const arrangement = await guards.transaction(userId, async (trx) => {
+      await rearrange(
+        trx,
+        vault,
+        userId,
+        typeof change === 'function' ? await change(trx) : change
+      )
       return loadArrangement(trx, vault, userId)
     })
     // A list of events may be filtered by a group.
@@ -100,20 +111,54 @@ export function addGroupRoutes(
 
   app.put(
     '/groups/:id/detection',
-    route(
-      'user',
-      "Turn detection on or off for the caller's own cameras in a group",
-      {
-        body: GroupDetectionBody,
-        reply: z.array(GroupDetectionResult)
-      }
-    ),
-    ({ session, params, body }) =>
-      switchGroupDetection(
-        { db, vault, access, links, cameraConfig },
-        session.userId,
-        params.id,
-        body.enabled
-      )
+    route('user', 'Set a group to Alert or Live only in the present mode', {
+      body: GroupDetectionBody,
+      reply: z.array(GroupDetectionResult)
+    }),
+    async ({ session, params: { id }, body }) => {
+      const { userId } = session
+      await commit(session, async (trx) => {
+        const mode = await modeOf(trx, userId)
+        const { modes } = await findGroup(trx, vault, userId, id)
+        // Turning detection off must not turn on a camera that is off.
+        const without = modes[mode] === 'off' ? 'off' : 'live'
+        return {
+          type: 'editGroup',
+          id,
+          modes: { [mode]: body.enabled ? 'alert' : without }
+        }
+      })
+      const members = await inUsersOrder(visibleCameras(db, userId), userId)
+        .select('serial')
+        .where('placements.groupId', '=', id)
+        .execute()
+      return members.map(({ id: cameraId, serial, shareId }) => {
+        const result = links.reportOf(serial) ? 'applied' : 'waiting'
+        return { cameraId, result: shareId ? 'not-owner' : result }
+      })
+    }
+  )
+
+  app.get(
+    '/snooze',
+    route('user', "The snooze of all the caller's cameras", { reply: Snooze }),
+    ({ session }) => snoozeOf(db, session.userId)
+  )
+
+  app.patch(
+    '/snooze',
+    route('user', "Snooze all the caller's cameras, or end that with null", {
+      body: SnoozeBody,
+      reply: Snooze
+    }),
+    async ({ session: { userId }, body: { snoozedUntil } }) => {
+      await db
+        .updateTable('users')
+        .set({ allSnoozedUntil: snoozedUntil && Date.parse(snoozedUntil) })
+        .where('id', '=', userId)
+        .execute()
+      phones.changed([userId], ['snooze'])
+      return snoozeOf(db, userId)
+    }
   )
 }

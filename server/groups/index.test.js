@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { MAX_GROUPS } from '#protocol'
-import { snoozedUserIds } from './queries.js'
+import { DEFAULT_MODES, MAX_GROUPS } from '#protocol'
 import { startTestServer, until } from '../testing.js'
+import { snoozedUserIds } from './queries.js'
 import { namesOf, startHousehold } from './testing.js'
 
 test('a blank or long name is refused, and a padded one is trimmed', async (t) => {
@@ -61,6 +61,8 @@ test('the order inside a group holds in every list, after a restart and on anoth
       name: 'Farm',
       icon: 'folder',
       cameraIds: [cellar, attic, barn],
+      modes: DEFAULT_MODES,
+      sourceId: null,
       snoozedUntil: null
     }
   ])
@@ -246,7 +248,7 @@ test("a group's detection gives a result per camera, and comes back as it was", 
   }
 
   const results = (await turn(false)).map(({ result }) => result)
-  assert.deepEqual(results, ['applied', 'waiting', 'updating', 'not-owner'])
+  assert.deepEqual(results, ['applied', 'waiting', 'applied', 'not-owner'])
   await barn.device.connect()
   assert.equal(modes(barn), 'false false false')
   await until(() => modes(attic) === 'false false false')

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { startTestServer } from '../testing.js'
 import { STEPS, compare, pick } from './testingModel.js'
 
-test('random group, share and unbind steps by three people match a simple model', async (t) => {
+test('random group, mode, share and unbind steps by three people match a simple model', async (t) => {
   const server = await startTestServer(t)
   const number = fc.noBias(fc.nat())
   const names = [
@@ -12,7 +12,9 @@ test('random group, share and unbind steps by three people match a simple model'
     'answer',
     'shareGroup',
     'end',
-    'move'
+    'move',
+    'setGuard',
+    'switchMode'
   ]
   const step = fc.tuple(
     fc.noBias(fc.constantFrom(...names)),
@@ -30,7 +32,13 @@ test('random group, share and unbind steps by three people match a simple model'
         groups: [],
         filed: {}
       })
-    const world = { server, people, owners: new Map(), shares: [] }
+    const world = {
+      server,
+      people,
+      owners: new Map(),
+      devices: new Map(),
+      shares: []
+    }
     for (const person of [...people, ...people]) await STEPS.bind(world, person)
     for (const [name, who, a, b] of steps) {
       await STEPS[name](world, pick(people, who), a, b)

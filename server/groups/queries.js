@@ -1,4 +1,5 @@
 import { notFound } from '../http/errors.js'
+import { isoTime } from '../ids.js'
 import { loadArrangement, presentGroup } from './arrangements.js'
 
 /** The user's own group, with `cameraIds`. Anyone else's is not found. */
@@ -9,7 +10,16 @@ export async function findGroup(db, vault, userId, groupId) {
   return presentGroup(arrangement, group)
 }
 
-/** The users who keep this camera in a group that is snoozed now. */
+export async function snoozeOf(db, userId) {
+  const { allSnoozedUntil: until } = await db
+    .selectFrom('users')
+    .select('allSnoozedUntil')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  return { snoozedUntil: until > Date.now() ? isoTime(until) : null }
+}
+
+/** The users who have snoozed this camera's group, or all their cameras. */
 export async function snoozedUserIds(db, cameraId) {
   const rows = await db
     .selectFrom('placements')
@@ -17,6 +27,12 @@ export async function snoozedUserIds(db, cameraId) {
     .select('userId')
     .where('cameraId', '=', cameraId)
     .where('snoozedUntil', '>', Date.now())
+    .union(
+      db
+        .selectFrom('users')
+        .select('id as userId')
+        .where('allSnoozedUntil', '>', Date.now())
+    )
     .execute()
   return rows.map(({ userId }) => userId)
 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
+import { until } from '../testing.js'
 
 // The model is written apart from protocol/arrangement.js, so that it can disagree with it.
-// A person is `{api, order, groups, filed}`; a share is `{id, cameraId, to, status, group}`.
+// A person is `{api, order, groups, filed, mode, setBy}`.
+// A share is `{id, cameraId, to, status, group, switches}`.
 const NAMES = ['Farm', 'FARM', 'Town', 'Yard', 'Shed']
 export const pick = (list, n) => list[n % list.length]
 const subset = (list, n) =>
@@ -13,6 +15,25 @@ const allGroups = ({ people }) => people.flatMap(({ groups }) => groups)
 const sees = (person, cameraIds) =>
   cameraIds.every((id) => person.order.includes(id))
 const live = ({ status }) => status === 'pending' || status === 'accepted'
+
+const MODES = ['home', 'away', 'night']
+const GUARDS = ['alert', 'record', 'live', 'off']
+const familyShares = (world, owner, person) =>
+  world.shares.filter(
+    ({ cameraId, to, status }) =>
+      to === person &&
+      status === 'accepted' &&
+      world.owners.get(cameraId) === owner
+  )
+const maySwitch = (world, owner, person) =>
+  owner === person ||
+  familyShares(world, owner, person).some(({ switches }) => switches)
+
+function guardOf(world, cameraId) {
+  const { groups, filed, mode = 'home' } = world.owners.get(cameraId)
+  const group = groups.find(({ id }) => id === filed[cameraId])
+  return group?.modes?.[mode] ?? 'alert'
+}
 
 function sortAmong(list, wanted) {
   const queue = [...wanted]
@@ -72,7 +93,8 @@ async function acceptInto(me, shares) {
 
 export const STEPS = {
   async bind(world, me) {
-    const { id } = await world.server.camera(me.api)
+    const { id, device } = await world.server.camera(me.api)
+    world.devices.set(id, device)
     world.owners.set(id, me)
     me.order.push(id)
   },
@@ -137,6 +159,41 @@ export const STEPS = {
     })
     if (await expect(found ? null : 404, call))
       for (const id of cameraIds) me.filed[id] = group?.id
+  },
+  async setGuard(world, me, a, b) {
+    const group = aGroup(world, me, a)
+    if (!group) return
+    const modes = {
+      [b % 2 ? (me.mode ?? 'home') : pick(MODES, b)]: pick(GUARDS, b >> 3)
+    }
+    const call = me.api.patch(`/groups/${group.id}`, { modes })
+    if (await expect(me.groups.includes(group) ? null : 404, call))
+      group.modes = { ...group.modes, ...modes }
+  },
+  async switchMode(world, me, a, b) {
+    const owner = pick(world.people, a)
+    const mode = pick(MODES, b)
+    const known = familyShares(world, owner, me).length > 0
+    const refusal = maySwitch(world, owner, me) ? null : known ? 403 : 404
+    if (
+      await expect(
+        refusal,
+        me.api.put('/mode', { mode, ownerId: owner.api.id })
+      )
+    )
+      Object.assign(owner, { mode, setBy: me })
+  },
+  async allowSwitching(world, me, a) {
+    const isFamily = (person) => familyShares(world, me, person).length > 0
+    const chosen =
+      a % 4 ? world.people.filter(isFamily) : subset(world.people, a >> 2)
+    const call = me.api.patch('/mode/settings', {
+      switcherIds: chosen.map(({ api }) => api.id)
+    })
+    if (!(await expect(chosen.every(isFamily) ? null : 404, call))) return
+    for (const person of world.people)
+      for (const share of familyShares(world, me, person))
+        share.switches = chosen.includes(person)
   },
   async order(world, me, a, b) {
     const groups = subset(me.groups, a)
@@ -229,16 +286,47 @@ export const STEPS = {
 }
 
 export async function compare(world, me) {
-  const [cameras, groups, invites] = await Promise.all(
-    ['/cameras', '/groups', '/invites'].map((path) => me.api.ok.get(path))
+  const [cameras, groups, invites, modes] = await Promise.all(
+    ['/cameras', '/groups', '/invites', '/modes'].map((path) =>
+      me.api.ok.get(path)
+    )
   )
   assert.deepEqual(
-    cameras.map(({ id, groupId, shared }) => [id, groupId, shared]),
+    cameras.map(({ id, groupId, shared, guard }) => [
+      id,
+      groupId,
+      shared,
+      guard
+    ]),
     me.order.map((id) => [
       id,
       me.filed[id] ?? null,
-      world.owners.get(id) !== me
+      world.owners.get(id) !== me,
+      guardOf(world, id)
     ])
+  )
+  for (const id of me.order)
+    await until(
+      () => world.devices.get(id).state().binding?.guard === guardOf(world, id)
+    )
+  assert.deepEqual(
+    modes
+      .map(({ ownerId, mode, canSwitch, setBy }) => [
+        ownerId,
+        mode,
+        canSwitch,
+        setBy?.id
+      ])
+      .sort(),
+    world.people
+      .filter((owner) => owner === me || familyShares(world, owner, me).length)
+      .map((owner) => [
+        owner.api.id,
+        owner.mode ?? 'home',
+        maySwitch(world, owner, me),
+        owner.setBy?.api.id
+      ])
+      .sort()
   )
   assert.deepEqual(
     groups.map(({ id, name, cameraIds }) => [id, name, cameraIds]),

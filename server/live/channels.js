@@ -50,6 +50,10 @@ export function createChannels({ links, signals }) {
   signals.cameraOnline.listen(reconnect(true))
   signals.cameraOffline.listen(reconnect(false))
   signals.cameraReported.listen(onChange((channel) => channel.update()))
+  // A camera that has not yet turned off may still be sending.
+  signals.guardChanged.listen(
+    ({ camera }) => camera.guard === 'off' && drop(camera.id)
+  )
   signals.cameraUnbound.listen(({ camera }) => drop(camera.id))
 
   return {

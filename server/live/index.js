@@ -13,7 +13,7 @@ const MAX_FRAME_BYTES = 8 * 2 ** 20
 const OPENING_MS = 1500
 const querystring = z.object({ quality: Quality.default('HD') })
 const granted = (summary, schema) => ({
-  config: { access: 'grant', grant: 'stream' },
+  config: { access: 'grant', grant: 'stream', live: true },
   schema: { summary, ...schema }
 })
 
@@ -64,10 +64,14 @@ export async function addLiveRoutes(
 
   app.get(
     '/cameras/:id/stream',
-    route('viewer', 'The URL of a page that plays the camera live', {
-      querystring,
-      reply: MediaUrl
-    }),
+    route(
+      { access: 'viewer', live: true },
+      'The URL of a page that plays the camera live',
+      {
+        querystring,
+        reply: MediaUrl
+      }
+    ),
     ({ session, camera, origin, query }) => {
       if (!links.reportOf(camera.serial))
         throw new HttpError(409, MESSAGES.cameraOffline)

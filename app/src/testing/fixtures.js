@@ -47,6 +47,8 @@ export const aCamera = (fields) =>
     capabilities: { microphone: true, speaker: true, wifi: true, light: true },
     online: true,
     video: true,
+    videoLostAt: null,
+    notDetecting: null,
     lastSeen: AT,
     status: 'online',
     latestEvent: null,
@@ -74,6 +76,7 @@ export const aGroup = (fields) =>
     icon: 'house',
     cameraIds: [],
     snoozedUntil: null,
+    sourceId: null,
     ...fields
   })
 

@@ -1,0 +1,65 @@
+import { guardInForce, householdOf } from './queries.js'
+
+const HISTORY_MS = 90 * 24 * 3_600_000
+
+const guardsOf = (trx, ownerId) =>
+  trx
+    .selectFrom('cameras')
+    .select(['id', 'serial', guardInForce])
+    .where('ownerId', '=', ownerId)
+    .where('boundSerial', 'is not', null)
+    .execute()
+
+async function logChanges(trx, cameras) {
+  const at = Date.now()
+  // Later entries exist only if the server's clock has been set back.
+  await trx
+    .deleteFrom('guardChanges')
+    .where(
+      'cameraId',
+      'in',
+      cameras.map(({ id }) => id)
+    )
+    .where((eb) => eb('at', '<', at - HISTORY_MS).or('at', '>=', at))
+    .execute()
+  await trx
+    .insertInto('guardChanges')
+    .values(cameras.map(({ id, guard }) => ({ cameraId: id, at, guard })))
+    .execute()
+}
+
+export function createGuards({ db, access, links, phones, signals }) {
+  async function enforce(ownerId, cameras) {
+    const userIds = await householdOf(db, ownerId)
+    await Promise.all([
+      access.recheck(userIds),
+      ...cameras.map(({ serial }) => links.sendState(serial))
+    ])
+    for (const camera of cameras) await signals.guardChanged.send({ camera })
+    phones.changed(userIds, ['cameras'])
+  }
+
+  return {
+    /**
+     * Runs `work(trx)` in a transaction, and then applies the guards that it changed.
+     * Every change to an owner's mode, groups or their members goes through here.
+     */
+    async transaction(ownerId, work) {
+      const { result, changed } = await db
+        .transaction()
+        .execute(async (trx) => {
+          const before = new Map(
+            (await guardsOf(trx, ownerId)).map(({ id, guard }) => [id, guard])
+          )
+          const result = await work(trx)
+          const changed = (await guardsOf(trx, ownerId)).filter(
+            ({ id, guard }) => guard !== before.get(id)
+          )
+          if (changed.length) await logChanges(trx, changed)
+          return { result, changed }
+        })
+      if (changed.length) await enforce(ownerId, changed)
+      return result
+    }
+  }
+}

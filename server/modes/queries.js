@@ -1,0 +1,58 @@
+import { sql } from 'kysely'
+
+/**
+ * A column for any query of `cameras`: the guard in force, which is what the owner's
+ * group for the camera does in the owner's mode. A camera in no group alerts.
+ */
+export const guardInForce = sql`coalesce((
+  select case m.mode
+    when 'away' then g."awayGuard"
+    when 'night' then g."nightGuard"
+    else g."homeGuard"
+  end
+  from placements p
+  join "groups" g on g.id = p."groupId"
+  left join modes m on m."ownerId" = p."userId"
+  where p."userId" = cameras."ownerId" and p."cameraId" = cameras.id
+), 'alert')`.as('guard')
+
+/** The guard that was in force at a time. */
+export async function guardAt(db, cameraId, time) {
+  const change = await db
+    .selectFrom('guardChanges')
+    .select('guard')
+    .where('cameraId', '=', cameraId)
+    .where('at', '<=', time)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst()
+  return change?.guard ?? 'alert'
+}
+
+export async function modeOf(db, ownerId) {
+  const row = await db
+    .selectFrom('modes')
+    .select('mode')
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst()
+  return row?.mode ?? 'home'
+}
+
+const acceptedShares = (db) =>
+  db
+    .selectFrom('shares')
+    .innerJoin('cameras', 'cameras.id', 'shares.cameraId')
+    .where('shares.status', '=', 'accepted')
+
+/** The shares whose holders see the owner's mode, and can be allowed to switch it. */
+export const familyShares = (db) => acceptedShares(db)
+
+/** An owner, and everyone who sees one of their cameras. */
+export async function householdOf(db, ownerId) {
+  const rows = await acceptedShares(db)
+    .select('shares.inviteeId')
+    .distinct()
+    .where('cameras.ownerId', '=', ownerId)
+    .execute()
+  return [ownerId, ...rows.map(({ inviteeId }) => inviteeId)]
+}

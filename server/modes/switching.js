@@ -1,0 +1,199 @@
+import { HttpError, notFound } from '../http/errors.js'
+import { isoTime } from '../ids.js'
+import { familyShares, householdOf } from './queries.js'
+import { switchesAround } from './schedule.js'
+
+const SCHEDULE_CHECK_MS = 2000
+
+const saveMode = (trx, ownerId, columns) =>
+  trx
+    .insertInto('modes')
+    .values({ ownerId, ...columns })
+    .onConflict((row) => row.column('ownerId').doUpdateSet(columns))
+    .execute()
+
+/** Maps each owner whose mode this user sees to whether the user may switch it. */
+async function rightsOf(db, userId) {
+  const shares = await familyShares(db)
+    .select([
+      'cameras.ownerId',
+      (eb) => eb.fn.max('switchesModes').as('allowed')
+    ])
+    .where('shares.inviteeId', '=', userId)
+    .groupBy('cameras.ownerId')
+    .orderBy('cameras.ownerId')
+    .execute()
+  return new Map([
+    [userId, true],
+    ...shares.map(({ ownerId, allowed }) => [ownerId, Boolean(allowed)])
+  ])
+}
+
+const familyOf = (db, ownerId) =>
+  familyShares(db)
+    .innerJoin('users', 'users.id', 'shares.inviteeId')
+    .select([
+      'users.id',
+      'users.displayName',
+      'shares.inviteeContact',
+      'shares.switchesModes',
+      'shares.id as shareId'
+    ])
+    .where('cameras.ownerId', '=', ownerId)
+    .orderBy('shares.createdAt')
+    .execute()
+
+async function saveSwitchers(trx, ownerId, switcherIds) {
+  const shares = await familyOf(trx, ownerId)
+  if (!switcherIds.every((id) => shares.some((share) => share.id === id)))
+    throw notFound('family member')
+  for (const { id, shareId, switchesModes } of shares) {
+    const allowed = Number(switcherIds.includes(id))
+    if (allowed !== switchesModes)
+      await trx
+        .updateTable('shares')
+        .set({ switchesModes: allowed })
+        .where('id', '=', shareId)
+        .execute()
+  }
+}
+
+/** Each owner's mode: who switches it, by hand or by the weekly schedule. */
+export function createModes({ db, vault, guards, phones, chores }) {
+  const readSchedule = (row) =>
+    row?.schedule ? JSON.parse(vault.open(row.schedule)) : null
+  const scheduleOf = async (trx, ownerId) =>
+    readSchedule(
+      await trx
+        .selectFrom('modes')
+        .select('schedule')
+        .where('ownerId', '=', ownerId)
+        .executeTakeFirst()
+    )
+  const nextTime = (schedule) =>
+    switchesAround(schedule, Date.now()).next?.at ?? null
+
+  async function change(ownerId, work) {
+    await guards.transaction(ownerId, work)
+    phones.changed(await householdOf(db, ownerId), ['modes'])
+  }
+
+  function present(row, canSwitch) {
+    const { next } = switchesAround(readSchedule(row), Date.now())
+    return {
+      mode: row.mode ?? 'home',
+      ownerId: row.id,
+      ownerName: vault.open(row.displayName),
+      canSwitch,
+      setAt: row.setAt && isoTime(row.setAt),
+      setBy: row.setById && {
+        id: row.setById,
+        name: vault.open(row.setByName)
+      },
+      setBySchedule: Boolean(row.setBySchedule),
+      next: next && { mode: next.mode, at: isoTime(next.at) }
+    }
+  }
+
+  /** The user's own mode, then that of each owner whose family they are. */
+  async function list(userId) {
+    const rights = await rightsOf(db, userId)
+    const rows = await db
+      .selectFrom('users')
+      .leftJoin('modes', 'modes.ownerId', 'users.id')
+      .leftJoin('users as setters', 'setters.id', 'modes.setById')
+      .selectAll('modes')
+      .select([
+        'users.id',
+        'users.displayName',
+        'setters.displayName as setByName'
+      ])
+      .where('users.id', 'in', [...rights.keys()])
+      .execute()
+    return [...rights].flatMap(([ownerId, canSwitch]) =>
+      rows
+        .filter(({ id }) => id === ownerId)
+        .map((row) => present(row, canSwitch))
+    )
+  }
+
+  /** A switch by hand holds until the schedule's next one. */
+  const switchByHand = (userId, { mode, ownerId = userId }) =>
+    change(ownerId, async (trx) => {
+      const rights = await rightsOf(trx, userId)
+      if (!rights.has(ownerId)) throw notFound('home')
+      if (!rights.get(ownerId))
+        throw new HttpError(
+          403,
+          'The owner has not allowed you to switch modes.'
+        )
+      await saveMode(trx, ownerId, {
+        mode,
+        setAt: Date.now(),
+        setById: userId,
+        setBySchedule: 0,
+        nextAt: nextTime(await scheduleOf(trx, ownerId))
+      })
+    })
+
+  const due = (trx) =>
+    trx
+      .selectFrom('modes')
+      .select(['ownerId', 'schedule'])
+      .where('nextAt', '<=', Date.now())
+
+  /** Makes the switches that are due. Of those missed while the server was down, the last counts. */
+  const followSchedules = chores.add(
+    { what: 'follow the mode schedules', everyMs: SCHEDULE_CHECK_MS },
+    async () => {
+      for (const { ownerId } of await due(db).execute())
+        await change(ownerId, async (trx) => {
+          const row = await due(trx)
+            .where('ownerId', '=', ownerId)
+            .executeTakeFirst()
+          if (!row) return
+          const { last, next } = switchesAround(readSchedule(row), Date.now())
+          await saveMode(trx, ownerId, {
+            mode: last.mode,
+            setAt: last.at,
+            setById: null,
+            setBySchedule: 1,
+            nextAt: next.at
+          })
+        })
+    }
+  )
+
+  async function settings(ownerId) {
+    const shares = await familyOf(db, ownerId)
+    const people = new Map(shares.map((share) => [share.id, share]))
+    return {
+      schedule: await scheduleOf(db, ownerId),
+      family: [...people.values()].map(
+        ({ id, displayName, inviteeContact }) => ({
+          id,
+          name: vault.open(displayName),
+          contact: vault.open(inviteeContact)
+        })
+      ),
+      switcherIds: [
+        ...new Set(
+          shares.filter((share) => share.switchesModes).map(({ id }) => id)
+        )
+      ]
+    }
+  }
+
+  /** A new schedule changes nothing until its next switch. */
+  const changeSettings = (ownerId, { schedule, switcherIds }) =>
+    change(ownerId, async (trx) => {
+      if (switcherIds) await saveSwitchers(trx, ownerId, switcherIds)
+      if (schedule !== undefined)
+        await saveMode(trx, ownerId, {
+          schedule: schedule && vault.seal(JSON.stringify(schedule)),
+          nextAt: nextTime(schedule)
+        })
+    })
+
+  return { list, switchByHand, followSchedules, settings, changeSettings }
+}
