@@ -794,6 +794,35 @@ paths:
                     type: boolean
                   video:
                     type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   lastSeen:
                     type: string
                     format: date-time
@@ -852,6 +881,11 @@ paths:
                   - capabilities
                   - online
                   - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
                   - lastSeen
                   - status
                   - latestEvent
@@ -914,6 +948,35 @@ paths:
                     type: boolean
                   video:
                     type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   lastSeen:
                     type: string
                     format: date-time
@@ -972,6 +1035,11 @@ paths:
                   - capabilities
                   - online
                   - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
                   - lastSeen
                   - status
                   - latestEvent
@@ -1044,6 +1112,35 @@ paths:
                       type: boolean
                     video:
                       type: boolean
+                    videoLostAt:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                    guard:
+                      default: alert
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                    guardPending:
+                      default: false
+                      type: boolean
+                    notDetecting:
+                      anyOf:
+                        - type: string
+                          enum:
+                            - no-kinds
+                            - schedule
+                        - type: 'null'
+                    rotation:
+                      default: 0
+                      type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
                     lastSeen:
                       type: string
                       format: date-time
@@ -1102,6 +1199,11 @@ paths:
                     - capabilities
                     - online
                     - video
+                    - videoLostAt
+                    - guard
+                    - guardPending
+                    - notDetecting
+                    - rotation
                     - lastSeen
                     - status
                     - latestEvent
@@ -1179,6 +1281,35 @@ paths:
                     type: boolean
                   video:
                     type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   lastSeen:
                     type: string
                     format: date-time
@@ -1237,6 +1368,11 @@ paths:
                   - capabilities
                   - online
                   - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
                   - lastSeen
                   - status
                   - latestEvent
@@ -1332,6 +1468,35 @@ paths:
                     type: boolean
                   video:
                     type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   lastSeen:
                     type: string
                     format: date-time
@@ -1390,6 +1555,11 @@ paths:
                   - capabilities
                   - online
                   - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
                   - lastSeen
                   - status
                   - latestEvent
@@ -2138,6 +2308,44 @@ paths:
                           format: date-time
                           pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                         - type: 'null'
+                    modes:
+                      default:
+                        home: alert
+                        away: alert
+                        night: alert
+                      type: object
+                      properties:
+                        home:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        away:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        night:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                      required:
+                        - home
+                        - away
+                        - night
+                      additionalProperties: false
+                    sourceId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
                   required:
                     - id
                     - ownerId
@@ -2145,6 +2353,8 @@ paths:
                     - icon
                     - cameraIds
                     - snoozedUntil
+                    - modes
+                    - sourceId
                   additionalProperties: false
     post:
       summary: Create a group, or put a deleted one back
@@ -2195,6 +2405,36 @@ paths:
                       format: date-time
                       pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                     - type: 'null'
+                modes:
+                  type: object
+                  properties:
+                    home:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                    away:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                    night:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                  additionalProperties: false
+                sourceId:
+                  anyOf:
+                    - type: string
+                      pattern: ^[\w-]{1,64}$
+                    - type: 'null'
                 position:
                   type: integer
                   minimum: 0
@@ -2232,6 +2472,44 @@ paths:
                         format: date-time
                         pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                       - type: 'null'
+                  modes:
+                    default:
+                      home: alert
+                      away: alert
+                      night: alert
+                    type: object
+                    properties:
+                      home:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                      away:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                      night:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                    required:
+                      - home
+                      - away
+                      - night
+                    additionalProperties: false
+                  sourceId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
                 required:
                   - id
                   - ownerId
@@ -2239,6 +2517,8 @@ paths:
                   - icon
                   - cameraIds
                   - snoozedUntil
+                  - modes
+                  - sourceId
                 additionalProperties: false
   /groups/{id}:
     patch:
@@ -2286,6 +2566,31 @@ paths:
                       format: date-time
                       pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                     - type: 'null'
+                modes:
+                  type: object
+                  properties:
+                    home:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                    away:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                    night:
+                      type: string
+                      enum:
+                        - alert
+                        - record
+                        - live
+                        - off
+                  additionalProperties: false
               additionalProperties: false
       security: *a2
       parameters:
@@ -2323,6 +2628,44 @@ paths:
                         format: date-time
                         pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                       - type: 'null'
+                  modes:
+                    default:
+                      home: alert
+                      away: alert
+                      night: alert
+                    type: object
+                    properties:
+                      home:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                      away:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                      night:
+                        type: string
+                        enum:
+                          - alert
+                          - record
+                          - live
+                          - off
+                    required:
+                      - home
+                      - away
+                      - night
+                    additionalProperties: false
+                  sourceId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
                 required:
                   - id
                   - ownerId
@@ -2330,6 +2673,8 @@ paths:
                   - icon
                   - cameraIds
                   - snoozedUntil
+                  - modes
+                  - sourceId
                 additionalProperties: false
     delete:
       summary: Delete a group; its cameras move to no group
@@ -2400,6 +2745,44 @@ paths:
                           format: date-time
                           pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                         - type: 'null'
+                    modes:
+                      default:
+                        home: alert
+                        away: alert
+                        night: alert
+                      type: object
+                      properties:
+                        home:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        away:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        night:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                      required:
+                        - home
+                        - away
+                        - night
+                      additionalProperties: false
+                    sourceId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
                   required:
                     - id
                     - ownerId
@@ -2407,6 +2790,8 @@ paths:
                     - icon
                     - cameraIds
                     - snoozedUntil
+                    - modes
+                    - sourceId
                   additionalProperties: false
   /cameras/order:
     put:
@@ -2462,6 +2847,44 @@ paths:
                           format: date-time
                           pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                         - type: 'null'
+                    modes:
+                      default:
+                        home: alert
+                        away: alert
+                        night: alert
+                      type: object
+                      properties:
+                        home:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        away:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        night:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                      required:
+                        - home
+                        - away
+                        - night
+                      additionalProperties: false
+                    sourceId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
                   required:
                     - id
                     - ownerId
@@ -2469,6 +2892,8 @@ paths:
                     - icon
                     - cameraIds
                     - snoozedUntil
+                    - modes
+                    - sourceId
                   additionalProperties: false
   /cameras/move:
     post:
@@ -2530,6 +2955,44 @@ paths:
                           format: date-time
                           pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                         - type: 'null'
+                    modes:
+                      default:
+                        home: alert
+                        away: alert
+                        night: alert
+                      type: object
+                      properties:
+                        home:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        away:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                        night:
+                          type: string
+                          enum:
+                            - alert
+                            - record
+                            - live
+                            - off
+                      required:
+                        - home
+                        - away
+                        - night
+                      additionalProperties: false
+                    sourceId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
                   required:
                     - id
                     - ownerId
@@ -2537,10 +3000,12 @@ paths:
                     - icon
                     - cameraIds
                     - snoozedUntil
+                    - modes
+                    - sourceId
                   additionalProperties: false
   /groups/{id}/detection:
     put:
-      summary: Turn detection on or off for the caller's own cameras in a group
+      summary: Set a group to Alert or Live only in the present mode
       tags:
         - groups
       description: For anyone who is signed in.
@@ -2582,11 +3047,535 @@ paths:
                         - applied
                         - waiting
                         - not-owner
-                        - updating
                   required:
                     - cameraId
                     - result
                   additionalProperties: false
+  /snooze:
+    get:
+      summary: The snooze of all the caller's cameras
+      tags:
+        - snooze
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  snoozedUntil:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                required:
+                  - snoozedUntil
+                additionalProperties: false
+    patch:
+      summary: Snooze all the caller's cameras, or end that with null
+      tags:
+        - snooze
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                snoozedUntil:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
+              required:
+                - snoozedUntil
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  snoozedUntil:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                required:
+                  - snoozedUntil
+                additionalProperties: false
+  /mode:
+    get:
+      summary: The mode of the caller's own cameras
+      tags:
+        - mode
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  mode:
+                    type: string
+                    enum:
+                      - home
+                      - away
+                      - night
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  canSwitch:
+                    type: boolean
+                  setAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  setBy:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          name:
+                            type: string
+                        required:
+                          - id
+                          - name
+                        additionalProperties: false
+                      - type: 'null'
+                  setBySchedule:
+                    type: boolean
+                  next:
+                    anyOf:
+                      - type: object
+                        properties:
+                          mode:
+                            type: string
+                            enum:
+                              - home
+                              - away
+                              - night
+                          at:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        required:
+                          - mode
+                          - at
+                        additionalProperties: false
+                      - type: 'null'
+                required:
+                  - mode
+                  - ownerId
+                  - ownerName
+                  - canSwitch
+                  - setAt
+                  - setBy
+                  - setBySchedule
+                  - next
+                additionalProperties: false
+    put:
+      summary: Switch the caller's mode, or that of an owner who allows it
+      tags:
+        - mode
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                mode:
+                  type: string
+                  enum:
+                    - home
+                    - away
+                    - night
+                ownerId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+              required:
+                - mode
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  mode:
+                    type: string
+                    enum:
+                      - home
+                      - away
+                      - night
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  canSwitch:
+                    type: boolean
+                  setAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  setBy:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          name:
+                            type: string
+                        required:
+                          - id
+                          - name
+                        additionalProperties: false
+                      - type: 'null'
+                  setBySchedule:
+                    type: boolean
+                  next:
+                    anyOf:
+                      - type: object
+                        properties:
+                          mode:
+                            type: string
+                            enum:
+                              - home
+                              - away
+                              - night
+                          at:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        required:
+                          - mode
+                          - at
+                        additionalProperties: false
+                      - type: 'null'
+                required:
+                  - mode
+                  - ownerId
+                  - ownerName
+                  - canSwitch
+                  - setAt
+                  - setBy
+                  - setBySchedule
+                  - next
+                additionalProperties: false
+  /modes:
+    get:
+      summary: The caller's mode, then that of each owner whose family they are
+      tags:
+        - modes
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    mode:
+                      type: string
+                      enum:
+                        - home
+                        - away
+                        - night
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerName:
+                      type: string
+                    canSwitch:
+                      type: boolean
+                    setAt:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                    setBy:
+                      anyOf:
+                        - type: object
+                          properties:
+                            id:
+                              type: string
+                              pattern: ^[\w-]{1,64}$
+                            name:
+                              type: string
+                          required:
+                            - id
+                            - name
+                          additionalProperties: false
+                        - type: 'null'
+                    setBySchedule:
+                      type: boolean
+                    next:
+                      anyOf:
+                        - type: object
+                          properties:
+                            mode:
+                              type: string
+                              enum:
+                                - home
+                                - away
+                                - night
+                            at:
+                              type: string
+                              format: date-time
+                              pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          required:
+                            - mode
+                            - at
+                          additionalProperties: false
+                        - type: 'null'
+                  required:
+                    - mode
+                    - ownerId
+                    - ownerName
+                    - canSwitch
+                    - setAt
+                    - setBy
+                    - setBySchedule
+                    - next
+                  additionalProperties: false
+  /mode/settings:
+    get:
+      summary: The caller's weekly schedule of modes, and who may switch
+      tags:
+        - mode
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  schedule:
+                    anyOf:
+                      - type: object
+                        properties:
+                          timeZone:
+                            type: string
+                            maxLength: 64
+                          switches:
+                            maxItems: 70
+                            type: array
+                            items:
+                              type: object
+                              properties:
+                                weekday:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 6
+                                time:
+                                  type: string
+                                  pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                                mode:
+                                  type: string
+                                  enum:
+                                    - home
+                                    - away
+                                    - night
+                              required:
+                                - weekday
+                                - time
+                                - mode
+                              additionalProperties: false
+                        required:
+                          - timeZone
+                          - switches
+                        additionalProperties: false
+                      - type: 'null'
+                  family:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          pattern: ^[\w-]{1,64}$
+                        name:
+                          type: string
+                        contact:
+                          type: string
+                      required:
+                        - id
+                        - name
+                        - contact
+                      additionalProperties: false
+                  switcherIds:
+                    maxItems: 500
+                    type: array
+                    items:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                required:
+                  - schedule
+                  - family
+                  - switcherIds
+                additionalProperties: false
+    patch:
+      summary: Change the weekly schedule, or who may switch
+      tags:
+        - mode
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                schedule:
+                  anyOf:
+                    - type: object
+                      properties:
+                        timeZone:
+                          type: string
+                          maxLength: 64
+                        switches:
+                          maxItems: 70
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              weekday:
+                                type: integer
+                                minimum: 0
+                                maximum: 6
+                              time:
+                                type: string
+                                pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                              mode:
+                                type: string
+                                enum:
+                                  - home
+                                  - away
+                                  - night
+                            required:
+                              - weekday
+                              - time
+                              - mode
+                      required:
+                        - timeZone
+                        - switches
+                    - type: 'null'
+                switcherIds:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+              additionalProperties: false
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  schedule:
+                    anyOf:
+                      - type: object
+                        properties:
+                          timeZone:
+                            type: string
+                            maxLength: 64
+                          switches:
+                            maxItems: 70
+                            type: array
+                            items:
+                              type: object
+                              properties:
+                                weekday:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 6
+                                time:
+                                  type: string
+                                  pattern: ^([01]\d|2[0-3]):[0-5]\d$
+                                mode:
+                                  type: string
+                                  enum:
+                                    - home
+                                    - away
+                                    - night
+                              required:
+                                - weekday
+                                - time
+                                - mode
+                              additionalProperties: false
+                        required:
+                          - timeZone
+                          - switches
+                        additionalProperties: false
+                      - type: 'null'
+                  family:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          pattern: ^[\w-]{1,64}$
+                        name:
+                          type: string
+                        contact:
+                          type: string
+                      required:
+                        - id
+                        - name
+                        - contact
+                      additionalProperties: false
+                  switcherIds:
+                    maxItems: 500
+                    type: array
+                    items:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                required:
+                  - schedule
+                  - family
+                  - switcherIds
+                additionalProperties: false
   /shares:
     get:
       summary: The shares of all the caller's own cameras
@@ -3724,6 +4713,11 @@ paths:
               - HD
           in: query
           name: quality
+          required: false
+        - schema:
+            type: string
+          in: query
+          name: h265
           required: false
         - schema:
             type: string
