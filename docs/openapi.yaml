@@ -848,6 +848,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -859,6 +869,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -1002,6 +1013,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -1013,6 +1034,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -1166,6 +1188,16 @@ paths:
                                 - motion
                                 - human
                                 - sound
+                            labels:
+                              default: []
+                              type: array
+                              items:
+                                type: string
+                                enum:
+                                  - person
+                                  - vehicle
+                                  - animal
+                                  - sound
                             startedAt:
                               type: string
                               format: date-time
@@ -1177,6 +1209,7 @@ paths:
                           required:
                             - id
                             - type
+                            - labels
                             - startedAt
                             - thumbnailUrl
                           additionalProperties: false
@@ -1335,6 +1368,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -1346,6 +1389,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -1522,6 +1566,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -1533,6 +1587,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -4102,14 +4157,35 @@ paths:
                     - motion
                     - human
                     - sound
+                labels:
+                  maxItems: 32
+                  type: array
+                  items:
+                    type: string
                 startedAt:
                   type: integer
                   minimum: 0
                   maximum: 9007199254740991
+                ageMs:
+                  type: integer
+                  minimum: 0
+                  maximum: 1099511627776
                 durationSec:
                   type: integer
                   minimum: 0
                   maximum: 300
+                leadMs:
+                  type: integer
+                  minimum: 0
+                  maximum: 600000
+                triggerMs:
+                  type: integer
+                  minimum: 0
+                  maximum: 600000
+                thumbnailVersion:
+                  type: integer
+                  minimum: 0
+                  maximum: 100
                 thumbnail:
                   type: string
                   maxLength: 273068
@@ -4141,17 +4217,73 @@ paths:
                 properties:
                   thumbnailWanted:
                     type: boolean
+                  videoBytes:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   clipVersion:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
                 required:
                   - thumbnailWanted
+                  - videoBytes
+                  - clipVersion
+                additionalProperties: false
+  /agent/events/{id}/video:
+    put:
+      summary: Add a piece to an event's recording, as application/octet-stream
+      tags:
+        - agent
+      description: For camera agents.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 9007199254740991
+          in: query
+          name: offset
+          required: true
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 300
+          in: query
+          name: durationSec
+          required: false
+        - schema:
+            type: string
+            pattern: ^[\w-]{1,64}$
+          in: path
+          name: id
+          required: true
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  thumbnailWanted:
+                    type: boolean
+                  videoBytes:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  clipVersion:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - thumbnailWanted
+                  - videoBytes
                   - clipVersion
                 additionalProperties: false
   /agent/events/{id}/clip:
     put:
-      summary: Upload a version of an event's clip, as video/mp4
+      summary: Upload a whole version of an event's clip, as video/mp4
       tags:
         - agent
       description: For camera agents.
@@ -4187,12 +4319,17 @@ paths:
                 properties:
                   thumbnailWanted:
                     type: boolean
+                  videoBytes:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
                   clipVersion:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
                 required:
                   - thumbnailWanted
+                  - videoBytes
                   - clipVersion
                 additionalProperties: false
   /events/{id}:
@@ -4230,6 +4367,16 @@ paths:
                       - motion
                       - human
                       - sound
+                  labels:
+                    default: []
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - person
+                        - vehicle
+                        - animal
+                        - sound
                   startedAt:
                     type: string
                     format: date-time
@@ -4254,18 +4401,38 @@ paths:
                       - uploading
                       - ready
                       - failed
+                  clipDamaged:
+                    default: false
+                    type: boolean
                 required:
                   - id
                   - cameraId
                   - cameraName
                   - type
+                  - labels
                   - startedAt
                   - durationSec
                   - thumbnailKey
                   - thumbnailUrl
                   - clipKey
                   - clipStatus
+                  - clipDamaged
                 additionalProperties: false
+    delete:
+      summary: Delete an event and its clip, for everyone
+      tags:
+        - events
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
   /events/{id}/clip-url:
     get:
       summary: A URL of the event's clip, valid for 15 minutes; 409 until it is ready
@@ -4303,6 +4470,32 @@ paths:
                   - fileName
                   - expiresAt
                 additionalProperties: false
+  /events/{id}/watch-url:
+    get:
+      summary: A page that plays the event, also while it goes on; valid for 15 minutes
+      tags:
+        - events
+      description: For the camera's owner and those with an accepted share.
+      security: *a3
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                required:
+                  - url
+                additionalProperties: false
   /events:
     get:
       summary:
@@ -4332,6 +4525,16 @@ paths:
               - sound
           in: query
           name: type
+          required: false
+        - schema:
+            type: string
+            enum:
+              - person
+              - vehicle
+              - animal
+              - sound
+          in: query
+          name: label
           required: false
         - schema:
             type: string
@@ -4392,6 +4595,16 @@ paths:
                         - motion
                         - human
                         - sound
+                    labels:
+                      default: []
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - person
+                          - vehicle
+                          - animal
+                          - sound
                     startedAt:
                       type: string
                       format: date-time
@@ -4416,17 +4629,22 @@ paths:
                         - uploading
                         - ready
                         - failed
+                    clipDamaged:
+                      default: false
+                      type: boolean
                   required:
                     - id
                     - cameraId
                     - cameraName
                     - type
+                    - labels
                     - startedAt
                     - durationSec
                     - thumbnailKey
                     - thumbnailUrl
                     - clipKey
                     - clipStatus
+                    - clipDamaged
                   additionalProperties: false
   /events/markers:
     get:
@@ -4455,6 +4673,16 @@ paths:
               - sound
           in: query
           name: type
+          required: false
+        - schema:
+            type: string
+            enum:
+              - person
+              - vehicle
+              - animal
+              - sound
+          in: query
+          name: label
           required: false
         - schema:
             type: string
@@ -4489,6 +4717,16 @@ paths:
                         - motion
                         - human
                         - sound
+                    labels:
+                      default: []
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - person
+                          - vehicle
+                          - animal
+                          - sound
                     startedAt:
                       type: string
                       format: date-time
@@ -4500,6 +4738,7 @@ paths:
                   required:
                     - id
                     - type
+                    - labels
                     - startedAt
                     - durationSec
                   additionalProperties: false
@@ -4582,6 +4821,107 @@ paths:
           in: query
           name: download
           required: false
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      security: *a6
+      responses:
+        '200':
+          description: Default Response
+  /watch/{grant}/clips/{name}:
+    get:
+      summary: A clip of the event's player, as MP4 with byte ranges
+      tags:
+        - watch
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: *a6
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+        - schema:
+            type: string
+          in: path
+          name: name
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /watch/{grant}:
+    get:
+      summary: An event's player
+      tags:
+        - watch
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: *a6
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /watch/{grant}/source:
+    get:
+      summary: What that player plays; 409 until some video has arrived
+      tags:
+        - watch
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      security: *a6
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                  streamType:
+                    type:
+                      - string
+                      - 'null'
+                  startSec:
+                    type: number
+                required:
+                  - url
+                  - streamType
+                  - startSec
+                additionalProperties: false
+  /watch/{grant}/stream:
+    get:
+      summary: An event that is going on, as fragmented MP4
+      tags:
+        - watch
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      parameters:
+        - schema:
+            type: number
+            minimum: 0
+          in: query
+          name: fromSec
+          required: true
         - schema:
             type: string
           in: path

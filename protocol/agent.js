@@ -52,6 +52,8 @@ export const AgentState = z.object({
     })
     .nullable(),
   factoryReset: z.boolean().catch(false),
+  /** Former bindings whose owners kept their events, so that what waits is still delivered. */
+  keptCameraIds: z.array(Id).catch([]),
   serverTime: z.int(),
   /** Other URLs of this server, to try when the enrolled one is silent. */
   addresses: z.array(z.string()).catch([])

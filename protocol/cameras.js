@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { Id, Time, TimeZone, visibleName } from './fields.js'
-import { EventType } from './kinds.js'
+import { EventLabel, EventType } from './kinds.js'
 import { Guard } from './modes.js'
 import { tolerant } from './tolerant.js'
 
@@ -50,6 +50,7 @@ export const Camera = z.object({
     .object({
       id: Id,
       type: EventType,
+      labels: z.array(EventLabel).default([]),
       startedAt: Time,
       thumbnailUrl: z.string().nullable()
     })

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { Id, Time, TimeZone } from './fields.js'
-import { EventType } from './kinds.js'
+import { EventLabel, EventType } from './kinds.js'
 
 /** How events are cut, in ms. */
 export const EVENT_TIMING = {
@@ -22,6 +22,8 @@ export const Event = z.object({
   cameraId: Id,
   cameraName: z.string(),
   type: EventType,
+  /** All that was seen or heard, in the order in which it came. */
+  labels: z.array(EventLabel).default([]),
   /** The first detection. The clip begins about five seconds earlier. */
   startedAt: Time,
   /** 0 until the event has ended. */
@@ -31,12 +33,16 @@ export const Event = z.object({
   thumbnailUrl: z.string().nullable(),
   /** Changes when a resumed event gets a longer clip. */
   clipKey: z.string().nullable(),
-  clipStatus: z.enum(['uploading', 'ready', 'failed'])
+  /** `uploading` again while a resumed event goes on. */
+  clipStatus: z.enum(['uploading', 'ready', 'failed']),
+  /** The clip has `failed` because it was cut off or changed in the store. */
+  clipDamaged: z.boolean().default(false)
 })
 
 export const EventMarker = Event.pick({
   id: true,
   type: true,
+  labels: true,
   startedAt: true,
   durationSec: true
 })
@@ -52,6 +58,7 @@ export const EventFilter = z
     cameraId: Id,
     groupId: Id,
     type: EventType,
+    label: EventLabel,
     day: z.iso.date('Give a day that exists, as YYYY-MM-DD.'),
     tz: TimeZone
   })
@@ -81,6 +88,13 @@ export const ClipUrl = z.object({
   downloadUrl: z.string(),
   fileName: z.string(),
   expiresAt: Time
+})
+
+/** What the watch page plays: a finished MP4, or with `streamType` one that grows. */
+export const WatchSource = z.object({
+  url: z.string(),
+  streamType: z.string().nullable(),
+  startSec: z.number()
 })
 
 /** `POST /events/seen` clears `unseenAlerts`, for every camera unless one of these narrows it. */
@@ -119,13 +133,31 @@ const seconds = z.coerce
   .min(0)
   .max(EVENT_TIMING.longest / 1000)
 
+const position = z
+  .int()
+  .min(0)
+  .max(2 * EVENT_TIMING.longest)
+
 /** What a camera puts to `/agent/events/:id`. A repeat changes nothing. */
 export const EventReport = z.object({
   cameraId: Id,
   type: EventType,
+  /** Labels that the server does not know are left out. */
+  labels: z.array(z.string()).max(32).optional(),
   startedAt: z.int().min(0),
+  /** How long ago it started, by a clock that never jumps. */
+  ageMs: z
+    .int()
+    .min(0)
+    .max(2 ** 40)
+    .optional(),
   durationSec: seconds,
-  /** A JPEG of the moment at which the event took this type. */
+  /** Where in the recording it starts, and where its main subject appears. */
+  leadMs: position.optional(),
+  triggerMs: position.optional(),
+  /** Only a higher version replaces a thumbnail. */
+  thumbnailVersion: z.int().min(0).max(100).optional(),
+  /** A JPEG. */
   thumbnail: z
     .base64()
     .max(Math.ceil(MAX_THUMBNAIL_BYTES / 3) * 4)
@@ -137,8 +169,16 @@ export const EventReport = z.object({
 export const EventReceipt = z.object({
   /** The store did not take the thumbnail, so the camera should repeat its report. */
   thumbnailWanted: z.boolean(),
-  /** The version of the clip that the server has dealt with, or 0. */
+  /** How much of the recording the server holds. The next piece starts there. */
+  videoBytes: z.int(),
+  /** The version of a clip that was uploaded whole, or 0. */
   clipVersion: z.int()
+})
+
+/** The query of `PUT /agent/events/:id/video`. `durationSec` says that the event ends with this piece. */
+export const PieceUpload = z.object({
+  offset: z.coerce.number().int().min(0),
+  durationSec: seconds.optional()
 })
 
 /** The query of `PUT /agent/events/:id/clip`. Only a higher version replaces a clip. */

@@ -30,8 +30,15 @@ export const DEFAULTS = {
   codeWaitMs: 20_000,
   /** URL of an S3 bucket, with its credentials. Clips go to the data folder when unset. */
   s3: undefined,
-  retentionDays: 30,
-  retentionBytes: 20 * 1024 ** 3,
+  /** Each changes the limit that is stored with the home; see storage/limits.js. */
+  retentionDays: undefined,
+  retentionBytes: undefined,
+  /** How long the wall clock must run before its time is believed. */
+  clockTrustMs: 86_400_000,
+  /** How long an event's video may stop arriving before what has arrived becomes its clip. */
+  videoSilenceMs: 30_000,
+  /** How long a request's body or a download may stall. */
+  stallMs: 120_000,
   /** The longest that an alert waits for a slow store to take its thumbnail. */
   thumbnailWaitMs: 1500,
   /** How long a camera is offline before its viewers are told. */

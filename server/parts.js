@@ -11,8 +11,10 @@ import { createCameraList } from './cameras/list.js'
 import { watchDetectionSchedules } from './cameras/status.js'
 import { createUnbinding } from './cameras/unbinding.js'
 import { createChores } from './chores.js'
+import { openClock } from './clock.js'
 import { createLinks } from './devices/links.js'
-import { acceptClips } from './events/clips.js'
+import { createClips } from './events/clips.js'
+import { createRecordings } from './events/recordings.js'
 import { acceptReports } from './events/reports.js'
 import { createFirmwareJobs } from './firmware/jobs.js'
 import { createHttp } from './http/index.js'
@@ -37,6 +39,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
   const signals = createSignals()
   const chores = createChores(log)
   onClose(chores.stop)
+  const clock = await openClock({ config, db, signals, chores, log })
 
   // Who may do what
   const grants = createGrants(vault)
@@ -54,21 +57,48 @@ export async function createParts({ config, log, db, vault }, onClose) {
   const messages = await createMessages(config)
 
   // Alerts
-  const alerts = createAlerts({ config, db, vault, grants, phones, chores })
+  const alerts = createAlerts({
+    config,
+    db,
+    clock,
+    vault,
+    grants,
+    phones,
+    chores
+  })
   onClose(await watchOffline({ config, db, links, alerts, signals, log }))
-  if (config.smtp) mailAlerts({ db, vault, messages, addresses, chores, log })
+  if (config.smtp)
+    mailAlerts({ db, clock, vault, messages, addresses, chores, log })
 
   // Events and their clips
   const storage = await createStorage({
     config,
     db,
+    clock,
     vault,
     phones,
     chores,
     log
   })
-  const takeReport = acceptReports({ config, db, storage, alerts, phones, log })
-  const takeClip = acceptClips({ db, storage, alerts, phones, log })
+  const clips = createClips({ db, storage, alerts, phones, chores, log })
+  const recordings = await createRecordings({
+    config,
+    db,
+    storage,
+    clips,
+    phones,
+    chores
+  })
+  const takeReport = acceptReports({
+    config,
+    db,
+    clock,
+    storage,
+    recordings,
+    alerts,
+    phones,
+    log
+  })
 
   // Cameras
   answerCameras({ db, vault, links, phones })
@@ -120,6 +150,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
     vault,
     signals,
     chores,
+    clock,
     grants,
     access,
     tls,
@@ -132,7 +163,8 @@ export async function createParts({ config, log, db, vault }, onClose) {
     alerts,
     storage,
     takeReport,
-    takeClip,
+    clips,
+    recordings,
     bind,
     unbinding,
     cameraList,

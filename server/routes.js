@@ -10,6 +10,7 @@ import { addKeptRoutes } from './events/kept.js'
 import { addListRoutes } from './events/listing.js'
 import { addMediaRoutes } from './events/media.js'
 import { addUploadRoutes } from './events/uploads.js'
+import { addWatchRoutes } from './events/watch.js'
 import { addFirmwareRoutes } from './firmware/index.js'
 import { addGroupRoutes } from './groups/index.js'
 import { addAboutRoutes } from './http/about.js'
@@ -33,6 +34,7 @@ export async function addRoutes({
   channels,
   checkPassword,
   chores,
+  clock,
   codes,
   config,
   db,
@@ -48,7 +50,8 @@ export async function addRoutes({
   practice,
   signals,
   storage,
-  takeClip,
+  clips,
+  recordings,
   takeReport,
   tls,
   unbinding,
@@ -104,12 +107,13 @@ export async function addRoutes({
   add(addModeRoutes, { modes })
   add(addShareRoutes, { db, vault, access, phones })
 
-  add(addUploadRoutes, { takeReport, takeClip })
-  add(addEventRoutes, { db, vault, grants, chores })
+  add(addUploadRoutes, { db, takeReport, clips, recordings })
+  add(addEventRoutes, { db, vault, grants, phones, storage, recordings })
   add(addListRoutes, { db, vault, access, grants })
   add(addKeptRoutes, { db, vault, access, phones, storage, chores })
-  add(addMediaRoutes, { db, vault, storage, log })
-  add(addAlertRoutes, { db, vault, access, phones, alerts })
+  add(addMediaRoutes, { db, vault, clips, log })
+  add(addWatchRoutes, { db, recordings })
+  add(addAlertRoutes, { db, clock, vault, access, phones, alerts })
 
   add(addLiveRoutes, { config, db, grants, links, phones, channels, log })
 }

@@ -51,17 +51,39 @@ async function fillAndFree(t) {
   const statuses = async () =>
     (await owner.ok.get('/events')).map(({ clipStatus }) => clipStatus)
 
+  const free = async () => {
+    const { bavail, bsize } = await statfs(server.data)
+    return bavail * bsize
+  }
+  const limit = async () => (await server.ok.get('/info')).retention.bytes
+
   // By themselves clips take half the volume at most, because the oldest make way.
-  assert.equal(server.parts.storage.retention.bytes, 16 * MB)
+  assert.equal(await limit(), 16 * MB)
   for (let count = 0; count < 20; count++) await addEvent(camera, { clip })
   await server.parts.storage.tidy()
   assert.deepEqual(await statuses(), Array(7).fill('ready'))
 
-  const { bavail, bsize } = await statfs(server.data)
+  // They also make way for other files, so the newest clip is saved.
   const ballast = join(server.data, 'ballast')
-  await writeFile(ballast, Buffer.alloc(bavail * bsize - 4 * MB))
-  const { id } = await reportEvent(camera)
-  assert.equal((await uploadClip(camera, id, clip)).status, 507)
+  await writeFile(ballast, Buffer.alloc((await free()) - 3 * MB))
+  for (let count = 0; count < 3; count++) await addEvent(camera, { clip })
+  assert.ok((await statuses()).every((status) => status === 'ready'))
+  assert.ok((await limit()) < 16 * MB)
+
+  // A program that takes whatever comes free does not get the whole archive.
+  let id
+  await until(async () => {
+    await writeFile(
+      ballast,
+      Buffer.alloc(Math.max(0, (await free()) - 3 * MB)),
+      { flag: 'a' }
+    )
+    id = (await reportEvent(camera)).id
+    return (await uploadClip(camera, id, clip)).status === 507
+  })
+  assert.ok(
+    (await statuses()).filter((status) => status === 'ready').length >= 3
+  )
   const failed = await owner.ok.get(`/events/${id}`)
   assert.equal(failed.clipStatus, 'failed')
   assert.equal((await server.get(failed.thumbnailUrl)).status, 200)
@@ -82,10 +104,15 @@ async function fillAndFree(t) {
   assert.ok(clip.equals(await clipOf(owner, earlier)))
 
   await rm(ballast)
-  assert.ok(clip.equals(await clipOf(owner, await addEvent(camera, { clip }))))
+  await uploadClip(camera, id, clip)
+  assert.ok(clip.equals(await clipOf(owner, id)))
+
+  // A limit that the operator names is not halved, even if it equals the usual one.
+  await server.restart({ retentionBytes: 20 * 1024 * MB })
+  assert.ok((await limit()) > 16 * MB)
 }
 
 test(
-  'a full disk fails the new clip, tells the owner and stops nothing else',
+  'on a full disk old clips make way down to a floor; then the new one waits and the owner is told',
   process.env.ON_TINY_VOLUME ? fillAndFree : onTinyVolume
 )

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path'
+import { printDamage } from '../damage.js'
 import { addStoreOptions, s3 } from '../options.js'
 import { withHome } from '../home.js'
 
@@ -17,16 +18,16 @@ export default (program) =>
         import('../../server/backup/index.js'),
         import('../../server/keys/index.js')
       ])
-      const { copied, missing } = await withHome(options, (home) =>
+      const { copied, damaged } = await withHome(options, (home) =>
         backUp(home, folder)
       )
       console.log(
         `Backed up to ${resolve(folder)}, with ${copied} clips and thumbnails.`
       )
-      if (missing.length)
-        console.log(
-          `${missing.length} more were not found. They may have just expired; if they are in an S3 store, give --s3.`
-        )
+      printDamage(
+        damaged,
+        'Check the disk, and keep your older backups. If clips are in an S3 store, give --s3.'
+      )
       console.log(
         `The backup cannot be read without the key, which is not in it. Keep a copy of ${resolve(keyPath(options))} in another safe place.`
       )

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path'
+import { printDamage } from '../damage.js'
 import { addStoreOptions, option, s3 } from '../options.js'
 
 export default (program) =>
@@ -20,7 +21,7 @@ export default (program) =>
         import('../../server/backup/index.js'),
         import('../log.js')
       ])
-      const { copied, missing } = await restore(
+      const { copied, damaged } = await restore(
         { ...options, log: createLog('warn') },
         folder,
         key
@@ -28,8 +29,8 @@ export default (program) =>
       console.log(
         `Restored to ${resolve(options.data)}, with ${copied} clips and thumbnails.`
       )
-      if (missing.length)
-        console.log(
-          `${missing.length} more are missing from the backup, so their events show as failed.`
-        )
+      printDamage(
+        damaged,
+        'Their events say that their clips are damaged. An older backup may hold them.'
+      )
     })

@@ -56,7 +56,7 @@ async function serve(
   ])
   const server = await startServer({
     ...options,
-    retentionBytes: Math.round(retentionGb * GB),
+    retentionBytes: retentionGb && Math.round(retentionGb * GB),
     log: createLog(logLevel)
   })
   const { parts } = server
@@ -152,16 +152,22 @@ export default (program) =>
     )
     .addOption(s3())
     .addOption(
-      option('--retention-days <n>', 'how long events are kept', {
-        parse: positive,
-        fallback: DEFAULTS.retentionDays
-      })
+      option(
+        '--retention-days <n>',
+        'how long events are kept from now on; a new home keeps them for 30',
+        {
+          parse: positive
+        }
+      )
     )
     .addOption(
-      option('--retention-gb <n>', 'how much room clips may take', {
-        parse: positive,
-        fallback: DEFAULTS.retentionBytes / GB
-      })
+      option(
+        '--retention-gb <n>',
+        'how much room clips may take from now on; a new home has 20, or half its disk',
+        {
+          parse: positive
+        }
+      )
     )
     .addOption(webRoot())
     .addOption(logLevel())

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
 import WebSocket from 'ws'
-import { addEvent, reportEvent, uploadClip } from '../events/testing.js'
+import { addEvent, filmer, reportEvent, uploadClip } from '../events/testing.js'
 import { REPORT, connectSocket, startTestServer, until } from '../testing.js'
 import { household } from './testing.js'
 
@@ -109,11 +109,18 @@ test('every media URL ends with the access behind it', async (t) => {
     ({ method, url }) => method === 'GET' && url.includes(':grant')
   )
 
+  await filmer(camera, ids.events)({ durationSec: 1 })
+
   async function urlsOf(user) {
     const get = async (path) => (await user.ok.get(path)).url
     const stream = await get(`/cameras/${camera.id}/stream?quality=SD`)
     const { thumbnailUrl } = await user.ok.get(`/events/${ids.events}`)
+    const watch = await get(`/events/${ids.events}/watch-url`)
+    const { clipKey } = await user.ok.get(`/events/${ids.events}`)
     const given = [
+      ...['', '/source', '/stream?fromSec=0', `/clips/${clipKey}`].map(
+        (part) => watch + part
+      ),
       stream,
       ...['socket', 'opening'].map((part) => stream.replace('?', `/${part}?`)),
       stream.replace(/(\?.*)?$/, '/opening$1'),
@@ -126,7 +133,7 @@ test('every media URL ends with the access behind it', async (t) => {
       route,
       url:
         given.find((url) =>
-          new RegExp(`^${route.url.replace(':grant', '[^/]+')}$`).test(
+          new RegExp(`^${route.url.replace(/:\w+/g, '[^/]+')}$`).test(
             new URL(url).pathname
           )
         ) ?? assert.fail(route.url)

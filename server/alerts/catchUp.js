@@ -1,7 +1,6 @@
 import { visibleCameras } from '../access/queries.js'
 import { eventById } from '../events/queries.js'
 import { isoTime } from '../ids.js'
-import { alertTime } from './raising.js'
 import { currentVisit } from './unseen.js'
 
 const MAX_RESENT = 20
@@ -9,13 +8,15 @@ const KINDS_RESENT = ['event', 'offline', 'clip-failed']
 
 /** Sends a phone that was away what it has missed and its user has not seen elsewhere. */
 export async function catchUp(
-  { db, alerts },
+  { db, clock, alerts },
   { until },
   { session: { userId }, socket }
 ) {
-  const now = alertTime()
+  const now = clock.lastStamp()
   if (!until) return { until: isoTime(now), missed: 0 }
 
+  // A cursor from the future, as after a restore, says nothing about what the phone has heard.
+  const heard = Date.parse(until) > now ? 0 : Date.parse(until)
   const missed = db
     .selectFrom('alerts')
     .where('userId', '=', userId)
@@ -28,7 +29,7 @@ export async function catchUp(
       )
     )
     .where('snoozed', '=', 0)
-    .where('alertedAt', '>', Date.parse(until))
+    .where('alertedAt', '>', heard)
     .where(
       'cameraId',
       'in',

@@ -5,11 +5,14 @@ import { route } from '../http/route.js'
 import { catchUp } from './catchUp.js'
 import { markSeen } from './unseen.js'
 
-export function addAlertRoutes(app, { db, vault, access, phones, alerts }) {
+export function addAlertRoutes(
+  app,
+  { db, clock, vault, access, phones, alerts }
+) {
   const tests = createLimit({ max: 10, seconds: 60, what: 'test alerts' })
 
   phones.handle('seen-alerts', CatchUp, (payload, phone) =>
-    catchUp({ db, alerts }, payload, phone)
+    catchUp({ db, clock, alerts }, payload, phone)
   )
 
   app.post(

@@ -7,7 +7,15 @@ const RETRY_MS = 60_000
 const GIVE_UP_MS = 86_400_000
 
 /** Mails the alerts that are due to those who asked for it, and tries again for a day when that fails. */
-export function mailAlerts({ db, vault, messages, addresses, chores, log }) {
+export function mailAlerts({
+  db,
+  clock,
+  vault,
+  messages,
+  addresses,
+  chores,
+  log
+}) {
   async function mailTo(userId, now) {
     const due = (query) =>
       query.where('userId', '=', userId).where('mailAt', '<=', now)
@@ -32,7 +40,7 @@ export function mailAlerts({ db, vault, messages, addresses, chores, log }) {
         visibleCameras(db, userId).clearSelect().select('cameras.id')
       )
       .where('alertedAt', '>', now - GIVE_UP_MS)
-      .orderBy('at')
+      .orderBy('alertedAt')
       .execute()
     let mailAt = null
     if (rows.length && isEmail(contact)) {
@@ -44,14 +52,14 @@ export function mailAlerts({ db, vault, messages, addresses, chores, log }) {
         .send(contact, letterFor(items, addresses.url))
         .catch((error) => {
           log.warn(`An alert mail waits: ${error.message}`)
-          mailAt = Date.now() + RETRY_MS
+          mailAt = clock.now() + RETRY_MS
         })
     }
     await due(db.updateTable('alerts')).set({ mailAt }).execute()
   }
 
   chores.add({ what: 'mail alerts', everyMs: 1000 }, async (signal) => {
-    const now = Date.now()
+    const now = clock.now()
     const waiting = await db
       .selectFrom('alerts')
       .select('userId')

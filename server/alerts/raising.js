@@ -10,10 +10,6 @@ const MAIL_DELAY_MS = 3000
 const HOUR_MS = 3_600_000
 const NOTICES_KEPT_MS = 7 * 24 * HOUR_MS
 
-let lastTime = 0
-/** Never the same twice, so that a phone can say exactly how far it has heard. */
-export const alertTime = () => (lastTime = Math.max(Date.now(), lastTime + 1))
-
 /** Those who may see the camera now and have not switched its pushes off. */
 export async function listenersOf(db, cameraId) {
   const mutes = await db
@@ -27,9 +23,18 @@ export async function listenersOf(db, cameraId) {
 
 /**
  * Raises alerts. Each is a row before it is sent, written in the commit of its event, so a
- * phone that was away or a server that died in between loses none.
+ * phone that was away or a server that died in between loses none. Its `at` is wall time, for
+ * showing; `alertedAt` and `mailAt` are the clock's steady time.
  */
-export function createAlerts({ config, db, vault, grants, phones, chores }) {
+export function createAlerts({
+  config,
+  db,
+  clock,
+  vault,
+  grants,
+  phones,
+  chores
+}) {
   const mailTime = (now) => (config.smtp ? now + MAIL_DELAY_MS : null)
   const sendTo = (sockets, message) =>
     deliver({ config, db, vault, grants }, sockets, message)
@@ -41,10 +46,10 @@ export function createAlerts({ config, db, vault, grants, phones, chores }) {
     )
 
   async function insert(trx, { snoozed, ...values }) {
-    const now = alertTime()
+    const now = clock.stamp()
     const alert = {
       id: newId(),
-      at: now,
+      at: Date.now(),
       alertedAt: now,
       snoozed: Number(snoozed),
       mailAt: snoozed ? null : mailTime(now),
@@ -60,14 +65,15 @@ export function createAlerts({ config, db, vault, grants, phones, chores }) {
       .select('id')
       .where('cameraId', '=', cameraId)
       .where('kind', '=', kind)
-      .where('alertedAt', '>=', since)
+      .where('alertedAt', '>=', clock.toSteady(since))
       .limit(1)
       .executeTakeFirst()
 
   /** A person has joined an event of which this user already knows. */
   async function renew(trx, first, snoozed) {
-    const alertedAt = alertTime()
-    const silent = !first.snoozed && alertedAt - first.at <= EVENT_TIMING.merge
+    const alertedAt = clock.stamp()
+    const silent =
+      !first.snoozed && Math.abs(Date.now() - first.at) <= EVENT_TIMING.merge
     const again = !silent && {
       visit: currentVisit(trx, first.userId, first.cameraId),
       snoozed: Number(snoozed),
@@ -163,7 +169,7 @@ export function createAlerts({ config, db, vault, grants, phones, chores }) {
       .deleteFrom('alerts')
       .where('eventId', 'is', null)
       .where('kind', '!=', 'offline')
-      .where('alertedAt', '<', Date.now() - NOTICES_KEPT_MS)
+      .where('alertedAt', '<', clock.now() - NOTICES_KEPT_MS)
       .execute()
   )
 

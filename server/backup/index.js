@@ -17,7 +17,7 @@ import { fingerprint, keyPath, readVault } from '../keys/index.js'
 import { StoreDown, StoreFull } from '../storage/errors.js'
 import { purgeSome } from '../storage/purge.js'
 import { storeFor } from '../storage/stores.js'
-import { copyObjects, forgetObjects } from './objects.js'
+import { copyObjects, reportDamage } from './objects.js'
 import { atOneMoment, copyTables, describeTables } from './tables.js'
 
 /** The identities of cameras that run beside the server. They hold secrets, so they travel sealed. */
@@ -71,17 +71,19 @@ async function writeBackup(home, folder) {
       )
     // What the server is still purging is deleted already, and must not be kept.
     while (await purgeSome(copy));
-    const objects = await copyObjects(
-      copy,
+    const { copied, failed } = await copyObjects(
+      { db: copy, vault },
       storeFor(config),
       storeFor({ data: folder })
     )
-    await forgetObjects(copy, objects.missing)
-    return objects
+    return { copied, damaged: await reportDamage(home.db, failed) }
   })
 }
 
-/** Writes everything but the key to a new folder, which appears only once it is whole. */
+/**
+ * Writes everything but the key to a new folder, which appears only once it is finished.
+ * Gives the number of objects `copied`, and those that were `damaged`.
+ */
 export async function backUp(home, destination) {
   const folder = resolve(destination)
   const failed = explained('backup')
@@ -128,12 +130,11 @@ async function fill(db, copy, { config, folder, key }) {
       'A server has already used this folder or database, and restoring would overwrite it. Name an empty one with --data or --database.'
     )
 
-  const objects = await copyObjects(
-    copy,
+  const { copied, failed } = await copyObjects(
+    { db: copy, vault },
     storeFor({ data: folder }),
     storeFor(config)
   )
-  await forgetObjects(copy, objects.missing)
   await mkdir(identitiesFolder(config.data), { recursive: true, mode: 0o700 })
   for (const [name, text] of JSON.parse(
     vault.open(await readFile(join(folder, IDENTITIES), 'utf8'))
@@ -150,7 +151,7 @@ async function fill(db, copy, { config, folder, key }) {
   // The rows come last and together, so a restore that was cut off can be run again.
   const tables = await describeTables(copy)
   await db.transaction().execute((trx) => copyTables(tables, copy, trx))
-  return objects
+  return { copied, damaged: failed }
 }
 
 /** Fills an empty data folder or database from a backup, which stays as it is. */

@@ -4,9 +4,9 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
 import { tempFolder } from '../../tests/support/processes.js'
-import { addEvent, clipOf } from '../events/testing.js'
+import { addEvent, clipOf, filmer } from '../events/testing.js'
 import { deleteUnannounced } from '../storage/testing.js'
-import { apiClient, startTestServer, testStores } from '../testing.js'
+import { apiClient, startTestServer, testStores, until } from '../testing.js'
 import { backUp, restore } from './index.js'
 
 async function backedUp(t, moreRows = 0) {
@@ -106,7 +106,7 @@ test("a key pasted in place of its file's name is not repeated", async (t) => {
 test('a clip that the backup has lost is not shown as ready', async (t) => {
   const { folder, target, key, open, eventId } = await backedUp(t)
   await rm(join(folder, 'clips'), { recursive: true })
-  assert.equal((await restore(target, folder, key)).missing.length, 2)
+  assert.equal((await restore(target, folder, key)).damaged.length, 2)
   assert.equal(
     (await (await open()).ok.get(`/events/${eventId}`)).clipStatus,
     'failed'
@@ -121,6 +121,68 @@ test('a backup leaves out what is deleted but not yet erased', async (t) => {
   const folder = join(await tempFolder(t), 'backup')
   assert.deepEqual(await backUp(server.parts, folder), {
     copied: 0,
-    missing: []
+    damaged: []
   })
+})
+
+test('a cut or changed clip is listed, the rest is copied, and its event says so until it is mended', async (t) => {
+  const server = await startTestServer(t, { s3: undefined })
+  const owner = await server.user()
+  const camera = await server.camera(owner, { name: 'Porch' })
+  const events = []
+  for (let count = 0; count < 3; count++) {
+    const id = await addEvent(camera, { clip: randomBytes(200_000) })
+    const { clipKey } = await owner.ok.get(`/events/${id}`)
+    const path = join(server.data, 'clips', clipKey.slice(0, 2), clipKey)
+    events.push({ id, path, bytes: await readFile(path) })
+  }
+  const [cut, changed] = events
+  await writeFile(cut.path, cut.bytes.subarray(0, 100_000))
+  await writeFile(changed.path, Buffer.from(changed.bytes).fill(0, 10, 20))
+  const damagedIds = async () =>
+    (await owner.ok.get('/events'))
+      .filter(({ clipDamaged }) => clipDamaged)
+      .map(({ id }) => id)
+
+  await assert.rejects(clipOf(owner, changed.id), /damaged/)
+  assert.deepEqual(await damagedIds(), [changed.id])
+
+  const backup = await backUp(server.parts, join(await tempFolder(t), 'backup'))
+  assert.equal(backup.copied, 4)
+  assert.deepEqual(
+    backup.damaged.map(({ eventId }) => eventId).sort(),
+    [cut.id, changed.id].sort()
+  )
+  assert.match(
+    (await owner.get(`/events/${cut.id}/clip-url`)).body.message,
+    /damaged/
+  )
+
+  await writeFile(cut.path, cut.bytes)
+  await server.restart()
+  await until(async () => (await damagedIds()).join() === changed.id)
+})
+
+test('a clip that is still in pieces is restored whole, with the limits of its home', async (t) => {
+  const server = await startTestServer(t, { retentionDays: 90 })
+  const owner = await server.user()
+  const camera = await server.camera(owner)
+  const id = await addEvent(camera, { startedAt: Date.now() - 60 * 86_400_000 })
+  const film = filmer(camera, id)
+  await film()
+  await film({ durationSec: 2 })
+  const root = await tempFolder(t)
+  const target = {
+    data: join(root, 'new'),
+    log: server.parts.log,
+    ...(await testStores())
+  }
+  await backUp(server.parts, join(root, 'backup'))
+  await restore(target, join(root, 'backup'), join(server.data, 'server.key'))
+  const restored = await startTestServer(t, target)
+  await restored.parts.storage.tidy()
+  assert.deepEqual(
+    await clipOf(apiClient(restored.url, `Bearer ${owner.token}`), id),
+    await clipOf(owner, id)
+  )
 })

@@ -1,20 +1,67 @@
-import { ObjectMissing } from '../storage/errors.js'
-import { listObjects } from '../storage/objects.js'
+import { ObjectMissing, StoreFull, isDamage } from '../storage/errors.js'
+import { objectsKey, readObject, writeObject } from '../storage/objects.js'
 
 const AT_ONCE = 8
 
-/** Copies the clips and thumbnails that `db` lists, still encrypted. Returns those that were not there. */
-export async function copyObjects(db, from, to) {
+/** Newest first, since a running server soon replaces the pieces of its newest events. */
+const listObjects = (db) =>
+  db
+    .selectFrom('objects')
+    .innerJoin('events', 'events.id', 'objects.eventId')
+    .innerJoin('cameras', 'cameras.id', 'events.cameraId')
+    .select(['objects.name', 'size', 'eventId', 'thumbnailKey', 'startedAt'])
+    .select('cameras.name as cameraName')
+    .orderBy('startedAt', 'desc')
+    .execute()
+
+const markDamaged = (db, eventId) =>
+  db
+    .updateTable('events')
+    .set({ clipDamaged: 1 })
+    .where('id', '=', eventId)
+    .execute()
+
+const forget = (db, objects) =>
+  db.transaction().execute(async (trx) => {
+    for (const { name, eventId, thing } of objects) {
+      await trx.deleteFrom('objects').where('name', '=', name).execute()
+      if (thing === 'clip') await markDamaged(trx, eventId)
+      else
+        await trx
+          .updateTable('events')
+          .set({ thumbnailKey: null })
+          .where('id', '=', eventId)
+          .execute()
+    }
+  })
+
+/**
+ * Copies the clips and thumbnails that `db` lists, verifying each. Those that `failed` are
+ * struck from `db`, and given as `{name, thing, missing, eventId, cameraName, startedAt}`.
+ */
+export async function copyObjects({ db, vault }, from, to) {
+  const key = objectsKey(vault)
+  await db
+    .deleteFrom('objects')
+    .where((eb) => eb('eventId', 'is', null).or('eraseAt', 'is not', null))
+    .execute()
   const objects = await listObjects(db)
-  const missing = []
+  const failed = []
   const queue = objects.values()
   async function work() {
-    for (const { name, size } of queue) {
+    for (const object of queue) {
+      if ((await to.space()).spare < object.size)
+        throw new StoreFull('The disk is full')
       try {
-        await to.write(name, await from.read(name), size)
+        await writeObject(to, key, object, await readObject(from, key, object))
       } catch (error) {
-        if (!(error instanceof ObjectMissing)) throw error
-        missing.push(name)
+        if (!isDamage(error) && error.cause?.syscall !== 'read') throw error
+        failed.push({
+          ...object,
+          thing: object.name === object.thumbnailKey ? 'thumbnail' : 'clip',
+          missing: error instanceof ObjectMissing,
+          cameraName: vault.open(object.cameraName)
+        })
       }
     }
   }
@@ -23,26 +70,25 @@ export async function copyObjects(db, from, to) {
   )
   const failure = results.find(({ status }) => status === 'rejected')
   if (failure) throw failure.reason
-  return { copied: objects.length - missing.length, missing }
+  await forget(db, failed)
+  return { copied: objects.length - failed.length, failed }
 }
 
-/** An event whose clip is not there must not say that it is ready. */
-export const forgetObjects = (db, names) =>
-  db.transaction().execute(async (trx) => {
-    for (const name of names) {
-      const { eventId } = await trx
-        .deleteFrom('objects')
-        .where('name', '=', name)
-        .returning('eventId')
-        .executeTakeFirstOrThrow()
-      const event = trx.updateTable('events').where('id', '=', eventId)
-      await event
-        .set({ clipKey: null, clipStatus: 'failed' })
-        .where('clipKey', '=', name)
-        .execute()
-      await event
-        .set({ thumbnailKey: null })
-        .where('thumbnailKey', '=', name)
-        .execute()
-    }
-  })
+/** Those of `failed` that the home's own `db` has not deleted meanwhile. Its events then say so too. */
+export async function reportDamage(db, failed) {
+  const damaged = []
+  for (const object of failed) {
+    const stillKept = await db
+      .selectFrom('objects')
+      .select('name')
+      .where('name', '=', object.name)
+      .where('eventId', 'is not', null)
+      .executeTakeFirst()
+    if (!stillKept) continue
+    damaged.push(object)
+    // What is missing may only be in a bucket that this command was not told of.
+    if (object.thing === 'clip' && !object.missing)
+      await markDamaged(db, object.eventId)
+  }
+  return damaged
+}

@@ -1,7 +1,7 @@
 import { visibleCameras } from '../access/queries.js'
 import { countUnseen } from '../alerts/unseen.js'
 import { thumbnailUrl } from '../events/present.js'
-import { latestEvents } from '../events/queries.js'
+import { labelsOf, latestEvents } from '../events/queries.js'
 import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
@@ -57,6 +57,7 @@ export function createCameraList({ db, vault, grants, links }) {
   const presentLatest = (event, viewer) => ({
     id: event.id,
     type: event.type,
+    labels: labelsOf(event),
     startedAt: isoTime(event.startedAt),
     thumbnailUrl: thumbnailUrl(grants, event, viewer)
   })

@@ -63,12 +63,16 @@ export async function endBinding(trx, camera, { keepEvents, factoryReset }) {
 async function keepOnlyEvents(trx, id) {
   for (const table of BINDING_TABLES)
     await trx.deleteFrom(table).where('cameraId', '=', id).execute()
-  // An unbound camera wipes what it has not sent.
-  await failUploads(trx).where('cameraId', '=', id).execute()
+  // These turn ready if the camera delivers them after all.
+  await failUploads(trx)
+    .where('cameraId', '=', id)
+    .where('videoBytes', '=', 0)
+    .execute()
   await trx
     .updateTable('cameras')
     .set({
       boundSerial: null,
+      unboundAt: Date.now(),
       updating: 0,
       settings: JSON.stringify(DEFAULT_SETTINGS),
       detection: JSON.stringify(DEFAULT_DETECTION)

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict'
-import { open, rm, truncate } from 'node:fs/promises'
+import { cp, open, rm, truncate } from 'node:fs/promises'
+import { join } from 'node:path'
 import test from 'node:test'
+import Database from 'better-sqlite3'
 import { sql } from 'kysely'
+import { ROOT, tempFolder } from '../../tests/support/processes.js'
 import { openHome } from '../home.js'
 import { startTestServer } from '../testing.js'
 import { sqlitePath } from './index.js'
@@ -38,4 +41,18 @@ test('one zeroed page is refused at the start', async (t) => {
   await handle.write(Buffer.alloc(4096), 0, 4096, (page - 1) * 4096)
   await handle.close()
   await assert.rejects(start(), /smartcam.db is damaged.*smartcam restore/)
+})
+
+test('an upgrade that fails part-way leaves the database as it was', async (t) => {
+  const data = await tempFolder(t)
+  await cp(join(ROOT, 'tests/fixtures/format-1/data'), data, {
+    recursive: true
+  })
+  const database = new Database(sqlitePath(data))
+  t.after(() => database.close())
+  const schema = () => database.prepare('select sql from sqlite_master').all()
+  database.exec('create table deletedEvents (inTheWay)')
+  const before = schema()
+  await assert.rejects(openHome({ data }), /already exists/)
+  assert.deepEqual(schema(), before)
 })

@@ -1,6 +1,11 @@
 import { closeSync, openSync } from 'node:fs'
 import Database from 'better-sqlite3'
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely'
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver
+} from 'kysely'
 
 const MAX_STATEMENTS = 300
 const MAX_STATEMENT_LENGTH = 4000
@@ -27,6 +32,13 @@ function checkPages(database) {
     throw new Database.SqliteError(verdict.split('\n').at(-1), 'SQLITE_CORRUPT')
 }
 
+/** Makes Kysely migrate in one transaction, so that a power cut leaves no half-upgraded database. */
+class Adapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true
+  }
+}
+
 export function sqliteDialect(file) {
   if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600))
   const database = new Database(file)
@@ -49,6 +61,7 @@ export function sqliteDialect(file) {
       connection.executeQuery(CompiledQuery.raw('begin immediate'))
   })
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => driver
+    createDriver: () => driver,
+    createAdapter: () => new Adapter()
   })
 }

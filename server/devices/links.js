@@ -49,6 +49,12 @@ export function createLinks({
       ])
       .where('devices.serial', '=', serial)
       .executeTakeFirstOrThrow()
+    const kept = await db
+      .selectFrom('cameras')
+      .select('id')
+      .where('serial', '=', serial)
+      .where('unboundAt', 'is not', null)
+      .execute()
     // A later read has begun, and may finish first.
     if (read !== socket.data.stateReads) return
     socket.emit('state', {
@@ -63,10 +69,16 @@ export function createLinks({
         }
       },
       factoryReset: Boolean(row.factoryReset),
+      keptCameraIds: kept.map(({ id }) => id),
       serverTime: Date.now(),
       addresses: addresses.all
     })
   }
+
+  // The state carries the time.
+  signals.clockJumped.listen(() =>
+    Promise.all([...sockets.keys()].map(sendState))
+  )
 
   const saveReport = (serial, report) =>
     db

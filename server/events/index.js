@@ -1,21 +1,24 @@
-import { ClipUrl, Event } from '#protocol'
+import { ClipUrl, Event, MediaUrl } from '#protocol'
 import { GRANT_LIFE_MS } from '../access/grants.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { clipFileName } from './fileName.js'
+import { notifyPhones } from './intake.js'
 import { presentEvent } from './present.js'
-import { eventById, failUploads } from './queries.js'
+import { eventById } from './queries.js'
 
-/** After this a missing clip shows as failed. It still turns ready if it comes. */
-const PATIENCE_MS = 86_400_000
-
-const NOT_READY = {
-  uploading: 'The clip is still uploading.',
-  failed: 'The clip of this event could not be saved.'
+function refuseFailed({ clipDamaged, clipStatus }) {
+  if (clipDamaged)
+    throw new HttpError(409, 'The clip of this event is damaged.')
+  if (clipStatus === 'failed')
+    throw new HttpError(409, 'The clip of this event could not be saved.')
 }
 
-export function addEventRoutes(app, { db, vault, grants, chores }) {
+export function addEventRoutes(
+  app,
+  { db, vault, grants, phones, storage, recordings }
+) {
   app.decorateRequest('event', null)
   async function cameraOf(request) {
     request.event = /^[\w-]+$/.test(request.params.id)
@@ -45,7 +48,9 @@ export function addEventRoutes(app, { db, vault, grants, chores }) {
       { reply: ClipUrl }
     ),
     ({ event, session, origin, camera }) => {
-      if (!event.clipKey) throw new HttpError(409, NOT_READY[event.clipStatus])
+      refuseFailed(event)
+      if (event.clipStatus === 'uploading')
+        throw new HttpError(409, 'The clip is still uploading.')
       const url = `${origin}/clips/${grants.issue('clip', { session, camera, data: event.clipKey })}/clip.mp4`
       return {
         url,
@@ -60,9 +65,48 @@ export function addEventRoutes(app, { db, vault, grants, chores }) {
     }
   )
 
-  chores.add({ what: 'give up on late clips', everyMs: 3_600_000 }, () =>
-    failUploads(db)
-      .where('startedAt', '<', Date.now() - PATIENCE_MS)
-      .execute()
+  app.get(
+    '/events/:id/watch-url',
+    route(
+      viewer,
+      'A page that plays the event, also while it goes on; valid for 15 minutes',
+      {
+        reply: MediaUrl
+      }
+    ),
+    ({ event, session, origin, camera }) => {
+      refuseFailed(event)
+      return {
+        url: `${origin}/watch/${grants.issue('watch', { session, camera, data: event.id })}`
+      }
+    }
+  )
+
+  app.delete(
+    '/events/:id',
+    route(
+      { ...viewer, access: 'owner' },
+      'Delete an event and its clip, for everyone'
+    ),
+    async ({ event: { id, cameraId } }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        const deleted = trx.deleteFrom('events').where('id', '=', id)
+        if ((await deleted.executeTakeFirst()).numDeletedRows)
+          await trx
+            .insertInto('deletedEvents')
+            .columns(['id', 'cameraId'])
+            .expression(
+              trx
+                .selectFrom('cameras')
+                .select((eb) => [eb.val(id).as('id'), 'id as cameraId'])
+                .where('id', '=', cameraId)
+            )
+            .execute()
+      })
+      recordings.forget(id)
+      storage.erase()
+      await notifyPhones(phones, cameraId)
+      return reply.code(204).send()
+    }
   )
 }

@@ -4,6 +4,8 @@ import { deleteCamera } from '../cameras/unbinding.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 
+const LATE_DELIVERY_MS = 30 * 86_400_000
+
 /** The events that an owner chose to keep when unbinding a camera. */
 export function addKeptRoutes(
   app,
@@ -52,7 +54,7 @@ export function addKeptRoutes(
     }
   )
 
-  // An unbound camera is kept only to name its events.
+  // An unbound camera is kept only to name its events, and those that it has yet to deliver.
   chores.add({ what: 'forget unbound cameras', everyMs: 3_600_000 }, () =>
     db.transaction().execute(async (trx) => {
       const anyEvent = trx
@@ -63,6 +65,13 @@ export function addKeptRoutes(
         .selectFrom('cameras')
         .select('id')
         .where('boundSerial', 'is', null)
+        .where((eb) =>
+          eb('unboundAt', 'is', null).or(
+            'unboundAt',
+            '<',
+            Date.now() - LATE_DELIVERY_MS
+          )
+        )
         .where((eb) => eb.not(eb.exists(anyEvent)))
         .execute()
       for (const { id } of emptied) await deleteCamera(trx, id)

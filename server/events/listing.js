@@ -11,7 +11,7 @@ import { findGroup } from '../groups/queries.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { presentEvent } from './present.js'
-import { cursorAfter, eventsMatching } from './queries.js'
+import { cursorAfter, eventsMatching, labelsOf } from './queries.js'
 
 /** The cameras whose events a call is about: the caller's, with those unbound whose events they kept. */
 export async function camerasInScope(
@@ -101,11 +101,12 @@ export function addListRoutes(app, { db, vault, access, grants }) {
     async (request) => {
       const { matching } = await search(request)
       const events = await matching
-        .select(['id', 'type', 'startedAt', 'durationSec'])
+        .select(['id', 'type', 'labels', 'startedAt', 'durationSec'])
         .limit(MAX_MARKERS)
         .execute()
       return events.map((event) => ({
         ...event,
+        labels: labelsOf(event),
         startedAt: isoTime(event.startedAt)
       }))
     }

@@ -1,10 +1,11 @@
+import { once } from 'node:events'
 import { Readable } from 'node:stream'
 import contentDisposition from 'content-disposition'
 import parseRange from 'range-parser'
 import { z } from 'zod'
 import { HttpError, notFound } from '../http/errors.js'
 import { route } from '../http/route.js'
-import { ObjectMissing, StoreDown } from '../storage/errors.js'
+import { isDamage, StoreDown } from '../storage/errors.js'
 import { clipFileName } from './fileName.js'
 
 /** The one range that a request asks for, or undefined for the whole. */
@@ -24,48 +25,60 @@ function wantedRange({ range, 'if-range': ifRange }, { size, etag }) {
 }
 
 /** Thumbnails and clips. A grant names one stored object, so its URL always serves the same bytes. */
-export function addMediaRoutes(app, { db, vault, storage, log }) {
-  async function findObject({ grant, camera }, thing) {
+export function addMediaRoutes(app, { db, vault, clips, log }) {
+  async function findObject({ camera }, name, thing) {
     const object = await db
       .selectFrom('objects')
       .innerJoin('events', 'events.id', 'objects.eventId')
-      .select(['name', 'size', 'startedAt'])
-      .where('name', '=', grant)
+      .select([
+        'name',
+        'size',
+        'objects.videoBytes',
+        'eventId',
+        'clipKey',
+        'startedAt'
+      ])
+      .where('name', '=', name)
       .where('cameraId', '=', camera.id)
+      .where('start', 'is', null)
       .executeTakeFirst()
     if (!object) throw notFound(thing)
     return { ...object, thing, etag: `"${object.name}"` }
   }
 
-  async function open(object, range) {
+  async function* read(object, range) {
     try {
-      const stream = await storage.read(object, range)
-      return stream.on(
-        'error',
-        (error) =>
-          error.code === 'ERR_STREAM_PREMATURE_CLOSE' ||
-          log.warn(`Could not read a ${object.thing}: ${error.message}`)
-      )
+      yield* clips.read(object, range)
     } catch (error) {
       log.warn(`Could not read a ${object.thing}: ${error.message}`)
-      if (error instanceof ObjectMissing) throw notFound(object.thing)
       if (error instanceof StoreDown)
         throw new HttpError(
           503,
           'The clip store cannot be reached. Try again in a moment.'
         )
-      throw error
+      if (!isDamage(error)) throw error
+      if (object.name === object.clipKey)
+        await clips.setDamaged(object.eventId, true)
+      throw new HttpError(404, `This ${object.thing} is damaged.`)
     }
   }
 
+  /** Reads the first bytes, so that a failure can still be an answer of its own. */
+  async function open(object, range) {
+    const stream = Readable.from(read(object, range), { objectMode: false })
+    await once(stream, 'readable')
+    return stream
+  }
+
   async function send(request, reply, object, headers) {
-    const { size, etag } = object
+    const { etag } = object
+    const size = object.size + object.videoBytes
     if (request.headers['if-none-match'] === etag)
       return reply
         .code(304)
         .headers({ ...headers, etag })
         .send()
-    const part = wantedRange(request.headers, object)
+    const part = wantedRange(request.headers, { size, etag })
     const { start, end } = part ?? { start: 0, end: size - 1 }
     const body =
       request.method === 'HEAD'
@@ -90,10 +103,15 @@ export function addMediaRoutes(app, { db, vault, storage, log }) {
     route(granted('thumbnail'), "An event's thumbnail, as JPEG"),
     async (request, reply) =>
       // A phone may keep the picture, but must ask each time whether it may still show it.
-      send(request, reply, await findObject(request, 'thumbnail'), {
-        'content-type': 'image/jpeg',
-        'cache-control': 'private, no-cache'
-      })
+      send(
+        request,
+        reply,
+        await findObject(request, request.grant, 'thumbnail'),
+        {
+          'content-type': 'image/jpeg',
+          'cache-control': 'private, no-cache'
+        }
+      )
   )
 
   const querystring = z.object({ download: z.string().optional() })
@@ -102,7 +120,7 @@ export function addMediaRoutes(app, { db, vault, storage, log }) {
     route(granted('clip'), 'A clip, as MP4 with byte ranges', { querystring }),
     async (request, reply) => {
       const { camera, query } = request
-      const clip = await findObject(request, 'clip')
+      const clip = await findObject(request, request.grant, 'clip')
       const name = clipFileName(
         vault.open(camera.name),
         clip.startedAt,
@@ -117,6 +135,19 @@ export function addMediaRoutes(app, { db, vault, storage, log }) {
         'content-type': 'video/mp4',
         'content-disposition': disposition
       })
+    }
+  )
+
+  app.get(
+    '/watch/:grant/clips/:name',
+    route(
+      granted('watch'),
+      "A clip of the event's player, as MP4 with byte ranges"
+    ),
+    async (request, reply) => {
+      const clip = await findObject(request, request.params.name, 'clip')
+      if (clip.eventId !== request.grant) throw notFound('clip')
+      return send(request, reply, clip, { 'content-type': 'video/mp4' })
     }
   )
 }

@@ -1,4 +1,5 @@
 import { isoTime } from '../ids.js'
+import { labelsOf } from './queries.js'
 
 /**
  * An event as one session sees it. `camera` is a row of the access rule, `cameraName` its
@@ -9,12 +10,14 @@ export const presentEvent = (grants, event, { cameraName, ...viewer }) => ({
   cameraId: event.cameraId,
   cameraName,
   type: event.type,
+  labels: labelsOf(event),
   startedAt: isoTime(event.startedAt),
   durationSec: event.durationSec,
   thumbnailKey: event.thumbnailKey ?? '',
   thumbnailUrl: thumbnailUrl(grants, event, viewer),
   clipKey: event.clipKey,
-  clipStatus: event.clipStatus
+  clipStatus: event.clipDamaged ? 'failed' : event.clipStatus,
+  clipDamaged: Boolean(event.clipDamaged)
 })
 
 export const thumbnailUrl = (

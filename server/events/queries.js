@@ -1,4 +1,8 @@
+import { sql } from 'kysely'
 import { DateTime } from 'luxon'
+
+/** The column holds them joined by commas. */
+export const labelsOf = ({ labels }) => (labels ? labels.split(',') : [])
 
 export const eventById = (db, id) =>
   db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst()
@@ -27,12 +31,14 @@ function dayBounds(day, zone) {
 export function eventsMatching(
   db,
   cameraIds,
-  { type, day, tz, until, cursor }
+  { type, label, day, tz, until, cursor }
 ) {
   let query = db
     .selectFrom('events')
     .where('cameraId', 'in', ['', ...cameraIds])
   if (type) query = query.where('type', '=', type)
+  if (label)
+    query = query.where(sql`',' || labels || ','`, 'like', `%,${label},%`)
   if (day) {
     const [from, to] = dayBounds(day, tz)
     query = query.where('startedAt', '>=', from).where('startedAt', '<', to)
@@ -53,7 +59,7 @@ export const cursorAfter = ({ startedAt, id }) => `${startedAt}.${id}`
 export async function latestEvents(db, cameraIds) {
   const events = await db
     .selectFrom('events')
-    .select(['id', 'cameraId', 'type', 'startedAt', 'thumbnailKey'])
+    .select(['id', 'cameraId', 'type', 'labels', 'startedAt', 'thumbnailKey'])
     .where('id', 'in', (eb) =>
       eb
         .selectFrom('cameras')
@@ -72,3 +78,11 @@ export async function latestEvents(db, cameraIds) {
     .execute()
   return new Map(events.map((event) => [event.cameraId, event]))
 }
+
+/** The objects that hold an event's recording, as a query with nothing selected yet. */
+export const piecesOf = (db, eventId) =>
+  db
+    .selectFrom('objects')
+    .where('eventId', '=', eventId)
+    .where('eraseAt', 'is', null)
+    .where('start', 'is not', null)

@@ -153,8 +153,9 @@ test("a camera cannot touch another's events, nor those of a binding that ended"
 
   await owner.ok.delete(`/cameras/${camera.id}?keepEvents=true`)
   assert.equal((await reportEvent(camera)).status, 410)
-  assert.equal((await uploadClip(camera, id, Buffer.from('late'))).status, 410)
   assert.equal((await eventOf(id)).clipStatus, 'failed')
+  await owner.ok.delete(`/cameras/${camera.id}/events`)
+  assert.equal((await uploadClip(camera, id, Buffer.from('late'))).status, 410)
 })
 
 test('a clip for which there is no room fails, and the next is saved', async (t) => {

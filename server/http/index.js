@@ -6,7 +6,12 @@ import {
 } from 'fastify-type-provider-zod'
 import { redirectPlainHttp } from '../tls/redirect.js'
 import { HttpError, errorHandler, notFound, signedOut } from './errors.js'
-import { BODY_BYTES, JSON_DEPTH, nestsTooDeep } from './limits.js'
+import {
+  BODY_BYTES,
+  JSON_DEPTH,
+  endStalledBody,
+  nestsTooDeep
+} from './limits.js'
 import { routeUpgrades } from './upgrades.js'
 
 const SELF = "'self'"
@@ -54,6 +59,8 @@ export async function createHttp({ config, tls, access, log }) {
     bodyLimit: BODY_BYTES,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
     forceCloseConnections: true,
+    // Ends a download that nobody reads.
+    connectionTimeout: config.stallMs,
     routerOptions: { maxParamLength: 1024 },
     frameworkErrors: errorHandler(log)
   })
@@ -81,7 +88,8 @@ export async function createHttp({ config, tls, access, log }) {
       return config.url ?? `${this.protocol}://${this.host}`
     }
   })
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    endStalledBody(request.raw, config.stallMs)
     reply.header('cache-control', 'no-store')
     done()
   })

@@ -32,3 +32,16 @@ export const nestsTooDeep = (value, depth = JSON_DEPTH) =>
   value !== null &&
   (depth === 0 ||
     Object.values(value).some((inner) => nestsTooDeep(inner, depth - 1)))
+
+/** Hangs up on a body that only trickles in. A large one on a slow link may take as long as it needs. */
+export function endStalledBody(request, stallMs) {
+  const { headers, socket } = request
+  if (!headers['content-length'] && !headers['transfer-encoding']) return
+  let read = socket.bytesRead
+  const timer = setInterval(() => {
+    if (request.complete || socket.destroyed) clearInterval(timer)
+    else if (socket.bytesRead - read < BODY_BYTES) socket.destroy()
+    read = socket.bytesRead
+  }, stallMs).unref()
+  request.once('close', () => clearInterval(timer))
+}

@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, hkdfSync } from 'node:crypto'
+import { ObjectDamaged } from './errors.js'
 
 // An object is a row of AES-256-GCM chunks, so any byte range can be read and verified alone.
 // Its key comes from its name, which is never reused. The nonce holds the chunk's position
@@ -21,8 +22,8 @@ function nonce(index, size) {
   return bytes
 }
 
-/** Regroups a byte stream into pieces of `length`; the last may be shorter. */
-async function* inPieces(source, length) {
+/** Regroups a byte stream into chunks of `length`; the last may be shorter. */
+async function* inChunks(source, length) {
   let held = []
   let heldBytes = 0
   for await (let bytes of source) {
@@ -44,12 +45,12 @@ export async function* seal(key, { name, size }, source) {
   const secret = objectKey(key, name)
   let index = 0
   let last
-  for await (const piece of inPieces(source, CHUNK)) {
-    if (piece.length !== Math.min(CHUNK, size - index * CHUNK))
+  for await (const chunk of inChunks(source, CHUNK)) {
+    if (chunk.length !== Math.min(CHUNK, size - index * CHUNK))
       throw new Error(`The upload does not hold the ${size} bytes it announced`)
     const cipher = createCipheriv('aes-256-gcm', secret, nonce(index++, size))
     const sealed = Buffer.concat([
-      cipher.update(piece),
+      cipher.update(chunk),
       cipher.final(),
       cipher.getAuthTag()
     ])
@@ -66,21 +67,32 @@ export const sealedRange = (size, { start, end }) => ({
   end: Math.min(chunkCount(end + 1) * SEALED_CHUNK, sealedSize(size)) - 1
 })
 
+function openChunk(secret, iv, sealed) {
+  const decipher = createDecipheriv('aes-256-gcm', secret, iv, {
+    authTagLength: TAG
+  })
+  try {
+    const plain = decipher
+      .setAuthTag(sealed.subarray(-TAG))
+      .update(sealed.subarray(0, -TAG))
+    decipher.final()
+    return plain
+  } catch {
+    return null
+  }
+}
+
 /** Decrypts the bytes of `sealedRange`, yielding only what has been verified. */
 export async function* unseal(key, { name, size }, { start, end }, source) {
   const secret = objectKey(key, name)
   let index = Math.floor(start / CHUNK)
-  for await (const piece of inPieces(source, SEALED_CHUNK)) {
+  for await (const chunk of inChunks(source, SEALED_CHUNK)) {
     const offset = index * CHUNK
-    const decipher = createDecipheriv(
-      'aes-256-gcm',
-      secret,
-      nonce(index++, size),
-      { authTagLength: TAG }
-    ).setAuthTag(piece.subarray(-TAG))
-    const plain = decipher.update(piece.subarray(0, -TAG))
-    decipher.final()
+    const plain = openChunk(secret, nonce(index++, size), chunk)
+    if (!plain)
+      throw new ObjectDamaged(`Stored object ${name} is cut off or changed`)
     yield plain.subarray(Math.max(0, start - offset), end + 1 - offset)
   }
-  if (index * CHUNK <= end) throw new Error(`Stored object ${name} is cut off`)
+  if (index * CHUNK <= end)
+    throw new ObjectDamaged(`Stored object ${name} is cut off`)
 }

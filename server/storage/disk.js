@@ -1,6 +1,5 @@
 import { mkdir, open, rename, rm, statfs } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import { MAX_THUMBNAIL_BYTES } from '#protocol'
 import { ObjectMissing, StoreDown, StoreFull } from './errors.js'
 
 // Clips never take the last of the disk, which the database needs for signing in.
@@ -24,17 +23,18 @@ function translated(error) {
 export function diskStore(folder) {
   const pathOf = (name) => join(folder, name.slice(0, 2), name)
   const partOf = (name) => `${pathOf(name)}.part`
-  let promisedBytes = 0
 
-  async function volume() {
+  async function space() {
     await mkdir(folder, { recursive: true, mode: 0o700 })
     const { bsize, blocks, bavail } = await statfs(folder)
-    return { total: bsize * blocks, free: bsize * bavail }
+    const total = bsize * blocks
+    const reserve = Math.min(RESERVE_BYTES, total * RESERVE_SHARE)
+    return { total, reserve, spare: Math.floor(bsize * bavail - reserve) }
   }
 
   async function writeFile(name, source) {
-    const shelf = dirname(pathOf(name))
-    if (await mkdir(shelf, { recursive: true, mode: 0o700 }))
+    const subfolder = dirname(pathOf(name))
+    if (await mkdir(subfolder, { recursive: true, mode: 0o700 }))
       await syncFolder(folder)
     const file = await open(partOf(name), 'w', 0o600)
     try {
@@ -44,28 +44,20 @@ export function diskStore(folder) {
       await file.close()
     }
     await rename(partOf(name), pathOf(name))
-    await syncFolder(shelf)
+    await syncFolder(subfolder)
   }
 
   return {
-    capacity: async () => (await volume()).total,
+    space: () => space().catch((error) => Promise.reject(translated(error))),
 
-    async write(name, source, size) {
-      promisedBytes += size
+    async write(name, source) {
       try {
-        const { total, free } = await volume()
-        const reserve = Math.min(RESERVE_BYTES, total * RESERVE_SHARE)
-        // Thumbnails may take half of it, so that an event whose clip failed has a picture.
-        const kept = size > MAX_THUMBNAIL_BYTES ? reserve : reserve / 2
-        if (free - promisedBytes < kept) throw new StoreFull('The disk is full')
         await writeFile(name, source).catch(async (error) => {
           await rm(partOf(name), { force: true })
           throw error
         })
       } catch (error) {
         throw translated(error)
-      } finally {
-        promisedBytes -= size
       }
     },
 

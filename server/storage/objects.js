@@ -6,21 +6,31 @@ import { seal, sealedRange, sealedSize, unseal } from './cipher.js'
 
 const ERASE_BATCH = 100
 const ERASE_AT_ONCE = 8
+// A bucket may still complete an upload that the server has given up on.
+const LATE_UPLOAD_MS = 600_000
 
-/** Every object that belongs to an event, with its size in the store. For backups. */
-export async function listObjects(db) {
-  const rows = await db
-    .selectFrom('objects')
-    .select(['name', 'size'])
-    .where('eventId', 'is not', null)
-    .execute()
-  return rows.map(({ name, size }) => ({ name, size: sealedSize(size) }))
+/** A stream of the plain bytes `range.start` to `range.end` of `{name, size}`, verified as it is read. */
+export async function readObject(store, key, object, range) {
+  range ??= { start: 0, end: object.size - 1 }
+  const source = await store.read(object.name, sealedRange(object.size, range))
+  return Readable.from(unseal(key, object, range, source), {
+    objectMode: false
+  }).on('close', () => source.destroy())
 }
 
+export const writeObject = (store, key, object, body) =>
+  store.write(object.name, seal(key, object, body), sealedSize(object.size))
+
+export const objectsKey = (vault) => vault.derive('objects')
+
 /** Clips and thumbnails: encrypted on the way in, and erased once no event holds them. */
-export function createObjects({ db, vault }, store) {
-  const key = vault.derive('objects')
+export function createObjects({ db, clock, vault }, store) {
+  const key = objectsKey(vault)
   const arriving = new Set()
+
+  /** An update, yet to be narrowed, for replaced objects. They stay for as long as their URLs last. */
+  const retire = (trx) =>
+    trx.updateTable('objects').set({ eraseAt: clock.now() + GRANT_LIFE_MS })
 
   async function due() {
     const names = db
@@ -29,7 +39,7 @@ export function createObjects({ db, vault }, store) {
       .limit(ERASE_BATCH + arriving.size)
     const rows = [
       ...(await names.where('eventId', 'is', null).execute()),
-      ...(await names.where('eraseAt', '<', Date.now()).execute())
+      ...(await names.where('eraseAt', '<', clock.now()).execute())
     ]
     const candidates = rows
       .map(({ name }) => name)
@@ -49,50 +59,45 @@ export function createObjects({ db, vault }, store) {
     /** Stores `size` bytes of `body`, then calls `use(name)`. Unless that attaches it, it is erased. */
     async add({ body, size }, use) {
       const name = randomBytes(16).toString('hex')
+      let mayStillArrive = false
       arriving.add(name)
       try {
         await db.insertInto('objects').values({ name, size }).execute()
-        await store.write(
-          name,
-          seal(key, { name, size }, body),
-          sealedSize(size)
-        )
+        await writeObject(store, key, { name, size }, body)
         return await use(name)
       } catch (error) {
         // Cameras retry every few seconds, so a long outage would pile up names to erase.
         if (error.untouched)
           await db.deleteFrom('objects').where('name', '=', name).execute()
+        else mayStillArrive = error.unanswered
         throw error
       } finally {
-        arriving.delete(name)
+        if (mayStillArrive)
+          setTimeout(() => arriving.delete(name), LATE_UPLOAD_MS).unref()
+        else arriving.delete(name)
       }
     },
 
-    /** The object that it `replaces` stays for as long as its URLs last. */
-    async attach(trx, name, { eventId, replaces }) {
+    /** `columns` are `eventId`, and `start` or `videoBytes`; see migration 009. */
+    async attach(trx, name, { replaces, ...columns }) {
       await trx
         .updateTable('objects')
-        .set({ eventId })
+        .set(columns)
         .where('name', '=', name)
         .execute()
-      if (replaces)
-        await trx
-          .updateTable('objects')
-          .set({ eraseAt: Date.now() + GRANT_LIFE_MS })
-          .where('name', '=', replaces)
-          .execute()
+      if (replaces) await retire(trx).where('name', '=', replaces).execute()
     },
 
-    /** A stream of the plain bytes `range.start` to `range.end` of `{name, size}`. */
-    async read(object, range) {
-      const source = await store.read(
-        object.name,
-        sealedRange(object.size, range)
-      )
-      return Readable.from(unseal(key, object, range, source), {
-        objectMode: false
-      }).on('close', () => source.destroy())
-    },
+    retire,
+    read: (object, range) => readObject(store, key, object, range),
+
+    /** Makes all that has been replaced due now. */
+    hasten: () =>
+      db
+        .updateTable('objects')
+        .set({ eraseAt: 0 })
+        .where('eraseAt', 'is not', null)
+        .execute(),
 
     eraseAbandoned: (signal) =>
       inBatches(signal, async () => {

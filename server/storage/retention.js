@@ -1,6 +1,5 @@
 import { EVENTS_A_BATCH, inBatches } from '../database/batches.js'
 
-const DAY_MS = 86_400_000
 // Going a little below the limit spares a search for room after every clip.
 const AIM = 0.98
 
@@ -53,75 +52,69 @@ async function usageByCamera(db, signal) {
   return cameras
 }
 
-/** Deletes events by age and size, and gives the ids of the cameras that lost some. */
-export function createRetention(db, { days, bytes }) {
-  let usedBytes = 0
+/** The bytes of all clips and thumbnails, without those that are due to be erased. */
+export async function usedBytes(db) {
+  const { bytes } = await db
+    .selectFrom('objects')
+    .select(total)
+    .where('eventId', 'is not', null)
+    .where('eraseAt', 'is', null)
+    .executeTakeFirst()
+  return bytes ?? 0
+}
 
-  async function remove(events, touched) {
-    const ids = events.map(({ id }) => id)
-    await db.deleteFrom('events').where('id', 'in', ids).execute()
-    for (const { cameraId } of events) touched.add(cameraId)
-  }
+async function remove(db, events) {
+  const ids = events.map(({ id }) => id)
+  if (ids.length) await db.deleteFrom('events').where('id', 'in', ids).execute()
+  return events
+}
 
-  function byAge(touched, signal) {
-    const old = db
-      .selectFrom('events')
-      .select(['id', 'cameraId'])
-      .where('startedAt', '<', Math.round(Date.now() - days * DAY_MS))
-      .limit(EVENTS_A_BATCH)
-    return inBatches(signal, async () => {
-      const events = await old.execute()
-      if (events.length) await remove(events, touched)
-      return events.length > 0
-    })
-  }
+/** Deletes the events that started before `time`, and gives them as `{id, cameraId}`. */
+export async function deleteOlder(db, time, signal) {
+  const old = db
+    .selectFrom('events')
+    .select(['id', 'cameraId'])
+    .where('startedAt', '<', Math.round(time))
+    .limit(EVENTS_A_BATCH)
+  const deleted = []
+  await inBatches(signal, async () => {
+    const events = await remove(db, await old.execute())
+    deleted.push(...events)
+    return events.length > 0
+  })
+  return deleted
+}
 
-  // The camera that holds the most gives way, so a busy street cannot erase the back door.
-  async function bySize(touched, signal) {
-    const sum = await db
-      .selectFrom('objects')
-      .select(total)
-      .where('eventId', 'is not', null)
-      .where('eraseAt', 'is', null)
-      .executeTakeFirst()
-    usedBytes = sum.bytes ?? 0
-    if (usedBytes <= bytes) return
-    const cameras = await usageByCamera(db, signal)
-    // That sum included deleted cameras, which must not cost a living event its place.
-    usedBytes = cameras.reduce((all, camera) => all + camera.bytes, 0)
-    if (usedBytes <= bytes) return
-    let excess = usedBytes - bytes * AIM
-    await inBatches(signal, async () => {
-      if (excess <= 0 || !cameras.length) return false
-      const [largest, second] = cameras.sort((a, b) => b.bytes - a.bytes)
-      // Down to the runner-up, or by an even share when they are level.
-      const step = Math.max(
-        largest.bytes - (second?.bytes ?? 0),
-        excess / cameras.length
-      )
-      const { chosen, freed } = await oldestOf(
-        db,
-        largest.id,
-        Math.min(excess, step)
-      )
-      if (chosen.length) await remove(chosen, touched)
-      else cameras.shift()
-      largest.bytes -= freed
-      excess -= freed
-      usedBytes -= freed
-      return true
-    })
-  }
-
-  return {
-    /** Counts new bytes, and says whether it is time to `apply`. */
-    exceeded: (addedBytes) => (usedBytes += addedBytes) > bytes,
-
-    async apply(signal) {
-      const touched = new Set()
-      await byAge(touched, signal)
-      await bySize(touched, signal)
-      return [...touched]
-    }
-  }
+/**
+ * Deletes events until the rest fit in `bytes`, and gives them. The camera that holds the
+ * most gives way, so a busy street cannot erase the back door.
+ */
+export async function deleteDownTo(db, bytes, signal) {
+  if ((await usedBytes(db)) <= bytes) return []
+  // That sum included deleted cameras, which must not cost a living event its place.
+  const cameras = await usageByCamera(db, signal)
+  const used = cameras.reduce((all, camera) => all + camera.bytes, 0)
+  if (used <= bytes) return []
+  let excess = used - bytes * AIM
+  const deleted = []
+  await inBatches(signal, async () => {
+    if (excess <= 0 || !cameras.length) return false
+    const [largest, second] = cameras.sort((a, b) => b.bytes - a.bytes)
+    // Down to the runner-up, or by an even share when they are level.
+    const step = Math.max(
+      largest.bytes - (second?.bytes ?? 0),
+      excess / cameras.length
+    )
+    const { chosen, freed } = await oldestOf(
+      db,
+      largest.id,
+      Math.min(excess, step)
+    )
+    deleted.push(...(await remove(db, chosen)))
+    if (!chosen.length) cameras.shift()
+    largest.bytes -= freed
+    excess -= freed
+    return true
+  })
+  return deleted
 }

@@ -42,3 +42,29 @@ test('clips that wait to be purged cost no other event its place', async (t) => 
   await server.parts.storage.tidy()
   assert.deepEqual(await listed(), ['s5', 's4', 's3', 's2', 's1'])
 })
+
+const DAY = 86_400_000
+
+test('limits stay with the home until an option names others', async (t) => {
+  const server = await startTestServer(t)
+  const owner = await server.user()
+  const camera = await server.camera(owner)
+  const kept = async (options) => {
+    await server.restart(options)
+    await server.parts.storage.tidy()
+    return (await owner.ok.get('/events')).length
+  }
+  await server.restart({ retentionDays: 90, retentionBytes: 5e6 })
+  for (const days of [60, 40, 1])
+    await addEvent(camera, { startedAt: Date.now() - days * DAY })
+  assert.equal(await kept(), 3)
+  assert.deepEqual((await server.ok.get('/info')).retention, {
+    days: 90,
+    bytes: 5e6
+  })
+  assert.equal(await kept({ retentionDays: 50 }), 2)
+
+  // As a home of 0.1.0 is, or its backup.
+  await server.parts.db.deleteFrom('meta').where('name', '!=', 'key').execute()
+  assert.equal(await kept(), 2)
+})

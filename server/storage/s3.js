@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises'
 import { text } from 'node:stream/consumers'
 import { AwsV4Signer } from 'aws4fetch'
 import { UserError } from '#protocol'
-import { ObjectMissing, StoreDown, StoreFull } from './errors.js'
+import { ObjectDamaged, ObjectMissing, StoreDown, StoreFull } from './errors.js'
 
 const SILENCE_MS = 15_000
 const UNREACHED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/
@@ -44,9 +44,15 @@ async function refusal(response) {
   const message = `The S3 store answered ${response.statusCode} ${code}`.trim()
   if (code === 'NoSuchKey' || code === 'NoSuchVersion')
     return new ObjectMissing(message)
+  if (code === 'InvalidRange') return new ObjectDamaged(message)
   return response.statusCode === 507 || FULL.test(code)
     ? new StoreFull(message)
     : new StoreDown(message, { untouched: response.statusCode < 500 })
+}
+
+/** An object that was cut to nothing has no first byte, and must still be deleted. */
+function unlessEmpty(error) {
+  if (error.name !== 'ObjectDamaged') throw error
 }
 
 /** Objects in an S3-compatible bucket, addressed as `https://KEY:SECRET@host/bucket/prefix`. */
@@ -67,7 +73,8 @@ export function s3Store(address) {
       const down = (cause) =>
         reject(
           new StoreDown(`The S3 store failed: ${cause.message || cause.code}`, {
-            untouched: UNREACHED.test(cause.code)
+            untouched: UNREACHED.test(cause.code),
+            unanswered: request.writableEnded
           })
         )
       async function* watchedBody() {
@@ -89,7 +96,7 @@ export function s3Store(address) {
   }
 
   return {
-    capacity: async () => Infinity,
+    space: async () => ({ total: Infinity, spare: Infinity }),
 
     async write(name, body, size) {
       const headers = { 'content-length': String(size) }
@@ -107,8 +114,8 @@ export function s3Store(address) {
         for (let version, former; ; former = version) {
           const found = await send('GET', name, {
             headers: { range: 'bytes=0-0' }
-          })
-          version = found.resume().headers['x-amz-version-id']
+          }).catch(unlessEmpty)
+          version = found?.resume().headers['x-amz-version-id']
           if (version && version === former)
             throw new StoreDown('The S3 store keeps what it was told to delete')
           const query = version

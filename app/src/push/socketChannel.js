@@ -37,7 +37,7 @@ export function createSocketChannel({ dispatch, getState }) {
         backlog = null
         if (data.missed > MAX_SHOWN_SINGLY) deliver({ missed: data.missed })
         else resent.forEach(deliver)
-        advance(data.until)
+        dispatch(prefsChanged({ alertsSeenUntil: data.until }))
       })
     }
 
