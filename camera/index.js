@@ -25,6 +25,8 @@ async function startModules(options, { use, restart }) {
     mic,
     speaker,
     model,
+    onServer,
+    controls,
     bluetooth = true,
     onState,
     log
@@ -42,9 +44,9 @@ async function startModules(options, { use, restart }) {
   )
   const parts = { link, wifi, hook, setup, media, serial, folder, log }
 
-  use(reportToServer({ ...parts, source, model }))
-  use(applySettings(parts))
-  use(answerCommands({ ...parts, restart }))
+  use(reportToServer({ ...parts, source, model, onServer }))
+  use(applySettings({ ...parts, controls }))
+  use(answerCommands({ ...parts, controls, restart }))
   use(watchForCodes(parts))
   use(listenForTones(parts))
   if (bluetooth) use(startBluetooth(parts))

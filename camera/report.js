@@ -11,7 +11,8 @@ export function reportToServer({
   hook,
   setup,
   source,
-  model
+  model,
+  onServer = false
 }) {
   const report = () =>
     link.report({
@@ -20,7 +21,8 @@ export function reportToServer({
       capabilities: {
         ...media.capabilities,
         wifi: wifi.available,
-        light: hook.available
+        light: hook.available,
+        onServer
       },
       pairing: setup.pairing,
       video: media.healthy

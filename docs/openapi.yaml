@@ -784,11 +784,15 @@ paths:
                       light:
                         default: false
                         type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
                     required:
                       - microphone
                       - speaker
                       - wifi
                       - light
+                      - onServer
                     additionalProperties: false
                   online:
                     type: boolean
@@ -949,11 +953,15 @@ paths:
                       light:
                         default: false
                         type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
                     required:
                       - microphone
                       - speaker
                       - wifi
                       - light
+                      - onServer
                     additionalProperties: false
                   online:
                     type: boolean
@@ -1124,11 +1132,15 @@ paths:
                         light:
                           default: false
                           type: boolean
+                        onServer:
+                          default: false
+                          type: boolean
                       required:
                         - microphone
                         - speaker
                         - wifi
                         - light
+                        - onServer
                       additionalProperties: false
                     online:
                       type: boolean
@@ -1304,11 +1316,15 @@ paths:
                       light:
                         default: false
                         type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
                     required:
                       - microphone
                       - speaker
                       - wifi
                       - light
+                      - onServer
                     additionalProperties: false
                   online:
                     type: boolean
@@ -1502,11 +1518,15 @@ paths:
                       light:
                         default: false
                         type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
                     required:
                       - microphone
                       - speaker
                       - wifi
                       - light
+                      - onServer
                     additionalProperties: false
                   online:
                     type: boolean
@@ -2127,7 +2147,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: &a6 []
+      security: &a7 []
       parameters:
         - schema:
             type: string
@@ -2277,11 +2297,620 @@ paths:
       tags:
         - agent
       description: For camera agents.
-      security: &a5
+      security: &a6
         - camera: []
       responses:
         '200':
           description: Default Response
+  /ip-cameras/discovered:
+    get:
+      summary: The ONVIF cameras on the server's networks, and its webcams
+      tags:
+        - ip-cameras
+      description: For the home's administrator. Anyone else gets 403.
+      security: &a5
+        - session: []
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    address:
+                      type: string
+                    name:
+                      type: string
+                    model:
+                      type: string
+                    added:
+                      type: boolean
+                  required:
+                    - address
+                    - name
+                    - model
+                    - added
+                  additionalProperties: false
+  /ip-cameras:
+    get:
+      summary: How the server reaches the caller's IP cameras
+      tags:
+        - ip-cameras
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    address:
+                      type: string
+                    subAddress:
+                      type: string
+                    username:
+                      type: string
+                    hasPassword:
+                      type: boolean
+                  required:
+                    - cameraId
+                    - address
+                    - subAddress
+                    - username
+                    - hasPassword
+                  additionalProperties: false
+    post:
+      summary: Log in to an IP camera and add it
+      tags:
+        - ip-cameras
+      description: For the home's administrator. Anyone else gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                address:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                subAddress:
+                  type: string
+                  maxLength: 1000
+                username:
+                  type: string
+                password:
+                  type: string
+                  maxLength: 128
+                  pattern: ^[^\p{Cc}\p{Cs}]*$
+                timeZone:
+                  type: string
+                  maxLength: 64
+              required:
+                - address
+              additionalProperties: false
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        default: false
+                        type: boolean
+                      speaker:
+                        default: false
+                        type: boolean
+                      wifi:
+                        default: false
+                        type: boolean
+                      light:
+                        default: false
+                        type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                      - onServer
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+        '201':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        default: false
+                        type: boolean
+                      speaker:
+                        default: false
+                        type: boolean
+                      wifi:
+                        default: false
+                        type: boolean
+                      light:
+                        default: false
+                        type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                      - onServer
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
+  /ip-cameras/{cameraId}:
+    patch:
+      summary: Change an IP camera's address or login; its events stay
+      tags:
+        - ip-cameras
+      description: For the home's administrator. Anyone else gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                address:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                subAddress:
+                  type: string
+                  maxLength: 1000
+                username:
+                  type: string
+                password:
+                  type: string
+                  maxLength: 128
+                  pattern: ^[^\p{Cc}\p{Cs}]*$
+              additionalProperties: false
+      security: *a5
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: cameraId
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  serial:
+                    type: string
+                  ownerId:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  ownerName:
+                    type: string
+                  shared:
+                    type: boolean
+                  name:
+                    type: string
+                  groupId:
+                    anyOf:
+                      - type: string
+                        pattern: ^[\w-]{1,64}$
+                      - type: 'null'
+                  timeZone:
+                    type: string
+                  model:
+                    type: string
+                  firmwareVersion:
+                    type: string
+                  capabilities:
+                    type: object
+                    properties:
+                      microphone:
+                        default: false
+                        type: boolean
+                      speaker:
+                        default: false
+                        type: boolean
+                      wifi:
+                        default: false
+                        type: boolean
+                      light:
+                        default: false
+                        type: boolean
+                      onServer:
+                        default: false
+                        type: boolean
+                    required:
+                      - microphone
+                      - speaker
+                      - wifi
+                      - light
+                      - onServer
+                    additionalProperties: false
+                  online:
+                    type: boolean
+                  video:
+                    type: boolean
+                  videoLostAt:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  guard:
+                    default: alert
+                    type: string
+                    enum:
+                      - alert
+                      - record
+                      - live
+                      - off
+                  guardPending:
+                    default: false
+                    type: boolean
+                  notDetecting:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - no-kinds
+                          - schedule
+                      - type: 'null'
+                  rotation:
+                    default: 0
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  lastSeen:
+                    type: string
+                    format: date-time
+                    pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  status:
+                    type: string
+                    enum:
+                      - pairing
+                      - online
+                      - offline
+                      - updating
+                      - unbound
+                  latestEvent:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                            pattern: ^[\w-]{1,64}$
+                          type:
+                            type: string
+                            enum:
+                              - motion
+                              - human
+                              - sound
+                          startedAt:
+                            type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          thumbnailUrl:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - id
+                          - type
+                          - startedAt
+                          - thumbnailUrl
+                        additionalProperties: false
+                      - type: 'null'
+                  unseenAlerts:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                required:
+                  - id
+                  - serial
+                  - ownerId
+                  - ownerName
+                  - shared
+                  - name
+                  - groupId
+                  - timeZone
+                  - model
+                  - firmwareVersion
+                  - capabilities
+                  - online
+                  - video
+                  - videoLostAt
+                  - guard
+                  - guardPending
+                  - notDetecting
+                  - rotation
+                  - lastSeen
+                  - status
+                  - latestEvent
+                  - unseenAlerts
+                additionalProperties: false
   /practice:
     get:
       summary: The practice camera that waits to be added
@@ -4206,7 +4835,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a5
+      security: *a6
       responses:
         '200':
           description: Default Response
@@ -4308,7 +4937,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a5
+      security: *a6
       responses:
         '200':
           description: Default Response
@@ -4797,7 +5426,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a6
+      security: *a7
       parameters:
         - schema:
             type: string
@@ -4826,7 +5455,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a6
+      security: *a7
       responses:
         '200':
           description: Default Response
@@ -5032,7 +5661,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a6
+      security: *a7
       responses:
         '200':
           description: Default Response
@@ -5064,7 +5693,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a6
+      security: *a7
       responses:
         '200':
           description: Default Response
@@ -5076,7 +5705,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a6
+      security: *a7
       parameters:
         - schema:
             type: string
@@ -5092,7 +5721,7 @@ paths:
       tags:
         - agent
       description: For camera agents.
-      security: *a5
+      security: *a6
       responses:
         '200':
           description: Default Response

@@ -17,7 +17,9 @@ export const Capabilities = z.object({
   microphone: z.boolean().default(false),
   speaker: z.boolean().default(false),
   wifi: z.boolean().default(false),
-  light: z.boolean().default(false)
+  light: z.boolean().default(false),
+  /** The server runs it, so it has no updates or factory settings of its own. */
+  onServer: z.boolean().default(false)
 })
 
 export const Camera = z.object({

@@ -46,6 +46,8 @@ export const DEFAULTS = {
   /** UDP port for talk. */
   talkPort: undefined,
   webRoot: fileURLToPath(new URL('../app/dist', import.meta.url)),
+  /** Whether the network may be asked for IP cameras. `smartcam serve` turns it on. */
+  discovery: false,
   /** Whether practice cameras run beside the server. */
   practice: undefined,
   /** Set by `smartcam demo` alone: the verification code of the stand-in. */

@@ -127,6 +127,8 @@ export async function createParts({ config, log, db, vault }, onClose) {
   onClose(channels.close)
   // The command that runs practice cameras puts them here.
   const practice = { cameras: null }
+  // Likewise for the code that finds and runs IP cameras.
+  const ipCameras = { driver: null }
 
   // Modes
   const guards = createGuards({ db, access, links, phones, signals })
@@ -174,6 +176,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
     practice,
     guards,
     modes,
+    ipCameras,
     codes,
     checkPassword,
     deleteAccount

@@ -16,6 +16,7 @@ import { addGroupRoutes } from './groups/index.js'
 import { addAboutRoutes } from './http/about.js'
 import { addBrowserApp } from './http/browserApp.js'
 import { describeApi } from './http/openapi.js'
+import { addIpCameraRoutes } from './ipCameras/index.js'
 import { addLiveRoutes } from './live/index.js'
 import { addModeRoutes } from './modes/index.js'
 import { addPairingRoutes } from './pairings/index.js'
@@ -26,6 +27,7 @@ import { addWelcomePage } from './tls/welcome.js'
 /** Adds every resource's routes, each with the parts that it needs (see parts.js). */
 export async function addRoutes({
   access,
+  addresses,
   alerts,
   app,
   bind,
@@ -42,6 +44,7 @@ export async function addRoutes({
   firmwareJobs,
   grants,
   guards,
+  ipCameras,
   links,
   log,
   messages,
@@ -101,6 +104,16 @@ export async function addRoutes({
   })
   add(addSnapshotRoutes, { links, grants })
   add(addFirmwareRoutes, { config, db, firmwareJobs })
+  add(addIpCameraRoutes, {
+    db,
+    vault,
+    addresses,
+    cameraList,
+    ipCameras,
+    links,
+    phones,
+    signals
+  })
   add(addPracticeRoutes, { practice })
 
   add(addGroupRoutes, { db, vault, links, phones, guards })

@@ -40,7 +40,9 @@ export async function packRelease(root, version) {
   const { create } = await import('tar')
   const stage = await mkdtemp(join(tmpdir(), 'smartcam-release-'))
   try {
-    const filter = (path) => !/(\.test\.js|\/testing(\.js)?)$/.test(path)
+    // camera/ip runs only beside the server.
+    const filter = (path) =>
+      !/(\.test\.js|\/testing(\.js)?|\/camera\/ip)$/.test(path)
     for (const part of PARTS)
       await cp(join(root, part), join(stage, part), {
         recursive: true,

@@ -12,6 +12,10 @@ import { latestRelease } from './releases.js'
 
 const STALLED = 'The camera made no progress for 10 minutes.'
 
+/** A camera that the server runs is always of the server's own version. */
+const isBehind = ({ firmwareVersion, capabilities }, release) =>
+  !capabilities?.onServer && isNewer(release.version, firmwareVersion)
+
 const present = ({ cameraId, release, state, progress, reason }) => ({
   cameraId,
   targetVersion: release.version,
@@ -132,13 +136,13 @@ export function createFirmwareJobs({
         .select('report')
         .where('serial', '=', serial)
         .executeTakeFirstOrThrow()
-      const version = (links.reportOf(serial) ?? JSON.parse(device.report))
-        .firmwareVersion
+      const report = links.reportOf(serial) ?? JSON.parse(device.report)
+      const version = report.firmwareVersion
       const [job, release] = await Promise.all([
         findJob(db, cameraId),
         latestRelease(config)
       ])
-      const behind = release && isNewer(release.version, version)
+      const behind = release && isBehind(report, release)
       const isRelevant = behind
         ? job?.state === 'failed' && job.release.version === release.version
         : job?.state === 'done' && job.release.version === version
@@ -165,7 +169,7 @@ export function createFirmwareJobs({
         if (isUpdating(current)) return null
         const report = links.reportOf(serial)
         if (!report) throw new HttpError(409, MESSAGES.cameraOffline)
-        if (!release || !isNewer(release.version, report.firmwareVersion))
+        if (!release || !isBehind(report, release))
           throw new HttpError(409, 'This camera is up to date.')
         return {
           cameraId,
