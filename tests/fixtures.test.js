@@ -1,7 +1,8 @@
-// Each folder in fixtures/ is the data of a released format, with what the API then said. Its key guards nothing else.
+// Each folder in fixtures/ holds what a release stored, on the server (data/) and on one of its
+// cameras (camera/), and what that release's API said of it. The keys there guard nothing else.
 import assert from 'node:assert/strict'
 import { createHash } from 'node:crypto'
-import { cpSync, readFileSync, readdirSync } from 'node:fs'
+import { cpSync, readFileSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import test from 'node:test'
 import { clipOf } from '../server/events/testing.js'
@@ -14,9 +15,13 @@ import {
   until
 } from '../server/testing.js'
 import { openAuthority } from '../server/tls/authority.js'
-import { ROOT, tempFolder } from './support/processes.js'
+import { playClip } from './events/clips.js'
+import { makeVideo } from './support/media.js'
+import { ROOT, startSmartcam, tempFolder } from './support/processes.js'
 
 const FIXTURES = join(ROOT, 'tests/fixtures')
+const readJson = (...path) =>
+  JSON.parse(readFileSync(join(FIXTURES, ...path), 'utf8'))
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex')
 
 /** `actual` without the fields that a later release has added. */
@@ -32,19 +37,22 @@ function trimmed(actual, expected) {
   )
 }
 
+/** A server on a copy of the format's data, and what it is expected to say. */
+async function startFrom(t, format) {
+  const data = await tempFolder(t)
+  cpSync(join(FIXTURES, format, 'data'), data, { recursive: true })
+  const server = await startTestServer(t, {
+    data,
+    database: undefined,
+    s3: undefined,
+    retentionDays: 36_500
+  })
+  return { server, ...readJson(format, 'expected.json') }
+}
+
 for (const format of readdirSync(FIXTURES))
   test(`data of ${format} opens whole`, async (t) => {
-    const expected = JSON.parse(
-      readFileSync(join(FIXTURES, format, 'expected.json'), 'utf8')
-    )
-    const data = await tempFolder(t)
-    cpSync(join(FIXTURES, format, 'data'), data, { recursive: true })
-    const server = await startTestServer(t, {
-      data,
-      database: undefined,
-      s3: undefined,
-      retentionDays: 36_500
-    })
+    const { server, ...expected } = await startFrom(t, format)
 
     for (const { contact, token, replies } of expected.users) {
       const user = apiClient(server.url, `Bearer ${token}`)
@@ -88,4 +96,45 @@ for (const format of readdirSync(FIXTURES))
       sha256((await openAuthority(server.parts)).root),
       expected.authority
     )
+  })
+
+for (const format of readdirSync(FIXTURES))
+  test(`a camera of ${format} delivers the event that it still holds`, async (t) => {
+    const expected = readJson(format, 'camera/expected.json')
+    const { server, users } = await startFrom(t, format)
+    const owner = apiClient(server.url, `Bearer ${users[0].token}`)
+    const folder = await tempFolder(t)
+    const [identity, data] = ['identity.json', 'data'].map((name) =>
+      join(folder, name)
+    )
+    cpSync(join(FIXTURES, format, 'camera'), folder, { recursive: true })
+    writeFileSync(
+      identity,
+      JSON.stringify({
+        ...readJson(format, 'camera/identity.json'),
+        server: server.url
+      })
+    )
+
+    const agent = startSmartcam(t, [
+      ...['camera', '--identity', identity, '--data', data],
+      ...['--source', await makeVideo(t), '--wifi', 'none']
+    ])
+    const event = await until(async () => {
+      const now = await owner.ok.get(`/events/${expected.event.id}`)
+      return now.clipStatus === 'ready' && now.thumbnailUrl && now
+    })
+
+    assert.deepEqual(trimmed(event, expected.event), expected.event)
+    assert.equal(
+      sha256(await owner.ok.get(event.thumbnailUrl)),
+      expected.thumbnail
+    )
+    const seconds = await playClip({ folder }, owner, event.id)
+    assert.ok(Math.abs(seconds - expected.clipSeconds) < 0.5, `${seconds} s`)
+    await until(
+      () => !readdirSync(data, { recursive: true }).join().includes(event.id),
+      { what: 'the camera to remove its copy' }
+    )
+    assert.doesNotMatch(agent.output, /ERROR/)
   })
