@@ -11,7 +11,6 @@ import { createSession } from './accounts/sessions.js'
 import { createUser } from './accounts/users.js'
 import { enroll } from './devices/enrolment.js'
 import { newId } from './ids.js'
-import { startServer } from './index.js'
 
 // So that one test file can be run by itself, straight after a change to the player.
 await buildPlayer()
@@ -19,21 +18,31 @@ await buildPlayer()
 export const PASSWORD = 'tulip-river-42'
 let passwordHash
 
-/** Polls until `check` returns something truthy without throwing, and returns it. */
+// Loaded on first use: most journeys run their server in another process.
+const startServer = async (options) =>
+  (await import('./index.js')).startServer(options)
+
+/**
+ * Polls until `check` returns something truthy without throwing, and returns it.
+ * The longer it has waited, the less often it asks.
+ */
 export async function until(
   check,
   { timeout = 90_000, every = 25, what = check } = {}
 ) {
-  const deadline = performance.now() + timeout
+  const start = performance.now()
+  let cause
   for (;;) {
-    let cause
     const result = await Promise.resolve()
       .then(check)
       .catch((error) => void (cause = error))
     if (result) return result
-    if (performance.now() > deadline)
-      throw new Error(`Gave up waiting for ${what}`, { cause })
-    await sleep(every)
+    const waited = performance.now() - start
+    if (waited > timeout) {
+      const last = cause ? `\nThe last error: ${cause.message ?? cause}` : ''
+      throw new Error(`Gave up waiting for ${what}${last}`, { cause })
+    }
+    await sleep(Math.max(every, Math.min(waited / 20, 150)))
   }
 }
 

@@ -7,6 +7,7 @@ import { writeProgram } from '../camera/testing/index.js'
 import { clipOf } from '../server/events/testing.js'
 import { allReady, eventsWhen } from './events/clips.js'
 import {
+  QUICK_EVENTS,
   becomes,
   button,
   ffmpeg,
@@ -52,7 +53,7 @@ function halvesOf(video) {
 }
 
 test('each of the Camera Settings has its effect on a real camera', async (t) => {
-  const home = await startHome(t)
+  const home = await startHome(t, { timing: QUICK_EVENTS })
   const owner = await home.user()
   const speaker = join(home.folder, 'speaker.wav')
   const hook = await writeProgram(t, 'echo "$2" > "$0.$1"')

@@ -6,6 +6,7 @@ import test from 'node:test'
 import { clipOf } from '../server/events/testing.js'
 import {
   PASSWORD,
+  QUICK_EVENTS,
   apiClient,
   freePort,
   makeVideo,
@@ -21,12 +22,22 @@ import {
 const openedAt = async (program) =>
   (await program.waitFor(/Open (\S+)\/app\//))[1]
 
+async function enrollByCommand(t, home) {
+  const path = join(home.folder, 'identity.json')
+  const { code, output } = await runSmartcam(t, [
+    ...['enroll', '--server', home.url, '--out', path],
+    ...home.storeArgs
+  ])
+  assert.equal(code, 0, output)
+  return { ...JSON.parse(await readFile(path, 'utf8')), path }
+}
+
 test('each mistake ends with one line that names the cause and the remedy', async (t) => {
   const home = await startHome(t)
   const folder = await tempFolder(t)
   const serve = ['serve', '--data', join(folder, 'data'), '--port', 0]
   const video = await makeVideo(t, { seconds: 1 })
-  const identity = await home.enroll()
+  const identity = await enrollByCommand(t, home)
   const damaged = join(folder, 'damaged.json')
   await writeFile(damaged, (await readFile(identity.path)).subarray(0, 90))
   const closed = `127.0.0.1:${await freePort()}`
@@ -117,6 +128,7 @@ test('one command shuts a stolen camera out while the server runs', async (t) =>
   const owner = await home.user()
   const camera = await home.camera(owner, {
     name: '$(id)',
+    identity: await enrollByCommand(t, home),
     source: await makeVideo(t)
   })
   assert.equal(
@@ -144,7 +156,10 @@ test('a clip plays after backup and restore into an empty folder, and the camera
     from: 6,
     to: 9
   })
-  const home = await startHome(t, { args: ['--camera', source] })
+  const home = await startHome(t, {
+    args: ['--camera', source],
+    timing: QUICK_EVENTS
+  })
   const [, serial, token] = await home.server.waitFor(
     /Camera (\S+) .* setup code (\S+)/
   )

@@ -47,6 +47,7 @@ test('kill -9 during binding leaves one camera on the new network, or none on th
   })
   const crash = crasher(t, home, agent)
   await agent.program.waitFor(/Connected to/)
+  const bound = []
 
   for (let round = 0; round < ROUNDS; round++) {
     const { token, key } = await owner.ok.post('/pairings')
@@ -67,9 +68,13 @@ test('kill -9 during binding leaves one camera on the new network, or none on th
     const acknowledged = (await binding) || (await bind())
 
     const cameras = await owner.ok.get('/cameras')
-    assert.ok(cameras.length <= 1)
-    if (acknowledged) assert.equal(cameras[0].id, acknowledged.id)
-    if (cameras.length) {
+    assert.deepEqual(
+      cameras.map(({ id }) => id),
+      acknowledged ? [acknowledged.id] : [],
+      `round ${round}`
+    )
+    if (acknowledged) {
+      bound.push(round)
       await until(async () => (await owner.ok.get('/cameras'))[0].video)
       assert.equal(nmcli.ssid(), HOME.ssid, `round ${round}`)
       await owner.ok.post(
@@ -82,6 +87,8 @@ test('kill -9 during binding leaves one camera on the new network, or none on th
         (await owner.ok.get('/cameras/nearby')).length
     )
   }
+  t.diagnostic(`Bound in rounds ${bound.join(', ')}`)
+  assert.ok(bound.length > 0, 'No round added the camera')
 })
 
 test('kill -9 during an update ends on the new version', async (t) => {

@@ -1,13 +1,7 @@
 // Everything about the phone builds that can be checked without Xcode or the Android SDK.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  statSync
-} from 'node:fs'
+import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -52,6 +46,8 @@ function bundle(platform) {
     `--platform=${platform}`,
     ...['--dev', 'false', '--minify', 'false'],
     '--entry-file=index.js',
+    // Every further worker would warm Babel up again.
+    '--max-workers=1',
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
     `--assets-dest=${folder}`
@@ -126,7 +122,8 @@ function checkLinking(platform) {
   return native.length
 }
 
-for (const platform of ['android', 'ios']) {
+const chosen = process.argv.slice(2)
+for (const platform of chosen.length ? chosen : ['android', 'ios']) {
   console.log(
     `${platform}: ${checkLinking(platform)} native libraries are linked`
   )
@@ -136,8 +133,7 @@ for (const platform of ['android', 'ios']) {
     `${platform}: bundled ${sources.length} modules, with no stand-in among them`
   )
   const bytecode = path.replace(/js$/, 'hbc')
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, path])
-  console.log(
-    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`
-  )
+  // Optimising would take six times as long, and the language is checked either way.
+  run(HERMESC, ['-O0', '-w', '-emit-binary', '-out', bytecode, path])
+  console.log(`${platform}: the bundle compiles to Hermes bytecode`)
 }

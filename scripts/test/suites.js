@@ -29,7 +29,9 @@ const nodeTest = (file) => ({
     `--test-timeout=${FILE_LIMIT_MS}`,
     '--test-reporter=./scripts/test/nodeReporter.js',
     file
-  ]
+  ],
+  // Extra authorities double the start of every Node process. Only .ci/ downloads anything.
+  env: file.startsWith('.ci') ? {} : { NODE_EXTRA_CA_CERTS: undefined }
 })
 
 const jest = (name, ...options) => ({
@@ -52,8 +54,6 @@ const under = (script, name, ...wanted) => ({
   env: { TEST_JOBS: '1' }
 })
 
-const npmRun = (script) => ({ name: script, command: ['npm', 'run', script] })
-
 // The queue takes them in this order, so that long jobs start early and short ones fill the end.
 const SUITES = {
   node24: () => [
@@ -71,11 +71,13 @@ const SUITES = {
     Array.from({ length: JEST_SHARDS }, (_, index) =>
       jest(`app, part ${index + 1}`, `--shard=${index + 1}/${JEST_SHARDS}`)
     ),
-  native: () => [
-    { name: 'phone bundles', command: [node, 'app/scripts/check-native.mjs'] }
-  ],
+  native: () =>
+    ['android', 'ios'].map((platform) => ({
+      name: `${platform} bundle`,
+      command: [node, 'app/scripts/check-native.mjs', platform]
+    })),
   journeys: () => largestFirst(testsIn('tests')).map(nodeTest),
-  lint: () => [npmRun('lint')],
+  lint: () => [{ name: 'lint', command: ['npm', 'run', 'lint'] }],
   parts: () =>
     largestFirst(testsIn('camera', 'protocol', 'cli', 'player', 'scripts')).map(
       nodeTest

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { stillCamera } from '../detection/cameras.js'
 import { dragOnPicture } from '../detection/screens.js'
-import { openApp, startHome, until } from '../support/index.js'
+import { QUICK_EVENTS, openApp, startHome, until } from '../support/index.js'
 
 test('6. With a zone on the left half, movement in the right half makes no event and no push', async (t) => {
-  const home = await startHome(t)
+  const home = await startHome(t, { timing: QUICK_EVENTS })
   const owner = await home.user()
   // The witness has no zone. Its event shows that the same movement counts, and when it is over.
   const [porch, witness] = await Promise.all(

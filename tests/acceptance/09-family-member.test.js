@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import {
+  QUICK_EVENTS,
   assertAccessible,
   button,
   card,
@@ -15,7 +16,7 @@ import {
 } from '../support/index.js'
 
 test('9. A family member has no settings, while live view and playback work', async (t) => {
-  const home = await startHome(t)
+  const home = await startHome(t, { timing: QUICK_EVENTS })
   const [owner, relative] = [await home.user(), await home.user()]
   const source = await makeVideo(t, {
     moves: 'whole',

@@ -1,5 +1,8 @@
-import { readFile } from 'node:fs/promises'
+import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import pLimit from 'p-limit'
+import { withHome } from '../../cli/home.js'
+import { enroll as enrollCamera } from '../../server/devices/enrolment.js'
 import { newId } from '../../server/ids.js'
 import {
   PASSWORD,
@@ -8,7 +11,10 @@ import {
   testStores,
   until
 } from '../../server/testing.js'
-import { defer, runSmartcam, startSmartcam, tempFolder } from './processes.js'
+import { defer, startSmartcam, tempFolder } from './processes.js'
+
+// Two SQLite connections in one thread would wait for each other.
+const oneAtATime = pLimit(1)
 
 const flags = (options) =>
   Object.entries(options).flatMap(([name, value]) =>
@@ -27,8 +33,24 @@ export function printedCode(program, contact) {
   })
 }
 
-/** A real `smartcam serve` on a free port and an empty folder, with what tests do to one. */
-export async function startHome(t, { args = [], env } = {}) {
+/** Variables that make a Node process change some of EVENT_TIMING as it starts. */
+function withTiming(timing) {
+  if (!timing) return {}
+  const script = `import { EVENT_TIMING } from '${import.meta.resolve('#protocol')}'
+    Object.assign(EVENT_TIMING, ${JSON.stringify(timing)})`
+  return {
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(script)}`
+  }
+}
+
+/** For a test that only needs some event to end. */
+export const QUICK_EVENTS = { tail: 3000 }
+
+/**
+ * A real `smartcam serve` on a free port and an empty folder, with what tests do to one.
+ * `timing` shortens parts of EVENT_TIMING, for the server and all its cameras.
+ */
+export async function startHome(t, { args = [], env, timing } = {}) {
   const folder = await tempFolder(t)
   const data = join(folder, 'server')
   const { database, s3 } = await testStores()
@@ -40,7 +62,7 @@ export async function startHome(t, { args = [], env } = {}) {
     home.server = startSmartcam(
       t,
       ['serve', ...storeArgs, ...flags({ port, s3 }), ...args],
-      { env }
+      { env: { ...withTiming(timing), ...env } }
     )
     home.url = (await home.server.waitFor(/Open (\S+)\/app\//))[1]
     Object.assign(home, apiClient(home.url))
@@ -64,18 +86,14 @@ export async function startHome(t, { args = [], env } = {}) {
     }
   }
 
+  /** What `smartcam enroll` does, without the cost of starting it. */
   async function enroll({ server = home.url } = {}) {
+    const identity = await oneAtATime(() =>
+      withHome({ data, database }, (opened) => enrollCamera(opened, { server }))
+    )
     const path = join(folder, `${newId()}.json`)
-    const { code, output } = await runSmartcam(t, [
-      'enroll',
-      '--server',
-      server,
-      '--out',
-      path,
-      ...storeArgs
-    ])
-    if (code) throw new Error(output)
-    return { ...JSON.parse(await readFile(path, 'utf8')), path }
+    await writeFile(path, JSON.stringify(identity), { mode: 0o600 })
+    return { ...identity, path }
   }
 
   /** A real `smartcam camera`. Options are its flags; `start` runs it again, with changes. */
@@ -96,7 +114,7 @@ export async function startHome(t, { args = [], env } = {}) {
             ...changes
           })
         ],
-        { env }
+        { env: { ...withTiming(timing), ...env } }
       ))
     made.start()
     return made

@@ -24,13 +24,14 @@ export async function makeVideo(
   { moves, seconds = 8, from = 0, to = seconds, audio } = {}
 ) {
   const path = join(await tempFolder(t), 'scene.mp4')
+  // Drawn once and repeated, which is quicker than drawing every frame.
   const scene =
-    'smptebars=s=640x360:r=10,eq=contrast=0.4:saturation=0.5,drawgrid=w=64:h=60:c=gray'
+    'smptebars=s=640x360:r=10:d=0.1,eq=contrast=0.4:saturation=0.5,drawgrid=w=64:h=60:c=gray,loop=-1:1,setpts=N/10/TB'
   const figure = `[scene];color=black:s=56x140:r=10,drawbox=8:8:40:40:white:fill[figure];[scene][figure]overlay=x='W*(${LANES[moves]}*abs(mod(t,2)-1))':y=110:enable='between(t,${from},${to})'`
   await ffmpeg(
     ['-f', 'lavfi', '-i', moves ? scene + figure : scene],
     audio ? ['-f', 'lavfi', '-i', audio, '-c:a', 'aac'] : [],
-    args`-t ${seconds} -c:v libx264 -preset ultrafast -g 20 -pix_fmt yuv420p ${path}`
+    args`-t ${seconds} -c:v libx264 -preset ultrafast -threads 1 -g 20 -pix_fmt yuv420p ${path}`
   )
   return path
 }
