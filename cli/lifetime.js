@@ -1,4 +1,4 @@
-const PATIENCE_MS = 8000
+const STOP_LIMIT_MS = 8000
 
 /** Runs `stop` and exits, on a signal or when the parent that started this process is gone. */
 export function stopOnExit(stop) {
@@ -6,7 +6,7 @@ export function stopOnExit(stop) {
   async function leave() {
     if (stopping) return
     stopping = true
-    setTimeout(() => process.exit(1), PATIENCE_MS).unref()
+    setTimeout(() => process.exit(1), STOP_LIMIT_MS).unref()
     await stop()
     process.exit(0)
   }

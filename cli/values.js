@@ -64,8 +64,8 @@ export function origin(text) {
 
 function isRange(text) {
   const [, address, bits = 1] = /^([^/]*)(?:\/(\d+))?$/.exec(text) ?? []
-  const most = { 4: 32, 6: 128 }[isIP(address ?? '')]
-  return bits > 0 && bits <= most
+  const maxBits = { 4: 32, 6: 128 }[isIP(address ?? '')]
+  return bits > 0 && bits <= maxBits
 }
 
 export function proxies(text) {

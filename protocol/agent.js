@@ -22,15 +22,18 @@ export const Identity = z.object({
 /** Every certificate from the server's own authority holds this name, whatever its address. */
 export const SERVER_NAME = 'smartcam.home.arpa'
 
-/** What a camera says about itself when it connects, and whenever that changes. */
+/**
+ * What a camera says about itself when it connects, and whenever that changes. A camera
+ * that the server turned away could not be updated, so every field has a `catch`.
+ */
 export const AgentReport = z.object({
-  model: z.string().max(60),
-  firmwareVersion: z.string().max(40),
-  capabilities: Capabilities,
-  pairing: z.boolean(),
+  model: z.string().max(60).catch('Camera'),
+  firmwareVersion: z.string().max(40).catch('unknown'),
+  capabilities: Capabilities.catch(() => Capabilities.parse({})),
+  pairing: z.boolean().catch(false),
   /** The guard that it follows. Agents before 0.2.0 send none. */
   guard: Guard.optional().catch(undefined),
-  video: z.boolean()
+  video: z.boolean().catch(false)
 })
 
 /** Whether a camera that should have a picture has none. */

@@ -39,11 +39,11 @@ export function startUpdates({
   let running = new AbortController()
   let order = null
 
-  const tell = async ({ id }, state, progress, reason) =>
+  const reportProgress = async ({ id }, state, progress, reason) =>
     (await link.ask('update-progress', { id, state, progress, reason }))?.wanted
 
-  /** A release has come up once it has reached the server and, if the last one had, a picture. */
-  function confirm() {
+  /** Keeps the release on trial once it has reached the server, and has a picture if the former release had one. */
+  function confirmTrial() {
     const { trial } = slots.read()
     if (
       trial?.version !== VERSION ||
@@ -53,7 +53,7 @@ export function startUpdates({
       return
     slots.update({ current: VERSION, trial: null, failed: null })
     log.info(`Updated to ${VERSION}`)
-    if (order) follow(order)
+    if (order) onOrder(order)
   }
 
   async function install(job, signal) {
@@ -67,11 +67,11 @@ export function startUpdates({
     await slots.sweep()
     await mkdir(slots.pathOf(version), { recursive: true })
     const file = slots.pathOf('download.tgz')
-    let told = 0
+    let reported = 0
     function onProgress(share) {
       const progress = Math.floor(share * PROGRESS.downloaded)
-      if (progress >= told + PROGRESS.step)
-        tell(job, 'downloading', (told = progress))
+      if (progress >= reported + PROGRESS.step)
+        reportProgress(job, 'downloading', (reported = progress))
     }
     await downloadRelease({
       link,
@@ -81,24 +81,29 @@ export function startUpdates({
       signal,
       onProgress
     })
-    tell(job, 'installing', PROGRESS.downloaded)
+    reportProgress(job, 'installing', PROGRESS.downloaded)
     await unpackRelease(file, slots.pathOf(version))
-    if (!(await tell(job, 'installing', PROGRESS.unpacked)) || signal.aborted)
+    if (
+      !(await reportProgress(job, 'installing', PROGRESS.unpacked)) ||
+      signal.aborted
+    )
       return slots.sweep()
     slots.update({ trial: { id: job.id, version, needsVideo: media.healthy } })
     handOver()
   }
 
-  async function obey(job, signal) {
+  async function carryOut(job, signal) {
     const { trial, failed } = slots.read()
     if (signal.aborted) return
-    if (failed?.id === job.id) return tell(job, 'failed', 0, failed.reason)
+    if (failed?.id === job.id)
+      return reportProgress(job, 'failed', 0, failed.reason)
     if (trial)
       return (
-        trial.version === VERSION && tell(job, 'installing', PROGRESS.started)
+        trial.version === VERSION &&
+        reportProgress(job, 'installing', PROGRESS.started)
       )
     if (job.release.version === VERSION) {
-      await tell(job, 'done', PROGRESS.done)
+      await reportProgress(job, 'done', PROGRESS.done)
       return slots.sweep()
     }
     try {
@@ -107,34 +112,34 @@ export function startUpdates({
       await slots.sweep()
       if (signal.aborted) return
       log.warn(`The update to ${job.release.version} failed. ${explain(error)}`)
-      await tell(job, 'failed', 0, explain(error))
+      await reportProgress(job, 'failed', 0, explain(error))
     }
   }
 
-  const complain = (error) => log.error(`Could not update: ${error.message}`)
-  const onSignOfLife = () => inTurn(confirm).catch(complain)
+  const logFailure = (error) => log.error(`Could not update: ${error.message}`)
+  const checkTrial = () => inTurn(confirmTrial).catch(logFailure)
 
-  // What a lost link cuts short has not failed: the order comes again.
+  // An update that a lost link interrupts has not failed, since its order comes again.
   const interrupt = () => running.abort()
 
-  function follow(message) {
+  function onOrder(message) {
     order = UpdateOrder.safeParse(message).data
     if (!order) return
     interrupt()
     running = new AbortController()
     const [job, signal] = [order, running.signal]
-    inTurn(() => obey(job, signal)).catch(complain)
+    inTurn(() => carryOut(job, signal)).catch(logFailure)
   }
 
-  inTurn(slots.sweep).catch(complain)
-  link.socket.on('update', follow)
-  link.on('connect', onSignOfLife).on('disconnect', interrupt)
-  media.on('health', onSignOfLife)
+  inTurn(slots.sweep).catch(logFailure)
+  link.socket.on('update', onOrder)
+  link.on('connect', checkTrial).on('disconnect', interrupt)
+  media.on('health', checkTrial)
   return {
     stop() {
-      link.socket.off('update', follow)
-      link.off('connect', onSignOfLife).off('disconnect', interrupt)
-      media.off('health', onSignOfLife)
+      link.socket.off('update', onOrder)
+      link.off('connect', checkTrial).off('disconnect', interrupt)
+      media.off('health', checkTrial)
       interrupt()
       return inTurn(() => {})
     }

@@ -22,7 +22,7 @@ export function openSlots(cameraFolder, log) {
     update: (changes) => open().update(changes),
     pathOf: (name) => join(folder, name),
 
-    /** Deletes downloads and releases that are no longer needed. What stays goes next time. */
+    /** Deletes downloads and releases that are no longer needed. One that cannot be deleted is tried again next time. */
     async sweep() {
       const { current, trial } = read()
       for (const name of await readdir(folder).catch(() => [])) {

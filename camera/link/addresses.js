@@ -8,17 +8,17 @@ const PROBE_MS = 3000
  * Where the server may be, the enrolled address first. The device secret
  * travels in plain HTTP only to the loopback address that was enrolled.
  */
-export function knownAddresses(enrolled, announced = []) {
-  const secure = announced.filter(
+export function knownAddresses(enrolled, others = []) {
+  const secure = others.filter(
     (url) => url.startsWith('https://') && URL.canParse(url)
   )
   return [...new Set([enrolled, ...secure].map((url) => new URL(url).origin))]
 }
 
-/** An announced `.local` name is looked up only once the server is `lost`. */
-export async function addressesToTry([enrolled, ...announced], lost) {
-  const direct = announced.filter((url) => !isLocalName(new URL(url).hostname))
-  const resolved = lost ? await resolveLocalNames([enrolled, ...announced]) : []
+/** A `.local` name that the server gave is looked up only once the server is `lost`. */
+export async function addressesToTry([enrolled, ...others], lost) {
+  const direct = others.filter((url) => !isLocalName(new URL(url).hostname))
+  const resolved = lost ? await resolveLocalNames([enrolled, ...others]) : []
   return [...new Set([enrolled, ...direct, ...resolved])]
 }
 

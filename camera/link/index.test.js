@@ -77,3 +77,26 @@ test('dialling again after a change of network is not logged as a fault', async 
   await Promise.all([once(link, 'connect'), link.reconnect()])
   assert.doesNotMatch(log.text, /hung up|client disconnect/)
 })
+
+test('a camera and a server that misread each other still connect, so that an update can come', async (t) => {
+  const server = await startTestServer(t)
+  const { link, log, identity } = await startLink(t, server)
+  await up(link)
+  const { links, io } = server.parts
+
+  link.report({ model: { maker: 'Later' }, capabilities: ['zoom'], video: 1 })
+  await Promise.all([once(link, 'connect'), link.reconnect()])
+  const { model, video } = links.reportOf(identity.serial)
+  assert.deepEqual([model, video], ['Camera', false])
+
+  io.of('/agent').use((socket, next) => {
+    const emit = socket.emit.bind(socket)
+    socket.emit = (event, message) =>
+      emit(event, event === 'state' ? { binding: 'later' } : message)
+    next()
+  })
+  const { state } = link
+  await Promise.all([once(link, 'connect'), link.reconnect()])
+  assert.equal(link.state, state)
+  assert.match(log.text, /unknown state; update this camera/)
+})
