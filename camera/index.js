@@ -51,8 +51,10 @@ async function startModules(options, { use, restart }) {
   use(listenForTones(parts))
   if (bluetooth) use(startBluetooth(parts))
   use(startLive(parts))
-  use(await startEvents({ ...parts, secret, folder: join(folder, 'events') }))
-  use(followOwnership(parts))
+  const events = use(
+    await startEvents({ ...parts, secret, folder: join(folder, 'events') })
+  )
+  use(followOwnership({ ...parts, events }))
   use(startUpdates({ ...parts, firmwareKey, handOver: options.handOver }))
 
   if (onState) link.on('state', onState)

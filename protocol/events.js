@@ -133,10 +133,7 @@ const seconds = z.coerce
   .min(0)
   .max(EVENT_TIMING.longest / 1000)
 
-const position = z
-  .int()
-  .min(0)
-  .max(2 * EVENT_TIMING.longest)
+const position = z.int().min(0).max(3_600_000)
 
 /** What a camera puts to `/agent/events/:id`. A repeat changes nothing. */
 export const EventReport = z.object({

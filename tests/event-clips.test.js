@@ -43,7 +43,8 @@ test('movement that resumes makes one alert and a longer clip, which leads by 5 
 
   const [second, ...others] = await eventsWhen(
     owner,
-    ([{ clipKey }]) => clipKey !== first.clipKey
+    ([{ clipKey, clipStatus }]) =>
+      clipKey !== first.clipKey && clipStatus === 'ready'
   )
   assert.deepEqual(
     [second.id, second.startedAt, others],

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import { args } from '../camera/media/ffmpeg.js'
 import { startMedia } from '../camera/media/testing.js'
-import { exportClip } from '../camera/media/index.js'
+import { writeClip } from '../camera/events/testing.js'
 import { launchBrowser, startHome, until } from './support/index.js'
 import { makeSource, openPlayer, streamUrl } from './support/player.js'
 
@@ -52,7 +52,7 @@ async function clipOf(t, source) {
   const recording = media.record((record) => records.push(record))
   await until(() => records.length > 20)
   recording.close()
-  await exportClip(records, {}, `${source}.mp4`)
+  await writeClip(records, `${source}.mp4`)
   return `data:video/mp4;base64,${await readFile(`${source}.mp4`, 'base64')}`
 }
 

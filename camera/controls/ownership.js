@@ -7,7 +7,15 @@ import { openStateFile } from '../stateFile.js'
  * Carries out unbinding and factory resets. Both are read from the server's
  * state, so a camera that was offline at the time catches up when it returns.
  */
-export function followOwnership({ link, media, wifi, setup, folder, log }) {
+export function followOwnership({
+  link,
+  media,
+  events,
+  wifi,
+  setup,
+  folder,
+  log
+}) {
   const file = openStateFile(
     join(folder, 'reset.json'),
     { pending: false },
@@ -24,10 +32,10 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
   let cameraId = link.state?.binding?.cameraId
   let resetting = false
 
-  // The events drop what is not of the present binding by themselves.
+  // Waiting events are erased or delivered by events/index.js.
   function wipe() {
     media.clear()
-    log.info('Unbound: everything recorded here was erased')
+    log.info('Unbound: only events that the owner kept are still sent')
   }
 
   async function forgetNetwork() {
@@ -46,9 +54,10 @@ export function followOwnership({ link, media, wifi, setup, folder, log }) {
     log.info('Factory reset: the Wi-Fi network was forgotten')
   }
 
-  // The server is told first, since the network is the only way to tell it.
+  // Kept events and the confirmation go first, since they need the network.
   async function reset() {
     setup.beginPairing()
+    await events.delivered(signal)
     file.update({ pending: true })
     await link.ask('reset-done', {})
     await forgetNetwork()

@@ -27,7 +27,8 @@ async function resetCamera(t) {
   async function boot() {
     const wifi = await createWifi(program, { folder, log })
     const setup = { beginPairing() {} }
-    const { stop } = followOwnership({ link, wifi, setup, folder, log })
+    const events = { delivered() {} }
+    const { stop } = followOwnership({ link, events, wifi, setup, folder, log })
     defer(t, stop)
     return { wifi, stop }
   }

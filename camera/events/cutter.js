@@ -1,14 +1,13 @@
 import { EventEmitter } from 'node:events'
-import { EVENT_TIMING, outranks } from '#protocol'
+import { EVENT_TIMING } from '#protocol'
 
 const { tail, merge, longest } = EVENT_TIMING
 
 /**
  * Cuts a stream of detections into events. All times are ms on one steady clock.
  *
- * Emits `start`, then any of `upgrade` (a person joined) and `end` {durationMs}
- * (again after each resumption), then `close` (it can no longer resume).
- * `start` and `upgrade` carry the detection that caused them.
+ * Emits `start` with the first detection, then `end` {durationMs} (again after each
+ * resumption), then `close` (it can no longer resume).
  */
 export class Cutter extends EventEmitter {
   #event = null
@@ -27,20 +26,16 @@ export class Cutter extends EventEmitter {
   }
 
   detect(detection) {
-    const { type, at } = detection
+    const { at } = detection
     this.advance(at)
     const event = this.#event
     if (!event) {
-      this.#event = { type, at, lastAt: at, ended: false }
+      this.#event = { at, lastAt: at, ended: false }
       this.emit('start', detection)
       return
     }
     // The person detector reports late, about frames that motion has already passed.
     if (at > event.lastAt) Object.assign(event, { lastAt: at, ended: false })
-    if (outranks(type, event.type)) {
-      event.type = type
-      this.emit('upgrade', detection)
-    }
   }
 
   advance(now) {

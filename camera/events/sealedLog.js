@@ -5,10 +5,10 @@ import { open } from 'node:fs/promises'
 // A record is its length, a random nonce, the AES-256-GCM tag and the encrypted bytes.
 const NONCE_AT = 4
 const TAG_AT = NONCE_AT + 12
-const HEAD = TAG_AT + 16
+export const SEAL_BYTES = TAG_AT + 16
 
 function sealRecord(key, record) {
-  const head = Buffer.alloc(HEAD)
+  const head = Buffer.alloc(SEAL_BYTES)
   const nonce = randomBytes(TAG_AT - NONCE_AT)
   const cipher = createCipheriv('aes-256-gcm', key, nonce)
   const body = cipher.update(record)
@@ -22,8 +22,8 @@ function sealRecord(key, record) {
 function openRecord(key, sealed) {
   const nonce = sealed.subarray(NONCE_AT, TAG_AT)
   const decipher = createDecipheriv('aes-256-gcm', key, nonce)
-  decipher.setAuthTag(sealed.subarray(TAG_AT, HEAD))
-  const record = decipher.update(sealed.subarray(HEAD))
+  decipher.setAuthTag(sealed.subarray(TAG_AT, SEAL_BYTES))
+  const record = decipher.update(sealed.subarray(SEAL_BYTES))
   try {
     decipher.final()
     return record
@@ -32,18 +32,22 @@ function openRecord(key, sealed) {
   }
 }
 
-/** The records in a log's first `bytes`, up to the first that a crash has torn. */
-export async function* readLog(path, key, bytes = Infinity) {
-  if (!bytes) return
+/** The records from byte `start` up to byte `end` of a log, or up to the first that a crash has torn. */
+export async function* readLog(path, key, { start = 0, end = Infinity } = {}) {
+  if (start >= end) return
   let held = Buffer.alloc(0)
   const chunks = createReadStream(path, {
-    end: bytes - 1,
+    start,
+    end: end - 1,
     highWaterMark: 2 ** 18
   })
   for await (const chunk of chunks) {
     held = Buffer.concat([held, chunk])
-    while (held.length >= HEAD && held.length >= HEAD + held.readUInt32BE()) {
-      const length = HEAD + held.readUInt32BE()
+    while (
+      held.length >= SEAL_BYTES &&
+      held.length >= SEAL_BYTES + held.readUInt32BE()
+    ) {
+      const length = SEAL_BYTES + held.readUInt32BE()
       const record = openRecord(key, held.subarray(0, length))
       if (!record) return
       yield record
@@ -82,9 +86,15 @@ export class SealedLog {
     )
   }
 
-  /** Resolves when all that was appended would survive a power cut. */
-  sync() {
-    return this.#queue(() => this.#file.datasync())
+  /** Resolves when all that was appended can be read. */
+  written() {
+    return this.#work
+  }
+
+  /** Resolves when it would also survive a power cut. A slow card holds up no later write. */
+  async sync() {
+    await this.#work
+    if (!this.#failed) await this.#file.datasync().catch(this.#fail)
   }
 
   async close(keepBytes = this.bytes) {
@@ -97,10 +107,11 @@ export class SealedLog {
   #queue(step) {
     this.#work = Promise.resolve(this.#work)
       .then(() => this.#failed || step())
-      .catch((error) => {
-        this.#failed = true
-        this.#onError(error)
-      })
-    return this.#work
+      .catch(this.#fail)
+  }
+
+  #fail = (error) => {
+    this.#failed = true
+    this.#onError(error)
   }
 }

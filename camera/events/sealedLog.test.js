@@ -19,7 +19,7 @@ test('a log torn or damaged anywhere gives exactly the records before that place
   await log.close()
   const whole = await readFile(path)
   assert.deepEqual(await read(path, key), records)
-  assert.deepEqual(await read(path, key, ends[1]), records.slice(0, 2))
+  assert.deepEqual(await read(path, key, { end: ends[1] }), records.slice(0, 2))
   assert.deepEqual(await read(path, randomBytes(32)), [])
 
   const places = fc.oneof(

@@ -1,14 +1,38 @@
 import { EventEmitter } from 'node:events'
 import { writeFile } from 'node:fs/promises'
 import { Readable } from 'node:stream'
-import { text } from 'node:stream/consumers'
 import pino from 'pino'
-import { DEFAULT_DETECTION, EventReport } from '#protocol'
+import {
+  DEFAULT_DETECTION,
+  DETECTION_KINDS,
+  EventReport,
+  RECORD,
+  packFormat,
+  packFrame,
+  readRecords
+} from '#protocol'
+import { clipHeader } from '../../server/events/mp4.js'
+import { RecordingIndex } from '../../server/events/recordingIndex.js'
 import { defer, tempFolder } from '../testing/index.js'
-import { startPipeline } from './pipeline.js'
+import { startEncoder } from './encoder.js'
+import { startEvents } from './index.js'
 
 const log = pino({ level: 'silent' })
-const secret = 'ab'.repeat(32)
+export const SECRET = 'ab'.repeat(32)
+// It holds no parameter sets, so frames stay as they are given.
+const FORMAT = { width: 2, height: 2, config: [1, 100, 0, 31, 255, 224, 0] }
+
+/** Writes the clip that camera and server would make of the packets of `media.record`. */
+export async function writeClip(packets, path, { sound = false } = {}) {
+  const records = []
+  const encoder = startEncoder((record) => records.push(record), { sound, log })
+  packets.forEach(encoder.push)
+  await encoder.finish()
+  const recording = Buffer.concat(records)
+  const index = new RecordingIndex()
+  index.check(recording)()
+  await writeFile(path, Buffer.concat([clipHeader(index), recording]))
+}
 
 export const boundState = (cameraId = 'porch', detection = {}) => ({
   serverTime: 0,
@@ -19,15 +43,25 @@ export const boundState = (cameraId = 'porch', detection = {}) => ({
   }
 })
 
-/** A link whose server notes `reports` and `clips`, and refuses as `refuse` says. */
+/** Frames are text here. */
+export const textOf = (recording) =>
+  readRecords(recording)
+    .records.filter(({ kind }) => kind !== RECORD.format)
+    .map(({ data }) => data)
+    .join(' ')
+
+/** A link whose server notes `reports`, `recordings` and `clips`, and answers as `refuse` and `loseReply` say. */
 class ScriptedLink extends EventEmitter {
   connected = true
   state = boundState()
   offset = 0
   storeDown = false
   refuse = () => null
+  loseReply = () => false
   reports = []
+  recordings = new Map()
   clips = []
+  sentBytes = 0
 
   now = () => Date.now() + this.offset
 
@@ -36,18 +70,32 @@ class ScriptedLink extends EventEmitter {
     this.emit('connect')
   }
 
+  #takePiece(id, query, piece) {
+    const before = this.recordings.get(id) ?? Buffer.alloc(0)
+    this.sentBytes += piece.length
+    if (Number(query.get('offset')) !== before.length) return
+    const recording = Buffer.concat([before, piece])
+    this.recordings.set(id, recording)
+    if (query.has('durationSec'))
+      this.clips.push({
+        id,
+        content: `${query.get('durationSec')} s: ${textOf(recording)}`
+      })
+  }
+
   async http(_method, path, { body }) {
-    const [, id, version] = /events\/([\w-]+)(?:\/clip\?version=(\d+))?/.exec(
-      path
-    )
-    const content = version ? await text(body) : JSON.parse(body)
-    const status = version && this.storeDown ? 503 : this.refuse(id, version)
+    const { pathname, searchParams } = new URL(path, 'http://localhost')
+    const [id, video] = pathname.split('/').slice(3)
+    const status = video && this.storeDown ? 503 : this.refuse(id, video)
     if (status) return { status, body: Readable.from([]) }
-    if (version) this.clips.push({ id, version: Number(version), content })
-    else this.reports.push({ id, ...EventReport.parse(content) })
+    const report = !video && EventReport.parse(JSON.parse(body))
+    if (video) this.#takePiece(id, searchParams, body)
+    else this.reports.push({ id, ...report })
+    if (this.loseReply(id, video)) throw new Error('socket hang up')
     const receipt = {
-      thumbnailWanted: this.storeDown && Boolean(content.thumbnail),
-      clipVersion: this.clips.findLast((clip) => clip.id === id)?.version ?? 0
+      thumbnailWanted: this.storeDown && Boolean(report.thumbnail),
+      videoBytes: this.recordings.get(id)?.length ?? 0,
+      clipVersion: 0
     }
     return { status: 200, json: async () => receipt }
   }
@@ -56,25 +104,22 @@ class ScriptedLink extends EventEmitter {
 export const scriptedLink = (values) =>
   Object.assign(new ScriptedLink(), values)
 
-/** Video is text here: a clip is its length in ms, then the records that it was made from. */
-async function exportText(records, { durationMs }, path) {
-  const parts = [Math.round(durationMs)]
-  for await (const record of records) parts.push(record)
-  await writeFile(path, parts.join(' '))
-}
-
-/** The pipeline on scripted parts. `see(type, secondsAgo)` lets a test skip the waiting. */
+/** Events on scripted parts. `see(kind, secondsAgo)` lets a test skip the waiting. */
 export async function startScripted(t, options = {}) {
-  const { link = scriptedLink(), exportClip = exportText, limits } = options
+  const { link = scriptedLink(), limits } = options
   const began = performance.now()
   let write, detectedAt
   let pictures = 0
+  const film = (text) =>
+    write(packFrame('HD', 0, { key: true, data: Buffer.from(text) }))
   const media = Object.assign(new EventEmitter(), {
+    capabilities: { microphone: false },
     snapshot:
       options.snapshot ?? (async () => Buffer.from(`picture ${++pictures}`)),
     record(listener) {
       write = listener
-      write(Buffer.from('pre-roll'))
+      write(packFormat('HD', 0, FORMAT))
+      film('pre-roll')
       return { startedAt: detectedAt - 5000, close: () => (write = null) }
     }
   })
@@ -83,18 +128,25 @@ export async function startScripted(t, options = {}) {
     stop: () => (detectors.rules = null)
   })
   const folder = options.folder ?? (await tempFolder(t))
-  const parts = { media, link, detectors, exportClip, limits }
-  const pipeline = await startPipeline({ ...parts, folder, secret, log })
-  defer(t, pipeline.stop)
+  const parts = { media, link, detectors, limits }
+  const events = await startEvents({ ...parts, folder, secret: SECRET, log })
+  defer(t, events.stop)
   return {
-    ...pipeline,
+    ...events,
     link,
     folder,
     detectors,
-    film: (record) => write(Buffer.from(record)),
-    see(type, secondsAgo = 0, frame) {
+    film,
+    see(kind, secondsAgo = 0, more) {
+      const { type, label } = DETECTION_KINDS[kind]
       detectedAt = began - secondsAgo * 1000
-      detectors.emit('detection', { type, at: detectedAt, frame })
+      detectors.emit('detection', {
+        kind,
+        type,
+        label,
+        at: detectedAt,
+        ...more
+      })
     }
   }
 }

@@ -1,133 +1,188 @@
-import { Readable } from 'node:stream'
-import { setTimeout as delay } from 'node:timers/promises'
-import { MAX_CLIP_BYTES } from '#protocol'
-import { createCalls } from './calls.js'
-import { createLane, ServerAway } from './lane.js'
+import { once, setMaxListeners } from 'node:events'
+import pLimit from 'p-limit'
+import { EventReceipt } from '#protocol'
+import { retry } from '../../protocol/retry.js'
 
-const REPORT_MS = 30_000
-const CLIP_MS = 3_600_000
-const EXPORT_TRIES = 4
-const READ_BYTES = 2 ** 18
-const STOP_WAIT_MS = 2000
+const CALL_MS = 120_000
+const GONE = 410
+
+/** The trouble is not with one event, so the others need not be tried meanwhile. */
+class ServerAway extends Error {}
 
 const seconds = ({ durationMs }) => Math.round(durationMs / 1000)
-const news = ({ facts, clipLost }) =>
-  [facts.type, facts.pictured, seconds(facts), clipLost].join()
+const whole = (ms) => ms && Math.round(ms)
 
-const owesReport = (entry) => entry.sent.news !== news(entry)
-const owesClip = ({ facts, sent, clipLost }) =>
-  !clipLost && sent.clipVersion < facts.version
-const owesMedia = (entry) => entry.sent.thumbnailWanted || owesClip(entry)
-
-// A file's own read stream would close it when an upload breaks off.
-async function* contents({ file, size }) {
-  for (let position = 0; position < size; position += READ_BYTES) {
-    const buffer = Buffer.allocUnsafe(READ_BYTES)
-    const { bytesRead } = await file.read({ buffer, position })
-    yield buffer.subarray(0, bytesRead)
-  }
-}
+const reportOf = ({ metadata, videoLost }) => ({
+  cameraId: metadata.cameraId,
+  type: metadata.type,
+  labels: metadata.labels,
+  durationSec: seconds(metadata),
+  leadMs: whole(metadata.leadMs),
+  triggerMs: whole(metadata.triggerMs ?? metadata.leadMs),
+  thumbnailVersion: metadata.thumbnailVersion,
+  clipLost: videoLost
+})
+const videoOf = ({ releasedBytes, state }) => ({
+  releasedBytes,
+  ended: state !== 'recording'
+})
+const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b)
 
 /**
- * Hands the spool to the server and empties it. Reports, which raise the alerts, have a lane
- * of their own, so they never wait behind a clip or for a store that is down.
+ * Hands the spool to the server and empties it. An entry's reports, which raise the alerts,
+ * never wait behind its video, and an event that can still grow never waits behind the backlog.
  */
-export function startUploader({ link, spool, eventTime, clipFiles, log }) {
-  const calls = createCalls(link)
+export function startUploader({ link, spool, eventTime, log }) {
+  const stopping = new AbortController()
+  const { signal } = stopping
+  setMaxListeners(0, signal)
+  /** For each entry, what the server has confirmed in this run. A repeat is harmless, so it is not saved. */
+  const confirmed = new WeakMap()
+  const running = new Set()
 
-  async function put(entry, path, request) {
-    const receipt = await calls.put(entry.id + path, request)
-    if (!receipt) await spool.remove(entry)
-    return receipt
-  }
-
-  async function report(entry, withPicture) {
-    const { facts, sent, clipLost } = entry
-    const told = { news: news(entry), pictured: facts.pictured }
-    const body = JSON.stringify({
-      cameraId: facts.cameraId,
-      type: facts.type,
-      startedAt: eventTime.resolve(facts.stamp),
-      durationSec: seconds(facts),
-      thumbnail: withPicture ? facts.thumbnail : undefined,
-      clipLost
-    })
-    const headers = { 'content-type': 'application/json' }
-    const receipt = await put(entry, '', { headers, body, limitMs: REPORT_MS })
-    if (!receipt) return
-    Object.assign(sent, told)
-    sent.clipVersion = Math.max(sent.clipVersion, receipt.clipVersion)
-    if (withPicture) sent.thumbnailWanted = receipt.thumbnailWanted
-  }
-
-  async function makeClip(entry) {
+  async function call(path, type, body) {
+    const limit = new AbortController()
+    const abort = () => limit.abort()
+    const timer = setTimeout(abort, CALL_MS)
+    signal.addEventListener('abort', abort)
     try {
-      const clip = await clipFiles.make(entry)
-      if (clip.size <= MAX_CLIP_BYTES) return clip
-      throw new Error('it is larger than the server takes')
+      const response = await link.http('PUT', `/agent/events/${path}`, {
+        headers: { 'content-type': type },
+        body,
+        signal: limit.signal
+      })
+      if (response.status === 200) return { receipt: await response.json() }
+      response.body.resume()
+      return response
     } catch (error) {
-      // The recording is sound, and room may be made.
-      if (/no space left/i.test(error.message)) throw error
-      entry.sent.exportTries = (entry.sent.exportTries ?? 0) + 1
-      if (entry.sent.exportTries < EXPORT_TRIES) throw error
-      log.error(`Giving up a clip: ${error.message}`)
-      await entry.dropClip()
+      throw new ServerAway(error.message)
+    } finally {
+      clearTimeout(timer)
+      signal.removeEventListener('abort', abort)
     }
   }
 
-  async function sendMedia(entry) {
-    if (entry.sent.thumbnailWanted) await report(entry, true)
-    if (entry.sent.thumbnailWanted) throw new ServerAway('the store is down')
-    const clip = owesClip(entry) && (await makeClip(entry))
-    if (!clip) return
-    const { version } = clip.facts
-    await put(
-      entry,
-      `/clip?version=${version}&durationSec=${seconds(clip.facts)}`,
-      {
-        headers: { 'content-type': 'video/mp4', 'content-length': clip.size },
-        body: Readable.from(contents(clip), { objectMode: false }),
-        limitMs: CLIP_MS
-      }
-    )
-    entry.sent.clipVersion = version
-    await clipFiles.release()
+  /** Gives the receipt, or removes an entry that the server no longer wants. */
+  async function put(entry, path, type, body) {
+    const { status, receipt } = await call(entry.id + path, type, body)
+    if (receipt) return EventReceipt.parse(receipt)
+    if (status === GONE) return void (await spool.remove(entry))
+    const Failure = status === 429 || status > 500 ? ServerAway : Error
+    throw new Failure(`the server answered with status ${status}`)
   }
 
-  // An event that is going on comes before any backlog.
-  const waiting = (owes) => () =>
-    spool.entries.filter(owes).sort((a, b) => b.open - a.open)
-  const lane = (owes, deliver) =>
-    createLane({
-      link,
-      log,
-      waiting: waiting(owes),
-      send: (entry) => deliver(entry).then(wake)
+  async function sendReport(entry, sent, pictureAgain = false) {
+    await sent.pictureTaken
+    const report = reportOf(entry)
+    const withPicture =
+      pictureAgain || report.thumbnailVersion !== sent.report?.thumbnailVersion
+    const body = JSON.stringify({
+      ...report,
+      ...eventTime.resolve(entry.metadata.stamp),
+      thumbnail: withPicture ? entry.metadata.thumbnail : undefined
     })
-  const lanes = [
-    lane(
-      (entry) => !entry.picturing && owesReport(entry),
-      (entry) => report(entry, entry.sent.pictured !== entry.facts.pictured)
-    ),
-    lane((entry) => entry.sent.news && owesMedia(entry), sendMedia)
-  ]
+    const receipt = await put(entry, '', 'application/json', body)
+    if (!receipt) return
+    sent.report = report
+    sent.offset ??= receipt.videoBytes
+    if (withPicture) sent.thumbnailWanted = receipt.thumbnailWanted
+    // Release 0.1.0 had already delivered this clip whole.
+    if (receipt.clipVersion >= entry.metadata.version)
+      sent.video = videoOf(entry)
+  }
 
-  function wake() {
-    for (const entry of spool.entries)
-      if (!entry.open && !owesReport(entry) && !owesMedia(entry))
-        spool.remove(entry)
-    for (const each of lanes) each.wake()
+  const needsVideo = (entry, sent) =>
+    !entry.videoLost && differ(videoOf(entry), sent.video)
+
+  async function sendMedia(entry, sent) {
+    if (sent.thumbnailWanted) await sendReport(entry, sent, true)
+    if (sent.thumbnailWanted) throw new ServerAway('the store is down')
+    if (!needsVideo(entry, sent) || entry.state === 'removed') return
+    await entry.convertOldVideo()
+    const video = videoOf(entry)
+    const { offset } = sent
+    const durationSec = seconds(entry.metadata)
+    const { piece, isLast } = await entry.readPiece(offset, video.releasedBytes)
+    const end = isLast && video.ended ? `&durationSec=${durationSec}` : ''
+    if (piece.length || end) {
+      const path = `/video?offset=${offset}${end}`
+      const receipt = await put(entry, path, 'application/octet-stream', piece)
+      if (!receipt) return
+      sent.offset = receipt.videoBytes
+    }
+    if (isLast && sent.offset === offset + piece.length) sent.video = video
+  }
+
+  const jobs = [
+    {
+      isNeeded: (entry, sent) => differ(reportOf(entry), sent.report),
+      send: sendReport,
+      longestPauseMs: 2000
+    },
+    {
+      isNeeded: (entry, sent) =>
+        sent.report && (sent.thumbnailWanted || needsVideo(entry, sent)),
+      send: sendMedia,
+      longestPauseMs: 10_000
+    }
+  ].map((job) => ({ ...job, backlog: pLimit(1) }))
+
+  const onFailure = (error, isNew) =>
+    isNew && log.warn(`An event waits to be sent: ${error.message}`)
+
+  async function work(entry, sent, { isNeeded, send, longestPauseMs }) {
+    const isWanted = () =>
+      !signal.aborted && entry.state !== 'removed' && isNeeded(entry, sent)
+    async function sendOnce() {
+      if (!link.connected) await once(link, 'connect', { signal })
+      if (isWanted()) await send(entry, sent)
+    }
+    const shouldRetry = (error) => error instanceof ServerAway
+    while (isWanted()) {
+      await retry(sendOnce, { signal, longestPauseMs, shouldRetry, onFailure })
+      wake(entry)
+    }
+  }
+
+  /** An entry that fails on its own account gives up its turn, and waits longer each time. */
+  function start(entry, sent, job) {
+    const attempt = () =>
+      entry.canGrow
+        ? work(entry, sent, job)
+        : job.backlog(work, entry, sent, job)
+    sent.jobs.add(job)
+    const done = retry(attempt, {
+      signal,
+      firstPauseMs: 2000,
+      longestPauseMs: 300_000,
+      onFailure
+    })
+      .catch((error) => signal.aborted || log.error(error.stack))
+      .then(() => {
+        running.delete(done)
+        sent.jobs.delete(job)
+        wake(entry)
+      })
+    running.add(done)
+  }
+
+  /** Sends what is new in an entry. Its report waits for `pictureTaken`, so that an alert has its picture. */
+  function wake(entry, pictureTaken) {
+    if (signal.aborted || entry.state === 'removed') return
+    if (!confirmed.has(entry)) confirmed.set(entry, { jobs: new Set() })
+    const sent = confirmed.get(entry)
+    if (pictureTaken) sent.pictureTaken = pictureTaken
+    for (const job of jobs)
+      if (!sent.jobs.has(job) && job.isNeeded(entry, sent))
+        start(entry, sent, job)
+    if (entry.state === 'closed' && !sent.jobs.size) spool.remove(entry)
   }
 
   return {
     wake,
     async stop() {
-      calls.stop()
-      const idle = Promise.all(lanes.map((each) => each.stop())).then(
-        clipFiles.release
-      )
-      // A long clip that is being encoded is made again at the next start.
-      await Promise.race([idle, delay(STOP_WAIT_MS, null, { ref: false })])
+      stopping.abort()
+      await Promise.all(running)
     }
   }
 }

@@ -11,8 +11,6 @@ import { createSpeaker } from './speaker.js'
 import { Track } from './track.js'
 import { startVideo } from './video.js'
 
-export { exportClip } from './clip.js'
-
 // Enough for a clip's five seconds of lead, and for the time that a detector takes to be sure.
 const KEPT_MS = 10_000
 

@@ -22,7 +22,7 @@ export const makeScene = (t, name, codec = H264, graph = scene()) =>
 export async function framesOf(graph, { from, seconds }) {
   const frames = []
   const push = readVideo(
-    {},
+    { width: 160, height: 120 },
     (time) => from + time,
     (frame) => frames.push(frame)
   )

@@ -22,7 +22,7 @@ export async function spooled({ data }) {
   const holdsBytes = (name) =>
     statSync(join(data, name), { throwIfNoEntry: false })?.size
   return names.filter(
-    (name) => /\.(notes|video)$/.test(name) && holdsBytes(name)
+    (name) => /\.(notes|recording)$/.test(name) && holdsBytes(name)
   )
 }
 

@@ -3,11 +3,11 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { standBetween } from '../../camera/testing/relay.js'
 import { until } from '../../server/testing.js'
 
-const CLIP_UPLOAD = /^PUT \/agent\/events\/[\w-]+\/clip/
+const CLIP_UPLOAD = /^PUT \/agent\/events\/[\w-]+\/video/
 const FIRST_BYTES = 3000
 
 /**
- * A relay to `url` that catches each clip upload, until `open()`. `next(stage)` resolves when one has
+ * A relay to `url` that catches each upload of video, until `open()`. `next(stage)` resolves when one has
  * reached that stage: `body` (its first bytes are through), `sent` (it was passed on a moment ago)
  * or `reply` (the server has answered). The camera never hears that answer.
  */

@@ -55,7 +55,7 @@ export async function startHome(t, { args = [], env, timing } = {}) {
   const data = join(folder, 'server')
   const { database, s3 } = await testStores()
   const storeArgs = flags({ data, database })
-  const home = { folder, data, storeArgs }
+  const home = { folder, data, database, storeArgs }
 
   home.start = async () => {
     const port = home.url ? new URL(home.url).port : 0

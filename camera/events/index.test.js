@@ -5,7 +5,7 @@ import { describe, test } from 'node:test'
 import jpeg from 'jpeg-js'
 import { tempFolder, until } from '../testing/index.js'
 import { SPOOL_LIMITS } from './spool.js'
-import { boundState, scriptedLink, startScripted } from './testing.js'
+import { boundState, scriptedLink, startScripted, textOf } from './testing.js'
 
 const YEAR = 365 * 86_400_000
 const pictureOf = ({ thumbnail }) => thumbnail && atob(thumbnail)
@@ -15,7 +15,7 @@ const near = (time, expected) =>
   assert.ok(Math.abs(time - expected) < 60_000, `${time - expected} ms off`)
 
 describe('the event pipeline', { concurrency: true }, () => {
-  test('reports at once with a picture, and sends the clip after the end', async (t) => {
+  test('reports at once with a picture, and ends the clip with the event', async (t) => {
     const { link, see, film } = await startScripted(t)
     see('motion', 10)
     film('walk')
@@ -23,7 +23,7 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.equal(pictureOf(link.reports[0]), 'picture 1')
     assert.equal(link.reports.at(-1).durationSec, 10)
     assert.equal(link.reports.filter(pictureOf).length, 1)
-    assert.equal(link.clips[0].content, '15000 pre-roll walk')
+    assert.equal(link.clips[0].content, '10 s: pre-roll walk')
   })
 
   test('a resumed event gets a longer clip, and a person a new picture', async (t) => {
@@ -33,11 +33,76 @@ describe('the event pipeline', { concurrency: true }, () => {
     film('return')
     see('human', 10)
     await until(() => link.clips.length === 2)
-    const { id, version, content } = link.clips[1]
-    assert.deepEqual([version, content], [2, '25000 pre-roll return'])
+    const { id, content } = link.clips[1]
+    assert.equal(content, '20 s: pre-roll return')
+    assert.equal(link.sentBytes, link.recordings.get(id).length)
     assert.ok(link.reports.every((report) => report.id === id))
     const person = link.reports.find(({ type }) => type === 'human')
-    assert.equal(pictureOf(person), 'picture 2')
+    assert.deepEqual(
+      [pictureOf(person), person.triggerMs],
+      ['picture 2', 15_000]
+    )
+  })
+
+  test('video leaves while the event goes on, and none after its end', async (t) => {
+    const { link, see, film, stop, folder } = await startScripted(t)
+    const arrived = () => textOf([...link.recordings.values()][0])
+    see('motion', 7)
+    film('walk')
+    await until(() => arrived() === 'pre-roll walk')
+    await until(() => link.clips.length)
+    film('empty room')
+    await stop()
+    await startScripted(t, { link, folder })
+    await emptied(folder)
+    assert.equal(arrived(), 'pre-roll walk')
+    assert.equal(link.sentBytes, [...link.recordings.values()][0].length)
+  })
+
+  test('a long recording continues where it broke off, or from the start if the server lost it', async (t) => {
+    let pieces = 0
+    const link = scriptedLink({
+      loseReply(id, video) {
+        if (video && ++pieces === 4) link.recordings.delete(id)
+        return video && pieces === 2
+      }
+    })
+    const { see, film, folder } = await startScripted(t, { link })
+    const frames = [...'abcdef'].map((letter) => letter.repeat(500_000))
+    see('motion', 100)
+    frames.forEach(film)
+    await until(() => link.clips.length)
+    await emptied(folder)
+    assert.ok(link.clips[0].content === `10 s: pre-roll ${frames.join(' ')}`)
+  })
+
+  test('labels add up, and only a person changes the type', async (t) => {
+    const state = boundState('porch', { sound: true })
+    const { link, see } = await startScripted(t, {
+      link: scriptedLink({ state })
+    })
+    const told = (type, labels) =>
+      until(() =>
+        link.reports.some(
+          (report) => report.type === type && report.labels.join() === labels
+        )
+      )
+    for (const kind of ['motion', 'sound', 'animal']) see(kind)
+    await told('motion', 'sound,animal')
+    for (const kind of ['human', 'vehicle']) see(kind)
+    await told('human', 'sound,animal,person,vehicle')
+  })
+
+  test('when an event is deleted while it goes on, what follows is a new one', async (t) => {
+    const link = scriptedLink({
+      refuse: (id, video) => video && id === link.reports[0].id && 410
+    })
+    const { see, folder } = await startScripted(t, { link })
+    see('motion')
+    await until(() => link.reports.length)
+    await emptied(folder)
+    see('motion')
+    await until(() => link.recordings.size)
   })
 
   test('a person is pictured in the frame that showed them, not in a later one', async (t) => {
@@ -45,7 +110,7 @@ describe('the event pipeline', { concurrency: true }, () => {
     for (const afterMotion of [false, true]) {
       const { link, see } = await startScripted(t)
       if (afterMotion) see('motion', 1)
-      see('human', 0, frame)
+      see('human', 0, { frame, box: { x: 0, y: 0, w: 1, h: 1 } })
       const { thumbnail } = await until(() =>
         link.reports.find(
           (report) => report.type === 'human' && report.thumbnail
@@ -89,10 +154,10 @@ describe('the event pipeline', { concurrency: true }, () => {
       )
       return name ? readFile(join(first.folder, name), 'latin1') : ''
     }
-    await until(async () => (await stored('video')).length > 80)
+    await until(async () => (await stored('recording')).length > 200)
     const noted = (await stored('notes')).length
     await until(async () => (await stored('notes')).length > noted + 60)
-    assert.doesNotMatch(await stored('video'), /visitor/)
+    assert.doesNotMatch(await stored('recording'), /visitor/)
     assert.doesNotMatch(await stored('notes'), /human|cGljdHVyZ/)
 
     // A copy taken in mid-event is what kill -9 leaves.
@@ -114,17 +179,6 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.deepEqual(await files(folder), ['unreadable.notes'])
     see('motion', 10)
     await until(() => link.clips.length)
-  })
-
-  test('a clip that the server already holds is not sent again after a restart', async (t) => {
-    const link = scriptedLink()
-    const first = await startScripted(t, { link })
-    first.see('motion', 10)
-    await until(() => link.clips.length)
-    await first.stop()
-    await startScripted(t, { link, folder: first.folder })
-    await emptied(first.folder)
-    assert.equal(link.clips.length, 1)
   })
 
   test('a wrong camera clock is corrected, also after a restart', async (t) => {
@@ -156,8 +210,8 @@ describe('the event pipeline', { concurrency: true }, () => {
 
   test('a server whose database has no room is asked again later, and nothing is lost', async (t) => {
     const refused = new Set()
-    const refuse = (_id, version) =>
-      !refused.has(version) && refused.add(version) && 507
+    const refuse = (_id, video) =>
+      !refused.has(video) && refused.add(video) && 507
     const { link, see, folder } = await startScripted(t, {
       link: scriptedLink({ refuse })
     })
@@ -169,19 +223,19 @@ describe('the event pipeline', { concurrency: true }, () => {
 
   test('a clip that is always refused holds up no other', async (t) => {
     let refused
-    const refuse = (id, version) => version && (refused ??= id) === id && 413
+    const refuse = (id, video) => video && (refused ??= id) === id && 413
     const { link, see, folder } = await startScripted(t, {
       link: scriptedLink({ refuse })
     })
     see('motion', 500)
     see('motion', 400)
     await until(() => link.clips.length)
-    assert.ok((await files(folder)).includes(`${refused}.video`))
+    assert.ok((await files(folder)).includes(`${refused}.recording`))
   })
 
   test('over the cap, clips without a person go first, and their events are still told', async (t) => {
     const link = scriptedLink({ connected: false })
-    const limits = { ...SPOOL_LIMITS, bytes: 2500 }
+    const limits = { ...SPOOL_LIMITS, bytes: 3000 }
     const { see, film, folder } = await startScripted(t, { link, limits })
     for (const [type, ago] of [
       ['human', 500],
@@ -192,7 +246,7 @@ describe('the event pipeline', { concurrency: true }, () => {
       film('x'.repeat(1000))
     }
     const clips = async () =>
-      (await files(folder)).filter((name) => name.endsWith('video'))
+      (await files(folder)).filter((name) => name.endsWith('recording'))
     await until(
       async () =>
         (await files(folder)).length === 5 && (await clips()).length === 2
@@ -203,12 +257,15 @@ describe('the event pipeline', { concurrency: true }, () => {
     assert.deepEqual(lost.map(pictureOf), ['picture 2'])
   })
 
-  test('a recording that cannot be made into a clip is reported as lost', async (t) => {
-    const exportClip = () => Promise.reject(new Error('no video'))
-    const { link, see, folder } = await startScripted(t, { exportClip })
-    see('motion', 100)
-    await until(() => link.reports.at(-1)?.clipLost)
-    await emptied(folder)
+  test('an event that its owner keeps at unbinding is delivered first', async (t) => {
+    const link = scriptedLink({ storeDown: true })
+    const { see, film, delivered } = await startScripted(t, { link })
+    see('motion')
+    film('last moment')
+    link.emit('state', { ...boundState(null), keptCameraIds: ['porch'] })
+    link.storeDown = false
+    await delivered()
+    assert.match(link.clips[0].content, /last moment$/)
   })
 
   test('events of one binding never reach the next', async (t) => {
