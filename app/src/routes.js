@@ -16,6 +16,7 @@ import Events from 'src/views/Events/Events'
 import Groups from 'src/views/Groups/Groups'
 import Home from 'src/views/Home/Home'
 import Live from 'src/views/Live/Live'
+import Modes from 'src/views/Modes/Modes'
 import MultiView from 'src/views/MultiView/MultiView'
 import Sharing from 'src/views/Sharing/Sharing'
 
@@ -51,6 +52,7 @@ export const routes = [
     view: Groups,
     menu: { icon: Folders, label: 'shell.groups' }
   },
+  { name: 'Modes', path: 'modes', view: Modes },
   {
     name: 'Sharing',
     path: 'cameras/:cameraId/sharing',

@@ -116,10 +116,9 @@ async function actOnGroup({ tablet, owner, cameras }) {
   await button(tablet, 'Done').click()
   cameras.Barn.agent.start()
   await card(tablet, 'Barn').getByRole('img', { name: 'Online' }).waitFor()
-  const { motion, human } = await owner.ok.get(
-    `/cameras/${cameras.Barn.id}/detection`
-  )
-  assert.deepEqual([motion, human], [false, false])
+  await card(tablet, 'Barn').getByText('Not recording · Live only').waitFor()
+  const barn = await owner.ok.get(`/cameras/${cameras.Barn.id}`)
+  assert.deepEqual([barn.guard, barn.guardPending], ['live', false])
 
   await fromMenu(tablet, 'Farm', 'Show events')
   await reads(tablet.getByTestId('event-row'), ['Cellar', 'Attic'])

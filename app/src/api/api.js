@@ -18,10 +18,12 @@ export const TOPICS = [
   'firmware',
   'groups',
   'invites',
+  'modes',
   'pairings',
   'sessions',
   'settings',
-  'shares'
+  'shares',
+  'snooze'
 ]
 
 async function baseQuery(request, { dispatch, getState, signal, endpoint }) {

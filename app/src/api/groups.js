@@ -1,5 +1,6 @@
-import { Group, GroupDetectionResult } from 'protocol'
+import { Group, GroupDetectionResult, Snooze } from 'protocol'
 import { api } from 'src/api/api'
+import { useEditable } from 'src/api/optimistic'
 
 const ROUTES = {
   createGroup: (data) => ({ method: 'POST', url: '/groups', data }),
@@ -31,9 +32,21 @@ export const groupsApi = api.injectEndpoints({
         data: { enabled }
       }),
       responseSchema: GroupDetectionResult.array(),
-      invalidatesTags: ['detection']
+      invalidatesTags: ['groups', 'cameras']
+    }),
+    snooze: build.query({
+      query: () => ({ url: '/snooze' }),
+      responseSchema: Snooze,
+      providesTags: ['snooze']
+    }),
+    updateSnooze: build.mutation({
+      query: (data) => ({ url: '/snooze', method: 'PATCH', data })
     })
   })
 })
 
 export const { useGroupsQuery, useSwitchGroupDetectionMutation } = groupsApi
+
+const { snooze, updateSnooze } = groupsApi.endpoints
+/** The snooze of all the user's cameras. */
+export const useAllSnooze = () => useEditable(snooze, updateSnooze)

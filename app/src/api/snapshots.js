@@ -9,7 +9,7 @@ import { selectToken } from 'src/store/session'
 const queue = pLimit(3)
 
 /** Skips the base query, which would take a failed picture to mean that the server is offline. */
-async function loadSnapshot(id, { getState, signal }) {
+async function loadSnapshot({ id }, { getState, signal }) {
   try {
     const { data } = await queue(client, {
       baseURL: selectOrigin(getState()),
@@ -27,6 +27,7 @@ async function loadSnapshot(id, { getState, signal }) {
 
 export const { useCardSnapshotQuery } = api.injectEndpoints({
   endpoints: (build) => ({
+    // Takes {id, rotation}, so that a turned picture is a new query.
     cardSnapshot: build.query({ queryFn: loadSnapshot, keepUnusedDataFor: 120 })
   })
 })

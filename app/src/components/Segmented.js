@@ -1,5 +1,6 @@
 import { Text } from '@gluestack-ui/themed'
 import { StyleSheet, View } from 'react-native'
+import Icon from 'src/components/Icon'
 import Touchable from 'src/components/Touchable'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 
@@ -36,7 +37,15 @@ export default function Segmented({
               checked && { backgroundColor: colors.primary }
             ]}
           >
+            {option.icon && (
+              <Icon
+                as={option.icon}
+                size={16}
+                color={checked ? 'onPrimary' : 'link'}
+              />
+            )}
             <Text
+              flexShrink={1}
               size="sm"
               bold
               textAlign="center"
@@ -66,6 +75,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     paddingHorizontal: 12,
-    justifyContent: 'center'
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6
   }
 })

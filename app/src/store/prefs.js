@@ -12,6 +12,7 @@ const PhonePrefs = z.looseObject({
   serverAddress: z.string().catch(''),
   deviceId: text,
   quality: Quality.catch('HD'),
+  compact: z.boolean().catch(false),
   muted: z.boolean().catch(false),
   backgroundAlerts: z.boolean().catch(true),
   askedToNotify: z.boolean().catch(false),

@@ -3,6 +3,7 @@ import {
   DEFAULT_SETTINGS,
   Event,
   Group,
+  ModeStatus,
   ServerInfo,
   Session,
   User
@@ -77,6 +78,19 @@ export const aGroup = (fields) =>
     cameraIds: [],
     snoozedUntil: null,
     sourceId: null,
+    ...fields
+  })
+
+export const aMode = (fields) =>
+  ModeStatus.parse({
+    mode: 'home',
+    ownerId: user.id,
+    ownerName: user.displayName,
+    canSwitch: true,
+    setAt: null,
+    setBy: null,
+    setBySchedule: false,
+    next: null,
     ...fields
   })
 

@@ -1,6 +1,7 @@
 import { createServer, Response } from 'miragejs'
 import * as protocol from 'protocol'
 import {
+  aMode,
   CODE,
   info,
   ORIGIN,
@@ -101,6 +102,8 @@ function cameraRoutes(server) {
     job: null
   }))
   server.get('/groups', ({ db }) => db.groups)
+  server.get('/modes', () => [aMode()])
+  server.get('/snooze', () => ({ snoozedUntil: null }))
   server.get('/invites', () => [])
   server.get('/shares', () => [])
   server.get('/events/kept', () => [])

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Note } from 'src/components'
 import { useOnline } from 'src/store/connection'
 
-/** Says why a change to this camera cannot be made, or will have to wait. */
+/** Says why a change to this camera cannot be made, has to wait, or has no effect now. */
 export default function StateNote({ camera }) {
   const { t } = useTranslation()
   const online = useOnline()
@@ -10,5 +10,7 @@ export default function StateNote({ camera }) {
     return <Note>{t('cameraSettings.updating')}</Note>
   if (online && !camera.online)
     return <Note tone="warning">{t('cameraSettings.offline')}</Note>
+  if (['record', 'live', 'off'].includes(camera.guard))
+    return <Note>{t(`modes.note.${camera.guard}`)}</Note>
   return null
 }

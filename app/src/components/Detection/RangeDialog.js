@@ -12,7 +12,7 @@ import DateTimeField from 'src/platform/DateTimeField'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 import { z } from 'zod'
 
-function Weekdays({ value, error, onChange }) {
+export function Weekdays({ value, error, onChange }) {
   const { t } = useTranslation()
   const colors = useColors()
   return (

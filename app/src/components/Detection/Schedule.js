@@ -9,11 +9,11 @@ import { useUpdateCameraMutation } from 'src/api/cameras'
 import { IconButton, Note, Row, Section, Segmented } from 'src/components'
 import RangeDialog from 'src/components/Detection/RangeDialog'
 import {
+  describeDays,
   describeTimes,
-  toSlots,
   replaceSlot,
-  WEEK,
-  weekdayName
+  toSlots,
+  WEEK
 } from 'src/components/Detection/weeklyRanges'
 import { deviceTimeZone } from 'src/dates'
 import { showError } from 'src/toasts'
@@ -23,10 +23,7 @@ const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
 function RangeRow({ slot, disabled, onEdit, onRemove }) {
   const { t } = useTranslation()
   const times = describeTimes(slot, t)
-  const days =
-    slot.weekdays.length === WEEK.length
-      ? t('detection.schedule.everyDay')
-      : slot.weekdays.map((weekday) => weekdayName(weekday, 'short')).join(', ')
+  const days = describeDays(slot.weekdays, t)
   return (
     <Row
       title={days}

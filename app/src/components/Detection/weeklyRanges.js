@@ -10,6 +10,11 @@ export const weekdayName = (weekday, length) =>
     weekday: length
   })
 
+export const describeDays = (weekdays, t) =>
+  weekdays.length === WEEK.length
+    ? t('detection.schedule.everyDay')
+    : weekdays.map((weekday) => weekdayName(weekday, 'short')).join(', ')
+
 const sameTimes = (a, b) => a.start === b.start && a.end === b.end
 
 /** `{start, end, weekdays}` for each pair of times, earliest first. */

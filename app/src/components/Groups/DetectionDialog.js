@@ -2,34 +2,45 @@ import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSwitchGroupDetectionMutation } from 'src/api/groups'
+import { useModes } from 'src/api/modes'
 import { Button, Dialog, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
+import { GUARD_ICONS } from 'src/components/Modes/icons'
 import { useSave } from 'src/components/useSave'
 
 function Results({ results, enabled }) {
   const { t } = useTranslation()
   const { cameras } = useArrangement()
-  const state = enabled ? 'on' : 'off'
   return (
     <VStack role="list" space="sm">
-      {results.map(({ cameraId, result }) => (
-        <VStack role="listitem" key={cameraId}>
-          <Text bold>{cameras.find(({ id }) => id === cameraId)?.name}</Text>
-          <Text size="sm" color="$muted">
-            {t(`groups.detection.${result}`, { context: state })}
-          </Text>
-        </VStack>
-      ))}
+      {results.map(({ cameraId, result }) => {
+        const camera = cameras.find(({ id }) => id === cameraId)
+        const ownReason =
+          enabled && result !== 'not-owner' && camera?.notDetecting
+        return (
+          <VStack role="listitem" key={cameraId}>
+            <Text bold>{camera?.name}</Text>
+            <Text size="sm" color="$muted">
+              {ownReason
+                ? t(`home.status.notRecording.${ownReason}`)
+                : t(`groups.detection.${result}`, {
+                    context: enabled ? 'on' : 'off'
+                  })}
+            </Text>
+          </VStack>
+        )
+      })}
     </VStack>
   )
 }
 
-/** Turns detection on or off across a group, then says what became of each camera. */
+/** Sets a group to Alert or Live only in the present mode, then says what became of each camera. */
 export default function DetectionDialog({ group, onClose }) {
   const { t } = useTranslation()
   const save = useSave()
   const [send, { data, isLoading, originalArgs }] =
     useSwitchGroupDetectionMutation()
+  const [[{ mode } = {}]] = useModes()
   const [error, setError] = useState(null)
 
   function turn(enabled) {
@@ -59,6 +70,15 @@ export default function DetectionDialog({ group, onClose }) {
         </VStack>
       ) : (
         <VStack space="lg">
+          {mode && (
+            <Note
+              icon={GUARD_ICONS[group.modes[mode]]}
+              title={t('groups.detection.now', {
+                mode: t(`modes.mode.${mode}`),
+                guard: t(`modes.guard.${group.modes[mode] ?? 'unknown'}`)
+              })}
+            />
+          )}
           <Text>{t('groups.detection.help')}</Text>
           {error && <Note tone="error">{error.message}</Note>}
           <HStack space="sm" justifyContent="flex-end" flexWrap="wrap">

@@ -114,6 +114,10 @@ function GroupList({ arrangement }) {
           <GroupRow
             group={group}
             count={membersOf(arrangement, group.id).length}
+            guard={
+              membersOf(arrangement, group.id).find(({ shared }) => !shared)
+                ?.guard
+            }
             expanded={group.id === expandedId}
             onToggle={setExpandedId}
             onMenu={setMenuId}

@@ -36,7 +36,7 @@ function Members({ group, onFill, onReorder }) {
               gap="$5"
               pl="$1.5"
             >
-              <OnlineDot online={camera.online} />
+              <OnlineDot camera={camera} />
               <Text flex={1}>{camera.name}</Text>
             </HStack>
           ))}
@@ -69,6 +69,7 @@ function Members({ group, onFill, onReorder }) {
 function GroupRow({
   group,
   count,
+  guard,
   expanded,
   onToggle,
   onMenu,
@@ -79,6 +80,7 @@ function GroupRow({
   const snoozed = useSnoozed(group)
   const summary = [
     t('groups.cameraCount', { count }),
+    guard && guard !== 'alert' && t(`modes.guard.${guard}`),
     snoozed &&
       t('groups.snooze.until', { time: formatMoment(group.snoozedUntil) })
   ]

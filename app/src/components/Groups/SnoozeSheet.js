@@ -6,7 +6,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Dialog, Note, Row, Sheet } from 'src/components'
 import { inAnHour, momentOf, nextMorning } from 'src/components/Groups/snooze'
-import { useArrange } from 'src/components/Groups/useArrangement'
+import { useSnooze } from 'src/components/Groups/useSnooze'
 import { clockOf, dayOf, formatMoment } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
 
@@ -45,16 +45,14 @@ function ChosenTime({ onChoose }) {
 
 export default function SnoozeSheet({ group, onClose }) {
   const { t } = useTranslation()
-  const arrange = useArrange()
+  const [, setUntil] = useSnooze(group)
   const [choosing, setChoosing] = useState(false)
-  const title = t('groups.snooze.title', { name: group.name })
+  const title = group
+    ? t('groups.snooze.title', { name: group.name })
+    : t('groups.snooze.allTitle')
   function snoozeUntil(end) {
     onClose()
-    arrange({
-      type: 'editGroup',
-      id: group.id,
-      snoozedUntil: end.toISOString()
-    })
+    setUntil(end.toISOString())
   }
   const preset = (name, icon, endFrom) => (
     <Row

@@ -15,7 +15,10 @@ export function nextMorning(now) {
   return today > now ? today : momentOf(addDays(dayOf(now), 1), MORNING)
 }
 
-/** Whether the group is snoozed. It turns false by itself, with no word from the server. */
+export const laterOf = (time, other) =>
+  !time || Date.parse(other) > Date.parse(time) ? other : time
+
+/** Whether a group, or anything else with a `snoozedUntil`, is snoozed. It turns false by itself, with no word from the server. */
 export function useSnoozed(group) {
   const [wakeUps, setWakeUps] = useState(0)
   const snoozed = Boolean(group) && isSnoozed(group, Date.now())

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { applyChange, membersOf, refusalOf } from 'protocol'
 import { press } from 'src/testing/actions'
-import { aCamera, aGroup, user } from 'src/testing/fixtures'
+import { aCamera, aGroup, aMode, user } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
 import { refusal } from 'src/testing/standIn'
 
@@ -37,7 +37,9 @@ const household = () => ({
     })
   ],
   shares: [],
-  invites: []
+  invites: [],
+  modes: [aMode()],
+  snooze: { snoozedUntil: null }
 })
 
 export const aShare = (fields) => ({
@@ -53,8 +55,11 @@ export const aShare = (fields) => ({
 })
 
 export function serve(server, held) {
-  for (const list of ['cameras', 'shares', 'invites'])
+  for (const list of ['cameras', 'shares', 'invites', 'modes', 'snooze'])
     server.get(`/${list}`, () => held[list])
+  server.patch('/snooze', (_, { requestBody }) =>
+    Object.assign(held.snooze, JSON.parse(requestBody))
+  )
   server.get('/groups', () =>
     held.groups.map((group) =>
       aGroup({

@@ -5,6 +5,7 @@ import Film from 'lucide-react-native/icons/film'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Radar from 'lucide-react-native/icons/radar'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Trash from 'lucide-react-native/icons/trash'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { membersOf } from 'protocol'
@@ -39,7 +40,7 @@ function useDeleteGroup() {
   const arrange = useArrange()
   const now = () => selectArrangement(store.getState())
 
-  return async ({ id, name, icon, snoozedUntil }) => {
+  return async ({ id, name, icon, snoozedUntil, modes, sourceId }) => {
     const position = now().groups.findIndex((group) => group.id === id)
     const members = new Set(membersOf(now(), id).map((camera) => camera.id))
     if (!(await arrange({ type: 'deleteGroup', id }))) return
@@ -48,7 +49,16 @@ function useDeleteGroup() {
       const cameraIds = membersOf(now(), null)
         .map((camera) => camera.id)
         .filter((cameraId) => members.has(cameraId))
-      const group = { id, name, icon, snoozedUntil, position, cameraIds }
+      const group = {
+        id,
+        name,
+        icon,
+        snoozedUntil,
+        modes,
+        sourceId,
+        position,
+        cameraIds
+      }
       try {
         await store.dispatch(saveChange({ type: 'createGroup', ...group }))
       } catch (error) {
@@ -104,6 +114,9 @@ export function useGroupActions() {
       events: action('events', Film, () =>
         navigation.navigate('Events', { groupId: id })
       ),
+      modes:
+        ownsSome &&
+        action('modes', ShieldCheck, () => navigation.navigate('Modes')),
       detection: ownsSome && action('detection', Radar),
       share: ownsSome && action('share', UserPlus),
       members: action('members', ListChecks),

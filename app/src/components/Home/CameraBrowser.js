@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
 import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useAllSnooze } from 'src/api/groups'
 import CameraOrderPanel from 'src/components/Groups/CameraOrderPanel'
 import { useGroupActions } from 'src/components/Groups/useGroupActions'
 import CameraMenu from 'src/components/Home/CameraMenu'
@@ -11,9 +12,13 @@ import { ALL, searchCameras, tabsOf } from 'src/components/Home/tabs'
 import TabScene from 'src/components/Home/TabScene'
 import TabStrip from 'src/components/Home/TabStrip'
 import Toolbar from 'src/components/Home/Toolbar'
+import ModeBars from 'src/components/Modes/ModeBars'
 import { toggled } from 'src/components/toggled'
 import { useOnline } from 'src/store/connection'
 import { usePref } from 'src/store/prefs'
+
+const MIN_HEIGHT = 540
+const MODE_BAR_HEIGHT = 80
 
 /** The open tab's index, and a function that opens one by key. It is remembered; a link may ask for another. */
 function useOpenTab(tabs) {
@@ -36,10 +41,18 @@ function CameraBrowser({ arrangement }) {
   const navigation = useNavigation()
   const online = useOnline()
   const tabs = useMemo(() => tabsOf(arrangement), [arrangement])
-  const groupNames = useMemo(
-    () => new Map(arrangement.groups.map(({ id, name }) => [id, name])),
+  const groups = useMemo(
+    () => new Map(arrangement.groups.map((group) => [group.id, group])),
     [arrangement.groups]
   )
+  const allSnoozedUntil = useAllSnooze()[0].data?.snoozedUntil
+  // The mode scrolls away with the cards where it would leave them too little room.
+  const homes = useMemo(
+    () => new Set(arrangement.cameras.map(({ ownerId }) => ownerId)).size,
+    [arrangement.cameras]
+  )
+  const modesScroll =
+    useWindowDimensions().height < MIN_HEIGHT + homes * MODE_BAR_HEIGHT
   const [index, openTab] = useOpenTab(tabs)
   const { actionsFor, dialog, openMembers } = useGroupActions()
   const [typed, setTyped] = useState('')
@@ -89,7 +102,8 @@ function CameraBrowser({ arrangement }) {
     )
   return (
     <View style={styles.fill}>
-      <TabStrip tabs={tabs} index={index} onSelect={openTab} />
+      {!modesScroll && <ModeBars />}
+      <TabStrip {...{ tabs, index, allSnoozedUntil }} onSelect={openTab} />
       {selecting ? (
         <SelectionBar
           count={subjects.length}
@@ -113,9 +127,9 @@ function CameraBrowser({ arrangement }) {
         onSelect={openTab}
         renderTab={(shown, width) => (
           <TabScene
-            {...{ width, search, selection, handlers }}
+            {...{ width, search, selection, groups, allSnoozedUntil, handlers }}
             tab={shown}
-            groupNames={shown.key === ALL ? groupNames : undefined}
+            modeBars={modesScroll}
           />
         )}
       />

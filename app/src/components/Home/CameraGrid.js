@@ -2,31 +2,36 @@ import { useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 const MIN_CARD_WIDTH = 290
+const MIN_ROW_WIDTH = 340
 const GAP = 12
 
 /** One column from edge to edge on a phone, and inset columns where more fit. */
 export default function CameraGrid({
   cameras,
   width,
+  compact,
   header,
   empty,
   renderCard
 }) {
-  const fitting = Math.max(1, Math.floor((width - 32) / MIN_CARD_WIDTH))
+  const fitting = Math.max(
+    1,
+    Math.floor((width - 32) / (compact ? MIN_ROW_WIDTH : MIN_CARD_WIDTH))
+  )
   const [columns, setColumns] = useState(fitting)
   // In a browser the width is zero while another screen covers Home, and the list must keep its place.
   if (width > 0 && fitting !== columns) setColumns(fitting)
   const inset = columns > 1
   const cell = inset
     ? { width: `${100 / columns}%`, padding: GAP / 2 }
-    : styles.fullCell
+    : !compact && styles.fullCell
   return (
     <FlatList
       key={columns}
       style={styles.list}
       data={cameras}
       numColumns={columns}
-      initialNumToRender={3}
+      initialNumToRender={compact ? 8 : 3}
       maxToRenderPerBatch={2}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

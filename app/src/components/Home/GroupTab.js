@@ -6,22 +6,59 @@ import { StyleSheet, Text, View } from 'react-native'
 import { Icon, Touchable } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
+import { GUARD_ICONS } from 'src/components/Modes/icons'
 import { useColors } from 'src/theme'
+
+// A tab counts its cameras in these states, of which the first two are faults.
+const PILLS = [
+  {
+    states: ['offline', 'noVideo'],
+    icon: VideoOff,
+    color: 'error',
+    fill: 'errorTint'
+  },
+  { states: ['off'], icon: GUARD_ICONS.off },
+  { states: ['notRecording'], icon: GUARD_ICONS.live },
+  { states: ['quiet'], icon: GUARD_ICONS.record },
+  { states: ['unseen'], color: 'card', fill: 'error' }
+]
+
+function Pill({ counts, states, icon, color = 'heading', fill = 'badge' }) {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const total = states.reduce((sum, state) => sum + counts[state], 0)
+  const label = states
+    .filter((state) => counts[state])
+    .map((state) => t(`home.count.${state}`, { count: counts[state] }))
+    .join(', ')
+  return (
+    <View
+      role="img"
+      aria-label={label}
+      style={[styles.pill, { backgroundColor: colors[fill] }]}
+    >
+      {icon && <Icon as={icon} size={12} color={color} />}
+      <Text style={[styles.count, { color: colors[color] }]}>
+        {total > 99 ? '99+' : total}
+      </Text>
+    </View>
+  )
+}
 
 function GroupTab({
   tabKey,
   name,
   group,
-  offline,
-  unseen,
+  snoozedUntil,
   open,
   onSelect,
-  onShown
+  onShown,
+  ...counts
 }) {
   const { t } = useTranslation()
   const colors = useColors()
   const ref = useRef(null)
-  const snoozed = useSnoozed(group)
+  const snoozed = useSnoozed({ snoozedUntil })
   useEffect(() => {
     if (open) onShown(ref.current)
   }, [open, onShown])
@@ -47,28 +84,10 @@ function GroupTab({
           <Icon as={BellOff} size={14} color="warning" />
         </View>
       )}
-      {offline > 0 && (
-        <View
-          role="img"
-          aria-label={t('home.offlineCount', { count: offline })}
-          style={[styles.pill, { backgroundColor: colors.badge }]}
-        >
-          <Icon as={VideoOff} size={12} color="heading" />
-          <Text style={[styles.count, { color: colors.heading }]}>
-            {offline}
-          </Text>
-        </View>
-      )}
-      {unseen > 0 && (
-        <View
-          role="img"
-          aria-label={t('home.unseenCount', { count: unseen })}
-          style={[styles.pill, { backgroundColor: colors.error }]}
-        >
-          <Text style={[styles.count, { color: colors.card }]}>
-            {unseen > 99 ? '99+' : unseen}
-          </Text>
-        </View>
+      {PILLS.filter(({ states }) => states.some((state) => counts[state])).map(
+        (pill) => (
+          <Pill key={pill.states[0]} counts={counts} {...pill} />
+        )
       )}
     </Touchable>
   )

@@ -4,25 +4,34 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, EmptyState } from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
-import { useSnoozed } from 'src/components/Groups/snooze'
+import { laterOf } from 'src/components/Groups/snooze'
 import SnoozeNote from 'src/components/Groups/SnoozeNote'
 import CameraCard from 'src/components/Home/CameraCard'
 import CameraGrid from 'src/components/Home/CameraGrid'
 import { ALL, searchCameras } from 'src/components/Home/tabs'
+import ModeBars from 'src/components/Modes/ModeBars'
 import Invites from 'src/components/Sharing/Invites'
 import ShareOffers from 'src/components/Sharing/ShareOffers'
 import { useOnline } from 'src/store/connection'
+import { usePref } from 'src/store/prefs'
 
-function Notes({ group }) {
-  const snoozed = useSnoozed(group)
+function Notes({ group, modeBars }) {
   return (
-    <View style={styles.notes}>
-      <Invites />
-      {snoozed && <SnoozeNote group={group} />}
-      {group && <ShareOffers group={group} />}
-      {/* Adds one more gap, between the last note and the cards. */}
-      <View />
-    </View>
+    <>
+      {modeBars && (
+        <View style={styles.modes}>
+          <ModeBars />
+        </View>
+      )}
+      <View style={styles.notes}>
+        <Invites />
+        <SnoozeNote />
+        {group && <SnoozeNote group={group} />}
+        {group && <ShareOffers group={group} />}
+        {/* Adds one more gap, between the last note and the cards. */}
+        <View />
+      </View>
+    </>
   )
 }
 
@@ -62,27 +71,44 @@ function Empty({ tab, search, handlers }) {
   )
 }
 
-/** The cameras of one tab. `groupNames` is given where cards should name their group. */
-function TabScene({ tab, width, search, selection, groupNames, handlers }) {
+/** The cameras of one tab. `groups` maps ids to groups; `allSnoozedUntil` is the snooze of every camera. */
+function TabScene({
+  tab,
+  width,
+  search,
+  selection,
+  groups,
+  allSnoozedUntil,
+  modeBars,
+  handlers
+}) {
+  const [compact] = usePref('compact')
   return (
     <CameraGrid
       cameras={search ? searchCameras(tab.cameras, search) : tab.cameras}
       width={width}
-      header={<Notes group={tab.group} />}
+      compact={compact}
+      header={<Notes group={tab.group} modeBars={modeBars} />}
       empty={<Empty tab={tab} search={search} handlers={handlers} />}
-      renderCard={(camera, inset) => (
-        <CameraCard
-          camera={camera}
-          groupName={groupNames?.get(camera.groupId)}
-          selected={selection?.includes(camera.id)}
-          inset={inset}
-          handlers={handlers}
-        />
-      )}
+      renderCard={(camera, inset) => {
+        const group = groups.get(camera.groupId)
+        return (
+          <CameraCard
+            camera={camera}
+            groupName={tab.key === ALL ? group?.name : undefined}
+            snoozedUntil={laterOf(group?.snoozedUntil, allSnoozedUntil)}
+            selected={selection?.includes(camera.id)}
+            {...{ inset, compact, handlers }}
+          />
+        )
+      }}
     />
   )
 }
 
 export default memo(TabScene)
 
-const styles = StyleSheet.create({ notes: { paddingHorizontal: 16, gap: 8 } })
+const styles = StyleSheet.create({
+  modes: { paddingBottom: 8 },
+  notes: { paddingHorizontal: 16, gap: 8 }
+})

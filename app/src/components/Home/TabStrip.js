@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button, IconButton } from 'src/components'
 import GroupDialog from 'src/components/Groups/GroupDialog'
+import { laterOf } from 'src/components/Groups/snooze'
 import GroupTab from 'src/components/Home/GroupTab'
 import { tabName } from 'src/components/Home/tabs'
 import TabSheet from 'src/components/Home/TabSheet'
@@ -12,7 +13,7 @@ import { useStripScroll } from 'src/components/Home/useStripScroll'
 import { useOnline } from 'src/store/connection'
 import { useColors } from 'src/theme'
 
-export default function TabStrip({ tabs, index, onSelect }) {
+export default function TabStrip({ tabs, index, allSnoozedUntil, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
   const online = useOnline()
@@ -46,8 +47,8 @@ export default function TabStrip({ tabs, index, onSelect }) {
               tabKey={tab.key}
               name={tabName(tab, t)}
               group={tab.group}
-              offline={tab.offline}
-              unseen={tab.unseen}
+              snoozedUntil={laterOf(tab.group?.snoozedUntil, allSnoozedUntil)}
+              {...tab.counts}
               open={place === index}
               onSelect={onSelect}
               onShown={onShown}

@@ -2,17 +2,22 @@ import { useNavigation } from '@react-navigation/native'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Bell from 'lucide-react-native/icons/bell'
 import BellOff from 'lucide-react-native/icons/bell-off'
+import GalleryVertical from 'lucide-react-native/icons/gallery-vertical'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import List from 'lucide-react-native/icons/list'
 import Search from 'lucide-react-native/icons/search'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, IconButton, Input, Menu } from 'src/components'
-import { useSnoozed } from 'src/components/Groups/snooze'
+import SnoozeSheet from 'src/components/Groups/SnoozeSheet'
+import { useSnooze } from 'src/components/Groups/useSnooze'
 import AddCameraButton from 'src/components/Home/AddCameraButton'
-import { tabName } from 'src/components/Home/tabs'
+import { ALL, tabName } from 'src/components/Home/tabs'
 import { useOnline } from 'src/store/connection'
+import { usePref } from 'src/store/prefs'
 import { useWide } from 'src/theme'
 
 export default function Toolbar({
@@ -28,8 +33,16 @@ export default function Toolbar({
   const online = useOnline()
   const wide = useWide()
   const { group, cameras } = tab
-  const snoozed = useSnoozed(group)
-  const actions = group ? actionsFor(group, snoozed) : {}
+  const [compact, setCompact] = usePref('compact')
+  const [snoozed, setSnooze] = useSnooze(group)
+  const [snoozingAll, setSnoozingAll] = useState(false)
+  const snoozeAll = tab.key === ALL && {
+    icon: snoozed ? Bell : BellOff,
+    label: t(snoozed ? 'groups.actions.endSnooze' : 'groups.actions.snooze'),
+    disabled: !online,
+    onPress: () => (snoozed ? setSnooze(null) : setSnoozingAll(true))
+  }
+  const actions = group ? actionsFor(group, snoozed) : { snooze: snoozeAll }
   const name = tabName(tab, t)
 
   const multiView = {
@@ -39,6 +52,11 @@ export default function Toolbar({
     onPress: () => navigation.navigate('MultiView', { groupId: tab.key })
   }
   const items = [
+    {
+      icon: compact ? GalleryVertical : List,
+      label: t(compact ? 'home.largeCards' : 'home.compactList'),
+      onPress: () => setCompact(!compact)
+    },
     cameras.length > 0 && {
       icon: SquareCheck,
       label: t('home.selectMany'),
@@ -79,7 +97,7 @@ export default function Toolbar({
         </View>
       </View>
       {/* This icon shows the present state. The menu's icon shows the action. */}
-      {group && (
+      {actions.snooze && (
         <IconButton {...actions.snooze} icon={snoozed ? BellOff : Bell} />
       )}
       {wide ? (
@@ -94,6 +112,7 @@ export default function Toolbar({
         </>
       )}
       <Menu label={t('groups.menu', { name })} title={name} items={items} />
+      {snoozingAll && <SnoozeSheet onClose={() => setSnoozingAll(false)} />}
     </View>
   )
 }

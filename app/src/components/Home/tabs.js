@@ -1,16 +1,26 @@
 import { foldName } from 'protocol'
+import { stateOf } from 'src/components/Home/cameraState'
 
 // A tab's key is one of these or a group's id. Multi-View takes the same keys.
 export const ALL = 'all'
 export const NO_GROUP = 'none'
 
-const tab = (key, cameras, group = null) => ({
-  key,
-  group,
-  cameras,
-  offline: cameras.filter(({ online }) => !online).length,
-  unseen: cameras.reduce((sum, { unseenAlerts }) => sum + unseenAlerts, 0)
-})
+function tab(key, cameras, group = null) {
+  const counts = {
+    unseen: 0,
+    offline: 0,
+    noVideo: 0,
+    off: 0,
+    notRecording: 0,
+    quiet: 0,
+    alert: 0
+  }
+  for (const camera of cameras) {
+    counts[stateOf(camera)]++
+    counts.unseen += camera.unseenAlerts
+  }
+  return { key, group, cameras, counts }
+}
 
 /** "All", the groups in order, then "No group" when it would differ from "All" and hold something. */
 export function tabsOf({ groups, cameras }) {

@@ -11,8 +11,11 @@ import { useColors } from 'src/theme'
 
 function stateOf({ online, camera, stream, report }) {
   if (!online) return 'phoneOffline'
+  if (camera?.guard === 'off') return 'off'
   if (camera?.online === false || stream.error?.status === 409) return 'offline'
   if (stream.error) return 'failed'
+  // A camera that is turning on has no video yet.
+  if (camera?.guardPending && report?.state === 'noVideo') return 'connecting'
   return !report || report.state === 'expired' ? 'connecting' : report.state
 }
 
@@ -40,7 +43,7 @@ export default function CameraPlayer({
   const stream = useStream({
     cameraId,
     quality,
-    enabled: online && camera?.online !== false
+    enabled: online && camera?.online !== false && camera?.guard !== 'off'
   })
   const [lastReport, setReport] = useState(null)
   const report =

@@ -1,4 +1,5 @@
 import { Text } from '@gluestack-ui/themed'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Button, Icon } from 'src/components'
 import { useColors } from 'src/theme'
 
+const ICONS = { phoneOffline: WifiOff, off: EyeOff }
 const WAITING = ['connecting', 'stalled']
 const RETRYABLE = ['offline', 'unsupported', 'tooMany', 'failed']
 
@@ -27,10 +29,7 @@ export default function PlayerStatus({ state, reason, onRetry }) {
       {waiting ? (
         <ActivityIndicator aria-hidden color={colors.white} />
       ) : (
-        <Icon
-          as={state === 'phoneOffline' ? WifiOff : VideoOff}
-          color="white"
-        />
+        <Icon as={ICONS[state] ?? VideoOff} color="white" />
       )}
       <Text
         size={onRetry ? 'md' : 'xs'}

@@ -27,7 +27,7 @@ export default function Tile({ camera }) {
         active={useIsFocused()}
       />
       <View style={styles.caption}>
-        <OnlineDot online={camera.online} />
+        <OnlineDot camera={camera} />
         <Text
           testID="tile-name"
           numberOfLines={1}

@@ -10,8 +10,13 @@ export default {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
-  online: 'Online',
-  offline: 'Offline',
+  dot: {
+    online: 'Online',
+    noVideo: 'No video',
+    off: 'Turned off',
+    offline: 'Offline',
+    unknown: 'Status unknown'
+  },
   openSettings: 'Open system settings',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -41,6 +41,7 @@ export default {
     snooze: 'Snooze alerts',
     endSnooze: 'End snooze',
     events: 'Show events',
+    modes: 'Set up modes',
     detection: 'Detection on or off',
     share: 'Share group',
     members: 'Add or remove cameras',
@@ -74,11 +75,14 @@ export default {
     past: 'That time has passed. Choose a later one.',
     unfinished: 'Enter a whole day and time, with a year of four digits.',
     start: 'Snooze',
-    until: 'Snoozed until {{time}}'
+    until: 'Snoozed until {{time}}',
+    allTitle: 'Snooze all cameras',
+    allUntil: 'All cameras are snoozed until {{time}}'
   },
   detection: {
     title: 'Detection in {{name}}',
-    help: 'While detection is off, your cameras in this group record no events and alert nobody. Turning it on brings back the kinds of detection that each had.',
+    now: 'In {{mode}} mode, this group is set to {{guard}}.',
+    help: 'On sets your cameras in this group to Alert, and off to Live only, which records nothing. The other modes, and each camera’s own settings, stay as they are.',
     turnOn: 'Turn on',
     turnOff: 'Turn off',
     applied_on: 'Detection is on',
@@ -86,6 +90,6 @@ export default {
     waiting_on: 'Offline. Detection turns on when it is back.',
     waiting_off: 'Offline. Detection turns off when it is back.',
     'not-owner': 'Unchanged. Only its owner can change this.',
-    updating: 'Unchanged. Try again after its firmware update.'
+    unknown: 'Update the app to see this.'
   }
 }

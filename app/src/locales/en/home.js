@@ -5,9 +5,23 @@ export default {
   all: 'All',
   listGroups: 'List the groups',
   manageGroups: 'Manage groups',
-  offlineCount: '{{count}} offline',
-  unseenCount_one: '{{count}} new alert',
-  unseenCount_other: '{{count}} new alerts',
+  count: {
+    offline: '{{count}} offline',
+    noVideo: '{{count}} without video',
+    off: '{{count}} turned off',
+    notRecording: '{{count}} not recording',
+    quiet: '{{count}} recording quietly',
+    unseen_one: '{{count}} new alert',
+    unseen_other: '{{count}} new alerts'
+  },
+  snoozedBadge: 'Snoozed',
+  compactList: 'Show a compact list',
+  largeCards: 'Show large cards',
+  pending: {
+    online: 'Changing to {{guard}}…',
+    offline: 'Changes to {{guard}} when it is back',
+    outdated: 'Not off: its firmware needs an update'
+  },
   snoozed: 'snoozed',
   emptyGroup: '{{name}} has no cameras',
   emptyGroupHelp: 'Choose some of your cameras, or add a new one here.',
@@ -26,7 +40,15 @@ export default {
     updating: 'Updating its firmware',
     offline: 'Offline · last seen {{ago}}',
     noVideo: 'Connected, but sending no video',
-    quiet: 'No events yet',
+    noVideoSince: 'No video since {{time}}',
+    off: 'Off · no picture or sound',
+    notRecording: {
+      live: 'Not recording · Live only',
+      'no-kinds': 'Not recording · its detection is off',
+      schedule: 'Not recording · outside its schedule',
+      unknown: 'Not recording'
+    },
+    noEvents: 'No events yet',
     event: '{{noun}} · {{ago}}'
   },
   cameraMenu: 'More for {{name}}',

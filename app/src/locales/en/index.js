@@ -10,6 +10,7 @@ import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
 import kinds from 'src/locales/en/kinds'
 import live from 'src/locales/en/live'
+import modes from 'src/locales/en/modes'
 import multiView from 'src/locales/en/multiView'
 import setup from 'src/locales/en/setup'
 import sharing from 'src/locales/en/sharing'
@@ -28,6 +29,7 @@ export default {
   home,
   kinds,
   live,
+  modes,
   multiView,
   setup,
   sharing,

@@ -10,6 +10,7 @@ export default {
     connecting: 'Connecting…',
     stalled: 'Waiting for video…',
     offline: 'Camera offline',
+    off: 'This camera is off',
     phoneOffline: 'No connection',
     noVideo: 'Video stopped',
     unsupported: 'Cannot play this video',
@@ -18,6 +19,7 @@ export default {
   },
   remedy: {
     offline: 'Check its power and Wi-Fi.',
+    off: 'Nobody can watch or listen until the mode changes.',
     phoneOffline: 'Live video returns when the server can be reached.',
     noVideo:
       'The camera is connected, but its video source has stopped. It resumes by itself.',

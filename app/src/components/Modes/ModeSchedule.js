@@ -1,0 +1,151 @@
+import Globe from 'lucide-react-native/icons/globe'
+import Plus from 'lucide-react-native/icons/plus'
+import Trash from 'lucide-react-native/icons/trash'
+import { ModeSchedule as ScheduleSchema } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormDialog, IconButton, Row, Section, Segmented } from 'src/components'
+import { Weekdays } from 'src/components/Detection/RangeDialog'
+import { describeDays, WEEK } from 'src/components/Detection/weeklyRanges'
+import { MODE_ICONS } from 'src/components/Modes/icons'
+import { modeOptions } from 'src/components/Modes/ModeBars'
+import { deviceTimeZone, formatClock } from 'src/dates'
+import DateTimeField from 'src/platform/DateTimeField'
+import { z } from 'zod'
+
+// The API has one switch per weekday. The screen shows slots: one time and mode on several days.
+const BEDTIME = { time: '22:00', mode: 'night', weekdays: WEEK }
+
+const keyOf = ({ time, mode }) => `${time} ${mode}`
+
+function toSlots(switches) {
+  const keys = [...new Set(switches.map(keyOf))].sort()
+  return keys.map((key) => {
+    const same = switches.filter((each) => keyOf(each) === key)
+    const weekdays = WEEK.filter((day) =>
+      same.some(({ weekday }) => weekday === day)
+    )
+    return { time: same[0].time, mode: same[0].mode, weekdays }
+  })
+}
+
+function SlotDialog({ slot, onSubmit, onClose }) {
+  const { t } = useTranslation()
+  const schema = z.looseObject({
+    weekdays: z.array(z.int()).min(1, t('detection.schedule.noDay'))
+  })
+  return (
+    <FormDialog
+      open
+      title={t('modes.schedule.edit')}
+      initialValues={slot}
+      {...{ schema, onSubmit, onClose }}
+    >
+      {({ values, errors, setFieldValue }) => (
+        <>
+          <Segmented
+            fill
+            label={t('modes.label')}
+            options={modeOptions(t)}
+            value={values.mode}
+            onChange={(mode) => setFieldValue('mode', mode)}
+          />
+          <DateTimeField
+            mode="time"
+            label={t('modes.schedule.time')}
+            value={values.time}
+            onChange={(time) => setFieldValue('time', time)}
+          />
+          <Weekdays
+            value={values.weekdays}
+            error={errors.weekdays}
+            onChange={(days) => setFieldValue('weekdays', days)}
+          />
+        </>
+      )}
+    </FormDialog>
+  )
+}
+
+export default function ModeSchedule({ schedule, disabled, onChange }) {
+  const { t } = useTranslation()
+  const [editing, setEditing] = useState(null)
+  const here = deviceTimeZone()
+  const { timeZone = here, switches = [] } = schedule ?? {}
+
+  /** Takes out the slot `removed` and puts in `added`; either may be null. */
+  function replace(removed, added) {
+    const { weekdays = [], ...fields } = added ?? {}
+    const { data, error } = ScheduleSchema.safeParse({
+      timeZone,
+      switches: [
+        ...switches.filter(
+          (each) => !removed || keyOf(each) !== keyOf(removed)
+        ),
+        ...weekdays.map((weekday) => ({ weekday, ...fields }))
+      ]
+    })
+    if (error) throw error.issues[0]
+    onChange(data.switches.length ? data : null)
+  }
+
+  const description = [
+    t('modes.schedule.description'),
+    timeZone !== here && t('modes.schedule.timeZone', { timeZone })
+  ]
+  return (
+    <Section
+      title={t('modes.schedule.title')}
+      description={description.filter(Boolean).join(' ')}
+    >
+      {toSlots(switches).map((slot) => {
+        const name = t('modes.schedule.switch', {
+          mode: t(`modes.mode.${slot.mode}`),
+          time: formatClock(slot.time)
+        })
+        const days = describeDays(slot.weekdays, t)
+        return (
+          <Row
+            key={keyOf(slot)}
+            icon={MODE_ICONS[slot.mode]}
+            title={name}
+            description={days}
+            disabled={disabled}
+            onPress={() => setEditing({ slot })}
+            trailing={
+              <IconButton
+                icon={Trash}
+                label={t('modes.schedule.remove', { name, days })}
+                disabled={disabled}
+                onPress={() => replace(slot, null)}
+              />
+            }
+          />
+        )
+      })}
+      <Row
+        icon={Plus}
+        title={t('modes.schedule.add')}
+        mark={null}
+        disabled={disabled}
+        onPress={() => setEditing({ slot: null })}
+      />
+      {timeZone !== here && (
+        <Row
+          icon={Globe}
+          title={t('modes.schedule.useTimeZone', { timeZone: here })}
+          mark={null}
+          disabled={disabled}
+          onPress={() => onChange({ switches, timeZone: here })}
+        />
+      )}
+      {editing && (
+        <SlotDialog
+          slot={editing.slot ?? BEDTIME}
+          onSubmit={(slot) => replace(editing.slot, slot)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Section>
+  )
+}
