@@ -41,6 +41,30 @@ test('cameras that send no picture leave connections for the rest of the app', a
   )
 })
 
+test('a card without an event tries a failed picture again, and follows a rotation', async (t) => {
+  const { user, cameras, open } = await homeOf(t, 1)
+  const page = await open({ size: 'desktop', path: 'groups' })
+  await page.clock.install()
+  const body = await page.screenshot({ type: 'jpeg' })
+  let asked = 0
+  await page.route('**/snapshot', (route) =>
+    asked++ ? route.fulfill({ body }) : route.abort()
+  )
+  await page.getByRole('navigation').getByText('Home').click()
+  await until(() => asked === 1)
+  await until(async () => {
+    await page.clock.fastForward(2000)
+    return asked === 2
+  })
+  await page
+    .getByTestId('picture-age')
+    .getByText(/now|seconds/)
+    .waitFor()
+
+  await user.ok.patch(`/cameras/${cameras[0].id}/settings`, { rotation: 180 })
+  await until(() => asked === 3)
+})
+
 test('holding a card selects it, and it does not stay dimmed', async (t) => {
   const page = await (await homeOf(t, 2)).open({ hasTouch: true })
   const { x, y } = await card(page, 'Camera 0').boundingBox()
