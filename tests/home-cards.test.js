@@ -16,8 +16,13 @@ async function homeOf(t, count) {
   return { user, cameras, open }
 }
 
-test('cameras that send no picture leave connections for the rest of the app', async (t) => {
-  const { user, open } = await homeOf(t, 8)
+test('Home scrolls to a new camera, and cameras that send no picture leave connections for the rest of the app', async (t) => {
+  const { user, cameras, open } = await homeOf(t, 8)
+  const phone = await open({ path: `?reveal=${cameras[7].id}` })
+  await until(async () => (await card(phone, 'Camera 7').boundingBox()).y < 700)
+  await phone.waitForURL((url) => !url.search)
+  await phone.close()
+
   const page = await open({ size: 'desktop', path: 'groups' })
   const asked = []
   await page.route('**/snapshot', (route) => void asked.push(route))

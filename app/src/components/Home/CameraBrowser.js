@@ -78,11 +78,13 @@ function CameraBrowser({ arrangement }) {
       },
       onAlerts: ({ id }) => navigation.navigate('Events', { cameraId: id }),
       onFill: openMembers,
+      onRevealed: () => navigation.setParams({ reveal: undefined }),
       onSearchAll: () => openTab(ALL)
     }),
     [selecting, online, navigation, openMembers, openTab]
   )
 
+  const reveal = useRoute().params?.reveal
   const tab = tabs[index]
   const subjectIds = selection ?? [menuId]
   const subjects = arrangement.cameras.filter(({ id }) =>
@@ -130,6 +132,7 @@ function CameraBrowser({ arrangement }) {
             {...{ width, search, selection, groups, allSnoozedUntil, handlers }}
             tab={shown}
             modeBars={modesScroll}
+            reveal={shown === tab ? reveal : undefined}
           />
         )}
       />

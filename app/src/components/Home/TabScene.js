@@ -80,6 +80,7 @@ function TabScene({
   groups,
   allSnoozedUntil,
   modeBars,
+  reveal,
   handlers
 }) {
   const [compact] = usePref('compact')
@@ -88,6 +89,8 @@ function TabScene({
       cameras={search ? searchCameras(tab.cameras, search) : tab.cameras}
       width={width}
       compact={compact}
+      reveal={reveal}
+      onRevealed={handlers.onRevealed}
       header={<Notes group={tab.group} modeBars={modeBars} />}
       empty={<Empty tab={tab} search={search} handlers={handlers} />}
       renderCard={(camera, inset) => {

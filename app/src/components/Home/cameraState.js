@@ -35,6 +35,7 @@ export function describeState(camera, ago, t) {
   const { status, guard, notDetecting, videoLostAt, latestEvent } = camera
   const state = stateOf(camera)
   const text = (key, values) => t(`home.status.${key}`, { ago, ...values })
+  if (camera.revoked) return text('revoked')
   if (status === 'updating') return text('updating')
   if (state === 'offline') return text('offline')
   if (camera.guardPending) return describePending(camera, t)

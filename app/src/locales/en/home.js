@@ -37,6 +37,7 @@ export default {
   newAlertsOn_one: '{{count}} new alert on {{name}}',
   newAlertsOn_other: '{{count}} new alerts on {{name}}',
   status: {
+    revoked: 'Revoked · it can no longer connect',
     updating: 'Updating its firmware',
     offline: 'Offline · last seen {{ago}}',
     noVideo: 'Connected, but sending no video',
