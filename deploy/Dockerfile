@@ -1,9 +1,9 @@
-FROM node:20-bookworm AS package
+FROM node:24-bookworm AS package
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --ignore-scripts && npm install --global --prefix /opt/smartcam ./smartcam-*.tgz
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 RUN apt-get update \
   && apt-get install -y --no-install-recommends ffmpeg ca-certificates \
   && rm -rf /var/lib/apt/lists/* \

@@ -47,11 +47,11 @@ const jest = (name, ...options) => ({
   ]
 })
 
-/** The script prepares something, then runs a queue of its own, one file at a time. */
+/** The script prepares something, then runs a short queue of its own. */
 const under = (script, name, ...wanted) => ({
   name,
   command: ['bash', script, 'npm', 'test', '--', ...wanted],
-  env: { TEST_JOBS: '1' }
+  env: { TEST_JOBS: '2' }
 })
 
 // The queue takes them in this order, so that long jobs start early and short ones fill the end.
