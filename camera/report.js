@@ -25,7 +25,9 @@ export function reportToServer({
         onServer
       },
       pairing: setup.pairing,
-      video: media.healthy
+      video: media.healthy,
+      trouble: media.trouble,
+      hd: media.hdState
     })
   media.on('health', report)
   report()

@@ -33,7 +33,11 @@ export const AgentReport = z.object({
   pairing: z.boolean().catch(false),
   /** The guard that it follows. Agents before 0.2.0 send none. */
   guard: Guard.optional().catch(undefined),
-  video: z.boolean().catch(false)
+  video: z.boolean().catch(false),
+  /** Why there is no video, such as 'login', 'noAnswer' or 'keyframe'. */
+  trouble: z.string().max(30).nullish().catch(null),
+  /** Whether HD can be sent at once as H.264, at once only as H.265, or after a delay. */
+  hd: z.enum(['ready', 'h265', 'delayed']).optional().catch(undefined)
 })
 
 /** Whether a camera that should have a picture has none. */

@@ -88,6 +88,9 @@ export const KeepEventsQuery = z.object({
   )
 })
 
+/** With `auto`, a picture has the proportions that its stream declares. */
+export const SHAPES = ['auto', '16:9', '4:3', '9:16']
+
 const VOLUME_RANGE = 'Volume is a whole number from 0 to 100.'
 const settings = {
   rotation: z.literal([0, 180], 'Rotation is 0 or 180.'),
@@ -96,7 +99,8 @@ const settings = {
     'Night vision is auto, on or off.'
   ),
   volume: z.int(VOLUME_RANGE).min(0, VOLUME_RANGE).max(100, VOLUME_RANGE),
-  indicatorLight: z.boolean()
+  indicatorLight: z.boolean(),
+  shape: z.enum(SHAPES, 'The shape is auto, 16:9, 4:3 or 9:16.').optional()
 }
 export const CameraSettings = z.object({ cameraId: Id, ...settings })
 export const CameraSettingsPatch = z

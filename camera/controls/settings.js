@@ -1,5 +1,5 @@
 import pLimit from 'p-limit'
-import { DEFAULT_SETTINGS } from '#protocol'
+import { DEFAULT_SETTINGS, SHAPES } from '#protocol'
 
 const onOff = (on) => (on ? 'on' : 'off')
 
@@ -34,10 +34,11 @@ export function applySettings({ link, media, setup, hook, controls, log }) {
   }
 
   function apply() {
-    const { rotation, nightVision, volume } = settings()
+    const { rotation, nightVision, volume, shape } = settings()
     media.configure({
       rotation,
       volume,
+      shape: SHAPES.includes(shape) ? shape : 'auto',
       nightVision: ownNightVision ? 'off' : nightVision
     })
     if (ownNightVision) inTurn(driveOwnNightVision)

@@ -38,7 +38,7 @@ test("settings reach the media, and each change of a light runs the board's hook
   await applied.stop()
 
   assert.deepEqual(media.configure.mock.calls.at(-1).arguments, [
-    { rotation: 180, nightVision: 'auto', volume: 5 }
+    { rotation: 180, nightVision: 'auto', volume: 5, shape: 'auto' }
   ])
   assert.equal(
     await readFile(`${program}.calls`, 'utf8'),

@@ -1,5 +1,6 @@
 import { UserError } from '#protocol'
-import { args, startFfmpeg } from '../media/ffmpeg.js'
+import { args, lastComplaint, startFfmpeg } from '../media/ffmpeg.js'
+import { scaleTo } from '../media/filters.js'
 import {
   PCM_OUTPUT,
   SAMPLES_PER_MS,
@@ -7,9 +8,9 @@ import {
   inBlocks,
   readSound
 } from '../media/pcm.js'
-import { planFor, scaleTo } from '../media/plan.js'
-import { probeMicrophone, probeSource } from '../media/probe.js'
-import { describeSource, lastComplaint } from '../media/source.js'
+import { inspect, probeMicrophone } from '../media/probe.js'
+import { probedSize, sizeFor } from '../media/sizes.js'
+import { describeSource } from '../media/source.js'
 
 const FRAME_MS = 100
 
@@ -22,7 +23,7 @@ export async function openRecording(path) {
     )
   }
   try {
-    return await probeSource(path)
+    return await inspect(describeSource(path), { needs: 'video' })
   } catch (error) {
     return probeMicrophone(path).catch(() => Promise.reject(error))
   }
@@ -58,7 +59,7 @@ async function* decode(source, output, cutter, log) {
 /** The frames that a camera would make of a recording; `at` is ms from its start. */
 export async function* readFrames(source, log) {
   if (!source.video) return
-  const size = planFor(source.video).frames
+  const size = sizeFor('detection', probedSize(source.video))
   // An even rate gives each frame its time. The copies that it adds are dropped.
   const filter = `fps=${1000 / FRAME_MS}:start_time=0,${scaleTo(size)}`
   const output = args`-map ${`0:${source.video.index}`} -vf ${filter} -f rawvideo`

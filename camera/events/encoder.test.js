@@ -18,7 +18,7 @@ import { writeClip } from './testing.js'
 
 test('a clip starts before it was asked for, has sound, and can span a change of format', async (t) => {
   const upright = await framesOf(scene(), { from: 0, seconds: 4 })
-  const turned = await framesOf(`${scene('160x120')},vflip`, {
+  const turned = await framesOf(`${scene()},vflip,setsar=101/100`, {
     from: 4000,
     seconds: 1
   })

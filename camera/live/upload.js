@@ -28,9 +28,10 @@ function sendTrack(track, quality, flow) {
     const frames = track.current()
     if (frames.length) replay(frames)
   }
+  const unwatch = track.watch(onFrame)
   const frames = track.current()
   if (frames.at(-1)?.at > performance.now() - FRESH_MS) replay(frames)
-  return track.watch(onFrame)
+  return unwatch
 }
 
 function sendSound(media, flow) {

@@ -1,119 +1,94 @@
+// Reads a source through ffmpeg: a file, a device, or any stream but the usual RTSP.
 import { statSync } from 'node:fs'
-import { followClock } from './clock.js'
-import { startFfmpeg } from './ffmpeg.js'
-import { readFlv } from './flv.js'
-import { lookCommands } from './look.js'
-import { inBlocks, readSound } from './pcm.js'
-import { captureArguments, restCommand } from './plan.js'
-import { lastComplaint } from './source.js'
+import { explain, SourceError } from './errors.js'
+import { args, lastComplaint, startFfmpeg, startProgram } from './ffmpeg.js'
+import { scaleTo } from './filters.js'
+import { createLiveReader } from './frames.js'
+import { PCM_OUTPUT, readSound } from './pcm.js'
+import { keepTiming, packetsOutput, readPackets } from './pipes.js'
+import { MAX_FPS, probedSize, sizeFor } from './sizes.js'
+import { liveInput } from './source.js'
+import { h264Options } from './transcoder.js'
 
-const STARTUP_MS = 20_000
-const FROZEN_MS = 8000
-const LONGEST_KEY_INTERVAL_MS = 30_000
 const CHECK_MS = 500
+// These put H.264 and H.265 into Annex B, with their parameter sets before every keyframe.
+const COPIED = {
+  h264: 'h264_mp4toannexb,dump_extra',
+  h265: 'hevc_mp4toannexb,dump_extra',
+  mjpeg: null
+}
+
+/** Whether video can be kept as it comes. What only its container says about turning or stretching would be lost. */
+export const isCopied = ({ kind, still, video }) =>
+  video.codec in COPIED &&
+  !still &&
+  !video.rotation &&
+  (kind !== 'file' || probedSize(video).width === video.width)
+
+/** A stream that names no rate is reported at its clock's 90,000. */
+export const frameRate = (video) =>
+  [video.avg_frame_rate, video.r_frame_rate]
+    .map((rate = '') => rate.split('/').reduce((a, b) => a / b))
+    .find((rate) => rate >= 1 && rate <= 120) ?? MAX_FPS.SD
+
+/** Anything else is encoded all the time: raw pictures are too large to keep for the seconds before an event. */
+function encodeOptions({ video }) {
+  const size = sizeFor('HD', probedSize(video))
+  // The fps filter would hold each frame until the next one arrives.
+  const slot = (time) => `floor(${time}*${MAX_FPS.HD}+0.25)`
+  const limit = `select='not(eq(${slot('t')},${slot('prev_selected_t')}))'`
+  return args`-filter_threads 1 -vf ${`${limit},${scaleTo(size)}`} ${keepTiming()} ${h264Options('HD', size, frameRate(video))}`
+}
 
 const versionOf = ({ kind, path }) =>
   kind === 'file' && statSync(path, { throwIfNoEntry: false })?.ctimeMs
 
-/** Returns a function that takes FLV chunks and calls `onFrame` with frames as a Track takes them. */
-export function readVideo(size, toClock, onFrame) {
-  let format
-  return readFlv(({ key, time, shownAt, data, config }) => {
-    if (format?.config !== config) format = { ...size, config }
-    onFrame({ key, at: toClock(time), data, format }, { time, shownAt })
-  })
-}
-
-/**
- * One run of ffmpeg on a source. `ended` resolves with `{ reason }`, plus `transcode` when the stream turned out not to
- * be playable as it is, or with `{ again }` when a file needs opening anew.
- */
-export function startCapture(
+/** Reads an inspected source until it fails or `signal` aborts, and then rejects. It resolves when a file needs opening anew. */
+export async function readWithFfmpeg(
   source,
-  plan,
-  { look, resting, sound, onVideo, onPicture, onSound }
+  { sound, signal, onFrame, onSound }
 ) {
+  const { video, audio, kind } = source
+  const copied = isCopied(source)
+  const withSound = sound && audio
+  // A file's sound loops on its own: when its length differs from the picture's, one loop for both races or stalls.
+  const soundApart = withSound && kind === 'file'
   const version = versionOf(source)
   const ffmpeg = startFfmpeg(
-    captureArguments(source, plan, { look, resting, sound }),
-    {
-      pipes: 4
-    }
+    args`-nostdin -threads 1 ${liveInput(source)} ${soundApart ? liveInput(source) : []} -map ${`0:${video.index}`}
+      ${copied ? args`-c:v copy -copyinkf` : encodeOptions(source)} ${packetsOutput(copied && COPIED[video.codec])}
+      ${withSound ? args`-map ${`${soundApart ? 1 : 0}:${audio.index}`} ${PCM_OUTPUT} pipe:3` : []}`,
+    { pipes: 1, signal }
   )
-  const [hd, sd, pictures, pcm] = ffmpeg.pipes
-  let outcome
-  let sawPicture = false
-  const early = new Map()
-  let quietMs = FROZEN_MS - STARTUP_MS
+  const feeder = source.feeder && startProgram(...source.feeder)
+  if (feeder) feeder.stdout.pipe(ffmpeg.stdin)
+  else ffmpeg.stdin.end(source.script?.())
+
+  const reader = createLiveReader(copied ? video.codec : 'h264')
   const startedAt = performance.now()
-  let keyAt = startedAt
-  let lastShownAt = -Infinity
-  let reorders = false
-
-  function end(why) {
-    outcome ??= why
-    return ffmpeg.stop()
-  }
-
-  /** ffmpeg ignores commands until its first picture has set the filters up, so the last of each kind waits for that. */
-  const steer = (commandsFor) => (value) =>
-    sawPicture
-      ? ffmpeg.stdin.write(commandsFor(value))
-      : early.set(commandsFor, value)
-
-  function onOriginal(frame, { time, shownAt }) {
-    reorders ||= shownAt !== time
-    if (frame.key) keyAt = frame.at
-    else if (reorders && shownAt < lastShownAt)
-      end({ reason: 'its frames come out of order', transcode: true })
-    lastShownAt = shownAt
-    if (!outcome) onVideo('HD', frame)
-  }
-
-  function onRaw(yuv) {
-    const at = performance.now()
-    quietMs = 0
-    if (!sawPicture) {
-      sawPicture = true
-      early.forEach((value, commandsFor) => steer(commandsFor)(value))
-    }
-    if (plan.copy && at - keyAt > LONGEST_KEY_INTERVAL_MS)
-      end({ reason: 'its keyframes are rare', transcode: true })
-    if (!outcome) onPicture({ at, ...plan.frames, yuv })
-  }
-
-  const encoded = (quality) =>
-    readVideo(plan[quality], followClock(), (frame) => onVideo(quality, frame))
-  hd.on(
+  let played = false
+  let replaced = false
+  ffmpeg.stdout.on(
     'data',
-    plan.copy
-      ? readVideo(plan.original, followClock(), onOriginal)
-      : encoded('HD')
-  )
-  sd.on('data', encoded('SD'))
-  pictures.on(
-    'data',
-    inBlocks(plan.frames.width * plan.frames.height * 1.5, onRaw)
-  )
-  pcm.on('data', readSound(onSound))
-
-  // Counted in ticks, so that a pause of this process is not taken for a frozen source.
-  const watchdog = setInterval(() => {
-    quietMs += CHECK_MS
-    if (quietMs > FROZEN_MS) end({ reason: 'it stopped sending pictures' })
-    if (versionOf(source) !== version) end({ again: true })
-  }, CHECK_MS)
-
-  return {
-    setLook: steer(lookCommands),
-    setResting: steer(restCommand),
-    stop: () => end({ reason: 'stopped' }),
-    ended: ffmpeg.ended.then(({ errors }) => {
-      clearInterval(watchdog)
-      // ffmpeg cannot rewind every kind of file, and such a one is simply opened anew.
-      const played = sawPicture && performance.now() - startedAt > CHECK_MS
-      if (source.kind === 'file' && played) outcome ??= { again: true }
-      return outcome ?? { reason: lastComplaint(errors, source) || 'it ended' }
+    readPackets((bytes, time) => {
+      played ||= performance.now() - startedAt > CHECK_MS
+      onFrame(reader.read(bytes, time))
     })
-  }
+  )
+  ffmpeg.pipes[0].on('data', readSound(onSound))
+  const timer =
+    kind === 'file' &&
+    setInterval(() => {
+      replaced ||= versionOf(source) !== version
+      if (replaced) ffmpeg.stop()
+    }, CHECK_MS)
+
+  const { errors, failure } = await ffmpeg.ended
+  clearInterval(timer)
+  const complaints = (await feeder?.stop())?.errors || errors
+  if (failure) throw failure
+  // ffmpeg cannot rewind every kind of file, and such a one is simply opened anew.
+  if (replaced || (kind === 'file' && played)) return
+  if (!complaints) throw new SourceError('hungUp', 'it ended')
+  throw explain(complaints, lastComplaint(complaints))
 }

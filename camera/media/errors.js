@@ -73,6 +73,6 @@ export function sourceFailure(source, error) {
       : ''
   return Object.assign(
     new UserError(`Cannot use ${source.label}: ${message}${hint}.`),
-    { reason, challenges, headers }
+    { reason, triedLogin: source.hasLogin, challenges, headers }
   )
 }

@@ -8,35 +8,40 @@ import { args } from './ffmpeg.js'
 import { largeSnapshot } from './snapshot.js'
 import {
   coloursOf,
+  countEncoders,
   H264,
   isGrey,
   isRed,
   makeFile,
   makeScene,
   scene,
-  startMedia
+  startMedia,
+  watch
 } from './testing.js'
 
 const sizeOf = ({ width, height }) => `${width}x${height}`
-const sizes = async (media) => [
-  ...['HD', 'SD'].map((quality) =>
-    sizeOf(media.tracks[quality].current()[0].format)
-  ),
+const sizes = async (t, media) => [
+  sizeOf((await watch(t, media, 'HD'))[0].format),
+  sizeOf((await watch(t, media, 'SD'))[0].format),
   sizeOf((await once(media, 'frame'))[0])
 ]
 
-/** Waits until the picture passes `check` in HD, in SD and in a thumbnail. */
-const shows = (media, check) =>
-  until(async () => {
+/** Waits until the picture passes `check` in HD, in SD, in a snapshot and in a thumbnail. */
+async function shows(t, media, check) {
+  const viewers = [await watch(t, media, 'HD'), await watch(t, media, 'SD')]
+  await until(async () => {
     const pictures = [
+      largeSnapshot(media.tracks.HD.current()),
+      largeSnapshot(media.tracks.SD.current()),
       media.snapshot(),
-      largeSnapshot(media.tracks.SD.current(), {}),
       media.snapshot({ width: 160 })
     ]
     return (
       await Promise.all(pictures.map(async (jpeg) => coloursOf(await jpeg)))
     ).every(check)
   })
+  viewers.forEach(({ unwatch }) => unwatch())
+}
 
 test('playable H.264 is passed through, and a source without sound runs on past its loop', async (t) => {
   const media = await startMedia(t, {
@@ -47,23 +52,24 @@ test('playable H.264 is passed through, and a source without sound runs on past 
       scene('1280x720')
     )
   })
-  const startedAt = media.tracks.HD.oldestAt
-  await until(() => media.tracks.HD.current().at(-1).at > startedAt + 2500)
-  assert.deepEqual(await sizes(media), ['1280x720', '640x360', '640x360'])
+  const frames = await watch(t, media, 'HD')
+  await until(() => frames.at(-1).at > frames[0].at + 2500)
+  assert.equal(countEncoders(), 0)
+  assert.deepEqual(await sizes(t, media), ['1280x720', '640x360', '640x360'])
   assert.deepEqual(media.capabilities, { microphone: false, speaker: false })
-  assert.match(media.lines.join('\n'), /^Passing through h264 [^\n]*$/)
+  assert.deepEqual(media.lines, [])
 })
 
 for (const [name, codec] of [
   ['passed-through', H264],
   ['transcoded', args`-c:v mjpeg`]
 ]) {
-  test(`rotation and night vision change a ${name} picture without restarting it`, async (t) => {
+  test(`rotation and night vision change a ${name} picture, which is encoded only while watched`, async (t) => {
     const media = await startMedia(t, {
       source: await makeScene(t, 'scene.mkv', codec)
     })
     media.configure({ rotation: 180, nightVision: 'off' })
-    await shows(media, ({ top, bottom }) => isRed(bottom) && top[0] < 60)
+    await shows(t, media, ({ top, bottom }) => isRed(bottom) && top[0] < 60)
     const [{ yuv, rotation }] = await once(media, 'frame')
     assert.ok(
       rotation === 180 && yuv[0] < 65,
@@ -72,6 +78,7 @@ for (const [name, codec] of [
 
     media.configure({ nightVision: 'on' })
     await shows(
+      t,
       media,
       ({ top, bottom }) => isGrey(bottom) && top[0] > 90 && bottom[0] > top[0]
     )
@@ -80,13 +87,17 @@ for (const [name, codec] of [
       'detectors see no brightening'
     )
 
+    await until(() => countEncoders() === 0)
+    await once(media, 'frame')
+    assert.equal(countEncoders(), 0)
+
     media.configure({ rotation: 0, nightVision: 'off' })
-    await shows(media, ({ top }) => isRed(top))
-    assert.equal(media.lines.length, 1)
+    await shows(t, media, ({ top }) => isRed(top))
+    assert.deepEqual(media.lines, [])
   })
 }
 
-test('a look that is set while ffmpeg starts holds, also after the source changes its size', async (t) => {
+test('a rotation that is set at the start holds, also after the source changes its size', async (t) => {
   const [before, after] = await Promise.all(
     ['320x240', '160x120'].map(async (size) =>
       readFile(await makeScene(t, 'part.h264', H264, scene(size)))
@@ -95,8 +106,8 @@ test('a look that is set while ffmpeg starts holds, also after the source change
   const source = join(await tempFolder(t), 'both.h264')
   await writeFile(source, Buffer.concat([before, ...Array(100).fill(after)]))
   const media = await startMedia(t, { source, settings: { rotation: 180 } })
-  for (let count = 0; count < 30; count++) await once(media, 'frame')
-  await shows(media, ({ bottom }) => isRed(bottom))
+  for (let count = 0; count < 12; count++) await once(media, 'frame')
+  await shows(t, media, ({ bottom }) => isRed(bottom))
 })
 
 test('night vision turns itself on in the dark', async (t) => {
@@ -104,27 +115,50 @@ test('night vision turns itself on in the dark', async (t) => {
     source: { lavfi: 'color=0x101018:s=160x120:r=10' }
   })
   await until(() => media.night)
-  await shows(media, ({ top }) => isGrey(top) && top[0] > 50)
+  await shows(t, media, ({ top }) => isGrey(top) && top[0] > 50)
 })
 
-test('SD has a quarter of its frames until someone watches it', async (t) => {
-  const { tracks } = await startMedia(t, { source: { lavfi: scene() } })
-  let small = 0
-  let large = 0
-  tracks.HD.on('frame', () => large++)
-  tracks.SD.on('frame', () => small++)
-  // Counted against HD, since a busy machine bends the times of both.
-  const sharesFrames = (share) =>
-    until(async () => {
-      small = large = 0
-      await until(() => large >= 20)
-      return Math.abs(small / large - share) < 0.1
-    })
-  await sharesFrames(0.25)
-  const unwatch = tracks.SD.watch(() => {})
-  await sharesFrames(1)
-  unwatch()
-  await sharesFrames(0.25)
+test('SD has all its frames while the detectors get a quarter', async (t) => {
+  const media = await startMedia(t, { source: { lavfi: scene() } })
+  const [large, small] = [
+    await watch(t, media, 'HD'),
+    await watch(t, media, 'SD')
+  ]
+  let pictures = 0
+  media.on('frame', () => pictures++)
+  // Counted against HD, since a busy machine bends the times of all.
+  await until(async () => {
+    large.length = small.length = pictures = 0
+    await until(() => large.length >= 20)
+    const near = (count, share) => Math.abs(count / large.length - share) < 0.1
+    return near(small.length, 1) && near(pictures, 0.25)
+  })
+})
+
+test('suspended media runs no program and keeps nothing, until it is resumed', async (t) => {
+  const source = await makeScene(t, 'scene.mp4')
+  const mic = await makeFile(t, 'mic.wav', args`-f lavfi -i sine -t 2`)
+  const children = () =>
+    readFile(`/proc/${process.pid}/task/${process.pid}/children`, 'utf8')
+  const media = await startMedia(t, { source, mic, suspended: true })
+  assert.equal(await children(), '')
+
+  media.resume()
+  const frames = await watch(t, media, 'SD')
+  await once(media, 'audio')
+  await media.suspend()
+  await until(async () => (await children()) === '')
+  await assert.rejects(media.snapshot(), /no picture/)
+  const records = []
+  media.record((record) => records.push(record), { preRollMs: 5000 }).close()
+  assert.deepEqual(
+    [media.healthy, records, media.tracks.SD.current()],
+    [false, [], []]
+  )
+
+  frames.length = 0
+  media.resume()
+  await until(() => media.healthy && frames.length)
 })
 
 test("a webcam's full-range black has the same level as any other", async (t) => {
@@ -144,9 +178,9 @@ test('a tall still picture is a source, and replacing the file shows the new one
     makeFile(t, 'screen.png', args`-f lavfi -i ${graph} -frames:v 1`)
   const source = await picture(`${scene('390x844')},scale=391:845`)
   const media = await startMedia(t, { source })
-  assert.deepEqual(await sizes(media), ['390x846', '292x634', '296x640'])
+  assert.deepEqual(await sizes(t, media), ['392x846', '294x634', '296x640'])
   await rename(await picture(`${scene()},vflip`), source)
-  await shows(media, ({ bottom }) => isRed(bottom))
+  await shows(t, media, ({ bottom }) => isRed(bottom))
 })
 
 test('sound comes at 16 kHz from the source, or from the microphone in its place', async (t) => {

@@ -3,6 +3,8 @@ import { SOUND_RATE } from '#protocol'
 // All sound inside the agent is 16 kHz mono.
 export const SAMPLE_RATE = SOUND_RATE
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000
+/** Sound travels in blocks of 40 ms. */
+export const BLOCK_SAMPLES = 40 * SAMPLES_PER_MS
 export const PCM_FORMAT = [
   '-f',
   's16le',
@@ -16,7 +18,7 @@ export const PCM_OUTPUT = ['-flush_packets', '1', ...PCM_FORMAT]
 export function fromPcm(bytes) {
   const samples = new Float32Array(bytes.length >> 1)
   for (let i = 0; i < samples.length; i++)
-    samples[i] = bytes.readInt16LE(i * 2) / 32768
+    samples[i] = (((bytes[i * 2 + 1] << 24) >> 16) | bytes[i * 2]) / 32768
   return samples
 }
 
@@ -48,5 +50,4 @@ export function inBlocks(size, onBlock) {
   }
 }
 
-/** Cuts a pipe's sound into blocks of 40 ms. */
-export const readSound = (onBlock) => inBlocks(40 * SAMPLES_PER_MS * 2, onBlock)
+export const readSound = (onBlock) => inBlocks(BLOCK_SAMPLES * 2, onBlock)

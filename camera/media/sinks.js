@@ -1,9 +1,9 @@
 // Where the speaker's sound goes: an ALSA device or a WAV file.
 import { closeSync, openSync, writeSync } from 'node:fs'
 import { UserError } from '#protocol'
-import { args, startFfmpeg } from './ffmpeg.js'
+import { args, lastComplaint, startFfmpeg } from './ffmpeg.js'
 import { PCM_FORMAT, SAMPLE_RATE, SAMPLES_PER_MS } from './pcm.js'
-import { lastComplaint } from './source.js'
+import { soundCard } from './source.js'
 
 const IDLE_MS = 30_000
 const FLUSH_MS = 150
@@ -62,10 +62,11 @@ function deviceSink(device, { log }) {
   let failedAt = -Infinity
 
   function open() {
-    // A bare hw: device rarely takes 16 kHz mono.
-    const opened =
-      startFfmpeg(args`-probesize 32 -analyzeduration 0 ${PCM_FORMAT} -i pipe:0
-      -ar 48000 -ac 2 -f alsa ${device}`)
+    const opened = startFfmpeg(
+      args`-probesize 32 -analyzeduration 0 ${PCM_FORMAT} -i pipe:0
+      -ar 48000 -ac 2 -f alsa ${soundCard(device)}`,
+      { fed: true }
+    )
     // From version 7, ffmpeg would wait for the next sound before it gave up.
     opened.stderr.on('data', (text) => {
       if (text.includes('cannot open audio device')) opened.stop()
@@ -101,5 +102,9 @@ function deviceSink(device, { log }) {
   return { write, close }
 }
 
-export const openSink = (destination, options) =>
-  (/\.wav$/i.test(destination) ? wavSink : deviceSink)(destination, options)
+/** `destination` names a device or a WAV file, or is a sink `{write(pcm), close()}` already. */
+export function openSink(destination, options) {
+  if (destination.write) return destination
+  const open = /\.wav$/i.test(destination) ? wavSink : deviceSink
+  return open(destination, options)
+}

@@ -1,7 +1,7 @@
 import jpeg from 'jpeg-js'
 import { args, runFfmpeg } from './ffmpeg.js'
-import { writeFlv } from './flv.js'
-import { NIGHT_LUMA } from './look.js'
+import { NIGHT_LUMA, scaleTo } from './filters.js'
+import { framesInput, writeFrames } from './pipes.js'
 
 const QUALITY = 80
 
@@ -32,16 +32,21 @@ export function smallSnapshot(
   return jpeg.encode({ data: rgba, width, height }, QUALITY).data
 }
 
-/** Decodes HD frames, from their keyframe on, and makes a JPEG of the last. */
-export function largeSnapshot(frames, { width = Infinity }) {
-  const startedAt = frames[0].at
-  const last = (frames.at(-1).at - startedAt - 1) / 1000
-  const filters = `select='gte(t,${last})',scale=${Math.min(width, frames[0].format.width)}:-2`
+/** Decodes frames, from their keyframe on, and makes a JPEG of the last. */
+export function largeSnapshot(
+  frames,
+  { size = frames[0].format, filters = [] } = {}
+) {
+  const graph = [
+    `select='gte(n,${frames.length - 1})'`,
+    scaleTo(size),
+    ...filters
+  ]
   return runFfmpeg(
-    args`-probesize 32 -copyts -f flv -i pipe:0 -vf ${filters} -frames:v 1 -q:v 3 -f mjpeg pipe:1`,
+    args`${framesInput(frames[0].format)} -vf ${graph.join()} -frames:v 1 -q:v 3 -pix_fmt yuvj420p -f mjpeg pipe:1`,
     {
-      input: Buffer.concat(frames.map(writeFlv(startedAt))),
-      timeout: 10_000
+      input: writeFrames(frames[0])(frames.map((frame) => ({ frame }))),
+      timeout: 20_000
     }
   )
 }

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { defer, ffmpeg, tempFolder, until } from '../../tests/support/index.js'
-import { readVideo } from './capture.js'
 import { args, ffprobePath, runFfmpeg } from './ffmpeg.js'
+import { createFrameReader } from './frames.js'
 import { createMedia } from './index.js'
+import { keepTiming, packetsOutput, readPackets } from './pipes.js'
 
 /** Red above, dark grey below, so that a turn and night vision both show. */
 export const scene = (size = '320x240') =>
@@ -18,21 +20,48 @@ export async function makeFile(t, name, ...options) {
 export const makeScene = (t, name, codec = H264, graph = scene()) =>
   makeFile(t, name, args`-f lavfi -i ${graph} -t 2`, codec)
 
-/** A scene's frames as a Track takes them, timed from `from`. */
-export async function framesOf(graph, { from, seconds }) {
-  const frames = []
-  const push = readVideo(
-    { width: 160, height: 120 },
-    (time) => from + time,
-    (frame) => frames.push(frame)
-  )
-  push(
+export const H265 = args`-c:v libx265 -preset ultrafast -g 10 -pix_fmt yuv420p -x265-params log-level=none:pools=none:frame-threads=1:bframes=0:open-gop=0`
+
+/** Each picture of a scene as Annex B, with its `time`. */
+export async function encodeScene(graph, { seconds = 2, codec = H264 } = {}) {
+  const pictures = []
+  readPackets((bytes, time) => pictures.push({ bytes, time }))(
     await runFfmpeg(
-      args`-f lavfi -i ${graph} -t ${seconds} ${H264} -f flv pipe:1`
+      args`-f lavfi -i ${graph} -map 0:v -t ${seconds} ${codec} ${keepTiming()} ${packetsOutput()}`
     )
   )
+  return pictures
+}
+
+/** A scene's frames as a Track takes them, timed from `from`. */
+export async function framesOf(graph, { from, seconds }) {
+  const { read } = createFrameReader('h264')
+  return (await encodeScene(graph, { seconds })).map(({ bytes, time }) => ({
+    ...read(bytes),
+    at: from + time
+  }))
+}
+
+/** Watches one of the media's tracks until the test ends. Gives the frames, once there is one, as a growing list. */
+export async function watch(t, media, quality) {
+  const track = media.tracks[quality]
+  const frames = []
+  const stop = track.watch((frame) => frames.push(frame))
+  frames.push(...track.current())
+  let watching = true
+  frames.unwatch = () => watching && void ((watching = false), stop())
+  defer(t, frames.unwatch)
+  await until(() => frames.length)
   return frames
 }
+
+/** How many encoders this process is running (Linux). */
+export const countEncoders = () =>
+  readFileSync(`/proc/${process.pid}/task/${process.pid}/children`, 'utf8')
+    .split(' ')
+    .filter(
+      (pid) => pid && readFileSync(`/proc/${pid}/cmdline`).includes('x264')
+    ).length
 
 /** Media with its first picture, and the `lines` that it logs. */
 export async function startMedia(t, { settings = {}, ...options }) {
@@ -44,12 +73,7 @@ export async function startMedia(t, { settings = {}, ...options }) {
   })
   defer(t, () => media.stop())
   media.configure(settings)
-  if (!options.patient)
-    await until(
-      () =>
-        media.healthy &&
-        Object.values(media.tracks).every((track) => track.current().length)
-    )
+  if (!options.patient && !options.suspended) await until(() => media.healthy)
   return Object.assign(media, { lines })
 }
 

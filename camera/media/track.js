@@ -1,12 +1,17 @@
 import { EventEmitter } from 'node:events'
 
-const MAX_BYTES = 32 * 2 ** 20
+// A minute between keyframes, at 8 Mbit/s.
+const MAX_BYTES = 64 * 2 ** 20
 
 /**
  * One video stream and its last seconds, cut at keyframes.
- * Emits `frame` `{ key, at, data, format: { width, height, config } }`, and `watched` when `watched` changes.
+ * Emits `frame` `{ key, at, data, format: { codec, width, height, config, playable } }`, and `watched` when `watched` changes.
  */
 export class Track extends EventEmitter {
+  /** That of the newest frame. */
+  format = null
+  /** Frames a second, of late. */
+  fps = 20
   #groups = []
   #watchers = 0
   #bytes = 0
@@ -24,8 +29,16 @@ export class Track extends EventEmitter {
     if (this.#broken && !given.key) return
     this.#broken = false
     const frame = { ...given, at: Math.max(given.at, this.#lastAt + 1) }
+    const interval = Math.min(frame.at - this.#lastAt, 2000 / this.fps)
+    this.fps = 1000 / (0.9 * (1000 / this.fps) + 0.1 * interval)
     this.#lastAt = frame.at
+    this.format = frame.format
     if (frame.key) this.#groups.push([])
+    if (this.#groups.length) this.#keep(frame)
+    this.emit('frame', frame)
+  }
+
+  #keep(frame) {
     this.#groups.at(-1).push(frame)
     this.#bytes += frame.data.length
     while (
@@ -34,18 +47,21 @@ export class Track extends EventEmitter {
     ) {
       for (const { data } of this.#groups.shift()) this.#bytes -= data.length
     }
-    if (!this.#groups.length) this.#broken = true
-    this.emit('frame', frame)
+  }
+
+  /** Whether a decoder could start now and show the present. */
+  get ready() {
+    return !this.#broken && this.#groups.length > 0
   }
 
   get watched() {
     return this.#watchers > 0
   }
 
-  /** Listens for frames on a viewer's behalf. Returns the function that ends that. */
+  /** Listens, on a viewer's behalf, for the frames that follow `current()`. Returns the function that ends that. */
   watch(onFrame) {
-    this.on('frame', onFrame)
     if (++this.#watchers === 1) this.emit('watched')
+    this.on('frame', onFrame)
     return () => {
       this.off('frame', onFrame)
       if (--this.#watchers === 0) this.emit('watched')
@@ -64,7 +80,7 @@ export class Track extends EventEmitter {
 
   /** The frames needed to show the present; none while the stream is interrupted. */
   current() {
-    return this.#broken ? [] : [...this.#groups.at(-1)]
+    return this.ready ? [...this.#groups.at(-1)] : []
   }
 
   /** What follows does not continue what came before, so it has to begin with a keyframe. */
@@ -72,9 +88,9 @@ export class Track extends EventEmitter {
     this.#broken = true
   }
 
+  /** Forgets what is kept. Listeners still get the frames that follow. */
   clear() {
     this.#groups = []
     this.#bytes = 0
-    this.interrupt()
   }
 }

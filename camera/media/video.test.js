@@ -5,7 +5,14 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { startProgram, tempFolder, until } from '../../tests/support/index.js'
 import { args } from './ffmpeg.js'
-import { H264, makeFile, scene, makeScene, startMedia } from './testing.js'
+import {
+  H264,
+  makeFile,
+  scene,
+  makeScene,
+  startMedia,
+  watch
+} from './testing.js'
 
 for (const [name, sound] of [
   ['short-sound.mp4', args`-f lavfi -i sine=d=0.2`],
@@ -22,9 +29,8 @@ for (const [name, sound] of [
     )
     const startedAt = performance.now()
     const media = await startMedia(t, { source })
-    let frames = 0
-    media.tracks.HD.on('frame', () => frames++)
-    await until(() => frames >= 80)
+    const frames = await watch(t, media, 'HD')
+    await until(() => frames.length >= 90)
     assert.ok(performance.now() - startedAt > 2500)
     assert.doesNotMatch(media.lines.join(), /tried again/)
   })

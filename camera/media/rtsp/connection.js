@@ -128,14 +128,14 @@ function splitIncoming({ onPacket, onMessage, onGarbage }) {
 
 /**
  * Connects to `address`, which holds no login. `headers` go with every request. `onPacket(channel, bytes)` gets the
- * interleaved packets, and must copy what it keeps.
+ * interleaved packets, and must copy what it keeps. `beforeClosing()` may send a last request.
  *
  * `request(method, url, headers)` gives `{status, headers, body}`. It logs in when asked to, once, and rejects if that
  * is refused. `closed` resolves with the error that ended the connection.
  */
 export async function openRtsp(
   { address, username = '', password = '' },
-  { signal, headers: always, onPacket = () => {} } = {}
+  { signal, headers: always, onPacket = () => {}, beforeClosing } = {}
 ) {
   signal?.throwIfAborted()
   const { protocol, hostname, port } = new URL(address)
@@ -162,7 +162,10 @@ export async function openRtsp(
       onGarbage: () => socket.destroy(new Error('it does not speak RTSP'))
     })
   })
-  const close = () => void socket.destroy()
+  function close() {
+    beforeClosing?.()
+    socket.destroy()
+  }
   const giveUp = () => socket.destroy(new SourceError('noAnswer'))
   signal?.addEventListener('abort', close)
   const closed = new Promise((resolve) =>

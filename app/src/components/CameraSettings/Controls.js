@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { SHAPES } from 'protocol'
 import { Row, Section, Segmented, SwitchRow } from 'src/components'
 import Slider from 'src/platform/Slider'
 
@@ -38,6 +39,10 @@ export default function Controls({ camera, settings, disabled, onChange }) {
     value,
     label: t(`night.${value}`)
   }))
+  const shapes = SHAPES.map((value) => ({
+    value,
+    label: value === 'auto' ? t('shapeAsSent') : value
+  }))
 
   return (
     <Section title={t('controls')}>
@@ -52,6 +57,14 @@ export default function Controls({ camera, settings, disabled, onChange }) {
           />
         }
       />
+      <Row title={t('shape')} description={t('shapeWhy')}>
+        <Segmented
+          label={t('shape')}
+          options={shapes}
+          {...control('shape')}
+          value={settings.shape ?? 'auto'}
+        />
+      </Row>
       <Row
         title={t('nightVision')}
         description={t('nightVisionWhy')}

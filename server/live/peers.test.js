@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { inSequence, readRtp } from './rtp.js'
+import { readRtp } from '#protocol'
+import { inSequence } from './peers.js'
 
 const packet = (sequence, rest, flags = 0x80) =>
   Buffer.from([
@@ -16,7 +17,10 @@ const packet = (sequence, rest, flags = 0x80) =>
 test('the payload is found behind sources and extensions, and before padding', () => {
   const rest = [9, 9, 9, 9, 0xbe, 0xde, 0, 1, 8, 8, 8, 8, 1, 2, 3, 0, 2]
   assert.deepEqual(readRtp(packet(5, rest, 0xb1)), {
+    marker: false,
+    type: 111,
     sequence: 5,
+    stamp: 0,
     payload: Buffer.of(1, 2, 3)
   })
 })
