@@ -85,7 +85,9 @@ paths:
                 additionalProperties: false
   /auth/register:
     post:
-      summary: Start an account and send its code
+      summary:
+        Start an account and send its code; or, with an invitation's link, make
+        it and sign in
       tags:
         - auth
       description: Open to anyone.
@@ -104,6 +106,12 @@ paths:
                   maxLength: 256
                 displayName:
                   type: string
+                invitation:
+                  type: string
+                  maxLength: 100
+                deviceLabel:
+                  type: string
+                  maxLength: 100
               required:
                 - contact
                 - password
@@ -114,24 +122,32 @@ paths:
           content:
             application/json:
               schema:
-                type: object
-                properties:
-                  attempt:
-                    type: string
-                    pattern: ^[\w-]{1,64}$
-                  delivery:
-                    type: string
-                    enum:
-                      - mail
-                      - sms
-                      - console
-                  invitedOnly:
-                    type: boolean
-                required:
-                  - attempt
-                  - delivery
-                  - invitedOnly
-                additionalProperties: false
+                anyOf:
+                  - type: object
+                    properties:
+                      attempt:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                      delivery:
+                        type: string
+                        enum:
+                          - mail
+                          - sms
+                          - console
+                      invitedOnly:
+                        type: boolean
+                    required:
+                      - attempt
+                      - delivery
+                      - invitedOnly
+                    additionalProperties: false
+                  - type: object
+                    properties:
+                      token:
+                        type: string
+                    required:
+                      - token
+                    additionalProperties: false
   /auth/resend:
     post:
       summary: Replace a code with a new one
@@ -469,6 +485,9 @@ paths:
                     type:
                       - string
                       - 'null'
+                  contactConfirmed:
+                    default: true
+                    type: boolean
                   displayName:
                     type: string
                   administrator:
@@ -484,6 +503,7 @@ paths:
                   - id
                   - phone
                   - email
+                  - contactConfirmed
                   - displayName
                   - administrator
                   - emailAlerts
@@ -526,6 +546,9 @@ paths:
                     type:
                       - string
                       - 'null'
+                  contactConfirmed:
+                    default: true
+                    type: boolean
                   displayName:
                     type: string
                   administrator:
@@ -541,6 +564,7 @@ paths:
                   - id
                   - phone
                   - email
+                  - contactConfirmed
                   - displayName
                   - administrator
                   - emailAlerts
@@ -564,6 +588,63 @@ paths:
                   maxLength: 256
               required:
                 - password
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+  /account/code:
+    post:
+      summary: Send a code with which an account made by a link proves its contact
+      tags:
+        - account
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  attempt:
+                    type: string
+                    pattern: ^[\w-]{1,64}$
+                  delivery:
+                    type: string
+                    enum:
+                      - mail
+                      - sms
+                      - console
+                  invitedOnly:
+                    type: boolean
+                required:
+                  - attempt
+                  - delivery
+                  - invitedOnly
+                additionalProperties: false
+  /account/confirm:
+    post:
+      summary: Prove the contact with that code
+      tags:
+        - account
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                code:
+                  type: string
+                  maxLength: 32
+                  pattern: ^\d{6}$
+                attempt:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
+              required:
+                - code
       security: *a2
       responses:
         '200':
@@ -756,6 +837,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -888,6 +979,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -925,6 +1018,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -1057,6 +1160,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -1103,6 +1208,16 @@ paths:
                     ownerName:
                       type: string
                     shared:
+                      type: boolean
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - owner
+                        - family
+                        - guest
+                    keepPrivate:
+                      default: false
                       type: boolean
                     name:
                       type: string
@@ -1236,6 +1351,8 @@ paths:
                     - ownerId
                     - ownerName
                     - shared
+                    - role
+                    - keepPrivate
                     - name
                     - groupId
                     - timeZone
@@ -1288,6 +1405,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -1420,6 +1547,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -1440,8 +1569,8 @@ paths:
                 additionalProperties: false
     patch:
       summary:
-        Rename a camera or set its time zone (owner), or move it to one of the
-        caller's groups
+        Rename a camera, set its time zone or keep it private (owner), or move
+        it to one of the caller's groups
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
@@ -1462,6 +1591,8 @@ paths:
                 timeZone:
                   type: string
                   maxLength: 64
+                keepPrivate:
+                  type: boolean
               additionalProperties: false
       security: *a3
       parameters:
@@ -1490,6 +1621,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -1622,6 +1763,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -1739,6 +1882,13 @@ paths:
                     maximum: 100
                   indicatorLight:
                     type: boolean
+                  shape:
+                    type: string
+                    enum:
+                      - auto
+                      - 16:9
+                      - 4:3
+                      - 9:16
                 required:
                   - cameraId
                   - rotation
@@ -1778,6 +1928,13 @@ paths:
                   maximum: 100
                 indicatorLight:
                   type: boolean
+                shape:
+                  type: string
+                  enum:
+                    - auto
+                    - 16:9
+                    - 4:3
+                    - 9:16
               additionalProperties: false
       security: *a4
       parameters:
@@ -1814,6 +1971,13 @@ paths:
                     maximum: 100
                   indicatorLight:
                     type: boolean
+                  shape:
+                    type: string
+                    enum:
+                      - auto
+                      - 16:9
+                      - 4:3
+                      - 9:16
                 required:
                   - cameraId
                   - rotation
@@ -2421,6 +2585,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -2517,6 +2691,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -2528,6 +2712,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -2542,6 +2727,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -2579,6 +2766,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -2675,6 +2872,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -2686,6 +2893,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -2700,6 +2908,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -2772,6 +2982,16 @@ paths:
                     type: string
                   shared:
                     type: boolean
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - owner
+                      - family
+                      - guest
+                  keepPrivate:
+                    default: false
+                    type: boolean
                   name:
                     type: string
                   groupId:
@@ -2868,6 +3088,16 @@ paths:
                               - motion
                               - human
                               - sound
+                          labels:
+                            default: []
+                            type: array
+                            items:
+                              type: string
+                              enum:
+                                - person
+                                - vehicle
+                                - animal
+                                - sound
                           startedAt:
                             type: string
                             format: date-time
@@ -2879,6 +3109,7 @@ paths:
                         required:
                           - id
                           - type
+                          - labels
                           - startedAt
                           - thumbnailUrl
                         additionalProperties: false
@@ -2893,6 +3124,8 @@ paths:
                   - ownerId
                   - ownerName
                   - shared
+                  - role
+                  - keepPrivate
                   - name
                   - groupId
                   - timeZone
@@ -4300,6 +4533,18 @@ paths:
                         - accepted
                         - declined
                         - revoked
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - family
+                        - guest
+                    until:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                     createdAt:
                       type: string
                       format: date-time
@@ -4309,6 +4554,24 @@ paths:
                         - type: string
                           pattern: ^[\w-]{1,64}$
                         - type: 'null'
+                    inviteeName:
+                      type:
+                        - string
+                        - 'null'
+                    invitation:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUrl:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                   required:
                     - id
                     - cameraId
@@ -4316,8 +4579,14 @@ paths:
                     - inviteeContact
                     - inviteeId
                     - status
+                    - role
+                    - until
                     - createdAt
                     - groupId
+                    - inviteeName
+                    - invitation
+                    - invitationUrl
+                    - invitationUntil
                   additionalProperties: false
   /cameras/{id}/shares:
     get:
@@ -4365,6 +4634,18 @@ paths:
                         - accepted
                         - declined
                         - revoked
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - family
+                        - guest
+                    until:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                     createdAt:
                       type: string
                       format: date-time
@@ -4374,6 +4655,24 @@ paths:
                         - type: string
                           pattern: ^[\w-]{1,64}$
                         - type: 'null'
+                    inviteeName:
+                      type:
+                        - string
+                        - 'null'
+                    invitation:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUrl:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                   required:
                     - id
                     - cameraId
@@ -4381,8 +4680,14 @@ paths:
                     - inviteeContact
                     - inviteeId
                     - status
+                    - role
+                    - until
                     - createdAt
                     - groupId
+                    - inviteeName
+                    - invitation
+                    - invitationUrl
+                    - invitationUntil
                   additionalProperties: false
     post:
       summary: Invite someone, with or without an account, to a camera
@@ -4396,9 +4701,23 @@ paths:
             schema:
               type: object
               properties:
+                role:
+                  type: string
+                  enum:
+                    - family
+                    - guest
+                until:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
                 inviteeContact:
                   type: string
                   maxLength: 254
+                inviteeId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
               required:
                 - inviteeContact
       security: *a4
@@ -4439,6 +4758,18 @@ paths:
                       - accepted
                       - declined
                       - revoked
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - family
+                      - guest
+                  until:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
                   createdAt:
                     type: string
                     format: date-time
@@ -4448,6 +4779,24 @@ paths:
                       - type: string
                         pattern: ^[\w-]{1,64}$
                       - type: 'null'
+                  inviteeName:
+                    type:
+                      - string
+                      - 'null'
+                  invitation:
+                    type:
+                      - string
+                      - 'null'
+                  invitationUrl:
+                    type:
+                      - string
+                      - 'null'
+                  invitationUntil:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
                 required:
                   - id
                   - cameraId
@@ -4455,8 +4804,14 @@ paths:
                   - inviteeContact
                   - inviteeId
                   - status
+                  - role
+                  - until
                   - createdAt
                   - groupId
+                  - inviteeName
+                  - invitation
+                  - invitationUrl
+                  - invitationUntil
                 additionalProperties: false
   /groups/{id}/shares:
     post:
@@ -4471,9 +4826,23 @@ paths:
             schema:
               type: object
               properties:
+                role:
+                  type: string
+                  enum:
+                    - family
+                    - guest
+                until:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
                 inviteeContact:
                   type: string
                   maxLength: 254
+                inviteeId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
                 cameraIds:
                   minItems: 1
                   maxItems: 500
@@ -4523,6 +4892,18 @@ paths:
                         - accepted
                         - declined
                         - revoked
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - family
+                        - guest
+                    until:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                     createdAt:
                       type: string
                       format: date-time
@@ -4532,6 +4913,24 @@ paths:
                         - type: string
                           pattern: ^[\w-]{1,64}$
                         - type: 'null'
+                    inviteeName:
+                      type:
+                        - string
+                        - 'null'
+                    invitation:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUrl:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                   required:
                     - id
                     - cameraId
@@ -4539,8 +4938,14 @@ paths:
                     - inviteeContact
                     - inviteeId
                     - status
+                    - role
+                    - until
                     - createdAt
                     - groupId
+                    - inviteeName
+                    - invitation
+                    - invitationUrl
+                    - invitationUntil
                   additionalProperties: false
   /shares/{id}:
     delete:
@@ -4558,6 +4963,142 @@ paths:
       responses:
         '200':
           description: Default Response
+  /shares/{id}/person:
+    delete:
+      summary: Remove this share's person from all of the caller's cameras
+      tags:
+        - shares
+      description: For the camera's owner. A family member gets 403.
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+    patch:
+      summary:
+        Change the role or end of this share's person, on all of the caller's
+        cameras
+      tags:
+        - shares
+      description: For the camera's owner. A family member gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                role:
+                  type: string
+                  enum:
+                    - family
+                    - guest
+                until:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: 'null'
+      security: *a4
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    cameraId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    ownerId:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    inviteeContact:
+                      type: string
+                    inviteeId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    status:
+                      type: string
+                      enum:
+                        - pending
+                        - accepted
+                        - declined
+                        - revoked
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - family
+                        - guest
+                    until:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                    createdAt:
+                      type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    groupId:
+                      anyOf:
+                        - type: string
+                          pattern: ^[\w-]{1,64}$
+                        - type: 'null'
+                    inviteeName:
+                      type:
+                        - string
+                        - 'null'
+                    invitation:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUrl:
+                      type:
+                        - string
+                        - 'null'
+                    invitationUntil:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
+                  required:
+                    - id
+                    - cameraId
+                    - ownerId
+                    - inviteeContact
+                    - inviteeId
+                    - status
+                    - role
+                    - until
+                    - createdAt
+                    - groupId
+                    - inviteeName
+                    - invitation
+                    - invitationUrl
+                    - invitationUntil
+                  additionalProperties: false
   /cameras/{id}/leave:
     post:
       summary: Give up a camera that is shared with the caller
@@ -4614,6 +5155,18 @@ paths:
                         - accepted
                         - declined
                         - revoked
+                    role:
+                      default: family
+                      type: string
+                      enum:
+                        - family
+                        - guest
+                    until:
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                     createdAt:
                       type: string
                       format: date-time
@@ -4645,6 +5198,8 @@ paths:
                     - inviteeContact
                     - inviteeId
                     - status
+                    - role
+                    - until
                     - createdAt
                     - ownerName
                     - groupName
@@ -4694,6 +5249,18 @@ paths:
                       - accepted
                       - declined
                       - revoked
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - family
+                      - guest
+                  until:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
                   createdAt:
                     type: string
                     format: date-time
@@ -4705,6 +5272,8 @@ paths:
                   - inviteeContact
                   - inviteeId
                   - status
+                  - role
+                  - until
                   - createdAt
                 additionalProperties: false
   /shares/{id}/decline:
@@ -4751,6 +5320,18 @@ paths:
                       - accepted
                       - declined
                       - revoked
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - family
+                      - guest
+                  until:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
                   createdAt:
                     type: string
                     format: date-time
@@ -4762,8 +5343,101 @@ paths:
                   - inviteeContact
                   - inviteeId
                   - status
+                  - role
+                  - until
                   - createdAt
                 additionalProperties: false
+  /invitation/offer:
+    post:
+      summary: What an invitation's link offers
+      tags:
+        - invitation
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                invitation:
+                  type: string
+                  maxLength: 100
+              required:
+                - invitation
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  ownerName:
+                    type: string
+                  groupName:
+                    type:
+                      - string
+                      - 'null'
+                  cameras:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          pattern: ^[\w-]{1,64}$
+                        name:
+                          type: string
+                      required:
+                        - id
+                        - name
+                      additionalProperties: false
+                  role:
+                    default: family
+                    type: string
+                    enum:
+                      - family
+                      - guest
+                  until:
+                    anyOf:
+                      - type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      - type: 'null'
+                  inviteeContact:
+                    type: string
+                required:
+                  - ownerName
+                  - groupName
+                  - cameras
+                  - role
+                  - until
+                  - inviteeContact
+                additionalProperties: false
+  /invitation/join:
+    post:
+      summary: Use an invitation's link with the caller's account
+      tags:
+        - invitation
+      description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                invitation:
+                  type: string
+                  maxLength: 100
+              required:
+                - invitation
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
   /agent/events/{id}:
     put:
       summary: Report an event, or its growth. A repeat changes nothing
@@ -4806,11 +5480,11 @@ paths:
                 leadMs:
                   type: integer
                   minimum: 0
-                  maximum: 600000
+                  maximum: 3600000
                 triggerMs:
                   type: integer
                   minimum: 0
-                  maximum: 600000
+                  maximum: 3600000
                 thumbnailVersion:
                   type: integer
                   minimum: 0
@@ -4886,7 +5560,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a5
+      security: *a6
       responses:
         '200':
           description: Default Response
@@ -5467,7 +6141,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a6
+      security: *a7
       parameters:
         - schema:
             type: string
@@ -5490,7 +6164,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a6
+      security: *a7
       parameters:
         - schema:
             type: string
@@ -5508,7 +6182,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a6
+      security: *a7
       parameters:
         - schema:
             type: string
@@ -5556,7 +6230,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a6
+      security: *a7
       responses:
         '200':
           description: Default Response

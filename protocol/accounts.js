@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import { z } from 'zod'
-import { Id, Time, visibleName } from './fields.js'
+import { Id, InvitationSecret, Time, visibleName } from './fields.js'
 
 const EMAIL =
   /^[^\s\p{C}@<>(),;:"\\[\]]+@[\p{L}\p{N}\p{M}-]+(\.[\p{L}\p{N}\p{M}-]+)+$/u
@@ -59,7 +59,10 @@ const attempt = Id.optional()
 export const RegisterBody = z.object({
   contact: Contact,
   password: Password,
-  displayName: DisplayName.optional()
+  displayName: DisplayName.optional(),
+  /** The secret in an invitation's link. With it there is no code, and the reply is SignedIn. */
+  invitation: InvitationSecret.optional(),
+  deviceLabel
 })
 export const VerifyBody = z.object({
   contact: Contact,
@@ -67,6 +70,7 @@ export const VerifyBody = z.object({
   attempt,
   deviceLabel
 })
+export const ConfirmContactBody = z.object({ code: VerificationCode, attempt })
 export const LoginBody = z.object({
   contact: Contact,
   password: TypedPassword,
@@ -99,6 +103,8 @@ export const User = z.object({
   id: Id,
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  /** False for an account made by a link, until a code has proved its contact. */
+  contactConfirmed: z.boolean().default(true),
   displayName: z.string(),
   /** Whether this account sets up the home's IP cameras, mail and alert addresses. */
   administrator: z.boolean().default(false),

@@ -28,6 +28,9 @@ export const Camera = z.object({
   ownerId: Id,
   ownerName: z.string(),
   shared: z.boolean(),
+  role: z.enum(['owner', 'family', 'guest']).default('family'),
+  /** The owner does not want it offered to those who have its group. */
+  keepPrivate: z.boolean().default(false),
   name: z.string(),
   groupId: Id.nullable(),
   timeZone: z.string(),
@@ -64,7 +67,8 @@ export const CameraPatch = z
   .strictObject({
     name: CameraName,
     groupId: Id.nullable(),
-    timeZone: TimeZone
+    timeZone: TimeZone,
+    keepPrivate: z.boolean()
   })
   .partial()
 

@@ -12,6 +12,11 @@ export const ClockTime = z
 const WEEKDAY = 'A weekday is a whole number from 0 (Sunday) to 6 (Saturday).'
 export const Weekday = z.int(WEEKDAY).min(0, WEEKDAY).max(6, WEEKDAY)
 
+export const InvitationSecret = z
+  .string()
+  .trim()
+  .max(100, 'This is not an invitation.')
+
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u
 const CONTROL = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u
 // The longest emoji takes 15 code units; only stacked marks need more.

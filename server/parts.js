@@ -27,6 +27,8 @@ import { createBinder } from './pairings/binding.js'
 import { answerCameras } from './pairings/reports.js'
 import { createPhones } from './phones/index.js'
 import { createIo } from './phones/io.js'
+import { createShareChanges } from './shares/changing.js'
+import { createInviting } from './shares/inviting.js'
 import { createSignals } from './signals.js'
 import { createStorage } from './storage/index.js'
 import { openTls } from './tls/index.js'
@@ -134,6 +136,10 @@ export async function createParts({ config, log, db, vault }, onClose) {
   const guards = createGuards({ db, access, links, phones, signals })
   const modes = createModes({ db, vault, guards, phones, chores })
 
+  // People
+  const shareChanges = createShareChanges({ db, vault, access, phones, chores })
+  const inviting = createInviting({ db, vault, access, shareChanges })
+
   // Accounts
   const codes = createCodes({ config, db, vault, messages, log })
   const checkPassword = createPasswordCheck()
@@ -177,6 +183,8 @@ export async function createParts({ config, log, db, vault }, onClose) {
     guards,
     modes,
     ipCameras,
+    shareChanges,
+    inviting,
     codes,
     checkPassword,
     deleteAccount

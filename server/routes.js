@@ -45,12 +45,14 @@ export async function addRoutes({
   grants,
   guards,
   ipCameras,
+  inviting,
   links,
   log,
   messages,
   modes,
   phones,
   practice,
+  shareChanges,
   signals,
   storage,
   clips,
@@ -77,6 +79,7 @@ export async function addRoutes({
     phones,
     codes,
     checkPassword,
+    shareChanges,
     signals
   })
   add(addAccountRoutes, {
@@ -85,6 +88,7 @@ export async function addRoutes({
     access,
     phones,
     messages,
+    codes,
     checkPassword,
     deleteAccount
   })
@@ -118,7 +122,7 @@ export async function addRoutes({
 
   add(addGroupRoutes, { db, vault, links, phones, guards })
   add(addModeRoutes, { modes })
-  add(addShareRoutes, { db, vault, access, phones })
+  add(addShareRoutes, { db, vault, addresses, phones, inviting, shareChanges })
 
   add(addUploadRoutes, { db, takeReport, clips, recordings })
   add(addEventRoutes, { db, vault, grants, phones, storage, recordings })

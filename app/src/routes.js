@@ -3,10 +3,12 @@ import Folders from 'lucide-react-native/icons/folders'
 import House from 'lucide-react-native/icons/house'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import UserRound from 'lucide-react-native/icons/user-round'
+import Users from 'lucide-react-native/icons/users'
 import Account from 'src/views/Account/Account'
 import AddCamera from 'src/views/AddCamera/AddCamera'
 import NameCamera from 'src/views/AddCamera/NameCamera'
 import Forgot from 'src/views/Auth/Forgot'
+import Join from 'src/views/Auth/Join'
 import Register from 'src/views/Auth/Register'
 import SignIn from 'src/views/Auth/SignIn'
 import Verify from 'src/views/Auth/Verify'
@@ -18,12 +20,14 @@ import Home from 'src/views/Home/Home'
 import Live from 'src/views/Live/Live'
 import Modes from 'src/views/Modes/Modes'
 import MultiView from 'src/views/MultiView/MultiView'
+import People from 'src/views/People/People'
 import Sharing from 'src/views/Sharing/Sharing'
 
 /**
  * Every screen. `path` is its address under /app/ in a browser. `menu` lists it
  * in the sidebar, in this order. `ownerOnly` closes it to family members.
  * The first screen for each state, signed in or out, is where that state begins.
+ * One that is there `always` stays open through a sign-in.
  */
 export const routes = [
   {
@@ -54,6 +58,12 @@ export const routes = [
   },
   { name: 'Modes', path: 'modes', view: Modes },
   {
+    name: 'People',
+    path: 'people',
+    view: People,
+    menu: { icon: Users, label: 'sharing.people' }
+  },
+  {
     name: 'Sharing',
     path: 'cameras/:cameraId/sharing',
     view: Sharing,
@@ -81,5 +91,6 @@ export const routes = [
   { name: 'SignIn', path: 'sign-in', view: SignIn, signedOut: true },
   { name: 'Register', path: 'register', view: Register, signedOut: true },
   { name: 'Verify', path: 'verify', view: Verify, signedOut: true },
-  { name: 'Forgot', path: 'forgot', view: Forgot, signedOut: true }
+  { name: 'Forgot', path: 'forgot', view: Forgot, signedOut: true },
+  { name: 'Join', path: 'join', view: Join, always: true }
 ]

@@ -11,7 +11,7 @@ export function createGrants(vault) {
 
   return {
     /**
-     * `camera` is a row of the access rule, with `id` and `shareId`. A `steady`
+     * `camera` is a row of the access rule, with `id`, `shareId` and `since`. A `steady`
      * grant stays the same for five minutes, so that a picture is not fetched
      * anew with every list; it lasts 10 to 15 minutes.
      */
@@ -25,6 +25,7 @@ export function createGrants(vault) {
           session.id,
           camera.id,
           camera.shareId,
+          camera.since,
           data
         ])
       ).toString('base64url')
@@ -40,11 +41,10 @@ export function createGrants(vault) {
       ]
       if (given.length !== right.length || !timingSafeEqual(given, right))
         return null
-      const [kind, expiresAt, sessionId, cameraId, shareId, data] = JSON.parse(
-        Buffer.from(body, 'base64url')
-      )
+      const [kind, expiresAt, sessionId, cameraId, shareId, since, data] =
+        JSON.parse(Buffer.from(body, 'base64url'))
       return kind === wanted && Date.now() < expiresAt
-        ? { sessionId, cameraId, shareId, data }
+        ? { sessionId, cameraId, shareId, since, data }
         : null
     }
   }

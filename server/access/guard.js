@@ -1,7 +1,7 @@
 import { finished } from 'node:stream'
 import { MESSAGES } from '#protocol'
 import { isDirectLoopback } from '../http/addresses.js'
-import { HttpError } from '../http/errors.js'
+import { HttpError, notFound } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 
 const bearer = (request) =>
@@ -19,14 +19,14 @@ export function guardRoutes(app, { config, access }) {
     async (request, { cameraOf, unbound, thing }) => {
       const { session } = await user(request)
       const cameraId = cameraOf ? await cameraOf(request) : request.params.id
-      return {
-        session,
-        camera: await access.camera(session.userId, cameraId, {
-          owner,
-          unbound,
-          thing
-        })
-      }
+      const camera = await access.camera(session.userId, cameraId, {
+        owner,
+        unbound,
+        thing
+      })
+      // A route about one event has loaded it in `cameraOf`.
+      if (request.event?.startedAt < camera.since) throw notFound(thing)
+      return { session, camera }
     }
   const rules = {
     public: () => ({}),

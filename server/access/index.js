@@ -25,7 +25,7 @@ export function createAccess({ db, vault, grants, log }) {
       unbound: !camera.boundSerial
     })
     if (live && now?.guard === 'off') return false
-    return now?.shareId === camera.shareId
+    return now?.shareId === camera.shareId && now.since <= camera.since
   }
 
   async function review(connection) {
@@ -90,8 +90,13 @@ export function createAccess({ db, vault, grants, log }) {
       const camera =
         session &&
         (await findCamera(db, session.userId, grant.cameraId, { unbound }))
-      // A share that was revoked and made again does not bring old URLs back.
-      if (!camera || camera.shareId !== grant.shareId)
+      // A share that was revoked and made again does not bring old URLs back,
+      // and someone who has become a guest loses those that they had as family.
+      if (
+        !camera ||
+        camera.shareId !== grant.shareId ||
+        camera.since > grant.since
+      )
         throw new HttpError(
           403,
           'This link has expired. Open the camera or event again in the app.'

@@ -7,18 +7,20 @@ import { household } from './testing.js'
 
 // Written apart from the routes' own declarations, so that a wrong one fails here.
 const PUBLIC =
-  /^GET \/(openapi\.json|health|info|app|app\/\*|welcome|authority\.crt|player\/\w+)?$|^POST \/auth\/(register|resend|verify|login|forgot|reset)$/
+  /^GET \/(openapi\.json|health|info|app|app\/\*|welcome|authority\.crt|player\/\w+)?$|^POST \/auth\/(register|resend|verify|login|forgot|reset)$|^POST \/invitation\/offer$/
 const FOR_ADMINISTRATOR = /^\w+ \/(ip-cameras|mail-server|alert-addresses)\b/
-const FOR_FAMILY =
+const FOR_VIEWERS =
   /^GET \/cameras\/:id(\/(snapshot|snapshot-url|detection|stream))?$|^PATCH \/cameras\/:id(\/detection)?$|^POST \/cameras\/:id\/(leave|test-alert)$|^GET \/events\/:id/
+
+const VIEWERS = ['owner', 'family', 'guest']
 
 /** Whose requests get past the access rule. Everyone else gets 401, 403 or 404. */
 function admitted({ method, url }) {
   const name = `${method} ${url}`
   if (PUBLIC.test(name))
     return [
-      'owner',
-      'family',
+      ...VIEWERS,
+      'expired',
       'revoked',
       'stranger',
       'administrator',
@@ -29,10 +31,10 @@ function admitted({ method, url }) {
   if (url.startsWith('/agent/')) return ['otherCamera']
   if (/\/(accept|decline)$/.test(url)) return ['stranger']
   if (FOR_ADMINISTRATOR.test(name)) return ['administrator']
-  if (FOR_FAMILY.test(name)) return ['owner', 'family']
+  if (FOR_VIEWERS.test(name)) return VIEWERS
   return url.includes(':')
     ? ['owner']
-    : ['owner', 'family', 'revoked', 'stranger', 'administrator']
+    : [...VIEWERS, 'expired', 'revoked', 'stranger', 'administrator']
 }
 
 const BODIES = {
@@ -64,12 +66,21 @@ test('every route admits only those it should', async (t) => {
 
   for (const route of routes) {
     const name = `${route.method} ${route.url}`
-    const { callers, ids, endAccess } = await household(server)
+    const { callers, ids, earlierId, endAccess } = await household(server)
     await endAccess()
     const path = route.url.replace(
       /(\w+)\/:\w+/,
       (_match, kind) => `${kind}/${ids[kind]}`
     )
+    if (route.url.startsWith('/events/:id')) {
+      const earlier = path.replace(ids.events, earlierId)
+      const { status } = await callers.guest.call(route.method, earlier)
+      assert.equal(
+        status,
+        route.config.access === 'owner' ? 403 : 404,
+        `${name} before the invitation`
+      )
+    }
     // Those who are refused go first, while there is still something to refuse.
     const roles = Object.keys(callers).sort(
       (a, b) => admitted(route).includes(a) - admitted(route).includes(b)
@@ -86,16 +97,15 @@ test('every route admits only those it should', async (t) => {
         assert.notEqual(status, 401, what)
       else assert.equal(refused, !admitted(route).includes(role), what)
       if (
-        role === 'family' &&
+        ['family', 'guest'].includes(role) &&
         refused &&
         /^\/(cameras|shares)\/:id(?!\/(accept|decline))/.test(route.url)
       )
         assert.equal(status, 403, what)
-      if (
-        !['owner', 'family'].includes(role) &&
-        !/invites|accept|decline/.test(name)
-      )
+      if (!VIEWERS.includes(role) && !/invites|accept|decline/.test(name))
         assert.doesNotMatch(JSON.stringify(body), /Secret/, what)
+      if (role === 'guest')
+        assert.ok(!JSON.stringify(body).includes(earlierId), what)
       if (role !== 'owner')
         assert.doesNotMatch(JSON.stringify(body), /Secret group/, what)
     }
@@ -150,7 +160,7 @@ test('every media URL ends with the access behind it', async (t) => {
 
   const urls = {}
   const sockets = {}
-  for (const role of ['owner', 'family', 'revoked', 'signedOut']) {
+  for (const role of [...VIEWERS, 'expired', 'revoked', 'signedOut']) {
     urls[role] = await urlsOf(callers[role])
     assert.deepEqual(await statuses(urls[role]), [101, 200], role)
     sockets[role] = (
@@ -163,14 +173,14 @@ test('every media URL ends with the access behind it', async (t) => {
   await callers.revoked.ok.post(
     `/shares/${(await invite(callers.revoked)).id}/accept`
   )
-  for (const role of ['revoked', 'signedOut']) {
+  for (const role of ['expired', 'revoked', 'signedOut']) {
     assert.deepEqual(await statuses(urls[role]), [403], role)
     await until(() => sockets[role].readyState === WebSocket.CLOSED)
   }
   assert.equal(sockets.family.readyState, WebSocket.OPEN)
 
   await callers.owner.ok.delete(`/cameras/${camera.id}?keepEvents=false`)
-  for (const role of ['owner', 'family']) {
+  for (const role of VIEWERS) {
     assert.deepEqual(await statuses(urls[role]), [403], role)
     await until(() => sockets[role].readyState === WebSocket.CLOSED)
   }

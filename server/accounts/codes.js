@@ -4,7 +4,8 @@ import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { newId } from '../ids.js'
-import { contactHash, hasUsers, userByContact } from './users.js'
+import { usersNamed } from './unconfirmed.js'
+import { contactHash, hasUsers } from './users.js'
 
 const LIFE_MINUTES = 10
 const MAX_GUESSES = 5
@@ -15,7 +16,7 @@ const expired = () =>
   })
 
 /**
- * Verification codes for the purposes 'register' and 'reset'. Each belongs to one
+ * Verification codes for the purposes 'register', 'reset' and 'confirm'. Each belongs to one
  * attempt, which holds what it confirms. Replies are the same whether or not the
  * contact has an account.
  */
@@ -66,12 +67,13 @@ export function createCodes({ config, db, vault, messages, log }) {
   }
 
   async function sendCode({ contact, purpose, code, delivery, invitedOnly }) {
-    const known = Boolean(await userByContact(db, vault, contact))
+    const [user] = await usersNamed(db, vault, contact)
+    const known = Boolean(user)
     if (purpose === 'reset' && !known)
       return config.print(
         'Someone asked to reset the password of a contact that has no account, so there is no code.'
       )
-    const taken = purpose === 'register' && known
+    const taken = purpose === 'register' && known && !user.unconfirmedHash
     const print = () =>
       config.print(
         taken
@@ -148,8 +150,8 @@ export function createCodes({ config, db, vault, messages, log }) {
     },
 
     /** Uses the code up and runs `confirm(trx, details)`, in one transaction. */
-    async redeem(purpose, request, confirm) {
-      const { contact, code, attempt } = request.body
+    async redeem(purpose, request, confirm, contact = request.body.contact) {
+      const { code, attempt } = request.body
       const outcome = await db.transaction().execute(async (trx) => {
         const live = await attemptsOf(trx, contact, attempt)
           .where('purpose', '=', purpose)

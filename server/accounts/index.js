@@ -2,6 +2,8 @@ import { z } from 'zod'
 import {
   AccountPatch,
   ChangePasswordBody,
+  CodeSent,
+  ConfirmContactBody,
   DeleteAccountBody,
   Session,
   User
@@ -11,11 +13,17 @@ import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
 import { hashPassword } from './passwords.js'
 import { sessionById, sessionsChanged } from './sessions.js'
-import { presentUser, replacePassword, userById } from './users.js'
+import { confirmContact, sharedSalt } from './unconfirmed.js'
+import {
+  presentUser,
+  replacePassword,
+  userByContact,
+  userById
+} from './users.js'
 
 export function addAccountRoutes(
   app,
-  { db, vault, access, phones, messages, checkPassword, deleteAccount }
+  { db, vault, access, phones, messages, codes, checkPassword, deleteAccount }
 ) {
   const caller = (request) => userById(db, request.session.userId)
 
@@ -23,12 +31,9 @@ export function addAccountRoutes(
   async function retyped(request, field) {
     const user = await caller(request)
     if (
-      !(await checkPassword(
-        request,
-        user.contactHash,
-        request.body[field],
-        user.passwordHash
-      ))
+      !(await checkPassword(request, user.contactHash, request.body[field], [
+        user
+      ]))
     )
       throw new HttpError(403, 'That password is not right.', { field })
     return user
@@ -56,7 +61,10 @@ export function addAccountRoutes(
     }),
     async (request, reply) => {
       const user = await retyped(request, 'currentPassword')
-      const passwordHash = await hashPassword(request.body.newPassword)
+      const salt = user.unconfirmedHash
+        ? sharedSalt(vault, vault.open(user.contact))
+        : undefined
+      const passwordHash = await hashPassword(request.body.newPassword, salt)
       await db.transaction().execute(async (trx) => {
         // Of two phones that change it at once, the one that was signed out loses.
         if (!(await sessionById(trx, request.session.id))) throw signedOut()
@@ -110,6 +118,10 @@ export function addAccountRoutes(
     async (request) => {
       const user = await caller(request)
       const { displayName, emailAlerts } = request.body
+      if (emailAlerts && user.unconfirmedHash)
+        throw new HttpError(409, 'Confirm your address first, under Account.', {
+          field: 'emailAlerts'
+        })
       if (
         emailAlerts &&
         messages.channelFor(vault.open(user.contact)) !== 'mail'
@@ -134,6 +146,46 @@ export function addAccountRoutes(
         .executeTakeFirstOrThrow()
       phones.changed([user.id], ['account'])
       return presentUser(vault, saved)
+    }
+  )
+
+  async function unconfirmedCaller(request) {
+    const user = await caller(request)
+    if (!user.unconfirmedHash)
+      throw new HttpError(409, 'Your contact is confirmed already.')
+    return { user, contact: vault.open(user.contact) }
+  }
+
+  app.post(
+    '/account/code',
+    route(
+      'user',
+      'Send a code with which an account made by a link proves its contact',
+      { reply: CodeSent }
+    ),
+    async (request) =>
+      codes.start('confirm', (await unconfirmedCaller(request)).contact)
+  )
+
+  app.post(
+    '/account/confirm',
+    route('user', 'Prove the contact with that code', {
+      body: ConfirmContactBody
+    }),
+    async (request, reply) => {
+      const { user, contact } = await unconfirmedCaller(request)
+      async function confirm(trx) {
+        if (await userByContact(trx, vault, contact))
+          throw new HttpError(
+            409,
+            `Another account has ${contact}. Sign out, use "Forgot password" to get into it, and ask for a new invitation.`
+          )
+        await confirmContact(trx, user)
+        return true
+      }
+      await codes.redeem('confirm', request, confirm, contact)
+      phones.changed([user.id], ['account', 'invites'])
+      return reply.code(204).send()
     }
   )
 

@@ -19,8 +19,10 @@ function derive(password, salt, cost) {
   return hashing(promisify(scrypt), password.normalize('NFKC'), salt, 32, cost)
 }
 
-export async function hashPassword(password) {
-  const salt = randomBytes(16).toString('base64url')
+export async function hashPassword(
+  password,
+  salt = randomBytes(16).toString('base64url')
+) {
   const hash = await derive(password, salt, COST)
   return [
     'scrypt',
@@ -32,14 +34,22 @@ export async function hashPassword(password) {
   ].join('$')
 }
 
-/** Takes as long with no stored hash, so that timing does not reveal who has an account. */
-export async function matchesPassword(password, stored) {
-  if (!stored) return hashPassword(password).then(() => false)
-  const [, N, r, p, salt, hash] = stored.split('$')
-  const given = await derive(password, salt, {
-    N: Number(N),
-    r: Number(r),
-    p: Number(p)
-  })
-  return timingSafeEqual(given, Buffer.from(hash, 'base64url'))
+/**
+ * The first of these users whose password it is. It hashes once for each salt, and once
+ * for no users too, so that timing does not reveal who has an account.
+ */
+export async function userWithPassword(users, password) {
+  if (!users.length) await hashPassword(password)
+  const bySalt = {}
+  for (const user of users) {
+    const [, N, r, p, salt, hash] = user.passwordHash.split('$')
+    const cost = { N: Number(N), r: Number(r), p: Number(p) }
+    const given = (bySalt[[N, r, p, salt]] ??= await derive(
+      password,
+      salt,
+      cost
+    ))
+    if (timingSafeEqual(given, Buffer.from(hash, 'base64url'))) return user
+  }
+  return null
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import {
   CodeSent,
   ForgotBody,
@@ -11,8 +12,10 @@ import {
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
+import { redeemLink, sharesOfLink } from '../shares/links.js'
 import { hashPassword } from './passwords.js'
 import { createSession, sessionsChanged } from './sessions.js'
+import { confirmContact, sharedSalt, usersNamed } from './unconfirmed.js'
 import {
   contactHash,
   createUser,
@@ -24,7 +27,7 @@ import {
 /** The calls that lead to a session. */
 export function addSignInRoutes(
   app,
-  { db, vault, access, phones, codes, checkPassword, signals }
+  { db, vault, access, phones, codes, checkPassword, shareChanges, signals }
 ) {
   const calls = createLimit({
     max: 300,
@@ -52,16 +55,42 @@ export function addSignInRoutes(
     return { token }
   }
 
+  async function registerByLink(body) {
+    const { contact, password, displayName, invitation } = body
+    // A wrong link is refused before it can cost a hash.
+    await sharesOfLink(db, vault, invitation)
+    const passwordHash = await hashPassword(
+      password,
+      sharedSalt(vault, contact)
+    )
+    const { shares, ...signedIn } = await db
+      .transaction()
+      .execute(async (trx) => {
+        const user = await createUser(trx, vault, {
+          contact,
+          passwordHash,
+          displayName,
+          confirmed: false
+        })
+        const shares = await redeemLink(trx, vault, invitation, user)
+        return { shares, ...(await signIn(trx, user, body)) }
+      })
+    await shareChanges.enforce(shares)
+    return finishSignIn(signedIn)
+  }
+
   post(
     '/auth/register',
-    'Start an account and send its code',
+    "Start an account and send its code; or, with an invitation's link, make it and sign in",
     RegisterBody,
-    CodeSent,
+    z.union([CodeSent, SignedIn]),
     async ({ body }) =>
-      codes.start('register', body.contact, {
-        passwordHash: await hashPassword(body.password),
-        displayName: body.displayName
-      })
+      body.invitation === undefined
+        ? codes.start('register', body.contact, {
+            passwordHash: await hashPassword(body.password),
+            displayName: body.displayName
+          })
+        : registerByLink(body)
   )
 
   post(
@@ -103,16 +132,13 @@ export function addSignInRoutes(
       'The e-mail, phone number or password is not right.',
       { field: 'password' }
     )
-    const user = await userByContact(db, vault, body.contact)
-    if (
-      !(await checkPassword(
-        request,
-        contactHash(vault, body.contact),
-        body.password,
-        user?.passwordHash
-      ))
+    const user = await checkPassword(
+      request,
+      contactHash(vault, body.contact),
+      body.password,
+      await usersNamed(db, vault, body.contact)
     )
-      throw wrong
+    if (!user) throw wrong
     return finishSignIn(
       await db.transaction().execute(async (trx) => {
         // The password may have changed while it was being checked.
@@ -141,9 +167,10 @@ export function addSignInRoutes(
       const passwordHash = await hashPassword(body.newPassword)
       return finishSignIn(
         await codes.redeem('reset', request, async (trx) => {
-          const user = await userByContact(trx, vault, body.contact)
+          const [user] = await usersNamed(trx, vault, body.contact)
           if (!user) return null
           await replacePassword(trx, user, passwordHash)
+          if (user.unconfirmedHash) await confirmContact(trx, user)
           return signIn(trx, user, body)
         })
       )

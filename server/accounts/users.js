@@ -19,11 +19,15 @@ export const hasUsers = async (db) =>
 export async function createUser(
   trx,
   vault,
-  { contact, passwordHash, displayName }
+  { contact, passwordHash, displayName, confirmed = true }
 ) {
+  const id = newId()
+  const hash = contactHash(vault, contact)
   const user = {
-    id: newId(),
-    contactHash: contactHash(vault, contact),
+    id,
+    // See unconfirmed.js.
+    contactHash: confirmed ? hash : `unconfirmed ${id}`,
+    unconfirmedHash: confirmed ? null : hash,
     contact: vault.seal(contact),
     displayName: vault.seal(
       displayName ?? [...contact.split('@')[0]].slice(0, 40).join('')
@@ -65,6 +69,7 @@ export function presentUser(vault, user) {
     id: user.id,
     email: isEmail(contact) ? contact : null,
     phone: isEmail(contact) ? null : contact,
+    contactConfirmed: !user.unconfirmedHash,
     displayName: vault.open(user.displayName),
     administrator: Boolean(user.administrator),
     emailAlerts: Boolean(user.emailAlerts),

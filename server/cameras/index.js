@@ -45,20 +45,25 @@ export function addCameraRoutes(
     '/cameras/:id',
     route(
       'viewer',
-      "Rename a camera or set its time zone (owner), or move it to one of the caller's groups",
+      "Rename a camera, set its time zone or keep it private (owner), or move it to one of the caller's groups",
       { body: CameraPatch, reply: Camera }
     ),
     async (request) => {
       const { userId } = request.session
       const { id, serial } = request.camera
-      const { name, timeZone, groupId } = request.body
-      const owner = Boolean(name || timeZone)
+      const { name, timeZone, groupId, keepPrivate } = request.body
+      const owner = Boolean(name || timeZone) || keepPrivate !== undefined
       await guards.transaction(userId, async (trx) => {
         await access.camera(userId, id, { owner, trx })
         if (owner)
           await trx
             .updateTable('cameras')
-            .set({ name: name && vault.seal(name), timeZone })
+            .set({
+              name: name && vault.seal(name),
+              timeZone,
+              keepPrivate:
+                keepPrivate === undefined ? undefined : Number(keepPrivate)
+            })
             .where('id', '=', id)
             .execute()
         if (groupId !== undefined)

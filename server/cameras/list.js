@@ -19,6 +19,7 @@ const selectCameras = (db, userId) =>
       'cameras.name',
       'timeZone',
       'updating',
+      'keepPrivate',
       'report',
       'lastSeen',
       'videoLostAt',
@@ -39,6 +40,8 @@ export function createCameraList({ db, vault, grants, links }) {
       serial: row.serial,
       ownerId: row.ownerId,
       shared: row.shareId !== null,
+      role: row.role,
+      keepPrivate: Boolean(row.keepPrivate) && !row.shareId,
       name: vault.open(row.name),
       groupId: row.groupId,
       timeZone: row.timeZone,
@@ -73,9 +76,10 @@ export function createCameraList({ db, vault, grants, links }) {
     return rows.map((row) => ({
       ...present(row),
       ownerName: (ownerNames[row.ownerId] ??= vault.open(row.displayName)),
-      latestEvent: latest.has(row.id)
-        ? presentLatest(latest.get(row.id), { session, origin, camera: row })
-        : null,
+      latestEvent:
+        latest.get(row.id)?.startedAt >= row.since
+          ? presentLatest(latest.get(row.id), { session, origin, camera: row })
+          : null,
       unseenAlerts: unseen.get(row.id) ?? 0
     }))
   }

@@ -43,8 +43,7 @@ export function addListRoutes(app, { db, vault, access, grants }) {
       query
     )
     const tz = query.tz ?? ((query.cameraId && cameras[0]?.timeZone) || 'UTC')
-    const ids = cameras.map(({ id }) => id)
-    return { cameras, matching: eventsMatching(db, ids, { ...query, tz }) }
+    return { cameras, matching: eventsMatching(db, cameras, { ...query, tz }) }
   }
 
   app.get(

@@ -27,15 +27,20 @@ function dayBounds(day, zone) {
   return [start, start.plus({ days: 1 }).startOf('day')].map(Number)
 }
 
-/** The events of these cameras that pass the filter, newest first. */
+/** The events that pass the filter, newest first. `cameras` are rows of the access rule. */
 export function eventsMatching(
   db,
-  cameraIds,
+  cameras,
   { type, label, day, tz, until, cursor }
 ) {
   let query = db
     .selectFrom('events')
-    .where('cameraId', 'in', ['', ...cameraIds])
+    .where('cameraId', 'in', ['', ...cameras.map(({ id }) => id)])
+  for (const { id, since } of cameras)
+    if (since)
+      query = query.where((eb) =>
+        eb('cameraId', '!=', id).or('startedAt', '>=', since)
+      )
   if (type) query = query.where('type', '=', type)
   if (label)
     query = query.where(sql`',' || labels || ','`, 'like', `%,${label},%`)

@@ -3,11 +3,12 @@ import fc from 'fast-check'
 import { startTestServer } from '../testing.js'
 import { STEPS, compare, pick } from './testingModel.js'
 
-test('random group, mode, share and unbind steps by three people match a simple model', async (t) => {
+test('random group, mode, share, role, end and unbind steps by three people match a simple model', async (t) => {
   const server = await startTestServer(t)
   const number = fc.noBias(fc.nat())
   const names = [
     ...Object.keys(STEPS),
+    'answer',
     'answer',
     'answer',
     'shareGroup',

@@ -5,6 +5,7 @@ import { until } from '../testing.js'
 // A person is `{api, order, groups, filed, mode, setBy}`.
 // A share is `{id, cameraId, to, status, group, switches}`.
 const NAMES = ['Farm', 'FARM', 'Town', 'Yard', 'Shed']
+const ROLES = [undefined, 'family', 'guest']
 export const pick = (list, n) => list[n % list.length]
 const subset = (list, n) =>
   list.filter((_, at) => (n >> (at % 16)) & 1).reverse()
@@ -20,9 +21,10 @@ const MODES = ['home', 'away', 'night']
 const GUARDS = ['alert', 'record', 'live', 'off']
 const familyShares = (world, owner, person) =>
   world.shares.filter(
-    ({ cameraId, to, status }) =>
+    ({ cameraId, to, status, role }) =>
       to === person &&
       status === 'accepted' &&
+      role === 'family' &&
       world.owners.get(cameraId) === owner
   )
 const maySwitch = (world, owner, person) =>
@@ -45,6 +47,11 @@ function forget(person, cameraId) {
   delete person.filed[cameraId]
 }
 
+function endShare(share) {
+  if (share.status === 'accepted') forget(share.to, share.cameraId)
+  share.status = 'ended'
+}
+
 /** Makes a call, checks that its status is the model's, and gives the body if it succeeded. */
 async function expect(refusal, call) {
   const { status, body } = await call
@@ -63,12 +70,14 @@ function ownerRefusal(world, me, cameraId) {
   return world.owners.get(cameraId) === me ? null : 403
 }
 
-function noteShare(world, { id, cameraId }, to, group) {
+function noteShare(world, { id, cameraId }, to, { group, role } = {}) {
   const share = world.shares.find(
     (old) => old.cameraId === cameraId && old.to === to && live(old)
   )
   if (share) assert.equal(id, share.id)
-  else world.shares.push({ id, cameraId, to, status: 'pending' })
+  else
+    world.shares.push({ id, cameraId, to, status: 'pending', role: 'family' })
+  if (role) (share ?? world.shares.at(-1)).role = role
   if (group) (share ?? world.shares.at(-1)).group = { ...group }
 }
 
@@ -213,13 +222,17 @@ export const STEPS = {
   async share(world, me, a, b) {
     const [id] = someCameras(world, me, a)
     const to = pick(world.people, b)
+    const role = pick(ROLES, b >> 4)
     if (!id) return
     const refusal = ownerRefusal(world, me, id) ?? (to === me ? 400 : null)
     const made = await expect(
       refusal,
-      me.api.post(`/cameras/${id}/shares`, { inviteeContact: to.api.contact })
+      me.api.post(`/cameras/${id}/shares`, {
+        inviteeContact: to.api.contact,
+        role
+      })
     )
-    if (made) noteShare(world, made, to)
+    if (made) noteShare(world, made, to, { role })
   },
   async shareGroup(world, me, a, b) {
     const group = pick(me.groups, a)
@@ -228,15 +241,17 @@ export const STEPS = {
       world.people.filter((person) => person !== me),
       b
     )
+    const role = pick(ROLES, b >> 4)
     const all = members(me, group.id)
     const own = all.filter((id) => world.owners.get(id) === me)
     const call = me.api.post(`/groups/${group.id}/shares`, {
-      inviteeContact: to.api.contact
+      inviteeContact: to.api.contact,
+      role
     })
     const made = await expect(own.length ? null : all.length ? 403 : 409, call)
     if (!made) return
     assert.deepEqual(made.map(({ cameraId }) => cameraId).sort(), own.sort())
-    for (const share of made) noteShare(world, share, to, group)
+    for (const share of made) noteShare(world, share, to, { group, role })
   },
   async answer(world, _, a, b) {
     const pending = world.shares.filter(({ status }) => status === 'pending')
@@ -258,6 +273,36 @@ export const STEPS = {
     for (const each of together) each.status = b % 4 ? 'accepted' : 'declined'
     if (b % 4) await acceptInto(share.to, together)
   },
+  /** A person's role changes, or they are removed, on all of one owner's cameras. */
+  async person(world, _, a, b) {
+    const share = pick(world.shares.filter(live), a)
+    if (!share) return
+    const owner = world.owners.get(share.cameraId)
+    const theirs = world.shares.filter(
+      (other) =>
+        live(other) &&
+        other.to === share.to &&
+        world.owners.get(other.cameraId) === owner
+    )
+    const role = pick(ROLES, b)
+    const path = `/shares/${share.id}/person`
+    await (role
+      ? owner.api.ok.patch(path, { role })
+      : owner.api.ok.delete(path))
+    for (const each of theirs)
+      if (role) each.role = role
+      else endShare(each)
+  },
+  async runOut(world, _, a) {
+    const share = pick(world.shares.filter(live), a)
+    if (!share) return
+    await world.server.parts.db
+      .updateTable('shares')
+      .set({ until: Date.now() })
+      .where('id', '=', share.id)
+      .execute()
+    endShare(share)
+  },
   async end(world, me, a, b) {
     const share = pick(world.shares.filter(live), a)
     if (!share) return
@@ -271,8 +316,7 @@ export const STEPS = {
       ))
     )
       return
-    share.status = 'ended'
-    forget(to, cameraId)
+    endShare(share)
     // What an ended share leaves behind shows only when the camera comes back.
     const { api } = world.owners.get(cameraId)
     const again = { inviteeContact: to.api.contact }
@@ -292,16 +336,20 @@ export async function compare(world, me) {
     )
   )
   assert.deepEqual(
-    cameras.map(({ id, groupId, shared, guard }) => [
+    cameras.map(({ id, groupId, shared, role, guard }) => [
       id,
       groupId,
       shared,
+      role,
       guard
     ]),
     me.order.map((id) => [
       id,
       me.filed[id] ?? null,
       world.owners.get(id) !== me,
+      world.shares.find(
+        (share) => live(share) && share.to === me && share.cameraId === id
+      )?.role ?? 'owner',
       guardOf(world, id)
     ])
   )

@@ -15,6 +15,7 @@ export function createTalk({ links, peers, notifyPhones, log }) {
   }
 
   function problemFor(viewer) {
+    if (viewer.camera.role === 'guest') return 'guest'
     const report = links.reportOf(viewer.camera.serial)
     if (!report) return 'offline'
     if (!report.capabilities.speaker) return 'noSpeaker'

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+import { isRunning } from '../shares/queries.js'
 
 /**
  * A column for any query of `cameras`: the guard in force, which is what the owner's
@@ -43,9 +44,11 @@ const acceptedShares = (db) =>
     .selectFrom('shares')
     .innerJoin('cameras', 'cameras.id', 'shares.cameraId')
     .where('shares.status', '=', 'accepted')
+    .where(isRunning('shares'))
 
 /** The shares whose holders see the owner's mode, and can be allowed to switch it. */
-export const familyShares = (db) => acceptedShares(db)
+export const familyShares = (db) =>
+  acceptedShares(db).where('shares.role', '=', 'family')
 
 /** An owner, and everyone who sees one of their cameras. */
 export async function householdOf(db, ownerId) {

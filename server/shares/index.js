@@ -3,49 +3,73 @@ import {
   GroupShareBody,
   Id,
   Invite,
+  LinkBody,
+  LinkOffer,
   OwnShare,
   Share,
-  ShareBody
+  ShareBody,
+  ShareTerms,
+  isLoopback
 } from '#protocol'
+import { userById } from '../accounts/users.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
-import { endShare } from './ending.js'
-import { answerInvite, listInvites } from './invites.js'
-import { createInviting } from './inviting.js'
-import { presentShare, selectShares, shareById } from './queries.js'
+import { answerInvite, listInvites, presentInvite } from './invites.js'
+import { presentLink, redeemLink, sharesOfLink } from './links.js'
+import {
+  presentShare,
+  selectShares,
+  shareById,
+  sharesOfOwner
+} from './queries.js'
 
 const ANSWERS = { accept: 'accepted', decline: 'declined' }
 
-export function addShareRoutes(app, { db, vault, access, phones }) {
-  const { shareCamera, shareGroup } = createInviting({
-    db,
-    vault,
-    access,
-    phones
-  })
+export function addShareRoutes(
+  app,
+  { db, vault, addresses, phones, inviting, shareChanges }
+) {
   const invitations = createLimit({
     max: 1000,
     seconds: 3600,
     what: 'invitations'
   })
-  const present = (share) => presentShare(vault, share)
-  const listWhere = async (column, value) =>
-    (await selectShares(db).where(column, '=', value).execute()).map(present)
   const list = z.array(OwnShare)
+
+  /** For their owner, who may sit at the server itself: another phone cannot open that address. */
+  function presentOwn({ origin }, shares) {
+    const reachable = isLoopback(new URL(origin).hostname)
+      ? addresses.url
+      : origin
+    return shares.map((share) => ({
+      ...presentShare(vault, share),
+      ...presentLink(vault, share, reachable)
+    }))
+  }
 
   app.get(
     '/shares',
     route('user', "The shares of all the caller's own cameras", {
       reply: list
     }),
-    ({ session }) => listWhere('cameras.ownerId', session.userId)
+    async (request) =>
+      presentOwn(
+        request,
+        await sharesOfOwner(db, request.session.userId).execute()
+      )
   )
 
   app.get(
     '/cameras/:id/shares',
     route('owner', "A camera's shares", { reply: list }),
-    ({ camera }) => listWhere('cameras.id', camera.id)
+    async (request) =>
+      presentOwn(
+        request,
+        await selectShares(db)
+          .where('cameraId', '=', request.camera.id)
+          .execute()
+      )
   )
 
   app.post(
@@ -54,9 +78,12 @@ export function addShareRoutes(app, { db, vault, access, phones }) {
       body: ShareBody,
       reply: OwnShare
     }),
-    async ({ session: { userId }, camera, body }) => {
-      await invitations.take(userId)
-      return present(await shareCamera(userId, camera.id, body.inviteeContact))
+    async (request) => {
+      const { session, camera, body } = request
+      await invitations.take(session.userId)
+      return presentOwn(request, [
+        await inviting.shareCamera(session.userId, camera.id, body)
+      ])[0]
     }
   )
 
@@ -66,24 +93,53 @@ export function addShareRoutes(app, { db, vault, access, phones }) {
       body: GroupShareBody,
       reply: list
     }),
-    async ({ session: { userId }, params, body }) => {
-      await invitations.take(userId)
-      return (await shareGroup(userId, params.id, body)).map(present)
+    async (request) => {
+      const { session, params, body } = request
+      await invitations.take(session.userId)
+      return presentOwn(
+        request,
+        await inviting.shareGroup(session.userId, params.id, body)
+      )
     }
   )
 
-  const cameraOf = async ({ params: { id } }) =>
-    Id.safeParse(id).success ? (await shareById(db, id))?.cameraId : undefined
-  app.delete(
-    '/shares/:id',
-    route(
-      { access: 'owner', thing: 'share', cameraOf },
-      'Revoke a share or an invitation'
-    ),
+  const shareOwner = {
+    access: 'owner',
+    thing: 'share',
+    cameraOf: async ({ params: { id } }) =>
+      Id.safeParse(id).success ? (await shareById(db, id))?.cameraId : undefined
+  }
+  const revoke =
+    (options) =>
     async ({ params }, reply) => {
-      await endShare({ db, access, phones }, params.id, 'revoked')
+      await shareChanges.end(params.id, 'revoked', options)
       return reply.code(204).send()
     }
+  app.delete(
+    '/shares/:id',
+    route(shareOwner, 'Revoke a share or an invitation'),
+    revoke()
+  )
+  app.delete(
+    '/shares/:id/person',
+    route(
+      shareOwner,
+      "Remove this share's person from all of the caller's cameras"
+    ),
+    revoke({ wholePerson: true })
+  )
+  app.patch(
+    '/shares/:id/person',
+    route(
+      shareOwner,
+      "Change the role or end of this share's person, on all of the caller's cameras",
+      { body: ShareTerms, reply: list }
+    ),
+    async (request) =>
+      presentOwn(
+        request,
+        await shareChanges.changeTerms(request.params.id, request.body)
+      )
   )
 
   app.post(
@@ -92,7 +148,7 @@ export function addShareRoutes(app, { db, vault, access, phones }) {
     async ({ camera }, reply) => {
       if (!camera.shareId)
         throw new HttpError(409, 'This camera is yours. Unbind it instead.')
-      await endShare({ db, access, phones }, camera.shareId, 'declined')
+      await shareChanges.end(camera.shareId, 'declined')
       return reply.code(204).send()
     }
   )
@@ -110,7 +166,8 @@ export function addShareRoutes(app, { db, vault, access, phones }) {
         reply: Share
       }),
       async ({ session, params }) =>
-        present(
+        presentShare(
+          vault,
           await answerInvite(
             { db, vault, phones },
             session.userId,
@@ -119,4 +176,35 @@ export function addShareRoutes(app, { db, vault, access, phones }) {
           )
         )
     )
+
+  app.post(
+    '/invitation/offer',
+    route('public', "What an invitation's link offers", {
+      body: LinkBody,
+      reply: LinkOffer
+    }),
+    async ({ body }) =>
+      presentInvite(vault, await sharesOfLink(db, vault, body.invitation))
+  )
+
+  app.post(
+    '/invitation/join',
+    route('user', "Use an invitation's link with the caller's account", {
+      body: LinkBody
+    }),
+    async ({ session, body }, reply) => {
+      const shares = await db
+        .transaction()
+        .execute(async (trx) =>
+          redeemLink(
+            trx,
+            vault,
+            body.invitation,
+            await userById(trx, session.userId)
+          )
+        )
+      await shareChanges.enforce(shares)
+      return reply.code(204).send()
+    }
+  )
 }

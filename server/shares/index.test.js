@@ -71,7 +71,13 @@ test('replies do not tell who has an account', async (t) => {
       ownerId: owner.id,
       inviteeId: null,
       status: 'pending',
-      groupId: null
+      groupId: null,
+      role: 'family',
+      until: null,
+      inviteeName: null,
+      invitation: share.invitation,
+      invitationUrl: share.invitationUrl,
+      invitationUntil: share.invitationUntil
     })
 })
 

@@ -3,7 +3,19 @@ import { contactHash, userById } from '../accounts/users.js'
 import { findGroup } from '../groups/queries.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { newId } from '../ids.js'
-import { inviteeIds, selectShares, updateShares } from './queries.js'
+import { invitationKey } from './invites.js'
+import { giveLink } from './links.js'
+import {
+  deleteShares,
+  isLive,
+  isRunning,
+  reloadShares,
+  selectShares,
+  sharesOfOwner,
+  statusOf,
+  termsColumns,
+  updateShares
+} from './queries.js'
 
 async function refuseCrowded(trx, cameraIds) {
   const crowded = await trx
@@ -11,6 +23,7 @@ async function refuseCrowded(trx, cameraIds) {
     .select('cameraId')
     .where('cameraId', 'in', cameraIds)
     .where('status', 'in', ['pending', 'accepted'])
+    .where(isRunning('shares'))
     .groupBy('cameraId')
     .having((eb) => eb.fn.countAll(), '>', MAX_SHARES)
     .executeTakeFirst()
@@ -21,38 +34,90 @@ async function refuseCrowded(trx, cameraIds) {
     )
 }
 
-/** Gives each camera one live share for the contact, and keeps those that it has already. */
-async function makeShares(trx, vault, contact, { cameraIds, origin }) {
-  const inviteeHash = contactHash(vault, contact)
-  const load = () =>
-    selectShares(trx)
-      .where('inviteeHash', '=', inviteeHash)
-      .where('cameraId', 'in', cameraIds)
-      .execute()
+/** Whom the invitation is made out to: the contact, or someone who has a camera of this owner's. */
+async function inviteeHashOf(
+  trx,
+  vault,
+  userId,
+  { inviteeContact, inviteeId }
+) {
+  if (inviteeId) {
+    const share = await sharesOfOwner(trx, userId)
+      .where('inviteeId', '=', inviteeId)
+      .executeTakeFirst()
+    if (share) return share.inviteeHash
+  }
+  const hash = contactHash(vault, inviteeContact)
+  const owner = await userById(trx, userId)
+  if ([owner.contactHash, owner.unconfirmedHash].includes(hash))
+    throw new HttpError(400, 'That is your own account. Invite someone else.', {
+      field: 'inviteeContact'
+    })
+  return hash
+}
 
-  // An ended share makes way for one with a new id, so its old URLs stay dead.
-  await trx
-    .deleteFrom('shares')
-    .where('inviteeHash', '=', inviteeHash)
+/** Gives each camera one live share for the person, and keeps those that it has already. */
+async function makeShares(
+  trx,
+  vault,
+  { inviteeHash, inviteeContact, cameraIds }
+) {
+  const ofCameras = await selectShares(trx)
     .where('cameraId', 'in', cameraIds)
-    .where('status', 'in', ['declined', 'revoked'])
     .execute()
-  const fresh = cameraIds.map((cameraId) => ({
-    id: newId(),
-    cameraId,
-    inviteeHash,
-    inviteeContact: vault.seal(contact),
-    status: 'pending',
-    createdAt: Date.now()
-  }))
-  await trx
-    .insertInto('shares')
-    .values(fresh)
-    .onConflict((row) => row.columns(['cameraId', 'inviteeHash']).doNothing())
-    .execute()
+  // A share that was taken by its link is no longer made out to its contact.
+  const theirs = ofCameras.filter(
+    (share) =>
+      share.inviteeHash === inviteeHash ||
+      vault.open(share.inviteeContact) === inviteeContact
+  )
+  const kept = theirs.filter(isLive)
+  await deleteShares(
+    trx,
+    theirs.filter((share) => !kept.includes(share))
+  )
+  const fresh = cameraIds
+    .filter((id) => !kept.some(({ cameraId }) => cameraId === id))
+    .map((cameraId) => ({
+      id: newId(),
+      cameraId,
+      inviteeHash,
+      inviteeContact: vault.seal(inviteeContact),
+      status: 'pending',
+      createdAt: Date.now()
+    }))
+  if (fresh.length) await trx.insertInto('shares').values(fresh).execute()
   await refuseCrowded(trx, cameraIds)
-  if (origin) await updateShares(trx, await load(), origin)
-  return load()
+  return [...kept, ...fresh]
+}
+
+/** A share that moves into a group's invitation leaves its former link behind. */
+async function joinGroup(trx, shares, group) {
+  const joining = shares.filter(({ groupId }) => groupId !== group.groupId)
+  await updateShares(trx, joining, {
+    link: null,
+    linkHash: null,
+    linkUntil: null
+  })
+  await updateShares(trx, shares, group)
+}
+
+/** Gives a link to the open invitation that these shares are part of. */
+async function linkInvitation(trx, vault, shares) {
+  const isPending = (share) => statusOf(share) === 'pending'
+  const first = (await reloadShares(trx, shares)).find(isPending)
+  if (!first) return
+  const theirs = await selectShares(trx)
+    .where('inviteeHash', '=', first.inviteeHash)
+    .execute()
+  await giveLink(
+    trx,
+    vault,
+    theirs.filter(
+      (share) =>
+        isPending(share) && invitationKey(share) === invitationKey(first)
+    )
+  )
 }
 
 async function ownCamerasOf(trx, userId, group, asked) {
@@ -73,32 +138,33 @@ async function ownCamerasOf(trx, userId, group, asked) {
     : new HttpError(409, 'This group has no cameras to share. Add some first.')
 }
 
-export function createInviting({ db, vault, access, phones }) {
+export function createInviting({ db, vault, access, shareChanges }) {
   /**
-   * `choose(trx)` names the cameras. Nothing here depends on whether the contact
-   * has an account, so the reply cannot tell.
+   * `choose(trx)` names the cameras, and the group if there is one. Nothing here depends
+   * on whether the contact has an account, so the reply cannot tell.
    */
-  async function invite(userId, contact, choose) {
-    const inviteeHash = contactHash(vault, contact)
+  async function invite(userId, body, choose) {
+    const { inviteeContact, role, until } = body
     const shares = await db.transaction().execute(async (trx) => {
-      const chosen = await choose(trx)
-      if ((await userById(trx, userId)).contactHash === inviteeHash)
-        throw new HttpError(
-          400,
-          'That is your own account. Invite someone else.',
-          {
-            field: 'inviteeContact'
-          }
-        )
-      return makeShares(trx, vault, contact, chosen)
+      const { cameraIds, group } = await choose(trx)
+      const inviteeHash = await inviteeHashOf(trx, vault, userId, body)
+      const shares = await makeShares(trx, vault, {
+        inviteeHash,
+        inviteeContact,
+        cameraIds
+      })
+      if (role || until !== undefined)
+        await updateShares(trx, shares, termsColumns(body))
+      if (group) await joinGroup(trx, shares, group)
+      await linkInvitation(trx, vault, shares)
+      return reloadShares(trx, shares)
     })
-    phones.changed([userId], ['shares'])
-    phones.changed(await inviteeIds(db, inviteeHash), ['invites'])
+    await shareChanges.enforce(shares)
     return shares
   }
 
-  async function shareCamera(userId, cameraId, contact) {
-    const [share] = await invite(userId, contact, async (trx) => {
+  async function shareCamera(userId, cameraId, body) {
+    const [share] = await invite(userId, body, async (trx) => {
       await access.camera(userId, cameraId, { owner: true, trx })
       return { cameraIds: [cameraId] }
     })
@@ -107,11 +173,11 @@ export function createInviting({ db, vault, access, phones }) {
 
   /** Shares the user's own cameras that are in the group now, as one invitation. */
   const shareGroup = (userId, groupId, body) =>
-    invite(userId, body.inviteeContact, async (trx) => {
+    invite(userId, body, async (trx) => {
       const group = await findGroup(trx, vault, userId, groupId)
       return {
         cameraIds: await ownCamerasOf(trx, userId, group, body.cameraIds),
-        origin: {
+        group: {
           groupId,
           groupName: vault.seal(group.name),
           groupIcon: group.icon

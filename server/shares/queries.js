@@ -5,13 +5,17 @@ export const selectShares = (db) =>
   db
     .selectFrom('shares')
     .innerJoin('cameras', 'cameras.id', 'shares.cameraId')
+    .leftJoin('users as invitees', 'invitees.id', 'shares.inviteeId')
     .selectAll('shares')
-    .select('cameras.ownerId')
+    .select(['cameras.ownerId', 'invitees.displayName as inviteeName'])
     .orderBy('shares.createdAt')
     .orderBy('shares.id')
 
 export const shareById = (db, id) =>
   selectShares(db).where('shares.id', '=', id).executeTakeFirst()
+
+export const sharesOfOwner = (db, userId) =>
+  selectShares(db).where('cameras.ownerId', '=', userId)
 
 /** The shares made out to a user's contact, whether before or after they registered. */
 export const sharesFor = (db, userId) =>
@@ -21,29 +25,77 @@ export const sharesFor = (db, userId) =>
     db.selectFrom('users').select('contactHash').where('id', '=', userId)
   )
 
+const idsOf = (shares) => ['', ...shares.map(({ id }) => id)]
+
 export const updateShares = (trx, shares, columns) =>
   trx
     .updateTable('shares')
     .set(columns)
-    .where(
-      'id',
-      'in',
-      shares.map(({ id }) => id)
-    )
+    .where('id', 'in', idsOf(shares))
     .execute()
 
-/** The id of the account with this contact, in a list, or an empty list. */
-export async function inviteeIds(db, inviteeHash) {
+export const reloadShares = (db, shares) =>
+  selectShares(db).where('shares.id', 'in', idsOf(shares)).execute()
+
+/** What an invitee keeps about a camera. */
+const INVITEE_TABLES = ['placements', 'pushMutes']
+
+export async function forgetCameras(trx, shares) {
+  for (const { cameraId, inviteeId } of shares)
+    for (const table of inviteeId ? INVITEE_TABLES : [])
+      await trx
+        .deleteFrom(table)
+        .where('cameraId', '=', cameraId)
+        .where('userId', '=', inviteeId)
+        .execute()
+}
+
+/** Makes way for shares with new ids, so that the URLs of these stay dead. */
+export async function deleteShares(trx, shares) {
+  await forgetCameras(trx, shares)
+  await trx.deleteFrom('shares').where('id', 'in', idsOf(shares)).execute()
+}
+
+/** The ids of the accounts that these shares are made out to. */
+export async function inviteeIds(db, shares) {
   const users = await db
     .selectFrom('users')
     .select('id')
-    .where('contactHash', '=', inviteeHash)
+    .where('contactHash', 'in', [
+      '',
+      ...shares.map((share) => share.inviteeHash)
+    ])
     .execute()
   return users.map(({ id }) => id)
 }
 
+/** The columns for ShareTerms. Those left out are undefined, which changes nothing. */
+export const termsColumns = ({ role, until }) => ({
+  role,
+  until: until && Date.parse(until)
+})
+
+/** A share's end is worked out, not written, so that a wrong clock ends none for good. */
+export const statusOf = ({ status, until }) =>
+  until !== null && until <= Date.now() && status !== 'declined'
+    ? 'revoked'
+    : status
+
+/** A condition on a table of shares: the end, if there is one, has not come. */
+export const isRunning = (table) => (eb) =>
+  eb(`${table}.until`, 'is', null).or(`${table}.until`, '>', Date.now())
+
+export const isLive = (share) =>
+  ['pending', 'accepted'].includes(statusOf(share))
+
+export const hasOpenLink = (share) =>
+  statusOf(share) === 'pending' && share.linkUntil > Date.now()
+
 export const presentShare = (vault, share) => ({
   ...share,
+  status: statusOf(share),
   inviteeContact: vault.open(share.inviteeContact),
+  inviteeName: share.inviteeName && vault.open(share.inviteeName),
+  until: share.until && isoTime(share.until),
   createdAt: isoTime(share.createdAt)
 })

@@ -2,7 +2,10 @@ import { X509Certificate } from 'node:crypto'
 import { notFound } from '../http/errors.js'
 import { PUBLIC_PAGE } from '../http/route.js'
 
-const page = (fingerprint) => `<!doctype html>
+const appPath = (invitation) =>
+  invitation ? `/app/join?${new URLSearchParams({ invitation })}` : '/app/'
+
+const page = (fingerprint, invitation) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -26,23 +29,25 @@ const page = (fingerprint) => `<!doctype html>
   <p><b>iPhone:</b> open Settings, Profile Downloaded, Install. Then switch it on under General, About, Certificate Trust Settings.</p>
   <p><b>Android:</b> search Settings for “CA certificate”, and choose the downloaded file.</p>
   <p><b>Computer:</b> search the browser's settings for “certificates”, and import the file as an authority that identifies websites.</p>
-  <p>The phone shows its SHA-256 fingerprint under the certificate's details. Go on only if it is the one that the server printed:</p>
+  <p>The phone shows its SHA-256 fingerprint under the certificate's details. Go on only if it is the one that the server printed${invitation ? '; whoever invited you can tell you' : ''}:</p>
   <code>${fingerprint}</code>
-  <h2>3. Sign in</h2>
-  <a href="/app/">Open Smart Camera</a>
+  <h2>3. ${invitation ? 'Choose your password' : 'Sign in'}</h2>
+  <a href="${appPath(invitation)}">Open Smart Camera</a>
 </main>
 </html>`
 
 export const fingerprintOf = (pem) => new X509Certificate(pem).fingerprint256
 
-/** The page that the printed QR code leads to. */
+/** The page that the printed QR code and an invitation's link lead to. */
 export function addWelcomePage(app, { tls }) {
   const root = tls && !tls.hasOperatorCertificate && tls.root
 
-  app.get('/welcome', PUBLIC_PAGE, (_request, reply) =>
+  app.get('/welcome', PUBLIC_PAGE, ({ query: { invitation } }, reply) =>
     root
-      ? reply.type('text/html; charset=utf-8').send(page(fingerprintOf(root)))
-      : reply.redirect('/app/')
+      ? reply
+          .type('text/html; charset=utf-8')
+          .send(page(fingerprintOf(root), invitation))
+      : reply.redirect(appPath(invitation))
   )
 
   app.get('/authority.crt', PUBLIC_PAGE, (_request, reply) => {

@@ -32,6 +32,7 @@ test('9. A family member has no settings, while live view and playback work', as
     .getByLabel('Phone number or e-mail address')
     .fill(relative.contact)
   await button(owners, 'Invite').click()
+  await button(owners, 'Done').click()
   await shown(owners, 'Invited, no answer yet')
   await assertAccessible(owners)
 

@@ -52,6 +52,7 @@ async function shareGroup({ phone, tablet, family, relative, owner }) {
     .getByLabel('Phone number or e-mail')
     .fill(relative.contact.toUpperCase())
   await button(phone, 'Invite').click()
+  await button(phone, 'Done').click()
   await shown(family, 'Cameras: Cellar, Attic, Barn')
   await button(family, 'Accept').click()
   await seesTabs(family, ['All', 'Farm'])

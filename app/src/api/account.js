@@ -1,4 +1,4 @@
-import { ServerInfo, Session, User } from 'protocol'
+import { CodeSent, ServerInfo, Session, User } from 'protocol'
 import { api } from 'src/api/api'
 import { useEditable } from 'src/api/optimistic'
 
@@ -27,6 +27,14 @@ export const accountApi = api.injectEndpoints({
     changePassword: build.mutation({
       query: (data) => ({ url: '/auth/password', method: 'POST', data }),
       invalidatesTags: ['sessions']
+    }),
+    askToConfirm: build.mutation({
+      query: () => ({ url: '/account/code', method: 'POST' }),
+      responseSchema: CodeSent
+    }),
+    confirmContact: build.mutation({
+      query: (data) => ({ url: '/account/confirm', method: 'POST', data }),
+      invalidatesTags: ['account', 'invites']
     }),
     endSession: build.mutation({
       query: (id) => ({ url: `/sessions/${id}`, method: 'DELETE' }),

@@ -25,6 +25,7 @@ export const authApi = api.injectEndpoints({
     register: build.mutation(asksForCode('/auth/register')),
     resendCode: build.mutation(asksForCode('/auth/resend')),
     forgotPassword: build.mutation(asksForCode('/auth/forgot')),
+    registerByLink: build.mutation(startsSession('/auth/register')),
     login: build.mutation(startsSession('/auth/login')),
     verify: build.mutation(startsSession('/auth/verify')),
     resetPassword: build.mutation(startsSession('/auth/reset'))

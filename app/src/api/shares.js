@@ -1,9 +1,10 @@
-import { Invite, OwnShare } from 'protocol'
+import { Invite, LinkOffer, OwnShare } from 'protocol'
 import { api } from 'src/api/api'
+import { useCall } from 'src/api/useCall'
 
 const ACCESS = ['cameras', 'groups', 'events']
 
-const sharesApi = api.injectEndpoints({
+export const sharesApi = api.injectEndpoints({
   endpoints: (build) => ({
     shares: build.query({
       query: () => ({ url: '/shares' }),
@@ -37,6 +38,34 @@ const sharesApi = api.injectEndpoints({
       query: (id) => ({ method: 'DELETE', url: `/shares/${id}` }),
       invalidatesTags: ['shares']
     }),
+    changePerson: build.mutation({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/shares/${id}/person`,
+        data
+      }),
+      invalidatesTags: ['shares']
+    }),
+    removePerson: build.mutation({
+      query: (id) => ({ method: 'DELETE', url: `/shares/${id}/person` }),
+      invalidatesTags: ['shares']
+    }),
+    linkOffer: build.query({
+      query: (invitation) => ({
+        method: 'POST',
+        url: '/invitation/offer',
+        data: { invitation }
+      }),
+      responseSchema: LinkOffer
+    }),
+    joinByLink: build.mutation({
+      query: (invitation) => ({
+        method: 'POST',
+        url: '/invitation/join',
+        data: { invitation }
+      }),
+      invalidatesTags: ['invites', ...ACCESS]
+    }),
     answerInvite: build.mutation({
       query: ({ id, answer }) => ({
         method: 'POST',
@@ -54,9 +83,26 @@ const sharesApi = api.injectEndpoints({
 export const {
   useSharesQuery,
   useInvitesQuery,
-  useShareCameraMutation,
-  useShareGroupMutation,
+  useChangePersonMutation,
+  useRemovePersonMutation,
+  useLinkOfferQuery,
   useRevokeShareMutation,
   useAnswerInviteMutation,
   useLeaveCameraMutation
 } = sharesApi
+
+/** Gives `invite({groupId, cameraIds, ...ShareBody})`, which resolves to the shares. With no group, it takes one camera. */
+export function useInvite() {
+  const call = useCall()
+  const { data: shares = [] } = useSharesQuery()
+  const { shareCamera, shareGroup } = sharesApi.endpoints
+  return async ({ groupId, cameraIds, ...body }) => {
+    // Someone who joined by a link gets no invitation that is merely made out to their contact.
+    const inviteeId = shares.find(
+      (share) => share.inviteeContact === body.inviteeContact && share.inviteeId
+    )?.inviteeId
+    return groupId
+      ? call(shareGroup, { id: groupId, cameraIds, inviteeId, ...body })
+      : [await call(shareCamera, { id: cameraIds[0], inviteeId, ...body })]
+  }
+}

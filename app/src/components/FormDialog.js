@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { Dialog } from 'src/components/Dialog'
 import { Form, SubmitButton } from 'src/components/Form'
 
+/** Closes once `onSubmit` resolves, unless it `staysOpen` for `onDone` to go on. */
 export default function FormDialog({
   open,
   title,
   submitLabel,
   danger,
+  staysOpen,
   onDone,
   onClose,
   children,
@@ -16,7 +18,7 @@ export default function FormDialog({
 
   function finish(result) {
     onDone?.(result)
-    onClose()
+    if (!staysOpen) onClose()
   }
 
   return (

@@ -42,7 +42,9 @@ export default function Navigator() {
       layout={signedIn ? signedInLayout : undefined}
     >
       {routes
-        .filter(({ signedOut = false }) => signedOut !== signedIn)
+        .filter(
+          ({ signedOut = false, always }) => always || signedOut !== signedIn
+        )
         .map(({ name, view, ownerOnly }) => (
           <Stack.Screen
             key={name}

@@ -26,7 +26,7 @@ const UserPrefs = z.object({
     .object({ source: z.string(), cameraIds: z.array(z.string()).catch([]) })
     .nullable()
     .catch(null),
-  privateCameraIds: z.array(z.string()).catch([]),
+
   wifiName: z.string().catch(''),
   pendingSetup: object,
   alertsSeenUntil: text,

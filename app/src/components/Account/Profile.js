@@ -10,6 +10,7 @@ import {
   Section,
   TextField
 } from 'src/components'
+import ConfirmContact from 'src/components/Account/ConfirmContact'
 import { useOnline } from 'src/store/connection'
 import { showToast } from 'src/toasts'
 
@@ -40,7 +41,10 @@ export default function Profile({ user }) {
       <Row
         title={t(user.email ? 'account.email' : 'account.phone')}
         value={user.email ?? user.phone}
-      />
+        description={!user.contactConfirmed && t('account.unconfirmed')}
+      >
+        {!user.contactConfirmed && <ConfirmContact user={user} />}
+      </Row>
       {user.administrator && (
         <Row
           title={t('account.administrator')}

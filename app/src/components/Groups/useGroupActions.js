@@ -22,7 +22,7 @@ import {
   useArrange,
   useArrangement
 } from 'src/components/Groups/useArrangement'
-import ShareGroupDialog from 'src/components/Sharing/ShareGroupDialog'
+import InviteDialog from 'src/components/Sharing/InviteDialog'
 import { useOnline } from 'src/store/connection'
 import { showToast } from 'src/toasts'
 
@@ -31,7 +31,7 @@ const DIALOGS = {
   members: MembersSheet,
   snooze: SnoozeSheet,
   detection: DetectionDialog,
-  share: ShareGroupDialog
+  share: InviteDialog
 }
 
 function useDeleteGroup() {

@@ -8,7 +8,8 @@ import SnapshotButton from 'src/components/Live/SnapshotButton'
 import TalkButton from 'src/components/Live/TalkButton'
 import { openSettings } from 'src/platform/permissions'
 
-function hintsFor({ microphone, speaker }, talk) {
+function hintsFor({ capabilities: { microphone, speaker }, role }, talk) {
+  if (role === 'guest') return microphone ? [] : ['missing.microphone']
   if (!speaker) return [microphone ? 'missing.speaker' : 'missing.both']
   const hint = talk.state === 'idle' ? 'talk.hint' : 'talk.stopHint'
   return microphone ? [hint] : [hint, 'missing.microphone']
@@ -50,14 +51,16 @@ export default function LiveControls({
           disabled={!reachable || !microphone}
           onPress={() => onMute(!muted)}
         />
-        <TalkButton talk={talk} disabled={!reachable || !speaker} />
+        {camera.role !== 'guest' && (
+          <TalkButton talk={talk} disabled={!reachable || !speaker} />
+        )}
         <SnapshotButton camera={camera} disabled={!hasPicture} />
       </HStack>
       {talk.problem ? (
         <TalkProblem problem={talk.problem} />
       ) : (
         <Text size="sm" color="$muted" textAlign="center">
-          {hintsFor(camera.capabilities, talk)
+          {hintsFor(camera, talk)
             .map((hint) => t(`live.${hint}`))
             .join(' ')}
         </Text>

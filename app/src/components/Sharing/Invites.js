@@ -2,6 +2,7 @@ import { HStack } from '@gluestack-ui/themed'
 import { useTranslation } from 'react-i18next'
 import { useAnswerInviteMutation, useInvitesQuery } from 'src/api/shares'
 import { Button, Note } from 'src/components'
+import { describeTerms } from 'src/components/Sharing/describe'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
 
@@ -36,9 +37,7 @@ function InviteNote({ invite }) {
         </HStack>
       }
     >
-      {t(groupName ? 'sharing.groupInviteHelp' : 'sharing.inviteHelp', {
-        names
-      })}
+      {`${describeTerms(invite)}. ${groupName ? t('sharing.groupInviteHelp', { names }) : t(`sharing.offers.${invite.role}`)}`}
     </Note>
   )
 }

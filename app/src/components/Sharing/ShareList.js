@@ -4,6 +4,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRevokeShareMutation } from 'src/api/shares'
 import { Button, ConfirmDialog, EmptyState, Row } from 'src/components'
+import {
+  describeStatus,
+  describeTerms,
+  isListed
+} from 'src/components/Sharing/describe'
+import LinkButton from 'src/components/Sharing/LinkButton'
 import { useOnline } from 'src/store/connection'
 
 export default function ShareList({ camera, shares }) {
@@ -12,7 +18,7 @@ export default function ShareList({ camera, shares }) {
   const [revoke] = useRevokeShareMutation()
   const [revoking, setRevoking] = useState(null)
   const listed = shares.filter(
-    ({ cameraId, status }) => cameraId === camera.id && status !== 'revoked'
+    (share) => share.cameraId === camera.id && isListed(share)
   )
   const action = (share) =>
     t(isLiveShare(share) ? 'sharing.revoke' : 'sharing.remove')
@@ -29,7 +35,12 @@ export default function ShareList({ camera, shares }) {
         <Row
           key={share.id}
           title={share.inviteeContact}
-          description={t(`sharing.status.${share.status}`)}
+          description={[
+            describeStatus(share),
+            isLiveShare(share) && describeTerms(share)
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={
             <Button
               variant="outline"
@@ -38,17 +49,24 @@ export default function ShareList({ camera, shares }) {
               onPress={() => setRevoking(share)}
             />
           }
-        />
+        >
+          {share.status === 'pending' && <LinkButton share={share} />}
+        </Row>
       ))}
       {revoking && (
         <ConfirmDialog
           open
           danger
-          title={t(`sharing.revokeTitle.${revoking.status}`)}
-          message={t(`sharing.revokeMessage.${revoking.status}`, {
-            contact: revoking.inviteeContact,
-            name: camera.name
-          })}
+          title={t(
+            `sharing.revokeTitle.${isLiveShare(revoking) ? revoking.status : 'ended'}`
+          )}
+          message={t(
+            `sharing.revokeMessage.${isLiveShare(revoking) ? revoking.status : 'ended'}`,
+            {
+              contact: revoking.inviteeContact,
+              name: camera.name
+            }
+          )}
           confirmLabel={action(revoking)}
           onConfirm={() => revoke(revoking.id).unwrap()}
           onClose={() => setRevoking(null)}

@@ -1,22 +1,21 @@
 import { HStack } from '@gluestack-ui/themed'
 import { membersOf } from 'protocol'
 import { useTranslation } from 'react-i18next'
+import { useUpdateCameraMutation } from 'src/api/cameras'
 import { Button, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { useShareOffer } from 'src/components/Sharing/useShareOffer'
 import { useOnline } from 'src/store/connection'
-import { usePref } from 'src/store/prefs'
+import { showError } from 'src/toasts'
 
 /** Offers to share the cameras that joined a group after it was shared. */
 export default function ShareOffers({ group }) {
   const { t } = useTranslation()
   const online = useOnline()
   const members = membersOf(useArrangement(), group.id)
-  const [kept, setKept] = usePref('privateCameraIds')
-  const offer = useShareOffer()(
-    group.id,
-    members.filter(({ id }) => !kept.includes(id))
-  )
+  const [update] = useUpdateCameraMutation()
+  const keepPrivate = (id) => update({ id, keepPrivate: true }).unwrap()
+  const offer = useShareOffer()(group.id, members)
   if (!offer || !online) return null
   return (
     <Note
@@ -27,7 +26,9 @@ export default function ShareOffers({ group }) {
           <Button
             variant="link"
             label={t('sharing.keepPrivate')}
-            onPress={() => setKept([...kept, ...offer.cameraIds])}
+            onPress={() =>
+              Promise.all(offer.cameraIds.map(keepPrivate)).catch(showError)
+            }
           />
         </HStack>
       }

@@ -1,7 +1,31 @@
+import { isLiveShare } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { useShareGroupMutation, useSharesQuery } from 'src/api/shares'
-import { shareGaps } from 'src/components/Sharing/shareGaps'
+import { useInvite, useSharesQuery } from 'src/api/shares'
 import { showError, showToast } from 'src/toasts'
+
+/**
+ * For each person who has the group, their terms, and the user's own `cameras` that they
+ * were never offered. A share that has ended was a decision, and is not asked again.
+ */
+function shareGaps(shares, groupId, cameras) {
+  const offered = new Set(
+    shares.map((share) => `${share.cameraId} ${share.inviteeContact}`)
+  )
+  const holders = new Map(
+    shares
+      .filter((share) => share.groupId === groupId && isLiveShare(share))
+      .map((share) => [share.inviteeContact, share])
+  )
+  return [...holders.values()]
+    .map(({ inviteeContact, role, until }) => ({
+      terms: { inviteeContact, role, until },
+      cameras: cameras.filter(
+        ({ id, shared, keepPrivate }) =>
+          !shared && !keepPrivate && !offered.has(`${id} ${inviteeContact}`)
+      )
+    }))
+    .filter((gap) => gap.cameras.length > 0)
+}
 
 /**
  * Moving a camera grants nobody access. This gives a function that returns the text and
@@ -10,21 +34,21 @@ import { showError, showToast } from 'src/toasts'
 export function useShareOffer() {
   const { t } = useTranslation()
   const { data: shares = [] } = useSharesQuery()
-  const [shareGroup] = useShareGroupMutation()
+  const invite = useInvite()
 
   return (groupId, cameras) => {
     const gaps = shareGaps(shares, groupId, cameras)
     if (!gaps.length) return null
     const missing = [...new Set(gaps.flatMap((gap) => gap.cameras))]
-    const people = gaps.map((gap) => gap.contact).join(', ')
+    const people = gaps.map((gap) => gap.terms.inviteeContact).join(', ')
     async function accept() {
       try {
         for (const gap of gaps)
-          await shareGroup({
-            id: groupId,
-            inviteeContact: gap.contact,
+          await invite({
+            groupId,
+            ...gap.terms,
             cameraIds: gap.cameras.map(({ id }) => id)
-          }).unwrap()
+          })
         showToast({ tone: 'success', title: t('sharing.invited', { people }) })
       } catch (error) {
         showError(error)

@@ -6,6 +6,9 @@ export default {
   administrator: 'Administrator',
   administratorWhy:
     'You add this home’s IP cameras, and set up its mail and alert addresses.',
+  unconfirmed: 'Not confirmed, so nothing is sent to it.',
+  confirm: 'Confirm {{contact}}',
+  confirmCode: 'Confirm',
   changePassword: 'Change password',
   currentPassword: 'Current password',
   signsOutOthers: 'Saving signs out your other devices.',

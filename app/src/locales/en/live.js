@@ -67,6 +67,7 @@ export default {
     busy: 'Someone else is talking',
     insecure: 'Talk needs the server’s HTTPS address.',
     noMicrophone: 'No microphone is available on this device.',
+    guest: 'Guests cannot talk through a camera.',
     noSpeaker: 'This camera has no speaker.',
     offline: 'Talk ended because the connection was lost.',
     failed: 'The microphone stopped. Try again.'

@@ -1,19 +1,10 @@
-import { DisplayName, RegisterBody } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
-import { Button, PasswordField, TextField } from 'src/components'
-import AuthForm from 'src/components/Auth/AuthForm'
+import { Button } from 'src/components'
 import { usePendingCode } from 'src/components/Auth/CodeForm'
+import NewAccountForm from 'src/components/Auth/NewAccountForm'
 import SignedOut from 'src/layouts/SignedOut'
-import { z } from 'zod'
-
-const Fields = RegisterBody.extend({
-  displayName: z.preprocess(
-    (name) => name.trim() || undefined,
-    DisplayName.optional()
-  )
-})
 
 export default function Register({ navigation }) {
   const { t } = useTranslation()
@@ -28,25 +19,7 @@ export default function Register({ navigation }) {
 
   return (
     <SignedOut title={t('auth.createAccount')}>
-      <AuthForm
-        schema={Fields}
-        initialValues={{ password: '', displayName: '' }}
-        submitLabel={t('auth.register')}
-        onSubmit={register}
-      >
-        <PasswordField
-          name="password"
-          label={t('auth.password')}
-          helper={t('auth.passwordRule')}
-          autoComplete="new-password"
-        />
-        <TextField
-          name="displayName"
-          label={t('auth.name')}
-          helper={t('auth.nameHelper')}
-          autoComplete="name"
-        />
-      </AuthForm>
+      <NewAccountForm submitLabel={t('auth.register')} onSubmit={register} />
       <Button
         variant="link"
         label={t('auth.backToSignIn')}

@@ -31,19 +31,13 @@ function NoCameras() {
 /** Takes cameras that are gone out of this phone's preferences. */
 function usePrunePrefs(arrangement) {
   const [choice, setChoice] = usePref('multiView')
-  const [kept, setKept] = usePref('privateCameraIds')
   useEffect(() => {
     if (!arrangement) return
     // Its source stays, since a deleted group may be brought back.
     const { cameraIds } = currentChoice(choice, arrangement)
     if (choice && cameraIds.length !== choice.cameraIds.length)
       setChoice({ ...choice, cameraIds })
-
-    const held = kept.filter((id) =>
-      arrangement.cameras.some((camera) => camera.id === id)
-    )
-    if (held.length < kept.length) setKept(held)
-  }, [arrangement, choice, kept, setChoice, setKept])
+  }, [arrangement, choice, setChoice])
 }
 
 export default function Home() {

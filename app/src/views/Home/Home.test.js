@@ -289,13 +289,12 @@ test.each([
 test('preferences forget the cameras and groups that are gone', async () => {
   const multiView = { source: 'gone', cameraIds: ['attic', 'gone'] }
   const { store } = await open({
-    prefs: { lastTab: 'gone', multiView, privateCameraIds: ['gone'] }
+    prefs: { lastTab: 'gone', multiView }
   })
   await seesCards(['Attic', 'Barn', 'Cottage'])
   expect(store.getState().prefs).toMatchObject({
     lastTab: 'all',
-    multiView: { cameraIds: ['attic'] },
-    privateCameraIds: []
+    multiView: { cameraIds: ['attic'] }
   })
 })
 

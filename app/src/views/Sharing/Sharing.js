@@ -1,10 +1,14 @@
 import { Box } from '@gluestack-ui/themed'
 import { ShareBody } from 'protocol'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
-import { useShareCameraMutation, useSharesQuery } from 'src/api/shares'
+import { useInvite, useSharesQuery } from 'src/api/shares'
 import { Form, QueryState, Screen, Section, SubmitButton } from 'src/components'
-import ContactField from 'src/components/Sharing/ContactField'
+import InviteFields, {
+  NEW_INVITATION
+} from 'src/components/Sharing/InviteFields'
+import LinkDialog from 'src/components/Sharing/LinkDialog'
 import ShareList from 'src/components/Sharing/ShareList'
 import { useOnline } from 'src/store/connection'
 
@@ -14,11 +18,13 @@ export default function Sharing({ route }) {
   const online = useOnline()
   const cameraQuery = useCamera(cameraId)
   const sharesQuery = useSharesQuery()
-  const [share] = useShareCameraMutation()
+  const invite = useInvite()
+  const [invited, setInvited] = useState(null)
 
-  async function invite(values, { resetForm }) {
-    await share({ id: cameraId, ...values }).unwrap()
+  async function submit(values, { resetForm }) {
+    const [share] = await invite({ cameraIds: [cameraId], ...values })
     resetForm()
+    if (share.invitation) setInvited(share)
   }
 
   return (
@@ -30,17 +36,14 @@ export default function Sharing({ route }) {
       <QueryState query={cameraQuery}>
         {(camera) => (
           <>
-            <Section
-              title={t('sharing.inviteTitle')}
-              description={t('sharing.rights')}
-            >
+            <Section title={t('sharing.inviteTitle')}>
               <Box p="$4">
                 <Form
-                  initialValues={{ inviteeContact: '' }}
+                  initialValues={NEW_INVITATION}
                   schema={ShareBody}
-                  onSubmit={invite}
+                  onSubmit={submit}
                 >
-                  <ContactField />
+                  <InviteFields />
                   <SubmitButton
                     label={t('sharing.invite')}
                     disabled={!online}
@@ -56,6 +59,9 @@ export default function Sharing({ route }) {
           </>
         )}
       </QueryState>
+      {invited && (
+        <LinkDialog share={invited} onClose={() => setInvited(null)} />
+      )}
     </Screen>
   )
 }

@@ -35,7 +35,7 @@ test("it lists this camera's shares, and revokes one after asking", async () => 
   server.delete('/shares/share', () =>
     Object.assign(held.shares[0], { status: 'revoked' })
   )
-  await screen.findByText('Has access')
+  await screen.findByText('Has access · Family')
   expect(screen.queryByText('vet@example.com')).toBeNull()
   await press('Revoke')
   await screen.findByText('Revoke access?')

@@ -1,0 +1,128 @@
+import { Text, VStack } from '@gluestack-ui/themed'
+import {
+  GroupShareBody,
+  isLiveShare,
+  membersOf,
+  sharesByPerson
+} from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useInvite, useSharesQuery } from 'src/api/shares'
+import { ChoiceRow, FormDialog } from 'src/components'
+import { useFormField } from 'src/components/Form'
+import { useArrangement } from 'src/components/Groups/useArrangement'
+import InviteFields, {
+  NEW_INVITATION
+} from 'src/components/Sharing/InviteFields'
+import LinkDialog from 'src/components/Sharing/LinkDialog'
+import { showToast } from 'src/toasts'
+
+function CameraChoices({ cameras }) {
+  const { t } = useTranslation()
+  const { value: chosen, setValue, error } = useFormField('cameraIds')
+  return (
+    <VStack mx={-16}>
+      {cameras.map(({ id, name, keepPrivate }) => (
+        <ChoiceRow
+          multiple
+          key={id}
+          title={name}
+          description={keepPrivate && t('sharing.keptPrivate')}
+          checked={chosen.includes(id)}
+          onPress={() =>
+            setValue(
+              chosen.includes(id)
+                ? chosen.filter((other) => other !== id)
+                : [...chosen, id]
+            )
+          }
+        />
+      ))}
+      {Boolean(error) && (
+        <Text role="alert" size="sm" color="$error" px="$4" pt="$2">
+          {t('sharing.chooseCamera')}
+        </Text>
+      )}
+    </VStack>
+  )
+}
+
+/** Who has which of these cameras already, and who has yet to answer. */
+function Holders({ cameras }) {
+  const { t } = useTranslation()
+  const { data: shares = [] } = useSharesQuery()
+  const names = new Map(cameras.map(({ id, name }) => [id, name]))
+  const live = shares.filter(
+    (share) => isLiveShare(share) && names.has(share.cameraId)
+  )
+  return ['accepted', 'pending'].flatMap((status) =>
+    sharesByPerson(live.filter((share) => share.status === status)).map(
+      (theirs) => (
+        <Text key={theirs[0].id} size="sm" color="$muted">
+          {t(`sharing.holder.${status}`, {
+            contact: theirs[0].inviteeContact,
+            names: cameras
+              .filter(({ id }) =>
+                theirs.some(({ cameraId }) => cameraId === id)
+              )
+              .map(({ name }) => name)
+              .join(', ')
+          })}
+        </Text>
+      )
+    )
+  )
+}
+
+/** Invites someone to a `group`, or to one `camera`, and then shows the link. */
+export default function InviteDialog({ group, camera, onClose }) {
+  const { t } = useTranslation()
+  const invite = useInvite()
+  const arrangement = useArrangement()
+  const [invited, setInvited] = useState(null)
+  const members = group ? membersOf(arrangement, group.id) : [camera]
+  const own = members.filter(({ shared }) => !shared)
+
+  function finish(shares) {
+    const pending = shares.find(({ invitation }) => invitation)
+    if (pending) return setInvited(pending)
+    showToast({
+      tone: 'success',
+      title: t('sharing.hasAll', { people: shares[0].inviteeContact })
+    })
+    onClose()
+  }
+
+  if (invited) return <LinkDialog share={invited} onClose={onClose} />
+  return (
+    <FormDialog
+      open
+      staysOpen
+      title={t('sharing.groupTitle', { name: (group ?? camera).name })}
+      submitLabel={t('sharing.invite')}
+      initialValues={{
+        ...NEW_INVITATION,
+        // Naming the cameras shares what the dialog showed, whatever another phone just moved.
+        cameraIds: own
+          .filter(({ keepPrivate }) => !group || !keepPrivate)
+          .map(({ id }) => id)
+      }}
+      schema={GroupShareBody}
+      onSubmit={(values) => invite({ groupId: group?.id, ...values })}
+      onDone={finish}
+      onClose={onClose}
+    >
+      <InviteFields />
+      {group && (
+        <>
+          <CameraChoices cameras={own} />
+          <Text size="sm" color="$muted">
+            {t('sharing.groupLater')}
+            {own.length < members.length && ` ${t('sharing.groupOthers')}`}
+          </Text>
+        </>
+      )}
+      <Holders cameras={own} />
+    </FormDialog>
+  )
+}

@@ -1,0 +1,92 @@
+import { Text, VStack } from '@gluestack-ui/themed'
+import { useFormikContext } from 'formik'
+import { Role } from 'protocol'
+import { useTranslation } from 'react-i18next'
+import { Segmented, TextField } from 'src/components'
+import { useFormField } from 'src/components/Form'
+import { addDays, atHour, dayOf } from 'src/dates'
+import DateTimeField from 'src/platform/DateTimeField'
+
+export const NEW_INVITATION = {
+  inviteeContact: '',
+  role: 'family',
+  until: null
+}
+
+const endOf = (day) => atHour(day, 24).toISOString()
+const inAWeek = () => endOf(addDays(dayOf(Date.now()), 7))
+
+/** A share's `role` and `until`, inside a Form. */
+export function TermsFields() {
+  const { t } = useTranslation()
+  const { values, setValues } = useFormikContext()
+  const { error } = useFormField('until')
+  const { role, until } = values
+  const change = (changes) => setValues({ ...values, ...changes })
+  return (
+    <VStack space="sm">
+      <Segmented
+        fill
+        label={t('sharing.role')}
+        options={Role.options.map((value) => ({
+          value,
+          label: t(`sharing.roles.${value}`)
+        }))}
+        value={role}
+        onChange={(role) =>
+          change({
+            role,
+            until: role === 'guest' ? (until ?? inAWeek()) : null
+          })
+        }
+      />
+      <Text size="sm" color="$muted">
+        {t(`sharing.rights.${role}`)}
+      </Text>
+      <Segmented
+        fill
+        label={t('sharing.end')}
+        options={[
+          { value: 'never', label: t('sharing.noEnd') },
+          { value: 'day', label: t('sharing.untilADay') }
+        ]}
+        value={until ? 'day' : 'never'}
+        onChange={(end) =>
+          change({ until: end === 'day' ? (until ?? inAWeek()) : null })
+        }
+      />
+      {Boolean(until) && (
+        <DateTimeField
+          label={t('sharing.lastDay')}
+          mode="date"
+          value={dayOf(Date.parse(until) - 1)}
+          max="2099-12-31"
+          onChange={(day) => change({ until: endOf(day) })}
+        />
+      )}
+      {Boolean(error) && (
+        <Text role="alert" size="sm" color="$error">
+          {error}
+        </Text>
+      )}
+    </VStack>
+  )
+}
+
+export default function InviteFields() {
+  const { t } = useTranslation()
+  return (
+    <>
+      <TextField
+        name="inviteeContact"
+        label={t('sharing.contact')}
+        helper={t('sharing.contactHelp')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <TermsFields />
+    </>
+  )
+}

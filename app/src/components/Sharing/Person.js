@@ -1,0 +1,110 @@
+import { HStack, Text } from '@gluestack-ui/themed'
+import { ShareTerms, isLiveShare } from 'protocol'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  useChangePersonMutation,
+  useRemovePersonMutation
+} from 'src/api/shares'
+import { Button, ConfirmDialog, FormDialog, Row } from 'src/components'
+import { useArrangement } from 'src/components/Groups/useArrangement'
+import { describeStatus, describeTerms } from 'src/components/Sharing/describe'
+import { TermsFields } from 'src/components/Sharing/InviteFields'
+import LinkButton from 'src/components/Sharing/LinkButton'
+import { useOnline } from 'src/store/connection'
+
+/** One line for the shares that have the same group, state and terms. */
+function linesOf(shares, { cameras, groups }) {
+  const lines = new Map()
+  for (const share of shares) {
+    const camera = cameras.find(({ id }) => id === share.cameraId)
+    if (!camera) continue
+    const { status, role, until, groupId } = share
+    const group =
+      camera.groupId === groupId && groups.find(({ id }) => id === groupId)
+    const key = [
+      group?.id,
+      status,
+      role,
+      until,
+      status === 'pending' && (groupId ?? share.id)
+    ].join()
+    if (!lines.has(key)) lines.set(key, { group, first: share, names: [] })
+    lines.get(key).names.push(camera.name)
+  }
+  return [...lines.values()]
+}
+
+/** Someone on the People screen, with all of the user's `shares` with them. */
+export default function Person({ shares }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const arrangement = useArrangement()
+  const [change] = useChangePersonMutation()
+  const [remove] = useRemovePersonMutation()
+  const [dialog, setDialog] = useState(null)
+  const live = shares.find(isLiveShare)
+  const { id, inviteeContact } = live ?? shares[0]
+  const name =
+    shares.find(({ inviteeName }) => inviteeName)?.inviteeName ?? inviteeContact
+  const close = () => setDialog(null)
+  const button = (action) => (
+    <Button
+      variant="outline"
+      label={t(`sharing.person.${action}`)}
+      aria-label={t(`sharing.person.${action}Label`, { name })}
+      disabled={!online}
+      onPress={() => setDialog(action)}
+    />
+  )
+
+  return (
+    <Row title={name} description={name !== inviteeContact && inviteeContact}>
+      {linesOf(shares, arrangement).map(({ group, names, first }) => (
+        <HStack key={first.id} alignItems="center" space="sm">
+          <Text flex={1} size="sm">
+            <Text size="sm" bold>
+              {group ? `${group.name}: ` : ''}
+            </Text>
+            {names.join(', ')}
+            {'\n'}
+            <Text size="sm" color="$muted">
+              {[
+                isLiveShare(first) && describeTerms(first),
+                first.status !== 'accepted' && describeStatus(first)
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Text>
+          {first.status === 'pending' && <LinkButton share={first} />}
+        </HStack>
+      ))}
+      <HStack space="sm">
+        {live && button('change')}
+        {button('remove')}
+      </HStack>
+      {dialog === 'change' && live && (
+        <FormDialog
+          open
+          title={name}
+          initialValues={{ role: live.role, until: live.until }}
+          schema={ShareTerms}
+          onSubmit={(terms) => change({ id, ...terms }).unwrap()}
+          onClose={close}
+        >
+          <TermsFields />
+        </FormDialog>
+      )}
+      <ConfirmDialog
+        danger
+        open={dialog === 'remove'}
+        title={t('sharing.person.removeTitle', { name })}
+        message={t('sharing.person.removeMessage')}
+        confirmLabel={t('sharing.person.remove')}
+        onConfirm={() => remove(id).unwrap()}
+        onClose={close}
+      />
+    </Row>
+  )
+}

@@ -1,0 +1,44 @@
+// An account that was made by an invitation's link has proved no contact. The contact is
+// only its sign-in name, kept as `unconfirmedHash`, and any number of accounts may have
+// the same one. Its `contactHash` is a stand-in that matches no contact, so it gets no
+// mail and nobody's invitations, and the contact's owner can still register.
+import { contactHash, userByContact } from './users.js'
+
+/** The accounts that sign in with this contact: the one that has proved it, then the others, oldest first. */
+export async function usersNamed(db, vault, contact) {
+  const confirmed = await userByContact(db, vault, contact)
+  const others = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('unconfirmedHash', '=', contactHash(vault, contact))
+    .orderBy('createdAt')
+    .execute()
+  return confirmed ? [confirmed, ...others] : others
+}
+
+/** Unconfirmed accounts of one contact share a salt, so that a sign-in hashes once for all of them. */
+export const sharedSalt = (vault, contact) => vault.hash('salt', contact)
+
+/** Call once a code has proved the contact, and no other account has it. */
+export async function confirmContact(trx, user) {
+  const { id, contactHash: standIn, unconfirmedHash: proved } = user
+  const sharedAlready = trx
+    .selectFrom('shares as own')
+    .select('own.cameraId')
+    .where('own.inviteeHash', '=', standIn)
+  await trx
+    .deleteFrom('shares')
+    .where('inviteeHash', '=', proved)
+    .where('cameraId', 'in', sharedAlready)
+    .execute()
+  await trx
+    .updateTable('shares')
+    .set({ inviteeHash: proved })
+    .where('inviteeHash', '=', standIn)
+    .execute()
+  await trx
+    .updateTable('users')
+    .set({ contactHash: proved, unconfirmedHash: null })
+    .where('id', '=', id)
+    .execute()
+}

@@ -1,0 +1,85 @@
+import { sharesByPerson } from '#protocol'
+import { HttpError, notFound } from '../http/errors.js'
+import {
+  forgetCameras,
+  inviteeIds,
+  isLive,
+  presentShare,
+  reloadShares,
+  selectShares,
+  shareById,
+  sharesOfOwner,
+  termsColumns,
+  updateShares
+} from './queries.js'
+
+const END_CHECK_MS = 1000
+
+/** Ends shares and changes their terms: by a call, or when their time is up. */
+export function createShareChanges({ db, vault, access, phones, chores }) {
+  /** Call after committing a change to shares. What they no longer allow stops at once. */
+  async function enforce(shares) {
+    const invitees = await inviteeIds(db, shares)
+    const cameraId = shares.length === 1 ? shares[0].cameraId : undefined
+    await access.recheck(invitees)
+    phones.changed(
+      invitees,
+      ['cameras', 'groups', 'invites', 'events', 'modes'],
+      cameraId
+    )
+    phones.changed(
+      shares.map(({ ownerId }) => ownerId),
+      ['shares', 'modes'],
+      cameraId
+    )
+  }
+
+  /** This share, or with `wholePerson` all of its owner's shares with the same person. */
+  async function chosen(trx, shareId, wholePerson) {
+    const share = await shareById(trx, shareId)
+    if (!share) throw notFound('share')
+    if (!wholePerson) return [share]
+    const all = await sharesOfOwner(trx, share.ownerId).execute()
+    const person = sharesByPerson(
+      all.map((each) => presentShare(vault, each))
+    ).find((shares) => shares.some(({ id }) => id === shareId))
+    return reloadShares(trx, person)
+  }
+
+  /** `status` is `revoked` or `declined`. */
+  async function end(shareId, status, { wholePerson } = {}) {
+    const shares = await db.transaction().execute(async (trx) => {
+      const shares = await chosen(trx, shareId, wholePerson)
+      await updateShares(trx, shares, { status, inviteeId: null, until: null })
+      await forgetCameras(trx, shares)
+      return shares
+    })
+    await enforce(shares)
+  }
+
+  async function changeTerms(shareId, terms) {
+    const shares = await db.transaction().execute(async (trx) => {
+      const live = (await chosen(trx, shareId, true)).filter(isLive)
+      if (!live.length)
+        throw new HttpError(409, 'Their access has ended. Invite them again.')
+      if (Object.keys(terms).length)
+        await updateShares(trx, live, termsColumns(terms))
+      return reloadShares(trx, live)
+    })
+    await enforce(shares)
+    return shares
+  }
+
+  // The access rule refuses by itself from the end on. This stops what is running then.
+  let known = new Set()
+  chores.add({ what: 'end shares', everyMs: END_CHECK_MS }, async () => {
+    const over = await selectShares(db)
+      .where('until', '<=', Date.now())
+      .execute()
+    const fresh = over.filter(({ id }) => !known.has(id))
+    if (fresh.length) await enforce(fresh)
+    known = new Set(over.map(({ id }) => id))
+  })
+
+  return { enforce, end, changeTerms }
+}
