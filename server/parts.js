@@ -134,7 +134,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
 
   // Modes
   const guards = createGuards({ db, access, links, phones, signals })
-  const modes = createModes({ db, vault, guards, phones, chores })
+  const modes = createModes({ db, vault, guards, chores })
 
   // People
   const shareChanges = createShareChanges({ db, vault, access, phones, chores })

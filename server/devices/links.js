@@ -1,17 +1,11 @@
 import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
-import {
-  AgentReport,
-  DETECTION_OFF,
-  lacksVideo,
-  MESSAGES,
-  records
-} from '#protocol'
+import { AgentReport, DETECTION_OFF, MESSAGES, records } from '#protocol'
 import { readDetection, readSettings } from '../cameras/stored.js'
 import { HttpError } from '../http/errors.js'
 import { guardInForce } from '../modes/queries.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
-import { boundCamera } from './queries.js'
+import { createReports } from './reports.js'
 
 const REVOCATION_CHECK_MS = 1000
 const LAST_SEEN_STEP_MS = 5 * 60_000
@@ -31,6 +25,7 @@ export function createLinks({
   let closing = false
   const logFailure = (error) =>
     closing || log.error(`A camera's link failed: ${error.stack}`)
+  const reports = createReports({ db, phones, signals, logFailure })
 
   async function sendState(serial) {
     const socket = sockets.get(serial)
@@ -80,30 +75,6 @@ export function createLinks({
     Promise.all([...sockets.keys()].map(sendState))
   )
 
-  const saveReport = (serial, report) =>
-    db
-      .updateTable('devices')
-      .set((eb) => ({
-        report: JSON.stringify(report),
-        lastSeen: Date.now(),
-        videoLostAt: lacksVideo(report)
-          ? eb.fn.coalesce('videoLostAt', eb.val(Date.now()))
-          : null
-      }))
-      .where('serial', '=', serial)
-      .execute()
-      .catch(logFailure)
-
-  /** Stores what a camera last said, sends the signal, and tells the camera's viewers. */
-  async function noteChange(socket, signal) {
-    const { device, report } = socket.data
-    const { serial } = device
-    await saveReport(serial, report)
-    const camera = await boundCamera(db, serial)
-    await signal.send({ serial, camera, report })
-    if (camera) await phones.cameraChanged(camera.id)
-  }
-
   async function identify({ serial, secret, report }) {
     const device = await access.device(serial, secret)
     const parsed = AgentReport.safeParse(report)
@@ -128,7 +99,7 @@ export function createLinks({
       // An agent repeats its report as soon as it has connected.
       if (isDeepStrictEqual(report, socket.data.report)) return
       socket.data.report = report
-      return noteChange(socket, signals.cameraReported)
+      return reports.publishSoon(socket.data)
     })
     answer(socket, log, 'reset-done', z.unknown(), async () => {
       await db
@@ -147,10 +118,11 @@ export function createLinks({
       release()
       if (sockets.get(serial) !== socket) return
       sockets.delete(serial)
-      if (!closing) noteChange(socket, signals.cameraOffline).catch(logFailure)
+      if (!closing)
+        reports.publish([socket.data], signals.cameraOffline).catch(logFailure)
     })
     sendState(serial)
-      .then(() => noteChange(socket, signals.cameraOnline))
+      .then(() => reports.publish([socket.data], signals.cameraOnline))
       .catch(logFailure)
   })
 
@@ -171,7 +143,7 @@ export function createLinks({
 
   // Keeps "last seen" true for a camera that is gone when the server starts again.
   const lastSeenUpdates = setInterval(() => {
-    for (const [serial, { data }] of sockets) saveReport(serial, data.report)
+    reports.save([...sockets.values()].map(({ data }) => data))
   }, LAST_SEEN_STEP_MS).unref()
 
   return {

@@ -29,22 +29,21 @@ async function logChanges(trx, cameras) {
 }
 
 export function createGuards({ db, access, links, phones, signals }) {
-  async function enforce(ownerId, cameras) {
-    const userIds = await householdOf(db, ownerId)
+  async function enforce(userIds, cameras) {
     await Promise.all([
       access.recheck(userIds),
       ...cameras.map(({ serial }) => links.sendState(serial))
     ])
     for (const camera of cameras) await signals.guardChanged.send({ camera })
-    phones.changed(userIds, ['cameras'])
   }
 
   return {
     /**
      * Runs `work(trx)` in a transaction, and then applies the guards that it changed.
      * Every change to an owner's mode, groups or their members goes through here.
+     * `topics` are for the household's phones to reload, besides the cameras.
      */
-    async transaction(ownerId, work) {
+    async transaction(ownerId, work, topics = []) {
       const { result, changed } = await db
         .transaction()
         .execute(async (trx) => {
@@ -58,7 +57,10 @@ export function createGuards({ db, access, links, phones, signals }) {
           if (changed.length) await logChanges(trx, changed)
           return { result, changed }
         })
-      if (changed.length) await enforce(ownerId, changed)
+      if (!changed.length && !topics.length) return result
+      const userIds = await householdOf(db, ownerId)
+      phones.changed(userIds, [...topics, 'cameras'])
+      await enforce(userIds, changed)
       return result
     }
   }

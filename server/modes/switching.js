@@ -1,6 +1,6 @@
 import { HttpError, notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
-import { familyShares, householdOf } from './queries.js'
+import { familyShares } from './queries.js'
 import { switchesAround } from './schedule.js'
 
 const SCHEDULE_CHECK_MS = 2000
@@ -59,7 +59,7 @@ async function saveSwitchers(trx, ownerId, switcherIds) {
 }
 
 /** Each owner's mode: who switches it, by hand or by the weekly schedule. */
-export function createModes({ db, vault, guards, phones, chores }) {
+export function createModes({ db, vault, guards, chores }) {
   const readSchedule = (row) =>
     row?.schedule ? JSON.parse(vault.open(row.schedule)) : null
   const scheduleOf = async (trx, ownerId) =>
@@ -73,10 +73,7 @@ export function createModes({ db, vault, guards, phones, chores }) {
   const nextTime = (schedule) =>
     switchesAround(schedule, Date.now()).next?.at ?? null
 
-  async function change(ownerId, work) {
-    await guards.transaction(ownerId, work)
-    phones.changed(await householdOf(db, ownerId), ['modes'])
-  }
+  const change = (ownerId, work) => guards.transaction(ownerId, work, ['modes'])
 
   function present(row, canSwitch) {
     const { next } = switchesAround(readSchedule(row), Date.now())

@@ -1,0 +1,60 @@
+import { setTimeout as delay } from 'node:timers/promises'
+import { lacksVideo } from '#protocol'
+import { viewersOf } from '../access/queries.js'
+import { boundCamera } from './queries.js'
+
+const GATHER_MS = 25
+
+const saveReport = (trx, { device, report }) =>
+  trx
+    .updateTable('devices')
+    .set((eb) => ({
+      report: JSON.stringify(report),
+      lastSeen: Date.now(),
+      videoLostAt: lacksVideo(report)
+        ? eb.fn.coalesce('videoLostAt', eb.val(Date.now()))
+        : null
+    }))
+    .where('serial', '=', device.serial)
+    .execute()
+
+/** Keeps what cameras say about themselves. A link is `{device, report}`. */
+export function createReports({ db, phones, signals, logFailure }) {
+  const waiting = new Map()
+  let published
+
+  const save = (links) =>
+    db
+      .transaction()
+      .execute(async (trx) => {
+        for (const link of links) await saveReport(trx, link)
+      })
+      .catch(logFailure)
+
+  /** Stores the links' reports, sends the signal for each, and tells their viewers. */
+  async function publish(links, signal) {
+    for (const { device } of links) waiting.delete(device.serial)
+    await save(links)
+    const userIds = new Set()
+    for (const { device, report } of links) {
+      const { serial } = device
+      const camera = await boundCamera(db, serial)
+      await signal.send({ serial, camera, report })
+      for (const id of camera ? await viewersOf(db, camera.id) : [])
+        userIds.add(id)
+    }
+    phones.changed([...userIds], ['cameras'])
+  }
+
+  /** A switch of mode makes every camera report at once. Those that arrive together share one commit. */
+  function publishSoon(link) {
+    published ??= delay(GATHER_MS).then(() => {
+      published = null
+      return publish([...waiting.values()], signals.cameraReported)
+    })
+    waiting.set(link.device.serial, link)
+    return published
+  }
+
+  return { save, publish, publishSoon }
+}
