@@ -76,19 +76,22 @@ const SUITES = {
       name: `${platform} bundle`,
       command: [node, 'app/scripts/check-native.mjs', platform]
     })),
-  journeys: () => largestFirst(testsIn('tests')).map(nodeTest),
+  journeys: () => longestFirst(testsIn('tests')).map(nodeTest),
   lint: () => [{ name: 'lint', command: ['npm', 'run', 'lint'] }],
   parts: () =>
-    largestFirst(testsIn('camera', 'protocol', 'cli', 'player', 'scripts')).map(
+    longestFirst(testsIn('camera', 'protocol', 'cli', 'player', 'scripts')).map(
       nodeTest
     ),
-  server: () => largestFirst(testsIn('server')).map(nodeTest)
+  server: () => longestFirst(testsIn('server')).map(nodeTest)
 }
 
-/** A file's size is a fair guess at how long it takes. */
-function largestFirst(files) {
-  const size = (file) => statSync(join(ROOT, file)).size
-  return files.sort((a, b) => size(b) - size(a))
+/** A file's size is a fair guess at how long it takes, except for these. */
+const SLOW = /(upload-faults|groups|keyboard|launcher|film|decode)\.test\.js$/
+
+function longestFirst(files) {
+  const guess = (file) =>
+    statSync(join(ROOT, file)).size * (SLOW.test(file) ? 100 : 1)
+  return files.sort((a, b) => guess(b) - guess(a))
 }
 
 export const SUITE_NAMES = ['all', ...Object.keys(SUITES)]
