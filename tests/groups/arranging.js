@@ -92,7 +92,8 @@ async function deleteAndUndo({ phone, tablet }) {
 }
 
 async function browse({ phone }) {
-  await drag(card(phone, 'Cellar'), { right: 240 })
+  // Far enough to turn the page however slowly it is dragged.
+  await drag(card(phone, 'Cellar'), { right: 320 })
   await tab(phone, 'Yard').and(phone.locator('[aria-selected=true]')).waitFor()
   await phone.reload()
   await seesCards(phone, ['Drive', 'Éaves'])
