@@ -1,6 +1,7 @@
 import { join } from 'node:path'
 import { startBluetooth } from './bluetooth/index.js'
 import { answerCommands } from './controls/commands.js'
+import { followGuard, isOff } from './controls/guard.js'
 import { createHook } from './controls/hook.js'
 import { followOwnership } from './controls/ownership.js'
 import { applySettings } from './controls/settings.js'
@@ -40,11 +41,20 @@ async function startModules(options, { use, restart }) {
   const link = use(new Link({ identity, folder, log }))
   const setup = use(new Setup({ homeKey, link, wifi, folder, log }))
   const media = use(
-    await openMedia({ source, mic, speaker, secret, folder, log })
+    await openMedia({
+      source,
+      mic,
+      speaker,
+      secret,
+      folder,
+      log,
+      suspended: isOff(link)
+    })
   )
   const parts = { link, wifi, hook, setup, media, serial, folder, log }
 
   use(reportToServer({ ...parts, source, model, onServer }))
+  const guard = use(followGuard(parts))
   use(applySettings({ ...parts, controls }))
   use(answerCommands({ ...parts, controls, restart }))
   use(watchForCodes(parts))
@@ -59,7 +69,7 @@ async function startModules(options, { use, restart }) {
 
   if (onState) link.on('state', onState)
   link.start()
-  return { setup }
+  return { setup, guard }
 }
 
 /**
@@ -68,13 +78,16 @@ async function startModules(options, { use, restart }) {
  * takes a sealed setup message.
  */
 export async function startCamera(options) {
-  let setup
+  let started
   const running = await runRestartable(async (controls) => {
-    setup = (await startModules(options, controls)).setup
+    started = await startModules(options, controls)
   }, options.log)
   return {
-    beginPairing: () => setup.beginPairing(),
-    receive: (bytes) => setup.receive(bytes),
+    beginPairing() {
+      started.setup.beginPairing()
+      started.guard?.onSetupButton()
+    },
+    receive: (bytes) => started.setup.receive(bytes),
     stop: running.stop
   }
 }

@@ -48,7 +48,7 @@ export function startUpdates({
     if (
       trial?.version !== VERSION ||
       !link.connected ||
-      (trial.needsVideo && !media.healthy)
+      (trial.needsVideo && !media.healthy && !media.suspended)
     )
       return
     slots.update({ current: VERSION, trial: null, failed: null })
