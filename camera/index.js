@@ -5,15 +5,14 @@ import { followGuard, isOff } from './controls/guard.js'
 import { createHook } from './controls/hook.js'
 import { followOwnership } from './controls/ownership.js'
 import { applySettings } from './controls/settings.js'
-import { cameraFolder } from './dataFolder.js'
+import { openCameraFolder } from './dataFolder.js'
 import { startEvents } from './events/index.js'
 import { startUpdates } from './firmware/index.js'
-import { readIdentity } from './identity.js'
 import { runRestartable } from './lifecycle.js'
 import { Link } from './link/index.js'
 import { startLive } from './live/index.js'
 import { reportToServer } from './report.js'
-import { Setup } from './setup/index.js'
+import { startSetup } from './setup/enrolled.js'
 import { watchForCodes } from './setup/qr.js'
 import { listenForTones } from './setup/sound.js'
 import { openMedia } from './source.js'
@@ -32,14 +31,17 @@ async function startModules(options, { use, restart }) {
     onState,
     log
   } = options
-  const identity = await readIdentity(options.identity)
-  const { serial, secret, homeKey, firmwareKey } = identity
-  const folder = await cameraFolder(options.data, serial)
+  const { identity, folder, stock } = await openCameraFolder(options)
+  if (!identity) {
+    const { startBlank } = await import('./stock/index.js')
+    return startBlank(options, { stock, folder, use, restart })
+  }
+  const { serial, secret, firmwareKey } = identity
 
   const hook = await createHook(options.hook, log)
   const wifi = await createWifi(options.wifi, { folder, log })
   const link = use(new Link({ identity, folder, log }))
-  const setup = use(new Setup({ homeKey, link, wifi, folder, log }))
+  const setup = use(startSetup({ identity, link, wifi, folder, log }))
   const media = use(
     await openMedia({
       source,
@@ -64,7 +66,8 @@ async function startModules(options, { use, restart }) {
   const events = use(
     await startEvents({ ...parts, secret, folder: join(folder, 'events') })
   )
-  use(followOwnership({ ...parts, events }))
+  const onReset = stock && (() => stock.reset(restart))
+  use(followOwnership({ ...parts, events, onReset }))
   use(startUpdates({ ...parts, firmwareKey, handOver: options.handOver }))
 
   if (onState) link.on('state', onState)

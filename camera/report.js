@@ -3,6 +3,9 @@ import { VERSION } from './version.js'
 
 const MODELS = { network: 'IP camera', webcam: 'Webcam', file: 'Video file' }
 
+export const modelOf = ({ model, source }) =>
+  model ?? MODELS[describeSource(source).kind] ?? 'Camera'
+
 /** Keeps the server told what this camera is, what it has, and whether it has a picture. */
 export function reportToServer({
   link,
@@ -16,7 +19,7 @@ export function reportToServer({
 }) {
   const report = () =>
     link.report({
-      model: model ?? MODELS[describeSource(source).kind] ?? 'Camera',
+      model: modelOf({ model, source }),
       firmwareVersion: VERSION,
       capabilities: {
         ...media.capabilities,

@@ -683,12 +683,155 @@ paths:
       responses:
         '200':
           description: Default Response
+  /enrolments/{token}:
+    get:
+      summary: The server's authority, sealed for a stock camera
+      tags:
+        - enrolments
+      description: Open to anyone.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{16}$
+          in: path
+          name: token
+          required: true
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  sealed:
+                    type: string
+                required:
+                  - sealed
+                additionalProperties: false
+  /enrolments:
+    post:
+      summary: Enrol and bind a stock camera, and seal its identity
+      tags:
+        - enrolments
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                  pattern: ^[0-9a-f]{16}$
+                proof:
+                  type: string
+                  pattern: ^[0-9a-f]{64}$
+                model:
+                  type: string
+                  maxLength: 60
+              required:
+                - token
+                - proof
+                - model
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  sealed:
+                    type: string
+                required:
+                  - sealed
+                additionalProperties: false
+  /enrolments/waiting:
+    post:
+      summary: List a stock camera on the home network for a moment
+      tags:
+        - enrolments
+      description: Open to anyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                publicKey:
+                  type: string
+                  pattern: ^[0-9a-f]{64}$
+                model:
+                  type: string
+                  maxLength: 60
+              required:
+                - publicKey
+                - model
+      security: *a1
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  offer:
+                    anyOf:
+                      - type: object
+                        properties:
+                          offerKey:
+                            type: string
+                            pattern: ^[0-9a-f]{64}$
+                          signature:
+                            type: string
+                        required:
+                          - offerKey
+                          - signature
+                        additionalProperties: false
+                      - type: 'null'
+                required:
+                  - offer
+                additionalProperties: false
   /pairings:
     post:
-      summary: Start adding a camera
+      summary: Start adding a camera, or giving cameras a new network
       tags:
         - pairings
       description: For anyone who is signed in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              anyOf:
+                - type: object
+                  properties:
+                    newOnly:
+                      type: boolean
+                    cameraIds:
+                      minItems: 1
+                      maxItems: 500
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[\w-]{1,64}$
+                    publicKey:
+                      type: string
+                      pattern: ^[0-9a-f]{64}$
+                    setupCode:
+                      type: string
+                      maxLength: 64
+                    timeZone:
+                      type: string
+                      maxLength: 64
+                  additionalProperties: false
+                - type: 'null'
       security: *a2
       responses:
         '201':
@@ -703,15 +846,25 @@ paths:
                     pattern: ^[0-9a-f]{16}$
                   key:
                     type: string
-                    pattern: ^[0-9a-f]{64}$
+                    pattern: ^([0-9a-f]{2}){32,}$
                   expiresAt:
                     type: string
                     format: date-time
                     pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  server:
+                    type:
+                      - string
+                      - 'null'
+                  serial:
+                    type:
+                      - string
+                      - 'null'
                 required:
                   - token
                   - key
                   - expiresAt
+                  - server
+                  - serial
                 additionalProperties: false
   /pairings/{token}:
     get:
@@ -743,9 +896,15 @@ paths:
                           type: string
                         model:
                           type: string
+                        cameraId:
+                          anyOf:
+                            - type: string
+                              pattern: ^[\w-]{1,64}$
+                            - type: 'null'
                       required:
                         - serial
                         - model
+                        - cameraId
                       additionalProperties: false
                 required:
                   - cameras
@@ -887,6 +1046,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -988,6 +1150,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -1068,6 +1231,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -1169,6 +1335,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -1180,6 +1347,23 @@ paths:
                   - latestEvent
                   - unseenAlerts
                 additionalProperties: false
+  /cameras/{id}/revoke:
+    post:
+      summary: Shut a stolen camera out for good; its events stay
+      tags:
+        - cameras
+      description: For the camera's owner. A family member gets 403.
+      security: &a4
+        - session: []
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
   /cameras:
     get:
       summary: The caller's cameras, own and shared, in their order
@@ -1258,6 +1442,9 @@ paths:
                         - onServer
                       additionalProperties: false
                     online:
+                      type: boolean
+                    revoked:
+                      default: false
                       type: boolean
                     video:
                       type: boolean
@@ -1360,6 +1547,7 @@ paths:
                     - firmwareVersion
                     - capabilities
                     - online
+                    - revoked
                     - video
                     - videoLostAt
                     - guard
@@ -1454,6 +1642,9 @@ paths:
                       - onServer
                     additionalProperties: false
                   online:
+                    type: boolean
+                  revoked:
+                    default: false
                     type: boolean
                   video:
                     type: boolean
@@ -1556,6 +1747,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -1671,6 +1863,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -1772,6 +1967,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -1799,8 +1995,7 @@ paths:
           in: path
           name: id
           required: true
-      security: &a4
-        - session: []
+      security: *a4
       responses:
         '200':
           description: Default Response
@@ -2635,6 +2830,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -2736,6 +2934,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -2816,6 +3015,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -2917,6 +3119,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard
@@ -3032,6 +3235,9 @@ paths:
                     additionalProperties: false
                   online:
                     type: boolean
+                  revoked:
+                    default: false
+                    type: boolean
                   video:
                     type: boolean
                   videoLostAt:
@@ -3133,6 +3339,7 @@ paths:
                   - firmwareVersion
                   - capabilities
                   - online
+                  - revoked
                   - video
                   - videoLostAt
                   - guard

@@ -33,6 +33,8 @@ export const AgentReport = z.object({
   pairing: z.boolean().catch(false),
   /** The guard that it follows. Agents before 0.2.0 send none. */
   guard: Guard.optional().catch(undefined),
+  /** The home key that it holds. Agents before 0.2.0 send none. */
+  homeKeyId: z.string().max(16).optional().catch(undefined),
   video: z.boolean().catch(false),
   /** Why there is no video, such as 'login', 'noAnswer' or 'keyframe'. */
   trouble: z.string().max(30).nullish().catch(null),
@@ -61,6 +63,8 @@ export const AgentState = z.object({
   factoryReset: z.boolean().catch(false),
   /** Former bindings whose owners kept their events, so that what waits is still delivered. */
   keptCameraIds: z.array(Id).catch([]),
+  /** Replaces the identity file's, which a revoked camera also knows. */
+  homeKey: Key.nullable().catch(null),
   serverTime: z.int(),
   /** Other URLs of this server, to try when the enrolled one is silent. */
   addresses: z.array(z.string()).catch([])

@@ -1,11 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js'
+import { MAX_BYTES } from './modem/format.js'
 import { REPLY_STATUSES } from './modem/reply-format.js'
 
-/** The phone writes the sealed setup message to `message` and reads `result`. */
+/** The phone reads `publicKey`, which only a stock camera fills, writes `message` and reads `result`. */
 export const BLUETOOTH = {
   service: '5c3a0001-7d1e-4b6f-9a42-e08c51b7d3a6',
   message: '5c3a0002-7d1e-4b6f-9a42-e08c51b7d3a6',
-  result: '5c3a0003-7d1e-4b6f-9a42-e08c51b7d3a6'
+  result: '5c3a0003-7d1e-4b6f-9a42-e08c51b7d3a6',
+  publicKey: '5c3a0004-7d1e-4b6f-9a42-e08c51b7d3a6'
 }
 
 /** What one write holds on a link that has not agreed on more. */
@@ -15,7 +17,6 @@ export const SMALLEST_PIECE = 20
 export const BLUETOOTH_RESULTS = ['waiting', 'refused', ...REPLY_STATUSES]
 
 const LAST = 0x80
-const LONGEST_MESSAGE = 128
 
 /** Each piece starts with its number, plus 128 on the last. */
 export function toPieces(message, pieceSize) {
@@ -41,7 +42,7 @@ export function createPieceJoiner() {
     const inOrder = piece.length > 1 && index === parts.length
     parts.push(piece.slice(1))
     const message = concatBytes(...parts)
-    const ok = inOrder && message.length <= LONGEST_MESSAGE
+    const ok = inOrder && message.length <= MAX_BYTES
     const whole = ok && piece[0] >= LAST
     if (whole || !ok) parts = []
     return whole ? { ok, message } : { ok }

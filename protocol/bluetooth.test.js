@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { createPieceJoiner, SMALLEST_PIECE, toPieces } from './bluetooth.js'
 
 const seeded = { seed: 6, numRuns: 300 }
-const message = fc.uint8Array({ minLength: 1, maxLength: 128, size: 'max' })
+const message = fc.uint8Array({ minLength: 1, maxLength: 192, size: 'max' })
 const long = Uint8Array.from({ length: 121 }, (_, index) => index)
 
 test('any message arrives whole in pieces that fit any link', () => {
@@ -29,7 +29,7 @@ test('a missing or repeated piece is refused', () => {
 })
 
 test('a message longer than any setup message is refused', () => {
-  const pieces = toPieces(new Uint8Array(129), SMALLEST_PIECE)
+  const pieces = toPieces(new Uint8Array(193), SMALLEST_PIECE)
   assert.deepEqual(pieces.map(createPieceJoiner()).pop(), { ok: false })
 })
 

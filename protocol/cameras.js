@@ -38,6 +38,8 @@ export const Camera = z.object({
   firmwareVersion: z.string(),
   capabilities: Capabilities,
   online: z.boolean(),
+  /** Shut out for good, as after a theft. */
+  revoked: z.boolean().default(false),
   /** False while the camera is connected but its video source has stopped. */
   video: z.boolean(),
   /** When it stopped. Null while there is video, and while the camera is offline or off. */

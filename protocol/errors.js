@@ -7,6 +7,7 @@ export class UserError extends Error {
 export const MESSAGES = {
   otherAccount:
     'This camera belongs to another account; the owner must unbind it first.',
+  revoked: 'This camera was revoked, so it can no longer be used.',
   cameraOffline: 'Camera offline',
   cameraOff: 'This camera is off in the present mode.',
   someoneTalking: 'Someone else is talking'

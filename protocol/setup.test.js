@@ -65,3 +65,32 @@ test('any change to a message, and any other bytes, open to nothing', () => {
     SEEDED
   )
 })
+
+test('spare keys let in cameras that missed the home key, and no others', () => {
+  const cameraKeys = ['01', '02', '03', '04'].map((byte) => byte.repeat(32))
+  const [formerHome, outsider] = ['cd'.repeat(32), '05'.repeat(32)]
+  const wifi = { ssid: '🏠'.repeat(8), password: '0123456789abcdef'.repeat(4) }
+  for (let count = 1; count <= cameraKeys.length; count++) {
+    const included = cameraKeys.slice(0, count)
+    const content = {
+      token,
+      key: pairingKey(HOME, token, included),
+      server: 'https://192.168.1.20:8080',
+      ...wifi
+    }
+    const sealed = sealSetup(content)
+    assert.deepEqual(openSetup(sealed, HOME, outsider), content)
+    for (const cameraKey of included)
+      assert.deepEqual(openSetup(sealed, formerHome, cameraKey), content)
+    assert.equal(openSetup(sealed, formerHome, outsider), null)
+  }
+})
+
+test('a message sealed by release 0.1.0 still opens', () => {
+  const sealed = Buffer.from(
+    '001122334455667725e92e3cd81b161acead0b2a8c86c712abcf32c4845c80dbe24d4f231d451bfd10f2f9a0755a7c702c3b',
+    'hex'
+  )
+  assert.equal(openSetup(sealed, HOME).password, 'tulip-river-42')
+  assert.deepEqual(Buffer.from(seal('Maple House', 'tulip-river-42')), sealed)
+})

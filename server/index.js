@@ -29,7 +29,14 @@ export async function startServer(options) {
     chores.start()
     if (tls) onClose(tls.keepFresh(app.server))
     if (!isLoopback(config.host))
-      onClose(await answerToLocalName({ config, vault, log }))
+      onClose(
+        await answerToLocalName({
+          config,
+          vault,
+          log,
+          port: app.server.address().port
+        })
+      )
     return { app, parts, url: addresses.url, close }
   } catch (error) {
     await close()

@@ -54,7 +54,16 @@ export async function createParts({ config, log, db, vault }, onClose) {
   const addresses = createAddresses({ app, config, tls, vault })
   const io = createIo({ app, config })
   const phones = createPhones({ io, db, access, log })
-  const links = createLinks({ io, db, access, addresses, phones, signals, log })
+  const links = createLinks({
+    io,
+    db,
+    vault,
+    access,
+    addresses,
+    phones,
+    signals,
+    log
+  })
   onClose(links.close)
   const messages = await createMessages(config)
 

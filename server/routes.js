@@ -94,7 +94,17 @@ export async function addRoutes({
   })
   add(addDiagnosticsRoutes, { db, vault })
 
-  add(addPairingRoutes, { db, vault, links, bind, cameraList })
+  add(addPairingRoutes, {
+    db,
+    vault,
+    tls,
+    addresses,
+    links,
+    phones,
+    signals,
+    bind,
+    cameraList
+  })
   add(addCameraRoutes, {
     db,
     vault,

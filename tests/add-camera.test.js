@@ -81,7 +81,7 @@ test('a connected camera is added with its setup code, by keyboard, into the gro
   assert.equal((await user.ok.get('/cameras'))[0].groupId, group.id)
 })
 
-test('the longest details arrive by QR code, and the wait outlasts a reload', async (t) => {
+test('the longest details arrive by QR code, and the wait outlasts a restart and a reload', async (t) => {
   const [home, wifi] = await Promise.all([
     startHome(t),
     scriptedWifi(t, LONGEST)
@@ -89,6 +89,10 @@ test('the longest details arrive by QR code, and the wait outlasts a reload', as
   const page = await openApp(t, home, { user: await home.user(), path: 'add' })
   await startSetup(page, 'QR code', LONGEST)
   const source = await filmScreen(t, page)
+  // A phone's app starts again on Home.
+  await page.goto(`${home.url}/app/`)
+  await shown(page, 'A camera is still being set up.')
+  await button(page, 'Continue').click()
   await page.reload()
   await shown(page, 'Still waiting for the camera')
 

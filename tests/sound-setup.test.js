@@ -4,11 +4,7 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { replyTag, soundWav } from '#protocol'
 import { inRoom, startAir, watchSpeaker } from './setup/air.js'
-import {
-  pressSetupButton,
-  scriptedWifi,
-  waitingCamera
-} from './setup/cameras.js'
+import { scriptedWifi, waitingCamera } from './setup/cameras.js'
 import {
   fillWifi,
   HOUSE,
@@ -82,13 +78,14 @@ test("the camera's reply to a wrong password crosses a room to the browser's mic
   const browser = await launchBrowser(t, [
     `--use-file-for-fake-audio-capture=${microphone}`
   ])
-  const page = await openApp(t, home, { user, path: 'add', browser })
-  const speaker = await watchSpeaker(page)
+  const page = await openApp(t, home, { user, browser })
 
   // Chromium reads its microphone's file on opening it, so the listener has to wait for the reply.
   const listener = new Promise((resolve) =>
     page.route('**/player/listen', resolve, { times: 1 })
   )
+  await button(page, 'Add camera').click()
+  const speaker = await watchSpeaker(page)
   await startSetup(page, 'Sound wave', { ...HOUSE, password: 'tulip-river-43' })
   air.play(inRoom(await speaker.next()))
   await agent.program.waitFor(/password was refused/)
@@ -165,7 +162,7 @@ test('Change Wi-Fi keeps the camera as it was, and returns to the old network if
   ])
   const [owner, relative] = [await home.user(), await home.user()]
   const source = await makeVideo(t, { seconds: 2 })
-  const { id, agent } = await home.camera(owner, {
+  const { id } = await home.camera(owner, {
     name: 'Porch',
     source,
     mic: air.url,
@@ -184,7 +181,6 @@ test('Change Wi-Fi keeps the camera as it was, and returns to the old network if
   const speaker = await watchSpeaker(page)
 
   async function changeTo(network) {
-    await pressSetupButton(agent)
     await button(page, /Change Wi-Fi/).click()
     await startSetup(page, 'Sound wave', network)
     air.play(inRoom(await speaker.next()))

@@ -6,51 +6,14 @@ import test from 'node:test'
 import { createAuthority } from '../../server/tls/certificates.js'
 import { limitsFor } from '../../server/tls/names.js'
 import {
-  SMARTCAM,
   assertAccessible,
   openApp,
   runSmartcam,
-  startProgram,
   stillScene,
   tempFolder
 } from '../../tests/support/index.js'
 import { doMainJob } from '../../tests/support/mainJob.js'
-import { namespace, sh, trustingBrowser } from './support.js'
-
-function homeNetwork(t) {
-  const router = namespace(t, 'router')
-  router.ip('link add lan up type bridge')
-
-  return function machine(name, address) {
-    const { id, ip, prefix } = namespace(t, name)
-    router.ip(
-      `link add ${name} up master lan type veth peer name eth0 netns ${id}`
-    )
-    ip(`address add ${address}/24 dev eth0`)
-    ip('link set eth0 up')
-    // Multicast stays on the home network. There is no other route.
-    ip('route add 224.0.0.0/4 dev eth0')
-    return {
-      ip,
-      prefix,
-      run: (...words) => sh(...prefix, ...words),
-      smartcam: (...args) =>
-        startProgram(t, prefix[0], [
-          ...prefix.slice(1),
-          process.execPath,
-          SMARTCAM,
-          ...args
-        ]),
-      /** How often something here has tried to reach beyond the home. */
-      strays: () =>
-        Number(
-          /IpOutNoRoutes\s+(\d+)/.exec(
-            sh(...prefix, 'nstat', '-asz', 'IpOutNoRoutes')
-          )[1]
-        )
-    }
-  }
-}
+import { homeNetwork, trustingBrowser } from './support.js'
 
 test('--host 0.0.0.0 is all a household needs', async (t) => {
   const machine = homeNetwork(t)

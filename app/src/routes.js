@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users'
 import Account from 'src/views/Account/Account'
 import AddCamera from 'src/views/AddCamera/AddCamera'
 import NameCamera from 'src/views/AddCamera/NameCamera'
+import NewRouter from 'src/views/AddCamera/NewRouter'
 import Forgot from 'src/views/Auth/Forgot'
 import Join from 'src/views/Auth/Join'
 import Register from 'src/views/Auth/Register'
@@ -88,6 +89,7 @@ export const routes = [
     view: NameCamera,
     ownerOnly: true
   },
+  { name: 'NewRouter', path: 'new-router', view: NewRouter },
   { name: 'SignIn', path: 'sign-in', view: SignIn, signedOut: true },
   { name: 'Register', path: 'register', view: Register, signedOut: true },
   { name: 'Verify', path: 'verify', view: Verify, signedOut: true },

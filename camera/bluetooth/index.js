@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process'
 import { existsSync, readdirSync } from 'node:fs'
 import { tokenOf } from '#protocol'
+import { connect } from '../rpc.js'
 
 const ADAPTERS = '/sys/class/bluetooth'
 
@@ -11,16 +12,18 @@ const hasRadio = (env) =>
 /**
  * Offers setup over Bluetooth while the camera is in pairing mode. The radio has a process
  * of its own: bleno is native code, handles SIGINT itself and never clears its timers.
+ * `publicKey` is a blank camera's.
  */
-export function startBluetooth({ setup, serial, log, env = process.env }) {
+export function startBluetooth(parts) {
+  const { setup, serial, publicKey = '', log, env = process.env } = parts
   let radio = null
+  let peer = null
   let sender = null
 
-  const answer = (connection, result) => {
-    if (radio?.connected) radio.send({ connection, result })
-  }
+  const answer = (connection, result) =>
+    peer.notify('answer', connection, result)
 
-  function receive({ connection, sealed }) {
+  function receive(connection, sealed) {
     if (!setup.receive(sealed)) return answer(connection, 'refused')
     sender = { connection, token: tokenOf(sealed) }
     answer(connection, 'heard')
@@ -36,15 +39,13 @@ export function startBluetooth({ setup, serial, log, env = process.env }) {
     )
 
   function open() {
-    radio = fork(new URL('./radio.js', import.meta.url), [serial], {
+    radio = fork(new URL('./radio.js', import.meta.url), [serial, publicKey], {
       env,
       execArgv: [],
       serialization: 'advanced',
       stdio: 'ignore'
     })
-    radio.on('message', (news) =>
-      news.problem ? warn(news.problem) : receive(news)
-    )
+    peer = connect(radio, { receive, warn })
     radio.on('error', (error) => warn(error.message))
     radio.on(
       'exit',

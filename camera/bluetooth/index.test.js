@@ -19,7 +19,7 @@ const wifi = { ssid: '🏠'.repeat(8), password: '0123456789abcdef'.repeat(4) }
 const sealFor = (home) =>
   sealSetup({ token, key: pairingKey(home, token), ...wifi })
 
-async function start(t, { pairing = true, env } = {}) {
+async function start(t, { pairing = true, env, publicKey } = {}) {
   const radio = await startRadio()
   const opened = []
   const warnings = []
@@ -35,6 +35,7 @@ async function start(t, { pairing = true, env } = {}) {
   const { stop } = startBluetooth({
     setup,
     serial: 'SC-1234',
+    publicKey,
     log: { warn: (text) => warnings.push(text) },
     env: { ...radio.env, ...env }
   })
@@ -80,6 +81,7 @@ test('the longest details arrive at 20 bytes a write, and only their sender read
   setup.emit('status', { token, status: 'wrong-password' })
   await reads(phone, 'wrong-password')
   assert.equal(await resultOf(other), 'waiting')
+  assert.equal((await phone.read(BLUETOOTH.publicKey)).length, 0)
 })
 
 test("another home's message and stray pieces are refused, and the next try works", async (t) => {

@@ -1,4 +1,5 @@
 // The radio's process. It advertises until the agent lets go of it.
+import { connect } from '../rpc.js'
 import { setupService } from './service.js'
 
 const STATES = {
@@ -6,12 +7,16 @@ const STATES = {
   unauthorized: 'this user may not use the adapter',
   unsupported: 'the adapter lacks Bluetooth Low Energy'
 }
-const name = `Camera ${process.argv[2]}`
+const [serial, publicKey] = process.argv.slice(2)
+const name = `Camera ${serial}`
 // The most that bleno advertises.
 const LONGEST_NAME = 26
 
+const agent = connect(process, { answer: (...args) => answer(...args) })
 const fail = (error) =>
-  process.send({ problem: error.message.split('\n')[0] }, () => process.exit(1))
+  agent
+    .call('warn', error.message.split('\n')[0])
+    .finally(() => process.exit(1))
 
 // Pairing mode may have ended while this file was loading.
 if (!process.connected) process.exit()
@@ -19,14 +24,14 @@ process.on('disconnect', () => process.exit())
 process.on('uncaughtException', fail)
 
 const { default: bleno } = await import('@stoprocent/bleno')
-const { service, answer, forget } = setupService(bleno, (connection, sealed) =>
-  process.send({ connection, sealed })
-)
-process.on('message', ({ connection, result }) => answer(connection, result))
+const { service, answer, forget } = setupService(bleno, {
+  publicKey: Buffer.from(publicKey, 'hex'),
+  onMessage: (connection, sealed) => agent.notify('receive', connection, sealed)
+})
 bleno.on('disconnect', (_address, connection) => forget(connection))
 bleno.on('stateChange', async (state) => {
   if (state !== 'poweredOn') {
-    process.send({ problem: STATES[state] ?? `the adapter is ${state}` })
+    agent.notify('warn', STATES[state] ?? `the adapter is ${state}`)
     return
   }
   await bleno.setServicesAsync([service])

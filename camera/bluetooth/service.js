@@ -1,7 +1,10 @@
 import { BLUETOOTH, BLUETOOTH_RESULTS, createPieceJoiner } from '#protocol'
 
 /** The GATT service. Each connected phone has its own pieces and its own result. */
-export function setupService({ PrimaryService, Characteristic }, onMessage) {
+export function setupService(
+  { PrimaryService, Characteristic },
+  { publicKey, onMessage }
+) {
   const phones = new Map()
 
   const message = new Characteristic({
@@ -32,10 +35,18 @@ export function setupService({ PrimaryService, Characteristic }, onMessage) {
     }
   })
 
+  // It is longer than one packet, so a phone reads on from an offset.
+  const key = new Characteristic({
+    uuid: BLUETOOTH.publicKey,
+    properties: ['read'],
+    onReadRequest: (_connection, offset, done) =>
+      done(Characteristic.RESULT_SUCCESS, publicKey.subarray(offset))
+  })
+
   return {
     service: new PrimaryService({
       uuid: BLUETOOTH.service,
-      characteristics: [message, result]
+      characteristics: [message, result, key]
     }),
     answer(connection, latest) {
       const phone = phones.get(connection)

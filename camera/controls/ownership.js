@@ -14,6 +14,7 @@ export function followOwnership({
   wifi,
   setup,
   folder,
+  onReset,
   log
 }) {
   const file = openStateFile(
@@ -50,6 +51,8 @@ export function followOwnership({
           log.error(`Could not reset, and will try again: ${error.message}`)
       }
     })
+    // A stock camera goes blank, unless it has been added again meanwhile.
+    if (!link.state?.binding) onReset?.()
     file.update({ pending: false })
     log.info('Factory reset: the Wi-Fi network was forgotten')
   }

@@ -1,8 +1,7 @@
 import { addAbortListener } from 'node:events'
 import { isNewer, UserError } from '#protocol'
 import { keepRunning } from '../../protocol/retry.js'
-import { cameraFolder } from '../dataFolder.js'
-import { readIdentity } from '../identity.js'
+import { openCameraFolder } from '../dataFolder.js'
 import { VERSION } from '../version.js'
 import { startAgent } from './agent.js'
 import { forkRelease } from './fork.js'
@@ -115,8 +114,7 @@ export async function launchCamera(options) {
   // The setup button. The listener comes first, since an unhandled SIGUSR2 ends the process.
   process.on('SIGUSR2', onButton)
   try {
-    const { serial } = await readIdentity(options.identity)
-    slots = openSlots(await cameraFolder(options.data, serial), log)
+    slots = openSlots((await openCameraFolder(options)).folder, log)
     await start()
   } catch (error) {
     releaseButton()

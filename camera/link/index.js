@@ -29,6 +29,7 @@ export class Link extends EventEmitter {
   #address
   #hangUp
   #lost = false
+  #suggested = []
 
   constructor({ identity, folder, log }) {
     super().setMaxListeners(30)
@@ -78,6 +79,11 @@ export class Link extends EventEmitter {
     this.#hangUp?.(ON_PURPOSE)
   }
 
+  /** One more address to try, from a setup message. The server's certificate still decides. */
+  suggest(address) {
+    this.#suggested = [address]
+  }
+
   now() {
     return this.#clock.now()
   }
@@ -116,7 +122,10 @@ export class Link extends EventEmitter {
   }
 
   #addresses() {
-    return knownAddresses(this.#identity.server, this.state?.addresses)
+    return knownAddresses(this.#identity.server, [
+      ...this.#suggested,
+      ...(this.state?.addresses ?? [])
+    ])
   }
 
   #receive(message) {

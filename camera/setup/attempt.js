@@ -1,5 +1,6 @@
 import { PAIRING_LIFE_MS } from '#protocol'
 import { whenConnected } from '../link/whenConnected.js'
+import { joinNetwork } from './index.js'
 
 const LIMITS = {
   /** From joining the network to reaching the server. */
@@ -12,8 +13,8 @@ const LIMITS = {
 }
 
 /**
- * Tries one network at a time, provisionally. `file` remembers the token that
- * the server has been told, so that `settle` can finish the job after a crash.
+ * An enrolled camera's attempts (see `Setup`). `file` remembers the token that the
+ * server has been told, so that `finish` can complete the job after a crash.
  */
 export function createAttempts({ link, wifi, file, log, stopping, limits }) {
   const { reachMs, withdrawMs, askEveryMs, verdictMs } = {
@@ -24,16 +25,16 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
   /** Gives `approved` or `refused`, or null if the wait ended without a verdict. */
   function awaitVerdict(token, signal) {
     return new Promise((resolve) => {
-      const finish = (verdict) => {
+      const end = (verdict) => {
         clearInterval(asking)
         clearTimeout(deadline)
         link.socket.off('verdict', onPush)
         signal.removeEventListener('abort', giveUp)
         resolve(verdict)
       }
-      const giveUp = () => finish(null)
+      const giveUp = () => end(null)
       const consider = (answer) =>
-        answer && answer.verdict !== 'waiting' && finish(answer.verdict)
+        answer && answer.verdict !== 'waiting' && end(answer.verdict)
       const onPush = (answer) => answer?.token === token && consider(answer)
       const ask = () => link.ask('pair', { token }).then(consider)
       const asking = setInterval(ask, askEveryMs)
@@ -51,7 +52,7 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
   }
 
   /** Keeps the network on trial if the server approved it, else goes back. True if approved. */
-  async function settle(knownVerdict) {
+  async function finish(knownVerdict) {
     const { reported } = file.value
     const verdict =
       knownVerdict ?? (reported ? await withdraw(reported) : 'refused')
@@ -61,18 +62,15 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
     if (approved) await wifi.keep()
     if (reported) file.update({ reported: null })
     if (!approved) await wifi.revert()
+    // A connection over the network that it has just left would only seem alive.
+    if (!approved && reported && wifi.available) link.reconnect()
     return approved
   }
 
-  async function joinAndReach({ ssid, password }, signal) {
-    const outcome = await wifi
-      .join({ ssid, password }, signal)
-      .catch((error) => {
-        if (!signal.aborted)
-          log.error(`Could not set up Wi-Fi: ${error.message}`)
-        return 'unreachable'
-      })
+  async function joinAndReach(details, signal) {
+    const outcome = await joinNetwork({ wifi, log }, details, signal)
     if (outcome !== 'joined') return outcome
+    if (details.server) link.suggest(details.server)
     // The server must be reached over the new network; the old connection proves nothing.
     if (wifi.available) link.reconnect()
     return (await whenConnected(link, reachMs, signal))
@@ -81,16 +79,17 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
   }
 
   /** Calls `onFailure(status)` before going back, which takes a while. True if approved. */
-  async function attempt(details, { signal, onFailure }) {
+  async function attempt(details, { signal, onJoined, onFailure }) {
     const outcome = await joinAndReach(details, signal)
-    if (signal.aborted) return settle()
+    if (signal.aborted) return finish()
     if (outcome !== 'reached') {
       onFailure(outcome)
-      return settle()
+      return finish()
     }
+    onJoined()
     file.update({ reported: details.token })
-    return settle(await awaitVerdict(details.token, signal))
+    return finish(await awaitVerdict(details.token, signal))
   }
 
-  return { attempt, settle }
+  return { attempt, finish }
 }

@@ -1,10 +1,5 @@
 import { EventEmitter } from 'node:events'
-import { join } from 'node:path'
 import pLimit from 'p-limit'
-import { openSetup } from '#protocol'
-import { openStateFile } from '../stateFile.js'
-import { createAttempts } from './attempt.js'
-import { createPairingMode } from './mode.js'
 
 const REMEMBERED_TOKENS = 1000
 const LOG_LINES = {
@@ -14,57 +9,65 @@ const LOG_LINES = {
   unreachable: 'The server cannot be reached from that network'
 }
 
+const isSameNetwork = (a, b) => a.ssid === b.ssid && a.password === b.password
+
 /**
- * Adding the camera, whichever way the sealed message arrives. Events:
- * `pairing` (boolean), `status` ({token, key, status}, one of REPLY_STATUSES)
+ * Takes setup messages, whichever way they arrive, and tries one at a time. What differs
+ * between an enrolled camera and a blank one is in `steps`:
+ *
+ * - `open(bytes)` gives a message's details, or null.
+ * - `isValid(token)` asks the server: true, false, or undefined if it cannot be asked.
+ * - `attempt(details, {signal, onJoined, onFailure})` tries the network. True if it is kept.
+ * - `recover()` finishes an attempt that a crash cut short.
+ * - `beginPairing()` and `stop()` run for the methods of those names.
+ *
+ * Events: `pairing` (boolean), `status` ({token, key, status}, one of REPLY_STATUSES)
  * and `settled` ({token, approved}).
  */
 export class Setup extends EventEmitter {
   pairing = false
   #inTurn = pLimit(1)
-  #stopping = new AbortController()
-  #running = new Set()
-  #homeKey
-  #link
-  #log
+  #stopped = false
+  // Each is {details, control, joined}.
+  #current = null
+  #next = null
+  #steps
   #file
-  #mode
-  #attempts
+  #log
 
-  constructor({ homeKey, link, wifi, folder, log, limits }) {
+  /** `file` is a state file, in which `tried` lists the tokens that were used. */
+  constructor({ steps, file, log }) {
     super()
-    this.#homeKey = homeKey
-    this.#link = link
-    this.#log = log
-    const file = openStateFile(
-      join(folder, 'setup.json'),
-      { tried: [], reported: null },
-      log
-    )
-    const stopping = this.#stopping.signal
+    this.#steps = steps
     this.#file = file
-    this.#attempts = createAttempts({ link, wifi, file, log, stopping, limits })
-    this.#mode = createPairingMode({
-      link,
-      onChange: (on) => this.#announce(on)
-    })
-    this.#queue(() => this.#attempts.settle())
+    this.#log = log
+    this.#queue(steps.recover)
   }
 
   /** What the setup button does. */
   beginPairing() {
-    if (!this.#stopping.signal.aborted) this.#mode.begin()
+    if (!this.#stopped) this.#steps.beginPairing?.()
   }
 
-  /** The one entry for sealed bytes. True if they are this home's, new, and wanted now. */
+  setPairing(pairing) {
+    this.pairing = pairing
+    this.#log.info(`Pairing mode is ${pairing ? 'on' : 'off'}`)
+    this.emit('pairing', pairing)
+  }
+
+  /** The one entry for sealed bytes. True if they are for this camera, new, and wanted now. */
   receive(bytes) {
-    const details = this.pairing && openSetup(bytes, this.#homeKey)
-    if (!details) return false
-    const { token } = details
+    const details = this.pairing && this.#steps.open(bytes)
+    return Boolean(details) && this.accept(details)
+  }
+
+  accept(details) {
     const { tried } = this.#file.value
-    if (tried.includes(token)) return false
+    if (tried.includes(details.token)) return false
     try {
-      this.#file.update({ tried: [...tried, token].slice(-REMEMBERED_TOKENS) })
+      this.#file.update({
+        tried: [...tried, details.token].slice(-REMEMBERED_TOKENS)
+      })
     } catch (error) {
       // Without a record of each step, a crash could strand the camera.
       this.#log.error(`Cannot begin Wi-Fi setup: ${error.message}`)
@@ -76,19 +79,11 @@ export class Setup extends EventEmitter {
 
   /** Ends an attempt under way by going back to the former network. */
   async stop() {
-    this.#mode.stop()
-    this.#stopping.abort()
-    this.#abortAttempts()
+    this.#stopped = true
+    this.#steps.stop()
+    this.#current?.control.abort()
+    this.#next?.control.abort()
     await this.#queue(() => {})
-  }
-
-  #announce(pairing) {
-    this.pairing = pairing
-    this.#log.info(
-      pairing ? 'Pairing mode is on for 30 minutes' : 'Pairing mode is off'
-    )
-    this.#link.report({ pairing })
-    this.emit('pairing', pairing)
   }
 
   #say({ token, key }, status) {
@@ -102,38 +97,52 @@ export class Setup extends EventEmitter {
     )
   }
 
-  #abortAttempts() {
-    for (const attempt of this.#running) attempt.abort()
-  }
-
   async #admit(details) {
     // A recording played back later must not take a working camera off its network.
-    const answer = await this.#link.ask('check-token', { token: details.token })
-    if (this.#stopping.signal.aborted) return
-    if (answer?.valid === false)
-      return this.#log.warn('Ignored a setup message that has expired')
-    // Only a token that the server vouches for may cut another attempt short.
-    if (answer) this.#abortAttempts()
-    this.#say(details, 'heard')
+    const valid = await this.#steps.isValid(details.token)
+    if (this.#stopped) return
+    if (valid === false)
+      return this.#log.warn(
+        'Ignored a setup message that has expired, or is for another camera'
+      )
+    // Only a token that the server vouches for may cut another attempt short,
+    // and never a join of the very network that it names.
+    const current = this.#current
+    if (valid && current)
+      if (current.joined || !isSameNetwork(current.details, details))
+        current.control.abort()
+    if (details.ssid) this.#say(details, 'heard')
 
-    const control = new AbortController()
-    this.#running.add(control)
-    await this.#queue(() => this.#try(details, control.signal))
-    this.#running.delete(control)
+    const attempt = { details, control: new AbortController(), joined: false }
+    this.#next?.control.abort()
+    this.#next = attempt
+    await this.#queue(() => this.#try(attempt))
   }
 
-  async #try(details, signal) {
+  async #try(attempt) {
+    const { details, control } = attempt
     // An attempt that waited its turn is void if another has succeeded meanwhile.
-    if (signal.aborted || !this.pairing) return
-    const onFailure = (status) => this.#say(details, status)
-    const approved = await this.#attempts.attempt(details, {
-      signal,
-      onFailure
-    })
-    this.#log.info(
-      approved ? 'The camera was added' : 'The camera was not added'
-    )
-    if (approved) this.#mode.end()
-    this.emit('settled', { token: details.token, approved })
+    if (control.signal.aborted || !this.pairing) return
+    this.#current = attempt
+    this.#next = null
+    let approved = false
+    try {
+      approved = await this.#steps.attempt(details, {
+        signal: control.signal,
+        onJoined: () => (attempt.joined = true),
+        onFailure: (status) => this.#say(details, status)
+      })
+    } finally {
+      this.#current = null
+      this.#log.info(`The camera was ${approved ? 'added' : 'not added'}`)
+      this.emit('settled', { token: details.token, approved })
+    }
   }
 }
+
+/** Starts a trial of a message's network. Gives `joined`, or one of REPLY_STATUSES. */
+export const joinNetwork = ({ wifi, log }, { ssid, password }, signal) =>
+  wifi.join({ ssid, password }, signal).catch((error) => {
+    if (!signal.aborted) log.error(`Could not set up Wi-Fi: ${error.message}`)
+    return 'unreachable'
+  })

@@ -12,7 +12,7 @@ import {
   tempFolder,
   until
 } from '../testing/index.js'
-import { Setup } from './index.js'
+import { startSetup } from './enrolled.js'
 
 /** Wi-Fi that notes each step. A join gives `outcome`, after `onJoin`. */
 function notingWifi({ outcome = 'joined', onJoin, trial = false }) {
@@ -24,7 +24,7 @@ function notingWifi({ outcome = 'joined', onJoin, trial = false }) {
   async function join({ ssid }) {
     trial = true
     steps.push(ssid)
-    onJoin?.()
+    await onJoin?.()
     return outcome
   }
   return {
@@ -39,8 +39,8 @@ function notingWifi({ outcome = 'joined', onJoin, trial = false }) {
 async function startCamera(t, server, { limits, offline, ...options } = {}) {
   const { link, identity, folder, log } = await startLink(t, server, options)
   const wifi = notingWifi(options)
-  const setup = new Setup({
-    homeKey: identity.homeKey,
+  const setup = startSetup({
+    identity,
     link,
     wifi,
     folder,
@@ -66,8 +66,8 @@ async function startCamera(t, server, { limits, offline, ...options } = {}) {
   }
 }
 
-async function startPairing(owner, ssid = HOME.ssid) {
-  const pairing = await owner.ok.post('/pairings')
+async function startPairing(owner, ssid = HOME.ssid, body) {
+  const pairing = await owner.ok.post('/pairings', body)
   const { token } = pairing
   const listed = (camera) =>
     until(async () =>
@@ -237,3 +237,72 @@ for (const [approved, step] of [
     assert.equal(Boolean(restarted.link.state.binding), approved)
   })
 }
+
+async function addedCamera(t, server, owner, options) {
+  const camera = await startCamera(t, server, options)
+  const { serial, setupCode: token } = camera.identity
+  const { id } = await owner.ok.post('/cameras/bind', { serial, token })
+  await until(() => !camera.setup.pairing)
+  return { ...camera, id }
+}
+
+test('Add Camera leaves an owned camera in pairing mode alone', async (t) => {
+  const server = await startTestServer(t)
+  const owner = await server.user()
+  const camera = await addedCamera(t, server, owner)
+  camera.setup.beginPairing()
+  const pairing = await startPairing(owner, HOME.ssid, { newOnly: true })
+  camera.setup.receive(pairing.bytes)
+  await until(() => camera.log.text.includes('for another camera'))
+  assert.deepEqual([camera.steps, camera.statuses], [[], []])
+})
+
+test('Change Wi-Fi needs no button and no bind, and a second tone does not restart the join', async (t) => {
+  const server = await startTestServer(t)
+  const owner = await server.user()
+  let release
+  const held = new Promise((resolve) => (release = resolve))
+  const camera = await addedCamera(t, server, owner, { onJoin: () => held })
+  const body = { cameraIds: [camera.id] }
+
+  const first = await startPairing(owner, HOME.ssid, body)
+  await until(() => camera.setup.pairing)
+  camera.setup.receive(first.bytes)
+  await camera.ends(HOME.ssid)
+  camera.setup.receive((await startPairing(owner, HOME.ssid, body)).bytes)
+  await until(() => camera.statuses.length === 2)
+  release()
+  await camera.ends(HOME.ssid, 'keep')
+  await first.listed(camera)
+  assert.equal(camera.setup.pairing, false)
+})
+
+test('after a revocation, a camera that was offline still takes a network, and the revoked one opens nothing', async (t) => {
+  const server = await startTestServer(t)
+  const owner = await server.user()
+  const relay = await startRelay(t, server.url)
+  const online = await addedCamera(t, server, owner)
+  const stolen = await addedCamera(t, server, owner)
+  const offline = await addedCamera(t, server, owner, {
+    address: relay.url,
+    onJoin: relay.mend
+  })
+  relay.cut()
+  offline.link.reconnect()
+  await owner.ok.post(`/cameras/${stolen.id}/revoke`)
+  await until(() => online.link.state.homeKey !== online.identity.homeKey)
+
+  const cameraIds = [online.id, offline.id]
+  const { bytes } = await startPairing(owner, HOME.ssid, { cameraIds })
+  const untargeted = await startPairing(owner)
+  for (const { setup } of [online, stolen, offline]) setup.beginPairing()
+  assert.deepEqual(
+    [bytes, untargeted.bytes].map((each) => stolen.setup.receive(each)),
+    [false, false]
+  )
+  for (const camera of [online, offline]) {
+    assert.equal(camera.setup.receive(bytes), true)
+    await camera.ends(HOME.ssid, 'keep')
+  }
+  assert.equal(stolen.link.state.homeKey, stolen.identity.homeKey)
+})

@@ -1,36 +1,56 @@
-const PAIRING_MS = 30 * 60_000
-const STRANDED_MS = 10 * 60_000
+export const PAIRING_MS = 30 * 60_000
+const CUT_OFF_MS = 60_000
 
 /**
- * Decides when the camera is in pairing mode, and calls `onChange(on)`. It lasts
- * 30 minutes from an unbound start, an unbinding, or `begin()`. A camera that has
- * not reached its server for ten minutes enters it too, and stays while that lasts.
+ * Decides when an enrolled camera is in pairing mode, and calls `onChange(on)`. It is on:
+ *
+ * - for a while after an unbound start, an unbinding or `begin()`;
+ * - from a minute after it lost its server, until it has the server back.
  */
 export function createPairingMode({ link, onChange }) {
   let on = false
   let bound = Boolean(link.state?.binding)
-  let stranded = false
-  let endTimer
-  let strandedTimer
+  let asked = false
+  let cutOff = false
+  let onTrial = false
+  let askedTimer, cutOffTimer
 
-  function set(next) {
-    clearTimeout(endTimer)
-    if (next) endTimer = setTimeout(() => set(stranded), PAIRING_MS)
-    if (next !== on) onChange((on = next))
+  function update() {
+    if (on !== (asked || cutOff)) onChange((on = !on))
+  }
+
+  function setAsked(next, ms = PAIRING_MS) {
+    clearTimeout(askedTimer)
+    if (next) askedTimer = setTimeout(setAsked, ms, false)
+    asked = next
+    update()
+  }
+
+  function setCutOff(next) {
+    clearTimeout(cutOffTimer)
+    cutOff = next
+    update()
   }
 
   function onState({ binding }) {
-    if (bound !== Boolean(binding)) set(!binding)
+    if (bound !== Boolean(binding)) setAsked(!binding)
     bound = Boolean(binding)
   }
 
+  // A network on trial may yet be refused, and the camera must then still be listening.
   function onConnect() {
-    clearTimeout(strandedTimer)
-    stranded = false
+    if (!onTrial) setCutOff(false)
   }
 
   function onDisconnect() {
-    strandedTimer = setTimeout(() => set((stranded = true)), STRANDED_MS)
+    clearTimeout(cutOffTimer)
+    cutOffTimer = setTimeout(setCutOff, CUT_OFF_MS, true)
+  }
+
+  function end() {
+    asked = false
+    setCutOff(false)
+    setAsked(false)
   }
 
   link
@@ -38,22 +58,34 @@ export function createPairingMode({ link, onChange }) {
     .on('connect', onConnect)
     .on('disconnect', onDisconnect)
   if (!link.connected) onDisconnect()
-  if (!bound) set(true)
+  if (!bound) setAsked(true)
 
   return {
-    begin: () => set(true),
-    /** The server approved. Its state may say so only later, and must not undo a new `begin()`. */
-    end() {
-      bound = true
-      set(false)
+    begin: (ms) => setAsked(true, ms),
+
+    /** Runs an attempt, whose success ends pairing mode. */
+    async during(attempt) {
+      onTrial = true
+      try {
+        const approved = await attempt()
+        if (approved) {
+          // The server's state may say so only later, and must not undo a new `begin()`.
+          bound = true
+          end()
+        }
+        return approved
+      } finally {
+        onTrial = false
+        if (link.connected) onConnect()
+      }
     },
+
     stop() {
       link
         .off('state', onState)
         .off('connect', onConnect)
         .off('disconnect', onDisconnect)
-      clearTimeout(strandedTimer)
-      set(false)
+      end()
     }
   }
 }

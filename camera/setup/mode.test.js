@@ -39,21 +39,32 @@ test('unbinding begins it, binding ends it, and a change of settings does neithe
   assert.equal(after(1), true)
 })
 
-test('a press just after the approval outlasts the state that follows it', (t) => {
+test('a press just after the approval outlasts the state that follows it', async (t) => {
   const { link, mode, after } = start(t, {})
-  mode.end()
+  await mode.during(async () => true)
   assert.equal(after(0), false)
   mode.begin()
   link.emit('state', { binding: {} })
   assert.equal(after(1), true)
 })
 
-test('ten minutes without the server begin it, for as long as that lasts', (t) => {
+test('a minute without the server begins it, and the return ends it at once', (t) => {
   const { link, after } = start(t, { binding: {}, connected: false })
-  assert.equal(after(9), false)
   link.emit('connect')
+  assert.equal(after(5), false)
   link.emit('disconnect')
-  assert.deepEqual([after(9), after(1), after(100)], [false, true, true])
+  assert.deepEqual([after(0), after(1), after(100)], [false, true, true])
   link.emit('connect')
-  assert.equal(after(30), false)
+  assert.equal(after(0), false)
+})
+
+test('a cut-off camera goes on listening after a network on trial is refused', async (t) => {
+  const { link, mode, after } = start(t, { binding: {}, connected: false })
+  after(1)
+  await mode.during(async () => {
+    link.emit('connect')
+    link.emit('disconnect')
+    return false
+  })
+  assert.equal(after(0), true)
 })

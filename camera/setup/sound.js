@@ -2,8 +2,8 @@ import { createDecoder, tokenOf } from '#protocol'
 import { SAMPLE_RATE } from '../media/pcm.js'
 import { startReplies } from './replies.js'
 
-/** Listens for setup tones during pairing mode, and answers through the speaker. */
-export function listenForTones({ media, setup, serial, log }) {
+/** Listens for setup tones during pairing mode, and answers through the speaker. `onTone` hears of each, whoever it is for. */
+export function listenForTones({ media, setup, serial, log, onTone }) {
   const replies = startReplies({ setup, speaker: media.speaker, serial, log })
   let decoder = null
 
@@ -12,6 +12,7 @@ export function listenForTones({ media, setup, serial, log }) {
     decoder ??= createDecoder(SAMPLE_RATE)
     const sealed = decoder.push(samples)
     if (!sealed) return
+    onTone?.()
     replies.toneHeard(tokenOf(sealed), decoder.nextGapMs())
     setup.receive(sealed)
   }

@@ -1,7 +1,7 @@
 import { DEFAULTS } from '../../server/config.js'
 import { stopOnExit } from '../lifetime.js'
 import { logLevel, option } from '../options.js'
-import { path } from '../values.js'
+import { lowerCase, origin, path } from '../values.js'
 
 async function runCamera({ logLevel, ...options }) {
   const [{ launchCamera }, { createLog }] = await Promise.all([
@@ -24,8 +24,8 @@ export default (program) =>
     .addOption(
       option(
         '--identity <file>',
-        'the file from smartcam enroll'
-      ).makeOptionMandatory()
+        'the file from smartcam enroll (default: the camera makes its own keys, and waits to be added)'
+      )
     )
     .addOption(
       option(
@@ -52,6 +52,15 @@ export default (program) =>
       option(
         '--hook <program>',
         "a program that drives the board's light and infrared"
+      )
+    )
+    .addOption(
+      option(
+        '--server <url>',
+        'where a camera with no identity looks for its server over a cable, or none (default: it asks the network)',
+        {
+          parse: (text) => (lowerCase(text) === 'none' ? 'none' : origin(text))
+        }
       )
     )
     .addOption(

@@ -1,5 +1,6 @@
-// Hears the cameras' replies during setup. No sound leaves this page.
+// Hears the cameras' greetings and replies during setup. No sound leaves this page.
 import { SOUND_RATE } from '../../protocol/live/packets.js'
+import { createGreetingDecoder } from '../../protocol/modem/greeting.js'
 import { createReplyDecoder } from '../../protocol/modem/reply.js'
 import { onMessage, send } from '../bridge.js'
 import {
@@ -8,19 +9,22 @@ import {
   tapMicrophone
 } from '../microphone.js'
 
-// Each of these would take the reply for noise.
+// Each of these would take a camera's sound for noise.
 const constraints = {
   echoCancellation: false,
   noiseSuppression: false,
   autoGainControl: false
 }
 
+let replies = null
+
 /** Resolves to the function that closes the microphone. */
-async function listen(key) {
-  const decoder = createReplyDecoder(SOUND_RATE, { key })
+async function listen() {
+  const greetings = createGreetingDecoder(SOUND_RATE)
   const stream = await openMicrophone({ constraints })
   const untap = await tapMicrophone(stream, (block) => {
-    const reply = decoder.push(block)
+    const [publicKey, reply] = [greetings.push(block), replies?.push(block)]
+    if (publicKey) send({ type: 'greeting', publicKey })
     if (reply) send({ type: 'reply', ...reply })
   }).catch((error) => {
     closeMicrophone(stream)
@@ -38,8 +42,9 @@ let session = Promise.resolve()
 onMessage(({ type, key }) => {
   session = session
     .then((close) => {
-      close?.()
-      if (type === 'listen') return listen(key)
+      if (type !== 'listen') return close?.()
+      replies = key.length ? createReplyDecoder(SOUND_RATE, { key }) : null
+      return close ?? listen()
     })
     .catch(() => send({ type: 'deaf' }))
 })

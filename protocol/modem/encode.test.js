@@ -46,6 +46,6 @@ test('the file holds the very sound of encode, in base64 too', () => {
 })
 
 test('a message that is empty or too long is refused', () => {
-  assert.throws(() => encode(new Uint8Array(0)), /1 to 128 bytes/)
-  assert.throws(() => setupWav(new Uint8Array(129)), /1 to 128 bytes/)
+  assert.throws(() => encode(new Uint8Array(0)), /1 to 192 bytes/)
+  assert.throws(() => setupWav(new Uint8Array(193)), /1 to 192 bytes/)
 })

@@ -2,7 +2,7 @@
 import { sha256 } from '@noble/hashes/sha2.js'
 import { BINS, layOutSymbols, SYMBOL_MS } from './slots.js'
 
-export const MAX_BYTES = 128
+export const MAX_BYTES = 192
 export const CHECK_BYTES = 4
 export const checksum = (payload) => sha256(payload).subarray(0, CHECK_BYTES)
 

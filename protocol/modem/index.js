@@ -6,6 +6,7 @@ export {
   LISTENING_GAPS,
   SETUP_TONE_MS
 } from './format.js'
+export * from './greeting.js'
 export {
   REPLY_SLOTS,
   REPLY_STATUSES,

@@ -17,7 +17,7 @@ const VIEWERS = ['owner', 'family', 'guest']
 /** Whose requests get past the access rule. Everyone else gets 401, 403 or 404. */
 function admitted({ method, url }) {
   const name = `${method} ${url}`
-  if (PUBLIC.test(name))
+  if (PUBLIC.test(name) || url.startsWith('/enrolments'))
     return [
       ...VIEWERS,
       'expired',

@@ -1,26 +1,23 @@
 import { createPublicKey, randomBytes, randomInt } from 'node:crypto'
-import { UserError } from '#protocol'
+import { CODE_LETTERS, UserError, homeKeyId } from '#protocol'
+import { cleanSetupCode, keysOfSetupCode } from '../../protocol/stock.js'
 import { openAuthority } from '../tls/authority.js'
+import { currentHomeKey, sealCameraKey } from './keys.js'
 
-// Crockford's alphabet, which leaves out the letters that people misread.
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
 const randomLetters = (count) =>
   Array.from(
     { length: count },
-    () => ALPHABET[randomInt(ALPHABET.length)]
+    () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]
   ).join('')
 
-/** Forgives case, spaces, dashes and look-alike letters. */
-export const setupCodeHash = (vault, typed) =>
-  vault.hash(
-    'setup code',
-    typed
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/[\s\p{Pd}]/gu, '')
-      .replace(/O/g, '0')
-      .replace(/[IL]/g, '1')
-  )
+const setupCodeHash = (vault, typed) =>
+  vault.hash('setup code', cleanSetupCode(typed))
+
+/** A stock camera made its own code, which the server knows only by the key that it gives. */
+export const hasSetupCode = (vault, device, typed) =>
+  device.publicKey
+    ? device.publicKey === keysOfSetupCode(typed)?.publicKey
+    : device.setupCodeHash === setupCodeHash(vault, typed)
 
 const FIRST_REPORT = {
   model: 'Camera',
@@ -43,34 +40,56 @@ export const serverDetails = async (store, server, authority) => ({
     (server.startsWith('https:') ? (await openAuthority(store)).root : null)
 })
 
-/** Registers a new camera and returns its identity. Only hashes of its secrets stay here. */
-export async function enroll(store, { server, authority }) {
-  const { db, vault } = store
-  const identity = {
-    serial: `SC-${randomLetters(8)}`,
-    setupCode: `${randomLetters(4)}-${randomLetters(4)}`,
+/** A camera's keys, and the columns of `devices` that record them. */
+async function issueKeys(db, vault, model = FIRST_REPORT.model) {
+  const keys = {
     secret: randomBytes(32).toString('hex'),
-    homeKey: vault.homeKey,
-    ...(await serverDetails(store, server, authority)),
+    homeKey: await currentHomeKey(db, vault),
     firmwareKey: createPublicKey(vault.firmwareSigner).export({
       type: 'spki',
       format: 'pem'
     })
   }
+  const report = { ...FIRST_REPORT, model, homeKeyId: homeKeyId(keys.homeKey) }
+  const columns = {
+    secretHash: vault.hash('device', keys.secret),
+    report: JSON.stringify(report),
+    lastSeen: Date.now()
+  }
+  return { keys, columns }
+}
+
+/** Registers a new camera and returns its identity. Its secret and setup code stay here only as hashes. */
+export async function enroll(home, { server, authority }) {
+  const { db, vault } = home
+  const { keys, columns } = await issueKeys(db, vault)
+  const serial = `SC-${randomLetters(8)}`
+  const setupCode = `${randomLetters(4)}-${randomLetters(4)}`
+  const details = await serverDetails(home, server, authority)
   await db
     .insertInto('devices')
     .values({
-      serial: identity.serial,
-      secretHash: vault.hash('device', identity.secret),
-      setupCodeHash: setupCodeHash(vault, identity.setupCode),
-      report: JSON.stringify(FIRST_REPORT),
-      lastSeen: Date.now()
+      ...columns,
+      serial,
+      setupCodeHash: setupCodeHash(vault, setupCode),
+      cameraKey: sealCameraKey(vault, keys.secret)
     })
     .execute()
-  return identity
+  return { serial, setupCode, ...keys, ...details }
 }
 
-/** Refuses this camera's credentials from now on. Its events stay with its owner. */
+/** Registers a stock camera, and returns the part of its identity that it cannot make itself. */
+export async function enrollStock(trx, vault, { serial, publicKey, model }) {
+  const { keys, columns } = await issueKeys(trx, vault, model)
+  await trx
+    .insertInto('devices')
+    .values({ ...columns, serial, publicKey, setupCodeHash: '' })
+    .onConflict((conflict) => conflict.column('serial').doUpdateSet(columns))
+    .execute()
+  return keys
+}
+
+/** Refuses this camera's credentials from now on, and so changes the home key. Its events stay with its owner. */
 export async function revoke({ db }, serial) {
   const { numUpdatedRows } = await db
     .updateTable('devices')

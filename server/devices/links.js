@@ -6,6 +6,13 @@ import { HttpError } from '../http/errors.js'
 import { guardInForce } from '../modes/queries.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { createReports } from './reports.js'
+import {
+  dropStockCameraKey,
+  homeKeyWithout,
+  noteCameraKey,
+  revokedSerials
+} from './keys.js'
+import { boundCamera } from './queries.js'
 
 const REVOCATION_CHECK_MS = 1000
 const LAST_SEEN_STEP_MS = 5 * 60_000
@@ -14,6 +21,7 @@ const LAST_SEEN_STEP_MS = 5 * 60_000
 export function createLinks({
   io,
   db,
+  vault,
   access,
   addresses,
   phones,
@@ -22,6 +30,7 @@ export function createLinks({
 }) {
   const sockets = new Map()
   const handlers = new Map()
+  let knownRevoked = []
   let closing = false
   const logFailure = (error) =>
     closing || log.error(`A camera's link failed: ${error.stack}`)
@@ -50,6 +59,9 @@ export function createLinks({
       .where('serial', '=', serial)
       .where('unboundAt', 'is not', null)
       .execute()
+    const revoked = await revokedSerials(db)
+    // Its socket may stay open for a moment, and must not carry the next home key.
+    if (revoked.includes(serial)) return
     // A later read has begun, and may finish first.
     if (read !== socket.data.stateReads) return
     socket.emit('state', {
@@ -65,6 +77,7 @@ export function createLinks({
       },
       factoryReset: Boolean(row.factoryReset),
       keptCameraIds: kept.map(({ id }) => id),
+      homeKey: homeKeyWithout(vault, revoked),
       serverTime: Date.now(),
       addresses: addresses.all
     })
@@ -83,6 +96,7 @@ export function createLinks({
         400,
         "The camera's report is not valid. Update its agent."
       )
+    await noteCameraKey(db, vault, serial, secret)
     return { device, report: parsed.data, stateReads: 0 }
   }
 
@@ -107,6 +121,7 @@ export function createLinks({
         .set({ factoryReset: 0 })
         .where('serial', '=', serial)
         .execute()
+      await dropStockCameraKey(db, serial)
       await sendState(serial)
     })
     for (const [event, { schema, handle }] of handlers)
@@ -126,20 +141,28 @@ export function createLinks({
       .catch(logFailure)
   })
 
-  // `smartcam revoke` is another process, so the database is the only way to hear of it.
-  const revocations = setInterval(async () => {
-    try {
-      const rows = await db
-        .selectFrom('devices')
-        .select('serial')
-        .where('revoked', '=', 1)
-        .execute()
-      if (rows.length)
-        await access.recheckDevices(rows.map(({ serial }) => serial))
-    } catch (error) {
-      log.debug(`Could not look for revoked cameras: ${error.message}`)
+  /** Cuts off newly revoked cameras, and gives the others the new home key. */
+  async function applyRevocations() {
+    const serials = await revokedSerials(db)
+    const added = serials.filter((serial) => !knownRevoked.includes(serial))
+    if (serials.length) await access.recheckDevices(serials)
+    if (!added.length) return
+    await Promise.all([...sockets.keys()].map(sendState))
+    knownRevoked = serials
+    for (const serial of added) {
+      const camera = await boundCamera(db, serial)
+      if (camera) await phones.cameraChanged(camera.id)
     }
-  }, REVOCATION_CHECK_MS).unref()
+  }
+
+  // `smartcam revoke` is another process, so the database is the only way to hear of it.
+  const revocations = setInterval(
+    () =>
+      applyRevocations().catch((error) =>
+        log.debug(`Could not look for revoked cameras: ${error.message}`)
+      ),
+    REVOCATION_CHECK_MS
+  ).unref()
 
   // Keeps "last seen" true for a camera that is gone when the server starts again.
   const lastSeenUpdates = setInterval(() => {
@@ -148,6 +171,7 @@ export function createLinks({
 
   return {
     sendState,
+    applyRevocations,
     /** What a connected camera last reported; undefined while it is offline. */
     reportOf: (serial) => sockets.get(serial)?.data.report,
     serials: () => [...sockets.keys()],

@@ -6,27 +6,12 @@ import {
   PairingToken
 } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
-import { setupCodeHash } from '../devices/enrolment.js'
+import { hasSetupCode } from '../devices/enrolment.js'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { newId } from '../ids.js'
-import {
-  findPairing,
-  isAlive,
-  settle,
-  tokenHash,
-  verdictOf
-} from './queries.js'
-
-export async function ownPairing(db, vault, userId, token) {
-  const pairing = await findPairing(db, tokenHash(vault, token))
-  if (pairing?.userId !== userId)
-    throw new HttpError(404, 'There is no such pairing.')
-  if (!isAlive(pairing))
-    throw new HttpError(410, 'This setup has expired. Start again.')
-  return pairing
-}
+import { findPairing, giveVerdict, ownPairing, verdictOf } from './queries.js'
 
 export async function createBinding(
   trx,
@@ -67,7 +52,7 @@ export function createBinder({ db, vault, links, phones, signals }) {
 
   async function provePairing(trx, userId, { serial, token }) {
     const pairing = await ownPairing(trx, vault, userId, token)
-    const verdict = await verdictOf(trx, pairing.tokenHash, serial)
+    const verdict = await verdictOf(trx, pairing, serial)
     if (!verdict)
       throw new HttpError(
         404,
@@ -78,18 +63,18 @@ export function createBinder({ db, vault, links, phones, signals }) {
         410,
         'This setup was already used for this camera. Start again.'
       )
-    await settle(trx, pairing.tokenHash, 'approved', serial)
+    await giveVerdict(trx, pairing, 'approved', serial)
   }
 
   async function proveSetupCode(trx, userId, { serial, token }) {
     await guesses.take(userId)
     const device = await trx
       .selectFrom('devices')
-      .select('setupCodeHash')
+      .select(['setupCodeHash', 'publicKey'])
       .where('serial', '=', serial)
       .where('revoked', '=', 0)
       .executeTakeFirst()
-    if (device?.setupCodeHash !== setupCodeHash(vault, token))
+    if (!device || !hasSetupCode(vault, device, token))
       throw new HttpError(
         403,
         'That setup code is not right for this camera.',
@@ -109,10 +94,9 @@ export function createBinder({ db, vault, links, phones, signals }) {
     const outcome = await db.transaction().execute(async (trx) => {
       const bound = await boundCamera(trx, serial)
       if (bound && bound.ownerId !== userId) {
-        const mine =
-          paired &&
-          (await findPairing(trx, tokenHash(vault, token)))?.userId === userId
-        if (mine) await settle(trx, tokenHash(vault, token), 'refused', serial)
+        const pairing = paired && (await findPairing(trx, vault, token))
+        const mine = pairing?.userId === userId
+        if (mine) await giveVerdict(trx, pairing, 'refused', serial)
         return { verdict: mine && 'refused' }
       }
       await (paired ? provePairing : proveSetupCode)(trx, userId, request)

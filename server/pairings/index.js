@@ -1,52 +1,46 @@
-import { randomBytes } from 'node:crypto'
 import { z } from 'zod'
 import {
   BindBody,
   Camera,
   NearbyCamera,
-  PAIRING_LIFE_MS,
   Pairing,
+  PairingBody,
   PairingStatus,
-  TOKEN_BYTES,
-  pairingKey
+  isLoopback
 } from '#protocol'
-import { createLimit } from '../http/limits.js'
+import { revoke } from '../devices/enrolment.js'
 import { route } from '../http/route.js'
-import { isoTime } from '../ids.js'
-import { ownPairing } from './binding.js'
-import { settle, tokenHash } from './queries.js'
+import { hostOf } from '../tls/names.js'
+import { createCableCameras } from './cable.js'
+import { giveVerdict, ownPairing } from './queries.js'
+import { createPairingStarter } from './starting.js'
+import { addStockRoutes } from './stock.js'
 
-// A camera that crashed just as it was approved can still learn so when it returns.
-const REMEMBER_MS = 30 * 24 * 3_600_000
+export function addPairingRoutes(
+  app,
+  { db, vault, tls, addresses, links, phones, signals, bind, cameraList }
+) {
+  const startPairing = createPairingStarter({ db, vault, links })
+  const cableCameras = createCableCameras({ db, startPairing })
+  addStockRoutes(app, { db, vault, tls, phones, signals, cableCameras })
 
-export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
-  const starts = createLimit({ max: 600, seconds: 3600, what: 'setups' })
+  // What works for the phone works for a camera beside it, unless the phone is this machine.
+  const addressForCameras = ({ origin }) =>
+    isLoopback(hostOf(origin)) ? addresses.url : origin
 
   app.post(
     '/pairings',
-    route('user', 'Start adding a camera', { response: { 201: Pairing } }),
-    async ({ session }, reply) => {
-      await starts.take(session.userId)
-      const token = randomBytes(TOKEN_BYTES).toString('hex')
-      const expiresAt = Date.now() + PAIRING_LIFE_MS
-      await db
-        .deleteFrom('pairings')
-        .where('expiresAt', '<', Date.now() - REMEMBER_MS)
-        .execute()
-      await db
-        .insertInto('pairings')
-        .values({
-          tokenHash: tokenHash(vault, token),
-          userId: session.userId,
-          expiresAt
-        })
-        .execute()
+    route('user', 'Start adding a camera, or giving cameras a new network', {
+      body: PairingBody.nullish(),
+      response: { 201: Pairing }
+    }),
+    (request, reply) => {
       reply.code(201)
-      return {
-        token,
-        key: pairingKey(vault.homeKey, token),
-        expiresAt: isoTime(expiresAt)
-      }
+      return startPairing(
+        request.session.userId,
+        request.body ?? {},
+        addressForCameras(request)
+      )
     }
   )
 
@@ -60,15 +54,17 @@ export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
       const rows = await db
         .selectFrom('pairingReports')
         .innerJoin('devices', 'devices.serial', 'pairingReports.serial')
-        .select(['devices.serial', 'report'])
+        .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
+        .select(['devices.serial', 'report', 'verdict', 'cameras.id'])
         .where('tokenHash', '=', pairing.tokenHash)
         .where('verdict', '!=', 'refused')
         .orderBy('devices.serial')
         .execute()
       return {
-        cameras: rows.map(({ serial, report }) => ({
+        cameras: rows.map(({ serial, report, verdict, id }) => ({
           serial,
-          model: JSON.parse(report).model
+          model: JSON.parse(report).model,
+          cameraId: verdict === 'approved' ? id : null
         }))
       }
     }
@@ -88,7 +84,7 @@ export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
           .set({ expiresAt: Date.now() })
           .where('tokenHash', '=', pairing.tokenHash)
           .execute()
-        return settle(trx, pairing.tokenHash, 'refused')
+        return giveVerdict(trx, pairing, 'refused')
       })
       for (const serial of waiting)
         links.emit(serial, 'verdict', { token, verdict: 'refused' })
@@ -110,9 +106,10 @@ export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
       const bound = new Set(rows.map((row) => row.boundSerial))
       return links
         .serials()
-        .filter((serial) => !bound.has(serial))
-        .sort()
         .map((serial) => ({ serial, model: links.reportOf(serial).model }))
+        .concat(cableCameras.list())
+        .filter(({ serial }) => !bound.has(serial))
+        .sort((a, b) => a.serial.localeCompare(b.serial))
     }
   )
 
@@ -123,12 +120,25 @@ export function addPairingRoutes(app, { db, vault, links, bind, cameraList }) {
       response: { 200: Camera, 201: Camera }
     }),
     async (request, reply) => {
-      const { camera, created } = await bind(
-        request.session.userId,
-        request.body
-      )
+      const { session, body } = request
+      if (cableCameras.has(body.serial)) {
+        const cameraId = await cableCameras.add(session.userId, body)
+        reply.code(201)
+        return cameraList.one(request, cameraId)
+      }
+      const { camera, created } = await bind(session.userId, body)
       reply.code(created ? 201 : 200)
       return cameraList.one(request, camera.id)
+    }
+  )
+
+  app.post(
+    '/cameras/:id/revoke',
+    route('owner', 'Shut a stolen camera out for good; its events stay'),
+    async ({ camera }, reply) => {
+      await revoke({ db }, camera.serial)
+      await links.applyRevocations()
+      return reply.code(204).send()
     }
   )
 }

@@ -1,30 +1,52 @@
+import { HttpError } from '../http/errors.js'
+
 export const tokenHash = (vault, token) => vault.hash('pairing', token)
 
-export const findPairing = (db, hash) =>
-  db
+/** A pairing, with its `scope`: `{newOnly}`, `{serials}`, `{stock}`, or empty for any camera. */
+export async function findPairing(db, vault, token) {
+  const row = await db
     .selectFrom('pairings')
     .selectAll()
-    .where('tokenHash', '=', hash)
+    .where('tokenHash', '=', tokenHash(vault, token))
     .executeTakeFirst()
+  const scope = row?.scope ? JSON.parse(vault.open(row.scope)) : {}
+  return row && { ...row, scope }
+}
 
 export const isAlive = (pairing) => pairing?.expiresAt > Date.now()
 
-export async function verdictOf(db, hash, serial) {
+export async function ownPairing(db, vault, userId, token) {
+  const pairing = await findPairing(db, vault, token)
+  if (pairing?.userId !== userId)
+    throw new HttpError(404, 'There is no such pairing.')
+  if (!isAlive(pairing))
+    throw new HttpError(410, 'This setup has expired. Start again.')
+  return pairing
+}
+
+/** `waiting`, `approved` or `refused`; undefined if the camera has not reported this pairing. */
+export async function verdictOf(db, pairing, serial) {
   const report = await db
     .selectFrom('pairingReports')
     .select('verdict')
-    .where('tokenHash', '=', hash)
+    .where('tokenHash', '=', pairing.tokenHash)
     .where('serial', '=', serial)
     .executeTakeFirst()
   return report?.verdict
 }
 
-/** Gives a verdict to the cameras still waiting on a token, or to one. Returns their serials. */
-export async function settle(db, hash, verdict, serial) {
+export const addReport = (db, { tokenHash }, serial, verdict) =>
+  db
+    .insertInto('pairingReports')
+    .values({ tokenHash, serial, verdict })
+    .execute()
+
+/** Approves or refuses the cameras that still wait on a pairing, or one of them. Returns their serials. */
+export async function giveVerdict(db, pairing, verdict, serial) {
   const rows = await db
     .updateTable('pairingReports')
     .set({ verdict })
-    .where('tokenHash', '=', hash)
+    .where('tokenHash', '=', pairing.tokenHash)
     .where('verdict', '=', 'waiting')
     .$if(Boolean(serial), (query) => query.where('serial', '=', serial))
     .returning('serial')

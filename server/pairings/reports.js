@@ -1,51 +1,59 @@
 import { z } from 'zod'
 import { PairingToken } from '#protocol'
+import { boundCamera } from '../devices/queries.js'
 import {
+  addReport,
   findPairing,
+  giveVerdict,
   isAlive,
-  settle,
-  tokenHash,
   verdictOf
 } from './queries.js'
 
 const Heard = z.object({ token: PairingToken })
 
-/** What a camera may ask about a token that it has heard. */
-export function answerCameras({ db, vault, links, phones }) {
-  const inTransaction = (token, serial, decide) =>
-    db.transaction().execute(async (trx) => {
-      const hash = tokenHash(vault, token)
-      const pairing = await findPairing(trx, hash)
-      const verdict = await verdictOf(trx, hash, serial)
-      return decide({ trx, hash, serial, pairing, verdict })
-    })
+/** Whether a pairing is open to this enrolled camera. */
+async function admits(db, pairing, serial) {
+  if (!isAlive(pairing)) return false
+  const { newOnly, serials, stock } = pairing.scope
+  const isOwned = (await boundCamera(db, serial))?.ownerId === pairing.userId
+  if (serials) return isOwned && serials.includes(serial)
+  return !stock && !(newOnly && isOwned)
+}
 
-  /** `decide` gives the reply, and as `tell` the user whose phones learn of it once it is stored. */
+/** What an enrolled camera may ask about a token that it has heard. */
+export function answerCameras({ db, vault, links, phones }) {
+  /** `decide` gives the reply, and as `notify` the user whose phones learn of it once it is stored. */
   const handle = (event, decide) =>
     links.handle(event, Heard, async ({ token }, { serial }) => {
-      const { tell, ...reply } = await inTransaction(token, serial, decide)
-      if (tell) phones.changed([tell], ['pairings'])
+      const { notify, ...reply } = await db
+        .transaction()
+        .execute(async (trx) => {
+          const pairing = await findPairing(trx, vault, token)
+          const verdict = pairing && (await verdictOf(trx, pairing, serial))
+          return decide({ trx, serial, pairing, verdict })
+        })
+      if (notify) phones.changed([notify], ['pairings'])
       return reply
     })
 
-  handle('check-token', ({ pairing, verdict }) => ({
-    valid: isAlive(pairing) && !verdict
+  handle('check-token', async ({ trx, serial, pairing, verdict }) => ({
+    valid: !verdict && (await admits(trx, pairing, serial))
   }))
 
-  handle('pair', async ({ trx, hash, serial, pairing, verdict }) => {
+  handle('pair', async ({ trx, serial, pairing, verdict }) => {
     if (verdict === 'approved') return { verdict }
-    if (!isAlive(pairing)) return { verdict: 'refused' }
+    if (!(await admits(trx, pairing, serial))) return { verdict: 'refused' }
     if (verdict) return { verdict }
-    await trx
-      .insertInto('pairingReports')
-      .values({ tokenHash: hash, serial, verdict: 'waiting' })
-      .execute()
-    return { verdict: 'waiting', tell: pairing.userId }
+    // The owner has named these cameras, and need not be asked about each again.
+    const first = pairing.scope.serials ? 'approved' : 'waiting'
+    await addReport(trx, pairing, serial, first)
+    return { verdict: first, notify: pairing.userId }
   })
 
   // The camera is about to leave the network, so it must not be bound from now on.
-  handle('withdraw', async ({ trx, hash, serial, verdict }) => {
-    await settle(trx, hash, 'refused', serial)
-    return { verdict: verdict === 'approved' ? verdict : 'refused' }
+  handle('withdraw', async ({ trx, serial, pairing, verdict }) => {
+    if (verdict !== 'waiting') return { verdict: verdict ?? 'refused' }
+    await giveVerdict(trx, pairing, 'refused', serial)
+    return { verdict: 'refused', notify: pairing.userId }
   })
 }

@@ -1,5 +1,6 @@
 import { isIPv4 } from 'node:net'
 import { networkInterfaces } from 'node:os'
+import { SERVER_SERVICE } from '../../protocol/stock.js'
 import { localName, reachableAddresses } from './names.js'
 
 const MDNS_PORT = 5353
@@ -20,10 +21,10 @@ const addressesNear = (asker, host) =>
     .filter((address) => reachableAddresses(host).includes(address))
 
 /**
- * Answers to the server's .local name, by which cameras find a changed address.
- * It announces nothing. Returns the function that stops it.
+ * Answers to the server's .local name, by which cameras find a changed address, and tells
+ * stock cameras the `port`. It announces nothing. Returns the function that stops it.
  */
-export async function answerToLocalName({ config, vault, log }) {
+export async function answerToLocalName({ config, vault, log, port }) {
   const { default: multicastDns } = await import('multicast-dns')
   const name = localName(vault)
   const mdns = multicastDns()
@@ -32,25 +33,25 @@ export async function answerToLocalName({ config, vault, log }) {
       `Cameras cannot look this server up by name (${error.code}), so give it a fixed address.`
     )
   )
+  function answersTo(question, asker) {
+    const near = addressesNear(asker, config.host)
+    const asks = (wanted, type) =>
+      question.name.toLowerCase() === wanted &&
+      [type, 'ANY'].includes(question.type)
+    const addresses = near.map((data) => ({ name, type: 'A', ttl: 10, data }))
+    if (asks(name, 'A')) return addresses
+    if (!asks(SERVER_SERVICE, 'SRV') || !near.length) return []
+    const data = { target: name, port }
+    return [{ name: SERVER_SERVICE, type: 'SRV', ttl: 10, data }, ...addresses]
+  }
+
   mdns.on('query', ({ id, questions }, from) => {
-    const asked = questions.filter(
-      (question) =>
-        question.name.toLowerCase() === name &&
-        ['A', 'ANY'].includes(question.type)
-    )
-    const answers = asked.length
-      ? addressesNear(from.address, config.host).map((data) => ({
-          name,
-          type: 'A',
-          ttl: 10,
-          data
-        }))
-      : []
+    const answers = questions.flatMap((each) => answersTo(each, from.address))
     if (!answers.length) return
     const sent = (error) =>
       error && log.debug(`Could not answer to ${name}: ${error.code}`)
     if (from.port === MDNS_PORT) mdns.respond({ answers }, sent)
-    else mdns.respond({ id, questions: asked, answers }, from, sent)
+    else mdns.respond({ id, questions, answers }, from, sent)
   })
   return () => mdns.destroy()
 }

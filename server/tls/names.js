@@ -64,6 +64,11 @@ export function isWithin({ domains, ranges }, name) {
   return list.check(name, family(name))
 }
 
+export function isPrivateAddress(address) {
+  const plain = address.replace(/^::ffff:/, '')
+  return isIP(plain) > 0 && isWithin({ ranges: PRIVATE }, plain)
+}
+
 /** What a new authority may vouch for. */
 export function limitsFor(names) {
   const outside = names.filter(

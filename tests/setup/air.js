@@ -74,8 +74,8 @@ export async function watchSpeaker(page) {
   }
 }
 
-/** An endless, real-time sound stream for `--mic`, silent but for what `play` is given. */
-export async function startAir(t) {
+/** An endless, real-time sound stream for `--mic`, silent but for what `play` is given. It may be served on a `socket` file. */
+export async function startAir(t, { socket } = {}) {
   const ears = new Set()
   const pcmOf = (samples) =>
     soundWav({ samples, sampleRate: RATE }).subarray(HEADER)
@@ -88,7 +88,10 @@ export async function startAir(t) {
     ears.add(response)
     response.on('close', () => ears.delete(response))
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  await once(
+    server.listen(socket ?? { port: 0, host: '127.0.0.1' }),
+    'listening'
+  )
 
   const start = performance.now()
   let sent = 0

@@ -40,3 +40,10 @@ export async function nameCamera(page, name, save = 'Save') {
 
 export const seesOnline = (page, name) =>
   card(page, name).getByRole('img', { name: 'Online' }).waitFor()
+
+/** Sets up the stock camera that the page has heard greet. */
+export async function answerGreeting(page, wifi = HOUSE) {
+  await button(page, /^Camera \w{4} is here/).click()
+  await fillWifi(page, wifi)
+  await button(page, /^Play sound for/).click()
+}

@@ -6,12 +6,25 @@ import { deviceTimeZone } from 'src/dates'
 const pairingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     startPairing: build.mutation({
-      query: () => ({ url: '/pairings', method: 'POST' }),
+      query: (body) => ({
+        url: '/pairings',
+        method: 'POST',
+        data: { ...body, timeZone: deviceTimeZone() }
+      }),
       responseSchema: Pairing
     }),
-    pairing: build.query({
-      query: (token) => ({ url: `/pairings/${token}` }),
-      responseSchema: PairingStatus,
+    /** The cameras that have reported any of these tokens, and whether all the tokens have `expired`. */
+    pairings: build.query({
+      async queryFn(tokens, _api, _options, send) {
+        const replies = await Promise.all(
+          tokens.map((token) => send({ url: `/pairings/${token}` }))
+        )
+        const live = replies.filter(({ error }) => error?.status !== 410)
+        const cameras = live.flatMap(({ data }) => data?.cameras ?? [])
+        const failed = live.find(({ error }) => error)
+        return failed ?? { data: { cameras, expired: !live.length } }
+      },
+      responseSchema: PairingStatus.extend({ expired: z.boolean() }),
       providesTags: ['pairings'],
       keepUnusedDataFor: 0
     }),
@@ -36,6 +49,10 @@ const pairingsApi = api.injectEndpoints({
       responseSchema: Camera,
       invalidatesTags: ['cameras']
     }),
+    revokeCamera: build.mutation({
+      query: (id) => ({ url: `/cameras/${id}/revoke`, method: 'POST' }),
+      invalidatesTags: ['cameras']
+    }),
     practiceCamera: build.query({
       query: () => ({ url: '/practice' }),
       responseSchema: z.object({ serial: z.string(), setupCode: z.string() }),
@@ -55,11 +72,16 @@ const pairingsApi = api.injectEndpoints({
 })
 
 export const {
-  usePairingQuery,
+  usePairingsQuery,
   useNearbyCamerasQuery,
   usePracticeCameraQuery
 } = pairingsApi
 
 // For `useCall`, which leaves nothing in the store: a pairing's key opens the Wi-Fi password.
-export const { startPairing, endPairing, bindCamera, handToPractice } =
-  pairingsApi.endpoints
+export const {
+  startPairing,
+  endPairing,
+  bindCamera,
+  revokeCamera,
+  handToPractice
+} = pairingsApi.endpoints

@@ -58,7 +58,7 @@ export function scanForCameras({ onCamera, onProblem }) {
 // A phone lists the cameras itself.
 export const chooseCamera = null
 
-/** Resolves to `{pieceSize, write(bytes), read(), close()}`. */
+/** Resolves to `{pieceSize, write(bytes), read(characteristic), close()}`. */
 export async function connectToCamera({ id }) {
   const ble = manager()
   const close = () =>
@@ -83,15 +83,15 @@ export async function connectToCamera({ id }) {
         BLUETOOTH.message,
         fromByteArray(bytes)
       ),
-    read: async () =>
+    read: async (characteristic) =>
       toByteArray(
         (
           await ble.readCharacteristicForDevice(
             id,
             BLUETOOTH.service,
-            BLUETOOTH.result
+            characteristic
           )
-        ).value
+        ).value ?? ''
       ),
     close
   }

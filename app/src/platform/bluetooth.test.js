@@ -3,20 +3,24 @@ import { waitFor } from '@testing-library/react-native'
 import { BLUETOOTH } from 'protocol'
 import { DeviceEventEmitter, NativeModules } from 'react-native'
 import { BleErrorCode, ScanMode } from 'react-native-ble-plx'
-import { sendByBluetooth } from 'src/components/AddCamera/sendByBluetooth'
+import {
+  readPublicKey,
+  sendByBluetooth
+} from 'src/components/AddCamera/sending'
 import { connectToCamera, scanForCameras } from 'src/platform/bluetooth'
 import { startRadio } from '../../../camera/bluetooth/testing/controller.cjs'
 
 const { BlePlx } = NativeModules
 const sealed = Uint8Array.from({ length: 121 }, (_, index) => 255 - index)
+const PUBLIC_KEY = '0a5c'.repeat(16)
 let radio
 let camera
 
 beforeAll(async () => {
   radio = await startRadio()
   camera = fork(
-    require.resolve('../../../camera/bluetooth/radio.js'),
-    ['SC-NEW1'],
+    require.resolve('../../../camera/bluetooth/testing/camera.js'),
+    ['SC-NEW1', PUBLIC_KEY],
     { env: radio.env, execArgv: [], serialization: 'advanced' }
   )
   await waitFor(() => expect(radio.scan()).not.toBeNull(), { timeout: 50_000 })
@@ -31,7 +35,7 @@ test.each([
   [23, [20, 20, 20, 20, 20, 20, 8]],
   [185, [122]]
 ])(
-  "at an MTU of %i the camera's real stack gets the whole message, and the phone its result",
+  "at an MTU of %i the camera's real stack gives its key, gets the whole message, and gives its result",
   async (mtu, writes) => {
     const link = await radio.connect({ mtu })
     BlePlx.discoverAllServicesAndCharacteristicsForDevice.mockResolvedValue({
@@ -50,20 +54,22 @@ test.each([
     BlePlx.cancelDeviceConnection.mockClear()
 
     let received
-    camera.once('message', (news) => {
-      received = [...news.sealed]
-      camera.send({ connection: news.connection, result: 'wrong-password' })
-    })
+    camera.once('message', (bytes) => (received = bytes))
     const control = new AbortController()
-    const onResult = jest.fn(() => control.abort())
-    await sendByBluetooth({ id: 'a' }, sealed, {
+    const results = []
+    const onResult = (result) =>
+      results.push(result) && result !== 'heard' && control.abort()
+    const connected = await connectToCamera({ id: 'a' })
+    expect(await readPublicKey(connected)).toBe(PUBLIC_KEY)
+    await sendByBluetooth(connected, sealed, {
       signal: control.signal,
       onResult
     })
+    await connected.close()
 
     expect(received).toEqual([...sealed])
     expect(link.writes).toEqual(writes)
-    expect(onResult.mock.calls).toEqual([['wrong-password']])
+    expect(results.at(-1)).toBe('wrong-password')
     expect(BlePlx.cancelDeviceConnection).toHaveBeenCalledWith('a')
   }
 )

@@ -21,12 +21,14 @@ export async function connectToCamera({ gatt }) {
     await gatt.connect()
     const service = await gatt.getPrimaryService(BLUETOOTH.service)
     const message = await service.getCharacteristic(BLUETOOTH.message)
-    const result = await service.getCharacteristic(BLUETOOTH.result)
     return {
       // A page is not told the link's packet size.
       pieceSize: SMALLEST_PIECE,
       write: (bytes) => message.writeValueWithResponse(bytes),
-      read: async () => Uint8Array.of((await result.readValue()).getUint8(0)),
+      async read(uuid) {
+        const value = await (await service.getCharacteristic(uuid)).readValue()
+        return new Uint8Array(value.buffer, value.byteOffset, value.byteLength)
+      },
       close
     }
   } catch (error) {

@@ -6,9 +6,6 @@ import uuid from 'react-native-uuid'
 /** On iOS, the WebView's microphone and the player take the audio session from each other. */
 export const playsWhileListening = Platform.OS !== 'ios'
 
-// A phone's output needs no warming.
-export const openOutput = null
-
 let loaded = 0
 
 /** While this is true, the audio session is the player's. */

@@ -2,12 +2,6 @@ import { toByteArray } from 'base64-js'
 
 export const playsWhileListening = true
 
-/** Wakes the audio output ahead of a sound, until the result is called. */
-export function openOutput() {
-  const context = new AudioContext()
-  return () => void context.close()
-}
-
 export async function loadSound(base64) {
   const url = URL.createObjectURL(
     new Blob([toByteArray(base64)], { type: 'audio/wav' })

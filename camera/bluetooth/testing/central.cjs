@@ -3,6 +3,7 @@ const ERROR = 0x01
 const EXCHANGE_MTU = 0x02
 const READ_BY_TYPE = 0x08
 const READ = 0x0a
+const READ_BLOB = 0x0c
 const WRITE = 0x12
 const CHARACTERISTIC = 0x2803
 
@@ -39,7 +40,15 @@ async function connectCentral(wantedMtu, { request, close }) {
     mtu,
     writes,
     close,
-    read: (uuid) => ask(READ, uuid),
+    async read(uuid) {
+      let piece = await ask(READ, uuid)
+      let value = piece
+      while (piece.length === mtu - 1) {
+        piece = await ask(READ_BLOB, uuid, u16(value.length))
+        value = Buffer.concat([value, piece])
+      }
+      return value
+    },
     async write(uuid, bytes) {
       if (bytes.length > mtu - 3) throw new Error('This does not fit the link')
       writes.push(bytes.length)

@@ -1,8 +1,8 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
 import SignalHigh from 'lucide-react-native/icons/signal-high'
 import SignalLow from 'lucide-react-native/icons/signal-low'
 import SignalMedium from 'lucide-react-native/icons/signal-medium'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Button,
@@ -12,18 +12,46 @@ import {
   Section,
   SettingsButton
 } from 'src/components'
-import QrInstead from 'src/components/AddCamera/QrInstead'
-import { useBluetoothScan } from 'src/components/AddCamera/useBluetoothScan'
+import { OtherMethod } from 'src/components/AddCamera/MethodStep'
+import { useForeground } from 'src/components/useForeground'
 import { usePermission } from 'src/components/usePermission'
-import { chooseCamera } from 'src/platform/bluetooth'
+import { chooseCamera, scanForCameras } from 'src/platform/bluetooth'
 import { openSettings } from 'src/platform/permissions'
 import { showError } from 'src/toasts'
 
+const REFRESH_MS = 500
 const SIGNALS = [
   { least: -60, name: 'strong', icon: SignalHigh },
   { least: -80, name: 'fair', icon: SignalMedium },
   { least: -Infinity, name: 'weak', icon: SignalLow }
 ]
+
+/** `{cameras, problem}`; `problem` is the status of a missing permission, or the adapter's word. */
+function useBluetoothScan(permission) {
+  const foreground = useForeground()
+  const [problem, setProblem] = useState(null)
+  const [cameras, setCameras] = useState([])
+  const granted = permission === 'granted'
+
+  useEffect(() => {
+    if (!granted || !foreground || !scanForCameras) return
+    // A camera advertises ten times a second, and not always with its name.
+    const seen = new Map()
+    const onCamera = (camera) =>
+      seen.set(camera.id, {
+        ...camera,
+        name: camera.name ?? seen.get(camera.id)?.name
+      })
+    const stop = scanForCameras({ onCamera, onProblem: setProblem })
+    const timer = setInterval(() => setCameras([...seen.values()]), REFRESH_MS)
+    return () => {
+      clearInterval(timer)
+      stop()
+    }
+  }, [granted, foreground])
+
+  return { cameras, problem: granted ? problem : permission }
+}
 
 function Problem({ problem, onChoose }) {
   const { t } = useTranslation()
@@ -36,11 +64,9 @@ function Problem({ problem, onChoose }) {
       >
         {t(`setup.bluetooth.problems.${refused ? 'refused' : problem}`)}
       </Note>
-      <QrInstead onPress={() => onChoose({ method: 'qr' })} />
-      <Button
-        variant="outline"
-        icon={AudioLines}
-        label={t('setup.sound.instead')}
+      <OtherMethod method="qr" onPress={() => onChoose({ method: 'qr' })} />
+      <OtherMethod
+        method="sound"
         onPress={() => onChoose({ method: 'sound' })}
       />
     </>

@@ -3,100 +3,75 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useCamerasQuery } from 'src/api/cameras'
 import { messageOf } from 'src/api/errors'
 import { Button, ChoiceRow, Icon, Row, Section } from 'src/components'
-import { hasFailed } from 'src/components/AddCamera/progress'
+import { hasFailed, withStatus } from 'src/components/AddCamera/setupState'
 
-const MARKS = {
-  joining: <Icon as={Ellipsis} color="muted" />,
-  added: <Icon as={CircleCheck} color="success" />,
-  failed: <Icon as={CircleAlert} color="error" />
+export function AnswerMark({ answer }) {
+  if (answer.status === 'added')
+    return <Icon as={CircleCheck} color="success" />
+  if (hasFailed(answer)) return <Icon as={CircleAlert} color="error" />
+  return <Icon as={Ellipsis} color="muted" />
 }
 
 /** Lists every camera that got the message; the user adds those that they want. */
-export default function CameraChoice({ cameras, token, add, onAdded }) {
+export default function CameraChoice({ setup: { state, dispatch } }) {
   const { t } = useTranslation()
-  const { data: known = [] } = useCamerasQuery()
+  const { answers } = state
   const [unticked, setUnticked] = useState({})
-  const [results, setResults] = useState({})
-  const [adding, setAdding] = useState(false)
+  const serials = withStatus(answers, 'connected', 'adding')
+    .map(({ serial }) => serial)
+    .filter((serial) => !unticked[serial])
+  const finishing = !serials.length && withStatus(answers, 'added').length > 0
 
-  // The server forgets a camera that it refused, but the reason has to stay.
-  const refused = Object.values(results)
-    .filter(({ error }) => error?.status === 409)
-    .map(({ camera }) => camera)
-  const rows = [
-    ...cameras.filter(
-      ({ tag }) => !refused.some((camera) => camera.tag === tag)
-    ),
-    ...refused
-  ]
-  const isOpen = (camera) =>
-    camera.serial && !results[camera.serial]?.added && !refused.includes(camera)
-  const chosen = rows.filter(
-    (camera) => isOpen(camera) && !unticked[camera.serial]
-  )
-  const addedOf = (all) =>
-    Object.values(all).flatMap(({ added }) => added ?? [])
-
-  async function addChosen() {
-    setAdding(true)
-    const next = { ...results }
-    for (const camera of chosen) {
-      next[camera.serial] = await add({ serial: camera.serial, token }).then(
-        (added) => ({ camera, added }),
-        (error) => ({ camera, error })
-      )
+  function row(answer) {
+    const { serial, tag, status, error } = answer
+    const texts = {
+      title: t('setup.several.camera', { tag }),
+      description: error ? messageOf(error) : t(`setup.statuses.${status}`)
     }
-    setResults(next)
-    setAdding(false)
-    if (chosen.every(({ serial }) => next[serial].added)) onAdded(addedOf(next))
-  }
-
-  function row(camera) {
-    const { serial, tag, status } = camera
-    const { added, error } = results[serial] ?? {}
-    const owned = known.find((each) => each.serial === serial && !each.shared)
-    const title = owned?.name ?? t('setup.several.camera', { tag })
-    const news = added ? 'added' : owned ? 'owned' : status
-    const description = error ? messageOf(error) : t(`setup.statuses.${news}`)
-    if (isOpen(camera)) {
-      const toggle = () =>
-        setUnticked({ ...unticked, [serial]: !unticked[serial] })
+    if (status !== 'connected')
       return (
-        <ChoiceRow
-          key={serial}
-          multiple
-          {...{ title, description }}
-          checked={!unticked[serial]}
-          onPress={toggle}
+        <Row
+          key={serial ?? tag}
+          {...texts}
+          mark={<AnswerMark answer={answer} />}
         />
       )
-    }
-    const mark =
-      MARKS[added ? 'added' : error || hasFailed(camera) ? 'failed' : 'joining']
-    return <Row key={serial ?? tag} {...{ title, description, mark }} />
+    return (
+      <ChoiceRow
+        key={serial}
+        multiple
+        {...texts}
+        checked={!unticked[serial]}
+        onPress={() =>
+          setUnticked({ ...unticked, [serial]: !unticked[serial] })
+        }
+      />
+    )
   }
 
-  const finishing = !chosen.length && addedOf(results).length > 0
   return (
     <>
       <Section
         title={t('setup.several.title')}
         description={t('setup.several.description')}
       >
-        {rows.length ? rows.map(row) : <Row title={t('setup.several.none')} />}
+        {answers.length ? (
+          answers.map(row)
+        ) : (
+          <Row title={t('setup.several.none')} />
+        )}
       </Section>
       <Button
         label={
           finishing
             ? t('common.continue')
-            : t('setup.several.add', { count: chosen.length })
+            : t('setup.several.add', { count: serials.length })
         }
-        disabled={!chosen.length && !finishing}
-        loading={adding}
-        onPress={addChosen}
+        disabled={!serials.length && !finishing}
+        loading={state.step === 'adding'}
+        onPress={() => dispatch({ type: 'confirmed', serials })}
       />
     </>
   )

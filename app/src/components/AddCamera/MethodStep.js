@@ -1,46 +1,42 @@
-import { HStack } from '@gluestack-ui/themed'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Bluetooth from 'lucide-react-native/icons/bluetooth'
-import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import { useTranslation } from 'react-i18next'
 import { Button, Note, Row, Section } from 'src/components'
+import { GreetingList } from 'src/components/AddCamera/Greetings'
 import NearbyCameras from 'src/components/AddCamera/NearbyCameras'
-import { usePractice } from 'src/components/AddCamera/usePractice'
+import { PracticeOffer, usePractice } from 'src/components/AddCamera/Practice'
 
 const METHODS = { qr: QrCode, sound: AudioLines, bluetooth: Bluetooth }
 
-/** `camera` is the owned camera whose Wi-Fi is being changed, if any. */
-export default function MethodStep({ camera, onChoose, add, onAdded }) {
+/** A way out of a method that is not working. */
+export function OtherMethod({ method, onPress }) {
   const { t } = useTranslation()
-  const practice = usePractice()
-  const tryWith = (method, variant) => (
+  return (
     <Button
-      variant={variant}
+      variant="outline"
       icon={METHODS[method]}
-      label={t(`setup.practice.try.${method}`)}
-      onPress={() => onChoose({ method, practice: true })}
+      label={t(`setup.${method}.instead`)}
+      onPress={onPress}
     />
   )
+}
+
+/** `onAdded(cameraIds)` goes on to Name & Group. */
+export default function MethodStep({ setup, moving, onChoose, onAdded }) {
+  const { t } = useTranslation()
+  const practice = usePractice()
+  const camera = moving?.[0]
   const lacksMicrophone = (method) =>
     method === 'sound' && camera?.capabilities.microphone === false
 
   return (
     <>
-      {practice && !camera && (
-        <Note
-          icon={FlaskConical}
-          title={t('setup.practice.title')}
-          action={
-            <HStack space="sm" flexWrap="wrap">
-              {tryWith('qr', 'primary')}
-              {tryWith('sound', 'outline')}
-            </HStack>
-          }
-        >
-          {t('setup.practice.description')}
-        </Note>
-      )}
+      <GreetingList
+        greetings={setup.state.greetings}
+        onPress={(publicKey) => onChoose({ method: 'sound' }, publicKey)}
+      />
+      {practice && !camera && <PracticeOffer onChoose={onChoose} />}
       {camera?.capabilities.wifi === false && (
         <Note tone="warning">{t('setup.change.noWifi')}</Note>
       )}
@@ -65,7 +61,7 @@ export default function MethodStep({ camera, onChoose, add, onAdded }) {
           />
         ))}
       </Section>
-      {!camera && <NearbyCameras {...{ practice, add, onAdded }} />}
+      {!camera && <NearbyCameras {...{ practice, onAdded }} />}
     </>
   )
 }

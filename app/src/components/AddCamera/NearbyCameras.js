@@ -2,13 +2,15 @@ import Cctv from 'lucide-react-native/icons/cctv'
 import { BindBody } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useNearbyCamerasQuery } from 'src/api/pairings'
+import { useCamerasQuery } from 'src/api/cameras'
+import { bindCamera, useNearbyCamerasQuery } from 'src/api/pairings'
+import { useCall } from 'src/api/useCall'
 import { FormDialog, QueryState, Row, Section, TextField } from 'src/components'
 
 const POLL_MS = 3000
 
 /** Cameras that already reach the server. The setup code proves whose they are. */
-export default function NearbyCameras({ practice, add, onAdded }) {
+export default function NearbyCameras({ practice, onAdded }) {
   const { t } = useTranslation()
   const nearby = useNearbyCamerasQuery(undefined, {
     pollingInterval: POLL_MS,
@@ -16,6 +18,20 @@ export default function NearbyCameras({ practice, add, onAdded }) {
   })
   const [serial, setSerial] = useState(null)
   const isPractice = serial === practice?.serial
+
+  const call = useCall()
+  const { refetch } = useCamerasQuery()
+
+  async function add(proof) {
+    const camera = await call(bindCamera, proof).catch(async (error) => {
+      // Only the reply may have been lost.
+      const { data = [] } = await refetch()
+      const added = data.find((it) => it.serial === serial && !it.shared)
+      if (!added) throw error
+      return added
+    })
+    onAdded([camera.id])
+  }
 
   const list = (cameras) =>
     cameras.length ? (
@@ -53,7 +69,7 @@ export default function NearbyCameras({ practice, add, onAdded }) {
             serial,
             token: isPractice ? practice.setupCode : ''
           }}
-          onSubmit={async (values) => onAdded([await add(values)])}
+          onSubmit={add}
           onClose={() => setSerial(null)}
         >
           <TextField

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
-import PracticeHandOver from 'src/components/AddCamera/PracticeHandOver'
+import { PracticeHandOver } from 'src/components/AddCamera/Practice'
 import { useForeground } from 'src/components/useForeground'
 import { brighten } from 'src/platform/screen'
 

@@ -1,100 +1,176 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { WifiDetails } from 'protocol'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Form, Screen } from 'src/components'
-import Attempt from 'src/components/AddCamera/Attempt'
 import BluetoothStep from 'src/components/AddCamera/BluetoothStep'
+import Listener from 'src/components/AddCamera/Listener'
 import MethodStep from 'src/components/AddCamera/MethodStep'
-import { useAdding } from 'src/components/AddCamera/useAdding'
+import { recipientOf, withStatus } from 'src/components/AddCamera/setupState'
+import { PRACTICE_MS } from 'src/components/AddCamera/Stages'
 import { useSetup } from 'src/components/AddCamera/useSetup'
+import WaitStep from 'src/components/AddCamera/WaitStep'
+import WalkStep from 'src/components/AddCamera/WalkStep'
 import WifiStep from 'src/components/AddCamera/WifiStep'
 import { usePermission } from 'src/components/usePermission'
+import { checkPermission } from 'src/platform/permissions'
 import { usePref } from 'src/store/prefs'
+import { showToast } from 'src/toasts'
 import { z } from 'zod'
 
-const Details = WifiDetails.extend({ several: z.boolean() })
+const Details = WifiDetails.extend({
+  several: z.boolean(),
+  setupCode: z.string()
+})
 
-/** One form holds the Wi-Fi details through every step, so no failure or change of method loses them. */
-export default function SetupSteps({ camera, groupId }) {
+/** `more` lists the cameras to name after this one. Empty values stay out of the address. */
+export const nameParams = ([cameraId, ...more], groupId) => ({
+  cameraId,
+  ...(groupId && { groupId }),
+  ...(more.length > 0 && { more: more.join() })
+})
+
+/**
+ * `granted`, `denied`, `deaf` (it would not open), or null while that is unknown. The user is
+ * asked once it is `needed`; one who has allowed it before is listened for at once.
+ */
+function useMicrophone(needed) {
+  const [earlier, setEarlier] = useState(null)
+  const [deaf, setDeaf] = useState(false)
+  useEffect(() => {
+    checkPermission('microphone').then(setEarlier, () => null)
+  }, [])
+  const status =
+    usePermission('microphone', needed) ??
+    (earlier === 'granted' ? earlier : null)
+  if (status !== 'granted') return [status && 'denied', setDeaf]
+  return [deaf ? 'deaf' : 'granted', setDeaf]
+}
+
+/**
+ * The steps of adding a camera or, with `moving`, of giving owned ones a new network. One form
+ * holds the Wi-Fi details throughout, so no failure or change of method loses them.
+ */
+export default function SetupSteps({
+  screen,
+  title,
+  subject,
+  moving,
+  walk,
+  children
+}) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [wifiName] = usePref('wifiName')
-  const { way, setWay, attempt, failure, begin, end } = useSetup(camera?.id)
-  const { add, onAdded } = useAdding({ groupId, cameraId: camera?.id })
-  const listens = Boolean(way) && way.method !== 'bluetooth' && !way.practice
-  const permission = usePermission('microphone', listens)
-  const microphone = permission && permission === 'granted'
+  const setup = useSetup({ screen, moving, walk })
+  const { state, dispatch, start } = setup
+  const { step, way, attempt } = state
+  const usesSound = way ? way.method !== 'bluetooth' && !way.practice : !moving
+  const [microphone, setDeaf] = useMicrophone(Boolean(way) && usesSound)
 
   // Back undoes one step.
-  usePreventRemove(Boolean(way), ({ data: { action } }) => {
-    if (!['GO_BACK', 'POP'].includes(action.type))
-      return navigation.dispatch(action)
-    if (!attempt) setWay(null)
-    end()
+  const canUndo = walk ? step !== 'form' : step !== 'method'
+  usePreventRemove(canUndo && step !== 'done', ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) dispatch({ type: 'wentBack' })
+    else navigation.dispatch(action)
   })
 
-  function step({ values, setFieldValue }) {
-    function choose(next) {
+  const name = (cameraIds) =>
+    navigation.replace(
+      'NameCamera',
+      nameParams(cameraIds, screen.params.groupId)
+    )
+  const leave = useEffectEvent(() => {
+    const added = withStatus(state.answers, 'added')
+    if (!moving) return name(added.map(({ cameraId }) => cameraId))
+    const [{ id: cameraId, name: cameraName }] = moving
+    showToast({
+      tone: 'success',
+      title: t('setup.change.done', { name: cameraName })
+    })
+    navigation.popTo('CameraSettings', { cameraId })
+  })
+  const isPractice = Boolean(way?.practice)
+  useEffect(() => {
+    if (step !== 'done' || walk) return
+    if (!isPractice) return void leave()
+    const timer = setTimeout(leave, PRACTICE_MS)
+    return () => clearTimeout(timer)
+  }, [step, walk, isPractice])
+
+  function submit(details, { setStatus }) {
+    const isOpen = !moving && usesSound
+    if (isOpen && state.greetingsAreNew) return
+    if (isOpen && !recipientOf(state))
+      return setStatus({ message: t('setup.greeting.choose') })
+    return start(details)
+  }
+
+  function renderStep({ values, setFieldValue }) {
+    function choose(next, chosen) {
       const practiceName = t('setup.practice.network')
       if (next.practice && !values.ssid) setFieldValue('ssid', practiceName)
       if (!next.practice && values.ssid === practiceName)
         setFieldValue('ssid', '')
-      setWay(next)
-      end()
+      dispatch({ type: 'choseWay', way: next })
+      if (chosen) dispatch({ type: 'choseCamera', chosen })
     }
 
     function retry(method) {
-      setWay({ ...way, method })
-      if (Details.safeParse(values).success) begin({ ...way, method }, values)
+      const next = { method, practice: way.practice }
+      const isReady = Details.safeParse(values).success
+      if (!isReady || (!moving && !recipientOf(state))) return choose(next)
+      start(values, { way: next }).catch(() => null) // The form asks for the setup code again.
     }
 
-    if (attempt) {
-      return (
-        <Attempt
-          key={attempt.token}
-          {...{ attempt, microphone, add, onAdded }}
-          ssid={values.ssid}
-          onlySerial={camera?.serial}
-          onFail={end}
-          onRetry={retry}
-          onCancel={() => end()}
-        />
-      )
-    }
-    if (!way)
-      return <MethodStep {...{ camera, add, onAdded }} onChoose={choose} />
-    if (way.method === 'bluetooth' && !way.device)
-      return <BluetoothStep onChoose={choose} />
-    return (
-      <WifiStep
-        method={way.method}
-        practice={way.practice}
-        {...{ failure, microphone }}
-        changing={Boolean(camera)}
-        onUseQr={() => retry('qr')}
-      />
-    )
+    const shared = { setup, moving, microphone, onChoose: choose }
+    if (step === 'method') return <MethodStep {...shared} onAdded={name} />
+    if (step === 'scan') return <BluetoothStep onChoose={choose} />
+    if (!attempt) return <WifiStep {...shared} onRetry={retry} />
+    if (walk) return <WalkStep {...shared} details={values} />
+    return <WaitStep {...shared} ssid={values.ssid} onRetry={retry} />
   }
 
-  const subject = [
-    camera?.name,
-    way && t(`setup.${way.method}.title`),
+  const keys = attempt?.pairings.flatMap(({ key }) => key ?? []) ?? []
+  const listens =
+    usesSound &&
+    ['granted', 'deaf'].includes(microphone) &&
+    step !== 'done' &&
+    (!moving || keys.length > 0)
+  const description = [
+    subject,
+    way && !walk && t(`setup.${way.method}.title`),
     way?.device?.name
   ]
   return (
     <Screen
       narrow
-      scrollKey={attempt ?? way}
-      title={t(camera ? 'setup.change.title' : 'setup.title')}
-      description={subject.filter(Boolean).join(' · ')}
+      scrollKey={attempt ? 'attempt' : way}
+      title={title}
+      description={description.filter(Boolean).join(' · ')}
     >
       <Form
         schema={Details}
-        initialValues={{ ssid: wifiName, password: '', several: false }}
-        onSubmit={(details) => begin(way, details)}
+        initialValues={{
+          ssid: walk ? '' : wifiName,
+          password: '',
+          several: false,
+          setupCode: ''
+        }}
+        onSubmit={submit}
       >
-        {step}
+        {renderStep}
       </Form>
+      {children}
+      {listens && (
+        <Listener
+          keys={keys}
+          listening={setup.mayListen}
+          onGreeting={(publicKey) => dispatch({ type: 'greeted', publicKey })}
+          onReply={setup.onReply}
+          onDeaf={setDeaf}
+        />
+      )}
     </Screen>
   )
 }

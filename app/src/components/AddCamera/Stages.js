@@ -1,12 +1,17 @@
 import { Center, HStack, Text, VStack } from '@gluestack-ui/themed'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { Icon, Section } from 'src/components'
+import { useCountdown } from 'src/components/AddCamera/useSetup'
 import { useColors } from 'src/theme'
 
-const STAGES_DONE = { heard: 2, connected: 4 }
+const STAGES_DONE = { heard: 2, connected: 3, adding: 3, unsure: 3, added: 4 }
+const PACE_MS = 700
+/** A practice camera is through at once, and this long to watch. */
+export const PRACTICE_MS = 5 * PACE_MS
 
 const asClock = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
@@ -42,9 +47,26 @@ function Stage({ label, state, trailing }) {
 }
 
 /** The four stages of one camera's setup, each turning green in turn. */
-export default function Stages({ method, ssid, status, idle, secondsLeft }) {
+export default function Stages({
+  method,
+  ssid,
+  status,
+  idle,
+  deadline,
+  paced
+}) {
   const { t } = useTranslation()
-  const done = STAGES_DONE[status] ?? 0
+  const secondsLeft = useCountdown(deadline)
+  const reached = STAGES_DONE[status] ?? 0
+  const [shown, setShown] = useState(0)
+  const isBehind = paced && shown < reached
+  useEffect(() => {
+    if (!isBehind) return
+    const timer = setTimeout(setShown, PACE_MS, shown + 1)
+    return () => clearTimeout(timer)
+  }, [isBehind, shown])
+
+  const done = isBehind ? shown : reached
   const unsent = idle ? 'setup.stages.waiting' : `setup.${method}.sending`
   const labels = [
     t(done ? `setup.${method}.sent` : unsent),

@@ -49,6 +49,7 @@ export async function listeningPage() {
 export async function renderAddCamera({
   refuse = {},
   before,
+  View = AddCamera,
   ...options
 } = {}) {
   const reported = []
@@ -59,7 +60,7 @@ export async function renderAddCamera({
     server.get('/cameras/nearby', () => [])
     server.post('/pairings', () => {
       const token = tokenNumber(++pairings)
-      reported.length = 0
+      if (View === AddCamera) reported.length = 0
       return {
         token,
         key: pairingKey(HOME_KEY, token),
@@ -79,12 +80,16 @@ export async function renderAddCamera({
     before?.(server)
   }
 
-  const view = await renderScreen(<AddCamera />, { ...options, before: routes })
+  const view = await renderScreen(<View />, { ...options, before: routes })
   await view.socket.open()
   async function report(...serials) {
-    reported.push(
-      ...serials.map((serial) => ({ serial, model: 'Linux camera' }))
-    )
+    const approved = (serial) => view.server.db.cameras.findBy({ serial })?.id
+    const { cameraIds } =
+      view.server.calls('POST', '/pairings').at(-1)?.body ?? {}
+    for (const serial of serials) {
+      const cameraId = cameraIds && approved(serial)
+      reported.push({ serial, model: 'Linux camera', cameraId })
+    }
     await view.socket.receive('changed', { topics: ['pairings'] })
   }
   return { ...view, reported, report }

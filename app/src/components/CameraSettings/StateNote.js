@@ -6,6 +6,8 @@ import { useOnline } from 'src/store/connection'
 export default function StateNote({ camera }) {
   const { t } = useTranslation()
   const online = useOnline()
+  if (camera.revoked)
+    return <Note tone="warning">{t('setup.revoke.note')}</Note>
   if (camera.status === 'updating')
     return <Note>{t('cameraSettings.updating')}</Note>
   if (online && !camera.online)

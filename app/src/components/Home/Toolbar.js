@@ -5,6 +5,7 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import GalleryVertical from 'lucide-react-native/icons/gallery-vertical'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import List from 'lucide-react-native/icons/list'
+import Router from 'lucide-react-native/icons/router'
 import Search from 'lucide-react-native/icons/search'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import X from 'lucide-react-native/icons/x'
@@ -12,6 +13,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, IconButton, Input, Menu } from 'src/components'
+import { isOnOwnWifi } from 'src/components/AddCamera/setupState'
 import SnoozeSheet from 'src/components/Groups/SnoozeSheet'
 import { useSnooze } from 'src/components/Groups/useSnooze'
 import AddCameraButton from 'src/components/Home/AddCameraButton'
@@ -68,6 +70,13 @@ export default function Toolbar({
       label: t('groups.order.cameras'),
       disabled: !online,
       onPress: onReorder
+    },
+    cameras.some(isOnOwnWifi) && {
+      icon: Router,
+      label: t('setup.walk.menu'),
+      disabled: !online,
+      onPress: () =>
+        navigation.navigate('NewRouter', group && { groupId: group.id })
     },
     ...Object.values(actions)
   ]

@@ -11,6 +11,7 @@ import { useColors } from 'src/theme'
 
 function stateOf({ online, camera, stream, report }) {
   if (!online) return 'phoneOffline'
+  if (camera?.revoked) return 'revoked'
   if (camera?.guard === 'off') return 'off'
   if (camera?.online === false || stream.error?.status === 409) return 'offline'
   if (stream.error) return 'failed'

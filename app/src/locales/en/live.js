@@ -11,6 +11,7 @@ export default {
     stalled: 'Waiting for video…',
     offline: 'Camera offline',
     off: 'This camera is off',
+    revoked: 'Revoked',
     phoneOffline: 'No connection',
     noVideo: 'Video stopped',
     unsupported: 'Cannot play this video',
@@ -20,6 +21,7 @@ export default {
   remedy: {
     offline: 'Check its power and Wi-Fi.',
     off: 'Nobody can watch or listen until the mode changes.',
+    revoked: 'This camera can no longer connect.',
     phoneOffline: 'Live video returns when the server can be reached.',
     noVideo:
       'The camera is connected, but its video source has stopped. It resumes by itself.',

@@ -1,11 +1,33 @@
 const PAIRING_MODE =
-  'A new camera waits for 30 minutes after it starts; after that, press its setup button.'
+  'A new camera waits for 30 minutes after it starts; after that, switch it off and on.'
 
 export default {
   title: 'Add Camera',
   listener: 'Listening for the camera',
   resumed:
     'Still waiting for the camera from your last try. Cancel to start again.',
+  pending: {
+    AddCamera: 'A camera is still being set up.',
+    NewRouter: 'Cameras are still being moved to the new router.'
+  },
+  greeting: {
+    title_one: 'A new camera',
+    title_other: 'New cameras',
+    here: 'Camera {{name}} is here',
+    which: 'Which camera is yours?',
+    choose: 'Choose a camera at the top first.',
+    enrolled: 'Another, which this home already knows',
+    listening: 'Listening for a new camera',
+    listeningHelp:
+      'It greets with two rising notes. One that this home already knows is silent, so just go on.',
+    deaf: 'The app cannot hear a new camera greet',
+    deafHelp:
+      'Allow the microphone, or use its setup code. One that this home already knows needs neither.',
+    useCode: 'Type its setup code instead',
+    noCode: 'Go on without a code',
+    codeHelp:
+      'Six groups of four, in smartcam-setup-code.txt on its memory card.'
+  },
   methods: {
     title: 'Send it your Wi-Fi details',
     description: 'Switch the camera on, then choose a way.'
@@ -38,6 +60,7 @@ export default {
     title: 'QR code',
     description: 'The camera reads a code from this screen.',
     start: 'Show QR code',
+    startFor: 'Show QR code for {{name}}',
     instead: 'Use a QR code instead',
     picture: 'Setup QR code',
     hold: 'Hold this 15 to 30 cm from the lens until the camera chimes.',
@@ -52,6 +75,7 @@ export default {
     description:
       'The camera hears a short tone. Good for one that is mounted, or several at once.',
     start: 'Play sound',
+    startFor: 'Play sound for {{name}}',
     instead: 'Use sound instead',
     before: {
       hold: 'Hold this device within a metre of the camera, its speaker uncovered.',
@@ -122,7 +146,8 @@ export default {
     'wrong-password': 'The Wi-Fi password is wrong.',
     unreachable: 'It joined, but cannot reach your server.',
     connected: 'Connected and ready to add.',
-    owned: 'Already yours. Only its Wi-Fi changes.',
+    adding: 'Adding it.',
+    unsure: 'Checking whether it was added.',
     added: 'Added.'
   },
   chimes: {
@@ -149,7 +174,9 @@ export default {
     unreachable: {
       title: 'The camera cannot reach your server',
       advice:
-        'Use a network from which the server can be reached. A guest network usually blocks it.'
+        'Use a network from which the server can be reached. A guest network usually blocks it.',
+      local:
+        'The server can only be reached from its own computer. Start it with --host 0.0.0.0, then try again.'
     },
     refused: {
       title: 'The camera did not accept the details',
@@ -163,12 +190,27 @@ export default {
     timeout: {
       title: 'No camera connected within 2 minutes',
       advice:
-        'Press the camera’s setup button, check the network name and password, and try again.'
+        'Switch the camera off and on, check the network name and password, and try again.'
     },
     stalled: {
       title: 'The camera got the details, but did not connect within 2 minutes',
       advice:
-        'Check the network name and password, move it closer to the router, press its setup button and try again.'
+        'Check the network name and password, move it closer to the router, and try again.'
+    },
+    expired: {
+      title: 'The cameras stopped waiting to be added',
+      advice:
+        'They wait for three minutes, and then go back to how they were. Retry sends the details again.'
+    },
+    serverGone: {
+      title: 'The server stopped answering',
+      advice:
+        'Check that it is running and that this device is on its network, then try again.'
+    },
+    unsure: {
+      title: 'The server stopped answering',
+      advice:
+        'The camera may have been added. Look for it on Home once the server is back.'
     },
     server: { title: 'The camera could not be set up' }
   },
@@ -192,7 +234,8 @@ export default {
     add: 'Add {{serial}}',
     submit: 'Add camera',
     code: 'Setup code',
-    codeHelp: 'The server printed it when this camera was enrolled.'
+    codeHelp:
+      'It is in smartcam-setup-code.txt on the camera’s memory card, or was printed when the camera was enrolled.'
   },
   practice: {
     title: 'No camera at hand?',
@@ -212,12 +255,49 @@ export default {
     title: 'Change Wi-Fi',
     keeps:
       'Its name, group, shares and events stay. If the new network fails, it goes back to the old one.',
-    pressButton:
-      'Press the camera’s setup button first. It then accepts new details for 30 minutes.',
+    listening:
+      'A connected camera is listening now. One that has lost its network listens after two minutes.',
     noWifi:
       'This camera does not manage its own Wi-Fi, so new details will change nothing.',
     noMicrophone: 'This camera has no microphone.',
     done: '{{name}} is on the new network'
+  },
+  revoke: {
+    title: 'Revoke',
+    description: 'For a camera that was stolen or lost.',
+    question: 'Revoke {{name}}?',
+    why: 'It can never connect again, or read Wi-Fi details that you send later. Its events stay. It knows your present Wi-Fi password, so change that too.',
+    note: 'Revoked. This camera can no longer connect. Its events stay until you unbind it.'
+  },
+  walk: {
+    title: 'New Router',
+    menu: 'Move to a new router',
+    cameras_one: '1 camera',
+    cameras_other: '{{count}} cameras',
+    form: 'Connect this device to the new network, and type its details once. Then walk to each camera.',
+    none: 'No camera here can be moved by sound',
+    noneHelp:
+      'This moves your own Wi-Fi cameras that have a microphone. Others have Change Wi-Fi in their settings, or need nothing.',
+    noMicrophone:
+      'These have no microphone, so use Change Wi-Fi in their settings: {{names}}',
+    progress: '{{moved}} of {{count}} moved',
+    tones: {
+      playing:
+        'Hold this device near each camera until it chimes, then walk on. Tap a camera to start the sound afresh for it.',
+      stopped:
+        'The sound is stopped. Cameras that heard it will still connect.',
+      failed:
+        'This device could not play the sound. End any call, then play it again.',
+      offline:
+        'The server is out of reach from here. The sound goes on when it is back.'
+    },
+    statuses: {
+      waiting: 'It has not heard yet.',
+      added: 'It is on the new network.'
+    },
+    done: 'All are on “{{ssid}}”',
+    finish: 'Done',
+    leave: 'Finish without the rest'
   },
   name: {
     title: 'Name & Group',

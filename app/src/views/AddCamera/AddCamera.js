@@ -7,9 +7,16 @@ import OwnerOnly from 'src/layouts/OwnerOnly'
 function ChangeWifi({ cameraId }) {
   const { t } = useTranslation()
   const query = useCamera(cameraId)
-  if (query.data) return <SetupSteps camera={query.data} />
-  return (
-    <Screen narrow title={t('setup.change.title')}>
+  const title = t('setup.change.title')
+  return query.data ? (
+    <SetupSteps
+      screen={{ name: 'AddCamera', params: { cameraId } }}
+      title={title}
+      subject={query.data.name}
+      moving={[query.data]}
+    />
+  ) : (
+    <Screen narrow title={title}>
       <Awaiting query={query} />
     </Screen>
   )
@@ -17,8 +24,12 @@ function ChangeWifi({ cameraId }) {
 
 /** Adds a camera or, given `cameraId`, moves an owned one to another network. */
 export default function AddCamera({ route }) {
+  const { t } = useTranslation()
   const { cameraId, groupId } = route.params ?? {}
-  if (!cameraId) return <SetupSteps groupId={groupId} />
+  if (!cameraId) {
+    const screen = { name: 'AddCamera', params: groupId ? { groupId } : {} }
+    return <SetupSteps screen={screen} title={t('setup.title')} />
+  }
   return (
     <OwnerOnly cameraId={cameraId}>
       <ChangeWifi cameraId={cameraId} />

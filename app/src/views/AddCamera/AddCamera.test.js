@@ -5,9 +5,11 @@ import {
   setBrightnessAsync
 } from 'expo-brightness'
 import { useKeepAwake } from 'expo-keep-awake'
-import { MESSAGES, openSetup, pairingKey } from 'protocol'
+import { Response } from 'miragejs'
+import { MESSAGES, openSetup, pairingKey, replyTag } from 'protocol'
 import { Platform } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
+import { nameOfKey } from 'src/components/AddCamera/setupState'
 import {
   fillWifi,
   HOME_KEY,
@@ -114,7 +116,7 @@ test.each([
     const view = await showCode()
     const page = await listeningPage()
     expect(page.orders()).toEqual([
-      { type: 'listen', key: pairingKey(HOME_KEY, tokenNumber(1)) }
+      { type: 'listen', key: [pairingKey(HOME_KEY, tokenNumber(1))] }
     ])
     await page.says({ type: 'reply', tag: 'NEW1', status: 'heard' })
     expect(screen.getAllByLabelText('Done')).toHaveLength(2)
@@ -154,11 +156,11 @@ test('a server that cannot start a pairing says so, and the form is kept', async
   expect(screen.getByLabelText('Network name')).toHaveDisplayValue(HOUSE.ssid)
 })
 
-test('the 120 seconds run on while the app is away, and the time-out mentions the setup button', async () => {
+test('the 120 seconds run on while the app is away, and the time-out says what to do', async () => {
   await showCode()
   await returnAfter(121_000)
   await shows('No camera connected within 2 minutes')
-  await shows(/setup button/)
+  await shows(/Switch the camera off and on/)
 })
 
 test('a camera that connected while the app was away is added on return', async () => {
@@ -175,9 +177,11 @@ test('Change Wi-Fi heeds only its own camera, and skips the naming', async () =>
   ).says({ type: 'reply', tag: 'NEW1', status: 'not-found' })
   await view.report('SC-NEW2', 'SC-PORCH')
   await reaches(view, 'CameraSettings')
+  // The first pairing only makes the camera listen.
   expect(
-    view.server.calls('POST', '/cameras/bind').map(({ body }) => body.serial)
-  ).toEqual(['SC-PORCH'])
+    view.server.calls('POST', '/pairings').map(({ body }) => body.cameraIds)
+  ).toEqual([['porch'], ['porch']])
+  expect(view.server.calls('POST', '/cameras/bind')).toEqual([])
 })
 
 test('a camera on the network is added with its setup code', async () => {
@@ -194,4 +198,106 @@ test('a camera on the network is added with its setup code', async () => {
   expect(view.server.calls('POST', '/cameras/bind')[0].body.token).toBe(
     'ABCD-EFGH'
   )
+})
+
+test('an owned camera that answers is neither shown nor changed', async () => {
+  const view = await showCode()
+  const page = await listeningPage()
+  await page.says({ type: 'reply', tag: replyTag('SC-PORCH'), status: 'heard' })
+  await view.report('SC-PORCH')
+  await view.report('SC-NEW1')
+  await reaches(view, 'NameCamera')
+  expect(view.server.calls('POST', '/pairings')[0].body.newOnly).toBe(true)
+  expect(
+    view.server.calls('POST', '/cameras/bind').map(({ body }) => body.serial)
+  ).toEqual(['SC-NEW1'])
+})
+
+test('a bind whose reply is lost still leads to Name & Group', async () => {
+  const view = await showCode()
+  view.server.post('/cameras/bind', () => {
+    view.reported[0].cameraId = 'NEW1'
+    return new Response(502, {}, 'Bad gateway')
+  })
+  await view.report('SC-NEW1')
+  await waitFor(() => expect(view.reported[0].cameraId).toBe('NEW1'))
+  await view.report()
+  await reaches(view, 'NameCamera')
+  expect(view.currentRoute().params).toEqual({ cameraId: 'NEW1' })
+})
+
+test('a server that stops during the wait is named as the cause', async () => {
+  const view = await showCode()
+  view.server.get('/pairings/:token', () => new Response(502, {}, ''))
+  await returnAfter(121_000)
+  await shows('The server stopped answering')
+})
+
+test('cameras that were left waiting for three minutes lead back to Retry', async () => {
+  const view = await showCode()
+  await view.report('SC-NEW1', 'SC-NEW2')
+  await shows('Add 2 cameras')
+  await returnAfter(121_000)
+  await shows('Add 2 cameras')
+  view.server.get('/pairings/:token', () => refusal(410, 'Expired.'))
+  await view.report()
+  await shows('The cameras stopped waiting to be added')
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
+describe('a stock camera', () => {
+  const [FIRST, SECOND] = ['11', '22'].map((byte) => byte.repeat(32))
+  const bodies = (view) =>
+    view.server.calls('POST', '/pairings').map(({ body }) => body)
+  async function pressWhenReady(name) {
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name })).toBeEnabled()
+    )
+    await press(name)
+  }
+
+  test('is listed when it greets, and is the only one that the message is sealed for', async () => {
+    const view = await renderAddCamera()
+    await press(/^QR code/)
+    await fillWifi(HOUSE)
+    await (await listeningPage()).says({ type: 'greeting', publicKey: FIRST })
+    await shows(`Camera ${nameOfKey(FIRST)} is here`)
+    await pressWhenReady(`Show QR code for ${nameOfKey(FIRST)}`)
+    await shows('Showing the code')
+    expect(bodies(view)).toMatchObject([{ publicKey: FIRST }])
+  })
+
+  test('among several gets nothing until the person has chosen', async () => {
+    const view = await renderAddCamera()
+    await press(/^QR code/)
+    await fillWifi(HOUSE)
+    const page = await listeningPage()
+    for (const publicKey of [FIRST, SECOND])
+      await page.says({ type: 'greeting', publicKey })
+    expect(screen.getByRole('button', { name: 'Show QR code' })).toBeDisabled()
+    await pressWhenReady('Show QR code')
+    await shows('Choose a camera at the top first.')
+    await press(new RegExp(nameOfKey(SECOND)), 'radio')
+    await pressWhenReady(/^Show QR code for/)
+    await shows('Showing the code')
+    expect(bodies(view)).toMatchObject([{ publicKey: SECOND }])
+  })
+
+  test('with no speaker takes its setup code, and a slip shows beside the field', async () => {
+    const message = 'That setup code is not right.'
+    const view = await renderAddCamera({
+      before: (server) =>
+        server.post(
+          '/pairings',
+          () => new Response(400, {}, { message, field: 'setupCode' })
+        )
+    })
+    await press(/^QR code/)
+    await press('Type its setup code instead')
+    await fillIn({ 'Setup code': 'abcd efgh' })
+    await fillWifi(HOUSE)
+    await press('Show QR code')
+    await shows(message)
+    expect(bodies(view)).toMatchObject([{ setupCode: 'abcd efgh' }])
+  })
 })

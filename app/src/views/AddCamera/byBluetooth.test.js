@@ -20,7 +20,9 @@ afterEach(() => jest.clearAllMocks())
 
 test('with Bluetooth denied nothing scans, and QR and sound stay available', async () => {
   requestMultiple.mockResolvedValueOnce({ bluetooth: 'blocked' })
-  checkMultiple.mockResolvedValueOnce({ bluetooth: 'blocked' })
+  checkMultiple
+    .mockResolvedValueOnce({ microphone: 'denied' })
+    .mockResolvedValueOnce({ bluetooth: 'blocked' })
   await renderAddCamera()
   expect(requestMultiple).not.toHaveBeenCalled()
   await press(/^Bluetooth/)

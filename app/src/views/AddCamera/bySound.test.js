@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { MESSAGES, SETUP_TONE_MS } from 'protocol'
+import { MESSAGES, replyTag, SETUP_TONE_MS } from 'protocol'
 import { NativeModules, Platform } from 'react-native'
 import { checkMultiple, requestMultiple } from 'react-native-permissions'
 import {
@@ -8,11 +8,11 @@ import {
   listeningPage,
   renderAddCamera,
   shows,
-  switchApp,
-  tokenNumber
+  switchApp
 } from 'src/components/AddCamera/testing'
 import { press } from 'src/testing/actions'
 import { refusal } from 'src/testing/standIn'
+import NewRouter from 'src/views/AddCamera/NewRouter'
 
 const ios = Platform.OS === 'ios'
 const { RNSound } = NativeModules
@@ -32,8 +32,6 @@ async function playSound({ several, ...options } = {}) {
   await press(/^Sound wave/)
   await fillWifi(HOUSE)
   if (several) await press(/^Several cameras/, 'switch')
-  // The pairing that is fetched ahead arrives.
-  await act(() => jest.advanceTimersByTimeAsync(100))
   await press('Play sound')
   await isSounding(1)
   await screen.findByRole('button', { name: 'Stop' })
@@ -58,40 +56,15 @@ test('before playing, an iPhone asks for volume and Android promises to set it',
   )
 })
 
-describe('a pairing is fetched before the tap', () => {
-  async function fillForm() {
-    jest.useFakeTimers()
-    const view = await renderAddCamera()
-    const pairings = () => view.server.calls('POST', '/pairings').length
-    await press(/^Sound wave/)
-    await fillWifi(HOUSE)
-    await waitFor(() => expect(pairings()).toBe(1))
-    async function play() {
-      await act(() => jest.advanceTimersByTimeAsync(100))
-      await press('Play sound')
-      await shows('Playing the sound')
-      const { token } = view.store.getState().prefs.pendingSetup
-      await stop()
-      return token
-    }
-    return { pairings, play }
-  }
-
-  test('and seals one message only', async () => {
-    const { pairings, play } = await fillForm()
-    expect(await play()).toBe(tokenNumber(1))
-    await waitFor(() => expect(pairings()).toBe(2))
-    expect(await play()).toBe(tokenNumber(2))
-  })
-
-  test('and is passed over once it is old', async () => {
-    const { play } = await fillForm()
-    jest.setSystemTime(Date.now() + 31_000)
-    expect(await play()).not.toBe(tokenNumber(1))
-  })
+test('no pairing is fetched before the tap', async () => {
+  jest.useFakeTimers()
+  const view = await renderAddCamera()
+  await press(/^Sound wave/)
+  await act(() => jest.advanceTimersByTimeAsync(60_000))
+  expect(view.server.calls('POST', '/pairings')).toEqual([])
 })
 
-test('the tone that began before its screen is the only one, and leaving ends it', async () => {
+test('one tone plays, and leaving ends it', async () => {
   await playSound()
   await shows('Playing the sound')
   expect(RNSound.play).toHaveBeenCalledTimes(1)
@@ -151,7 +124,10 @@ test('a double tap on Retry plays one tone', async () => {
 
 test('with the microphone denied, the chimes are explained and nothing listens', async () => {
   requestMultiple.mockResolvedValueOnce({ microphone: 'blocked' })
-  checkMultiple.mockResolvedValueOnce({ microphone: 'blocked' })
+  // Asked as the screen opens, and again after the refusal.
+  checkMultiple
+    .mockResolvedValueOnce({ microphone: 'denied' })
+    .mockResolvedValueOnce({ microphone: 'blocked' })
   await playSound()
   await shows('Two falling notes')
   await shows('Allow the microphone in system settings')
@@ -203,4 +179,35 @@ test('when a second camera answers unasked, neither is added without the user', 
   await view.report('SC-AAAA')
   await shows('Add 1 camera')
   expect(view.server.calls('POST', '/cameras/bind')).toEqual([])
+})
+
+test('a walk ticks each camera, and plays on under fresh pairings until all are back', async () => {
+  jest.useFakeTimers()
+  const view = await renderAddCamera({ View: NewRouter })
+  await screen.findByLabelText('Network name')
+  await fillWifi(HOUSE)
+  await press('Play sound')
+  await isSounding(1)
+  const named = () =>
+    view.server.calls('POST', '/pairings').at(-1).body.cameraIds
+  const [first, ...rest] = named().map((id) => view.server.db.cameras.find(id))
+  expect(rest.length).toBeGreaterThan(0)
+
+  const page = await listeningPage()
+  await page.says({
+    type: 'reply',
+    tag: replyTag(first.serial),
+    status: 'heard'
+  })
+  await shows('It has the details and is joining.')
+  await view.report(first.serial)
+  await shows(`1 of ${rest.length + 1} moved`)
+
+  for (let tone = 0; tone < 7; tone++)
+    await act(() => jest.advanceTimersByTimeAsync(SETUP_TONE_MS + 2500))
+  expect(view.server.calls('POST', '/pairings').length).toBeGreaterThan(6)
+  expect(named().sort()).toEqual(rest.map(({ id }) => id).sort())
+  await view.report(...rest.map(({ serial }) => serial))
+  await shows(`All are on “${HOUSE.ssid}”`)
+  await isSounding(0)
 })

@@ -6,6 +6,7 @@ import Controls from 'src/components/CameraSettings/Controls'
 import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'
 import General from 'src/components/CameraSettings/General'
 import Maintenance from 'src/components/CameraSettings/Maintenance'
+import Revoke from 'src/components/CameraSettings/Revoke'
 import StateNote from 'src/components/CameraSettings/StateNote'
 import { useOnline } from 'src/store/connection'
 
@@ -29,6 +30,7 @@ function Sections({ camera }) {
         <FirmwareRow camera={camera} />
       </Section>
       <Maintenance {...common} />
+      <Revoke camera={camera} />
     </>
   )
 }

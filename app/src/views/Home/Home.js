@@ -4,6 +4,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { EmptyState, Heading, QueryState, Screen } from 'src/components'
+import PendingSetup from 'src/components/AddCamera/PendingSetup'
 import { useArrangementQuery } from 'src/components/Groups/useArrangement'
 import AddCameraButton from 'src/components/Home/AddCameraButton'
 import CameraBrowser from 'src/components/Home/CameraBrowser'
@@ -49,6 +50,7 @@ export default function Home() {
       <View style={styles.unseen}>
         <Heading level={1}>{t('shell.home')}</Heading>
       </View>
+      <PendingSetup />
       <QueryState query={query}>
         {(arrangement) =>
           arrangement.cameras.length ? (

@@ -1,7 +1,7 @@
 import { LISTENING_GAPS, SETUP_TONE_MS, setupWavBase64 } from 'protocol'
 import { NativeModules, Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
-import { playTone } from 'src/components/AddCamera/playTone'
+import { playTone } from 'src/components/AddCamera/sending'
 
 const ios = Platform.OS === 'ios'
 const { RNSound } = NativeModules

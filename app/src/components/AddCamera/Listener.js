@@ -1,4 +1,4 @@
-import { REPLY_STATUSES } from 'protocol'
+import { PublicKey, REPLY_STATUSES } from 'protocol'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -11,10 +11,11 @@ const Reply = z.object({
   status: z.enum(REPLY_STATUSES)
 })
 
-/** Hears the cameras' replies through an unseen page: the app itself has no microphone. */
-export default function ReplyListener({
-  pairingKey,
+/** Hears greetings, and replies signed with one of `keys`, through an unseen page: the app itself has no microphone. */
+export default function Listener({
+  keys,
   listening,
+  onGreeting,
   onReply,
   onDeaf
 }) {
@@ -23,19 +24,21 @@ export default function ReplyListener({
   const page = useRef(null)
   // Counted, since a page that reloads must be told again.
   const [loads, setLoads] = useState(0)
+  const order = JSON.stringify(
+    listening ? { type: 'listen', key: keys } : { type: 'rest' }
+  )
 
   useEffect(() => {
-    if (loads)
-      page.current?.post(
-        listening ? { type: 'listen', key: pairingKey } : { type: 'rest' }
-      )
-  }, [loads, listening, pairingKey])
+    if (loads) page.current?.post(JSON.parse(order))
+  }, [loads, order])
 
   function onMessage({ type, ...content }) {
     if (type === 'ready') setLoads((count) => count + 1)
     if (type === 'listening' || type === 'deaf') onDeaf(type === 'deaf')
     const { data: reply } = Reply.safeParse(content)
     if (type === 'reply' && reply) onReply(reply)
+    const { data: publicKey } = PublicKey.safeParse(content.publicKey)
+    if (type === 'greeting' && publicKey) onGreeting(publicKey)
   }
 
   return (
