@@ -434,6 +434,13 @@ paths:
                       type: string
                       format: date-time
                       pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    lastAlertAt:
+                      default: null
+                      anyOf:
+                        - type: string
+                          format: date-time
+                          pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - type: 'null'
                     current:
                       type: boolean
                   required:
@@ -441,6 +448,7 @@ paths:
                     - userId
                     - deviceLabel
                     - lastSeen
+                    - lastAlertAt
                     - current
                   additionalProperties: false
   /sessions/{id}:
@@ -494,6 +502,16 @@ paths:
                     default: false
                     type: boolean
                   emailAlerts:
+                    default: false
+                    type: boolean
+                  mailPictures:
+                    default: false
+                    type: boolean
+                  addressAlerts:
+                    default: false
+                    type: boolean
+                  forwardAll:
+                    default: false
                     type: boolean
                   createdAt:
                     type: string
@@ -507,10 +525,13 @@ paths:
                   - displayName
                   - administrator
                   - emailAlerts
+                  - mailPictures
+                  - addressAlerts
+                  - forwardAll
                   - createdAt
                 additionalProperties: false
     patch:
-      summary: Change the display name or alerts by e-mail
+      summary: Change the display name, or how alerts are forwarded
       tags:
         - account
       description: For anyone who is signed in.
@@ -524,6 +545,12 @@ paths:
                 displayName:
                   type: string
                 emailAlerts:
+                  type: boolean
+                mailPictures:
+                  type: boolean
+                addressAlerts:
+                  type: boolean
+                forwardAll:
                   type: boolean
               additionalProperties: false
       security: *a2
@@ -555,6 +582,16 @@ paths:
                     default: false
                     type: boolean
                   emailAlerts:
+                    default: false
+                    type: boolean
+                  mailPictures:
+                    default: false
+                    type: boolean
+                  addressAlerts:
+                    default: false
+                    type: boolean
+                  forwardAll:
+                    default: false
                     type: boolean
                   createdAt:
                     type: string
@@ -568,6 +605,9 @@ paths:
                   - displayName
                   - administrator
                   - emailAlerts
+                  - mailPictures
+                  - addressAlerts
+                  - forwardAll
                   - createdAt
                 additionalProperties: false
     delete:
@@ -2182,7 +2222,7 @@ paths:
                 additionalProperties: false
   /cameras/{id}/detection:
     get:
-      summary: What a camera detects, and the caller's push switch
+      summary: What a camera detects, and what of it alerts the caller
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
@@ -2280,6 +2320,19 @@ paths:
                     pattern: ^[\w-]{1,64}$
                   pushEnabled:
                     type: boolean
+                  alertLabels:
+                    anyOf:
+                      - minItems: 1
+                        maxItems: 20
+                        type: array
+                        items:
+                          type: string
+                          enum:
+                            - person
+                            - vehicle
+                            - animal
+                            - sound
+                      - type: 'null'
                 required:
                   - motion
                   - human
@@ -2289,9 +2342,11 @@ paths:
                   - schedule
                   - cameraId
                   - pushEnabled
+                  - alertLabels
                 additionalProperties: false
     patch:
-      summary: Change detection; a family member may change only pushEnabled
+      summary: Change detection; a family member may change only pushEnabled and
+        alertLabels
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
@@ -2377,6 +2432,19 @@ paths:
                   pattern: ^[\w-]{1,64}$
                 pushEnabled:
                   type: boolean
+                alertLabels:
+                  anyOf:
+                    - minItems: 1
+                      maxItems: 20
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - person
+                          - vehicle
+                          - animal
+                          - sound
+                    - type: 'null'
               additionalProperties: false
       security: *a3
       parameters:
@@ -2472,6 +2540,19 @@ paths:
                     pattern: ^[\w-]{1,64}$
                   pushEnabled:
                     type: boolean
+                  alertLabels:
+                    anyOf:
+                      - minItems: 1
+                        maxItems: 20
+                        type: array
+                        items:
+                          type: string
+                          enum:
+                            - person
+                            - vehicle
+                            - animal
+                            - sound
+                      - type: 'null'
                 required:
                   - motion
                   - human
@@ -2481,6 +2562,7 @@ paths:
                   - schedule
                   - cameraId
                   - pushEnabled
+                  - alertLabels
                 additionalProperties: false
   /cameras/{id}/snapshot:
     get:
@@ -6469,8 +6551,8 @@ paths:
   /cameras/{id}/test-alert:
     post:
       summary:
-        Send a test notice to the caller's phones, and by e-mail if they get
-        alerts that way
+        Send a test notice to the caller's devices, mail and alert address; 409
+        with the reason if this camera would not alert them
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
@@ -6481,6 +6563,263 @@ paths:
           in: path
           name: id
           required: true
+      responses:
+        '200':
+          description: Default Response
+  /account/forwarding:
+    get:
+      summary: The caller's alert address, and whether it or their mail is failing
+      tags:
+        - account
+      description: For anyone who is signed in.
+      security: *a2
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  mailProblem:
+                    type:
+                      - string
+                      - 'null'
+                  address:
+                    anyOf:
+                      - type: object
+                        properties:
+                          kind:
+                            type: string
+                            enum:
+                              - ntfy
+                              - gotify
+                              - webhook
+                          host:
+                            type: string
+                          problem:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - kind
+                          - host
+                          - problem
+                        additionalProperties: false
+                      - type: 'null'
+                required:
+                  - mailProblem
+                  - address
+                additionalProperties: false
+  /alert-addresses:
+    get:
+      summary: The home's alert addresses, without their paths and tokens
+      tags:
+        - alert-addresses
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    kind:
+                      type: string
+                      enum:
+                        - ntfy
+                        - gotify
+                        - webhook
+                    host:
+                      type: string
+                    problem:
+                      type:
+                        - string
+                        - 'null'
+                    id:
+                      type: string
+                      pattern: ^[\w-]{1,64}$
+                    contact:
+                      type: string
+                    enabled:
+                      type: boolean
+                  required:
+                    - kind
+                    - host
+                    - problem
+                    - id
+                    - contact
+                    - enabled
+                  additionalProperties: false
+    post:
+      summary:
+        Send a test message, and if that works make this the contact's alert
+        address
+      tags:
+        - alert-addresses
+      description: For the home's administrator. Anyone else gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                contact:
+                  type: string
+                  maxLength: 254
+                kind:
+                  type: string
+                  enum:
+                    - ntfy
+                    - gotify
+                    - webhook
+                url:
+                  type: string
+                  maxLength: 2000
+                token:
+                  default: ''
+                  type: string
+                  maxLength: 500
+                  pattern: ^[!-~]*$
+              required:
+                - contact
+                - kind
+                - url
+              additionalProperties: false
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+  /alert-addresses/{id}:
+    delete:
+      summary: Forget an alert address
+      tags:
+        - alert-addresses
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: id
+          required: true
+      responses:
+        '200':
+          description: Default Response
+  /mail-server:
+    get:
+      summary: The mail server, without its password
+      tags:
+        - mail-server
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  source:
+                    type: string
+                    enum:
+                      - none
+                      - app
+                      - option
+                  host:
+                    type: string
+                  port:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  username:
+                    type: string
+                  from:
+                    type: string
+                  dailyLimit:
+                    type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  problem:
+                    type:
+                      - string
+                      - 'null'
+                required:
+                  - source
+                  - host
+                  - port
+                  - username
+                  - from
+                  - dailyLimit
+                  - problem
+                additionalProperties: false
+    put:
+      summary: Send the caller a test mail, and keep these settings if that works
+      tags:
+        - mail-server
+      description: For the home's administrator. Anyone else gets 403.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                host:
+                  type: string
+                  maxLength: 253
+                  pattern: ^[\p{L}\p{N}][\p{L}\p{N}._-]*$
+                port:
+                  type: integer
+                  minimum: 1
+                  maximum: 65535
+                username:
+                  default: ''
+                  type: string
+                  maxLength: 254
+                password:
+                  default: ''
+                  type: string
+                  maxLength: 1024
+                from:
+                  default: ''
+                  type: string
+                  maxLength: 254
+                dailyLimit:
+                  default: 400
+                  type: integer
+                  minimum: 50
+                  maximum: 100000
+              required:
+                - host
+                - port
+              additionalProperties: false
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+    delete:
+      summary: Forget the mail server
+      tags:
+        - mail-server
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
+      responses:
+        '200':
+          description: Default Response
+  /mail-server/test:
+    post:
+      summary: Send the caller a test mail
+      tags:
+        - mail-server
+      description: For the home's administrator. Anyone else gets 403.
+      security: *a5
       responses:
         '200':
           description: Default Response

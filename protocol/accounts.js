@@ -84,8 +84,17 @@ export const ChangePasswordBody = z.object({
   newPassword: Password
 })
 export const DeleteAccountBody = z.object({ password: TypedPassword })
+
+/** Alerts by e-mail; with their picture; to the person's alert address; even when a device has shown them. */
+const SWITCHES = ['emailAlerts', 'mailPictures', 'addressAlerts', 'forwardAll']
+export const byAccountSwitch = (valueOf) =>
+  Object.fromEntries(SWITCHES.map((name) => [name, valueOf(name)]))
+
 export const AccountPatch = z
-  .strictObject({ displayName: DisplayName, emailAlerts: z.boolean() })
+  .strictObject({
+    displayName: DisplayName,
+    ...byAccountSwitch(() => z.boolean())
+  })
   .partial()
 
 /**
@@ -108,7 +117,7 @@ export const User = z.object({
   displayName: z.string(),
   /** Whether this account sets up the home's IP cameras, mail and alert addresses. */
   administrator: z.boolean().default(false),
-  emailAlerts: z.boolean(),
+  ...byAccountSwitch(() => z.boolean().default(false)),
   createdAt: Time
 })
 
@@ -117,6 +126,8 @@ export const Session = z.object({
   userId: Id,
   deviceLabel: z.string(),
   lastSeen: Time,
+  /** When it last confirmed that it had shown an alert. */
+  lastAlertAt: Time.nullable().default(null),
   current: z.boolean()
 })
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { ClockTime, Id, Weekday } from './fields.js'
-import { byEventType, DETECTION_KINDS } from './kinds.js'
+import { byEventType, DETECTION_KINDS, EventLabel } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
 export const MAX_ZONES = 4
@@ -55,7 +55,13 @@ export const DetectionRules = z.object({
 })
 export const DetectionConfig = DetectionRules.extend({
   cameraId: Id,
-  pushEnabled: z.boolean()
+  pushEnabled: z.boolean(),
+  /** The caller's own, like `pushEnabled`: only events with one of these alert them. Null is every event. */
+  alertLabels: z
+    .array(EventLabel)
+    .min(1, 'Choose at least one label, or null for every event.')
+    .max(20)
+    .nullable()
 })
 export const DetectionPatch = DetectionConfig.strict().partial()
 

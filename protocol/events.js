@@ -100,33 +100,6 @@ export const WatchSource = z.object({
 /** `POST /events/seen` clears `unseenAlerts`, for every camera unless one of these narrows it. */
 export const SeenBody = EventFilter.pick({ cameraId: true, groupId: true })
 
-const delivery = {
-  /** When the server raised it. A phone keeps the latest for `CatchUp`. */
-  alertedAt: Time,
-  missed: z.boolean()
-}
-
-/** With `silent`, the notification of this event is updated without sounding. */
-export const Alert = Event.extend({ ...delivery, silent: z.boolean() })
-
-export const Notice = z.object({
-  id: Id,
-  kind: z.enum(['offline', 'clip-failed', 'test']),
-  cameraId: Id,
-  cameraName: z.string(),
-  at: Time,
-  ...delivery
-})
-
-/**
- * A phone emits `seen-alerts` with this on every connect: the latest `alertedAt` or
- * `CaughtUp.until` that it holds, or null the first time.
- */
-export const CatchUp = z.object({ until: Time.nullable() })
-
-/** The acknowledgement. Of `missed` alerts and notices, the newest 20 were just sent again. */
-export const CaughtUp = z.object({ until: Time, missed: z.int() })
-
 const seconds = z.coerce
   .number()
   .int()

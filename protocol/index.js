@@ -1,6 +1,7 @@
 export * from './accounts.js'
 export * from './addresses.js'
 export * from './agent.js'
+export * from './alerts.js'
 export * from './arrangement.js'
 export * from './bluetooth.js'
 export * from './cameras.js'

@@ -101,27 +101,29 @@ export async function setUpProduct() {
   buildWebApp()
 }
 
-const PEERS = join(ROOT, '.cache/peers')
-
-/** MediaMTX serves RTSP in tests and is the peer in benchmarks. Returns whether it is there. */
-export function installMediaMtx() {
-  process.env.PATH += delimiter + join(PEERS, 'bin')
-  if (findProgram('mediamtx')) return true
+/** Puts a program from conda-forge on PATH, in `.cache/FOLDER`. Returns whether it is there. */
+export function installFromConda(name, folder = name) {
+  const prefix = join(ROOT, '.cache', folder)
+  process.env.PATH += delimiter + join(prefix, 'bin')
+  if (findProgram(name)) return true
   const conda = findProgram('micromamba', 'mamba', 'conda')
   if (!conda) return false
-  printStep('Installing MediaMTX from conda-forge')
+  printStep(`Installing ${name} from conda-forge`)
   return run(conda, [
     'create',
     '-y',
     '-q',
     '-p',
-    PEERS,
+    prefix,
     '--override-channels',
     '-c',
     'conda-forge',
-    'mediamtx'
+    name
   ])
 }
+
+/** MediaMTX serves RTSP in tests and is the peer in benchmarks. */
+export const installMediaMtx = () => installFromConda('mediamtx', 'peers')
 
 export async function installChromium() {
   if (findChromium()) return

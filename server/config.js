@@ -41,6 +41,8 @@ export const DEFAULTS = {
   stallMs: 120_000,
   /** The longest that an alert waits for a slow store to take its thumbnail. */
   thumbnailWaitMs: 1500,
+  /** How long an alert waits for a device to show it, before it goes by mail or to an alert address. */
+  confirmWaitMs: 5000,
   /** How long a camera is offline before its viewers are told. */
   offlineNoticeMs: 120_000,
   /** UDP port for talk. */

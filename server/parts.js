@@ -3,9 +3,11 @@ import { createAccess } from './access/index.js'
 import { createCodes } from './accounts/codes.js'
 import { createAccountDeletion } from './accounts/deletion.js'
 import { createPasswordCheck } from './accounts/passwordCheck.js'
-import { mailAlerts } from './alerts/mail.js'
+import { endIdleSessions } from './accounts/sessions.js'
+import { createForwarding } from './alerts/forwarding.js'
+import { createAlerts } from './alerts/index.js'
+import { createLetters } from './alerts/letters.js'
 import { watchOffline } from './alerts/offline.js'
-import { createAlerts } from './alerts/raising.js'
 import { createCameraConfig } from './cameras/configuration.js'
 import { createCameraList } from './cameras/list.js'
 import { watchDetectionSchedules } from './cameras/status.js'
@@ -21,6 +23,7 @@ import { createHttp } from './http/index.js'
 import { createAddresses } from './http/listen.js'
 import { createChannels } from './live/channels.js'
 import { createMessages } from './messages/index.js'
+import { openMailServer } from './messages/mail.js'
 import { createGuards } from './modes/guards.js'
 import { createModes } from './modes/switching.js'
 import { createBinder } from './pairings/binding.js'
@@ -45,7 +48,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
 
   // Who may do what
   const grants = createGrants(vault)
-  const access = createAccess({ db, vault, grants, log })
+  const access = createAccess({ db, vault, clock, grants, log })
 
   // Connections to phones and cameras
   const tls = await openTls({ config, db, vault, log })
@@ -65,23 +68,9 @@ export async function createParts({ config, log, db, vault }, onClose) {
     log
   })
   onClose(links.close)
-  const messages = await createMessages(config)
+  const mailServer = await openMailServer({ config, db, vault })
+  const messages = createMessages({ config, clock, mailServer })
 
-  // Alerts
-  const alerts = createAlerts({
-    config,
-    db,
-    clock,
-    vault,
-    grants,
-    phones,
-    chores
-  })
-  onClose(await watchOffline({ config, db, links, alerts, signals, log }))
-  if (config.smtp)
-    mailAlerts({ db, clock, vault, messages, addresses, chores, log })
-
-  // Events and their clips
   const storage = await createStorage({
     config,
     db,
@@ -91,6 +80,35 @@ export async function createParts({ config, log, db, vault }, onClose) {
     chores,
     log
   })
+
+  // Alerts
+  const letters = createLetters({ db, vault, grants, storage, addresses, log })
+  const forwarding = createForwarding({
+    config,
+    db,
+    vault,
+    clock,
+    mailServer,
+    letters,
+    phones,
+    chores,
+    log
+  })
+  const alerts = createAlerts({
+    config,
+    db,
+    clock,
+    vault,
+    grants,
+    phones,
+    forwarding,
+    chores
+  })
+  onClose(
+    await watchOffline({ config, db, clock, links, alerts, signals, log })
+  )
+
+  // Events and their clips
   const clips = createClips({ db, storage, alerts, phones, chores, log })
   const recordings = await createRecordings({
     config,
@@ -152,6 +170,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
   // Accounts
   const codes = createCodes({ config, db, vault, messages, log })
   const checkPassword = createPasswordCheck()
+  endIdleSessions({ db, clock, access, phones, chores })
   const deleteAccount = createAccountDeletion({
     db,
     access,
@@ -176,7 +195,9 @@ export async function createParts({ config, log, db, vault }, onClose) {
     io,
     phones,
     links,
+    mailServer,
     messages,
+    forwarding,
     alerts,
     storage,
     takeReport,

@@ -1,7 +1,8 @@
 import { guardRoutes } from './access/guard.js'
 import { addAccountRoutes } from './accounts/index.js'
 import { addSignInRoutes } from './accounts/signIn.js'
-import { addAlertRoutes } from './alerts/index.js'
+import { addAddressRoutes } from './alerts/addresses.js'
+import { addAlertRoutes } from './alerts/routes.js'
 import { addCameraRoutes } from './cameras/index.js'
 import { addSnapshotRoutes } from './cameras/snapshots.js'
 import { addDiagnosticsRoutes } from './diagnostics/index.js'
@@ -18,6 +19,7 @@ import { addBrowserApp } from './http/browserApp.js'
 import { describeApi } from './http/openapi.js'
 import { addIpCameraRoutes } from './ipCameras/index.js'
 import { addLiveRoutes } from './live/index.js'
+import { addMailServerRoutes } from './messages/routes.js'
 import { addModeRoutes } from './modes/index.js'
 import { addPairingRoutes } from './pairings/index.js'
 import { addPracticeRoutes } from './practice/index.js'
@@ -42,12 +44,14 @@ export async function addRoutes({
   db,
   deleteAccount,
   firmwareJobs,
+  forwarding,
   grants,
   guards,
   ipCameras,
   inviting,
   links,
   log,
+  mailServer,
   messages,
   modes,
   phones,
@@ -68,7 +72,7 @@ export async function addRoutes({
 
   guardRoutes(app, { config, access })
   await describeApi(app)
-  add(addAboutRoutes, { config, db, storage })
+  add(addAboutRoutes, { config, db, storage, mailServer })
   add(addBrowserApp, { config })
   add(addWelcomePage, { tls })
 
@@ -140,7 +144,10 @@ export async function addRoutes({
   add(addKeptRoutes, { db, vault, access, phones, storage, chores })
   add(addMediaRoutes, { db, vault, clips, log })
   add(addWatchRoutes, { db, recordings })
-  add(addAlertRoutes, { db, clock, vault, access, phones, alerts })
+
+  add(addAlertRoutes, { db, clock, vault, access, phones, alerts, forwarding })
+  add(addAddressRoutes, { db, vault, addresses, phones, forwarding })
+  add(addMailServerRoutes, { db, vault, phones, mailServer, forwarding })
 
   add(addLiveRoutes, { config, db, grants, links, phones, channels, log })
 }

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react'
 import uuid from 'react-native-uuid'
 import { messageOf } from 'src/api/errors'
 
-const MAX_SHOWN = 3
+const MAX_OF_A_KIND = 2
 
 let toasts = []
 const listeners = new Set()
@@ -18,14 +18,33 @@ function subscribe(listener) {
 }
 
 export const useToasts = () => useSyncExternalStore(subscribe, () => toasts)
-export const hideToast = (id) =>
-  publish(toasts.filter((toast) => toast.id !== id))
+export const isToastShown = (id) => toasts.some((toast) => toast.id === id)
+export const hideToasts = (matches) =>
+  publish(toasts.filter((toast) => !matches(toast)))
+export const hideToast = (id) => hideToasts((toast) => toast.id === id)
 export const clearToasts = () => publish([])
 
-/** A toast with the `id` of one on screen replaces it. A `sticky` one stays until it is dismissed. */
-export function showToast({ id = uuid.v4(), tone = 'info', ...content }) {
+/**
+ * A toast with the `id` of one on screen replaces it. A `sticky` one stays until it is
+ * dismissed. One marked `alert` pushes out only other alerts, never an Undo.
+ */
+export function showToast({
+  id = uuid.v4(),
+  tone = 'info',
+  alert = false,
+  ...content
+}) {
   const others = toasts.filter((toast) => toast.id !== id)
-  publish([...others, { id, tone, ...content }].slice(-MAX_SHOWN))
+  const rivals = others.filter(
+    (toast) => toast.alert === alert && !toast.sticky
+  )
+  const leaving =
+    rivals.length >= MAX_OF_A_KIND &&
+    (rivals.find((toast) => !toast.action) ?? rivals[0])
+  publish([
+    ...others.filter((toast) => toast !== leaving),
+    { id, tone, alert, ...content }
+  ])
 }
 
 export function showError(error) {

@@ -5,7 +5,7 @@ import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { findCamera } from './queries.js'
 
 /** Decides who may do what, for routes, sockets, streams and files alike. */
-export function createAccess({ db, vault, grants, log }) {
+export function createAccess({ db, vault, clock, grants, log }) {
   // The open sockets, streams and downloads, each with what allowed it.
   const connections = new Set()
 
@@ -45,7 +45,7 @@ export function createAccess({ db, vault, grants, log }) {
     async session(token) {
       const session =
         typeof token === 'string' &&
-        (await findSession({ db, vault, log }, token))
+        (await findSession({ db, vault, clock, log }, token))
       if (!session) throw signedOut()
       return session
     },

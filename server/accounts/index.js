@@ -6,8 +6,10 @@ import {
   ConfirmContactBody,
   DeleteAccountBody,
   Session,
-  User
+  User,
+  byAccountSwitch
 } from '#protocol'
+import { addressOf } from '../alerts/addresses.js'
 import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
@@ -87,11 +89,12 @@ export function addAccountRoutes(
         .where('userId', '=', session.userId)
         .orderBy('lastSeen', 'desc')
         .execute()
-      return rows.map(({ id, userId, deviceLabel, lastSeen }) => ({
+      return rows.map(({ id, userId, deviceLabel, lastSeen, lastAlertAt }) => ({
         id,
         userId,
         deviceLabel: vault.open(deviceLabel),
         lastSeen: isoTime(lastSeen),
+        lastAlertAt: lastAlertAt && isoTime(lastAlertAt),
         current: id === session.id
       }))
     }
@@ -111,19 +114,19 @@ export function addAccountRoutes(
 
   app.patch(
     '/account',
-    route('user', 'Change the display name or alerts by e-mail', {
+    route('user', 'Change the display name, or how alerts are forwarded', {
       body: AccountPatch,
       reply: User
     }),
     async (request) => {
       const user = await caller(request)
-      const { displayName, emailAlerts } = request.body
-      if (emailAlerts && user.unconfirmedHash)
+      const { displayName, ...switches } = request.body
+      if (switches.emailAlerts && user.unconfirmedHash)
         throw new HttpError(409, 'Confirm your address first, under Account.', {
           field: 'emailAlerts'
         })
       if (
-        emailAlerts &&
+        switches.emailAlerts &&
         messages.channelFor(vault.open(user.contact)) !== 'mail'
       )
         throw new HttpError(
@@ -131,12 +134,20 @@ export function addAccountRoutes(
           'Alerts by e-mail need an account with an e-mail address, and a server that can send mail.',
           { field: 'emailAlerts' }
         )
+      if (switches.addressAlerts && !(await addressOf(db, vault, user.id)))
+        throw new HttpError(
+          409,
+          'The administrator has entered no alert address for you.',
+          { field: 'addressAlerts' }
+        )
       // The name is always set, because an update must set something.
       const changes = {
         displayName: displayName
           ? vault.seal(displayName)
           : (eb) => eb.ref('displayName'),
-        emailAlerts: emailAlerts === undefined ? undefined : Number(emailAlerts)
+        ...byAccountSwitch((name) =>
+          name in switches ? Number(switches[name]) : undefined
+        )
       }
       const saved = await db
         .updateTable('users')

@@ -133,3 +133,33 @@ test('the first account is the administrator, until the operator names another',
   users.push(await server.user())
   assert.deepEqual(await flags(), [false, false])
 })
+
+test('a session ends after 90 days unused, but not because the clock jumped', async (t) => {
+  const DAY = 86_400_000
+  const server = await startTestServer(t)
+  const { db, clock } = server.parts
+  const phones = [await server.user(), await server.user(), await server.user()]
+  for (const [index, days] of [0, 89, 91].entries())
+    await db
+      .updateTable('sessions')
+      .set({ lastSeen: Date.now() - days * DAY })
+      .where('userId', '=', phones[index].id)
+      .execute()
+  const statuses = () =>
+    Promise.all(
+      phones.map(async (phone) => (await phone.get('/account')).status)
+    )
+
+  const realNow = Date.now
+  const jump = t.mock.method(Date, 'now', () => realNow() + 365 * DAY)
+  await clock.check()
+  assert.deepEqual(await statuses(), [200, 200, 401])
+  jump.mock.restore()
+  await server.restart()
+  await until(
+    async () =>
+      (await server.parts.db.selectFrom('sessions').select('id').execute())
+        .length === 2
+  )
+  assert.deepEqual(await statuses(), [200, 200, 401])
+})

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { newId } from '../ids.js'
 
 const MAX_SESSIONS = 50
+const MAX_IDLE_MS = 90 * 86_400_000
 const LAST_SEEN_STEP_MS = 60_000
 
 const select = (db) =>
@@ -10,21 +11,39 @@ const select = (db) =>
 export const sessionById = (db, id) =>
   select(db).where('id', '=', id).executeTakeFirst()
 
-export async function findSession({ db, vault, log }, token) {
+const noteUse = (db, clock, ids) =>
+  db
+    .updateTable('sessions')
+    .set({ lastSeen: clock.now() })
+    .where('id', 'in', ['', ...ids])
+    .execute()
+
+export async function findSession({ db, vault, clock, log }, token) {
   const session = await select(db)
     .where('tokenHash', '=', vault.hash('session', token))
     .executeTakeFirst()
-  if (session && Date.now() - session.lastSeen > LAST_SEEN_STEP_MS)
-    await db
-      .updateTable('sessions')
-      .set({ lastSeen: Date.now() })
-      .where('id', '=', session.id)
-      .execute()
-      .catch((error) =>
-        log.warn(`Could not note a session's use: ${error.message}`)
-      )
+  if (!session || clock.now() - session.lastSeen < LAST_SEEN_STEP_MS)
+    return session
+  if ((await clock.expiryTime()) - session.lastSeen > MAX_IDLE_MS)
+    return undefined
+  await noteUse(db, clock, [session.id]).catch((error) =>
+    log.warn(`Could not note a session's use: ${error.message}`)
+  )
   return session
 }
+
+/** Deletes the sessions that have ended for lack of use. An open socket counts as use. */
+export const endIdleSessions = ({ db, clock, access, phones, chores }) =>
+  chores.add({ what: 'end unused sessions', everyMs: 3_600_000 }, async () => {
+    await noteUse(db, clock, phones.sessionIds())
+    const ended = await db
+      .deleteFrom('sessions')
+      .where('lastSeen', '<', (await clock.expiryTime()) - MAX_IDLE_MS)
+      .returning('userId')
+      .execute()
+    for (const { userId } of ended)
+      await sessionsChanged({ access, phones }, userId)
+  })
 
 /** Returns the token, which is stored only as a hash. The longest unused session makes way. */
 export async function createSession(trx, vault, userId, deviceLabel) {

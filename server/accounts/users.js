@@ -1,4 +1,4 @@
-import { UserError, isEmail } from '#protocol'
+import { UserError, byAccountSwitch, isEmail } from '#protocol'
 import { isoTime, newId } from '../ids.js'
 
 export const contactHash = (vault, contact) => vault.hash('contact', contact)
@@ -72,7 +72,7 @@ export function presentUser(vault, user) {
     contactConfirmed: !user.unconfirmedHash,
     displayName: vault.open(user.displayName),
     administrator: Boolean(user.administrator),
-    emailAlerts: Boolean(user.emailAlerts),
+    ...byAccountSwitch((name) => Boolean(user[name])),
     createdAt: isoTime(user.createdAt)
   }
 }

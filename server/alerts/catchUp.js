@@ -1,7 +1,7 @@
 import { visibleCameras } from '../access/queries.js'
 import { eventById } from '../events/queries.js'
 import { isoTime } from '../ids.js'
-import { currentVisit } from './unseen.js'
+import { currentSeenCount } from './unseen.js'
 
 const MAX_RESENT = 20
 const KINDS_RESENT = ['event', 'offline', 'clip-failed']
@@ -23,9 +23,9 @@ export async function catchUp(
     .where('kind', 'in', KINDS_RESENT)
     .where((eb) =>
       eb('kind', '!=', 'event').or(
-        'visit',
+        'seenCount',
         '=',
-        currentVisit(eb, userId, eb.ref('alerts.cameraId'))
+        currentSeenCount(eb, userId, eb.ref('alerts.cameraId'))
       )
     )
     .where('snoozed', '=', 0)
@@ -35,8 +35,17 @@ export async function catchUp(
       'in',
       visibleCameras(db, userId).clearSelect().select('cameras.id')
     )
+    // A guest who was once family must not be told of what happened then.
+    .where('at', '>=', (eb) =>
+      eb
+        .selectFrom(visibleCameras(db, userId).as('visible'))
+        .select('since')
+        .whereRef('visible.id', '=', 'alerts.cameraId')
+    )
   const { count } = await missed
-    .select((eb) => eb.fn.countAll().as('count'))
+    .select((eb) =>
+      eb.fn.count(eb.fn.coalesce('visitId', 'id')).distinct().as('count')
+    )
     .executeTakeFirst()
   const resent = await missed
     .selectAll()

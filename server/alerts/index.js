@@ -1,49 +1,91 @@
-import { CatchUp, SeenBody } from '#protocol'
-import { camerasInScope } from '../events/listing.js'
-import { createLimit } from '../http/limits.js'
-import { route } from '../http/route.js'
-import { catchUp } from './catchUp.js'
-import { markSeen } from './unseen.js'
+import { newId } from '../ids.js'
+import { createDelivery } from './delivery.js'
+import { alertedSince, createRaising } from './raising.js'
+import { recipientsOf } from './recipients.js'
 
-export function addAlertRoutes(
-  app,
-  { db, clock, vault, access, phones, alerts }
-) {
-  const tests = createLimit({ max: 10, seconds: 60, what: 'test alerts' })
+const HOUR_MS = 3_600_000
+const NOTICES_KEPT_MS = 7 * 24 * HOUR_MS
 
-  phones.handle('seen-alerts', CatchUp, (payload, phone) =>
-    catchUp({ db, clock, alerts }, payload, phone)
-  )
-
-  app.post(
-    '/events/seen',
-    route(
-      'user',
-      "Clear the caller's unseen alerts: all, or those of a camera or group",
-      { body: SeenBody.nullish() }
-    ),
-    async ({ session: { userId }, body }, reply) => {
-      const cameras = await camerasInScope(
-        { db, vault, access },
-        userId,
-        body ?? {}
+/** Alerts of events, and notices of everything else. */
+export function createAlerts({
+  config,
+  db,
+  clock,
+  vault,
+  grants,
+  phones,
+  forwarding,
+  chores
+}) {
+  const sendTo = createDelivery({ config, db, vault, grants })
+  const send = (messages) =>
+    Promise.all(
+      messages.map((message) =>
+        sendTo(phones.socketsOf(message.alert.userId), message)
       )
-      if (await markSeen(db, userId, cameras))
-        phones.changed([userId], ['cameras'])
-      return reply.code(204).send()
-    }
+    )
+
+  /**
+   * Tells those of the camera's viewers for whom `isFor(recipient)` holds, unless a notice of
+   * this kind about the camera went out at or after `unlessSince`.
+   */
+  async function notify(
+    isFor,
+    { cameraId, kind, at = Date.now(), unlessSince }
+  ) {
+    const alerts = await db.transaction().execute(async (trx) => {
+      if (
+        unlessSince !== undefined &&
+        (await alertedSince(trx, cameraId, kind, unlessSince))
+      )
+        return []
+      const rows = (await recipientsOf(trx, cameraId))
+        .filter(isFor)
+        .map((recipient) => ({
+          id: newId(),
+          userId: recipient.userId,
+          cameraId,
+          kind,
+          at,
+          alertedAt: clock.stamp(),
+          seenCount: null,
+          ...forwarding.dueTimes(recipient)
+        }))
+      if (rows.length) await trx.insertInto('alerts').values(rows).execute()
+      return rows
+    })
+    await send(alerts.map((alert) => ({ alert })))
+  }
+
+  /** The owner hears of it whatever they have silenced, once an hour at most. */
+  async function clipFailed(cameraId) {
+    const camera = await db
+      .selectFrom('cameras')
+      .select('ownerId')
+      .where('id', '=', cameraId)
+      .executeTakeFirst()
+    await notify(({ userId }) => userId === camera?.ownerId, {
+      cameraId,
+      kind: 'clip-failed',
+      unlessSince: clock.now() - HOUR_MS
+    })
+  }
+
+  chores.add({ what: 'forget old notices', everyMs: HOUR_MS }, () =>
+    // Offline notices stay, to show that an outage has been reported.
+    db
+      .deleteFrom('alerts')
+      .where('eventId', 'is', null)
+      .where('kind', '!=', 'offline')
+      .where('alertedAt', '<', clock.now() - NOTICES_KEPT_MS)
+      .execute()
   )
 
-  app.post(
-    '/cameras/:id/test-alert',
-    route(
-      'viewer',
-      "Send a test notice to the caller's phones, and by e-mail if they get alerts that way"
-    ),
-    async ({ session: { userId }, camera }, reply) => {
-      await tests.take(userId)
-      await alerts.notify([userId], { cameraId: camera.id, kind: 'test' })
-      return reply.code(204).send()
-    }
-  )
+  return {
+    raise: createRaising({ clock, forwarding }),
+    send,
+    sendTo,
+    notify,
+    clipFailed
+  }
 }

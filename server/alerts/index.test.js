@@ -206,3 +206,82 @@ test('a connected camera whose source has died counts as offline', async (t) => 
   const notice = await until(() => phone.received('notice')[0])
   assert.deepEqual([notice.kind, notice.cameraId], ['offline', camera.id])
 })
+
+test('the offline notice gives the time when the camera stopped', async (t) => {
+  const server = await startTestServer(t, { offlineNoticeMs: 500 })
+  const owner = await server.user()
+  const camera = await server.camera(owner)
+  const phone = await owner.connect()
+  camera.device.socket.close()
+  const { at, alertedAt } = await until(() => phone.received('notice')[0])
+  assert.ok(Date.parse(alertedAt) - Date.parse(at) > 400)
+})
+
+test('a test alert says why real ones would not come', async (t) => {
+  const { owner, relative, camera, snooze } = await start(t)
+  const change = (user, rules) =>
+    user.ok.patch(`/cameras/${camera.id}/detection`, rules)
+  const reason = async (user) =>
+    (await user.post(`/cameras/${camera.id}/test-alert`)).body.message ?? 'none'
+  await change(relative, { pushEnabled: false })
+  assert.match(await reason(relative), /push notifications are off/)
+  await snooze(owner, inAnHour())
+  assert.match(await reason(owner), /snoozed/)
+  await snooze(owner, null)
+  assert.equal(await reason(owner), 'none')
+
+  await change(relative, { pushEnabled: true, alertLabels: ['sound'] })
+  assert.match(await reason(relative), /none of what you picked/)
+  await change(owner, { motion: false, human: false })
+  assert.match(await reason(owner), /detect nothing/)
+  const [{ id }] = await owner.ok.get('/groups')
+  await owner.ok.patch(`/groups/${id}`, {
+    modes: { home: 'record', away: 'alert', night: 'alert' }
+  })
+  assert.match(await reason(relative), /Record quietly/)
+})
+
+test('each person chooses what alerts them, and everything is still recorded', async (t) => {
+  const { owner, relative, camera, phones } = await start(t)
+  const path = `/cameras/${camera.id}/detection`
+  assert.equal((await relative.patch(path, { alertLabels: [] })).status, 400)
+  await relative.ok.patch(path, { alertLabels: ['person', 'sound'] })
+  assert.deepEqual(
+    [
+      (await owner.ok.get(path)).alertLabels,
+      (await relative.ok.get(path)).alertLabels
+    ],
+    [null, ['person', 'sound']]
+  )
+
+  for (const [id, later] of Object.entries({
+    wind: {},
+    car: { labels: ['vehicle'] },
+    bark: { labels: ['sound'] },
+    visitor: { type: 'human' }
+  })) {
+    await addEvent(camera, { id })
+    await reportEvent(camera, { id, ...later })
+  }
+  const sounds = async (phone) =>
+    (await heard(phone))
+      .map(({ id, silent }) => (silent ? id : `${id}!`))
+      .join(' ')
+  assert.equal(await sounds(phones[0]), 'wind! car! car bark! visitor! visitor')
+  assert.equal(await sounds(phones[1]), 'bark! visitor!')
+  assert.equal((await relative.ok.get('/events')).length, 4)
+  assert.equal((await relative.ok.get(`/cameras/${camera.id}`)).unseenAlerts, 2)
+})
+
+test('a better picture reaches the phone without another alert', async (t) => {
+  const { server, camera, phones } = await start(t)
+  const id = await addEvent(camera, { thumbnailVersion: 1 })
+  await reportEvent(camera, {
+    id,
+    thumbnailVersion: 2,
+    thumbnail: Buffer.from('better')
+  })
+  const [{ thumbnailUrl }] = await heard(phones[0], 'alert-picture')
+  assert.equal(String(await server.ok.get(thumbnailUrl)), 'better')
+  assert.equal(await heardIds(phones[0]), id)
+})

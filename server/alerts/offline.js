@@ -1,6 +1,4 @@
 import { lacksVideo } from '#protocol'
-import { snoozedUserIds } from '../groups/queries.js'
-import { listenersOf } from './raising.js'
 
 /**
  * Tells a camera's viewers when it has been offline for two minutes, once for each outage.
@@ -10,6 +8,7 @@ import { listenersOf } from './raising.js'
 export async function watchOffline({
   config,
   db,
+  clock,
   links,
   alerts,
   signals,
@@ -20,31 +19,28 @@ export async function watchOffline({
     .selectFrom('cameras')
     .innerJoin('devices', 'devices.serial', 'cameras.boundSerial')
 
-  async function report(serial) {
+  async function report(serial, at) {
     const camera = await bound
       .select(['id', 'lastSeen'])
       .where('boundSerial', '=', serial)
       .executeTakeFirst()
     if (!camera) return
-    const snoozers = await snoozedUserIds(db, camera.id)
-    const userIds = (await listenersOf(db, camera.id)).filter(
-      (userId) => !snoozers.includes(userId)
-    )
-    await alerts.notify(userIds, {
+    await alerts.notify(({ muted, snoozed }) => !muted && !snoozed, {
       cameraId: camera.id,
       kind: 'offline',
-      unlessSince: camera.lastSeen
+      at,
+      unlessSince: clock.toSteady(camera.lastSeen)
     })
   }
 
-  function review({ serial }) {
+  function review({ serial, lastSeen: stoppedAt = Date.now() }) {
     const reported = links.reportOf(serial)
     if (reported && !lacksVideo(reported)) {
       clearTimeout(timers.get(serial))
       timers.delete(serial)
     } else if (!timers.has(serial)) {
       const overdue = () =>
-        report(serial).catch((error) =>
+        report(serial, stoppedAt).catch((error) =>
           log.warn(`Could not report an offline camera: ${error.message}`)
         )
       timers.set(serial, setTimeout(overdue, config.offlineNoticeMs).unref())
@@ -55,7 +51,9 @@ export async function watchOffline({
   signals.cameraReported.listen(review)
   signals.cameraOffline.listen(review)
   // Cameras get the same two minutes to find a server that has just started.
-  for (const camera of await bound.select('cameras.serial').execute())
+  for (const camera of await bound
+    .select(['cameras.serial', 'lastSeen'])
+    .execute())
     review(camera)
   return () => timers.forEach(clearTimeout)
 }

@@ -1,15 +1,15 @@
-// `visits` counts how often a user has looked at a camera's events, and an alert notes that
-// count when it is raised. It is unseen until the count moves on. So one row clears any
-// number of alerts, and no clock, neither a camera's nor the server's, has a say.
+// `seenCounts` counts how often a user has opened a camera's events, and an alert notes that
+// count when it sounds. It is unseen until the count moves on. So one row clears any number
+// of alerts, whatever any clock says.
 
 /** The present count, as an expression. `camera` is an id, or a reference to a column. */
-export const currentVisit = (db, userId, camera) =>
+export const currentSeenCount = (db, userId, camera) =>
   db.fn.coalesce(
     db
-      .selectFrom('visits')
-      .select('visits.count')
-      .where('visits.userId', '=', userId)
-      .where('visits.cameraId', '=', camera),
+      .selectFrom('seenCounts')
+      .select('seenCounts.count')
+      .where('seenCounts.userId', '=', userId)
+      .where('seenCounts.cameraId', '=', camera),
     (eb) => eb.lit(0)
   )
 
@@ -19,7 +19,11 @@ const unseenOfEach = (eb, userId) =>
     .selectFrom('alerts')
     .where('alerts.userId', '=', userId)
     .whereRef('alerts.cameraId', '=', 'cameras.id')
-    .where('alerts.visit', '=', currentVisit(eb, userId, eb.ref('cameras.id')))
+    .where(
+      'alerts.seenCount',
+      '=',
+      currentSeenCount(eb, userId, eb.ref('cameras.id'))
+    )
 
 const selectCameras = (db, cameras) =>
   db
@@ -31,16 +35,16 @@ const selectCameras = (db, cameras) =>
 export const markSeen = (db, userId, cameras) =>
   db.transaction().execute(async (trx) => {
     const unseen = await selectCameras(trx, cameras)
-      .where((eb) => eb.exists(unseenOfEach(eb, userId).select('visit')))
+      .where((eb) => eb.exists(unseenOfEach(eb, userId).select('seenCount')))
       .execute()
     if (!unseen.length) return false
     await trx
-      .insertInto('visits')
+      .insertInto('seenCounts')
       .values(unseen.map(({ id }) => ({ userId, cameraId: id, count: 1 })))
       .onConflict((row) =>
         row
           .columns(['userId', 'cameraId'])
-          .doUpdateSet((eb) => ({ count: eb('visits.count', '+', 1) }))
+          .doUpdateSet((eb) => ({ count: eb('seenCounts.count', '+', 1) }))
       )
       .execute()
     return true

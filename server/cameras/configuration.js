@@ -1,4 +1,5 @@
 import { turnZone } from '#protocol'
+import { recipientOf, saveAlertChoices } from '../alerts/recipients.js'
 import { HttpError } from '../http/errors.js'
 import { readDetection, readSettings } from './stored.js'
 
@@ -8,16 +9,13 @@ export const settingsOf = (camera) => ({
 })
 
 export async function detectionOf(db, userId, camera) {
-  const muted = await db
-    .selectFrom('pushMutes')
-    .select('userId')
-    .where('cameraId', '=', camera.id)
-    .where('userId', '=', userId)
-    .executeTakeFirst()
+  const { muted, labels = null } =
+    (await recipientOf(db, camera.id, userId)) ?? {}
   return {
     cameraId: camera.id,
     ...readDetection(camera),
-    pushEnabled: !muted
+    pushEnabled: !muted,
+    alertLabels: labels
   }
 }
 
@@ -66,26 +64,20 @@ export function createCameraConfig({ db, access, links, phones }) {
     return settingsOf(camera)
   }
 
-  /** `pushEnabled` is each viewer's own; the rest is the owner's to change. */
+  /** `pushEnabled` and `alertLabels` are each viewer's own; the rest is the owner's to change. */
   async function changeDetection(
     userId,
     cameraId,
-    { cameraId: _, pushEnabled, ...rules }
+    { cameraId: _, pushEnabled, alertLabels, ...rules }
   ) {
     const camera = await configure(
       { userId, cameraId, topics: ['detection', 'cameras'] },
       async (trx, camera) => {
-        if (pushEnabled !== undefined)
-          await trx
-            .deleteFrom('pushMutes')
-            .where('cameraId', '=', cameraId)
-            .where('userId', '=', userId)
-            .execute()
-        if (pushEnabled === false)
-          await trx
-            .insertInto('pushMutes')
-            .values({ cameraId, userId })
-            .execute()
+        await saveAlertChoices(
+          trx,
+          { cameraId, userId },
+          { pushEnabled, alertLabels }
+        )
         return (
           Object.keys(rules).length > 0 && {
             detection: JSON.stringify({

@@ -134,7 +134,7 @@ export function addCameraRoutes(
 
   app.get(
     '/cameras/:id/detection',
-    route('viewer', "What a camera detects, and the caller's push switch", {
+    route('viewer', 'What a camera detects, and what of it alerts the caller', {
       reply: DetectionConfig
     }),
     ({ session, camera }) => detectionOf(db, session.userId, camera)
@@ -144,7 +144,7 @@ export function addCameraRoutes(
     '/cameras/:id/detection',
     route(
       'viewer',
-      'Change detection; a family member may change only pushEnabled',
+      'Change detection; a family member may change only pushEnabled and alertLabels',
       { body: DetectionPatch, reply: DetectionConfig }
     ),
     ({ session, camera, body }) =>

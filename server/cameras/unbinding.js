@@ -7,6 +7,7 @@ const BINDING_TABLES = [
   'shares',
   'placements',
   'pushMutes',
+  'alertChoices',
   'guardChanges',
   'firmwareJobs'
 ]

@@ -122,7 +122,7 @@ export function acceptReports({
         const saved = await save(trx, id, report, picture)
         const needsAlert =
           alert &&
-          ['type', 'labels'].some(
+          ['type', 'labels', 'thumbnailKey'].some(
             (field) => saved.event[field] !== saved.before?.[field]
           ) &&
           (await guardAt(trx, cameraId, saved.event.startedAt)) === 'alert'

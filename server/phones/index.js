@@ -34,6 +34,8 @@ export function createPhones({ io, db, access, log }) {
       [...(io.sockets.adapter.rooms.get(userId) ?? [])].map((id) =>
         io.sockets.sockets.get(id)
       ),
+    sessionIds: () =>
+      [...io.sockets.sockets.values()].map(({ data }) => data.session.id),
     /** Tells these users' phones to fetch the topics again. */
     changed: (userIds, topics, cameraId) =>
       emit(userIds, 'changed', { topics, cameraId }),

@@ -38,7 +38,7 @@ export const reloadShares = (db, shares) =>
   selectShares(db).where('shares.id', 'in', idsOf(shares)).execute()
 
 /** What an invitee keeps about a camera. */
-const INVITEE_TABLES = ['placements', 'pushMutes']
+const INVITEE_TABLES = ['placements', 'pushMutes', 'alertChoices']
 
 export async function forgetCameras(trx, shares) {
   for (const { cameraId, inviteeId } of shares)

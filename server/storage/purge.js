@@ -16,7 +16,7 @@ function leftovers(trx, id) {
     ['events', some('events').where('cameraId', '=', id)],
     ['alerts', some('alerts').where('cameraId', '=', id)],
     // Alerts of events and notices are found through different indexes.
-    ['alerts', usersAlerts.where('visit', 'is not', null)],
+    ['alerts', usersAlerts.where('seenCount', 'is not', null)],
     ['alerts', usersAlerts.where('eventId', 'is', null)]
   ]
 }

@@ -2,7 +2,12 @@ import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import X from 'lucide-react-native/icons/x'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from 'src/components/Button'
 import Icon from 'src/components/Icon'
@@ -13,6 +18,8 @@ import { hideToast, useToasts } from 'src/toasts'
 
 const READ_MS = 5000
 const ACT_MS = 10_000
+// Below this height, as on a phone on its side, only the newest alert shows.
+const TALL = 600
 
 function Toast({ toast }) {
   const { t } = useTranslation()
@@ -28,8 +35,13 @@ function Toast({ toast }) {
     return () => clearTimeout(timer)
   }, [toast])
 
-  function act() {
+  function dismiss() {
     hideToast(id)
+    toast.onDismiss?.()
+  }
+
+  function act() {
+    dismiss()
     action.onPress()
   }
 
@@ -38,6 +50,8 @@ function Toast({ toast }) {
       bg={`$${tone}Tint`}
       borderWidth={1}
       borderColor={`$${tone}`}
+      w="100%"
+      maxWidth={640}
       pl="$3"
       py="$1"
       space="sm"
@@ -55,20 +69,32 @@ function Toast({ toast }) {
         {Boolean(body) && <Text size="sm">{body}</Text>}
       </VStack>
       {action && <Button variant="link" label={action.label} onPress={act} />}
-      <IconButton
-        icon={X}
-        label={t('common.dismiss')}
-        onPress={() => hideToast(id)}
-      />
+      <IconButton icon={X} label={t('common.dismiss')} onPress={dismiss} />
     </HStack>
   )
 }
 
+/** They take their own room below the screen, so they cover none of its controls. */
 export default function Toasts() {
-  const bottom = useSafeAreaInsets().bottom + 16
+  const { bottom, left, right } = useSafeAreaInsets()
+  const tall = useWindowDimensions().height >= TALL
+  const toasts = useToasts()
+  const alerts = toasts.filter((toast) => toast.alert).slice(tall ? 0 : -1)
+  // Alerts go on top, so that one coming or going does not move an Undo.
+  const shown = [...alerts, ...toasts.filter((toast) => !toast.alert)]
+  const padding = {
+    paddingTop: 8,
+    paddingBottom: bottom + 8,
+    paddingLeft: left + 8,
+    paddingRight: right + 8
+  }
   return (
-    <View role="status" testID="toasts" style={[styles.stack, { bottom }]}>
-      {useToasts().map((toast) => (
+    <View
+      role="status"
+      testID="toasts"
+      style={[styles.stack, shown.length > 0 && padding]}
+    >
+      {shown.map((toast) => (
         <Toast key={toast.id} toast={toast} />
       ))}
     </View>
@@ -76,14 +102,6 @@ export default function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 640,
-    paddingHorizontal: 8,
-    gap: 4,
-    pointerEvents: 'box-none'
-  },
+  stack: { alignItems: 'center', gap: 4 },
   thumbnail: { width: 80 }
 })

@@ -11,7 +11,7 @@ import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
 import Sidebar from 'src/layouts/Sidebar'
 import { cameFromMenu, openFromMenu } from 'src/navigation'
 import Layer from 'src/platform/Layer'
-import { useAlertAccess } from 'src/push/useAlertAccess'
+import AlertIntroduction from 'src/push/AlertIntroduction'
 import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
 
@@ -83,7 +83,6 @@ export default function SignedIn({ state, entries, children }) {
   const wide = useWide()
   const [collapsed, setCollapsed] = useState(false)
   const [menuOpen, setMenuOpen] = useState(false)
-  useAlertAccess()
 
   const inMenu = ({ name }) => entries.some((entry) => entry.name === name)
   const shown = state.routes[state.index]
@@ -131,6 +130,7 @@ export default function SignedIn({ state, entries, children }) {
           <IsInnerScreen value={inner}>{children}</IsInnerScreen>
         </Box>
       </HStack>
+      <AlertIntroduction />
       {menuOpen && !wide && (
         <PhoneMenu onClose={() => setMenuOpen(false)} {...sidebar} />
       )}

@@ -1,5 +1,4 @@
 import notifee, {
-  AndroidForegroundServiceType,
   AndroidImportance,
   AndroidStyle,
   EventType
@@ -10,30 +9,25 @@ import { withDownload } from 'src/platform/download'
 import { checkPermission } from 'src/platform/permissions'
 
 const ANDROID = Platform.OS === 'android'
-const SERVICE_ID = 'watching'
 const PICTURE_PATIENCE_MS = 3000
 const CHANNELS = {
   alerts: { importance: AndroidImportance.HIGH, sound: 'default' },
-  updates: { importance: AndroidImportance.LOW },
-  watching: { importance: AndroidImportance.LOW, badge: false }
+  updates: { importance: AndroidImportance.LOW }
 }
 
 /** Which limit applies to alerts while the app is not on screen. */
 export const backgroundKind = Platform.OS
+export const sleepsWhenLocked = !ANDROID
 export const askingNeedsTap = false
+/** Whether the system shows a notification over the open app too. */
+export const showsOverApp = true
 
 const allowed = async () =>
-  (await checkPermission('notifications')) === 'granted'
+  (await checkPermission('notifications')) === 'granted' &&
+  !(await notifee.isChannelBlocked('alerts'))
 
-const androidBasics = async (channel) => ({
-  channelId: await notifee.createChannel({
-    id: channel,
-    name: i18n.t(`alerts.channels.${channel}`),
-    ...CHANNELS[channel]
-  }),
-  smallIcon: 'ic_notification',
-  pressAction: { id: 'default' }
-})
+const isShown = async (id) =>
+  (await notifee.getDisplayedNotifications()).some((shown) => shown.id === id)
 
 // On Android, notifee reads titles and bodies as HTML.
 const asHtml = (text) =>
@@ -41,16 +35,19 @@ const asHtml = (text) =>
 
 async function forAndroid({ id, title, body, picture, silent }) {
   // `onlyAlertOnce` silences an update only while the first is still shown.
-  const dismissed =
-    silent &&
-    !(await notifee.getDisplayedNotifications()).some(
-      (shown) => shown.id === id
-    )
+  const dismissed = silent && !(await isShown(id))
+  const channel = dismissed ? 'updates' : 'alerts'
   return {
     title: asHtml(title),
     body: asHtml(body),
     android: {
-      ...(await androidBasics(dismissed ? 'updates' : 'alerts')),
+      channelId: await notifee.createChannel({
+        id: channel,
+        name: i18n.t(`alerts.channels.${channel}`),
+        ...CHANNELS[channel]
+      }),
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
       onlyAlertOnce: Boolean(silent),
       showTimestamp: true,
       ...(picture && {
@@ -74,15 +71,19 @@ const forIos = ({ title, body, picture, silent }) => ({
 async function display(content, signal) {
   const notification = {
     id: content.id,
-    data: { screen: JSON.stringify(content.screen) },
+    data: {
+      screen: JSON.stringify(content.screen),
+      cameraIds: JSON.stringify(content.cameraIds ?? [])
+    },
     ...(ANDROID ? await forAndroid(content) : forIos(content))
   }
   if (!signal?.aborted) await notifee.displayNotification(notification)
 }
 
-/** Resolves to whether the system shows it over the open app too. `signal` calls it off. */
+/** Resolves to whether it was shown. With `onlyIfShown`, one that was dismissed stays away. `signal` cancels it. */
 export async function showNotification({ picture: url, ...content }, signal) {
   if (!(await allowed())) return false
+  if (content.onlyIfShown && !(await isShown(content.id))) return false
   const plainly = () => display(content, signal)
   // Given a URL, notifee holds the alert back for up to a minute, and Android keeps the picture on disk.
   await (url
@@ -110,49 +111,14 @@ export function onNotificationTap(open) {
       .then((initial) => tapped(initial?.notification))
 }
 
-let serviceWanted = false
-let endService
-
-// While this task is pending, React Native keeps timers and sockets running.
-// notifee starts it up to half a second late, when the service may have been stopped.
-if (ANDROID)
-  notifee.registerForegroundService(async () => {
-    if (serviceWanted) await new Promise((resolve) => (endService = resolve))
-  })
-
-/** Keeps the socket open in the background, where the system allows that: on Android. */
-export async function keepAlive({ title, body }) {
-  if (!ANDROID) return
-  serviceWanted = true
-  // With notifications refused, it would use the battery for alerts that nobody sees.
-  if (!(await allowed())) return
-  const basics = await androidBasics('watching')
-  if (!serviceWanted) return
-  await notifee.displayNotification({
-    id: SERVICE_ID,
-    title,
-    body,
-    android: {
-      ...basics,
-      asForegroundService: true,
-      // Unlike dataSync, this type has no daily time limit.
-      foregroundServiceTypes: [
-        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE
-      ],
-      ongoing: true,
-      autoCancel: false
-    }
-  })
-}
-
-export async function stopKeepingAlive() {
-  if (!ANDROID) return
-  serviceWanted = false
-  endService?.()
-  await notifee.stopForegroundService()
-}
-
-export async function clearNotifications() {
-  await stopKeepingAlive()
-  await notifee.cancelAllNotifications()
+/** Takes down every alert, or those for which `matches({cameraIds})` holds. */
+export async function clearNotifications(matches) {
+  if (!matches) return notifee.cancelAllNotifications()
+  for (const {
+    id,
+    notification
+  } of await notifee.getDisplayedNotifications()) {
+    const cameraIds = JSON.parse(notification?.data?.cameraIds ?? '[]')
+    if (matches({ cameraIds })) await notifee.cancelDisplayedNotification(id)
+  }
 }

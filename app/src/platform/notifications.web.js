@@ -1,15 +1,31 @@
+import pLimit from 'p-limit'
+
 // A service worker shows them, since phone browsers refuse `new Notification`,
 // and only a worker still hears a tap after the tab has closed.
 const workers = navigator.serviceWorker
 const allowed = () =>
   Boolean(workers) && window.Notification?.permission === 'granted'
 
-export const backgroundKind = 'browser'
-export const askingNeedsTap = true
+// Chromium forgets a notification that is listed while it is being shown.
+const queue = pLimit(1)
 
-async function display({ id, title, body, picture, silent, screen }) {
+// An iPad calls itself a Mac.
+export const sleepsWhenLocked =
+  /iPhone|iPad|Android/.test(navigator.userAgent) ||
+  (/Macintosh/.test(navigator.userAgent) && navigator.maxTouchPoints > 1)
+export const backgroundKind = sleepsWhenLocked ? 'phoneBrowser' : 'browser'
+export const askingNeedsTap = true
+// A desktop may hide its notifications, so the page shows its own too.
+export const showsOverApp = false
+
+async function display(content, signal) {
+  const { id, title, body, picture, silent, screen, cameraIds } = content
   await workers.register('/app/notifications.js')
   const registration = await workers.ready
+  const dismissed =
+    content.onlyIfShown &&
+    !(await registration.getNotifications({ tag: id })).length
+  if (dismissed || signal?.aborted) return false
   await registration.showNotification(title, {
     tag: id,
     body,
@@ -17,27 +33,22 @@ async function display({ id, title, body, picture, silent, screen }) {
     image: picture ?? undefined,
     silent: Boolean(silent),
     renotify: !silent,
-    data: screen
+    data: { ...screen, cameraIds }
   })
+  return true
 }
 
-/** Always resolves to false: a desktop may hide its notifications, so the page shows its own too. */
-export async function showNotification(content) {
-  if (allowed()) display(content).catch(reportError)
-  return false
-}
+export const showNotification = async (content, signal) =>
+  allowed() && queue(display, content, signal)
 
 export function onNotificationTap(open) {
   workers?.addEventListener('message', ({ data }) => open(data))
 }
 
-export async function clearNotifications() {
-  const registration = allowed() && (await workers.getRegistration('/app/'))
-  if (!registration) return
-  for (const notification of await registration.getNotifications())
-    notification.close()
-}
-
-// A page cannot outlive its tab.
-export const keepAlive = async () => {}
-export const stopKeepingAlive = async () => {}
+export const clearNotifications = (matches = () => true) =>
+  queue(async () => {
+    const registration = allowed() && (await workers.getRegistration('/app/'))
+    if (!registration) return
+    for (const notification of await registration.getNotifications())
+      if (matches(notification.data)) notification.close()
+  })

@@ -1,30 +1,54 @@
+import pLimit from 'p-limit'
+import { AppState } from 'react-native'
+import { camerasApi } from 'src/api/cameras'
 import { resolveUrl, selectOrigin } from 'src/api/client'
 import i18n from 'src/i18n'
 import { openWhenReady } from 'src/navigation'
 import {
   clearNotifications,
-  showNotification
+  showNotification,
+  showsOverApp
 } from 'src/platform/notifications'
 import { describeMessage } from 'src/push/describe'
 import { selectToken } from 'src/store/session'
-import { clearToasts, showError, showToast } from 'src/toasts'
+import {
+  clearToasts,
+  hideToasts,
+  isToastShown,
+  showError,
+  showToast
+} from 'src/toasts'
 
-/** Shows what a PushChannel delivers during one session. */
-export function showAlerts({ getState }, channel) {
+/** Takes down the toasts and notifications of cameras that the user can no longer see. */
+function dropAlertsOfLostCameras({ getState, subscribe }) {
+  const selectCameras = camerasApi.endpoints.cameras.select()
+  let known
+  return subscribe(() => {
+    const { data: cameras } = selectCameras(getState())
+    if (!cameras || cameras === known) return
+    const ids = new Set(cameras.map(({ id }) => id))
+    const isLost = (id) => !ids.has(id)
+    // At the start, notifications may be left from when the app last ran.
+    const anyLost = !known || known.some(({ id }) => isLost(id))
+    known = cameras
+    if (!anyLost) return
+    const isStale = ({ cameraIds = [] }) => cameraIds.some(isLost)
+    hideToasts(isStale)
+    clearNotifications(isStale).catch(showError)
+  })
+}
+
+/** Shows what a PushChannel delivers during one session, and confirms what was shown. */
+export function showAlerts(store, channel) {
   const session = new AbortController()
-  const underWay = new Map()
+  const queues = new Map()
 
-  async function show({ screen, ...content }) {
-    const picture =
-      content.thumbnailUrl &&
-      resolveUrl(content.thumbnailUrl, selectOrigin(getState()))
-    const seenOverApp = await showNotification(
-      { ...content, picture, screen },
-      session.signal
-    ).catch(() => false)
-    if (seenOverApp || session.signal.aborted) return
+  function showInApp({ screen, onlyIfShown, ...content }) {
+    if (session.signal.aborted || (onlyIfShown && !isToastShown(content.id)))
+      return
     showToast({
       ...content,
+      alert: true,
       action: {
         label: i18n.t('alerts.view'),
         onPress: () => openWhenReady(screen)
@@ -32,20 +56,38 @@ export function showAlerts({ getState }, channel) {
     })
   }
 
+  async function show({ alertIds, bodyInAppOnly, ...content }) {
+    const picture =
+      content.thumbnailUrl &&
+      resolveUrl(content.thumbnailUrl, selectOrigin(store.getState()))
+    if (!showsOverApp) showInApp(content)
+    const notified = await showNotification(
+      { ...content, picture },
+      session.signal
+    ).catch(() => false)
+    if (!notified && (showsOverApp || bodyInAppOnly))
+      showInApp({ ...content, body: bodyInAppOnly ?? content.body })
+    // A toast in a hidden app has reached nobody.
+    const shown = notified || AppState.currentState === 'active'
+    if (shown && alertIds.length && !session.signal.aborted)
+      channel.confirm(alertIds)
+  }
+
   // An alert may wait for its picture, and must not then replace its own update.
-  async function showInTurn(message) {
+  async function showInOrder(message) {
     const content = describeMessage(message)
-    const turn = Promise.resolve(underWay.get(content.id)).then(() =>
-      show(content)
-    )
-    underWay.set(content.id, turn)
-    await turn
-    if (underWay.get(content.id) === turn) underWay.delete(content.id)
+    const queue = queues.get(content.id) ?? pLimit(1)
+    queues.set(content.id, queue)
+    await queue(async () => {
+      await show(content)
+      if (!queue.pendingCount) queues.delete(content.id)
+    })
   }
 
   const stops = [
-    channel.onMessage(showInTurn),
-    channel.register(selectToken(getState()))
+    dropAlertsOfLostCameras(store),
+    channel.onMessage(showInOrder),
+    channel.register(selectToken(store.getState()))
   ]
   return () => {
     stops.forEach((stop) => stop())

@@ -14,6 +14,7 @@ import { onRequest } from 'src/testing/fakeBlobUtil'
 import { ORIGIN, seeds } from 'src/testing/fixtures'
 import { anAlert, createLocalPushChannel } from 'src/testing/localPushChannel'
 import { renderApp } from 'src/testing/render'
+import { showToast } from 'src/toasts'
 
 const EARLIER = '2026-03-14T08:00:00.000Z'
 const LATER = '2026-03-14T10:00:00.000Z'
@@ -169,7 +170,7 @@ test('many missed alerts sound once', async () => {
   )
 })
 
-test('nothing is asked or started until there is a camera', async () => {
+test('nothing is asked until there is a camera', async () => {
   checkNotifications.mockResolvedValue({ status: 'denied' })
   const { server, socket } = await renderApp({
     prefs: { askedToNotify: false },
@@ -177,37 +178,97 @@ test('nothing is asked or started until there is a camera', async () => {
   })
   await screen.findByText('No cameras yet')
   expect(requestNotifications).not.toHaveBeenCalled()
-  expect(displayed()).toEqual([])
 
   server.db.cameras.insert(seeds().cameras[0])
   await socket.receive('changed', { topics: ['cameras'] })
   await waitFor(() => expect(requestNotifications).toHaveBeenCalledTimes(1))
-  if (Platform.OS === 'ios')
-    await screen.findByText(/An iPhone suspends the app/)
 })
 
-if (Platform.OS === 'android')
-  test('the service runs from when notifications are allowed until the last camera goes', async () => {
-    checkNotifications.mockResolvedValue({ status: 'denied' })
-    const { server, socket } = await renderApp()
-    await screen.findByText('Porch')
-    await waitFor(() => expect(checkNotifications).toHaveBeenCalled())
-    expect(displayed()).toEqual([])
+const confirmed = (socket) =>
+  socket
+    .sent()
+    .filter(([name]) => name === 'alerts-shown')
+    .flatMap(([, { ids }]) => ids)
 
-    checkNotifications.mockResolvedValue({ status: 'granted' })
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-        listener('active')
-      )
-    )
-    await waitFor(() =>
-      expect(displayed()[0].android.asForegroundService).toBe(true)
-    )
-    expect(notifee.stopForegroundService).not.toHaveBeenCalled()
+test('an alert is confirmed only if someone could see it', async () => {
+  const { socket } = await renderApp()
+  const before = AppState.currentState
+  AppState.currentState = 'background'
+  checkNotifications.mockResolvedValue({ status: 'blocked' })
+  await socket.receive('alert', anAlert({ alertId: 'hidden' }))
+  await screen.findByText('Motion at Porch')
+  checkNotifications.mockResolvedValue({ status: 'granted' })
+  await socket.receive('alert', anAlert({ alertId: 'shown' }))
+  await waitFor(() => expect(confirmed(socket)).toEqual(['shown']))
+  AppState.currentState = before
+})
 
-    server.db.cameras.remove()
-    await socket.receive('changed', { topics: ['cameras'] })
+test('a visit is one notification, which names each camera and opens the person', async () => {
+  const { socket } = await renderApp()
+  const first = anAlert({ type: 'human' })
+  await socket.receive('alert', first)
+  const cameras = [
+    { id: 'porch', name: 'Porch' },
+    { id: 'garage', name: 'Garage' }
+  ]
+  await socket.receive(
+    'alert',
+    anAlert({
+      id: 'next',
+      silent: true,
+      visit: { id: 'walk', cameras, event: first }
+    })
+  )
+  await waitFor(() =>
+    expect(titles()).toEqual([
+      'Person at Porch',
+      'Person at Porch, then Garage'
+    ])
+  )
+  expect(
+    alertsShown().map(({ id, data }) => [id, JSON.parse(data.screen)])
+  ).toEqual([
+    ['walk', WALK],
+    ['walk', WALK]
+  ])
+})
+
+test('alerts never push out an Undo, and go with their camera', async () => {
+  checkNotifications.mockResolvedValue({ status: 'blocked' })
+  const { server, socket } = await renderApp()
+  await screen.findByText('Porch')
+  act(() => showToast({ title: 'Deleted', action: { label: 'Undo' } }))
+  for (const type of ['motion', 'sound', 'human'])
+    await socket.receive('alert', anAlert({ id: type, type }))
+  await screen.findByText('Person at Porch')
+  expect(screen.getByText('Undo')).toBeOnTheScreen()
+
+  const notification = { data: { cameraIds: '["porch"]' } }
+  notifee.getDisplayedNotifications.mockResolvedValueOnce([
+    { id: 'walk', notification }
+  ])
+  server.db.cameras.remove('porch')
+  await socket.receive('changed', { topics: ['cameras'] })
+  await waitFor(() =>
+    expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith('walk')
+  )
+  await waitFor(() => expect(screen.queryByText('Person at Porch')).toBeNull())
+})
+
+if (Platform.OS === 'ios')
+  test('an iPhone is told that it gets no alerts when locked, and is offered mail', async () => {
+    const { server, store } = await renderApp({
+      prefs: { toldOfLockedPhone: false }
+    })
+    await screen.findByText('No alerts while this phone is locked')
+    await press('Get e-mail')
+    await press(/Alerts by e-mail/, 'switch')
+    await press(/Put the picture/, 'switch')
     await waitFor(() =>
-      expect(notifee.stopForegroundService).toHaveBeenCalled()
+      expect(server.db.users[0]).toMatchObject({
+        emailAlerts: true,
+        mailPictures: true
+      })
     )
+    expect(store.getState().prefs.toldOfLockedPhone).toBe(true)
   })

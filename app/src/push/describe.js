@@ -1,4 +1,4 @@
-import { mainKind } from 'protocol'
+import { kindOfLabel, mainKind } from 'protocol'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import i18n from 'src/i18n'
 
@@ -18,35 +18,63 @@ const NOTICES = {
   unknown: { tone: 'info', name: 'Live' }
 }
 
+function describeAlert(alert) {
+  const { id, cameras, event } = alert.visit ?? {
+    id: alert.id,
+    cameras: [{ id: alert.cameraId, name: alert.cameraName }],
+    event: alert
+  }
+  const kind = mainKind(event)
+  // One of these may be what the person has asked to hear of.
+  const otherKinds = event.labels
+    .map(kindOfLabel)
+    .filter((other) => other && other !== kind)
+    .map((other) => i18n.t(`kinds.${other}.name`))
+  return {
+    // The first event's id, so that each update replaces the same notification.
+    id,
+    title: i18n.t(`kinds.${kind}.alert`, {
+      camera: cameras.map(({ name }) => name).join(t('then'))
+    }),
+    body: [when(event.startedAt), ...otherKinds].join(' · '),
+    thumbnailUrl: event.thumbnailUrl,
+    silent: alert.silent,
+    screen: { name: 'Events', params: { eventId: event.id } },
+    cameraIds: cameras.map((camera) => camera.id),
+    alertIds: alert.alertId ? [alert.alertId] : []
+  }
+}
+
+function describeNotice({ id, kind, cameraId, cameraName, at }) {
+  const { tone, name } = NOTICES[kind]
+  return {
+    id,
+    tone,
+    title: t(`notice.${kind}.title`, { camera: cameraName }),
+    body: t(`notice.${kind}.body`, { time: when(at) }),
+    bodyInAppOnly: kind === 'test' ? t('notice.test.inAppOnly') : undefined,
+    screen: { name, params: { cameraId } },
+    cameraIds: [cameraId],
+    alertIds: [id]
+  }
+}
+
 /** What to show for a PushChannel message, and the screen that a tap opens. */
-export function describeMessage({ alert, notice, missed }) {
-  if (alert) {
+export function describeMessage({ alert, picture, notice, missed, ids = [] }) {
+  if (alert) return describeAlert(alert)
+  if (picture)
     return {
-      // The event's own id, so that "person" replaces "motion".
-      id: alert.id,
-      title: i18n.t(`kinds.${mainKind(alert)}.alert`, {
-        camera: alert.cameraName
-      }),
-      body: when(alert.startedAt),
-      thumbnailUrl: alert.thumbnailUrl,
-      silent: alert.silent,
-      screen: { name: 'Events', params: { eventId: alert.id } }
+      ...describeAlert(picture),
+      silent: true,
+      onlyIfShown: true,
+      alertIds: []
     }
-  }
-  if (notice) {
-    const { tone, name } = NOTICES[notice.kind]
-    return {
-      id: notice.id,
-      tone,
-      title: t(`notice.${notice.kind}.title`, { camera: notice.cameraName }),
-      body: t(`notice.${notice.kind}.body`, { time: when(notice.at) }),
-      screen: { name, params: { cameraId: notice.cameraId } }
-    }
-  }
+  if (notice) return describeNotice(notice)
   return {
     id: 'missed',
     title: t('missed', { count: missed }),
     body: t('missedBody'),
-    screen: { name: 'Events' }
+    screen: { name: 'Events' },
+    alertIds: ids
   }
 }

@@ -9,8 +9,9 @@ const MAX_SHOWN_SINGLY = 3
  * A PushChannel delivers alerts, by whatever means:
  *
  * - `register(token)` starts delivery for a session, and returns the way to stop it.
- * - `onMessage(handler)` gives `handler` each `{alert}`, `{notice}` or
- *   `{missed: count}`, and returns the way to stop that.
+ * - `onMessage(handler)` gives `handler` each `{alert}`, `{picture}` (an alert with a
+ *   better one), `{notice}` or `{missed: count, ids}`, and returns the way to stop that.
+ * - `confirm(ids)` says that these were shown, so that they need not go by mail.
  *
  * This one runs over the app's socket. On each connection it tells the server how
  * far it had got, and is sent what it missed.
@@ -35,7 +36,11 @@ export function createSocketChannel({ dispatch, getState }) {
         const { data } = CaughtUp.safeParse(reply)
         if (!data || token !== selectToken(getState())) return
         backlog = null
-        if (data.missed > MAX_SHOWN_SINGLY) deliver({ missed: data.missed })
+        const ids = resent
+          .map(({ alert, notice }) => alert?.alertId ?? notice?.id)
+          .filter(Boolean)
+        if (data.missed > MAX_SHOWN_SINGLY)
+          deliver({ missed: data.missed, ids })
         else resent.forEach(deliver)
         dispatch(prefsChanged({ alertsSeenUntil: data.until }))
       })
@@ -53,7 +58,11 @@ export function createSocketChannel({ dispatch, getState }) {
     const stops = [
       onSocketEvent('connect', catchUp),
       listen('alert', tolerant(Alert)),
-      listen('notice', tolerant(Notice))
+      listen('notice', tolerant(Notice)),
+      onSocketEvent('alert-picture', (payload) => {
+        const { data } = tolerant(Alert).safeParse(payload)
+        if (data) deliver({ picture: data })
+      })
     ]
     return () => stops.forEach((stop) => stop())
   }
@@ -63,5 +72,7 @@ export function createSocketChannel({ dispatch, getState }) {
     return () => handlers.delete(handler)
   }
 
-  return { register, onMessage }
+  const confirm = (ids) => emitOnSocket('alerts-shown', { ids })
+
+  return { register, onMessage, confirm }
 }

@@ -4,6 +4,7 @@ import { startSync } from 'src/api/sync'
 import { pendingChanges } from 'src/api/optimistic'
 import { reportCrashes } from 'src/diagnostics/crashReports'
 import { showAlerts } from 'src/push/alerts'
+import { listenInBackground } from 'src/push/background'
 import { createSocketChannel } from 'src/push/socketChannel'
 import { connection } from 'src/store/connection'
 import { persist } from 'src/store/persistence'
@@ -44,6 +45,7 @@ export function createStore({ pushChannel, pollMs } = {}) {
   whileSignedIn(store, () => startSync(store, pollMs))
   whileSignedIn(store, () => showAlerts(store, channel))
   whileSignedIn(store, reportCrashes)
+  listenInBackground(store)
   persist(store)
   return store
 }

@@ -30,6 +30,7 @@ const UserPrefs = z.object({
   wifiName: z.string().catch(''),
   pendingSetup: object,
   alertsSeenUntil: text,
+  toldOfLockedPhone: z.boolean().catch(false),
   diagnostics: z.boolean().catch(false),
   crashReport: object
 })

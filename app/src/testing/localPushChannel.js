@@ -4,6 +4,7 @@ import { anEvent } from 'src/testing/fixtures'
 export const anAlert = (fields) =>
   Alert.parse({
     ...anEvent({ id: 'walk' }),
+    alertId: 'alert',
     alertedAt: '2026-03-14T09:30:01.000Z',
     silent: false,
     missed: false,
@@ -20,6 +21,7 @@ export function createLocalPushChannel({ everyMs } = {}) {
 
   return {
     emit,
+    confirm: jest.fn(),
     register() {
       registered = true
       const timer =

@@ -55,7 +55,12 @@ async function start(
   { signedIn = true, prefs, stored, before, storeOptions } = {}
 ) {
   const values = {
-    prefs: { serverAddress: ORIGIN, askedToNotify: true, ...prefs },
+    prefs: {
+      serverAddress: ORIGIN,
+      askedToNotify: true,
+      toldOfLockedPhone: true,
+      ...prefs
+    },
     token: signedIn ? TOKEN : null,
     ...stored
   }

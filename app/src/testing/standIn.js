@@ -66,6 +66,10 @@ function accountRoutes(server) {
       withPassword(body.password, done())
     )
   )
+  server.get('/account/forwarding', () => ({
+    mailProblem: null,
+    address: null
+  }))
   server.get('/sessions', ({ db }) => db.sessions)
   server.delete('/sessions/:id', remove('sessions'))
   server.post('/diagnostics', taking(protocol.DiagnosticsBody, done))

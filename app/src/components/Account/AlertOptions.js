@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useEditableAccount, useInfoQuery } from 'src/api/account'
 import { Button, Row, Section, SettingsButton, SwitchRow } from 'src/components'
+import ForwardingRows from 'src/components/Account/ForwardingRows'
+import MailServerDialog from 'src/components/Account/MailServerDialog'
 import { useForeground } from 'src/components/useForeground'
 import { backgroundKind } from 'src/platform/notifications'
 import {
@@ -9,7 +10,6 @@ import {
   openSettings,
   requestPermission
 } from 'src/platform/permissions'
-import { useOnline } from 'src/store/connection'
 import { usePref } from 'src/store/prefs'
 import { showError } from 'src/toasts'
 
@@ -60,35 +60,15 @@ function BackgroundRow() {
   )
 }
 
-function EmailRow() {
-  const { t } = useTranslation()
-  const online = useOnline()
-  const [{ data: user }, change] = useEditableAccount()
-  const { data: info } = useInfoQuery()
-  if (!user || !info) return null
-  const title = t('account.emailAlerts')
-  if (!user.email)
-    return <Row title={title} description={t('account.needsEmail')} />
-  if (!info.mail)
-    return <Row title={title} description={t('account.needsMail')} />
-  return (
-    <SwitchRow
-      title={title}
-      description={t('account.emailAlertsTo', { email: user.email })}
-      value={user.emailAlerts}
-      disabled={!online}
-      onChange={(on) => change('emailAlerts', on)}
-    />
-  )
-}
-
 export default function AlertOptions() {
   const { t } = useTranslation()
+  const [settingUp, setSettingUp] = useState(false)
   return (
     <Section title={t('account.alerts')}>
       <NotificationsRow />
       <BackgroundRow />
-      <EmailRow />
+      <ForwardingRows onSetUpMail={() => setSettingUp(true)} />
+      {settingUp && <MailServerDialog onClose={() => setSettingUp(false)} />}
     </Section>
   )
 }

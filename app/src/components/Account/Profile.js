@@ -45,12 +45,6 @@ export default function Profile({ user }) {
       >
         {!user.contactConfirmed && <ConfirmContact user={user} />}
       </Row>
-      {user.administrator && (
-        <Row
-          title={t('account.administrator')}
-          description={t('account.administratorWhy')}
-        />
-      )}
       <Row
         title={t('account.changePassword')}
         disabled={!online}

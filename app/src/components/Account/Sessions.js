@@ -6,23 +6,30 @@ import { useTimeAgo } from 'src/components/useTimeAgo'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
 
-function SessionRow({ session: { id, current, deviceLabel, lastSeen } }) {
+function SessionRow({
+  session: { id, current, deviceLabel, lastSeen, lastAlertAt }
+}) {
   const { t } = useTranslation()
   const call = useCall()
   const online = useOnline()
   const time = useTimeAgo(lastSeen)
+  const alertTime = useTimeAgo(lastAlertAt ?? lastSeen)
+  const lastAlert = t(lastAlertAt ? 'account.lastAlert' : 'account.noAlert', {
+    time: alertTime
+  })
   const device = deviceLabel || t('account.unknownDevice')
   if (current)
     return (
       <Row
         title={device}
+        description={lastAlert}
         trailing={<Badge label={t('account.thisDevice')} />}
       />
     )
   return (
     <Row
       title={device}
-      description={t('account.lastSeen', { time })}
+      description={`${t('account.lastSeen', { time })}\n${lastAlert}`}
       trailing={
         <Button
           variant="outline"

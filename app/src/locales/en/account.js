@@ -3,9 +3,6 @@ export default {
   changeName: 'Change your name',
   email: 'E-mail',
   phone: 'Phone',
-  administrator: 'Administrator',
-  administratorWhy:
-    'You add this home’s IP cameras, and set up its mail and alert addresses.',
   unconfirmed: 'Not confirmed, so nothing is sent to it.',
   confirm: 'Confirm {{contact}}',
   confirmCode: 'Confirm',
@@ -29,17 +26,17 @@ export default {
   background: {
     title: 'Alerts in the background',
     android:
-      'Stays connected to your server, which uses battery. Open the app once after the phone restarts.',
-    ios: 'An iPhone suspends the app soon after you leave it. Alerts then wait until you open it again; alerts by e-mail do not wait.',
+      'Stays connected to your server, which uses battery. It starts again with the phone.',
+    ios: 'An iPhone suspends the app when it is locked, or soon after you leave the app. Alerts then wait until you open it again. Alerts by e-mail do not wait.',
+    phoneBrowser:
+      'A phone puts this page to sleep when it is locked, or when you leave the browser. Alerts then wait until you return. Alerts by e-mail do not wait.',
     browser:
       'Alerts arrive only while this tab is open. Later ones wait until you return; alerts by e-mail do not wait.'
   },
-  emailAlerts: 'Alerts by e-mail',
-  emailAlertsTo: 'Sent to {{email}}, with a link to the event.',
-  needsEmail:
-    'Not available: this account has a phone number, not an e-mail address.',
-  needsMail:
-    'Not available until the person who runs the server gives it a mail server (SMTP).',
+
+  administration: 'For the whole home',
+  administrationWhy:
+    'You are this home’s administrator, so only you see these.',
 
   device: 'On this device',
   quality: 'Live quality',
@@ -54,6 +51,8 @@ export default {
   thisDevice: 'This device',
   unknownDevice: 'Unnamed device',
   lastSeen: 'Last seen {{time}}',
+  lastAlert: 'Last showed an alert {{time}}',
+  noAlert: 'Has not shown an alert yet',
   signOutDevice: 'Sign out {{device}}',
 
   server: 'Server',

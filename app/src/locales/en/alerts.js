@@ -3,7 +3,7 @@ export default {
   notice: {
     offline: {
       title: '{{camera}} is offline',
-      body: '{{time}}. Check its power and its Wi-Fi.'
+      body: 'Since {{time}}. Check its power and its Wi-Fi.'
     },
     'clip-failed': {
       title: 'A clip from {{camera}} was not saved',
@@ -11,24 +11,27 @@ export default {
     },
     test: {
       title: 'Test alert from {{camera}}',
-      body: 'Alerts reach this device.'
+      body: 'Alerts reach this device.',
+      inAppOnly:
+        'Notifications are off here, so alerts show only while the app is on screen.'
     },
     unknown: {
       title: 'A message about {{camera}}',
       body: '{{time}}. Update the app to read it.'
     }
   },
+  then: ', then ',
   missed: '{{count}} alerts while you were away',
   missedBody: 'They are listed in Events.',
   offer: 'Get alerts while this tab is in the background?',
-  iosLimit: 'Alerts need the app to be open',
-  options: 'Options',
+  locked: {
+    title: 'No alerts while this phone is locked',
+    action: 'Get e-mail',
+    dialog: 'Alerts on a locked phone'
+  },
   allow: 'Allow',
-  watching: 'Listening for alerts',
-  watchingBody: 'You can turn this off under Account.',
   channels: {
     alerts: 'Alerts',
-    updates: 'Updates to dismissed alerts',
-    watching: 'Listening in the background'
+    updates: 'Updates to dismissed alerts'
   }
 }

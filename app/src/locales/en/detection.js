@@ -60,6 +60,17 @@ export default {
     title: 'Your alerts',
     push: 'Push notifications',
     pushHint: 'For you only. Events are recorded either way.',
+    choice: 'What alerts you',
+    choiceHint: 'Everything is still recorded.',
+    any: 'Any movement',
+    some: 'Only what I pick',
+    labels: {
+      person: 'People',
+      vehicle: 'Vehicles',
+      animal: 'Animals',
+      sound: 'Sound'
+    },
+    notDetected: 'This camera is not set to detect it.',
     test: 'Send a test alert'
   }
 }

@@ -6,6 +6,7 @@ import common from 'src/locales/en/common'
 import detection from 'src/locales/en/detection'
 import events from 'src/locales/en/events'
 import firmware from 'src/locales/en/firmware'
+import forwarding from 'src/locales/en/forwarding'
 import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
 import kinds from 'src/locales/en/kinds'
@@ -25,6 +26,7 @@ export default {
   detection,
   events,
   firmware,
+  forwarding,
   groups,
   home,
   kinds,

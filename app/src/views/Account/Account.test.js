@@ -1,8 +1,7 @@
 /* global ErrorUtils */
-import notifee from '@notifee/react-native'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { NativeModules, Platform } from 'react-native'
 import { checkNotifications, openSettings } from 'react-native-permissions'
 import { openFromHome } from 'src/navigation'
 import { signedOut } from 'src/store/session'
@@ -74,9 +73,10 @@ test('says what becomes of alerts in the background, and leads to blocked notifi
     return expect(
       screen.getByText(/An iPhone suspends the app/)
     ).toBeOnTheScreen()
-  notifee.stopForegroundService.mockClear()
+  const { setWanted } = NativeModules.AlertService
+  setWanted.mockClear()
   await press(/Alerts in the background/, 'switch')
-  expect(notifee.stopForegroundService).toHaveBeenCalled()
+  await waitFor(() => expect(setWanted).toHaveBeenCalledWith(false))
 })
 
 test('signing out tells the server and clears the phone', async () => {

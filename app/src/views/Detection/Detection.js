@@ -40,9 +40,9 @@ function Settings({ camera }) {
           {!camera.shared && <Rules {...{ camera, config, online, change }} />}
           <OwnAlerts
             camera={camera}
-            pushEnabled={config.pushEnabled}
+            config={config}
             disabled={!online}
-            onChange={(on) => change('pushEnabled', on)}
+            onChange={change}
           />
         </>
       )}

@@ -7,6 +7,7 @@
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE"/>
   <uses-permission android:name="android.permission.CHANGE_NETWORK_STATE"/>
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
 
   <!-- Talk, and setup by sound. -->
   <uses-permission android:name="android.permission.RECORD_AUDIO"/>
@@ -54,11 +55,16 @@
       </intent-filter>
     </activity>
 
-    <!-- notifee declares it as a shortService, which Android ends after three minutes. -->
     <service
-      android:name="app.notifee.core.ForegroundService"
+      android:name=".AlertService"
       android:exported="false"
       android:foregroundServiceType="connectedDevice"
-      tools:replace="android:foregroundServiceType"/>
+      android:stopWithTask="false"/>
+    <receiver android:name=".AlertServiceRestarter" android:exported="false">
+      <intent-filter>
+        <action android:name="android.intent.action.BOOT_COMPLETED"/>
+        <action android:name="android.intent.action.MY_PACKAGE_REPLACED"/>
+      </intent-filter>
+    </receiver>
   </application>
 </manifest>

@@ -1,3 +1,0 @@
-<?xml version="1.0" encoding="utf-8"?>
-<!-- Only JavaScript names this icon, so the resource shrinker cannot see that it is used. -->
-<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification"/>
