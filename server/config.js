@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
+import { EVENT_TIMING } from '#protocol'
 
 export const { version: VERSION } = JSON.parse(
   readFileSync(new URL('../package.json', import.meta.url), 'utf8')
@@ -36,7 +37,7 @@ export const DEFAULTS = {
   /** How long the wall clock must run before its time is believed. */
   clockTrustMs: 86_400_000,
   /** How long an event's video may stop arriving before what has arrived becomes its clip. */
-  videoSilenceMs: 30_000,
+  videoSilenceMs: EVENT_TIMING.merge / 2,
   /** How long a request's body or a download may stall. */
   stallMs: 120_000,
   /** The longest that an alert waits for a slow store to take its thumbnail. */

@@ -213,7 +213,10 @@ test('a clip plays after backup and restore into an empty folder, and the camera
     { url },
     { user: owner, path: `events?eventId=${event.id}` }
   )
-  assert.deepEqual(await waitForPicture(page), { width: 640, height: 360 })
+  assert.deepEqual(await waitForPicture(page.frameLocator('iframe')), {
+    width: 640,
+    height: 360
+  })
   await until(async () => (await restored.ok.get('/cameras'))[0].video, {
     every: 200
   })

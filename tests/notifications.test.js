@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { stillCamera } from './detection/cameras.js'
-import { openApp, startHome } from './support/index.js'
+import { allReady, eventsWhen, playClip } from './events/clips.js'
+import {
+  makeVideo,
+  openApp,
+  startHome,
+  until,
+  waitForPicture
+} from './support/index.js'
 
 /** Runs in the page. Chromium forgets a notification that is listed while it is being shown, so a test may not poll. */
 function noteWhenShown() {
@@ -13,10 +20,13 @@ function noteWhenShown() {
   }
 }
 
-test("an alert becomes the browser's notification, and a click on it opens the event", async (t) => {
-  const home = await startHome(t)
+test("an alert becomes the browser's notification, whose click plays the event as it goes on; a killed camera leaves the clip whole", async (t) => {
+  const home = await startHome(t, { timing: { merge: 12_000 } })
   const owner = await home.user()
-  const camera = await stillCamera(t, home, owner, { name: 'Porch' })
+  const camera = await stillCamera(t, home, owner, {
+    name: 'Porch',
+    audio: 'sine=440'
+  })
   const page = await openApp(t, home, { user: owner })
   await page.waitForFunction(
     () => JSON.parse(localStorage['smartcam.prefs'] ?? '{}').alertsSeenUntil
@@ -26,7 +36,7 @@ test("an alert becomes the browser's notification, and a click on it opens the e
   const [worker] = await Promise.all([
     page.context().waitForEvent('serviceworker'),
     page.waitForFunction(() => window.notified),
-    camera.move()
+    makeVideo(t, { moves: 'whole', audio: 'sine=440' }).then(camera.show)
   ])
   const shown = await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications()
@@ -45,4 +55,27 @@ test("an alert becomes the browser's notification, and a click on it opens the e
     'image/jpeg'
   )
   await page.waitForURL(`**/app/events?eventId=${event.id}`)
+
+  const playback = page.getByRole('region', { name: 'Playback' })
+  const player = playback.frameLocator('iframe')
+  const video = (read) => player.locator('video').evaluate(read)
+  await waitForPicture(player)
+  const began = await video(({ currentTime }) => currentTime)
+  await until(
+    async () => (await video(({ currentTime }) => currentTime)) > began + 4
+  )
+  assert.equal(
+    (await owner.ok.get(`/events/${event.id}`)).clipStatus,
+    'uploading'
+  )
+  assert.ok(await video((element) => element.webkitAudioDecodedByteCount))
+
+  const arrived = await video(({ buffered }) =>
+    buffered.end(buffered.length - 1)
+  )
+  await camera.agent.program.stop('SIGKILL')
+  await eventsWhen(owner, allReady)
+  assert.ok((await playClip(home, owner, event.id)) > arrived - 0.3)
+  await playback.getByRole('button', { name: 'Download clip' }).waitFor()
+  await until(() => video(({ src }) => src.includes('/clips/')))
 })

@@ -60,8 +60,9 @@ test('the day the clocks go back has 25 hours, and each 01:30 opens its own clip
   async function playingSeconds(zone) {
     const playback = page.getByRole('region', { name: 'Playback' })
     await playback.getByText(zone).waitFor()
-    await waitForPicture(playback)
-    return playback.locator('video').evaluate((video) => video.duration)
+    const player = playback.frameLocator('iframe')
+    await waitForPicture(player)
+    return player.locator('video').evaluate((video) => video.duration)
   }
   const { width } = await timeline.boundingBox()
   await timeline.click({ position: { x: (width * 2.5) / 25, y: 10 } })

@@ -38,8 +38,13 @@ test('7. Movement in the zone sends a push, which opens the event, whose clip pl
     async () => (await owner.ok.get(`/cameras/${camera.id}`)).unseenAlerts === 0
   )
 
-  assert.deepEqual(await waitForPicture(playback), { width: 640, height: 360 })
-  const sought = await playback.locator('video').evaluate(async (video) => {
+  const player = playback.frameLocator('iframe')
+  assert.deepEqual(await waitForPicture(player), { width: 640, height: 360 })
+  await until(() =>
+    player.locator('video').evaluate(({ src }) => src.includes('/clips/'))
+  )
+  const sought = await player.locator('video').evaluate(async (video) => {
+    await video.play()
     video.currentTime = 9
     await new Promise((resolve) => (video.onseeked = resolve))
     return {

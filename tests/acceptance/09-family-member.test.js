@@ -61,7 +61,9 @@ test('9. A family member has no settings, while live view and playback work', as
   )
   await button(page, 'Playback').click()
   await page.getByTestId('event-row').last().click()
-  await waitForPicture(page)
+  await waitForPicture(
+    page.getByRole('region', { name: 'Playback' }).frameLocator('iframe')
+  )
 
   await page.goto(`${home.url}/app/cameras/${id}/settings`)
   await shown(page, 'Only the owner can change this')

@@ -68,8 +68,7 @@ export async function doMainJob(page, server, { nearby, move } = {}) {
 
   const playback = page.getByRole('region', { name: 'Playback' })
   await playback.getByRole('heading', { name: CAMERA_NAME }).waitFor()
-  await playback.locator('video').waitFor({ timeout: 120_000 })
-  await waitForPicture(playback)
+  await waitForPicture(playback.frameLocator('iframe'))
 
   assert.deepEqual(
     requested.filter(

@@ -1,15 +1,26 @@
-import { ClipUrl, Event, EventMarker, KeptEvents } from 'protocol'
+import {
+  ClipUrl,
+  DETECTION_KINDS,
+  Event,
+  EventMarker,
+  KeptEvents,
+  MediaUrl
+} from 'protocol'
 import { api } from 'src/api/api'
 import { pagedQuery } from 'src/api/paging'
 import { deviceTimeZone } from 'src/dates'
 
 const PAGE_SIZE = 50
 
-const inOurZone = (filter) => ({
-  ...filter,
-  tz: filter.day && deviceTimeZone()
-})
-const clipRequest = ({ id }) => ({ url: `/events/${id}/clip-url` })
+/** A kind is found by its label, so a bark after movement counts as sound. Plain motion has none. */
+function paramsOf({ kind, ...filter }) {
+  const { type, label } = DETECTION_KINDS[kind] ?? {}
+  return {
+    ...filter,
+    ...(label ? { label } : { type }),
+    tz: filter.day && deviceTimeZone()
+  }
+}
 
 const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -17,7 +28,7 @@ const eventsApi = api.injectEndpoints({
       pagedQuery({
         query: (filter) => ({
           url: '/events',
-          params: { ...inOurZone(filter), limit: PAGE_SIZE }
+          params: { ...paramsOf(filter), limit: PAGE_SIZE }
         }),
         schema: Event.array(),
         providesTags: ['events']
@@ -26,7 +37,7 @@ const eventsApi = api.injectEndpoints({
     eventMarkers: build.query({
       query: (filter) => ({
         url: '/events/markers',
-        params: inOurZone(filter)
+        params: paramsOf(filter)
       }),
       responseSchema: EventMarker.array(),
       providesTags: ['events']
@@ -36,15 +47,19 @@ const eventsApi = api.injectEndpoints({
       responseSchema: Event,
       providesTags: ['events']
     }),
-    // Takes {id, clipKey} and has no tag, so that only a new clip restarts the player.
-    clipUrl: build.query({
-      query: clipRequest,
-      responseSchema: ClipUrl,
+    // It has no tag, since a new URL would restart the player.
+    watchUrl: build.query({
+      query: (id) => ({ url: `/events/${id}/watch-url` }),
+      responseSchema: MediaUrl,
       keepUnusedDataFor: 0
     }),
     freshClipUrl: build.mutation({
-      query: clipRequest,
+      query: ({ id }) => ({ url: `/events/${id}/clip-url` }),
       responseSchema: ClipUrl
+    }),
+    deleteEvent: build.mutation({
+      query: (id) => ({ url: `/events/${id}`, method: 'DELETE' }),
+      invalidatesTags: (result, error) => (error ? [] : ['events', 'cameras'])
     }),
     keptEvents: build.query({
       query: () => ({ url: '/events/kept' }),
@@ -66,7 +81,8 @@ export const {
   useEventsInfiniteQuery,
   useEventMarkersQuery,
   useEventQuery,
-  useClipUrlQuery,
+  useWatchUrlQuery,
+  useDeleteEventMutation,
   useFreshClipUrlMutation,
   useKeptEventsQuery,
   useDeleteKeptEventsMutation,

@@ -10,7 +10,8 @@ export default function Segmented({
   value,
   onChange,
   disabled,
-  fill
+  fill,
+  dense
 }) {
   const colors = useColors()
   return (
@@ -20,7 +21,8 @@ export default function Segmented({
       style={[
         styles.group,
         { borderColor: colors.inputBorder },
-        !fill && styles.snug
+        !fill && styles.snug,
+        dense && styles.wrapping
       ]}
     >
       {options.map((option) => {
@@ -34,6 +36,7 @@ export default function Segmented({
             onPress={() => checked || onChange(option.value)}
             style={[
               styles.segment,
+              dense && styles.dense,
               checked && { backgroundColor: colors.primary }
             ]}
           >
@@ -68,6 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     overflow: 'hidden'
   },
+  wrapping: { flexWrap: 'wrap' },
+  dense: { paddingHorizontal: 4 },
   snug: { alignSelf: 'flex-start' },
   segment: {
     flexGrow: 1,

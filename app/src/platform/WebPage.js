@@ -2,8 +2,16 @@ import { useImperativeHandle, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { WebView } from 'react-native-webview'
 
-/** One of the server's pages (player/), which takes `ref.post(object)` and calls `onMessage(object)`. */
-export function WebPage({ ref, url, title, onMessage, onError, style }) {
+/** One of the server's pages (player/), which takes `ref.post(object)` and calls `onMessage(object)`. Only an `interactive` one gets touches. */
+export function WebPage({
+  ref,
+  url,
+  title,
+  interactive,
+  onMessage,
+  onError,
+  style
+}) {
   const view = useRef()
   useImperativeHandle(
     ref,
@@ -12,15 +20,15 @@ export function WebPage({ ref, url, title, onMessage, onError, style }) {
     }),
     []
   )
+  const picture = {
+    accessible: true,
+    role: 'img',
+    'aria-label': title,
+    pointerEvents: 'none'
+  }
   const fail = () => onError?.()
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={title}
-      pointerEvents="none"
-      style={style}
-    >
+    <View {...(!interactive && picture)} style={style}>
       <WebView
         ref={view}
         source={{ uri: url }}
@@ -31,6 +39,7 @@ export function WebPage({ ref, url, title, onMessage, onError, style }) {
         mediaCapturePermissionGrantType="grantIfSameHostElseDeny"
         mediaPlaybackRequiresUserAction={false}
         allowsInlineMediaPlayback
+        allowsFullscreenVideo={interactive}
         allowsPictureInPictureMediaPlayback={false}
         allowsLinkPreview={false}
         scrollEnabled={false}

@@ -5,11 +5,18 @@ const FRAME = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  border: 0,
-  pointerEvents: 'none'
+  border: 0
 }
 
-export function WebPage({ ref, url, title, onMessage, onError, style }) {
+export function WebPage({
+  ref,
+  url,
+  title,
+  interactive,
+  onMessage,
+  onError,
+  style
+}) {
   const frame = useRef()
   const post = (message) =>
     frame.current?.contentWindow?.postMessage(
@@ -42,10 +49,10 @@ export function WebPage({ ref, url, title, onMessage, onError, style }) {
         ref={frame}
         src={url}
         title={title}
-        allow="autoplay; microphone"
-        tabIndex={-1}
+        allow="autoplay; fullscreen; microphone"
+        tabIndex={interactive ? undefined : -1}
         onLoad={checkLoaded}
-        style={FRAME}
+        style={{ ...FRAME, pointerEvents: interactive ? 'auto' : 'none' }}
       />
     </View>
   )

@@ -1,4 +1,5 @@
 import {
+  DETECTION_KINDS,
   Camera,
   DEFAULT_SETTINGS,
   Event,
@@ -62,6 +63,7 @@ export const anEvent = (fields) =>
     cameraId: 'porch',
     cameraName: 'Porch',
     type: 'motion',
+    labels: [DETECTION_KINDS[fields.type]?.label].filter(Boolean),
     startedAt: AT,
     durationSec: 12,
     thumbnailKey: `${fields.id}.jpg`,

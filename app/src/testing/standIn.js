@@ -111,8 +111,13 @@ function cameraRoutes(server) {
   server.get('/invites', () => [])
   server.get('/shares', () => [])
   server.get('/events/kept', () => [])
-  server.get('/events', ({ db }, { queryParams: { cameraId, type } }) =>
-    db.events.where({ ...(cameraId && { cameraId }), ...(type && { type }) })
+  server.get('/events/:id/watch-url', (_, { params }) => ({
+    url: `/watch/${params.id}`
+  }))
+  server.get('/events', ({ db }, { queryParams: { cameraId, type, label } }) =>
+    db.events
+      .where({ ...(cameraId && { cameraId }), ...(type && { type }) })
+      .filter(({ labels }) => !label || labels.includes(label))
   )
   server.get(
     '/events/:id',

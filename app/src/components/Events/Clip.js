@@ -1,22 +1,25 @@
 import { Center, Text, VStack } from '@gluestack-ui/themed'
-import { useNavigation } from '@react-navigation/native'
-import { useRef, useState } from 'react'
+import { mainKind } from 'protocol'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useServer } from 'src/api/client'
 import { messageOf } from 'src/api/errors'
-import { useClipUrlQuery } from 'src/api/events'
+import { useWatchUrlQuery } from 'src/api/events'
 import { Button, Thumbnail } from 'src/components'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
-import ClipVideo from 'src/platform/ClipVideo'
+import { WebPage } from 'src/platform/WebPage'
 import { useColors } from 'src/theme'
+
+// A watch URL lasts 15 minutes.
+const RENEW_AFTER_MS = 10 * 60_000
 
 /** The event's thumbnail, with the reason why its clip is not playing. */
 function Poster({ event, waiting, message, action }) {
   const { t } = useTranslation()
   const colors = useColors()
   return (
-    <>
+    <View style={StyleSheet.absoluteFill}>
       <Thumbnail
         url={event.thumbnailUrl}
         label={t('events.player.thumbnail')}
@@ -48,82 +51,88 @@ function Poster({ event, waiting, message, action }) {
           </VStack>
         )}
       </VStack>
+    </View>
+  )
+}
+
+function Waiting({ event }) {
+  const { t } = useTranslation()
+  const waitsForCamera = useWaitsForCamera(event)
+  if (event.clipStatus === 'ready') return <Poster waiting event={event} />
+  const reason = waitsForCamera ? 'waitsForCamera' : 'uploading'
+  return <Poster event={event} message={t(`events.player.${reason}`)} />
+}
+
+/** The server's page (player/watch), under the thumbnail until it plays. A new URL carries on in place. */
+function WatchPage({ event, onEnded }) {
+  const { t } = useTranslation()
+  const { resolve } = useServer()
+  const { data, error, fulfilledTimeStamp, refetch } = useWatchUrlQuery(
+    event.id
+  )
+  const [{ state, fromSec }, setPlayer] = useState({ state: 'loading' })
+  const page = useRef()
+  const position = useRef()
+
+  const { clipKey, clipStatus } = event
+  const kind = mainKind(event)
+  useEffect(() => {
+    page.current?.post({ type: 'changed' })
+  }, [clipKey, clipStatus, kind])
+
+  async function retry() {
+    setPlayer({ state: 'renewing' })
+    await refetch()
+    setPlayer({ state: 'loading', fromSec: position.current })
+  }
+
+  function onError() {
+    if (Date.now() - fulfilledTimeStamp > RENEW_AFTER_MS) retry()
+    else setPlayer({ state: 'broken' })
+  }
+
+  function onMessage({ type, sec }) {
+    if (type === 'playing') setPlayer({ state: 'playing', fromSec })
+    if (type === 'time') position.current = sec
+    if (type === 'ended') onEnded?.()
+    if (type === 'failed') onError()
+  }
+
+  if (state === 'broken' || (error && state !== 'renewing'))
+    return (
+      <Poster
+        event={event}
+        message={error ? messageOf(error) : t('events.player.broken')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    )
+  return (
+    <>
+      {data && state !== 'renewing' && (
+        <WebPage
+          interactive
+          ref={page}
+          url={resolve(data.url) + (fromSec ? `?t=${fromSec}` : '')}
+          title={t('events.player.clip')}
+          onMessage={onMessage}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {state !== 'playing' && <Waiting event={event} />}
     </>
   )
 }
 
-/** A longer version of the clip, or a renewed URL, carries on where the last one was. */
-function ReadyClip({ event }) {
+/** Fills its parent. It plays only while `active`, and calls `onEnded` at the end of a finished clip. */
+export default function Clip({ event, active, onEnded }) {
   const { t } = useTranslation()
-  const { resolve } = useServer()
-  const {
-    data: clip,
-    error,
-    isFetching,
-    refetch
-  } = useClipUrlQuery({ id: event.id, clipKey: event.clipKey })
-  const [brokenUrl, setBrokenUrl] = useState()
-  const position = useRef(0)
-
-  function retry() {
-    refetch().then(() => setBrokenUrl(undefined))
+  if (event.clipStatus === 'failed') {
+    const reason = event.clipDamaged ? 'damaged' : 'failed'
+    return <Poster event={event} message={t(`events.player.${reason}`)} />
   }
-
-  function onError() {
-    setBrokenUrl(clip.url)
-    if (Date.parse(clip.expiresAt) < Date.now()) refetch()
-  }
-
-  if (clip && clip.url !== brokenUrl) {
-    return (
-      <ClipVideo
-        key={clip.url}
-        url={resolve(clip.url)}
-        label={t('events.player.clip')}
-        position={position}
-        onError={onError}
-      />
-    )
-  }
-  if (isFetching) return <Poster waiting event={event} />
-  return (
-    <Poster
-      event={event}
-      message={error ? messageOf(error) : t('events.player.broken')}
-      action={{ label: t('common.retry'), onPress: retry }}
-    />
-  )
-}
-
-/** Fills its parent. It plays only while `active`. */
-export default function Clip({ event, active }) {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const waitsForCamera = useWaitsForCamera(event)
-  if (waitsForCamera)
-    return <Poster event={event} message={t('events.player.waitsForCamera')} />
-  if (event.clipStatus === 'failed')
-    return <Poster event={event} message={t('events.player.failed')} />
-  if (event.clipStatus === 'uploading') {
-    if (event.durationSec)
-      return (
-        <Poster waiting event={event} message={t('events.player.uploading')} />
-      )
-    // An event can last five minutes, and whoever tapped its alert wants to see it now.
-    return (
-      <Poster
-        waiting
-        event={event}
-        message={t('events.player.recording')}
-        action={{
-          label: t('events.player.watchLive'),
-          onPress: () =>
-            navigation.navigate('Live', { cameraId: event.cameraId })
-        }}
-      />
-    )
-  }
-  return active ? <ReadyClip event={event} /> : <Poster event={event} />
+  if (!active) return <Poster event={event} />
+  return <WatchPage event={event} onEnded={onEnded} />
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,15 @@
 import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import { useEventMarkersQuery } from 'src/api/events'
 import { Button, IconButton, Section } from 'src/components'
 import Timeline from 'src/components/Events/Timeline'
 import { RowIcons } from 'src/components/Events/TimelineDrawing'
-import { addDays, dayOf, hoursIn } from 'src/dates'
+import { inSpan, spanOfDay } from 'src/components/Events/timelineScale'
+import { addDays, clockOf, dayOf, formatClock, hoursIn } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
 
 const NONE = []
@@ -28,13 +30,22 @@ export default function DayCard({
   const today = dayOf(Date.now())
   const hours = hoursIn(day)
   const pick = (next) => onChange({ day: next })
+  const [zoom, setZoom] = useState()
+  const hour = zoom?.day === day ? zoom.span : undefined
+  const describeHour = () =>
+    t('events.timeline.hourCount', {
+      count: markers.filter(inSpan(hour)).length,
+      time: formatClock(clockOf(new Date(hour.start)))
+    })
   const summary = [
     markers
-      ? t('events.timeline.count', { count: markers.length })
+      ? hour
+        ? describeHour()
+        : t('events.timeline.count', { count: markers.length })
       : error
         ? messageOf(error)
         : t('common.loading'),
-    hours !== 24 && t('events.timeline.clockChange', { hours })
+    !hour && hours !== 24 && t('events.timeline.clockChange', { hours })
   ]
   return (
     <Section>
@@ -65,7 +76,8 @@ export default function DayCard({
         <HStack space="sm">
           <RowIcons />
           <Timeline
-            day={day}
+            span={hour ?? spanOfDay(day)}
+            onZoom={(span) => setZoom({ day, span })}
             markers={markers ?? NONE}
             selectedId={selectedId}
             onSelect={onSelect}
@@ -76,7 +88,14 @@ export default function DayCard({
         <Text flex={1} size="sm" color="$muted">
           {summary.filter(Boolean).join('. ')}
         </Text>
-        {filter.day && (
+        {hour && (
+          <Button
+            variant="link"
+            label={t('events.timeline.wholeDay')}
+            onPress={() => setZoom(undefined)}
+          />
+        )}
+        {filter.day && !hour && (
           <Button
             variant="link"
             label={t('events.allDays')}

@@ -1,5 +1,5 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
-import { mainKind } from 'protocol'
+import { kindOfLabel, mainKind } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -14,7 +14,9 @@ function EventRow({ event, selected, onSelect }) {
   const colors = useColors()
   const waitsForCamera = useWaitsForCamera(event)
   const kind = mainKind(event)
-  const { icon, tone } = KIND_STYLES[kind]
+  const kinds = new Set(
+    [kind, ...event.labels.map(kindOfLabel)].filter(Boolean)
+  )
   return (
     <Touchable
       testID="event-row"
@@ -31,7 +33,7 @@ function EventRow({ event, selected, onSelect }) {
     >
       <Thumbnail
         url={event.thumbnailUrl}
-        icon={icon}
+        icon={KIND_STYLES[kind].icon}
         style={styles.thumbnail}
       />
       <VStack flex={1} space="xs">
@@ -39,9 +41,17 @@ function EventRow({ event, selected, onSelect }) {
           {event.cameraName}
         </Text>
         <HStack alignItems="center" space="sm" flexWrap="wrap">
-          <Badge label={t(`kinds.${kind}.name`)} icon={icon} tone={tone} />
+          {[...kinds].map((each) => (
+            <Badge
+              key={each}
+              label={t(`kinds.${each}.name`)}
+              {...KIND_STYLES[each]}
+            />
+          ))}
           {event.clipStatus === 'failed' && (
-            <Badge label={t('events.noClip')} />
+            <Badge
+              label={t(event.clipDamaged ? 'events.damaged' : 'events.noClip')}
+            />
           )}
         </HStack>
       </VStack>

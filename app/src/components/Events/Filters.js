@@ -1,5 +1,5 @@
 import { Box, HStack, VStack } from '@gluestack-ui/themed'
-import { EventType } from 'protocol'
+import { DETECTION_KINDS } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useCamerasQuery } from 'src/api/cameras'
 import { useKeptEventsQuery } from 'src/api/events'
@@ -33,13 +33,14 @@ export default function Filters({ filter, onChange, onErased }) {
     <VStack space="sm">
       <Segmented
         fill
+        dense
         label={t('events.type')}
-        options={[undefined, ...EventType.options].map((value) => ({
+        options={[undefined, ...Object.keys(DETECTION_KINDS)].map((value) => ({
           value,
           label: t(value ? `kinds.${value}.name` : 'events.allTypes')
         }))}
-        value={filter.type}
-        onChange={(type) => onChange({ type })}
+        value={filter.kind}
+        onChange={(kind) => onChange({ kind })}
       />
       <HStack space="sm">
         <FilterPicker

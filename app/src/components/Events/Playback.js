@@ -12,13 +12,13 @@ import {
   IconButton
 } from 'src/components'
 import Clip from 'src/components/Events/Clip'
-import DownloadButton from 'src/components/Events/DownloadButton'
+import EventActions from 'src/components/Events/EventActions'
 import { describeLength } from 'src/components/Events/kinds'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-function Player({ event, maxHeight, onClose }) {
+function Player({ event, maxHeight, onClose, onEnded }) {
   const { t } = useTranslation()
   const colors = useColors()
   const focused = useIsFocused()
@@ -28,10 +28,10 @@ function Player({ event, maxHeight, onClose }) {
     <>
       <View style={[styles.stage, { backgroundColor: colors.black }]}>
         <View style={[styles.picture, { maxWidth: (maxHeight * 16) / 9 }]}>
-          <Clip event={event} active={focused} />
+          <Clip event={event} active={focused} onEnded={onEnded} />
         </View>
       </View>
-      <HStack pl="$4" pr="$1" py="$2" alignItems="center">
+      <HStack pl="$4" pr="$1" pt="$1" alignItems="center">
         <VStack flex={1}>
           <Heading numberOfLines={1}>
             {t(`kinds.${mainKind(event)}.alert`, { camera: event.cameraName })}
@@ -46,19 +46,25 @@ function Player({ event, maxHeight, onClose }) {
             ].join(' · ')}
           </Text>
         </VStack>
-        {event.clipStatus === 'ready' && <DownloadButton event={event} />}
         <IconButton
           icon={X}
           label={t('events.player.close')}
           onPress={onClose}
         />
       </HStack>
+      <EventActions event={event} onDeleted={onClose} />
     </>
   )
 }
 
 /** The chosen event. `heightFraction` is how much of the window's height its picture may take. */
-export default function Playback({ event, query, heightFraction, onClose }) {
+export default function Playback({
+  event,
+  query,
+  heightFraction,
+  onClose,
+  onEnded
+}) {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
   if ([400, 403, 404].includes(query.error?.status)) {
@@ -83,6 +89,7 @@ export default function Playback({ event, query, heightFraction, onClose }) {
         event={event}
         maxHeight={height * heightFraction}
         onClose={onClose}
+        onEnded={onEnded}
       />
     )
   return <Awaiting query={query} />

@@ -1,13 +1,21 @@
 import { Text } from '@gluestack-ui/themed'
+import { mainKind } from 'protocol'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import TimelineDrawing, { HEIGHT } from 'src/components/Events/TimelineDrawing'
-import { nearestMarker, scaleOf } from 'src/components/Events/timelineScale'
-import { atHour, formatClock, formatTime } from 'src/dates'
+import {
+  LANES,
+  hourAround,
+  inSpan,
+  nearestMarkers,
+  scaleOf
+} from 'src/components/Events/timelineScale'
+import { clockOf, formatClock, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-const LABELLED_HOURS = [0, 6, 12, 18]
+// A finger cannot choose between markers that lie closer than this.
+const FINGER_PIXELS = 10
 const KEY_STEPS = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -17,12 +25,16 @@ const KEY_STEPS = {
   End: Infinity
 }
 
-/** A tap opens the nearest event. Arrow keys and screen readers step from one to the next. */
+/**
+ * A tap opens the nearest event of its lane, or zooms to the hour where several crowd.
+ * Arrow keys and screen readers step from one event to the next.
+ */
 export default function Timeline({
-  day,
+  span,
   markers: unsorted,
   selectedId,
-  onSelect
+  onSelect,
+  onZoom
 }) {
   const { t } = useTranslation()
   const colors = useColors()
@@ -40,7 +52,21 @@ export default function Timeline({
   function step(by) {
     const from = selected || by > 0 ? index : markers.length
     const next = markers[Math.max(0, Math.min(markers.length - 1, from + by))]
-    if (next) onSelect(next.id)
+    if (!next) return
+    if (!inSpan(span)(next)) onZoom(undefined)
+    onSelect(next.id)
+  }
+
+  function onTap({ nativeEvent: { locationX, locationY } }) {
+    const lane = Math.floor((locationY / HEIGHT) * LANES.length)
+    const [nearest, ...crowd] = nearestMarkers(markers, span, {
+      lane: Math.max(0, Math.min(LANES.length - 1, lane)),
+      at: locationX / width,
+      reach: FINGER_PIXELS / width
+    })
+    if (crowd.length && !span.isHour)
+      onZoom(hourAround(nearest.startedAt, span))
+    else if (nearest) onSelect(nearest.id)
   }
 
   function onKeyDown(event) {
@@ -62,7 +88,7 @@ export default function Timeline({
         aria-valuetext={
           selected
             ? t('events.timeline.position', {
-                type: t(`kinds.${selected.type}.name`),
+                type: t(`kinds.${mainKind(selected)}.name`),
                 time: formatTime(selected.startedAt)
               })
             : t('events.timeline.count', { count: markers.length })
@@ -74,33 +100,28 @@ export default function Timeline({
         onKeyDown={onKeyDown}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => markers.length > 0}
-        onResponderRelease={({ nativeEvent }) =>
-          onSelect(
-            nearestMarker(markers, day, nativeEvent.locationX / width).id
-          )
-        }
+        onResponderRelease={onTap}
         style={[styles.track, { backgroundColor: colors.selected }]}
       >
         <View style={styles.drawing}>
           {width > 0 && (
-            <TimelineDrawing {...{ day, markers, selected, width }} />
+            <TimelineDrawing {...{ span, markers, selected, width }} />
           )}
         </View>
       </View>
       <View aria-hidden style={styles.hours}>
-        {LABELLED_HOURS.map((hour) => (
-          <Text
-            key={hour}
-            size="xs"
-            color="$muted"
-            style={[
-              styles.hour,
-              { left: scaleOf(day)(atHour(day, hour)) * width }
-            ]}
-          >
-            {formatClock(`${hour}:00`)}
-          </Text>
-        ))}
+        {span.ticks
+          .filter((_, at) => at % span.labelEvery === 0)
+          .map((time) => (
+            <Text
+              key={time}
+              size="xs"
+              color="$muted"
+              style={[styles.hour, { left: scaleOf(span)(time) * width }]}
+            >
+              {formatClock(clockOf(new Date(time)))}
+            </Text>
+          ))}
       </View>
     </View>
   )

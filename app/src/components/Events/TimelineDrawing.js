@@ -1,25 +1,24 @@
-import { EventType } from 'protocol'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { Icon } from 'src/components'
 import { KIND_STYLES } from 'src/components/Events/kinds'
-import { scaleOf } from 'src/components/Events/timelineScale'
-import { atHour } from 'src/dates'
+import {
+  LANES,
+  inLane,
+  inSpan,
+  scaleOf
+} from 'src/components/Events/timelineScale'
 import { useColors } from 'src/theme'
 
-const ROW_HEIGHT = 16
-const BAR = 12
+const ROW_HEIGHT = 24
+const BAR = 16
 const MIN_WIDTH = 3
-const RULED_HOURS = [3, 6, 9, 12, 15, 18, 21]
-export const HEIGHT = ROW_HEIGHT * EventType.options.length + 4
-
-/** A type that only a newer server knows goes in the first row. */
-const rowOf = ({ type }) => Math.max(0, EventType.options.indexOf(type))
+export const HEIGHT = ROW_HEIGHT * LANES.length
 
 /** The icon of each row's type, as on the badges in the list. */
 export const RowIcons = () => (
   <View style={{ paddingTop: 4, gap: ROW_HEIGHT - BAR }}>
-    {EventType.options.map((type) => (
+    {LANES.map((type) => (
       <Icon
         key={type}
         as={KIND_STYLES[type].icon}
@@ -31,9 +30,9 @@ export const RowIcons = () => (
 )
 
 /** One row and one path for each type, however many events the day has. */
-export default function TimelineDrawing({ day, markers, selected, width }) {
+export default function TimelineDrawing({ span, markers, selected, width }) {
   const colors = useColors()
-  const place = scaleOf(day)
+  const place = scaleOf(span)
   const xOf = (time) => place(time) * (width - MIN_WIDTH)
   const line = (time) => `M${xOf(time) + MIN_WIDTH / 2} 0v${HEIGHT}`
 
@@ -49,21 +48,22 @@ export default function TimelineDrawing({ day, markers, selected, width }) {
   return (
     <Svg width={width} height={HEIGHT}>
       <Path
-        d={RULED_HOURS.map((hour) => line(atHour(day, hour))).join('')}
+        d={span.ticks.slice(1).map(line).join('')}
         stroke={colors.inputBorder}
       />
-      {EventType.options.map((type, row) => (
+      {LANES.map((type, row) => (
         <Path
           key={type}
           testID={`${type}-markers`}
           d={markers
-            .filter((marker) => rowOf(marker) === row)
+            .filter(inSpan(span))
+            .filter(inLane(row))
             .map((marker) => bar(marker, row))
             .join('')}
           fill={colors[KIND_STYLES[type].tone]}
         />
       ))}
-      {selected && (
+      {selected && inSpan(span)(selected) && (
         <Path
           d={line(selected.startedAt)}
           stroke={colors.heading}

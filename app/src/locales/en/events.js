@@ -18,6 +18,7 @@ export default {
   minutes: '{{minutes}} min {{seconds}} s',
   waitsForCamera: 'Camera offline',
   noClip: 'No clip',
+  damaged: 'Damaged',
   more: 'Show earlier events',
   kept: {
     camera: '{{name}} (unbound)',
@@ -33,6 +34,9 @@ export default {
     count_zero: 'No events on this day',
     count_one: '1 event on this day',
     count_other: '{{count}} events on this day',
+    hourCount_one: '1 event in the hour from {{time}}',
+    hourCount_other: '{{count}} events in the hour from {{time}}',
+    wholeDay: 'Whole day',
     position: '{{type}}, {{time}}',
     clockChange: 'The clocks change, so it has {{hours}} hours'
   },
@@ -52,15 +56,25 @@ export default {
     chooseDescription: 'Its clip plays here.',
     close: 'Close playback',
     download: 'Download clip',
-    recording: 'Still recording. The clip plays here when the event ends.',
-    watchLive: 'Watch live',
-    uploading: 'The clip is uploading and plays here in a moment.',
+    live: 'Live',
+    snooze: 'Snooze',
+    endSnooze: 'End snooze',
+    saving: 'Saving the clip',
+    uploading: 'The video is on its way, and plays here in a moment.',
+    damaged: 'The clip is damaged on the server. A backup may still hold it.',
     waitsForCamera: 'The camera is offline. Its clip arrives when it is back.',
     failed: 'The clip could not be saved. Only this picture remains.',
     broken: 'The clip could not be played.',
     gone: 'This event is no longer available',
     goneDescription:
       'It has expired, or its camera was removed or is no longer shared with you.'
+  },
+  deletion: {
+    label: 'Delete event',
+    question: 'Delete this event?',
+    why: 'It is erased with its clip, for everyone and for good.',
+    confirm: 'Delete',
+    done: 'The event was deleted'
   },
   library: {
     saved: 'Saved to your photo library',

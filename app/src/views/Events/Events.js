@@ -22,17 +22,17 @@ import { dayOf } from 'src/dates'
 const NO_FILTER = {
   cameraId: undefined,
   groupId: undefined,
-  type: undefined,
+  kind: undefined,
   day: undefined
 }
 const CARD = { rounded: '$lg', borderWidth: 1, overflow: 'hidden' }
 const BAND = { mb: '$2', borderBottomWidth: 1 }
 
 /** Clears the unseen counts of the cameras whose events are in front of the user. */
-function useMarkSeen({ cameraId, groupId, type, day }) {
+function useMarkSeen({ cameraId, groupId, kind, day, wait }) {
   const foreground = useForeground()
-  // A new alert may be of another type or day than the list shows.
-  const whole = !type && (!day || day === dayOf(Date.now()))
+  // A new alert may be of another kind or day than the list shows.
+  const whole = !wait && !kind && (!day || day === dayOf(Date.now()))
   const { data: cameras = [] } = useCamerasQuery()
   const [markSeen] = useMarkEventsSeenMutation()
   const unseen = cameras
@@ -52,11 +52,10 @@ export default function Events({ route, navigation }) {
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
   const { cameraId, groupId, eventId } = route.params ?? {}
-  const [{ type, day }, setLocalFilter] = useState({})
-  const filter = { cameraId, groupId, type, day }
+  const [{ kind, day }, setLocalFilter] = useState({})
+  const filter = { cameraId, groupId, kind, day }
   const list = useEventsInfiniteQuery(filter, RENEW_URLS)
   const chosen = useEventQuery(eventId ?? skipToken, RENEW_URLS)
-  useMarkSeen(filter)
 
   // The camera or group was taken away, and its events must not stay on show.
   const lost = !list.isFetching && list.error?.status === 404
@@ -66,6 +65,10 @@ export default function Events({ route, navigation }) {
 
   const events = list.currentData?.pages.flatMap((page) => page.items)
   const event = chosen.currentData ?? events?.find(({ id }) => id === eventId)
+  // Whoever opens one camera's alert has not looked at the others.
+  useMarkSeen(
+    eventId ? { kind, day, cameraId: event?.cameraId, wait: !event } : filter
+  )
   const select = useCallback(
     (id) => navigation.setParams({ eventId: id }),
     [navigation]
@@ -73,7 +76,7 @@ export default function Events({ route, navigation }) {
 
   function changeFilter(changes) {
     const next = { ...filter, ...changes }
-    setLocalFilter({ type: next.type, day: next.day })
+    setLocalFilter({ kind: next.kind, day: next.day })
     navigation.setParams({ cameraId: next.cameraId, groupId: next.groupId })
   }
 

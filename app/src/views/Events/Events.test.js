@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -14,6 +15,10 @@ import { refusal } from 'src/testing/standIn'
 import Events from 'src/views/Events/Events'
 
 jest.mock('src/platform/photoLibrary')
+const mockPost = jest.fn()
+jest.mock('react-native-webview', () =>
+  require('src/testing/fakeWebView').fakeWebView((text) => mockPost(text))
+)
 
 const open = (params, change) =>
   renderScreen(<Events />, {
@@ -35,12 +40,15 @@ const open = (params, change) =>
     }
   })
 
-const player = () =>
-  screen.UNSAFE_queryAllByProps({ allowsFullscreenVideo: true })[0]
-const playing = (clip) =>
+const player = () => screen.queryByTestId('webview')
+const playing = (path) =>
   waitFor(() =>
-    expect(player()?.props.source.html).toContain(`${ORIGIN}/clips/${clip}`)
+    expect(player()?.props.source.uri).toBe(`${ORIGIN}/watch/${path}`)
   )
+const hear = (message) =>
+  fireEvent(player(), 'message', {
+    nativeEvent: { data: JSON.stringify(message) }
+  })
 const listed = (...types) =>
   waitFor(() =>
     expect(
@@ -48,7 +56,7 @@ const listed = (...types) =>
         .queryAllByTestId('event-row')
         .map(
           (row) =>
-            within(row).getByText(/^(Motion|Human|Sound)$/).props.children
+            within(row).getAllByText(/^(Motion|Human|Sound)$/)[0].props.children
         )
     ).toEqual(types)
   )
@@ -72,7 +80,7 @@ test('the list spans several days, and narrows by type and camera', async () => 
 
 test("a group replaces the camera, and a day is asked for in the phone's time zone", async () => {
   const { server } = await open({ cameraId: 'garage', eventId: 'car' })
-  await playing('car.mp4')
+  await playing('car')
   await press('Group: All groups')
   await press('Outside', 'radio')
   await press('Next day')
@@ -104,18 +112,7 @@ test('earlier events are fetched by the link that the server gave', async () => 
   expect(screen.queryByText('Show earlier events')).toBeNull()
 })
 
-test('an alert opens its event, which waits for its clip and then plays it', async () => {
-  const view = await open({ eventId: 'walk' }, ({ db }) =>
-    db.events.update('walk', { clipStatus: 'uploading', clipKey: null })
-  )
-  await screen.findByText(/The clip is uploading/)
-  expect(screen.getByText('Person at Porch')).toBeTruthy()
-  expect(screen.queryByLabelText('Download clip')).toBeNull()
-  await changeEvent(view, 'walk', { clipStatus: 'ready', clipKey: 'first.mp4' })
-  await playing('first.mp4')
-})
-
-test('an event that is still going on leads to its camera', async () => {
+test('an alert plays its event while it goes on, with a spinner beside it, and leads to Live', async () => {
   const view = await open({ eventId: 'walk' }, ({ db }) =>
     db.events.update('walk', {
       clipStatus: 'uploading',
@@ -123,14 +120,59 @@ test('an event that is still going on leads to its camera', async () => {
       durationSec: 0
     })
   )
-  await screen.findByText(/Still recording/)
-  await press('Watch live')
+  await playing('walk')
+  expect(screen.getByText('Person at Porch')).toBeTruthy()
+  expect(screen.getByText(/The video is on its way/)).toBeTruthy()
+  hear({ type: 'playing' })
+  expect(screen.queryByLabelText('Picture of the event')).toBeNull()
+  expect(screen.getByLabelText('Saving the clip')).toBeTruthy()
+  expect(screen.queryByLabelText('Download clip')).toBeNull()
+  await press('Live')
   await waitFor(() =>
     expect(view.currentRoute()).toMatchObject({
       name: 'Live',
-      params: { cameraId: view.server.db.events.find('walk').cameraId }
+      params: { cameraId: 'porch' }
     })
   )
+})
+
+test("Snooze beside an event snoozes its camera's group, and can be ended there", async () => {
+  const { server } = await open({ eventId: 'walk' })
+  await press('Snooze')
+  await press(/For 1 hour/)
+  await press('End snooze')
+  await waitFor(() =>
+    expect(
+      server
+        .calls('PATCH', '/groups/outside')
+        .map(({ body }) => Boolean(body.snoozedUntil))
+    ).toEqual([true, false])
+  )
+})
+
+test('the owner deletes an event, also when the first reply was lost', async () => {
+  const view = await open({ eventId: 'walk' }, (server) =>
+    server.delete('/events/:id', () => refusal(404, 'No such event.'))
+  )
+  await press('Delete event')
+  await press('Delete')
+  await screen.findByText('The event was deleted')
+  expect(view.server.calls('DELETE', '/events/walk')).toHaveLength(1)
+  expect(player()).toBeNull()
+})
+
+test('a family member is not offered Delete', async () => {
+  await open({ eventId: 'walk' }, ({ db }) =>
+    db.cameras.update('porch', { shared: true })
+  )
+  await screen.findByRole('button', { name: 'Live' })
+  expect(screen.queryByLabelText('Delete event')).toBeNull()
+})
+
+test('a bark just after movement is found under Sound', async () => {
+  await open({}, ({ db }) => db.events.update('car', { labels: ['sound'] }))
+  await press('Sound', 'radio')
+  await listed('Sound', 'Motion')
 })
 
 test('an event whose camera went offline does not pass for one that is going on', async () => {
@@ -146,19 +188,24 @@ test('an event whose camera went offline does not pass for one that is going on'
   expect(screen.queryByText(/Happening now/)).toBeNull()
   view.server.db.cameras.update('garage', { online: true, status: 'online' })
   await view.socket.receive('changed', { topics: ['cameras'] })
-  await screen.findByText(/Still recording/)
+  await screen.findByText(/The video is on its way/)
 })
 
-test('other changes leave the player alone, and a longer clip carries on in place', async () => {
+test('changes leave the player in place, and it hears of a longer clip', async () => {
   const view = await open({ eventId: 'walk' })
-  await playing('walk.mp4')
-  player().props.onMessage({ nativeEvent: { data: '6' } })
-  await changeEvent(view, 'walk', { durationSec: 75 })
+  await playing('walk')
+  mockPost.mockClear()
+  await changeEvent(view, 'walk', { durationSec: 75, clipKey: 'longer.mp4' })
   await screen.findAllByText(/1 min 15 s/)
-  expect(view.server.calls('GET', '/events/walk/clip-url')).toHaveLength(1)
-  await changeEvent(view, 'walk', { clipKey: 'longer.mp4' })
-  await playing('longer.mp4')
-  expect(player().props.source.html).toContain('"from":6')
+  expect(view.server.calls('GET', '/events/walk/watch-url')).toHaveLength(1)
+  expect(mockPost.mock.calls).toEqual([['{"type":"changed"}']])
+})
+
+test('a damaged clip says so', async () => {
+  await open({ eventId: 'walk' }, ({ db }) =>
+    db.events.update('walk', { clipStatus: 'failed', clipDamaged: true })
+  )
+  await screen.findByText(/The clip is damaged/)
 })
 
 test('a failed clip leaves the thumbnail alone', async () => {
@@ -168,25 +215,26 @@ test('a failed clip leaves the thumbnail alone', async () => {
   await screen.findByText(/The clip could not be saved/)
   expect(screen.getByText(/· Cut short$/)).toBeTruthy()
   expect(screen.getByLabelText('Picture of the event')).toBeTruthy()
-  expect(player()).toBeUndefined()
+  expect(player()).toBeNull()
 })
 
 test('a clip that will not play can be tried again', async () => {
   await open({ eventId: 'walk' })
-  await playing('walk.mp4')
-  fireEvent(player(), 'error')
+  await playing('walk')
+  hear({ type: 'time', sec: 6 })
+  hear({ type: 'failed' })
   await screen.findByText('The clip could not be played.')
   await press('Retry')
-  await playing('walk.mp4')
+  await playing('walk?t=6')
 })
 
 test('an event that is deleted while open stops playing', async () => {
   const { server, socket } = await open({ eventId: 'walk' })
-  await playing('walk.mp4')
+  await playing('walk')
   server.db.events.remove('walk')
   await socket.receive('changed', { topics: ['events'] })
   await screen.findByText('This event is no longer available')
-  expect(player()).toBeUndefined()
+  expect(player()).toBeNull()
 })
 
 test('a screen reader steps along the timeline', async () => {
@@ -195,7 +243,43 @@ test('a screen reader steps along the timeline', async () => {
   fireEvent(screen.getByLabelText('Timeline'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' }
   })
-  await playing('walk.mp4')
+  await playing('walk')
+})
+
+test('a tap on the timeline keeps to its lane, and zooms in where events crowd', async () => {
+  const at = (clock) => new Date(`2026-03-10T${clock}`).toISOString()
+  await open({ eventId: 'first' }, ({ db }) =>
+    db.events.insert([
+      anEvent({ id: 'first', startedAt: at('12:05') }),
+      anEvent({ id: 'second', startedAt: at('12:30') }),
+      anEvent({ id: 'person', type: 'human', startedAt: at('11:00') })
+    ])
+  )
+  await screen.findByText('3 events on this day')
+  const send = (name, nativeEvent) =>
+    screen.getByLabelText('Timeline').props[name]({ nativeEvent })
+  const tap = (locationX, locationY) =>
+    act(() => send('onResponderRelease', { locationX, locationY }))
+  act(() => send('onLayout', { layout: { width: 240 } }))
+  tap(121, 36)
+  await playing('person')
+  tap(121, 12)
+  await screen.findByText(/^2 events in the hour from 12/)
+  tap(121, 12)
+  await playing('second')
+  await press('Whole day')
+  await screen.findByText('3 events on this day')
+})
+
+test("one camera's alert clears that camera's count alone", async () => {
+  const { server } = await open({ eventId: 'walk' }, ({ db }) =>
+    db.cameras.update({ unseenAlerts: 2 })
+  )
+  await waitFor(() =>
+    expect(
+      server.calls('POST', '/events/seen').map(({ body }) => body)
+    ).toEqual([{ cameraId: 'porch' }])
+  )
 })
 
 test('a download goes to the photo library, and a denied one leads to the settings', async () => {
