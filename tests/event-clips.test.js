@@ -57,3 +57,15 @@ test('movement that resumes makes one alert and a longer clip, which leads by 5 
     [first.id]
   )
 })
+
+test('a factory reset in mid-event delivers the kept clip before it leaves the network', async (t) => {
+  const home = await startHome(t)
+  const owner = await home.user()
+  const source = await makeVideo(t, { moves: 'whole' })
+  const { id, agent } = await home.camera(owner, { source })
+  const [event] = await eventsWhen(owner, ({ length }) => length)
+  await owner.ok.post(`/cameras/${id}/factory-reset?keepEvents=true`)
+  await agent.program.waitFor(/network was forgotten/)
+  assert.equal((await owner.ok.get(`/events/${event.id}`)).clipStatus, 'ready')
+  assert.ok((await playClip(home, owner, event.id)) > 0)
+})

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto'
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
-import { tempFolder } from '../../tests/support/processes.js'
+import { runSmartcam, tempFolder } from '../../tests/support/processes.js'
 import { addEvent, clipOf, filmer } from '../events/testing.js'
 import { deleteUnannounced } from '../storage/testing.js'
 import { apiClient, startTestServer, testStores, until } from '../testing.js'
@@ -156,6 +156,17 @@ test('a cut or changed clip is listed, the rest is copied, and its event says so
   assert.match(
     (await owner.get(`/events/${cut.id}/clip-url`)).body.message,
     /damaged/
+  )
+
+  const { database } = server.settings
+  const { code, output } = await runSmartcam(t, [
+    ...['backup', join(await tempFolder(t), 'backup'), '--data', server.data],
+    ...(database ? ['--database', database] : [])
+  ])
+  assert.equal(code, 1)
+  assert.match(
+    output,
+    new RegExp(`"Porch": the clip of event ${cut.id} is damaged`)
   )
 
   await writeFile(cut.path, cut.bytes)

@@ -86,11 +86,11 @@ export function createClips({ db, storage, alerts, phones, chores, log }) {
           503,
           'The clip store cannot be reached. Send the clip again later.'
         )
-      await failUploads(db)
+      const { numUpdatedRows } = await failUploads(db)
         .where('id', '=', id)
         .where('videoBytes', '=', 0)
-        .execute()
-      await notifyPhones(phones, cameraId)
+        .executeTakeFirst()
+      if (numUpdatedRows) await notifyPhones(phones, cameraId)
       await alerts.clipFailed(cameraId)
       throw new HttpError(507, 'There is no room for this clip.')
     }

@@ -137,7 +137,12 @@ test('an alert plays its event while it goes on, with a spinner beside it, and l
 })
 
 test("Snooze beside an event snoozes its camera's group, and can be ended there", async () => {
-  const { server } = await open({ eventId: 'walk' })
+  const { server } = await open({ eventId: 'walk' }, (each) =>
+    each.patch('/groups/:id', ({ db }, { params, requestBody }) =>
+      db.groups.update(params.id, JSON.parse(requestBody))
+    )
+  )
+  await screen.findByRole('button', { name: 'Group: All groups' })
   await press('Snooze')
   await press(/For 1 hour/)
   await press('End snooze')
