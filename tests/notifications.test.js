@@ -77,5 +77,7 @@ test("an alert becomes the browser's notification, whose click plays the event a
   await eventsWhen(owner, allReady)
   assert.ok((await playClip(home, owner, event.id)) > arrived - 0.3)
   await playback.getByRole('button', { name: 'Download clip' }).waitFor()
-  await until(() => video(({ src }) => src.includes('/clips/')))
+  await until(() =>
+    video(({ src, readyState }) => src.includes('/clips/') && readyState >= 2)
+  )
 })

@@ -38,7 +38,7 @@ function mergeStatus(event, { clipLost, triggerMs }) {
   // An event that has resumed must not show its shorter clip as finished.
   const clipEndsMs = event.leadMs + event.durationSec * 1000
   const resumed = triggerMs > Math.max(event.triggerMs, clipEndsMs - 1000)
-  return resumed && !clipLost ? 'uploading' : 'ready'
+  return resumed && event.videoBytes && !clipLost ? 'uploading' : 'ready'
 }
 
 /** An event only ever grows, so reports may come twice or out of order. */

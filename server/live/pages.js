@@ -29,7 +29,7 @@ async function readPage(name) {
     html,
     // Small enough for the first flight of a new TCP connection, which saves a round trip.
     gzipped: gzipSync(html),
-    policy: `default-src 'none'; script-src ${hashOf(script)} blob:; style-src ${hashOf(style)}; img-src data:; media-src blob:; connect-src 'self'; base-uri 'none'; frame-ancestors 'self'`
+    policy: `default-src 'none'; script-src ${hashOf(script)} blob:; style-src ${hashOf(style)}; img-src data:; media-src 'self' blob:; connect-src 'self'; base-uri 'none'; frame-ancestors 'self'`
   }
 }
 

@@ -41,7 +41,11 @@ test('7. Movement in the zone sends a push, which opens the event, whose clip pl
   const player = playback.frameLocator('iframe')
   assert.deepEqual(await waitForPicture(player), { width: 640, height: 360 })
   await until(() =>
-    player.locator('video').evaluate(({ src }) => src.includes('/clips/'))
+    player
+      .locator('video')
+      .evaluate(
+        ({ src, readyState }) => src.includes('/clips/') && readyState >= 2
+      )
   )
   const sought = await player.locator('video').evaluate(async (video) => {
     await video.play()
