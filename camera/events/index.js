@@ -6,7 +6,7 @@ import { startRecorder } from './recorder.js'
 import { openSpool } from './spool.js'
 import { startUploader } from './uploader.js'
 
-const FAREWELL_MS = 300_000
+const DELIVERY_PATIENCE_MS = 300_000
 
 /** Wires picture and sound to the detectors, and their findings to the spool and the server. */
 export async function startEvents({
@@ -74,11 +74,16 @@ export async function startEvents({
   for (const entry of spool.entries) uploader.wake(entry)
 
   return {
-    /** Waits, for five minutes at most, until former owners have the events that they kept. */
+    /** Waits until former owners have the events that they kept, or none has left for five minutes. */
     async delivered(signal) {
-      const deadline = performance.now() + FAREWELL_MS
-      while (ofFormerOwners().length && performance.now() < deadline)
+      let left, deadline
+      while (ofFormerOwners().length) {
+        if (left !== ofFormerOwners().length)
+          deadline = performance.now() + DELIVERY_PATIENCE_MS
+        if (performance.now() > deadline) return
+        left = ofFormerOwners().length
         await delay(100, null, { signal })
+      }
     },
 
     async stop() {
