@@ -1,18 +1,12 @@
 import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
-import { AgentReport, DETECTION_OFF, MESSAGES, records } from '#protocol'
-import { readDetection, readSettings } from '../cameras/stored.js'
+import { AgentReport, MESSAGES } from '#protocol'
 import { HttpError } from '../http/errors.js'
-import { guardInForce } from '../modes/queries.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
-import { createReports } from './reports.js'
-import {
-  dropStockCameraKey,
-  homeKeyWithout,
-  noteCameraKey,
-  revokedSerials
-} from './keys.js'
+import { dropStockCameraKey, noteCameraKey, revokedSerials } from './keys.js'
 import { boundCamera } from './queries.js'
+import { createReports } from './reports.js'
+import { loadStates } from './states.js'
 
 const REVOCATION_CHECK_MS = 1000
 const LAST_SEEN_STEP_MS = 5 * 60_000
@@ -36,57 +30,28 @@ export function createLinks({
     closing || log.error(`A camera's link failed: ${error.stack}`)
   const reports = createReports({ db, phones, signals, logFailure })
 
-  async function sendState(serial) {
-    const socket = sockets.get(serial)
-    if (!socket) return
-    const read = ++socket.data.stateReads
-    const row = await db
-      .selectFrom('devices')
-      .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-      .select([
-        'factoryReset',
-        'id',
-        'timeZone',
-        'settings',
-        'detection',
-        guardInForce
-      ])
-      .where('devices.serial', '=', serial)
-      .executeTakeFirstOrThrow()
-    const kept = await db
-      .selectFrom('cameras')
-      .select('id')
-      .where('serial', '=', serial)
-      .where('unboundAt', 'is not', null)
-      .execute()
-    const revoked = await revokedSerials(db)
-    // Its socket may stay open for a moment, and must not carry the next home key.
-    if (revoked.includes(serial)) return
-    // A later read has begun, and may finish first.
-    if (read !== socket.data.stateReads) return
-    socket.emit('state', {
-      binding: row.id && {
-        cameraId: row.id,
-        timeZone: row.timeZone,
-        settings: readSettings(row),
-        guard: row.guard,
-        detection: {
-          ...readDetection(row),
-          ...(!records(row.guard) && DETECTION_OFF)
-        }
-      },
-      factoryReset: Boolean(row.factoryReset),
-      keptCameraIds: kept.map(({ id }) => id),
-      homeKey: homeKeyWithout(vault, revoked),
-      serverTime: Date.now(),
-      addresses: addresses.all
-    })
+  /** Sends each of these cameras its whole state, if it is connected. */
+  async function sendState(...serials) {
+    const reads = serials
+      .filter((serial) => sockets.has(serial))
+      .map((serial) => {
+        const socket = sockets.get(serial)
+        return { serial, socket, read: ++socket.data.stateReads }
+      })
+    if (!reads.length) return
+    const states = await loadStates(db, vault, serials)
+    for (const { serial, socket, read } of reads)
+      // Unless a later read has begun, which may finish first.
+      if (read === socket.data.stateReads && states.has(serial))
+        socket.emit('state', {
+          ...states.get(serial),
+          serverTime: Date.now(),
+          addresses: addresses.all
+        })
   }
 
   // The state carries the time.
-  signals.clockJumped.listen(() =>
-    Promise.all([...sockets.keys()].map(sendState))
-  )
+  signals.clockJumped.listen(() => sendState(...sockets.keys()))
 
   async function identify({ serial, secret, report }) {
     const device = await access.device(serial, secret)
@@ -147,7 +112,7 @@ export function createLinks({
     const added = serials.filter((serial) => !knownRevoked.includes(serial))
     if (serials.length) await access.recheckDevices(serials)
     if (!added.length) return
-    await Promise.all([...sockets.keys()].map(sendState))
+    await sendState(...sockets.keys())
     knownRevoked = serials
     for (const serial of added) {
       const camera = await boundCamera(db, serial)

@@ -32,7 +32,7 @@ export function createGuards({ db, access, links, phones, signals }) {
   async function enforce(userIds, cameras) {
     await Promise.all([
       access.recheck(userIds),
-      ...cameras.map(({ serial }) => links.sendState(serial))
+      links.sendState(...cameras.map(({ serial }) => serial))
     ])
     for (const camera of cameras) await signals.guardChanged.send({ camera })
   }

@@ -1,4 +1,4 @@
-import { VStack } from '@gluestack-ui/themed'
+import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
 import Globe from 'lucide-react-native/icons/globe'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
@@ -7,7 +7,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpdateCameraMutation } from 'src/api/cameras'
 import { IconButton, Note, Row, Section, Segmented } from 'src/components'
-import RangeDialog from 'src/components/Detection/RangeDialog'
+import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
 import {
   describeDays,
   describeTimes,
@@ -16,6 +16,7 @@ import {
   WEEK
 } from 'src/components/Detection/weeklyRanges'
 import { deviceTimeZone } from 'src/dates'
+import DateTimeField from 'src/platform/DateTimeField'
 import { showError } from 'src/toasts'
 
 const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
@@ -39,6 +40,36 @@ function RangeRow({ slot, disabled, onEdit, onRemove }) {
         />
       }
     />
+  )
+}
+
+/** Edits `slot`: `{start, end, weekdays}`. */
+function RangeDialog(props) {
+  const { t } = useTranslation()
+  return (
+    <WeeklyDialog title={t('detection.schedule.edit')} {...props}>
+      {({ values, setFieldValue }) => (
+        <>
+          <HStack space="md">
+            {Object.entries({ start: 'from', end: 'to' }).map(
+              ([field, label]) => (
+                <Box key={field} flex={1}>
+                  <DateTimeField
+                    mode="time"
+                    label={t(`detection.schedule.${label}`)}
+                    value={values[field]}
+                    onChange={(time) => setFieldValue(field, time)}
+                  />
+                </Box>
+              )
+            )}
+          </HStack>
+          <Text size="sm" color="$muted" aria-live="polite">
+            {describeTimes(values, t)}
+          </Text>
+        </>
+      )}
+    </WeeklyDialog>
   )
 }
 

@@ -4,14 +4,13 @@ import Trash from 'lucide-react-native/icons/trash'
 import { ModeSchedule as ScheduleSchema } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormDialog, IconButton, Row, Section, Segmented } from 'src/components'
-import { Weekdays } from 'src/components/Detection/RangeDialog'
+import { IconButton, Row, Section, Segmented } from 'src/components'
+import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
 import { describeDays, WEEK } from 'src/components/Detection/weeklyRanges'
 import { MODE_ICONS } from 'src/components/Modes/icons'
 import { modeOptions } from 'src/components/Modes/ModeBars'
 import { deviceTimeZone, formatClock } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
-import { z } from 'zod'
 
 // The API has one switch per weekday. The screen shows slots: one time and mode on several days.
 const BEDTIME = { time: '22:00', mode: 'night', weekdays: WEEK }
@@ -29,20 +28,18 @@ function toSlots(switches) {
   })
 }
 
-function SlotDialog({ slot, onSubmit, onClose }) {
+function SlotDialog(props) {
   const { t } = useTranslation()
-  const schema = z.looseObject({
-    weekdays: z.array(z.int()).min(1, t('detection.schedule.noDay'))
-  })
   return (
-    <FormDialog
-      open
-      title={t('modes.schedule.edit')}
-      initialValues={slot}
-      {...{ schema, onSubmit, onClose }}
-    >
-      {({ values, errors, setFieldValue }) => (
+    <WeeklyDialog title={t('modes.schedule.edit')} {...props}>
+      {({ values, setFieldValue }) => (
         <>
+          <DateTimeField
+            mode="time"
+            label={t('modes.schedule.time')}
+            value={values.time}
+            onChange={(time) => setFieldValue('time', time)}
+          />
           <Segmented
             fill
             label={t('modes.label')}
@@ -50,20 +47,9 @@ function SlotDialog({ slot, onSubmit, onClose }) {
             value={values.mode}
             onChange={(mode) => setFieldValue('mode', mode)}
           />
-          <DateTimeField
-            mode="time"
-            label={t('modes.schedule.time')}
-            value={values.time}
-            onChange={(time) => setFieldValue('time', time)}
-          />
-          <Weekdays
-            value={values.weekdays}
-            error={errors.weekdays}
-            onChange={(days) => setFieldValue('weekdays', days)}
-          />
         </>
       )}
-    </FormDialog>
+    </WeeklyDialog>
   )
 }
 

@@ -1,18 +1,13 @@
-import { Box, HStack, Text } from '@gluestack-ui/themed'
+import { Text } from '@gluestack-ui/themed'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { FieldFrame, FormDialog, Touchable } from 'src/components'
-import {
-  describeTimes,
-  WEEK,
-  weekdayName
-} from 'src/components/Detection/weeklyRanges'
+import { WEEK, weekdayName } from 'src/components/Detection/weeklyRanges'
 import { toggled } from 'src/components/toggled'
-import DateTimeField from 'src/platform/DateTimeField'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 import { z } from 'zod'
 
-export function Weekdays({ value, error, onChange }) {
+function Weekdays({ value, error, onChange }) {
   const { t } = useTranslation()
   const colors = useColors()
   return (
@@ -44,8 +39,14 @@ export function Weekdays({ value, error, onChange }) {
   )
 }
 
-/** Edits `slot`: `{start, end, weekdays}`. */
-export default function RangeDialog({ slot, onSubmit, onClose }) {
+/** Edits something weekly: a `slot` with `weekdays`. `children(form)` gives its other fields. */
+export default function WeeklyDialog({
+  title,
+  slot,
+  onSubmit,
+  onClose,
+  children
+}) {
   const { t } = useTranslation()
   const schema = z.looseObject({
     weekdays: z.array(z.int()).min(1, t('detection.schedule.noDay'))
@@ -53,34 +54,17 @@ export default function RangeDialog({ slot, onSubmit, onClose }) {
   return (
     <FormDialog
       open
-      title={t('detection.schedule.edit')}
       initialValues={slot}
-      {...{ schema, onSubmit, onClose }}
+      {...{ title, schema, onSubmit, onClose }}
     >
-      {({ values, errors, setFieldValue }) => (
+      {(form) => (
         <>
           <Weekdays
-            value={values.weekdays}
-            error={errors.weekdays}
-            onChange={(days) => setFieldValue('weekdays', days)}
+            value={form.values.weekdays}
+            error={form.errors.weekdays}
+            onChange={(days) => form.setFieldValue('weekdays', days)}
           />
-          <HStack space="md">
-            {Object.entries({ start: 'from', end: 'to' }).map(
-              ([field, label]) => (
-                <Box key={field} flex={1}>
-                  <DateTimeField
-                    mode="time"
-                    label={t(`detection.schedule.${label}`)}
-                    value={values[field]}
-                    onChange={(time) => setFieldValue(field, time)}
-                  />
-                </Box>
-              )
-            )}
-          </HStack>
-          <Text size="sm" color="$muted" aria-live="polite">
-            {describeTimes(values, t)}
-          </Text>
+          {children(form)}
         </>
       )}
     </FormDialog>

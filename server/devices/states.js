@@ -1,0 +1,55 @@
+import { DETECTION_OFF, records } from '#protocol'
+import { readDetection, readSettings } from '../cameras/stored.js'
+import { guardInForce } from '../modes/queries.js'
+import { homeKeyWithout, revokedSerials } from './keys.js'
+
+const bindingOf = (row) => ({
+  cameraId: row.id,
+  timeZone: row.timeZone,
+  settings: readSettings(row),
+  guard: row.guard,
+  detection: {
+    ...readDetection(row),
+    ...(!records(row.guard) && DETECTION_OFF)
+  }
+})
+
+/** Maps serials to the stored part of their AgentState, in a fixed number of queries. */
+export async function loadStates(db, vault, serials) {
+  const rows = await db
+    .selectFrom('devices')
+    .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
+    .select([
+      'devices.serial',
+      'factoryReset',
+      'id',
+      'timeZone',
+      'settings',
+      'detection',
+      guardInForce
+    ])
+    .where('devices.serial', 'in', serials)
+    .execute()
+  const kept = await db
+    .selectFrom('cameras')
+    .select(['id', 'serial'])
+    .where('serial', 'in', serials)
+    .where('unboundAt', 'is not', null)
+    .execute()
+  const revoked = await revokedSerials(db)
+  const homeKey = homeKeyWithout(vault, revoked)
+  const stateOf = (row) => ({
+    binding: row.id && bindingOf(row),
+    factoryReset: Boolean(row.factoryReset),
+    keptCameraIds: kept
+      .filter(({ serial }) => serial === row.serial)
+      .map(({ id }) => id),
+    homeKey
+  })
+  // A revoked camera's socket may stay open for a moment, and must not carry the next home key.
+  return new Map(
+    rows
+      .filter(({ serial }) => !revoked.includes(serial))
+      .map((row) => [row.serial, stateOf(row)])
+  )
+}
