@@ -38,14 +38,19 @@ async function savedIdentity({ db }, path) {
   return known.revoked ? null : identity
 }
 
-/** The identity of a camera that runs beside the server: enrolled once, and pointed at today's port. */
+/** The identity of a camera that runs beside the server: it is enrolled once. */
 export async function localIdentity(parts, name) {
+  const identity =
+    (await savedIdentity(parts, identityPath(parts, name))) ??
+    (await enroll(parts, { server: parts.addresses.localUrl }))
+  return writeIdentity(parts, name, identity)
+}
+
+/** Writes an identity file that points at today's port, and gives the identity with its `path`. */
+export async function writeIdentity(parts, name, saved) {
   const path = identityPath(parts, name)
-  const server = parts.addresses.localUrl
-  const saved = await savedIdentity(parts, path)
-  const identity = saved
-    ? { ...saved, ...(await serverDetails(parts, server)) }
-    : await enroll(parts, { server })
+  const details = await serverDetails(parts, parts.addresses.localUrl)
+  const identity = { ...saved, ...details, path: undefined }
   await mkdir(agentsFolder(parts), { recursive: true, mode: 0o700 })
   await writeWhole(path, JSON.stringify(identity, null, 2), { mode: 0o600 })
   return { ...identity, path }

@@ -2,6 +2,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks'
 import { format } from 'node:util'
 import { launchCamera } from '../camera/firmware/launcher.js'
+import { startIpCamera } from '../camera/ip/index.js'
 import { connect } from '../camera/rpc.js'
 import { keepRunning } from '../protocol/retry.js'
 import { stopOnExit } from './lifetime.js'
@@ -37,7 +38,10 @@ function keepCamera(serial, options, previous) {
     signal.addEventListener('abort', onAbort)
     launching = currentCamera.run(end, async () => {
       await previous
-      return launchCamera({ ...options, log })
+      return (options.ipCamera ? startIpCamera : launchCamera)({
+        ...options,
+        log
+      })
     })
     try {
       const camera = await launching

@@ -8,9 +8,9 @@ const SILENT = { error: 'The practice camera did not answer. Try again.' }
 
 export const nameOf = (scene) => `practice-${scene + 1}`
 
-/** Runs each practice camera that has been added, and one more that waits to be. */
+/** Runs each practice camera that has been added, and with `--practice` one more that waits to be. */
 export async function startPractice(parts, agents) {
-  const { db, signals, practice, log } = parts
+  const { config, db, signals, practice, log } = parts
   const inTurn = pLimit(1)
   const identities = []
   let waiting = null
@@ -30,7 +30,7 @@ export async function startPractice(parts, agents) {
     waiting = null
     for (const scene of SCENES.keys()) {
       const added = await isAdded(scene)
-      if (!added) waiting ??= scene
+      if (!added && config.practice) waiting ??= scene
       if (added || waiting === scene)
         agents.run(await identityOf(scene), { source: `practice:${scene + 1}` })
       else await agents.stop(identities[scene]?.serial)
@@ -43,9 +43,10 @@ export async function startPractice(parts, agents) {
     )
   signals.cameraBound.listen(rearrange)
   signals.cameraUnbound.listen(rearrange)
-  await inTurn(arrange)
+  if (config.practice) await inTurn(arrange)
+  else rearrange()
 
-  practice.cameras = {
+  practice.cameras = config.practice && {
     waiting: () => inTurn(() => identities[waiting]),
     perceive: async (sense, bytes) => {
       const identity = await inTurn(() => identities[waiting])

@@ -18,6 +18,7 @@ import Detection from 'src/views/Detection/Detection'
 import Events from 'src/views/Events/Events'
 import Groups from 'src/views/Groups/Groups'
 import Home from 'src/views/Home/Home'
+import AddIpCamera from 'src/views/IpCamera/AddIpCamera'
 import Live from 'src/views/Live/Live'
 import Modes from 'src/views/Modes/Modes'
 import MultiView from 'src/views/MultiView/MultiView'
@@ -83,6 +84,7 @@ export const routes = [
     menu: { icon: UserRound, label: 'shell.account' }
   },
   { name: 'AddCamera', path: 'add', view: AddCamera },
+  { name: 'AddIpCamera', path: 'add/ip', view: AddIpCamera },
   {
     name: 'NameCamera',
     path: 'cameras/:cameraId/name',

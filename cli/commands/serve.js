@@ -12,6 +12,7 @@ import {
 import {
   host,
   many,
+  oneOf,
   origin,
   port,
   positive,
@@ -26,7 +27,7 @@ const isPrivate = ({ host, url, trustProxy }) =>
   isLoopback(host) && !url && !trustProxy
 
 async function serve(
-  { camera: sources = [], retentionGb, logLevel, ...options },
+  { camera: sources = [], discovery, retentionGb, logLevel, ...options },
   command
 ) {
   if (options.practice && !isPrivate(options))
@@ -47,21 +48,29 @@ async function serve(
     { startServer },
     { createLog },
     { greeting },
-    { agentsFolder, createAgents }
+    { agentsFolder, createAgents },
+    { runIpCameras },
+    { adoptFormerSources, saveSources },
+    { startPractice }
   ] = await Promise.all([
     import('../../server/index.js'),
     import('../log.js'),
     import('../greeting.js'),
-    import('../agents.js')
+    import('../agents.js'),
+    import('../ipCameras.js'),
+    import('../sources.js'),
+    import('../practice.js')
   ])
   const server = await startServer({
     ...options,
     retentionBytes: retentionGb && Math.round(retentionGb * GB),
+    discovery: discovery === 'on',
     log: createLog(logLevel)
   })
   const { parts } = server
   const agents = createAgents({ folder: agentsFolder(parts), log: parts.log })
-  const running = []
+  const ipCameras = runIpCameras(parts, agents)
+  const running = [ipCameras]
   const lines = await greeting(parts)
   stopOnExit(async () => {
     await Promise.all(running.map((part) => part.stop()))
@@ -69,15 +78,11 @@ async function serve(
     await server.close()
   })
 
-  if (sources.length) {
-    const { startSources } = await import('../sources.js')
-    lines.push(...(await startSources(parts, agents, sources)))
-  }
-  if (options.practice) {
-    const { startPractice } = await import('../practice.js')
-    running.push(await startPractice(parts, agents))
+  await adoptFormerSources(parts)
+  lines.push(...(await saveSources(parts, ipCameras, sources)))
+  running.push(await startPractice(parts, agents))
+  if (options.practice)
     lines.push('A practice camera is waiting. Choose Add in the app to try it.')
-  }
   console.log(lines.join('\n'))
 }
 
@@ -96,8 +101,15 @@ export default (program) =>
     .addOption(
       option(
         '--camera <source>',
-        'also run a camera on a device, RTSP URL or file; repeat for more',
+        'add a camera on a device, RTSP URL or file, which the server then keeps; repeat for more',
         { parse: many }
+      )
+    )
+    .addOption(
+      option(
+        '--discovery <on|off>',
+        'whether to ask the network for IP cameras, to add one or to find one that has moved',
+        { parse: oneOf(['on', 'off']), fallback: 'on' }
       )
     )
     .addOption(option('--practice', 'run a practice camera (loopback only)'))

@@ -25,13 +25,19 @@ export function isSameCamera(one, other) {
   )
 }
 
-/** Whether a camera that discovery has `found` is this one. */
-export function isAt(connection, found) {
+const hostOf = ({ address }) => readCameraAddress(address).hostname
+
+/** Whether two connections claim one identity at different hosts. */
+export const sharesIdAcrossHosts = (one, other) =>
+  Boolean(one && sharesId(one, other)) && hostOf(one) !== hostOf(other)
+
+/** Whether a camera that discovery has `found` is this one. One that `hasVideo` has not moved. */
+export function isAt(connection, found, hasVideo) {
   if (!connection || connection.source || found.source)
     return Boolean(found.source) && connection?.source === found.source
-  return connection.device && found.id
+  return connection.device && found.id && !hasVideo
     ? connection.device.ids.includes(found.id)
-    : readCameraAddress(connection.address).hostname === found.hostname
+    : hostOf(connection) === found.hostname
 }
 
 /** An address as the app may show it: a path that may hold a secret is cut off. */

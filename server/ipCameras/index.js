@@ -12,7 +12,13 @@ import { HttpError, notFound } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { createBinding } from '../pairings/binding.js'
-import { isAt, isSameCamera, presentLogin, withChanges } from './connections.js'
+import {
+  isAt,
+  isSameCamera,
+  presentLogin,
+  sharesIdAcrossHosts,
+  withChanges
+} from './connections.js'
 import { listIpCameras, saveIpCamera } from './queries.js'
 
 /**
@@ -60,6 +66,28 @@ export function addIpCameraRoutes(
       (row) => !row.revoked && isSameCamera(row.connection, connection)
     )
 
+  const hasVideo = (serial) => Boolean(links.reportOf(serial)?.video)
+
+  /**
+   * Some cheap cameras all give the same identity. If another that is sending video has this
+   * one's, both go without it, or either could be taken for the other.
+   */
+  const dropSharedIdentity = (connection) =>
+    inTransaction(async (trx) => {
+      const twins = (await listIpCameras(trx, vault)).filter(
+        (row) =>
+          hasVideo(row.serial) &&
+          sharesIdAcrossHosts(row.connection, connection)
+      )
+      const without = (each) => ({ ...each, device: null, savedAt: Date.now() })
+      for (const twin of twins)
+        await saveIpCamera(trx, vault, {
+          ...twin,
+          connection: without(twin.connection)
+        })
+      return twins.length ? without(connection) : connection
+    })
+
   /** Adding a camera again gives the one that is there, so a lost reply makes no twin. */
   async function add(userId, connection, timeZone) {
     const identity =
@@ -103,7 +131,9 @@ export function addIpCameraRoutes(
       )
       return found.map((camera) => ({
         ...camera,
-        added: bound.some(({ connection }) => isAt(connection, camera))
+        added: bound.some(({ serial, connection }) =>
+          isAt(connection, camera, hasVideo(serial))
+        )
       }))
     }
   )
@@ -129,7 +159,7 @@ export function addIpCameraRoutes(
     async (request, reply) => {
       const { userId } = request.session
       const { timeZone, ...fields } = request.body
-      const connection = await inspect(userId, fields)
+      const connection = await dropSharedIdentity(await inspect(userId, fields))
       const { serial, cameraId, created } = await add(
         userId,
         connection,

@@ -45,7 +45,8 @@ export async function freePort() {
 export function startProgram(t, command, args, { env, ...options } = {}) {
   const child = spawn(command, args, {
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, ...env },
+    // No server of a test may search the real network. A test in a namespace turns it on.
+    env: { ...process.env, SMARTCAM_DISCOVERY: 'off', ...env },
     ...options
   })
   const exited = new Promise((resolve, reject) =>

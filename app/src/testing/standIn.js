@@ -105,6 +105,8 @@ function cameraRoutes(server) {
     version: db.cameras.find(params.id).firmwareVersion,
     job: null
   }))
+  server.get('/ip-cameras', () => [])
+  server.get('/ip-cameras/discovered', () => [])
   server.get('/groups', ({ db }) => db.groups)
   server.get('/modes', () => [aMode()])
   server.get('/snooze', () => ({ snoozedUntil: null }))

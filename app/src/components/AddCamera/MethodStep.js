@@ -6,6 +6,7 @@ import { Button, Note, Row, Section } from 'src/components'
 import { GreetingList } from 'src/components/AddCamera/Greetings'
 import NearbyCameras from 'src/components/AddCamera/NearbyCameras'
 import { PracticeOffer, usePractice } from 'src/components/AddCamera/Practice'
+import IpCameraList from 'src/components/IpCamera/IpCameraList'
 
 const METHODS = { qr: QrCode, sound: AudioLines, bluetooth: Bluetooth }
 
@@ -40,6 +41,7 @@ export default function MethodStep({ setup, moving, onChoose, onAdded }) {
       {camera?.capabilities.wifi === false && (
         <Note tone="warning">{t('setup.change.noWifi')}</Note>
       )}
+      {!camera && <IpCameraList />}
       <Section
         title={t('setup.methods.title')}
         description={t(

@@ -76,15 +76,11 @@ export default function Controls({ camera, settings, disabled, onChange }) {
           />
         }
       />
-      {camera.capabilities.speaker ? (
+      {camera.capabilities.speaker && (
         <VolumeRow title={t('volume')} {...control('volume')} />
-      ) : (
-        <Row title={t('volume')} description={t('noSpeaker')} />
       )}
-      {camera.capabilities.light ? (
+      {camera.capabilities.light && (
         <SwitchRow title={t('light')} {...control('indicatorLight')} />
-      ) : (
-        <Row title={t('light')} description={t('noLight')} />
       )}
     </Section>
   )

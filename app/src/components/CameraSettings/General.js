@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Row, Section } from 'src/components'
 import RenameDialog from 'src/components/CameraSettings/RenameDialog'
+import ConnectionRow from 'src/components/IpCamera/ConnectionRow'
 
 export default function General({ camera, disabled }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
@@ -29,15 +30,14 @@ export default function General({ camera, disabled }) {
         description={t('sharingWhy')}
         onPress={open('Sharing')}
       />
-      {camera.capabilities.wifi ? (
+      <ConnectionRow camera={camera} disabled={disabled} />
+      {camera.capabilities.wifi && (
         <Row
           title={t('wifi')}
           description={t('wifiWhy')}
           disabled={disabled}
           onPress={open('AddCamera')}
         />
-      ) : (
-        <Row title={t('wifi')} description={t('noWifi')} />
       )}
       {renaming && (
         <RenameDialog camera={camera} onClose={() => setRenaming(false)} />

@@ -33,7 +33,9 @@ export default function Maintenance({ camera, disabled }) {
         disabled={disabled || !camera.online}
       />
       <Row danger icon={Unlink} {...row('unbind')} />
-      <Row danger icon={Eraser} {...row('reset')} />
+      {!camera.capabilities.onServer && (
+        <Row danger icon={Eraser} {...row('reset')} />
+      )}
       <ConfirmDialog
         open={action === 'restart'}
         title={t('restart.question', { name: camera.name })}

@@ -14,7 +14,7 @@ const ENDPOINTS = {
 
 /** Confirms an `action`, `unbind` or `reset`. Events are kept unless the owner says otherwise. */
 export default function RemoveDialog({
-  camera: { id, name },
+  camera: { id, name, capabilities },
   action,
   onClose
 }) {
@@ -41,7 +41,9 @@ export default function RemoveDialog({
       open
       danger
       title={t(`${action}.question`, { name })}
-      message={t(`${action}.why`)}
+      message={t(
+        capabilities.onServer ? 'unbind.whyOnServer' : `${action}.why`
+      )}
       confirmLabel={t(`${action}.title`)}
       onConfirm={remove}
       onClose={onClose}

@@ -11,7 +11,6 @@ export default {
   sharingWhy: 'Who else can watch.',
   wifi: 'Change Wi-Fi',
   wifiWhy: 'Move it to another network. Its events stay.',
-  noWifi: 'This camera has no Wi-Fi that the app can change.',
 
   controls: 'Picture and sound',
   rotation: 'Rotation',
@@ -23,9 +22,7 @@ export default {
   nightVisionWhy: 'A brighter, grey picture in the dark.',
   night: { auto: 'Auto', on: 'On', off: 'Off' },
   volume: 'Speaker volume',
-  noSpeaker: 'This camera has no speaker.',
   light: 'Indicator light',
-  noLight: 'This camera has no light that the app can switch.',
 
   about: 'About this camera',
   model: 'Model',
@@ -41,6 +38,8 @@ export default {
     title: 'Unbind',
     question: 'Unbind {{name}}?',
     why: 'It leaves your account, with its settings and its shares. It stays on its network, ready to be added again.',
+    whyOnServer:
+      'It leaves your account, with its settings and its shares, and the server forgets its password. Nothing changes on the camera itself.',
     done: '{{name}} was unbound'
   },
   reset: {

@@ -9,6 +9,7 @@ import firmware from 'src/locales/en/firmware'
 import forwarding from 'src/locales/en/forwarding'
 import groups from 'src/locales/en/groups'
 import home from 'src/locales/en/home'
+import ipCamera from 'src/locales/en/ipCamera'
 import kinds from 'src/locales/en/kinds'
 import live from 'src/locales/en/live'
 import modes from 'src/locales/en/modes'
@@ -29,6 +30,7 @@ export default {
   forwarding,
   groups,
   home,
+  ipCamera,
   kinds,
   live,
   modes,

@@ -40,6 +40,15 @@ export default {
       state: 'The camera refused its password',
       remedy: 'Its owner can enter the right one in Camera Settings.'
     },
+    noAnswer: {
+      state: 'The camera does not answer',
+      remedy: 'Check its power and network. It resumes by itself.'
+    },
+    otherDevice: {
+      state: 'Another device has its address',
+      remedy:
+        'If it is the same camera, enter its password again in Camera Settings.'
+    },
     busy: {
       state: 'The camera has too many connections',
       remedy: 'Close another app or recorder that uses it.'

@@ -27,7 +27,7 @@ function Sections({ camera }) {
       <Section title={t('about')}>
         <Row title={t('model')} value={camera.model} />
         <Row title={t('serial')} value={camera.serial} />
-        <FirmwareRow camera={camera} />
+        {!camera.capabilities.onServer && <FirmwareRow camera={camera} />}
       </Section>
       <Maintenance {...common} />
       <Revoke camera={camera} />
