@@ -259,6 +259,20 @@ test('the demo takes the code 123456, has days of events, and refuses a proxy', 
     [true, true, true]
   )
 
+  assert.deepEqual(
+    (await first.ok.get('/groups')).map(({ name, cameraIds, modes }) => [
+      name,
+      cameraIds.length,
+      modes.home
+    ]),
+    [
+      ['Outside', 2, 'alert'],
+      ['Indoors', 1, 'live']
+    ]
+  )
+  for (const label of ['person', 'vehicle', 'animal'])
+    assert.ok((await first.ok.get(`/events?label=${label}`)).length, label)
+
   const sounds = await second.ok.get('/events?type=sound')
   assert.ok(
     new Set(sounds.map(({ startedAt }) => startedAt.slice(0, 10))).size >= 5
