@@ -20,6 +20,30 @@ const addressesNear = (asker, host) =>
     .map(({ address }) => address)
     .filter((address) => reachableAddresses(host).includes(address))
 
+const record = (name, type, data) => ({
+  name,
+  type,
+  data,
+  ttl: 120,
+  flush: name !== SERVER_SERVICE
+})
+
+// An asker on another port never hears of a change (RFC 6762, section 6.7).
+const forPlainResolver = (answer) => ({ ...answer, ttl: 10, flush: false })
+
+export function answersTo(question, { name, port, addresses }) {
+  if (!addresses.length) return []
+  const asked = question.name.toLowerCase()
+  const asks = (type) => [type, 'ANY'].includes(question.type)
+  const own = addresses.map((address) => record(name, 'A', address))
+  if (asked === SERVER_SERVICE && asks('SRV'))
+    return [record(asked, 'SRV', { target: name, port }), ...own]
+  if (asked !== name) return []
+  // Without word that there is no other kind, an iPhone waits five seconds for an IPv6 address.
+  const nothingElse = record(name, 'NSEC', { nextDomain: name, rrtypes: ['A'] })
+  return asks('A') ? own : [nothingElse]
+}
+
 /**
  * Answers to the server's .local name, by which cameras find a changed address, and tells
  * stock cameras the `port`. It announces nothing. Returns the function that stops it.
@@ -33,25 +57,21 @@ export async function answerToLocalName({ config, vault, log, port }) {
       `Cameras cannot look this server up by name (${error.code}), so give it a fixed address.`
     )
   )
-  function answersTo(question, asker) {
-    const near = addressesNear(asker, config.host)
-    const asks = (wanted, type) =>
-      question.name.toLowerCase() === wanted &&
-      [type, 'ANY'].includes(question.type)
-    const addresses = near.map((data) => ({ name, type: 'A', ttl: 10, data }))
-    if (asks(name, 'A')) return addresses
-    if (!asks(SERVER_SERVICE, 'SRV') || !near.length) return []
-    const data = { target: name, port }
-    return [{ name: SERVER_SERVICE, type: 'SRV', ttl: 10, data }, ...addresses]
-  }
-
   mdns.on('query', ({ id, questions }, from) => {
-    const answers = questions.flatMap((each) => answersTo(each, from.address))
+    const addresses = addressesNear(from.address, config.host)
+    const answers = questions.flatMap((question) =>
+      answersTo(question, { name, port, addresses })
+    )
     if (!answers.length) return
     const sent = (error) =>
       error && log.debug(`Could not answer to ${name}: ${error.code}`)
     if (from.port === MDNS_PORT) mdns.respond({ answers }, sent)
-    else mdns.respond({ id, questions, answers }, from, sent)
+    else
+      mdns.respond(
+        { id, questions, answers: answers.map(forPlainResolver) },
+        from,
+        sent
+      )
   })
   return () => mdns.destroy()
 }
