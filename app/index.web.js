@@ -4,6 +4,8 @@ import { openWhenReady } from 'src/navigation'
 import { onNotificationTap } from 'src/platform/notifications'
 import { createStore } from 'src/store'
 
+// A browser refuses it until it trusts the server. The app then runs without it.
+navigator.serviceWorker?.register('/app/worker.js').catch(console.warn)
 onNotificationTap(openWhenReady)
 
 AppRegistry.registerComponent('main', () => App)

@@ -66,6 +66,36 @@ test('a phone that loses its server keeps its list, and recovers by itself', asy
     await shown(page, 'Gate')
   })
 
+  await t.test('a server that hangs raises the banner', async () => {
+    process.kill(home.server.pid, 'SIGSTOP')
+    await shown(page, BANNER).finally(() =>
+      process.kill(home.server.pid, 'SIGCONT')
+    )
+    await recovered()
+  })
+
+  await t.test(
+    'it can be installed, and opens on the kept list while the server is away',
+    async () => {
+      const devtools = await page.context().newCDPSession(page)
+      const { errors, data } = await devtools.send('Page.getAppManifest')
+      assert.deepEqual(errors, [])
+      for (const { src, type } of JSON.parse(data).icons)
+        assert.equal(
+          (await home.get(`/app/${src}`)).headers.get('content-type'),
+          type
+        )
+
+      await page.evaluate(() => navigator.serviceWorker.ready.then(() => null))
+      await home.server.stop()
+      await page.goto(`${home.url}/app/`)
+      await shown(page, BANNER)
+      await card(page, 'Gate').waitFor()
+      await home.start()
+      await recovered()
+    }
+  )
+
   await t.test(
     'an app that starts offline shows the kept list, and polls while the socket is blocked',
     async () => {

@@ -3,16 +3,19 @@ import assert from 'node:assert/strict'
 import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import test from 'node:test'
+import { PASSWORD } from '../../server/testing.js'
 import { createAuthority } from '../../server/tls/certificates.js'
 import { limitsFor } from '../../server/tls/names.js'
 import {
   assertAccessible,
+  button,
+  fillIn,
   openApp,
   runSmartcam,
   stillScene,
   tempFolder
 } from '../../tests/support/index.js'
-import { doMainJob } from '../../tests/support/mainJob.js'
+import { CONTACT, doMainJob } from '../../tests/support/mainJob.js'
 import { homeNetwork, trustingBrowser } from './support.js'
 
 test('--host 0.0.0.0 is all a household needs', async (t) => {
@@ -89,6 +92,24 @@ test('--host 0.0.0.0 is all a household needs', async (t) => {
       await doMainJob(page, server, { nearby: identity, move })
       await page.close()
       assert.deepEqual([host.strays(), board.strays()], [0, 0])
+    }
+  )
+
+  await t.test(
+    'a browser that opens no socket is led to the certificate',
+    async () => {
+      const page = await openApp(t, { url }, { browser })
+      await page.routeWebSocket(/socket\.io/, (socket) => socket.close())
+      await page.reload()
+      await fillIn(page, {
+        'E-mail or phone number': CONTACT,
+        Password: PASSWORD
+      })
+      await button(page, 'Sign in').click()
+      const opened = page.context().waitForEvent('page')
+      await button(page, 'Set up this device').click()
+      await (await opened).getByText(fingerprint).waitFor()
+      await page.context().close()
     }
   )
 

@@ -1,4 +1,4 @@
-// The service worker behind the browser app's notifications. It caches nothing.
+// Opens the screen of a notification that is tapped.
 
 function addressOf({ name, params = {} }) {
   return name === 'Live'
@@ -16,8 +16,6 @@ async function open(screen) {
   tab.postMessage(screen)
   return tab.focus()
 }
-
-self.addEventListener('install', () => self.skipWaiting())
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close()

@@ -2,12 +2,14 @@ import { AppState, Platform } from 'react-native'
 import { api, TOPICS } from 'src/api/api'
 import { selectOrigin } from 'src/api/client'
 import { changePace, onSocketEvent, openSocket } from 'src/api/socket'
+import { watchServer } from 'src/api/watchServer'
 import { onNetworkChange } from 'src/platform/network'
-import { socketClosed, socketOpened } from 'src/store/connection'
+import { socketClosed, socketFailed, socketOpened } from 'src/store/connection'
 import { CACHED_LISTS } from 'src/store/persistence'
 import { selectToken } from 'src/store/session'
 
 const POLL_MS = 5000
+const CHECKS_A_POLL = 4
 
 const paceFor = (appState) =>
   Platform.OS !== 'web' && appState === 'background' ? 'idle' : 'quick'
@@ -41,6 +43,15 @@ export function startSync({ dispatch, getState }, pollMs = POLL_MS) {
   })
 
   const stops = [
+    watchServer(
+      { dispatch, getState },
+      {
+        socket,
+        everyMs: pollMs / CHECKS_A_POLL,
+        onReturn: () => reload(TOPICS)
+      }
+    ),
+    onSocketEvent('connect_error', () => dispatch(socketFailed())),
     onSocketEvent('connect', () => {
       dispatch(socketOpened())
       reload(TOPICS)

@@ -105,7 +105,10 @@ test('offline, the cached list shows under a banner, which goes when the server 
 test('in the background the socket moves to the idle path, and back, with no banner', async () => {
   AppState.addEventListener.mockClear()
   const { socket, store } = await renderApp()
-  const [, onChange] = AppState.addEventListener.mock.calls[0]
+  const onChange = (state) =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(state)
+    )
   const { io: manager, connect } = io.mock.results.at(-1).value
   await socket.open()
 
@@ -242,4 +245,17 @@ test('a new network gets a new connection', async () => {
   expect(connect).not.toHaveBeenCalled()
   listener({ type: 'cellular' })
   expect(connect).toHaveBeenCalledTimes(1)
+})
+
+test('a check that times out raises the banner, unless the socket was pinged meanwhile', async () => {
+  const { socket, store } = await renderApp()
+  await socket.open()
+  await screen.findByText('Porch')
+  const [check] = intervals.mock.calls.findLast(([, ms]) => ms === POLL_MS / 4)
+  const [, pinged] = io.mock.results.at(-1).value.io.on.mock.calls[0]
+  failWith(AxiosError.ETIMEDOUT)
+  await act(() => Promise.all([check(), pinged()]))
+  expect(store.getState().connection.online).toBe(true)
+  await act(check)
+  await screen.findByText(/You are offline/)
 })

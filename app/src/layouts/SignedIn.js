@@ -1,18 +1,17 @@
 import { Box, HStack, Text } from '@gluestack-ui/themed'
 import MenuIcon from 'lucide-react-native/icons/menu'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { IconButton, Note } from 'src/components'
+import { IconButton } from 'src/components'
 import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
+import ConnectionBanner from 'src/layouts/ConnectionBanner'
 import Sidebar from 'src/layouts/Sidebar'
 import { cameFromMenu, openFromMenu } from 'src/navigation'
 import Layer from 'src/platform/Layer'
 import AlertIntroduction from 'src/push/AlertIntroduction'
-import { useOnline } from 'src/store/connection'
 import { useWide } from 'src/theme'
 
 function Header({ role = 'banner', leading, trailing }) {
@@ -34,16 +33,6 @@ function Header({ role = 'banner', leading, trailing }) {
       </Text>
       {trailing}
     </HStack>
-  )
-}
-
-function OfflineBanner() {
-  const { t } = useTranslation()
-  if (useOnline()) return null
-  return (
-    <Note role="alert" tone="warning" icon={WifiOff} px="$4" rounded="$none">
-      {t('shell.offline')}
-    </Note>
   )
 }
 
@@ -126,7 +115,7 @@ export default function SignedIn({ state, entries, children }) {
           $md-borderLeftWidth={1}
           borderColor="$border"
         >
-          <OfflineBanner />
+          <ConnectionBanner />
           <IsInnerScreen value={inner}>{children}</IsInnerScreen>
         </Box>
       </HStack>

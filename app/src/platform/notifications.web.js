@@ -20,7 +20,6 @@ export const showsOverApp = false
 
 async function display(content, signal) {
   const { id, title, body, picture, silent, screen, cameraIds } = content
-  await workers.register('/app/notifications.js')
   const registration = await workers.ready
   const dismissed =
     content.onlyIfShown &&

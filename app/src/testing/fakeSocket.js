@@ -9,7 +9,7 @@ class FakeSocket extends EventEmitter {
 
   constructor(opts) {
     super()
-    this.io = { opts, reconnectionDelayMax: jest.fn() }
+    this.io = { opts, on: jest.fn(), reconnectionDelayMax: jest.fn() }
   }
 
   onAny(handler) {

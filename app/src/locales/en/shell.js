@@ -7,6 +7,9 @@ export default {
   account: 'Account',
   offline:
     'You are offline. Live view, talk and settings return when the server can be reached.',
+  untrusted:
+    'Live video and alerts cannot connect. This device may not trust your server yet.',
+  trust: 'Set up this device',
   ownerOnly: 'Only the owner can change this',
   ownerOnlyWhy:
     '{{owner}} shares {{camera}} with you. You can watch it live and play its events.',
