@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { ClockTime, Id, Weekday } from './fields.js'
+import { isNewer } from './firmware.js'
 import { byEventType, DETECTION_KINDS, EventLabel } from './kinds.js'
 import { tolerant } from './tolerant.js'
 
@@ -17,9 +18,18 @@ const Extent = Position.min(
   `A zone needs a width and a height of at least ${MIN_EXTENT}.`
 )
 
-/** A rectangle in fractions of the picture as it is shown, after rotation. */
+/** A rectangle in fractions of the picture as it is shown, after rotation. It is watched, unless `ignore` is true. */
 export const Zone = z
-  .object({ x: Position, y: Position, w: Extent, h: Extent }, BOUNDS)
+  .object(
+    {
+      x: Position,
+      y: Position,
+      w: Extent,
+      h: Extent,
+      ignore: z.boolean('ignore is true or false.').optional()
+    },
+    BOUNDS
+  )
   .refine(
     ({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + ROUNDING,
     'A zone must lie inside the picture: x + w and y + h are at most 1.'
@@ -77,20 +87,32 @@ export const StoredDetection = tolerant(DetectionRules, DEFAULT_DETECTION)
 const round = (value) => Math.max(0, Number(value.toFixed(6)))
 
 /** The same part of the scene after the picture is rotated by 180°. */
-export const turnZone = ({ x, y, w, h }) => ({
-  x: round(1 - x - w),
-  y: round(1 - y - h),
-  w,
-  h
+export const turnZone = (zone) => ({
+  ...zone,
+  x: round(1 - zone.x - zone.w),
+  y: round(1 - zone.y - zone.h)
 })
 
-/** Whether a point of the picture counts. With no zones, all of it does. */
-export const isWatched = (zones, x, y) =>
-  zones.length === 0 ||
-  zones.some(
-    (zone) =>
-      x >= zone.x && x <= zone.x + zone.w && y >= zone.y && y <= zone.y + zone.h
-  )
+/**
+ * Whether a point of the picture counts: it lies in no ignored zone, and in a
+ * watched one if there is any.
+ */
+export function isWatched(zones, x, y) {
+  const holdsPoint = (zone) =>
+    x >= zone.x && x <= zone.x + zone.w && y >= zone.y && y <= zone.y + zone.h
+  if (zones.some((zone) => zone.ignore && holdsPoint(zone))) return false
+  return zones.every((zone) => zone.ignore) || zones.some(holdsPoint)
+}
+
+/** An agent before 0.2.0 would watch a zone that it should ignore, and nothing else. */
+export const canIgnoreZones = (firmwareVersion) =>
+  !isNewer('0.2.0', firmwareVersion)
+
+/** The rules to send to an agent of that version. */
+export const rulesForAgent = (rules, firmwareVersion) =>
+  canIgnoreZones(firmwareVersion)
+    ? rules
+    : { ...rules, zones: rules.zones.filter((zone) => !zone.ignore) }
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 const DAY = 24 * 60

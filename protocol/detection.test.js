@@ -73,6 +73,16 @@ test('a turned zone still covers the same door', () => {
   assert.equal(isWatched([], 0.2, 0.25), true)
 })
 
+test('an ignored zone is cut out of the picture, or of the watched zones', () => {
+  const tree = { x: 0, y: 0, w: 0.2, h: 1, ignore: true }
+  const leftHalf = { x: 0, y: 0, w: 0.5, h: 1 }
+  const watched = (...zones) =>
+    [0.1, 0.3, 0.9].filter((x) => isWatched(zones, x, 0.5))
+  assert.deepEqual(watched(tree), [0.3, 0.9])
+  assert.deepEqual(watched(leftHalf, tree), [0.3])
+  assert.deepEqual(watched(turnZone(tree)), [0.1, 0.3])
+})
+
 test('any zone stays valid when turned, and returns when turned again', () => {
   const span = fc
     .uniqueArray(fc.nat(1000), { minLength: 2, maxLength: 2 })

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { stillCamera } from './detection/cameras.js'
 import { makePersonVideo } from './detection/scenes.js'
-import { dragOnPicture } from './detection/screens.js'
+import { dragOnPicture, swipeOnPicture } from './detection/screens.js'
 import {
   assertAccessible,
   becomes,
@@ -46,6 +46,12 @@ test('the owner sets zones and a schedule, by pointer and by keyboard', async (t
   // The zone follows the door when the picture is turned.
   await owner.ok.patch(`/cameras/${camera.id}/settings`, { rotation: 180 })
   await shown(page, '60–100% across, 50–100% down')
+
+  // A finger draws a tall zone without scrolling the page.
+  await swipeOnPicture(page, [0.02, 0.98], [0.25, 0.02])
+  await shown(page, '0–25% across, 0–100% down')
+  await page.getByRole('radio', { name: 'Ignore this' }).click()
+  await until(async () => (await config()).zones[1].ignore)
 
   await page.getByRole('radio', { name: 'Weekly' }).click()
   for (const name of [

@@ -76,6 +76,16 @@ test('zones turn with the picture', async (t) => {
   assert.deepEqual(device.state().binding.detection.zones, turned)
 })
 
+test('a camera that cannot ignore a zone is not sent it', async (t) => {
+  const { owner, path, device } = await scene(t)
+  const door = { x: 0, y: 0, w: 0.4, h: 0.5 }
+  const zones = [door, { x: 0.5, y: 0, w: 0.5, h: 1, ignore: true }]
+  await owner.ok.patch(`${path}/detection`, { zones })
+  assert.deepEqual((await owner.ok.get(`${path}/detection`)).zones, zones)
+  await until(() => device.state().binding.detection.zones.length)
+  assert.deepEqual(device.state().binding.detection.zones, [door])
+})
+
 test("the push switch is each person's own, and a refused change changes nothing", async (t) => {
   const { owner, member, path, camera } = await scene(t)
   const detection = `${path}/detection`

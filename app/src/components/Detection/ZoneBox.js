@@ -1,5 +1,6 @@
 import { Text } from '@gluestack-ui/themed'
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
@@ -10,19 +11,21 @@ import { scheduleOnRN } from 'react-native-worklets'
 import {
   moveZone,
   resizeZone,
-  zoneStyle
+  zoneLayout
 } from 'src/components/Detection/zoneGeometry'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 
-/** The appearance of a zone, which must show on any picture. */
-export function useZoneAppearance(selected) {
-  const { accent, tab, scrim } = useColors()
-  const color = selected ? accent : tab
+/** A zone must show on any picture. An ignored one darkens what it covers. */
+export function useZoneStyle({ selected, ignore }) {
+  const { accent, tab, scrim, white } = useColors()
+  const restingColor = ignore ? white : tab
+  const color = selected ? accent : restingColor
   return {
     position: 'absolute',
     borderWidth: 2,
     borderColor: color,
-    backgroundColor: `${color}33`,
+    borderStyle: ignore ? 'dashed' : 'solid',
+    backgroundColor: ignore ? scrim : `${color}33`,
     boxShadow: `0 0 0 1px ${scrim}`
   }
 }
@@ -36,7 +39,8 @@ export default function ZoneBox({
   disabled,
   onChange
 }) {
-  const appearance = useZoneAppearance(selected)
+  const { t } = useTranslation()
+  const style = useZoneStyle({ selected, ignore: zone.ignore })
   const { x, y, w, h } = zone
   const { width, height } = size
   const shown = useSharedValue(zone)
@@ -73,7 +77,7 @@ export default function ZoneBox({
       })
   }
 
-  const box = useAnimatedStyle(() => zoneStyle(shown.get(), { width, height }))
+  const box = useAnimatedStyle(() => zoneLayout(shown.get(), { width, height }))
   const corner = useAnimatedStyle(() => {
     const now = shown.get()
     return {
@@ -87,17 +91,18 @@ export default function ZoneBox({
       <GestureDetector gesture={drag('move', moveZone)}>
         <Animated.View
           testID={`zone-${number}`}
-          style={[appearance, styles.grab, box]}
+          style={[style, styles.grab, box]}
         >
           <Text
             size="xs"
             bold
+            numberOfLines={1}
             px="$1.5"
             bg="$black"
             color="$white"
             alignSelf="flex-start"
           >
-            {number}
+            {zone.ignore ? t('detection.zones.ignoredTag', { number }) : number}
           </Text>
         </Animated.View>
       </GestureDetector>
@@ -107,11 +112,7 @@ export default function ZoneBox({
           style={[styles.corner, styles.grab, corner]}
         >
           <View
-            style={[
-              appearance,
-              styles.knob,
-              { backgroundColor: appearance.borderColor }
-            ]}
+            style={[style, styles.knob, { backgroundColor: style.borderColor }]}
           />
         </Animated.View>
       </GestureDetector>
@@ -129,5 +130,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center'
   },
-  knob: { width: 18, height: 18, borderRadius: 9 }
+  knob: { width: 18, height: 18, borderRadius: 9, borderStyle: 'solid' }
 })

@@ -2,7 +2,12 @@ import { Box, Center, Text } from '@gluestack-ui/themed'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
@@ -10,16 +15,18 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from 'src/components'
-import ZoneBox, { useZoneAppearance } from 'src/components/Detection/ZoneBox'
-import { zoneBetween, zoneStyle } from 'src/components/Detection/zoneGeometry'
+import ZoneBox, { useZoneStyle } from 'src/components/Detection/ZoneBox'
+import { zoneBetween, zoneLayout } from 'src/components/Detection/zoneGeometry'
 import Picture from 'src/platform/Picture'
 import { useColors } from 'src/theme'
 
 const MAX_HEIGHT = 420
+// A finger on the picture draws, so some of the window must stay free for scrolling.
+const MAX_WINDOW_SHARE = 0.55
 
-/** Draws a new zone. It waits for a sideways move, so that the page still scrolls. */
+/** Draws a new zone, from a drag in any direction. */
 function DrawingSurface({ size, disabled, onDraw }) {
-  const appearance = useZoneAppearance(true)
+  const style = useZoneStyle({ selected: true })
   const start = useSharedValue(null)
   const drawn = useSharedValue(null)
   const pointOf = ({ x, y }) => {
@@ -29,22 +36,22 @@ function DrawingSurface({ size, disabled, onDraw }) {
   const draw = Gesture.Pan()
     .withTestId('draw-zone')
     .enabled(!disabled)
-    .activeOffsetX([-8, 8])
+    .minDistance(1)
     .onBegin((event) => start.set(pointOf(event)))
     .onUpdate((event) => drawn.set(zoneBetween(start.get(), pointOf(event))))
     .onEnd((event, finished) => {
-      if (finished)
-        scheduleOnRN(onDraw, zoneBetween(start.get(), pointOf(event)))
+      const zone = zoneBetween(start.get(), pointOf(event))
+      if (finished && zone) scheduleOnRN(onDraw, zone)
       drawn.set(null)
     })
   const outline = useAnimatedStyle(() => {
     const zone = drawn.get()
-    return zone ? { opacity: 1, ...zoneStyle(zone, size) } : { opacity: 0 }
+    return zone ? { opacity: 1, ...zoneLayout(zone, size) } : { opacity: 0 }
   })
   return (
-    <GestureDetector gesture={draw} touchAction="pan-y">
+    <GestureDetector gesture={draw} touchAction={disabled ? 'auto' : 'none'}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[appearance, outline]} />
+        <Animated.View style={[style, outline]} />
       </View>
     </GestureDetector>
   )
@@ -81,6 +88,8 @@ export default function ZoneCanvas({
   const { t } = useTranslation()
   const [loaded, setLoaded] = useState()
   const aspectRatio = loaded ? loaded.width / loaded.height : 16 / 9
+  const windowHeight = useWindowDimensions().height
+  const maxHeight = Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_SHARE)
   const [size, setSize] = useState()
   return (
     <Box p="$4">
@@ -93,7 +102,7 @@ export default function ZoneCanvas({
         }
         style={[
           styles.picture,
-          { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }
+          { aspectRatio, maxWidth: maxHeight * aspectRatio }
         ]}
       >
         {!(url && loaded) && <NoPicture failed={failed} />}
@@ -110,7 +119,7 @@ export default function ZoneCanvas({
                 key={index}
                 number={index + 1}
                 selected={index === selected}
-                onChange={(next) => onChange(index, next)}
+                onChange={(next) => onChange(index, { ...zone, ...next })}
                 {...{ zone, size, disabled }}
               />
             ))}

@@ -1,4 +1,4 @@
-import { HStack, Text } from '@gluestack-ui/themed'
+import { Box, HStack, Text } from '@gluestack-ui/themed'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
@@ -12,7 +12,7 @@ import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal'
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
-import { Icon, IconButton, Row } from 'src/components'
+import { Icon, IconButton, Row, Segmented } from 'src/components'
 import { moveZone, resizeZone } from 'src/components/Detection/zoneGeometry'
 
 const STEP = 0.05
@@ -50,6 +50,7 @@ export default function ZoneRow({
   onRemove
 }) {
   const { t } = useTranslation()
+  const { ignore = false, ...place } = zone
 
   function describe({ x, y, w, h }) {
     const [left, right, top, bottom] = [x, x + w, y, y + h].map((fraction) =>
@@ -59,13 +60,15 @@ export default function ZoneRow({
   }
 
   function nudge(next) {
-    onChange(next)
+    onChange({ ...zone, ...next })
     AccessibilityInfo.announceForAccessibility(describe(next))
   }
 
   return (
     <Row
-      title={t('detection.zones.name', { number })}
+      title={t(`detection.zones.${ignore ? 'ignoredName' : 'name'}`, {
+        number
+      })}
       description={describe(zone)}
       aria-expanded={open}
       aria-live={open ? 'polite' : undefined}
@@ -83,6 +86,21 @@ export default function ZoneRow({
         />
       }
     >
+      {open && (
+        <Box py="$1">
+          <Segmented
+            fill
+            label={t('detection.zones.use', { number })}
+            options={[
+              { value: false, label: t('detection.zones.watch') },
+              { value: true, label: t('detection.zones.ignore') }
+            ]}
+            value={ignore}
+            disabled={disabled}
+            onChange={(on) => onChange(on ? { ...place, ignore: true } : place)}
+          />
+        </Box>
+      )}
       {open &&
         NUDGES.map(({ title, reshape, buttons }) => (
           <HStack key={title} alignItems="center" space="xs">

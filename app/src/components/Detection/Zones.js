@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
-import { MAX_ZONES } from 'protocol'
+import { canIgnoreZones, MAX_ZONES } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useZoneBackdropQuery } from 'src/api/detection'
@@ -7,6 +7,12 @@ import { Button, Note, Row, Section } from 'src/components'
 import ZoneCanvas from 'src/components/Detection/ZoneCanvas'
 import { newZone } from 'src/components/Detection/zoneGeometry'
 import ZoneRow from 'src/components/Detection/ZoneRow'
+
+function summaryOf(zones) {
+  if (!zones.length) return 'whole'
+  if (zones.every(({ ignore }) => ignore)) return 'ignored'
+  return zones.some(({ ignore }) => ignore) ? 'mixed' : 'some'
+}
 
 export default function Zones({ camera, zones, disabled, onChange }) {
   const { t } = useTranslation()
@@ -21,13 +27,13 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   const failed = backdrop.isError || url === brokenUrl
   const full = zones.length >= MAX_ZONES
 
-  const put = (index, zone) =>
+  function put(index, zone) {
     onChange(Object.assign([...zones], { [index]: zone }))
-
-  function add() {
-    put(zones.length, newZone(zones.length))
-    setSelected(zones.length)
+    // A new zone's row opens, to offer the choice between watching and ignoring.
+    if (index === zones.length) setSelected(index)
   }
+
+  const add = () => put(zones.length, newZone(zones.length))
 
   function remove(index) {
     onChange(zones.filter((zone, other) => other !== index))
@@ -37,9 +43,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   return (
     <Section
       title={t('detection.zones.title')}
-      description={t(
-        zones.length ? 'detection.zones.some' : 'detection.zones.whole'
-      )}
+      description={t(`detection.zones.${summaryOf(zones)}`)}
     >
       <ZoneCanvas
         url={url === brokenUrl ? undefined : url}
@@ -63,6 +67,12 @@ export default function Zones({ camera, zones, disabled, onChange }) {
           {t('detection.zones.noPicture')}
         </Note>
       )}
+      {zones.some(({ ignore }) => ignore) &&
+        !canIgnoreZones(camera.firmwareVersion) && (
+          <Note tone="warning" mx="$4" mb="$2">
+            {t('detection.zones.needsUpdate')}
+          </Note>
+        )}
       {zones.map((zone, index) => (
         <ZoneRow
           key={index}

@@ -2,6 +2,8 @@
 
 const MIN_SIZE = 0.05
 const NEAR_EDGE = 0.04
+// A narrower drag is a tap, or an attempt to scroll the page.
+const NARROWEST_DRAG = 0.1
 
 function clamp(value, min, max) {
   'worklet'
@@ -30,9 +32,10 @@ function snap(fraction) {
   return fraction > 1 - NEAR_EDGE ? 1 : clamp(fraction, 0, 1)
 }
 
-/** The zone that a drag from one point to another draws. */
+/** The zone that a drag from one point to another draws, or null. */
 export function zoneBetween(from, to) {
   'worklet'
+  if (Math.abs(to.x - from.x) < NARROWEST_DRAG) return null
   const x = snap(Math.min(from.x, to.x))
   const y = snap(Math.min(from.y, to.y))
   const w = snap(Math.max(from.x, to.x)) - x
@@ -48,7 +51,7 @@ export const newZone = (count) =>
     (count >> 1) * 0.45
   )
 
-export function zoneStyle({ x, y, w, h }, { width, height }) {
+export function zoneLayout({ x, y, w, h }, { width, height }) {
   'worklet'
   return {
     left: x * width,

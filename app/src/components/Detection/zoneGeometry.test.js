@@ -27,7 +27,7 @@ test('whatever is drawn and dragged, the server accepts the zone', () => {
     Zone.safeParse(
       steps.reduce(
         (zone, [reshape, { x, y }]) => reshape(zone, x, y),
-        zoneBetween(from, to)
+        zoneBetween(from, to) ?? newZone(0)
       )
     ).success
   fc.assert(fc.property(point, point, drags, isAccepted), {

@@ -16,8 +16,20 @@ export default {
   },
   zones: {
     title: 'Zones',
-    whole: 'The whole picture is watched. Drag across it to draw a zone.',
+    whole:
+      'The whole picture is watched. Drag across it to draw a zone to watch, or one to ignore.',
     some: 'Only movement inside a zone counts. Drag a zone to move it, or its corner to resize it.',
+    ignored:
+      'Movement counts everywhere but in the dark zones. Drag a zone to move it, or its corner to resize it.',
+    mixed:
+      'Only movement inside a watched zone counts, and none in a dark one. Drag a zone to move it, or its corner to resize it.',
+    needsUpdate:
+      'This camera cannot ignore a zone yet. Update its firmware in Camera Settings.',
+    use: 'Movement in zone {{number}}',
+    watch: 'Watch this',
+    ignore: 'Ignore this',
+    ignoredName: 'Zone {{number}}, ignored',
+    ignoredTag: '{{number}} Ignored',
     add: 'Add zone',
     most: 'A camera has at most {{count}} zones.',
     name: 'Zone {{number}}',

@@ -114,6 +114,34 @@ test('zones are drawn, moved and resized by dragging', async () => {
   await saved({ zones: [{ x: 0.2, y: 0.1, w: 0.8, h: 0.5 }] })
 })
 
+test('a swipe up the picture draws nothing', async () => {
+  const { saved } = await open()
+  await drag('draw-zone', [200, 180], [215, 20])
+  await drag('draw-zone', [0, 0], [200, 200])
+  await saved({ zones: [{ x: 0, y: 0, w: 0.5, h: 1 }] })
+})
+
+test('a zone can be ignored, and stays so when it is moved', async () => {
+  const { saved } = await open({ camera: { firmwareVersion: '0.2.0' } })
+  await drag('draw-zone', [40, 20], [160, 80])
+  await press('Ignore this', 'radio')
+  await drag('move-zone-1', [100, 50], [140, 50])
+  await press('Move down')
+  await saved({ zones: [{ ...ZONE, x: 0.2, y: 0.15, ignore: true }] })
+  expect(screen.getByText(/everywhere but in the dark zones/)).toBeTruthy()
+  expect(screen.queryByText(/cannot ignore a zone yet/)).toBeNull()
+  await press('Watch this', 'radio')
+  await screen.findByText(/Only movement inside a zone counts/)
+})
+
+test('a camera that must be updated to ignore a zone says so', async () => {
+  await open({
+    camera: { firmwareVersion: '0.1.0' },
+    zones: [{ ...ZONE, ignore: true }]
+  })
+  expect(screen.getByText(/cannot ignore a zone yet/)).toBeTruthy()
+})
+
 test('buttons do the same, up to four zones', async () => {
   const { saved } = await open({ zones: [ZONE, ZONE, ZONE] })
   await press('Add zone')
