@@ -9,9 +9,9 @@ import { z } from 'zod'
  *   Among equals, the first to occur stays.
  * - `onByDefault`: how a new camera's switch is set. Only a type has a switch.
  *
- * A new kind needs a row here and an entry in three more places, whose tests
- * fail until it has one:
- * - camera/detect/detectors.js, which reports it;
+ * A new kind needs a row here and an entry in these places:
+ * - camera/detect/detectors.js, to report it; or, if the person model can name it,
+ *   its classes in camera/detect/model/outputs.js and its scores in sensitivity.js;
  * - app/src/components/Events/kinds.js, for its icon and colour;
  * - app/src/locales/en/kinds.js, for its words.
  * Its `noun` is what the server calls it in mail and other messages.

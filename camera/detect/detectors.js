@@ -1,65 +1,70 @@
 import { EventEmitter } from 'node:events'
 import { isDeepStrictEqual } from 'node:util'
-import { DETECTION_KINDS, DETECTION_OFF } from '#protocol'
+import { DETECTION_KINDS, DETECTION_OFF, byEventType } from '#protocol'
+import { createFigureDetector } from './figures.js'
+import { sharedModel } from './model/index.js'
 import { createMotionDetector } from './motion/index.js'
-import { createPersonDetector } from './person/index.js'
-import { sharedModel } from './person/model.js'
 import { createSoundDetector } from './sound.js'
 
 const REPEAT_MS = 250
-const MODEL_RETRY_MS = 60_000
+const PAUSE_AFTER_FAILURE_MS = 60_000
 
 /**
- * Emits `detection` {type, at} a few times a second while something that is
- * switched on, and inside the zones, goes on. `at` is on the frames' clock.
- * A person is reported late, so that detection has the `frame` that shows them.
+ * Emits `detection` {kind, type, label, at} a few times a second while something that is
+ * switched on, and inside the zones, goes on. `at` is on the frames' clock. What is seen
+ * also has its `frame` and its `box` there, and what the model names has its `score`.
+ * The model takes time, so its detections come after those of later frames.
  */
 export function createDetectors({ log, model = sharedModel }) {
   const detectors = new EventEmitter()
   const lastAt = {}
   let rules = DETECTION_OFF
-  let watchers = null
-  let listener = null
+  let video = null
+  let sound = null
   let modelFailure = null
 
-  function report(kind, at, subject) {
-    if (at - lastAt[kind] < REPEAT_MS) return
-    lastAt[kind] = at
+  function report({ kind, at, ...subject }) {
     const { type, label } = DETECTION_KINDS[kind]
+    if (!rules[type] || at - lastAt[kind] < REPEAT_MS) return
+    lastAt[kind] = at
     detectors.emit('detection', { kind, type, label, at, ...subject })
   }
 
-  function configure({ motion, human, sound, sensitivity, zones }) {
-    const next = { motion, human, sound, sensitivity, zones }
+  function configure({ sensitivity, zones, ...switches }) {
+    const next = {
+      ...byEventType((type) => switches[type]),
+      sensitivity,
+      zones
+    }
     if (isDeepStrictEqual(next, rules)) return
     rules = next
-    watchers = null
-    listener = sound ? createSoundDetector(rules) : null
+    video = null
+    sound = rules.sound ? createSoundDetector(rules) : null
   }
 
-  /** A turned or resized picture has nothing in common with the one before. */
-  function watchersFor({ width, height, rotation }) {
+  /** The detectors start afresh when the picture is turned or resized. */
+  function videoDetectors({ width, height, rotation }) {
     const picture = `${width}x${height} ${rotation}`
-    if (watchers?.picture !== picture) {
-      watchers = {
+    if (video?.picture !== picture) {
+      video = {
         picture,
         motion: createMotionDetector({ width, height, ...rules }),
-        person: createPersonDetector({ model, ...rules })
+        figures: createFigureDetector({ model, ...rules })
       }
     }
-    return watchers
+    return video
   }
 
-  async function seesPerson(person, frame, movement) {
-    if (modelFailure && frame.at < modelFailure.retryAt) return false
+  async function findFigures({ figures }, frame, patches) {
+    if (modelFailure && frame.at < modelFailure.retryAt) return []
     try {
-      return await person.push(frame, movement)
+      return await figures.push(frame, patches)
     } catch ({ message }) {
       if (message !== modelFailure?.message) {
         log.warn(`Human detection is off: ${message}.`)
       }
-      modelFailure = { message, retryAt: frame.at + MODEL_RETRY_MS }
-      return false
+      modelFailure = { message, retryAt: frame.at + PAUSE_AFTER_FAILURE_MS }
+      return []
     }
   }
 
@@ -69,18 +74,21 @@ export function createDetectors({ log, model = sharedModel }) {
    */
   async function pushFrame(frame) {
     if (!rules.motion && !rules.human) return
-    const current = watchersFor(frame)
-    const movement = current.motion.push(frame)
-    if (rules.motion && movement.moving)
-      report('motion', frame.at, { frame, box: movement.blobs[0] })
-    if (!rules.human) return
-    const seen = await seesPerson(current.person, frame, movement)
-    if (seen && current === watchers)
-      report('human', frame.at, { frame, box: seen, score: seen.score })
+    const current = videoDetectors(frame)
+    const patches = current.motion.push(frame)
+    const box = patches.find(({ moving }) => moving)
+    if (box) report({ kind: 'motion', at: frame.at, frame, box })
+    for (const figure of await findFigures(current, frame, patches)) {
+      if (current !== video) return
+      const { at } = figure.frame
+      report({ ...figure, at })
+      // The model finds things that move too little, or among too many leaves, to be followed.
+      report({ ...figure, at, kind: 'motion' })
+    }
   }
 
   function pushAudio(samples, { speakerActive, at = performance.now() } = {}) {
-    if (listener?.push(samples, { speakerActive })) report('sound', at)
+    if (sound?.push(samples, { speakerActive })) report({ kind: 'sound', at })
   }
 
   const stop = () => configure(DETECTION_OFF)

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os'
 import { test } from 'node:test'
 import { DEFAULT_DETECTION, turnZone } from '#protocol'
 import { createDetectors } from './detectors.js'
-import { createModel } from './person/model.js'
-import { call, film, record, room, withBox } from './testing.js'
+import { createModel } from './model/index.js'
+import { call, film, rain, record, room, withBox } from './testing.js'
 
 const pacing = (x) => (time) => withBox({ x: x + 0.08 * Math.sin(5 * time) })
 const figure = (kind, score, x = 0.1) => ({
@@ -16,14 +16,15 @@ const figure = (kind, score, x = 0.1) => ({
   h: 0.5
 })
 
-/** Detectors whose model answers with `sees(look number, view)`. */
+/** Detectors whose model answers with `sees(its number, view, time)`. */
 function start(rules, { sees = () => [], model } = {}) {
-  const seen = { detections: [], warnings: [], looks: [] }
+  const seen = { detections: [], warnings: [], inferences: [] }
   const detectors = createDetectors({
     log: { warn: (line) => seen.warnings.push(line) },
     model: model ?? {
+      enqueue: (job) => job(),
       findFigures: async ({ at }, view) =>
-        sees(seen.looks.push({ at, view }), view)
+        sees(seen.inferences.push({ at, view }), view, at)
     }
   })
   const configure = (changes) =>
@@ -31,20 +32,20 @@ function start(rules, { sees = () => [], model } = {}) {
   configure()
   detectors.on('detection', (detection) => seen.detections.push(detection))
 
-  /** The types that a scene raises. */
+  /** The kinds that a scene raises. */
   async function show(scene, { rotation = 0, ...filming } = {}) {
     seen.detections.length = 0
     for (const frame of film(scene, { width: 160, height: 90, ...filming })) {
       await detectors.pushFrame({ ...frame, rotation })
     }
-    return [...new Set(seen.detections.map(({ type }) => type))].sort()
+    return [...new Set(seen.detections.map(({ kind }) => kind))].sort()
   }
   return { ...seen, detectors, configure, show }
 }
 
-const person = () => [figure('person', 0.7)]
+const person = () => [figure('human', 0.7)]
 
-test('only the modes that are on are raised, a few times a second', async () => {
+test('only the kinds that are on are raised, a few times a second', async () => {
   assert.deepEqual(await start({}, { sees: person }).show(pacing(0.2)), [
     'human',
     'motion'
@@ -55,7 +56,6 @@ test('only the modes that are on are raised, a few times a second', async () => 
   )
   const motionOnly = start({ human: false }, { sees: person })
   assert.deepEqual(await motionOnly.show(pacing(0.2)), ['motion'])
-  assert.equal(motionOnly.looks.length, 0)
   assert.ok(
     motionOnly.detections.length >= 4 && motionOnly.detections.length <= 8
   )
@@ -85,14 +85,14 @@ test('the model rests while nothing moves inside the zones', async () => {
     { sees: person }
   )
   assert.deepEqual(await camera.show(pacing(0.7)), [])
-  assert.equal(camera.looks.length, 0)
+  assert.equal(camera.inferences.length, 0)
 })
 
-test('a camera that stays still loads the model with one look, which raises nothing', async () => {
+test('a camera that stays still loads the model with one n, which raises nothing', async () => {
   const camera = start({}, { sees: person })
   assert.deepEqual(await camera.show(() => room, { fps: 1, seconds: 40 }), [])
   assert.deepEqual(
-    camera.looks.map(({ at }) => at),
+    camera.inferences.map(({ at }) => at),
     [15_000]
   )
 })
@@ -104,11 +104,11 @@ test('a poster beside something that moves is no person', async () => {
   )
 })
 
-test('one sighting is no person, and two in three looks are', async () => {
-  const seenAt = (...looks) =>
+test('one sighting is no person, and two in three inferences are', async () => {
+  const seenAt = (...inferences) =>
     start(
       { motion: false },
-      { sees: (look) => (looks.includes(look) ? person() : []) }
+      { sees: (n) => (inferences.includes(n) ? person() : []) }
     ).show(pacing(0.2))
   assert.deepEqual(await seenAt(1, 4), [])
   assert.deepEqual(await seenAt(1, 3), ['human'])
@@ -119,24 +119,79 @@ test('the score that a person needs follows the sensitivity, and rises beside an
     (
       await start({ sensitivity }, { sees: () => figures }).show(pacing(0.2))
     ).includes('human')
-  assert.equal(await raises('low', figure('person', 0.55)), false)
-  assert.equal(await raises('medium', figure('person', 0.55)), true)
+  assert.equal(await raises('low', figure('human', 0.55)), false)
+  assert.equal(await raises('medium', figure('human', 0.55)), true)
   assert.equal(await raises('high', figure('animal', 0.9)), false)
   assert.equal(
-    await raises('medium', figure('person', 0.55), figure('animal', 0.4)),
+    await raises('medium', figure('human', 0.55), figure('animal', 0.4)),
     false
   )
   assert.equal(
-    await raises('medium', figure('person', 0.75), figure('animal', 0.4)),
+    await raises('medium', figure('human', 0.75), figure('animal', 0.4)),
     true
   )
 })
 
+test('an animal beside a person does not silence them', async () => {
+  const dog = { ...figure('animal', 0.9, 0.28), y: 0.6, w: 0.08, h: 0.1 }
+  const camera = start({}, { sees: () => [dog, figure('human', 0.55)] })
+  assert.ok((await camera.show(pacing(0.2))).includes('human'))
+})
+
+const car = (time) => ({ x: 0.1 + 0.2 * time, y: 0.4, w: 0.25, h: 0.2 })
+
+test('vehicles and animals are labels on motion, and need Motion on, not Human', async () => {
+  for (const kind of ['vehicle', 'animal']) {
+    const sees = (n, view, at) => [{ kind, score: 0.6, ...car(at / 1000) }]
+    const driving = (time) => withBox(car(time))
+    const camera = start({ human: false }, { sees })
+    assert.deepEqual(await camera.show(driving), [kind, 'motion'].sort())
+    const { type, label, box } = camera.detections.find(
+      (each) => each.kind === kind
+    )
+    assert.deepEqual([type, label, box.w], ['motion', kind, 0.25])
+    assert.deepEqual(await start({ motion: false }, { sees }).show(driving), [])
+  }
+})
+
+test('a parked car is no event in the rain, and no label on whoever passes it', async () => {
+  const parked = {
+    kind: 'vehicle',
+    score: 0.9,
+    x: 0.1,
+    y: 0.3,
+    w: 0.4,
+    h: 0.35
+  }
+  const show = (scene) =>
+    start({}, { sees: () => [parked] }).show(scene, { seconds: 4 })
+  assert.deepEqual(await show(rain(25, room)), [])
+  assert.deepEqual(await show((time) => withBox({ x: 0.1 * time, w: 0.06 })), [
+    'motion'
+  ])
+})
+
+test('moths that each look like a bird are no animal', async () => {
+  const moth = (time) => ({
+    x: (0.1 + 3.7 * time) % 0.9,
+    y: (2.9 * time) % 0.9,
+    w: 0.03,
+    h: 0.08,
+    level: 250
+  })
+  const sees = (n, view, at) => [
+    { kind: 'animal', score: 0.6, ...moth(at / 1000) }
+  ]
+  const camera = start({}, { sees })
+  assert.deepEqual(await camera.show((time) => withBox(moth(time))), [])
+  assert.ok(camera.inferences.length > 2)
+})
+
 test('a distant person is found in a close-up of the movement', async () => {
   const far = { x: 0.7, y: 0.2, w: 0.03, h: 0.12 }
-  const sees = (look, view) =>
+  const sees = (n, view) =>
     view.w < 0.5 && view.x < far.x && view.x + view.w > far.x
-      ? [{ ...far, kind: 'person', score: 0.7 }]
+      ? [{ ...far, kind: 'human', score: 0.7 }]
       : []
   const scene = (time) =>
     withBox({ ...far, x: far.x + 0.02 * Math.sin(8 * time) })
@@ -145,10 +200,12 @@ test('a distant person is found in a close-up of the movement', async () => {
   ])
 })
 
-test('fruitless looks slow down', async () => {
+test('fruitless inferences slow down', async () => {
   const camera = start({})
   await camera.show(pacing(0.2), { seconds: 12 })
-  const gaps = camera.looks.slice(1).map(({ at }, i) => at - camera.looks[i].at)
+  const gaps = camera.inferences
+    .slice(1)
+    .map(({ at }, i) => at - camera.inferences[i].at)
   assert.equal(gaps[0], 200)
   assert.equal(gaps.at(-1), 700)
 })
@@ -157,14 +214,14 @@ test('a person who is seen after the detectors stop is not reported', async () =
   const camera = start(
     { motion: false },
     {
-      sees(look) {
-        if (look === 2) camera.detectors.stop()
+      sees(n) {
+        if (n === 2) camera.detectors.stop()
         return person()
       }
     }
   )
   assert.deepEqual(await camera.show(pacing(0.2)), [])
-  assert.equal(camera.looks.length, 2)
+  assert.equal(camera.inferences.length, 2)
 })
 
 test('after a half turn, only movement at the door counts', async () => {

@@ -1,4 +1,4 @@
-import { Sensitivity, UserError } from '#protocol'
+import { Sensitivity, UserError, byEventType } from '#protocol'
 import { createDetectors } from './detectors.js'
 import { openRecording, readAudio, readFrames } from './recording.js'
 
@@ -28,32 +28,31 @@ async function* inTimeOrder(frames, audio) {
 
 /**
  * Runs a camera's detectors over a recording at full speed, and yields
- * `{type, at}`, in seconds, whenever one starts to fire.
+ * `{type, at}`, in seconds, whenever one starts to fire. A kind that has
+ * no type of its own, such as a vehicle, also has its `label`.
  */
 export async function* detectFile(
   path,
-  { sensitivity = 'medium', log = console, model, ...modes } = {}
+  { sensitivity = 'medium', log = console, model, ...switches } = {}
 ) {
   const { error } = Sensitivity.safeParse(sensitivity)
   if (error) throw new UserError(error.issues[0].message)
   const source = await openRecording(path)
   const detectors = createDetectors({ log, model })
   detectors.configure({
-    motion: true,
-    human: true,
-    sound: true,
+    ...byEventType(() => true),
     zones: [],
     sensitivity,
-    ...modes
+    ...switches
   })
 
   const lastAt = new Map()
   const starts = []
-  detectors.on('detection', ({ type, at }) => {
-    if (at - (lastAt.get(type) ?? -Infinity) > QUIET_MS) {
-      starts.push({ type, at: at / 1000 })
+  detectors.on('detection', ({ kind, type, label, at }) => {
+    if (at - (lastAt.get(kind) ?? -Infinity) > QUIET_MS) {
+      starts.push({ type, ...(kind !== type && { label }), at: at / 1000 })
     }
-    lastAt.set(type, at)
+    lastAt.set(kind, at)
   })
 
   for await (const part of inTimeOrder(

@@ -14,7 +14,7 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { extract } from 'tar'
 import { UserError } from '#protocol'
-import { WEIGHTS, WEIGHTS_FOLDER } from './person/weights.js'
+import { WEIGHTS, WEIGHTS_FOLDER } from './model/weights.js'
 
 const notice = (spec, licence) => `\
 These are the weights of NanoDet by RangiLyu

@@ -26,6 +26,38 @@ export const withBox =
       ? level
       : background(across, down)
 
+/** A night scene with bright streaks, each of which lasts one frame, at random places. */
+export const rain = (streaks, background) => (time) => {
+  const random = randomness(Math.imul(Math.round(1000 * time) + 1, 2654435761))
+  const places = Array.from({ length: streaks }, () =>
+    [random(), random()].map(Math.abs)
+  )
+  return (x, y) =>
+    places.some(
+      ([left, top]) =>
+        x >= left && x < left + 0.014 && y >= top && y < top + 0.14
+    )
+      ? 220
+      : background(x, y)
+}
+
+/** A tree that fills the middle of `background`. Each part of it sways in its own time. */
+export const foliage = (background) => (time) => (x, y) => {
+  if (Math.hypot(x - 0.4, (y - 0.45) / 1.5) > 0.28) return background(x, y)
+  const across = x + 0.02 * Math.sin(5 * time + 14 * y + 9 * x)
+  const down = y + 0.02 * Math.sin(7 * time + 17 * x)
+  const leaves =
+    Math.sin(170 * across + 4 * Math.sin(43 * down)) *
+    Math.sin(110 * down + 3 * Math.sin(67 * across))
+  return 130 + 70 * Math.tanh(3 * leaves)
+}
+
+/** Ripples that run across the whole picture. */
+export const waves = (time) => (x, y) =>
+  130 +
+  35 * Math.sin(90 * y + 5 * Math.sin(19 * x) - 6 * time) +
+  25 * Math.sin(70 * x + 51 * y + 4 * time)
+
 /** Grey frames of `scene(seconds)`, a function like `room`. */
 export function* film(
   scene,

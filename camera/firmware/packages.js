@@ -6,7 +6,7 @@ import { createRequire, isBuiltin } from 'node:module'
 import { dirname, join, relative } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { UserError } from '#protocol'
-import { WEIGHTS_FOLDER } from '../detect/person/weights.js'
+import { WEIGHTS_FOLDER } from '../detect/model/weights.js'
 
 export const PACKAGE_ROOT = fileURLToPath(new URL('../..', import.meta.url))
 

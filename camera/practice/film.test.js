@@ -24,7 +24,11 @@ for (const scene of SCENES) {
           index * FRAME_BYTES,
           (index + 1) * FRAME_BYTES
         )
-        if (detector.push({ ...SIZE, yuv, at: index * 100 }).moving)
+        if (
+          detector
+            .push({ ...SIZE, yuv, at: index * 100 })
+            .some(({ moving }) => moving)
+        )
           seconds.push(index / 10)
       }
       assert.ok(

@@ -10,26 +10,51 @@ export function gridSize({ width, height }) {
   }
 }
 
-/** The mean brightness of each cell of an I420 frame. */
-export function toGrid({ width, height, yuv }, { columns, rows }) {
-  const cells = new Float32Array(columns * rows)
-  const sums = new Uint32Array(width)
-  for (let row = 0; row < rows; row++) {
-    const top = Math.floor((row * height) / rows)
-    const bottom = Math.floor(((row + 1) * height) / rows)
-    sums.fill(0)
-    for (let y = top; y < bottom; y++) {
-      for (let x = 0, i = y * width; x < width; x++, i++) sums[x] += yuv[i]
-    }
-    for (let column = 0, x = 0; column < columns; column++) {
-      const right = Math.floor(((column + 1) * width) / columns)
-      const pixels = (right - x) * (bottom - top)
-      let sum = 0
-      while (x < right) sum += sums[x++]
-      cells[row * columns + column] = sum / pixels
+// Two bytes of a 32-bit word, each with room above it for a sum.
+const EVERY_OTHER_BYTE = 0x00ff00ff
+
+/**
+ * Gives the function that writes the mean brightness of each cell of an I420
+ * frame into `cells`. Most of the cost of a still scene is here, so it adds up
+ * four columns of pixels at a time.
+ */
+export function createGridReader({ width, height }, { columns, rows }) {
+  const sums = new Uint16Array(width + 3)
+  const edges = (length, parts) =>
+    Int32Array.from({ length: parts + 1 }, (_, n) => (n * length) / parts)
+  const [lefts, tops] = [edges(width, columns), edges(height, rows)]
+
+  function sumColumns(pixels, top, bottom) {
+    const end = bottom * width
+    for (let x = 0; x < width; x += 4) {
+      let even = 0
+      let odd = 0
+      for (let i = top * width + x; i < end; i += width) {
+        const four = pixels.getInt32(i, true)
+        even += four & EVERY_OTHER_BYTE
+        odd += (four >> 8) & EVERY_OTHER_BYTE
+      }
+      sums[x] = even
+      sums[x + 1] = odd
+      sums[x + 2] = even >> 16
+      sums[x + 3] = odd >> 16
     }
   }
-  return cells
+
+  return function readGrid({ yuv }, cells) {
+    const pixels = new DataView(yuv.buffer, yuv.byteOffset, yuv.length)
+    for (let row = 0, i = 0; row < rows; row++) {
+      sumColumns(pixels, tops[row], tops[row + 1])
+      const tall = tops[row + 1] - tops[row]
+      for (let column = 0, x = 0; column < columns; column++) {
+        const right = lefts[column + 1]
+        const count = (right - x) * tall
+        let sum = 0
+        while (x < right) sum += sums[x++]
+        cells[i++] = sum / count
+      }
+    }
+  }
 }
 
 /** The mean of the square around each cell, from a table of running totals. */

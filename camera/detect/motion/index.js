@@ -1,16 +1,20 @@
 import { isWatched } from '#protocol'
 import { SENSITIVITY } from '../sensitivity.js'
-import { findChanges } from './changes.js'
-import { gridSize, toGrid } from './grid.js'
+import { createBackground } from './background.js'
+import { findChanges, shareAt, thresholdFor } from './changes.js'
+import { createGridReader, gridSize } from './grid.js'
+import { findPatches, measurePatches, sumIn, widen } from './patches.js'
+import { createTracker } from './tracks.js'
 
-// A slow movement has this long to add up to a change.
-const REFERENCE_MS = 1500
-// Steps further apart than this belong to different movements.
-const STEP_GAP_MS = 1300
 // In a zone too small for the usual patch, this much of the zone will do.
 const SMALL_ZONE_SHARE = 0.1
+// A patch is followed from this share of the size that counts, and has moved when as many cells have.
+const FOLLOWED_SHARE = 0.3
+const MAX_PATCHES = 10
+// A shaken camera changes at least this share of the cells.
+const SHAKE_SHARE = 0.01
 
-/** The cells inside any zone, less the rim, whose neighbours are unknown. */
+/** The cells inside the zones, less the rim, whose neighbours are unknown. */
 function watchedCells({ columns, rows }, zones) {
   const watched = new Uint8Array(columns * rows)
   for (let row = 1; row < rows - 1; row++) {
@@ -22,36 +26,93 @@ function watchedCells({ columns, rows }, zones) {
   return watched
 }
 
+const boxOf = ({ left, right, top, bottom }, { columns, rows }) => ({
+  x: left / columns,
+  y: top / rows,
+  w: (right - left) / columns,
+  h: (bottom - top) / rows
+})
+
 /**
- * Compares each frame with a reference, which the frame replaces as soon as
- * they differ. A switched lamp or a cut in the stream is therefore one step,
- * while something that moves makes step after step, at any frame rate.
+ * Finds the patches of each frame that differ from the background, and follows them.
+ * A frame in which too few cells have changed is passed over at once, and allocates nothing.
  */
 export function createMotionDetector({ width, height, sensitivity, zones }) {
   const { levels, area, steps } = SENSITIVITY[sensitivity].motion
   const size = gridSize({ width, height })
+  const inner = watchedCells(size, [])
   const watched = watchedCells(size, zones)
-  const watchedShare =
-    watched.reduce((sum, cell) => sum + cell, 0) / watched.length
-  const leastArea = Math.min(area, watchedShare * SMALL_ZONE_SHARE)
-  let reference = null
-  let run = 0
-  let lastStepAt = -Infinity
+  const { length } = watched
+  const watchedArea = watched.reduce((sum, cell) => sum + cell, 0)
+  const minArea = Math.min(area * length, watchedArea * SMALL_ZONE_SHARE)
+  const followedArea = Math.max(3, minArea * FOLLOWED_SHARE)
+  const readGrid = createGridReader({ width, height }, size)
+  const background = createBackground(length)
+  const tracker = createTracker({ minArea, minSteps: steps })
+  const cells = new Float32Array(length)
+  // What each cell showed when it last changed, so that a slow movement adds up.
+  const previous = new Float32Array(length)
+  const changed = new Uint8Array(length)
+  let threshold = null
 
-  /** Gives the changed patches, and whether they amount to motion. */
+  /** Fills `changed`, and counts its cells. */
+  function markChanged() {
+    let inPicture = 0
+    let inZones = 0
+    for (let i = 0; i < length; i++) {
+      const needed = threshold * shareAt(previous[i])
+      changed[i] = Math.abs(cells[i] - previous[i]) > needed ? 1 : 0
+      inPicture += changed[i]
+      inZones += changed[i] & watched[i]
+    }
+    return { inPicture, inZones }
+  }
+
+  function followPatches(at, mayHaveShaken) {
+    for (let i = 0; i < length; i++) if (changed[i]) previous[i] = cells[i]
+    threshold = thresholdFor(cells, levels)
+    const changes = findChanges(background.read(), cells, {
+      size,
+      inner,
+      threshold,
+      mayHaveShaken
+    })
+    if (changes.isNewScene) background.reset(cells, at)
+    const patches = findPatches(changes.mask, watched, size)
+      .filter((patch) => patch.watchedArea >= followedArea)
+      .slice(0, MAX_PATCHES)
+    const hasMoved = (patch) =>
+      sumIn(widen(patch, 1), changed, size).sum >= followedArea
+    const measured = measurePatches(patches, changes, size).map((patch) => ({
+      ...patch,
+      moved: hasMoved(patch)
+    }))
+    const tracks = tracker.follow(measured, at)
+    return measured.flatMap((patch, i) => {
+      const track = tracks[i]
+      const moving = track.moving && patch.watchedArea >= minArea / 2
+      return patch.moved ? { ...boxOf(patch, size), track, moving } : []
+    })
+  }
+
+  /**
+   * Gives the boxes of the patches that moved in this frame, largest first. Those that
+   * count as motion are `moving`. Patches of one thing have the same `track`.
+   */
   function push(frame) {
-    const cells = toGrid(frame, size)
-    reference ??= { cells, at: frame.at }
-    const blobs = findChanges(reference.cells, cells, { size, watched, levels })
-    const stepped = blobs.length > 0 && blobs[0].area >= leastArea
-    if (stepped || frame.at - reference.at >= REFERENCE_MS) {
-      reference = { cells, at: frame.at }
+    readGrid(frame, cells)
+    if (threshold === null) {
+      previous.set(cells)
+      background.reset(cells, frame.at)
+      threshold = thresholdFor(cells, levels)
     }
-    if (stepped) {
-      run = frame.at - lastStepAt <= STEP_GAP_MS ? run + 1 : 1
-      lastStepAt = frame.at
-    }
-    return { blobs, stepped, moving: stepped && run >= steps }
+    const { inPicture, inZones } = markChanged()
+    const patches =
+      inZones >= followedArea
+        ? followPatches(frame.at, inPicture > length * SHAKE_SHARE)
+        : []
+    background.add(cells, frame.at)
+    return patches
   }
 
   return { push }

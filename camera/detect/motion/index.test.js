@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { film, room, withBox } from '../testing.js'
+import { film, foliage, rain, room, waves, withBox } from '../testing.js'
 import { createMotionDetector } from './index.js'
 
 const LEFT = { x: 0, y: 0, w: 0.5, h: 1 }
@@ -14,7 +14,7 @@ function firstMotion(
   let detector
   for (const frame of film(scene, filming)) {
     detector ??= createMotionDetector({ ...frame, sensitivity, zones })
-    if (detector.push(frame).moving) return frame.at
+    if (detector.push(frame).some(({ moving }) => moving)) return frame.at
   }
   return null
 }
@@ -32,7 +32,36 @@ test('a walker raises motion within half a second', () => {
   assert.ok(firstMotion(walker(0.1)) <= 500 && firstMotion(walker(0.1)) > 0)
 })
 
+const yard = (x, y) => room(x, y) / 3
+const NIGHT_WALKER = { level: 150, w: 0.05, h: 0.3 }
+const through = (weather, box) => (time) =>
+  walker(0.1, box, weather(time))(time)
+const walkingInRain = (streaks) => (time) =>
+  rain(streaks, walker(0.1, NIGHT_WALKER, yard)(time))(time)
+
 const MOVING = {
+  'a walker in light rain at night': [walkingInRain(5), {}],
+  'a walker in heavy rain at night': [walkingInRain(25), {}],
+  'a walker in heavy rain, five times a second': [
+    walkingInRain(25),
+    { fps: 5 }
+  ],
+  'a walker before a tree in the wind': [
+    through(foliage(room), { level: 20 }),
+    { seconds: 3 }
+  ],
+  'a walker before water': [through(waves, { level: 20 }), { seconds: 3 }],
+  'a far, faint figure under infrared': [
+    (time) =>
+      withBox({ x: 0.5 + 0.01 * time, w: 0.022, h: 0.1, level: 52 }, (x, y) =>
+        y > 0.6 ? 110 : 38
+      ),
+    { seconds: 5, fps: 5 }
+  ],
+  'a walker beside an ignored zone': [
+    walker(0.55),
+    { zones: [{ ...LEFT, ignore: true }] }
+  ],
   'a slow walker': [
     (time) => withBox({ x: 0.1 + 0.02 * time }),
     { seconds: 4 }
@@ -62,7 +91,17 @@ for (const [name, [scene, options]] of Object.entries(MOVING)) {
 }
 
 const lamp = (x, y) => Math.exp(-12 * ((x - 0.3) ** 2 + (y - 0.4) ** 2))
+const gust = (scene) => (time) => scene(Math.max(0, time - 2))
 const STILL = {
+  'light rain under infrared': [rain(5, yard), { seconds: 8 }],
+  'heavy rain under infrared': [rain(25, yard), { seconds: 8 }],
+  'heavy rain, five times a second': [rain(25, yard), { seconds: 8, fps: 5 }],
+  'a tree as a gust begins': [gust(foliage(room)), { seconds: 6 }],
+  water: [waves, { seconds: 4 }],
+  'a walker inside an ignored zone': [
+    walker(0.1),
+    { zones: [{ ...LEFT, ignore: true }] }
+  ],
   'heavy sensor noise': [still, { noise: 60 }],
   'a swinging exposure': [relit(still, swinging), {}],
   'the lights going off and on': [
@@ -127,7 +166,7 @@ test('frames of any size and content give patches inside the picture', () => {
     const scene = (time) => (x, y) =>
       128 + 200 * Math.sin(seed * x * y + 30 * time)
     return [...film(scene, { width, height, seconds: 0.3 })]
-      .flatMap((frame) => detector.push(frame).blobs)
+      .flatMap((frame) => detector.push(frame))
       .every(({ x, y, w, h }) => x >= 0 && y >= 0 && x + w <= 1 && y + h <= 1)
   }
   fc.assert(fc.property(side, side, fc.nat(200), isSound), {

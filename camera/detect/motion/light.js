@@ -7,6 +7,8 @@ const MIN_BAND_SHARE = 0.02
 const LIGHT_RADIUS = 5
 // Keeps the ratio of two nearly black areas from being noise.
 const BLACK_OFFSET = 8
+// An area that brightens or darkens more than this is more likely covered by something.
+const MAX_GAIN = 1.7
 
 /** Points [before, after] on the curve that most of the picture followed. */
 function toneCurve(before, after) {
@@ -57,7 +59,8 @@ export function matchLighting(before, after, size) {
   const is = localMean(after, size, LIGHT_RADIUS)
   const matched = new Float32Array(before.length)
   for (let i = 0; i < before.length; i++) {
-    const gain = (is[i] + BLACK_OFFSET) / (was[i] + BLACK_OFFSET)
+    const ratio = (is[i] + BLACK_OFFSET) / (was[i] + BLACK_OFFSET)
+    const gain = Math.max(1 / MAX_GAIN, Math.min(MAX_GAIN, ratio))
     matched[i] = (before[i] + BLACK_OFFSET) * gain - BLACK_OFFSET
   }
   return matched

@@ -3,25 +3,34 @@
 const common = (a, aLength, b, bLength) =>
   Math.max(0, Math.min(a + aLength, b + bLength) - Math.max(a, b))
 
+const sharedArea = (a, b) =>
+  common(a.x, a.w, b.x, b.w) * common(a.y, a.h, b.y, b.h)
+
 /** How much of the smaller box lies inside the other, from 0 to 1. */
 export const overlap = (a, b) =>
-  (common(a.x, a.w, b.x, b.w) * common(a.y, a.h, b.y, b.h)) /
-  Math.min(a.w * a.h, b.w * b.h)
+  sharedArea(a, b) / Math.min(a.w * a.h, b.w * b.h)
 
+/** The area that two boxes share, over the area that they cover: 1 if they are the same. */
+export function fit(a, b) {
+  const shared = sharedArea(a, b)
+  return shared / (a.w * a.h + b.w * b.h - shared)
+}
+
+/** A view is the box that the model is shown, and the `side` in pixels that it is scaled to. */
 export const WHOLE_FRAME = { x: 0, y: 0, w: 1, h: 1, side: 416 }
 
 const CLOSE_UP_SIDE = 256
 // Only part of a person may have moved, and the model needs their surroundings.
 const MARGIN = 2
 // Closer than this, a frame has no more detail to give.
-const LEAST_SHARE = 0.3
+const MIN_SHARE = 0.3
 
 /** A square view around a box, or the whole frame if that shows it as well. */
 export function closeUp(box, { width, height }) {
   const longest = Math.max(width, height)
   const pixels = Math.max(
     MARGIN * Math.max(box.w * width, box.h * height),
-    LEAST_SHARE * longest
+    MIN_SHARE * longest
   )
   if (CLOSE_UP_SIDE / pixels <= WHOLE_FRAME.side / longest) return WHOLE_FRAME
   const [w, h] = [Math.min(1, pixels / width), Math.min(1, pixels / height)]

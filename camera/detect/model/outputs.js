@@ -1,9 +1,20 @@
-// The classes are COCO's: person first, and bird to giraffe from 14 to 23.
 const CLASSES = 80
-const isAnimal = (index) => index >= 14 && index <= 23
+/** The COCO classes of each kind of detection that the model can name. */
+const CLASSES_OF_KIND = {
+  human: [0],
+  // Car, motorcycle, bus and lorry.
+  vehicle: [2, 3, 5, 7],
+  // Bird to giraffe. The model often mistakes the species, so none is named.
+  animal: [14, 15, 16, 17, 18, 19, 20, 21, 22, 23]
+}
+const KIND_OF_CLASS = new Map(
+  Object.entries(CLASSES_OF_KIND).flatMap(([kind, classes]) =>
+    classes.map((index) => [index, kind])
+  )
+)
 const BINS = 11
 const CHANNELS = CLASSES + 4 * BINS
-const LEAST_SCORE = 0.35
+const MIN_SCORE = 0.35
 
 const sigmoid = (logit) => 1 / (1 + Math.exp(-logit))
 
@@ -22,8 +33,8 @@ function distance(cell, side) {
 }
 
 /**
- * What one of the network's outputs shows, as boxes in the frame with a `kind`,
- * person or animal, and a `score`.
+ * What one of the network's outputs shows, as boxes in the frame with a `kind`
+ * and a `score`.
  */
 export function readFigures({ values, rows, columns }, covers) {
   const [cellWidth, cellHeight] = [covers.w / columns, covers.h / rows]
@@ -32,12 +43,13 @@ export function readFigures({ values, rows, columns }, covers) {
     const cell = values.subarray(i * CHANNELS, (i + 1) * CHANNELS)
     const best = likeliestClass(cell)
     const score = sigmoid(cell[best])
-    if (score < LEAST_SCORE || !(best === 0 || isAnimal(best))) continue
+    const kind = KIND_OF_CLASS.get(best)
+    if (score < MIN_SCORE || !kind) continue
     const [left, top, right, bottom] = [0, 1, 2, 3].map((side) =>
       distance(cell, side)
     )
     figures.push({
-      kind: best === 0 ? 'person' : 'animal',
+      kind,
       score,
       x: covers.x + ((i % columns) + 0.5 - left) * cellWidth,
       y: covers.y + (Math.floor(i / columns) + 0.5 - top) * cellHeight,

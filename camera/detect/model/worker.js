@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { parentPort, workerData } from 'node:worker_threads'
 import * as tf from '@tensorflow/tfjs-core'
 import '@tensorflow/tfjs-backend-wasm'
+import { connect } from '../../rpc.js'
 import { createNetwork } from './network.js'
 import { readFigures } from './outputs.js'
 import { toInput } from './picture.js'
@@ -19,7 +20,7 @@ async function loadNetwork(folder) {
 
 const network = await loadNetwork(workerData.folder)
 
-parentPort.on('message', ({ frame, view }) => {
+function findFigures(frame, view) {
   const { pixels, shape, covers } = toInput(frame, view)
   const figures = tf.tidy(() =>
     network(tf.tensor4d(pixels, shape)).flatMap((output) => {
@@ -27,5 +28,7 @@ parentPort.on('message', ({ frame, view }) => {
       return readFigures({ values: output.dataSync(), rows, columns }, covers)
     })
   )
-  parentPort.postMessage(figures.sort((a, b) => b.score - a.score))
-})
+  return figures.sort((a, b) => b.score - a.score)
+}
+
+connect(parentPort, { findFigures })

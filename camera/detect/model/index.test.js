@@ -4,15 +4,15 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { tempFolder } from '../../../tests/support/processes.js'
 import { film, room, withBox, withPerson } from '../testing.js'
-import { WHOLE_FRAME, closeUp } from './boxes.js'
-import { createModel, sharedModel } from './model.js'
+import { WHOLE_FRAME, closeUp } from '../boxes.js'
+import { createModel, sharedModel } from './index.js'
 
 const shoot = (picture, size = { width: 640, height: 360 }) =>
   film(() => picture, size).next().value
 
 async function bestPerson(frame, view = WHOLE_FRAME) {
   const figures = await sharedModel.findFigures(frame, view)
-  return figures.find(({ kind, score }) => kind === 'person' && score >= 0.5)
+  return figures.find(({ kind, score }) => kind === 'human' && score >= 0.5)
 }
 
 function assertNear(box, expected, within) {
@@ -60,7 +60,7 @@ test('it finds nobody in an empty room, of any shape', async () => {
   }
 })
 
-test('damaged weights fail each look, and nothing else', async (t) => {
+test('damaged weights fail each inference, and nothing else', async (t) => {
   const folder = await tempFolder(t)
   await writeFile(join(folder, 'nanodet.json'), '{')
   await writeFile(join(folder, 'nanodet.bin'), '')

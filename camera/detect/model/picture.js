@@ -2,7 +2,7 @@
 const MEANS = [103.53, 116.28, 123.675]
 const DEVIATIONS = [57.375, 57.12, 58.395]
 const MULTIPLE = 32
-const MOST_GAIN = 5
+const MAX_GAIN = 5
 
 function sample(plane, start, stride, lines, x, y) {
   const left = Math.max(0, Math.min(stride - 2, Math.floor(x)))
@@ -20,7 +20,7 @@ function sample(plane, start, stride, lines, x, y) {
 function gainFor({ yuv, width, height }) {
   const levels = yuv.subarray(0, width * height).filter((_, i) => i % 61 === 0)
   const bright = levels.sort()[Math.floor(levels.length * 0.98)]
-  return Math.max(1, Math.min(MOST_GAIN, 190 / Math.max(1, bright - 16)))
+  return Math.max(1, Math.min(MAX_GAIN, 190 / Math.max(1, bright - 16)))
 }
 
 /**

@@ -1,0 +1,169 @@
+// A track follows one thing from frame to frame. Its `steps` are the patches in which it moved.
+import { lengthOf, touches } from './patches.js'
+
+// Patches further apart in time than this belong to different things.
+const MAX_GAP_MS = 1300
+const HISTORY_MS = 3000
+// From one frame to the next, a thing goes at most about its own length, and its patch at
+// most quadruples. Raindrops and insects jump further, so they make no track.
+const MAX_JUMP = 1.1
+const MAX_GROWTH = 4
+// A flash is a patch that was gone in the next frame. With more than this many, it is
+// raining, and a patch continues only a track that it touches.
+const MAX_FLASHES = 2
+// A path is measured between steps this far apart, so that the frame rate does not matter.
+const PATH_MS = 180
+// Steps that point this steeply down the picture may be snow, or drops on the lens.
+const FALLING = 0.9
+
+/**
+ * The ways in which a track counts as motion: the busier its surroundings, the further
+ * and straighter it must go. Each is judged on the last `steps` steps, or the last `ms` if
+ * that holds more. The other fields are the least values of what `describe` gives.
+ */
+const WAYS_TO_MOVE = [
+  // It sets off across calm ground.
+  {
+    steps: 3,
+    ms: 0,
+    size: 1,
+    prominence: 0.75,
+    distance: 2,
+    straightness: 0.7
+  },
+  // The same, but small or faint.
+  {
+    steps: 4,
+    ms: 600,
+    size: 0.75,
+    prominence: 0.65,
+    distance: 2,
+    straightness: 0.6
+  },
+  // It keeps moving on one spot, and little else stirs there.
+  { steps: 4, ms: 1200, size: 0.7, prominence: 0.58, distance: 1 },
+  // It travels past leaves, or through rain.
+  {
+    steps: 4,
+    ms: 800,
+    size: 2,
+    prominence: 0.4,
+    distance: 6,
+    straightness: 0.9,
+    notFalling: 1
+  },
+  // A solid body travels through the thick of them.
+  {
+    steps: 4,
+    ms: 800,
+    size: 3,
+    uniformity: 0.85,
+    distance: 8,
+    straightness: 0.9,
+    notFalling: 1
+  }
+]
+
+const distanceBetween = ({ centre: a }, { centre: b }) =>
+  Math.hypot(a.x - b.x, a.y - b.y)
+
+/**
+ * `size` is in multiples of `minArea`, and `distance` in cells. `prominence` is a patch's
+ * share of all that stirs around it or flashes anywhere: near 1 for a walker in a calm
+ * yard, and near 0 for a branch or a raindrop.
+ */
+function describe(steps, minArea) {
+  const mean = (name) =>
+    steps.reduce((sum, step) => sum + step[name], 0) / steps.length
+  const [first, last] = [steps[0], steps.at(-1)]
+  const distance = distanceBetween(first, last)
+  let [path, from] = [0, first]
+  for (const step of steps) {
+    if (step.at - from.at < PATH_MS && step !== last) continue
+    path += distanceBetween(from, step)
+    from = step
+  }
+  return {
+    size: mean('watchedArea') / minArea,
+    prominence: mean('prominence'),
+    uniformity: mean('uniformity'),
+    distance,
+    straightness: distance / path,
+    notFalling: Number(last.centre.y - first.centre.y <= FALLING * distance)
+  }
+}
+
+function movesInWay(all, { steps, ms, ...least }, minArea) {
+  const { at } = all.at(-1)
+  if (all.length < steps || at - all[0].at < ms) return false
+  const recent = all.filter(
+    (step, i) => at - step.at <= ms || i >= all.length - steps
+  )
+  const measures = describe(recent, minArea)
+  return Object.entries(least).every(([name, min]) => measures[name] >= min)
+}
+
+/** How badly a patch continues a track: 0 at best, and Infinity if it cannot. */
+function mismatch({ steps }, patch, mayJump) {
+  const last = steps.at(-1)
+  if (!mayJump && !touches(last, patch)) return Infinity
+  const jump =
+    distanceBetween(last, patch) / Math.max(lengthOf(last), lengthOf(patch))
+  const growth = Math.abs(Math.log(patch.area / last.area))
+  if (jump > MAX_JUMP || growth > Math.log(MAX_GROWTH)) return Infinity
+  return jump + growth / 3
+}
+
+export function createTracker({ minArea, minSteps }) {
+  let tracks = []
+
+  function step(track, patch, at) {
+    track.steps = [
+      ...track.steps.filter((each) => at - each.at <= HISTORY_MS),
+      { ...patch, at }
+    ]
+    track.moving ||=
+      track.steps.length >= minSteps &&
+      WAYS_TO_MOVE.some((way) => movesInWay(track.steps, way, minArea))
+  }
+
+  /** Takes a frame's patches, largest first, and gives the track of each. */
+  function follow(patches, at) {
+    const free = new Set(
+      tracks.filter(({ seenAt }) => at - seenAt <= MAX_GAP_MS)
+    )
+    const flashes = [...free]
+      .filter(
+        ({ steps, moving, missed }) =>
+          !moving &&
+          !missed &&
+          !patches.some((patch) => touches(steps.at(-1), patch))
+      )
+      .map((track) => ({ track, area: track.steps.at(-1).area }))
+    const followed = patches.map((patch) => {
+      let track = { steps: [], moving: false }
+      let best = Infinity
+      for (const each of free) {
+        const cost = mismatch(each, patch, flashes.length <= MAX_FLASHES)
+        if (cost < best) [track, best] = [each, cost]
+      }
+      free.delete(track)
+      const flashedArea = flashes.reduce(
+        (sum, flash) => sum + (flash.track === track ? 0 : flash.area),
+        0
+      )
+      const prominence =
+        patch.area / (patch.area + patch.stirredAround + flashedArea)
+      if (patch.moved || !track.steps.length)
+        step(track, { ...patch, prominence }, at)
+      return Object.assign(track, { seenAt: at, missed: false })
+    })
+    // A track survives one frame without a patch.
+    const waiting = [...free].filter(({ missed }) => !missed)
+    for (const track of waiting) track.missed = true
+    tracks = [...followed, ...waiting]
+    return followed
+  }
+
+  return { follow }
+}

@@ -1,0 +1,104 @@
+import { outranks } from '#protocol'
+import { WHOLE_FRAME, fit, overlap } from './boxes.js'
+import { SENSITIVITY } from './sensitivity.js'
+
+// A figure counts only where something moved, which keeps posters, coats on hooks
+// and people outside the zones from alerting.
+const MIN_OVERLAP = 0.4
+// Much can move in front of a parked car. So a vehicle must have the shape of a recent patch.
+const VEHICLE = { fit: 0.35, withinMs: 500 }
+// Boxes that fit this well are two opinions about one thing.
+const SAME_THING = 0.4
+// A person needs this much more score in a close-up, which lacks the surroundings, and
+// as much again where the model lately saw an animal.
+const DOUBT = 0.1
+const ANIMAL_MS = 10_000
+// A sighting is confirmed by one in this many inferences before it.
+const REMEMBERED = 2
+
+const isSameThing = (a, b) => fit(a, b) >= SAME_THING
+
+/** Weighs what the model finds in one camera's frames, and says which kinds are really there. */
+export function createSightings({ sensitivity }) {
+  const { scores } = SENSITIVITY[sensitivity]
+  let history = []
+  let animals = []
+
+  function neededScore(figure, view) {
+    if (figure.kind !== 'human') return scores[figure.kind]
+    const doubts = [
+      view !== WHOLE_FRAME,
+      animals.some((animal) => isSameThing(animal, figure))
+    ]
+    return scores.human + DOUBT * doubts.filter(Boolean).length
+  }
+
+  /** The patches that are this vehicle's own movement, and not that of a figure in front of it. */
+  const patchesOfVehicle = (vehicle, figures, patches, at) =>
+    patches.filter(
+      (patch) =>
+        at - patch.at <= VEHICLE.withinMs &&
+        fit(vehicle, patch) >= VEHICLE.fit &&
+        !figures.some(
+          (other) =>
+            outranks(other.kind, 'vehicle') &&
+            fit(other, patch) > fit(vehicle, patch)
+        )
+    )
+
+  /**
+   * A person is confirmed by any earlier sighting. An animal must have been seen at the same
+   * place, or be on the move, since each passing moth looks like a bird. A vehicle must be on the move.
+   */
+  function isConfirmed(figure, earlier, ownPatches) {
+    const same = earlier.filter(({ kind }) => kind === figure.kind)
+    if (!same.length) return false
+    if (figure.kind === 'human' || ownPatches.some(({ moving }) => moving))
+      return true
+    return (
+      figure.kind === 'animal' &&
+      same.some((other) => isSameThing(other, figure))
+    )
+  }
+
+  /**
+   * Takes the figures of one inference, and the recent patches. It gives the best figure of
+   * each kind that is `confirmed`, whether any is `seen`, and the likeliest `candidate` person.
+   */
+  function add(figures, { at, view, patches }) {
+    const patchesOf = (figure) =>
+      figure.kind === 'vehicle'
+        ? patchesOfVehicle(figure, figures, patches, at)
+        : patches.filter((patch) => overlap(figure, patch) >= MIN_OVERLAP)
+    const moved = figures.filter((figure) => patchesOf(figure).length > 0)
+    animals = [
+      ...animals.filter((animal) => at - animal.at < ANIMAL_MS),
+      ...moved
+        .filter(({ kind }) => kind === 'animal')
+        .map((animal) => ({ ...animal, at }))
+    ]
+    // The figures come likeliest first, so the first opinion of each thing stands, unless a
+    // later one says that it is a person.
+    const seen = []
+    for (const figure of moved) {
+      const isSettled = seen.some(
+        (other) =>
+          other.kind === figure.kind ||
+          (isSameThing(other, figure) && figure.kind !== 'human')
+      )
+      if (!isSettled && figure.score >= neededScore(figure, view))
+        seen.push(figure)
+    }
+    const confirmed = seen.filter((figure) =>
+      isConfirmed(figure, history.flat(), patchesOf(figure))
+    )
+    history = [...history, seen].slice(-REMEMBERED)
+    return {
+      confirmed,
+      seen,
+      candidate: moved.find(({ kind }) => kind === 'human') ?? moved[0]
+    }
+  }
+
+  return { add, forget: () => (history = []) }
+}
