@@ -83,8 +83,10 @@ export function createFigureDetector({ model, sensitivity, human }) {
 
   /** Runs when this camera's turn has come, on the newest frame. */
   async function infer() {
-    const shown = { frame, at: frame.at, view: nextView(), patches }
-    const figures = await model.findFigures(frame, shown.view)
+    // The next frame overwrites this one's pixels.
+    const kept = { ...frame, yuv: new Uint8Array(frame.yuv) }
+    const shown = { at: frame.at, view: nextView(), patches }
+    const figures = await model.findFigures(kept, shown.view)
     last = { at: shown.at, view: shown.view, ...sightings.add(figures, shown) }
     runs++
     urgentRuns = hasPerson(last.confirmed) ? 0 : Math.max(0, urgentRuns - 1)
@@ -92,7 +94,7 @@ export function createFigureDetector({ model, sensitivity, human }) {
       kind,
       score,
       box,
-      frame: shown.frame
+      frame: kept
     }))
   }
 

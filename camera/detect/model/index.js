@@ -31,12 +31,10 @@ export function createModel(folder) {
   let worker = null
 
   /** The people, vehicles and animals in the part `view` of a frame, the likeliest first. */
-  async function findFigures({ width, height, yuv }, view) {
+  async function findFigures(frame, view) {
     const { thread, call } = (worker ??= startWorker(folder))
     thread.ref()
     try {
-      // A copy, because the frame may be a part of a much larger buffer.
-      const frame = { width, height, yuv: new Uint8Array(yuv) }
       return await call('findFigures', frame, view)
     } catch (error) {
       worker = null

@@ -11,7 +11,7 @@ const MAX_GROWTH = 4
 // A flash is a patch that was gone in the next frame. With more than this many, it is
 // raining, and a patch continues only a track that it touches.
 const MAX_FLASHES = 2
-// A path is measured between steps this far apart, so that the frame rate does not matter.
+// A long path is measured between steps this far apart, so that the frame rate does not matter.
 const PATH_MS = 180
 // Steps that point this steeply down the picture may be snow, or drops on the lens.
 const FALLING = 0.9
@@ -79,7 +79,8 @@ function describe(steps, minArea) {
   const distance = distanceBetween(first, last)
   let [path, from] = [0, first]
   for (const step of steps) {
-    if (step.at - from.at < PATH_MS && step !== last) continue
+    if (steps.length > 4 && step.at - from.at < PATH_MS && step !== last)
+      continue
     path += distanceBetween(from, step)
     from = step
   }
