@@ -1,5 +1,7 @@
 const SNAPSHOTS = 5
 const SNAPSHOT_MS = 700
+// The first ones come sooner, to replace whatever was passing in the very first grid.
+const FIRST_SNAPSHOTS_MS = 200
 
 /**
  * The scene without whatever passes through it: for each cell, the median of a few
@@ -19,12 +21,14 @@ export function createBackground(length) {
   function reset(cells, at) {
     for (const snapshot of [...snapshots, median]) snapshot.set(cells)
     spread.fill(0)
+    taken = 1
     lastAt = at
     stale = false
   }
 
   function add(cells, at) {
-    if (at - lastAt < SNAPSHOT_MS) return
+    if (at - lastAt < (taken < SNAPSHOTS ? FIRST_SNAPSHOTS_MS : SNAPSHOT_MS))
+      return
     snapshots[taken++ % SNAPSHOTS].set(cells)
     lastAt = at
     stale = true
