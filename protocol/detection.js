@@ -108,12 +108,6 @@ export function isWatched(zones, x, y) {
 export const canIgnoreZones = (firmwareVersion) =>
   !isNewer('0.2.0', firmwareVersion)
 
-/** The rules to send to an agent of that version. */
-export const rulesForAgent = (rules, firmwareVersion) =>
-  canIgnoreZones(firmwareVersion)
-    ? rules
-    : { ...rules, zones: rules.zones.filter((zone) => !zone.ignore) }
-
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 const DAY = 24 * 60
 const WEEK = 7 * DAY

@@ -6,7 +6,7 @@ import { admit, answer, limitEvents } from '../phones/io.js'
 import { dropStockCameraKey, noteCameraKey, revokedSerials } from './keys.js'
 import { boundCamera } from './queries.js'
 import { createReports } from './reports.js'
-import { loadStates } from './states.js'
+import { loadStates, stateForAgent } from './states.js'
 
 const REVOCATION_CHECK_MS = 1000
 const LAST_SEEN_STEP_MS = 5 * 60_000
@@ -44,7 +44,7 @@ export function createLinks({
       // Unless a later read has begun, which may finish first.
       if (read === socket.data.stateReads && states.has(serial))
         socket.emit('state', {
-          ...states.get(serial),
+          ...stateForAgent(states.get(serial), socket.data.report),
           serverTime: Date.now(),
           addresses: addresses.all
         })

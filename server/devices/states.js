@@ -1,4 +1,4 @@
-import { DETECTION_OFF, records } from '#protocol'
+import { DETECTION_OFF, canIgnoreZones, records } from '#protocol'
 import { readDetection, readSettings } from '../cameras/stored.js'
 import { guardInForce } from '../modes/queries.js'
 import { homeKeyWithout, revokedSerials } from './keys.js'
@@ -13,6 +13,15 @@ const bindingOf = (row) => ({
     ...(!records(row.guard) && DETECTION_OFF)
   }
 })
+
+/** Leaves out the zones to ignore, if this agent would watch them. */
+export function stateForAgent(state, { firmwareVersion }) {
+  if (!state.binding || canIgnoreZones(firmwareVersion)) return state
+  const { detection } = state.binding
+  const zones = detection.zones.filter((zone) => !zone.ignore)
+  const binding = { ...state.binding, detection: { ...detection, zones } }
+  return { ...state, binding }
+}
 
 /** Maps serials to the stored part of their AgentState, in a fixed number of queries. */
 export async function loadStates(db, vault, serials) {
