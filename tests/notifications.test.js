@@ -15,6 +15,8 @@ function noteWhenShown() {
   const { prototype } = ServiceWorkerRegistration
   const { showNotification } = prototype
   prototype.showNotification = async function (...content) {
+    // A better picture would be shown while the test lists the first.
+    if (window.notified) return
     await showNotification.apply(this, content)
     window.notified = true
   }
@@ -33,11 +35,20 @@ test("an alert becomes the browser's notification, whose click plays the event a
   )
   await page.evaluate(noteWhenShown)
 
-  const [worker] = await Promise.all([
-    page.context().waitForEvent('serviceworker'),
+  await Promise.all([
     page.waitForFunction(() => window.notified),
     makeVideo(t, { moves: 'whole', audio: 'sine=440' }).then(camera.show)
   ])
+  const [screen, toasts] = await Promise.all(
+    [page.getByRole('main'), page.getByTestId('toasts')].map((part) =>
+      part.boundingBox()
+    )
+  )
+  assert.ok(
+    toasts.y >= screen.y + screen.height - 1,
+    'the alert covers the screen'
+  )
+  const worker = await until(() => page.context().serviceWorkers()[0])
   const shown = await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications()
     self.dispatchEvent(

@@ -2,12 +2,7 @@ import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import X from 'lucide-react-native/icons/x'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View
-} from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from 'src/components/Button'
 import Icon from 'src/components/Icon'
@@ -18,8 +13,6 @@ import { hideToast, useToasts } from 'src/toasts'
 
 const READ_MS = 5000
 const ACT_MS = 10_000
-// Below this height, as on a phone on its side, only the newest alert shows.
-const TALL = 600
 
 function Toast({ toast }) {
   const { t } = useTranslation()
@@ -77,11 +70,12 @@ function Toast({ toast }) {
 /** They take their own room below the screen, so they cover none of its controls. */
 export default function Toasts() {
   const { bottom, left, right } = useSafeAreaInsets()
-  const tall = useWindowDimensions().height >= TALL
   const toasts = useToasts()
-  const alerts = toasts.filter((toast) => toast.alert).slice(tall ? 0 : -1)
-  // Alerts go on top, so that one coming or going does not move an Undo.
-  const shown = [...alerts, ...toasts.filter((toast) => !toast.alert)]
+  // One alert at a time, the newest first. It goes on top, so that it does not move an Undo.
+  const shown = [
+    ...toasts.filter((toast) => toast.alert).slice(-1),
+    ...toasts.filter((toast) => !toast.alert)
+  ]
   const padding = {
     paddingTop: 8,
     paddingBottom: bottom + 8,

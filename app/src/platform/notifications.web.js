@@ -1,13 +1,11 @@
-import pLimit from 'p-limit'
-
 // A service worker shows them, since phone browsers refuse `new Notification`,
 // and only a worker still hears a tap after the tab has closed.
 const workers = navigator.serviceWorker
 const allowed = () =>
   Boolean(workers) && window.Notification?.permission === 'granted'
 
-// Chromium forgets a notification that is listed while it is being shown.
-const queue = pLimit(1)
+// Chromium forgets a notification that is listed while it is being shown, so all tabs take turns.
+const withLock = (work) => navigator.locks.request('notifications', work)
 
 // An iPad calls itself a Mac.
 export const sleepsWhenLocked =
@@ -38,15 +36,16 @@ async function display(content, signal) {
 }
 
 export const showNotification = async (content, signal) =>
-  allowed() && queue(display, content, signal)
+  allowed() && withLock(() => display(content, signal))
 
 export function onNotificationTap(open) {
   workers?.addEventListener('message', ({ data }) => open(data))
 }
 
-export const clearNotifications = (matches = () => true) =>
-  queue(async () => {
-    const registration = allowed() && (await workers.getRegistration('/app/'))
+export const clearNotifications = async (matches = () => true) =>
+  allowed() &&
+  withLock(async () => {
+    const registration = await workers.getRegistration('/app/')
     if (!registration) return
     for (const notification of await registration.getNotifications())
       if (matches(notification.data)) notification.close()

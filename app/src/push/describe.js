@@ -34,7 +34,7 @@ function describeAlert(alert) {
     // The first event's id, so that each update replaces the same notification.
     id,
     title: i18n.t(`kinds.${kind}.alert`, {
-      camera: cameras.map(({ name }) => name).join(t('then'))
+      camera: cameras.map(({ name }) => name).join(i18n.t('events.then'))
     }),
     body: [when(event.startedAt), ...otherKinds].join(' · '),
     thumbnailUrl: event.thumbnailUrl,

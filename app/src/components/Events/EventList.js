@@ -49,10 +49,10 @@ function NoEvents({ onClear }) {
   )
 }
 
-function ListFooter({ query, events, onClear }) {
+function ListFooter({ query, visits, onClear }) {
   const { t } = useTranslation()
-  if (!events) return <Awaiting query={query} />
-  if (!events.length) return <NoEvents onClear={onClear} />
+  if (!visits) return <Awaiting query={query} />
+  if (!visits.length) return <NoEvents onClear={onClear} />
   if (!query.hasNextPage) return null
   return (
     <Button
@@ -67,22 +67,22 @@ function ListFooter({ query, events, onClear }) {
 /** Rows under day dividers. `onClear` is given while a filter is on. */
 export default function EventList({
   query,
-  events,
+  visits,
   header,
   selectedId,
   onSelect,
   onClear
 }) {
   function renderItem({ item, index }) {
-    const day = dayOf(item.startedAt)
+    const day = dayOf(item[0].startedAt)
     const isFirstOfDay =
-      index === 0 || day !== dayOf(events[index - 1].startedAt)
+      index === 0 || day !== dayOf(visits[index - 1][0].startedAt)
     return (
       <>
         {isFirstOfDay && <DayDivider day={day} />}
         <EventRow
-          event={item}
-          selected={item.id === selectedId}
+          visit={item}
+          selected={item.some(({ id }) => id === selectedId)}
           onSelect={onSelect}
         />
       </>
@@ -91,7 +91,8 @@ export default function EventList({
 
   return (
     <FlatList
-      data={events ?? []}
+      data={visits ?? []}
+      keyExtractor={([first]) => first.id}
       renderItem={renderItem}
       windowSize={7}
       onEndReached={() =>
@@ -99,7 +100,7 @@ export default function EventList({
       }
       ListHeaderComponent={header}
       ListFooterComponent={
-        <ListFooter query={query} events={events} onClear={onClear} />
+        <ListFooter query={query} visits={visits} onClear={onClear} />
       }
       contentContainerStyle={styles.content}
       style={styles.list}

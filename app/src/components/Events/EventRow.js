@@ -1,28 +1,42 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
-import { kindOfLabel, mainKind } from 'protocol'
+import { kindOfLabel, mainKind, outranks } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { shallowEqual } from 'react-redux'
 import { Badge, Thumbnail, Touchable } from 'src/components'
 import { describeLength, KIND_STYLES } from 'src/components/Events/kinds'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
+import { nextToPlay } from 'src/components/Events/visits'
 import { formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-function EventRow({ event, selected, onSelect }) {
+/** One entry of the list: the events of a `visit`, which are mostly just one. */
+function EventRow({ visit, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
+  const event = visit.reduce((best, each) =>
+    outranks(mainKind(each), mainKind(best)) ? each : best
+  )
   const waitsForCamera = useWaitsForCamera(event)
   const kind = mainKind(event)
-  const kinds = new Set(
-    [kind, ...event.labels.map(kindOfLabel)].filter(Boolean)
-  )
+  const labels = visit.flatMap((each) => each.labels)
+  const kinds = new Set([kind, ...labels.map(kindOfLabel)].filter(Boolean))
+  const playable = nextToPlay(visit)
+
+  function describe() {
+    if (visit.length > 1) return t('events.clips', { count: visit.length })
+    return waitsForCamera
+      ? t('events.waitsForCamera')
+      : describeLength(event, t)
+  }
+
   return (
     <Touchable
       testID="event-row"
       aria-current={selected}
       accessibilityState={{ selected }}
-      onPress={() => onSelect(event.id)}
+      onPress={() => onSelect((playable ?? event).id)}
       style={[
         styles.row,
         {
@@ -37,8 +51,8 @@ function EventRow({ event, selected, onSelect }) {
         style={styles.thumbnail}
       />
       <VStack flex={1} space="xs">
-        <Text bold color="$heading" numberOfLines={1}>
-          {event.cameraName}
+        <Text bold color="$heading" numberOfLines={visit.length > 1 ? 2 : 1}>
+          {visit.map(({ cameraName }) => cameraName).join(t('events.then'))}
         </Text>
         <HStack alignItems="center" space="sm" flexWrap="wrap">
           {[...kinds].map((each) => (
@@ -48,7 +62,7 @@ function EventRow({ event, selected, onSelect }) {
               {...KIND_STYLES[each]}
             />
           ))}
-          {event.clipStatus === 'failed' && (
+          {!playable && (
             <Badge
               label={t(event.clipDamaged ? 'events.damaged' : 'events.noClip')}
             />
@@ -57,19 +71,21 @@ function EventRow({ event, selected, onSelect }) {
       </VStack>
       <VStack alignItems="flex-end" space="xs">
         <Text size="sm" color="$heading">
-          {formatTime(event.startedAt)}
+          {formatTime(visit[0].startedAt)}
         </Text>
         <Text size="xs" color="$muted">
-          {waitsForCamera
-            ? t('events.waitsForCamera')
-            : describeLength(event, t)}
+          {describe()}
         </Text>
       </VStack>
     </Touchable>
   )
 }
 
-export default memo(EventRow)
+export default memo(
+  EventRow,
+  ({ visit: a, ...before }, { visit: b, ...after }) =>
+    shallowEqual(a, b) && shallowEqual(before, after)
+)
 
 const styles = StyleSheet.create({
   row: {

@@ -20,7 +20,6 @@ export default {
       body: '{{time}}. Update the app to read it.'
     }
   },
-  then: ', then ',
   missed: '{{count}} alerts while you were away',
   missedBody: 'They are listed in Events.',
   offer: 'Get alerts while this tab is in the background?',

@@ -225,3 +225,17 @@ test('a family member has only their own push switch and the test alert', async 
     expect(server.calls('POST', '/cameras/cottage/test-alert')).toHaveLength(1)
   )
 })
+
+test('a person picks what alerts them, and a test alert says why none would come', async () => {
+  const { saved, server } = await open({ cameraId: 'cottage' })
+  await press('Only what I pick', 'radio')
+  await press(/^Animals/, 'checkbox')
+  await press(/^People/, 'checkbox')
+  await saved({ alertLabels: ['animal'] })
+  await press('Any movement', 'radio')
+  await saved({ alertLabels: null })
+
+  server.post('/cameras/:id/test-alert', () => refusal(409, 'It is snoozed.'))
+  await press('Send a test alert')
+  await screen.findByText('It is snoozed.')
+})

@@ -1,7 +1,7 @@
 import { Box, VStack } from '@gluestack-ui/themed'
 import { skipToken } from '@reduxjs/toolkit/query'
 import CirclePlay from 'lucide-react-native/icons/circle-play'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
@@ -10,11 +10,12 @@ import {
   useEventsInfiniteQuery,
   useMarkEventsSeenMutation
 } from 'src/api/events'
-import { EmptyState, Screen } from 'src/components'
+import { EmptyState, Screen, Segmented } from 'src/components'
 import DayCard from 'src/components/Events/DayCard'
 import EventList from 'src/components/Events/EventList'
 import Filters from 'src/components/Events/Filters'
 import Playback from 'src/components/Events/Playback'
+import { foldVisits, nextToPlay } from 'src/components/Events/visits'
 import { RENEW_URLS } from 'src/components/renewUrls'
 import { useForeground } from 'src/components/useForeground'
 import { dayOf } from 'src/dates'
@@ -63,8 +64,21 @@ export default function Events({ route, navigation }) {
     if (lost) navigation.setParams({ cameraId: undefined, groupId: undefined })
   }, [lost, navigation])
 
-  const events = list.currentData?.pages.flatMap((page) => page.items)
-  const event = chosen.currentData ?? events?.find(({ id }) => id === eventId)
+  const { data: cameras } = useCamerasQuery()
+  const pages = list.currentData?.pages
+  const visits = useMemo(
+    () =>
+      pages &&
+      foldVisits(
+        pages.flatMap((page) => page.items),
+        cameras ?? []
+      ),
+    [pages, cameras]
+  )
+  const isChosen = ({ id }) => id === eventId
+  const visit = visits?.find((events) => events.some(isChosen)) ?? []
+  const event = chosen.currentData ?? visit.find(isChosen)
+  const next = nextToPlay(visit, eventId)
   // Whoever opens one camera's alert has not looked at the others.
   useMarkSeen(
     eventId ? { kind, day, cameraId: event?.cameraId, wait: !event } : filter
@@ -96,6 +110,7 @@ export default function Events({ route, navigation }) {
       query={chosen}
       heightFraction={sideBySide ? 0.5 : 0.3}
       onClose={() => select(undefined)}
+      onEnded={() => next && select(next.id)}
     />
   )
 
@@ -122,13 +137,26 @@ export default function Events({ route, navigation }) {
                   description={t('events.player.chooseDescription')}
                 />
               )}
+              {visit.length > 1 && (
+                <ScrollView horizontal contentContainerStyle={styles.steps}>
+                  <Segmented
+                    label={t('events.visitCameras')}
+                    options={visit.map(({ id, cameraName }) => ({
+                      value: id,
+                      label: cameraName
+                    }))}
+                    value={eventId}
+                    onChange={select}
+                  />
+                </ScrollView>
+              )}
             </Box>
           )}
           {sideBySide && dayCard}
         </ScrollView>
         <EventList
           query={list}
-          events={events}
+          visits={visits}
           header={
             <VStack space="sm">
               <Filters
@@ -160,5 +188,6 @@ export default function Events({ route, navigation }) {
 const styles = StyleSheet.create({
   beside: { flexGrow: 1.3, flexBasis: 0 },
   above: { flexGrow: 0, maxHeight: '60%' },
+  steps: { paddingHorizontal: 16, paddingBottom: 8 },
   stack: { gap: 12, paddingRight: 16, paddingBottom: 16 }
 })

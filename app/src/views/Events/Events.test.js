@@ -357,3 +357,32 @@ test('a list that fails offers Retry', async () => {
   await press('Retry')
   await screen.findByText('No events yet')
 })
+
+test('a visit is one entry, which plays its clips in order', async () => {
+  await open({}, ({ db }) => {
+    db.cameras.update('garage', { groupId: 'outside' })
+    const startedAt = new Date(
+      Date.parse(db.events.find('walk').startedAt) - 20_000
+    ).toISOString()
+    const [walk, ...older] = db.events
+    db.events.remove()
+    db.events.insert([
+      walk,
+      anEvent({
+        id: 'in',
+        cameraId: 'garage',
+        cameraName: 'Garage',
+        startedAt
+      }),
+      ...older
+    ])
+  })
+  await screen.findByText('2 clips')
+  await listed('Human', 'Sound', 'Motion')
+  await press(/Garage, then Porch/)
+  await playing('in')
+  hear({ type: 'ended' })
+  await playing('walk')
+  await press('Garage', 'radio')
+  await playing('in')
+})
