@@ -1,7 +1,9 @@
 // The server's routes with the real driver, against scripted cameras. Agents are only recorded.
 import assert from 'node:assert/strict'
+import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
+import { createServer } from 'node:http'
 import { join } from 'node:path'
 import test from 'node:test'
 import { HABITS, startScriptedCamera } from '../camera/ip/testing/index.js'
@@ -14,6 +16,7 @@ import {
   connectSocket,
   startTestServer
 } from '../server/testing.js'
+import { ffmpeg, makeVideo } from '../tests/support/media.js'
 import { localIdentity } from './agents.js'
 import { runIpCameras } from './ipCameras.js'
 import { adoptFormerSources, saveSources } from './sources.js'
@@ -192,6 +195,34 @@ test('files and devices are refused, and nothing is found with discovery off', a
     found.filter(({ model }) => model !== 'Webcam'),
     []
   )
+})
+
+test('a playlist or a redirect cannot lead to a local file', async (t) => {
+  const { admin } = await arrange(t)
+  const video = await makeVideo(t, { seconds: 1 })
+  const file = `${video}.ts`
+  await ffmpeg('-i', video, '-c', 'copy', file)
+  const playlist = (url) =>
+    `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${url}\n#EXT-X-ENDLIST\n`
+  const pages = {
+    '/video.ts': await readFile(file),
+    '/fair.m3u8': playlist('/video.ts'),
+    '/local.m3u8': playlist(`file://${file}`),
+    '/local.ffconcat': `ffconcat version 1.0\nfile 'file:${file}'\n`
+  }
+  const web = createServer(({ url }, response) =>
+    pages[url]
+      ? response.end(pages[url])
+      : response.writeHead(302, { location: `file://${file}` }).end()
+  ).listen(0, '127.0.0.1')
+  t.after(() => web.close())
+  await once(web, 'listening')
+  const statuses = []
+  for (const path of ['local.m3u8', 'local.ffconcat', 'moved', 'fair.m3u8']) {
+    const address = `http://127.0.0.1:${web.address().port}/${path}`
+    statuses.push((await admin.post('/ip-cameras', { address })).status)
+  }
+  assert.deepEqual(statuses, [422, 422, 422, 201])
 })
 
 test('what --camera added under 0.1.0 becomes a camera that the server keeps', async (t) => {

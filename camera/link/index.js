@@ -6,11 +6,26 @@ import { AgentState } from '#protocol'
 import { keepRunning } from '../../protocol/retry.js'
 import { openStateFile } from '../stateFile.js'
 import { addressesToTry, findServer, knownAddresses } from './addresses.js'
-import { createClock } from './clock.js'
 import { createTransport } from './transport.js'
 
 const ON_PURPOSE = 'the camera hung up'
 const ANSWER_MS = 4000
+
+/**
+ * The server's time, carried forward on the monotonic clock, so that neither a
+ * wrong camera clock nor a later step of it matters. Until the server has been
+ * heard it is the camera's own time, but never earlier than `lastKnown`:
+ * boards without a battery start in the past.
+ */
+function createClock(lastKnown = 0) {
+  let origin = Math.max(Date.now(), lastKnown) - performance.now()
+  return {
+    now: () => Math.round(origin + performance.now()),
+    set(serverTime) {
+      origin = serverTime - performance.now()
+    }
+  }
+}
 
 /**
  * The camera's one way to its server. It dials out after `start()` and again

@@ -1,5 +1,5 @@
+import { once } from 'node:events'
 import { PAIRING_LIFE_MS } from '#protocol'
-import { whenConnected } from '../link/whenConnected.js'
 import { joinNetwork } from './index.js'
 
 const LIMITS = {
@@ -10,6 +10,21 @@ const LIMITS = {
   /** The verdict is pushed; asking again covers a push that was lost. */
   askEveryMs: 2000,
   verdictMs: PAIRING_LIFE_MS
+}
+
+/** True as soon as the link is up; false after `limitMs`, or when `signal` aborts. */
+async function whenConnected(link, limitMs, signal) {
+  if (link.connected || signal?.aborted) return link.connected
+  const waiting = new AbortController()
+  const giveUp = () => waiting.abort()
+  const timer = setTimeout(giveUp, limitMs)
+  signal?.addEventListener('abort', giveUp)
+  const connected = await once(link, 'connect', {
+    signal: waiting.signal
+  }).catch(() => null)
+  clearTimeout(timer)
+  signal?.removeEventListener('abort', giveUp)
+  return connected !== null
 }
 
 /**

@@ -1,6 +1,5 @@
 import { isLoopback } from '#protocol'
 import { DEFAULTS } from '../../server/config.js'
-import { stopOnExit } from '../lifetime.js'
 import {
   addStoreOptions,
   listenPort,
@@ -27,7 +26,7 @@ const isPrivate = ({ host, url, trustProxy }) =>
   isLoopback(host) && !url && !trustProxy
 
 async function serve(
-  { camera: sources = [], discovery, retentionGb, logLevel, ...options },
+  { camera: sources = [], discovery, retentionGb, ...options },
   command
 ) {
   if (options.practice && !isPrivate(options))
@@ -44,45 +43,13 @@ async function serve(
   if (options.practice || sources.length)
     (await import('../../camera/media/ffmpeg.js')).checkFfmpeg()
 
-  const [
-    { startServer },
-    { createLog },
-    { greeting },
-    { agentsFolder, createAgents },
-    { runIpCameras },
-    { adoptFormerSources, saveSources },
-    { startPractice }
-  ] = await Promise.all([
-    import('../../server/index.js'),
-    import('../log.js'),
-    import('../greeting.js'),
-    import('../agents.js'),
-    import('../ipCameras.js'),
-    import('../sources.js'),
-    import('../practice.js')
-  ])
-  const server = await startServer({
+  const { startServing } = await import('../serve.js')
+  const lines = await startServing({
     ...options,
+    sources,
     retentionBytes: retentionGb && Math.round(retentionGb * GB),
-    discovery: discovery === 'on',
-    log: createLog(logLevel)
+    discovery: discovery === 'on'
   })
-  const { parts } = server
-  const agents = createAgents({ folder: agentsFolder(parts), log: parts.log })
-  const ipCameras = runIpCameras(parts, agents)
-  const running = [ipCameras]
-  const lines = await greeting(parts)
-  stopOnExit(async () => {
-    await Promise.all(running.map((part) => part.stop()))
-    await agents.close()
-    await server.close()
-  })
-
-  await adoptFormerSources(parts)
-  lines.push(...(await saveSources(parts, ipCameras, sources)))
-  running.push(await startPractice(parts, agents))
-  if (options.practice)
-    lines.push('A practice camera is waiting. Choose Add in the app to try it.')
   console.log(lines.join('\n'))
 }
 

@@ -41,7 +41,7 @@ export const serverDetails = async (store, server, authority) => ({
 })
 
 /** A camera's keys, and the columns of `devices` that record them. */
-async function issueKeys(db, vault, model = FIRST_REPORT.model) {
+async function issueKeys(db, vault, known) {
   const keys = {
     secret: randomBytes(32).toString('hex'),
     homeKey: await currentHomeKey(db, vault),
@@ -50,7 +50,11 @@ async function issueKeys(db, vault, model = FIRST_REPORT.model) {
       format: 'pem'
     })
   }
-  const report = { ...FIRST_REPORT, model, homeKeyId: homeKeyId(keys.homeKey) }
+  const report = {
+    ...FIRST_REPORT,
+    ...known,
+    homeKeyId: homeKeyId(keys.homeKey)
+  }
   const columns = {
     secretHash: vault.hash('device', keys.secret),
     report: JSON.stringify(report),
@@ -59,10 +63,13 @@ async function issueKeys(db, vault, model = FIRST_REPORT.model) {
   return { keys, columns }
 }
 
-/** Registers a new camera and returns its identity. Its secret and setup code stay here only as hashes. */
-export async function enroll(home, { server, authority }) {
+/**
+ * Registers a new camera and returns its identity. Its secret and setup code stay here only as
+ * hashes. `report` is what is known of it before it connects.
+ */
+export async function enroll(home, { server, authority, report }) {
   const { db, vault } = home
-  const { keys, columns } = await issueKeys(db, vault)
+  const { keys, columns } = await issueKeys(db, vault, report)
   const serial = `SC-${randomLetters(8)}`
   const setupCode = `${randomLetters(4)}-${randomLetters(4)}`
   const details = await serverDetails(home, server, authority)
@@ -80,7 +87,7 @@ export async function enroll(home, { server, authority }) {
 
 /** Registers a stock camera, and returns the part of its identity that it cannot make itself. */
 export async function enrollStock(trx, vault, { serial, publicKey, model }) {
-  const { keys, columns } = await issueKeys(trx, vault, model)
+  const { keys, columns } = await issueKeys(trx, vault, model && { model })
   await trx
     .insertInto('devices')
     .values({ ...columns, serial, publicKey, setupCodeHash: '' })

@@ -90,9 +90,14 @@ export function addIpCameraRoutes(
 
   /** Adding a camera again gives the one that is there, so a lost reply makes no twin. */
   async function add(userId, connection, timeZone) {
+    const speaker = Boolean(connection.backchannel || connection.speaker)
+    const report = {
+      model: connection.model,
+      capabilities: { speaker, onServer: true }
+    }
     const identity =
       (await findSame(db, connection))?.identity ??
-      (await enroll({ db, vault }, { server: addresses.localUrl }))
+      (await enroll({ db, vault }, { server: addresses.localUrl, report }))
     return inTransaction(async (trx) => {
       const row = (await findSame(trx, connection)) ?? {
         name: identity.serial,

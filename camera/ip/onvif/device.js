@@ -171,5 +171,12 @@ export async function setNightVision(call, imaging, mode) {
   )
 }
 
+/** Some cameras are slow to answer this, and some go down before they do. */
 export const reboot = (call, url) =>
-  call(url, { service: 'device', action: 'SystemReboot' })
+  call(url, {
+    service: 'device',
+    action: 'SystemReboot',
+    answerMs: 8000
+  }).catch((error) => {
+    if (error.code !== 'ECONNRESET') throw error
+  })

@@ -22,7 +22,8 @@ export const SERVICES = {
 }
 
 /** Sends one request. Gives `{status, challenges, body}`, where `body` is null unless the answer is SOAP. */
-export async function send(url, { service, action, content = '' }, options) {
+export async function send(url, call, options) {
+  const { service, action, content = '', answerMs = ANSWER_MS } = call
   const { header = '', authorization, signal } = options
   const namespace = SERVICES[service]
   const xml = envelope(
@@ -43,7 +44,7 @@ export async function send(url, { service, action, content = '' }, options) {
   })
   const timer = setTimeout(
     () => request.destroy(new Error('it timed out')),
-    ANSWER_MS
+    answerMs
   )
   try {
     const [response] = await once(request.end(xml), 'response')
