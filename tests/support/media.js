@@ -45,28 +45,33 @@ export async function stillScene(t, { audio } = {}) {
   return { source, show, move }
 }
 
+/** MediaMTX on loopback, with further `settings` lines. `url(name)` is where to publish and read a stream. */
+export async function startRtspServer(t, settings = ['rtspTransports: [tcp]']) {
+  const port = await freePort()
+  const path = join(await tempFolder(t), 'mediamtx.yml')
+  const off = ['rtmp', 'hls', 'webrtc', 'srt'].map((name) => `${name}: false`)
+  await writeFile(
+    path,
+    [
+      `rtspAddress: 127.0.0.1:${port}`,
+      ...off,
+      ...settings,
+      'paths:',
+      '  all_others:'
+    ].join('\n')
+  )
+  const server = startProgram(t, 'mediamtx', [path])
+  await server.waitFor(/RTSP\] (listener opened|started)/)
+  return { server, url: (name) => `rtsp://127.0.0.1:${port}/${name}` }
+}
+
 /**
  * Loops a file through MediaMTX on loopback. `publish` starts the feed again after
  * `feed.stop()`, and `move` changes it to a scene that a figure visits every 25 s.
  */
 export async function serveRtsp(t, file) {
-  const port = await freePort()
-  const settings = join(await tempFolder(t), 'mediamtx.yml')
-  const off = ['rtmp', 'hls', 'webrtc', 'srt'].map((name) => `${name}: false`)
-  await writeFile(
-    settings,
-    [
-      `rtspAddress: 127.0.0.1:${port}`,
-      'rtspTransports: [tcp]',
-      ...off,
-      'paths:',
-      '  all_others:'
-    ].join('\n')
-  )
-  const server = startProgram(t, 'mediamtx', [settings])
-  await server.waitFor(/RTSP\] (listener opened|started)/)
-
-  const rtsp = { url: `rtsp://127.0.0.1:${port}/camera`, server }
+  const { server, url } = await startRtspServer(t)
+  const rtsp = { url: url('camera'), server }
   rtsp.publish = async (video = file) => {
     server.output = ''
     rtsp.feed = startProgram(
