@@ -77,7 +77,9 @@ for (const [transport, codec, picture, name, sound] of [
     const media = await startMedia(t, {
       source: { address: url('camera'), username: 'admin', password: PASSWORD }
     })
-    assert.ok(isRed((await coloursOf(await media.snapshot())).top))
+    await until(async () =>
+      isRed((await coloursOf(await media.snapshot())).top)
+    )
     assert.equal((await watch(t, media, 'H265'))[0].format.codec, codec)
     await until(async () => {
       const [samples] = await once(media, 'audio')

@@ -46,7 +46,7 @@ const versionOf = ({ kind, path }) =>
 /** Reads an inspected source until it fails or `signal` aborts, and then rejects. It resolves when a file needs opening anew. */
 export async function readWithFfmpeg(
   source,
-  { sound, signal, onFrame, onSound }
+  { sound, signal, allocate, onFrame, onSound }
 ) {
   const { video, audio, kind } = source
   const copied = isCopied(source)
@@ -64,7 +64,7 @@ export async function readWithFfmpeg(
   if (feeder) feeder.stdout.pipe(ffmpeg.stdin)
   else ffmpeg.stdin.end(source.script?.())
 
-  const reader = createLiveReader(copied ? video.codec : 'h264')
+  const reader = createLiveReader(copied ? video.codec : 'h264', allocate)
   const startedAt = performance.now()
   let played = false
   let replaced = false

@@ -24,8 +24,8 @@ function splitUnits(bytes) {
   return units
 }
 
-function joinUnits(units) {
-  const data = Buffer.allocUnsafe(
+function joinUnits(units, allocate) {
+  const data = allocate(
     units.reduce((sum, unit) => sum + LENGTH_BYTES + unit.length, 0)
   )
   let at = 0
@@ -44,7 +44,7 @@ export function restoreStartCodes(data) {
   }
 }
 
-function readUnits(codec) {
+function readUnits(codec, allocate) {
   const { typeOf, isSlice, isKey, sets: setNames, sei } = CODECS[codec]
   const sets = { pps: [] }
   let format = null
@@ -91,13 +91,13 @@ function readUnits(codec) {
     if (kind === B_SLICE) format.reorders = true
     if (format.reorders || key !== clean) format.playable = false
     if (key) units.unshift(...[sets.vps ?? [], sets.sps, pps].flat())
-    return { key, data: joinUnits(units), format }
+    return { key, data: joinUnits(units, allocate), format }
   }
 
   return { read, format: () => format }
 }
 
-function readJpegs() {
+function readJpegs(allocate) {
   let format = null
   function read(bytes) {
     let at = 2
@@ -112,21 +112,23 @@ function readJpegs() {
     if (!width || !height) return null
     if (format?.width !== width || format.height !== height)
       format = { codec: 'mjpeg', width, height, pixelShape: 1, playable: false }
-    return { key: true, data: Buffer.from(bytes), format }
+    const data = allocate(bytes.length)
+    bytes.copy(data)
+    return { key: true, data, format }
   }
   return { read, format: () => format }
 }
 
 /**
  * `read(bytes)` takes one picture's Annex B or JPEG bytes, and gives `{key, data, format}`, or null when they hold
- * none or the format is not known yet. It keeps no reference to `bytes`.
+ * none or the format is not known yet. `data` is a copy, in a buffer from `allocate(size)`.
  */
-export const createFrameReader = (codec) =>
-  codec === 'mjpeg' ? readJpegs() : readUnits(codec)
+export const createFrameReader = (codec, allocate = Buffer.allocUnsafe) =>
+  codec === 'mjpeg' ? readJpegs(allocate) : readUnits(codec, allocate)
 
 /** The same for a live source: `read(bytes, time)` also gives each frame its time `at` on this process's clock. */
-export function createLiveReader(codec) {
-  const reader = createFrameReader(codec)
+export function createLiveReader(codec, allocate) {
+  const reader = createFrameReader(codec, allocate)
   const place = createTimeline()
   let keyAt = Infinity
   return {

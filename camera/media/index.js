@@ -17,7 +17,7 @@ const NO_PICTURE = 'The camera has no picture at the moment.'
 const SOUND_KEPT_MS = 3 * KEPT_MS
 
 /**
- * A camera's picture and sound. Emits `frame` and `audio` for the detectors, `night`, and `health` when `healthy`,
+ * A camera's picture and sound. Emits `frame` (copy it to keep it past the next) and `audio` for the detectors, `night`, and `health` when `healthy`,
  * `trouble`, `hdState` or `capabilities` change. Viewers watch its `tracks`.
  */
 class Media extends EventEmitter {

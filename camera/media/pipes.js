@@ -1,4 +1,5 @@
 // How frames travel to and from ffmpeg. Both ways, a frame's length comes first, so none waits for the next.
+import { Socket } from 'node:net'
 import { args, ffmpegTraits } from './ffmpeg.js'
 import { restoreStartCodes } from './frames.js'
 
@@ -49,6 +50,28 @@ export function writeFrames(first) {
     }
     return bytes
   }
+}
+
+/**
+ * Reads a child's `stdout` straight into two buffers of `size` bytes in turn, and calls `onPicture` with each full one.
+ * A stream's own chunks would bring on a full garbage collection every second. Node offers `onread` only to sockets
+ * that are made by hand, so the pipe's handle moves to one.
+ */
+export function readPictures(stdout, size, onPicture) {
+  const buffers = [Buffer.alloc(size), Buffer.alloc(size)]
+  const handle = stdout._handle
+  let filled = 0
+  stdout._handle = null
+  stdout.destroy()
+  const onread = {
+    buffer: () => buffers[0].subarray(filled),
+    callback(count) {
+      filled = (filled + count) % size
+      if (!filled) onPicture(buffers.reverse()[1])
+    }
+  }
+  const socket = new Socket({ handle, onread })
+  socket.on('error', () => socket.destroy()).resume()
 }
 
 /** Output options that keep each frame's own time, adding and dropping none. */

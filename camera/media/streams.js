@@ -30,6 +30,7 @@ async function readInto(
     ...options,
     signal: ending.signal,
     onOpen,
+    allocate: (size) => track.allocate(size),
     onLoss: () => track.interrupt(),
     onFrame(frame) {
       quietS = 0
@@ -88,10 +89,10 @@ function keepReading(name, run, { onEnd, log }) {
  * function, which is asked before every connection. The sub-stream is opened once the main one has accepted the login.
  *
  * `onOpen({video, audio})` and `onEnd(error)` follow the main stream, and `onSub(expected)` whether a sub-stream can be
- * counted on.
+ * counted on. `canWait()` says whether the main stream may be read a moment late.
  */
 export function keepStreams({ source, main, sub, sound, log, ...handlers }) {
-  const { onOpen, onPacket, onSound, onEnd, onSub } = handlers
+  const { canWait, onOpen, onPacket, onSound, onEnd, onSub } = handlers
   const locate = async (signal) =>
     typeof source === 'function' ? source({ signal }) : source
 
@@ -116,6 +117,7 @@ export function keepStreams({ source, main, sub, sound, log, ...handlers }) {
       await readInto(main, describeSource(given), {
         signal,
         sound,
+        canWait,
         onPacket,
         onSound,
         onOpen(found) {

@@ -2,6 +2,11 @@ import { EventEmitter } from 'node:events'
 
 // A minute between keyframes, at 8 Mbit/s.
 const MAX_BYTES = 64 * 2 ** 20
+const SLAB_BYTES = 2 ** 19
+// A listener may hold on to a frame's data for this long after the track has let go of it.
+const GRACE_MS = 2000
+// A slab that has been free for this long is one too many.
+const SURPLUS_MS = 10_000
 
 /**
  * One video stream and its last seconds, cut at keyframes.
@@ -13,6 +18,7 @@ export class Track extends EventEmitter {
   /** Frames a second, of late. */
   fps = 20
   #groups = []
+  #slabs = []
   #watchers = 0
   #bytes = 0
   #broken = true
@@ -23,6 +29,27 @@ export class Track extends EventEmitter {
     super()
     this.setMaxListeners(0)
     this.#keepMs = keepMs
+  }
+
+  /**
+   * Room for the next frame's data, in memory that older frames have left. Buffers that live for seconds are only
+   * freed by full garbage collections, which would cost as much as all else that is done with the video.
+   */
+  allocate(size) {
+    const now = performance.now()
+    let slab = this.#slabs.at(-1)
+    if (!slab || slab.used + size > slab.bytes.length) {
+      const spentBefore = Math.min(this.oldestAt, now) - GRACE_MS
+      while (this.#slabs[0]?.usedAt < spentBefore - SURPLUS_MS)
+        this.#slabs.shift()
+      let { bytes } =
+        this.#slabs[0]?.usedAt < spentBefore && this.#slabs.shift()
+      if (!(bytes?.length >= size))
+        bytes = Buffer.allocUnsafeSlow(Math.max(SLAB_BYTES, size))
+      this.#slabs.push((slab = { bytes, used: 0 }))
+    }
+    slab.usedAt = now
+    return slab.bytes.subarray(slab.used, (slab.used += size))
   }
 
   push(given) {
@@ -91,6 +118,7 @@ export class Track extends EventEmitter {
   /** Forgets what is kept. Listeners still get the frames that follow. */
   clear() {
     this.#groups = []
+    this.#slabs = []
     this.#bytes = 0
   }
 }

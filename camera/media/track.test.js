@@ -34,3 +34,19 @@ test('a stream without keyframes cannot fill the memory', () => {
     0
   )
 })
+
+test('memory is used again, but never that of a frame which is still kept', (t) => {
+  let now = 0
+  t.mock.method(performance, 'now', () => now)
+  const track = new Track(4000)
+  const slabs = new Set()
+  for (let i = 0; i < 2000; i++, now += 50) {
+    const key = i % 40 === 0
+    const data = track.allocate(key ? 600_000 : 20_000).fill(i % 251)
+    track.push({ key, at: now, data })
+    slabs.add(data.buffer)
+    for (const { at, data } of key ? track.since(0) : [])
+      assert.deepEqual([data[0], data.at(-1)], Array(2).fill((at / 50) % 251))
+  }
+  assert.ok(slabs.size < 30, `${slabs.size} slabs`)
+})

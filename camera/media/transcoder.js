@@ -4,13 +4,13 @@ import { keepRunning } from '../../protocol/retry.js'
 import { args, lastComplaint, startFfmpeg } from './ffmpeg.js'
 import { scaleTo } from './filters.js'
 import { createFrameReader } from './frames.js'
-import { inBlocks } from './pcm.js'
 import {
   framesInput,
   keepTiming,
   ONLY_WANTED,
   packetsOutput,
   readPackets,
+  readPictures,
   writeFrames
 } from './pipes.js'
 import { limitRate, MAX_FPS } from './sizes.js'
@@ -27,9 +27,9 @@ const inputOf = ({ codec, width, height }) =>
 
 /**
  * Keeps an ffmpeg fed with `track`, from the time `from` or else from the present, until `stop()`. It works on `fps()`
- * frames a second at most. `job(first)` gives its `threads`, `filters` and `output`, and `onData` for what it prints.
+ * frames a second at most. `job(first)` gives its `threads`, `filters` and `output`, and `read(stdout, onResult)`.
  */
-function feed({ track, from, fps, job, name, log }) {
+function feed({ track, from, fps, job, onResult, name, log }) {
   const maxLagMs = MAX_LAG_MS[from === undefined ? 'live' : 'recording']
 
   async function run(signal) {
@@ -39,7 +39,7 @@ function feed({ track, from, fps, job, name, log }) {
     const backlog = backlogOf()
     const [first] = backlog
     const startAt = from ?? backlog.at(-1).at
-    const { threads, filters, output, onData } = job(first)
+    const { threads, filters, output, read } = job(first)
     const ffmpeg = startFfmpeg(
       args`-threads ${threads} ${framesInput(first.format)} -filter_threads 1 -map 0:v
         -vf ${[ONLY_WANTED, ...filters].join()} ${keepTiming()} ${output}`,
@@ -52,9 +52,9 @@ function feed({ track, from, fps, job, name, log }) {
     let unanswered = null
     let finished = false
 
-    ffmpeg.stdout.on('data', (chunk) => {
+    read(ffmpeg.stdout, (result) => {
       unanswered = null
-      if (!signal.aborted) onData(chunk)
+      if (!signal.aborted) onResult(result)
     })
 
     function add(frame) {
@@ -100,17 +100,18 @@ function feed({ track, from, fps, job, name, log }) {
   })
 }
 
-/** Calls `onPicture` with an I420 buffer of `size` for `fps()` frames a second. */
+/** Calls `onPicture` with an I420 buffer of `size` for `fps()` frames a second. The next call but one reuses it. */
 export const startDecoder = ({ size, onPicture, ...options }) =>
   feed({
     ...options,
     name: 'Decoding',
+    onResult: onPicture,
     job: ({ format }) => ({
       // Each further thread holds a frame back, so there are more only where one core may not do.
       threads: pixelsOf(format) > 1920 * 1088 && !standsAlone(format) ? 3 : 1,
       filters: [scaleTo(size)],
       output: args`-threads 1 -flush_packets 1 -avioflags direct -f rawvideo pipe:1`,
-      onData: inBlocks(pixelsOf(size) * 1.5, onPicture)
+      read: (stdout, pass) => readPictures(stdout, pixelsOf(size) * 1.5, pass)
     })
   })
 
@@ -132,16 +133,21 @@ export function startEncoder(options) {
     ...options,
     name: `Encoding ${quality}`,
     fps: () => MAX_FPS[quality],
+    onResult: onFrame,
     job({ at: startedAt, format }) {
       const reader = createFrameReader('h264')
       return {
         threads: pixelsOf(format) > 1280 * 720 && !standsAlone(format) ? 3 : 1,
         filters: [scaleTo(size), ...filters],
         output: args`${h264Options(quality, size, sourceFps ?? track.fps)} ${packetsOutput()}`,
-        onData: readPackets((bytes, time) => {
-          const frame = reader.read(bytes)
-          if (frame) onFrame({ ...frame, at: startedAt + time })
-        })
+        read: (stdout, pass) =>
+          stdout.on(
+            'data',
+            readPackets((bytes, time) => {
+              const frame = reader.read(bytes)
+              if (frame) pass({ ...frame, at: startedAt + time })
+            })
+          )
       }
     }
   })

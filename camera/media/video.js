@@ -15,7 +15,7 @@ const NO_PICTURE_S = 8
  * A source's video, between `start()` and `stop()`. The main stream is only kept. Pictures are decoded from the
  * sub-stream where there is one, and else from the main one.
  *
- * Emits `picture` {at, width, height, yuv, rotation}, `open` {video, audio}, `end` (an error), and `change` when
+ * Emits `picture` {at, width, height, yuv, rotation}, whose `yuv` the next one overwrites; `open` {video, audio}, `end` (an error), and `change` when
  * `healthy`, `trouble` or `hdState` may have changed.
  */
 export class Video extends EventEmitter {
@@ -27,6 +27,7 @@ export class Video extends EventEmitter {
   #pictures = new Track()
   #settings = { rotation: 0, night: false, shape: 'auto' }
   #isDue = limitRate(() => MAX_FPS.detection)
+  #yuv
   #outputs
   #log
   #running = null
@@ -76,6 +77,9 @@ export class Video extends EventEmitter {
       main: this.main,
       sub: this.sub,
       log: this.#log,
+      canWait: () =>
+        this.#decoder?.useSub &&
+        !Object.values(this.tracks).some(({ watched }) => watched),
       onOpen: (found) => this.emit('open', found),
       onPacket: () => (this.#receiving = true),
       onSub: (expected) => (this.#subWaitS = expected ? 0 : Infinity),
@@ -110,6 +114,7 @@ export class Video extends EventEmitter {
       decoder?.stop(),
       this.#outputs.update(null)
     ])
+    this.#yuv = null
     this.clear()
   }
 
@@ -139,7 +144,7 @@ export class Video extends EventEmitter {
         onPicture: (yuv) => this.#onPicture(yuv, format),
         log: this.#log
       })
-      this.#decoder = { plan, stop }
+      this.#decoder = { plan, useSub, stop }
     }
     this.#outputs.update({ ...this.#settings, size: this.size, useSub })
     this.emit('change')
@@ -155,7 +160,9 @@ export class Video extends EventEmitter {
     this.#noPictureS = 0
     this.#pictures.push({ key: true, at, data: yuv, format })
     if (this.#outputs.encodesSd() && !this.#isDue(at)) return
-    this.emit('picture', { at, width, height, yuv, rotation })
+    if (this.#yuv?.length !== yuv.length) this.#yuv = Buffer.alloc(yuv.length)
+    yuv.copy(this.#yuv)
+    this.emit('picture', { at, width, height, yuv: this.#yuv, rotation })
     this.#setHealth(true, null)
   }
 

@@ -9,6 +9,7 @@ const ANSWER_MS = 8000
 // Room for the largest packet, with a read's worth behind it.
 const BUFFER_BYTES = 192 * 1024
 const MAX_MESSAGE_BYTES = 64 * 1024
+const GATHER_MS = 200
 const PACKET_MARK = 0x24
 const HASHES = { MD5: 'md5', 'SHA-256': 'sha256' }
 
@@ -90,7 +91,7 @@ function readMessage(bytes) {
 }
 
 /** A socket's `onread`, which cuts what arrives into packets and messages within one reused buffer. */
-function splitIncoming({ onPacket, onMessage, onGarbage }) {
+function splitIncoming({ onPacket, onMessage, onGarbage, onDrained }) {
   const buffer = Buffer.allocUnsafeSlow(BUFFER_BYTES)
   let filled = 0
 
@@ -117,25 +118,28 @@ function splitIncoming({ onPacket, onMessage, onGarbage }) {
   return {
     buffer: () => buffer.subarray(filled),
     callback(count) {
+      const drained = filled + count < buffer.length
       filled += count
       let at = 0
       for (let taken; (taken = take(at));) at += taken
       buffer.copyWithin(0, at, filled)
       filled -= at
+      if (drained) onDrained()
     }
   }
 }
 
 /**
  * Connects to `address`, which holds no login. `headers` go with every request. `onPacket(channel, bytes)` gets the
- * interleaved packets, and must copy what it keeps. `beforeClosing()` may send a last request.
+ * interleaved packets, and must copy what it keeps. `beforeClosing()` may send a last request. While `canWait()`,
+ * packets are left to gather between reads, since each waking of this process costs more than a packet does.
  *
  * `request(method, url, headers)` gives `{status, headers, body}`. It logs in when asked to, once, and rejects if that
  * is refused. `closed` resolves with the error that ended the connection.
  */
 export async function openRtsp(
   { address, username = '', password = '' },
-  { signal, headers: always, onPacket = () => {}, beforeClosing } = {}
+  { signal, headers: always, onPacket = () => {}, beforeClosing, canWait } = {}
 ) {
   signal?.throwIfAborted()
   const { protocol, hostname, port } = new URL(address)
@@ -158,6 +162,11 @@ export async function openRtsp(
         const [oldest] = waiting.keys()
         if (message.status)
           waiting.get(Number(message.headers.cseq ?? oldest))?.(message)
+      },
+      onDrained() {
+        if (waiting.size || !canWait?.()) return
+        socket.pause()
+        setTimeout(() => socket.resume(), GATHER_MS)
       },
       onGarbage: () => socket.destroy(new Error('it does not speak RTSP'))
     })

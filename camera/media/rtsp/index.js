@@ -73,6 +73,7 @@ async function play(camera, transport, handlers) {
   let playing = false
   const { connection, url, tracks, keepAlive } = await describe(camera, {
     signal,
+    canWait: handlers.canWait,
     onPacket(channel, bytes) {
       const packet = channels.has(channel) && readRtp(bytes)
       if (packet) channels.get(channel).push(packet)
@@ -115,7 +116,7 @@ async function play(camera, transport, handlers) {
     const chosen = chooseTracks(tracks, sound)
     if (!chosen) return false
     const codec = VIDEO_CODECS[chosen.video.codec]
-    const reader = createLiveReader(codec)
+    const reader = createLiveReader(codec, handlers.allocate)
     reader.read(parameterSetsOf(chosen.video))
     let audio = false
 

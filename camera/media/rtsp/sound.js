@@ -1,12 +1,11 @@
 // Turns the two kinds of sound that nearly all cameras send, G.711 and AAC, into the agent's own.
-import { createResampler } from '../../../protocol/modem/resample.js'
 import { args, startFfmpeg } from '../ffmpeg.js'
 import { BLOCK_SAMPLES, PCM_OUTPUT, readSound, SAMPLE_RATE } from '../pcm.js'
 
 const MAX_BACKLOG_BYTES = 256 * 1024
 
 const tableOf = (level) =>
-  Float32Array.from({ length: 256 }, (_, code) => level(code))
+  Int16Array.from({ length: 256 }, (_, code) => level(code))
 
 const LEVELS = {
   PCMU: tableOf((code) => {
@@ -21,21 +20,41 @@ const LEVELS = {
   })
 }
 
+// The weights with which the samples on either side give the one in between: a windowed sinc.
+const WEIGHTS = Float32Array.from({ length: 8 }, (_, i) => {
+  const distance = i + 0.5
+  const window = Math.cos((Math.PI * distance) / 16) ** 2
+  return ((i % 2 ? -1 : 1) / (Math.PI * distance)) * window
+})
+
+/** Doubles the rate of `input`, which begins and ends with the neighbours that its first and last samples need. */
+function doubled(input) {
+  const reach = WEIGHTS.length
+  const output = new Int16Array(BLOCK_SAMPLES)
+  for (let at = reach - 1, out = 0; out < output.length; at++) {
+    let between = 0
+    for (let i = 0; i < reach; i++)
+      between += WEIGHTS[i] * (input[at - i] + input[at + 1 + i])
+    output[out++] = input[at]
+    output[out++] = Math.max(-32768, Math.min(32767, between))
+  }
+  return output
+}
+
 function readG711({ codec, rate }, onSound) {
   const levels = LEVELS[codec]
-  const block = new Int16Array(BLOCK_SAMPLES)
-  let filled = 0
-  const resample = createResampler(rate, SAMPLE_RATE, (sample) => {
-    block[filled++] = Math.max(-32768, Math.min(32767, sample))
-    if (filled < BLOCK_SAMPLES) return
-    filled = 0
-    onSound(Buffer.copyBytesFrom(block))
-  })
-  const samples = new Float32Array(2 ** 16)
+  const overlap = rate === SAMPLE_RATE ? 0 : 2 * WEIGHTS.length - 1
+  const input = new Int16Array((BLOCK_SAMPLES * rate) / SAMPLE_RATE + overlap)
+  let filled = overlap
   return {
     push({ payload }) {
-      for (let i = 0; i < payload.length; i++) samples[i] = levels[payload[i]]
-      resample(samples.subarray(0, payload.length))
+      for (let i = 0; i < payload.length; i++) {
+        input[filled++] = levels[payload[i]]
+        if (filled < input.length) continue
+        onSound(Buffer.from((overlap ? doubled(input) : input.slice()).buffer))
+        input.copyWithin(0, filled - overlap)
+        filled = overlap
+      }
     }
   }
 }
@@ -80,7 +99,7 @@ function readAac({ parameters }, onSound) {
 
 /** The function that reads a track of this kind, if there is one. It gives `{push(packet), stop?, ended?}`. */
 export function soundReaderFor({ codec, rate, channels, parameters }) {
-  if (LEVELS[codec] && channels === 1 && rate >= 8000 && rate <= 48_000)
+  if (LEVELS[codec] && channels === 1 && [8000, SAMPLE_RATE].includes(rate))
     return readG711
   const plainAac =
     codec === 'MPEG4-GENERIC' &&
