@@ -71,6 +71,9 @@ export function Form({ schema, onSubmit, onDone, children, ...props }) {
   )
 }
 
+/** A field's props for text that a keyboard must not capitalise or correct. */
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
+
 export function TextField({ name, ...props }) {
   const { submitForm, isSubmitting } = useFormikContext()
   const { value, error, setValue, setTouched } = useFormField(name)
@@ -93,8 +96,7 @@ export function PasswordField(props) {
   return (
     <TextField
       secureTextEntry={!shown}
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...VERBATIM}
       trailing={
         <IconButton
           icon={shown ? EyeOff : Eye}

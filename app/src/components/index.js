@@ -25,7 +25,8 @@ export {
   Form,
   PasswordField,
   SubmitButton,
-  TextField
+  TextField,
+  VERBATIM
 } from 'src/components/Form'
 export { FieldFrame } from 'src/components/Input'
 export { Menu, MenuSheet } from 'src/components/Menu'

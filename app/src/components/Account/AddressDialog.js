@@ -2,10 +2,14 @@ import { AlertAddressBody, AlertAddressKind } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { forwardingApi } from 'src/api/forwarding'
 import { useCall } from 'src/api/useCall'
-import { FormDialog, PasswordField, Segmented, TextField } from 'src/components'
+import {
+  FormDialog,
+  PasswordField,
+  Segmented,
+  TextField,
+  VERBATIM
+} from 'src/components'
 import { showToast } from 'src/toasts'
-
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
 
 /** The administrator's form. The server saves it only once it has taken a test message. */
 export default function AddressDialog({ user, onClose }) {

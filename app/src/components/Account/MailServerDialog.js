@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { useAccountQuery } from 'src/api/account'
 import { forwardingApi, useMailServerQuery } from 'src/api/forwarding'
 import { useCall } from 'src/api/useCall'
-import { FormDialog, PasswordField, TextField } from 'src/components'
+import { FormDialog, PasswordField, TextField, VERBATIM } from 'src/components'
 import i18n from 'src/i18n'
 import { showToast } from 'src/toasts'
-
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
 
 /** An account with only a phone number has no address for a test mail, so only the login is tried. */
 export const showMailWorks = ({ email }) =>

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { authApi } from 'src/api/auth'
 import { useCall } from 'src/api/useCall'
-import { Form, SubmitButton, TextField } from 'src/components'
+import { Form, SubmitButton, TextField, VERBATIM } from 'src/components'
 import { ServerAddress } from 'src/components/Auth/serverAddress'
 import { fixedOrigin } from 'src/platform/origin'
 import { usePref } from 'src/store/prefs'
 import { contactTyped } from 'src/store/session'
-
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
 
 function ContactField() {
   const { t } = useTranslation()
