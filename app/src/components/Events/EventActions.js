@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import Video from 'lucide-react-native/icons/video'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
 import { useServer } from 'src/api/client'
 import { useDeleteEventMutation, useFreshClipUrlMutation } from 'src/api/events'
@@ -74,6 +74,7 @@ function SnoozeButton({ camera }) {
     <>
       <Button
         variant="outline"
+        style={styles.button}
         icon={snoozed ? Bell : BellOff}
         label={t(`events.player.${snoozed ? 'endSnooze' : 'snooze'}`)}
         disabled={!online}
@@ -131,14 +132,15 @@ export default function EventActions({ event, onDeleted }) {
   return (
     <HStack pl="$4" pr="$1" pt="$1" pb="$2" alignItems="center" flexWrap="wrap">
       {camera && (
-        <HStack space="sm">
+        <>
           <Button
             icon={Video}
+            style={styles.button}
             label={t('events.player.live')}
             onPress={() => navigation.navigate('Live', { cameraId: camera.id })}
           />
           <SnoozeButton camera={camera} />
-        </HStack>
+        </>
       )}
       <Box flex={1} />
       {event.clipStatus === 'uploading' && !waitsForCamera && (
@@ -151,3 +153,7 @@ export default function EventActions({ event, onDeleted }) {
     </HStack>
   )
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 8, marginRight: 6, marginVertical: 2 }
+})
