@@ -51,6 +51,7 @@ function NoEvents({ onClear }) {
 
 function ListFooter({ query, visits, onClear }) {
   const { t } = useTranslation()
+  if (!query) return null
   if (!visits) return <Awaiting query={query} />
   if (!visits.length) return <NoEvents onClear={onClear} />
   if (!query.hasNextPage) return null
@@ -64,7 +65,7 @@ function ListFooter({ query, visits, onClear }) {
   )
 }
 
-/** Rows under day dividers. `onClear` is given while a filter is on. */
+/** Rows under day dividers. `onClear` is given while a filter is on. Without a `query` it only holds its place. */
 export default function EventList({
   query,
   visits,
@@ -96,7 +97,7 @@ export default function EventList({
       renderItem={renderItem}
       windowSize={7}
       onEndReached={() =>
-        query.hasNextPage && !query.isError && query.fetchNextPage()
+        query?.hasNextPage && !query.isError && query.fetchNextPage()
       }
       ListHeaderComponent={header}
       ListFooterComponent={

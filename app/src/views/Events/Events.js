@@ -8,7 +8,8 @@ import { useCamerasQuery } from 'src/api/cameras'
 import {
   useEventQuery,
   useEventsInfiniteQuery,
-  useMarkEventsSeenMutation
+  useMarkEventsSeenMutation,
+  useWatchUrlQuery
 } from 'src/api/events'
 import { EmptyState, Screen, Segmented } from 'src/components'
 import DayCard from 'src/components/Events/DayCard'
@@ -26,6 +27,7 @@ const NO_FILTER = {
   kind: undefined,
   day: undefined
 }
+const VIDEO_FIRST_MS = 500
 const CARD = { rounded: '$lg', borderWidth: 1, overflow: 'hidden' }
 const BAND = { mb: '$2', borderBottomWidth: 1 }
 
@@ -49,14 +51,30 @@ function useMarkSeen({ cameraId, groupId, kind, day, wait }) {
   }, [foreground, whole, unseen, cameraId, groupId, markSeen])
 }
 
+/** True for a moment when the screen opens on an event, so that drawing the list does not hold up its video. */
+function useVideoFirst(eventId) {
+  const [first, setFirst] = useState(Boolean(eventId))
+  useEffect(() => {
+    const timer = setTimeout(() => setFirst(false), VIDEO_FIRST_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return first
+}
+
 export default function Events({ route, navigation }) {
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
   const { cameraId, groupId, eventId } = route.params ?? {}
   const [{ kind, day }, setLocalFilter] = useState({})
   const filter = { cameraId, groupId, kind, day }
-  const list = useEventsInfiniteQuery(filter, RENEW_URLS)
+  const videoFirst = useVideoFirst(eventId)
+  const list = useEventsInfiniteQuery(
+    videoFirst ? skipToken : filter,
+    RENEW_URLS
+  )
   const chosen = useEventQuery(eventId ?? skipToken, RENEW_URLS)
+  // Asked for here, the player's address does not wait for the event.
+  useWatchUrlQuery(eventId ?? skipToken, { selectFromResult: () => ({}) })
 
   // The camera or group was taken away, and its events must not stay on show.
   const lost = !list.isFetching && list.error?.status === 404
@@ -81,7 +99,9 @@ export default function Events({ route, navigation }) {
   const next = nextToPlay(visit, eventId)
   // Whoever opens one camera's alert has not looked at the others.
   useMarkSeen(
-    eventId ? { kind, day, cameraId: event?.cameraId, wait: !event } : filter
+    eventId
+      ? { kind, day, cameraId: event?.cameraId, wait: !event || videoFirst }
+      : filter
   )
   const select = useCallback(
     (id) => navigation.setParams({ eventId: id }),
@@ -152,25 +172,27 @@ export default function Events({ route, navigation }) {
               )}
             </Box>
           )}
-          {sideBySide && dayCard}
+          {sideBySide && !videoFirst && dayCard}
         </ScrollView>
         <EventList
-          query={list}
+          query={videoFirst ? null : list}
           visits={visits}
           header={
-            <VStack space="sm">
-              <Filters
-                filter={filter}
-                onChange={changeFilter}
-                onErased={() =>
-                  navigation.setParams({
-                    cameraId: undefined,
-                    eventId: undefined
-                  })
-                }
-              />
-              {!sideBySide && dayCard}
-            </VStack>
+            !videoFirst && (
+              <VStack space="sm">
+                <Filters
+                  filter={filter}
+                  onChange={changeFilter}
+                  onErased={() =>
+                    navigation.setParams({
+                      cameraId: undefined,
+                      eventId: undefined
+                    })
+                  }
+                />
+                {!sideBySide && dayCard}
+              </VStack>
+            )
           }
           selectedId={eventId}
           onSelect={select}

@@ -189,7 +189,9 @@ test('an event whose camera went offline does not pass for one that is going on'
     })
   )
   await screen.findByText(/Its clip arrives when it is back/)
-  expect(screen.getAllByText(/Camera offline/)).toHaveLength(2)
+  await waitFor(() =>
+    expect(screen.getAllByText(/Camera offline/)).toHaveLength(2)
+  )
   expect(screen.queryByText(/Happening now/)).toBeNull()
   view.server.db.cameras.update('garage', { online: true, status: 'online' })
   await view.socket.receive('changed', { topics: ['cameras'] })
