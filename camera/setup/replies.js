@@ -19,7 +19,7 @@ export function startReplies({ setup, speaker, serial, log }) {
     if (tone?.token !== reply.token) return earliestMs
     const untilGap = tone.gapAt - performance.now()
     if (untilGap >= 0) return untilGap
-    // The phone may have stopped, or may play on for other cameras: use the gaps, and the time between.
+    // The phone may still be playing, so a reply that would run into the next gap waits for that gap.
     const untilNextGap = SETUP_CYCLE_MS + (untilGap % SETUP_CYCLE_MS)
     return untilNextGap < earliestMs + REPLY_MS ? untilNextGap : earliestMs
   }
@@ -31,13 +31,13 @@ export function startReplies({ setup, speaker, serial, log }) {
   }
 
   function play() {
-    // A new slot each time parts two cameras that drew the same one.
+    // Two cameras that drew the same slot get different ones next time.
     const slot = replySlot(serial, plays++)
     const { samples, sampleRate } = encodeReply({ ...reply, serial, slot })
     speaker
       .play(samples, sampleRate, FULL_VOLUME)
       .catch((error) => log.warn(`Could not play a reply: ${error.message}`))
-    // A timer may fire a moment early, and this gap is used.
+    // This gap counts as past, even if the timer fired a moment before it.
     if (tone?.token === reply.token && tone.gapAt >= performance.now())
       tone.gapAt -= SETUP_CYCLE_MS
     if (--reply.playsLeft > 0)
@@ -56,7 +56,7 @@ export function startReplies({ setup, speaker, serial, log }) {
 
   setup.on('status', onStatus)
   return {
-    /** A tone that goes on after its answer was not heard, and gets it again. */
+    /** Notes when the tone's next gap comes. A tone that goes on has missed its answer, which is repeated. */
     toneHeard(token, gapInMs) {
       tone = { token, gapAt: performance.now() + gapInMs }
       if (reply?.token === token) schedule()

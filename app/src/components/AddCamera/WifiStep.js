@@ -122,6 +122,8 @@ export default function WifiStep({ setup, moving, microphone, onRetry }) {
   if (seen !== failure) setTried([failure, values])
   const passwordField = useRef(null)
   const undelivered = UNDELIVERED.includes(failure?.reason)
+  const moved = state.answers.length
+  const areOff = moving?.filter(({ guard }) => guard === 'off') ?? []
   const bySound = method === 'sound' && !practice
   const picksCamera = !moving && !practice && method !== 'bluetooth'
   const recipient = picksCamera && recipientOf(state)
@@ -155,7 +157,21 @@ export default function WifiStep({ setup, moving, microphone, onRetry }) {
       {failure && <Failure failure={failure} />}
       {!failure && practice && <Note>{t('setup.practice.form')}</Note>}
       {!failure && moving && (
-        <Note>{t(walk ? 'setup.walk.form' : 'setup.change.listening')}</Note>
+        <Note>
+          {walk
+            ? t(moved ? 'setup.walk.resumed' : 'setup.walk.form', {
+                moved,
+                count: moving.length
+              })
+            : t('setup.change.listening')}
+        </Note>
+      )}
+      {areOff.length > 0 && method !== 'bluetooth' && (
+        <Note tone="warning">
+          {t('setup.change.off', {
+            names: areOff.map(({ name }) => name).join(', ')
+          })}
+        </Note>
       )}
       {picksCamera && <RecipientChoice {...{ setup, microphone }} />}
       <TextField

@@ -5,6 +5,7 @@ import { revokeCamera } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
 import { ConfirmDialog, Row, Section } from 'src/components'
 import { useOnline } from 'src/store/connection'
+import { showToast } from 'src/toasts'
 
 /** A camera that the server itself runs holds no key that a thief could carry off. */
 export default function Revoke({ camera }) {
@@ -12,6 +13,12 @@ export default function Revoke({ camera }) {
   const call = useCall()
   const online = useOnline()
   const [asking, setAsking] = useState(false)
+
+  async function revoke() {
+    await call(revokeCamera, camera.id)
+    showToast({ title: t('done', { name: camera.name }) })
+  }
+
   if (camera.revoked || camera.capabilities.onServer) return null
   return (
     <Section>
@@ -29,7 +36,7 @@ export default function Revoke({ camera }) {
         title={t('question', { name: camera.name })}
         message={t('why')}
         confirmLabel={t('title')}
-        onConfirm={() => call(revokeCamera, camera.id)}
+        onConfirm={revoke}
         onClose={() => setAsking(false)}
       />
     </Section>

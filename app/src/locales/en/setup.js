@@ -257,6 +257,7 @@ export default {
       'Its name, group, shares and events stay. If the new network fails, it goes back to the old one.',
     listening:
       'A connected camera is listening now. One that has lost its network listens after two minutes.',
+    off: 'A camera that is off in the present mode cannot see or hear the details. Change the mode first for: {{names}}',
     noWifi:
       'This camera does not manage its own Wi-Fi, so new details will change nothing.',
     noMicrophone: 'This camera has no microphone.',
@@ -267,6 +268,7 @@ export default {
     description: 'For a camera that was stolen or lost.',
     question: 'Revoke {{name}}?',
     why: 'It can never connect again, or read Wi-Fi details that you send later. Its events stay. It knows your present Wi-Fi password, so change that too.',
+    done: '{{name}} is revoked',
     note: 'Revoked. This camera can no longer connect. Its events stay until you unbind it.'
   },
   walk: {
@@ -275,6 +277,8 @@ export default {
     cameras_one: '1 camera',
     cameras_other: '{{count}} cameras',
     form: 'Connect this device to the new network, and type its details once. Then walk to each camera.',
+    resumed:
+      '{{moved}} of {{count}} are moved. Type the details again for the rest, since the app never stores them.',
     none: 'No camera here can be moved by sound',
     noneHelp:
       'This moves your own Wi-Fi cameras that have a microphone. Others have Change Wi-Fi in their settings, or need nothing.',

@@ -11,6 +11,7 @@ import {
   switchApp
 } from 'src/components/AddCamera/testing'
 import { press } from 'src/testing/actions'
+import { info } from 'src/testing/fixtures'
 import { refusal } from 'src/testing/standIn'
 import NewRouter from 'src/views/AddCamera/NewRouter'
 
@@ -210,4 +211,25 @@ test('a walk ticks each camera, and plays on under fresh pairings until all are 
   await view.report(...rest.map(({ serial }) => serial))
   await shows(`All are on “${HOUSE.ssid}”`)
   await isSounding(0)
+})
+
+test("a practice camera's stages pass slowly enough to read", async () => {
+  jest.useFakeTimers()
+  const view = await renderAddCamera({
+    before(server) {
+      server.get('/info', () => ({ ...info, practice: true }))
+      server.get('/practice', () => ({ serial: 'SC-NEW1', setupCode: 'A' }))
+    }
+  })
+  await press('Try with QR code')
+  await press('Show QR code')
+  await shows('Showing the code')
+  await view.report('SC-NEW1')
+  const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+  await pass(300)
+  expect(screen.queryAllByLabelText('Done')).toHaveLength(0)
+  for (let stage = 1; stage <= 4; stage++) await pass(700)
+  expect(screen.getAllByLabelText('Done')).toHaveLength(4)
+  await pass(1000)
+  await waitFor(() => expect(view.currentRoute().name).toBe('NameCamera'))
 })

@@ -132,3 +132,17 @@ test.each([
     expect(currentRoute().name).toBe('Home')
   }
 )
+
+test('a revoked camera says so, and not that it is offline', async () => {
+  await openSettings({
+    before: (server) =>
+      server.post('/cameras/:id/revoke', ({ db }, { params }) =>
+        db.cameras.update(params.id, { revoked: true, online: false })
+      )
+  })
+  await press(/^Revoke/)
+  await screen.findByText(/can never connect again/)
+  await press(/^Revoke$/)
+  await screen.findByText(/^Revoked\. This camera/)
+  expect(screen.queryByText(/The camera is offline/)).toBeNull()
+})
