@@ -1,8 +1,20 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { watchSpeaker } from './setup/air.js'
-import { filmScreen, scriptedWifi, waitingCamera } from './setup/cameras.js'
-import { LONGEST, nameCamera, seesOnline, startSetup } from './setup/screens.js'
+import {
+  filmScreen,
+  scriptedWifi,
+  startStockAgent,
+  waitingCamera
+} from './setup/cameras.js'
+import {
+  chooseMethod,
+  fillWifi,
+  LONGEST,
+  nameCamera,
+  seesOnline,
+  startSetup
+} from './setup/screens.js'
 import {
   assertAccessible,
   button,
@@ -100,4 +112,35 @@ test('the longest details arrive by QR code, and the wait outlasts a restart and
   await nameCamera(page, 'Attic')
   await seesOnline(page, 'Attic')
   assert.deepEqual(await wifi.tried(), [LONGEST])
+})
+
+test('a stock camera with no speaker takes its setup code and a QR code, and a factory reset makes it blank', async (t) => {
+  const [home, wifi] = await Promise.all([
+    startHome(t),
+    scriptedWifi(t, LONGEST)
+  ])
+  const user = await home.user()
+  const { program, setupCode } = await startStockAgent(t, home.folder, {})
+  await program.stop()
+
+  const page = await openApp(t, home, { user, path: 'add' })
+  await chooseMethod(page, 'QR code')
+  await button(page, 'Type its setup code instead').click()
+  await page.getByLabel('Setup code').fill(setupCode.toLowerCase())
+  await fillWifi(page, LONGEST)
+  await assertAccessible(page)
+  await button(page, 'Show QR code').click()
+  const agent = await startStockAgent(t, home.folder, {
+    source: await filmScreen(t, page),
+    wifi: wifi.path
+  })
+  await nameCamera(page, 'Loft')
+  await seesOnline(page, 'Loft')
+
+  agent.program.output = ''
+  const [{ id }] = await user.ok.get('/cameras')
+  await user.ok.post(`/cameras/${id}/factory-reset?keepEvents=false`)
+  await agent.program.waitFor(/waits to be added/)
+  assert.ok(!agent.program.output.includes(setupCode))
+  assert.deepEqual(await wifi.tried(), [LONGEST, 'forget'])
 })

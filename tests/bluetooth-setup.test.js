@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { startRadio } from '../camera/bluetooth/testing/controller.cjs'
-import { scriptedWifi, waitingCamera } from './setup/cameras.js'
+import { scriptedWifi, startStockAgent } from './setup/cameras.js'
 import {
   chooseMethod,
   fillWifi,
@@ -57,7 +57,7 @@ async function giveBluetooth(page, radio) {
   return links
 }
 
-test('over Bluetooth at 20 bytes a write, the app learns of a missing network, then adds the camera to an open one', async (t) => {
+test('over Bluetooth at 20 bytes a write, the app learns of a missing network, then adds a stock camera to an open one', async (t) => {
   const [home, radio, wifi] = await Promise.all([
     startHome(t),
     startRadio(),
@@ -65,7 +65,7 @@ test('over Bluetooth at 20 bytes a write, the app learns of a missing network, t
   ])
   defer(t, radio.stop)
   const user = await home.user()
-  const { serial } = await waitingCamera(t, home, user, {
+  const { setupCode } = await startStockAgent(t, home.folder, {
     env: radio.env,
     wifi: wifi.path
   })
@@ -75,7 +75,9 @@ test('over Bluetooth at 20 bytes a write, the app learns of a missing network, t
   await chooseMethod(page, 'Bluetooth')
   await assertAccessible(page)
   await button(page, 'Scan for cameras').click()
-  await shown(page, `Camera ${serial}`)
+  await page
+    .getByText(new RegExp(`Camera SC-\\w{4}${setupCode.slice(-4)}`))
+    .waitFor()
   await fillWifi(page, LONGEST)
   await button(page, 'Send to camera').click()
   await shown(page, 'The camera cannot find this network')

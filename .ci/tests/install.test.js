@@ -106,9 +106,9 @@ test('a git URL installs into an empty project and runs the main job', async (t)
   )
 })
 
-test('systemd accepts both units', () => {
-  const units = ['server', 'camera'].map((name) =>
-    join(ROOT, `deploy/smartcam-${name}.service`)
+test('systemd accepts the units', () => {
+  const units = ['server.service', 'camera.service', 'setup-code.path'].map(
+    (name) => join(ROOT, `deploy/smartcam-${name}`)
   )
   const { status, stderr } = spawnSync(
     'systemd-analyze',

@@ -19,6 +19,7 @@ export function listenForTones({ media, setup, serial, log, onTone }) {
 
   media.on('audio', onAudio)
   return {
+    isHearing: () => Boolean(decoder?.isHearing()),
     stop() {
       media.off('audio', onAudio)
       replies.stop()

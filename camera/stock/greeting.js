@@ -11,23 +11,27 @@ const AFTER_FAILURE_MS = 12_000
 
 /**
  * Greets every few seconds, for half an hour from the start or from `wake()`, so that a camera
- * which nobody adds falls silent. It pauses while the camera tries a network.
+ * which nobody adds falls silent. It pauses while the camera tries a network, and skips
+ * one greeting when it `isHearing()` a tone, which its own speaker would drown.
  */
-export function startGreeting({ setup, speaker, publicKey, log }) {
+export function startGreeting({ setup, speaker, publicKey, isHearing, log }) {
   let until = 0
   let trying = false
+  let skipped = false
   let timer = null
 
   function greet() {
     timer = null
     if (performance.now() > until) return
+    const { shortest, longest } = GREETING_PERIOD_MS
+    timer = setTimeout(greet, randomInt(shortest, longest))
+    skipped = !skipped && isHearing()
+    if (skipped) return
     const variant = randomInt(GREETING_VARIANTS)
     const { samples, sampleRate } = encodeGreeting(publicKey, variant)
     speaker
       .play(samples, sampleRate, { volume: 100 })
       .catch((error) => log.warn(`Could not greet: ${error.message}`))
-    const { shortest, longest } = GREETING_PERIOD_MS
-    timer = setTimeout(greet, randomInt(shortest, longest))
   }
 
   function wake() {

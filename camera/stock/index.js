@@ -2,6 +2,7 @@
 import { join } from 'node:path'
 import { openStockSetup } from '../../protocol/stock.js'
 import { startBluetooth } from '../bluetooth/index.js'
+import { createHook } from '../controls/hook.js'
 import { modelOf } from '../report.js'
 import { Setup } from '../setup/index.js'
 import { watchForCodes } from '../setup/qr.js'
@@ -48,6 +49,7 @@ export async function startBlank(options, { stock, folder, use, restart }) {
   const { serial, publicKey, privateKey: secret } = keys
   const model = modelOf(options)
 
+  const hook = await createHook(options.hook, log)
   const wifi = await createWifi(options.wifi, { folder, log })
   const media = use(
     await openMedia({ source, mic, speaker, secret, folder, log })
@@ -59,9 +61,13 @@ export async function startBlank(options, { stock, folder, use, restart }) {
     })
   )
   const parts = { setup, media, serial, publicKey, log }
-  const { wake } = use(startGreeting({ ...parts, speaker: media.speaker }))
+  const { isHearing } = use(listenForTones({ ...parts, onTone: () => wake() }))
+  const { wake } = use(
+    startGreeting({ ...parts, speaker: media.speaker, isHearing })
+  )
+  hook.set('light', 'blink')
+  use({ stop: () => hook.set('light', 'off') })
   use(watchForCodes(parts))
-  use(listenForTones({ ...parts, onTone: wake }))
   if (bluetooth) use(startBluetooth(parts))
   if (server !== 'none') use(waitOnCable({ keys, setup, server, model, log }))
 

@@ -11,6 +11,7 @@ const HISTORY_FRAMES = 30_000 / FRAME_MS
 const LOOK_BACK_MS = [Infinity, Infinity, 1600, Infinity, Infinity, 8000]
 const LATE_FRAMES = 320 / FRAME_MS // a gap that began this lately is still usable
 const REST_FRAMES = 960 / FRAME_MS
+const HEARING_FRAMES = 320 / FRAME_MS
 const LEAD_IN_FRAMES = FRAMES_PER_SYMBOL
 const RETRY_GROWTH = 0.08
 const MAX_RETRY_FRAMES = 60
@@ -59,6 +60,7 @@ function readPayload(hearings, length) {
  *
  * `push(samples)` returns a message or null. A tone that keeps playing is
  * returned again, at most once between two listening gaps.
+ * `isHearing()` says whether a tone seems to be arriving, though not yet read.
  * `nextGapMs()` is the time from the last sample pushed to the start of the
  * next listening gap of the last tone heard, or null if none was.
  */
@@ -68,6 +70,7 @@ export function createDecoder(sampleRate) {
   const unread = []
   let last = null // { payload, phraseEnd }
   let frames = 0
+  let lockedAt = -Infinity
   let restUntil = 0
   let retryAt = 0
   let attempts = 0
@@ -88,6 +91,7 @@ export function createDecoder(sampleRate) {
     frames = now
     if (now < restUntil) return
     const lock = tracker.track(listener.frameAt(now), now)
+    if (lock) lockedAt = now
     const payload = lock && now >= retryAt && attempt(lock, now)
     if (!payload) return
     const isRepeat =
@@ -106,6 +110,7 @@ export function createDecoder(sampleRate) {
       listener.push(samples)
       return unread.shift() ?? null
     },
+    isHearing: () => frames - lockedAt < HEARING_FRAMES,
     nextGapMs() {
       if (!last) return null
       const sinceGap = (frames - last.phraseEnd + CYCLE_FRAMES) % CYCLE_FRAMES

@@ -1,7 +1,13 @@
 import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { args } from '../../camera/media/ffmpeg.js'
-import { ffmpeg, makeVideo, tempFolder, until } from '../support/index.js'
+import {
+  ffmpeg,
+  makeVideo,
+  startSmartcam,
+  tempFolder,
+  until
+} from '../support/index.js'
 import { qrCode } from './screens.js'
 
 /**
@@ -73,4 +79,22 @@ export async function pressSetupButton({ program }) {
   program.output = ''
   program.child.kill('SIGUSR2')
   await program.waitFor(/Pairing mode is on/)
+}
+
+/** An agent with no identity, which asks no network for a server. `flags` go on its command line. */
+export async function startStockAgent(t, data, { env, ...flags }) {
+  const options = {
+    source: flags.source ?? (await makeVideo(t, { seconds: 2 })),
+    wifi: 'none',
+    server: 'none',
+    data,
+    ...flags
+  }
+  const words = Object.entries(options).flatMap(([name, value]) => [
+    `--${name}`,
+    value
+  ])
+  const program = startSmartcam(t, ['camera', ...words], { env })
+  const [, setupCode] = await program.waitFor(/waits to be added.* code (\S+)/)
+  return { program, setupCode }
 }
