@@ -2275,6 +2275,8 @@ paths:
                           type: number
                           minimum: 0.02
                           maximum: 1
+                        ignore:
+                          type: boolean
                       required:
                         - x
                         - y
@@ -2391,6 +2393,8 @@ paths:
                         type: number
                         minimum: 0.02
                         maximum: 1
+                      ignore:
+                        type: boolean
                     required:
                       - x
                       - y
@@ -2495,6 +2499,8 @@ paths:
                           type: number
                           minimum: 0.02
                           maximum: 1
+                        ignore:
+                          type: boolean
                       required:
                         - x
                         - y

@@ -7,6 +7,7 @@ import { createMotionDetector } from './motion/index.js'
 import { createSoundDetector } from './sound.js'
 
 const REPEAT_MS = 250
+const CALM_MS = 2000
 const PAUSE_AFTER_FAILURE_MS = 60_000
 
 /**
@@ -14,6 +15,7 @@ const PAUSE_AFTER_FAILURE_MS = 60_000
  * switched on, and inside the zones, goes on. `at` is on the frames' clock. What is seen
  * also has its `frame` and its `box` there, and what the model names has its `score`.
  * The model takes time, so its detections come after those of later frames.
+ * `change` says that something has changed in a calm scene, and may turn out to be motion.
  */
 export function createDetectors({ log, model = sharedModel }) {
   const detectors = new EventEmitter()
@@ -22,6 +24,7 @@ export function createDetectors({ log, model = sharedModel }) {
   let video = null
   let sound = null
   let modelFailure = null
+  let changedAt = -Infinity
 
   function report({ kind, at, ...subject }) {
     const { type, label } = DETECTION_KINDS[kind]
@@ -76,6 +79,10 @@ export function createDetectors({ log, model = sharedModel }) {
     if (!rules.motion && !rules.human) return
     const current = videoDetectors(frame)
     const patches = current.motion.push(frame)
+    if (patches.length) {
+      if (frame.at - changedAt > CALM_MS) detectors.emit('change')
+      changedAt = frame.at
+    }
     const box = patches.find(({ moving }) => moving)
     if (box) report({ kind: 'motion', at: frame.at, frame, box })
     for (const figure of await findFigures(current, frame, patches)) {

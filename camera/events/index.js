@@ -60,6 +60,7 @@ export async function startEvents({
   const subscriptions = [
     [link, 'state', follow],
     [detectors, 'detection', detected],
+    [detectors, 'change', () => media.hurry()],
     [media, 'frame', (frame) => detectors.pushFrame(frame)],
     [
       media,

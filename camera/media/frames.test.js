@@ -4,12 +4,12 @@ import fc from 'fast-check'
 import { fragment, header } from '../../player/live/mp4.js'
 import { args, runFfmpeg } from './ffmpeg.js'
 import { createFrameReader } from './frames.js'
-import { readPackets } from './pipes.js'
+import { keepTiming, readPackets } from './pipes.js'
 import { encodeScene, H264, H265, scene } from './testing.js'
 
 const x264 = (options) => args`-c:v libx264 -pix_fmt yuv420p -bf 0 ${options}`
 const checksum = (input, format = []) =>
-  runFfmpeg(args`${format} -i pipe:0 -vsync 0 -f md5 pipe:1`, { input })
+  runFfmpeg(args`${format} -i pipe:0 ${keepTiming()} -f md5 pipe:1`, { input })
 
 const STREAMS = {
   'Baseline H.264': ['h264', H264, true],

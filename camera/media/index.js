@@ -97,6 +97,11 @@ class Media extends EventEmitter {
     return (this.#decoding ??= decode().finally(() => (this.#decoding = null)))
   }
 
+  /** Doubles the rate of `frame` for a moment, so that a new movement is judged sooner. */
+  hurry() {
+    this.#video.hurry()
+  }
+
   /** See recorder.js. */
   record(write, { preRollMs } = {}) {
     return record(write, {

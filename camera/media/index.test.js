@@ -135,6 +135,18 @@ test('SD has all its frames while the detectors get a quarter', async (t) => {
   })
 })
 
+test('the detectors get twice the frames while they ask to hurry', async (t) => {
+  const media = await startMedia(t, { source: { lavfi: scene() } })
+  const all = await watch(t, media, 'HD')
+  let pictures = 0
+  media.on('frame', () => pictures++).on('frame', () => media.hurry())
+  await until(async () => {
+    all.length = pictures = 0
+    await until(() => all.length >= 20)
+    return Math.abs(pictures / all.length - 0.5) < 0.1
+  })
+})
+
 test('suspended media runs no program and keeps nothing, until it is resumed', async (t) => {
   const source = await makeScene(t, 'scene.mp4')
   const mic = await makeFile(t, 'mic.wav', args`-f lavfi -i sine -t 2`)

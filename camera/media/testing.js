@@ -55,13 +55,14 @@ export async function watch(t, media, quality) {
   return frames
 }
 
-/** How many encoders this process is running (Linux). */
-export const countEncoders = () =>
+/** The ids of this process's children that have `text` on their command line (Linux). */
+export const childrenWith = (text) =>
   readFileSync(`/proc/${process.pid}/task/${process.pid}/children`, 'utf8')
     .split(' ')
-    .filter(
-      (pid) => pid && readFileSync(`/proc/${pid}/cmdline`).includes('x264')
-    ).length
+    .filter((pid) => pid && readFileSync(`/proc/${pid}/cmdline`).includes(text))
+    .map(Number)
+
+export const countEncoders = () => childrenWith('x264').length
 
 /** Media with its first picture, and the `lines` that it logs. */
 export async function startMedia(t, { settings = {}, ...options }) {

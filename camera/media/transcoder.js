@@ -49,10 +49,12 @@ function feed({ track, from, fps, job, onResult, name, log }) {
     const isDue = limitRate(fps)
     const unsentTimes = []
     let held = []
+    let answered = false
     let unanswered = null
     let finished = false
 
     read(ffmpeg.stdout, (result) => {
+      answered = true
       unanswered = null
       if (!signal.aborted) onResult(result)
     })
@@ -60,12 +62,16 @@ function feed({ track, from, fps, job, onResult, name, log }) {
     function add(frame) {
       if (finished) return
       const { key, at, format } = frame
-      const lagging = performance.now() - unsentTimes[0] > maxLagMs
-      if (key && (lagging || inputOf(format) !== inputOf(first.format))) {
+      const lagMs = performance.now() - unsentTimes[0]
+      const lagging = lagMs > maxLagMs
+      // Starting anew skips the backlog. That is no help while ffmpeg is still starting, or if frames can just be left out.
+      const stuck =
+        lagging && ((answered && !standsAlone(format)) || lagMs > HUNG.ms)
+      if (key && (stuck || inputOf(format) !== inputOf(first.format))) {
         // The next ffmpeg begins with this frame.
         finished = true
         if (from !== undefined) from = at
-        return lagging ? ffmpeg.stop() : ffmpeg.stdin.end()
+        return stuck ? ffmpeg.stop() : ffmpeg.stdin.end()
       }
       const wanted = at >= startAt && !lagging && isDue(at)
       if (wanted || !standsAlone(format)) held.push({ frame, wanted })

@@ -10,6 +10,7 @@ import { startDecoder } from './transcoder.js'
 export const KEPT_MS = 10_000
 const SUB_PATIENCE_S = 5
 const NO_PICTURE_S = 8
+const HURRY = { ms: 500, fps: 10 }
 
 /**
  * A source's video, between `start()` and `stop()`. The main stream is only kept. Pictures are decoded from the
@@ -26,7 +27,8 @@ export class Video extends EventEmitter {
   trouble = null
   #pictures = new Track()
   #settings = { rotation: 0, night: false, shape: 'auto' }
-  #isDue = limitRate(() => MAX_FPS.detection)
+  #isDue = limitRate(() => this.#detectionFps)
+  #hurryUntil = 0
   #yuv
   #outputs
   #log
@@ -67,6 +69,14 @@ export class Video extends EventEmitter {
 
   get size() {
     return shownSize(this.main.format ?? this.sub.format, this.#settings.shape)
+  }
+
+  get #detectionFps() {
+    return performance.now() < this.#hurryUntil ? HURRY.fps : MAX_FPS.detection
+  }
+
+  hurry() {
+    this.#hurryUntil = performance.now() + HURRY.ms
   }
 
   start({ source, sound, onSound }) {
@@ -140,7 +150,8 @@ export class Video extends EventEmitter {
       const { stop } = startDecoder({
         track: useSub ? this.sub : this.main,
         size,
-        fps: () => MAX_FPS[this.#outputs.encodesSd() ? 'SD' : 'detection'],
+        fps: () =>
+          this.#outputs.encodesSd() ? MAX_FPS.SD : this.#detectionFps,
         onPicture: (yuv) => this.#onPicture(yuv, format),
         log: this.#log
       })

@@ -11,7 +11,6 @@ const BUFFER_BYTES = 192 * 1024
 const MAX_MESSAGE_BYTES = 64 * 1024
 const GATHER_MS = 200
 const PACKET_MARK = 0x24
-const HASHES = { MD5: 'md5', 'SHA-256': 'sha256' }
 
 function readChallenge(text) {
   const fields = [...text.matchAll(/(\w+)\s*=\s*(?:"([^"]*)"|([^\s,]*))/g)]
@@ -28,20 +27,19 @@ function readChallenge(text) {
 
 /** Returns a function that gives a request's Authorization header, by the best of the camera's `challenges`. */
 export function answerChallenge(challenges, { username, password }) {
-  const digests = challenges.filter((text) => /^digest/i.test(text))
+  const digests = challenges
+    .filter((text) => /^digest/i.test(text))
+    .map(readChallenge)
   // MD5 comes first, because some cameras offer SHA-256 and then refuse it.
-  const [challenge] = Object.keys(HASHES).flatMap((name) =>
-    digests
-      .map(readChallenge)
-      .filter(({ algorithm }) => algorithm.toUpperCase() === name)
-  )
+  const challenge =
+    digests.find(({ algorithm }) => /^md5$/i.test(algorithm)) ?? digests[0]
   if (!challenge)
     return () =>
       `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`
 
   const { realm, nonce, opaque, qop, algorithm } = challenge
   const hash = (...parts) =>
-    createHash(HASHES[algorithm.toUpperCase()])
+    createHash(/^sha/i.test(algorithm) ? 'sha256' : 'md5')
       .update(parts.join(':'))
       .digest('hex')
   let count = 0
@@ -146,7 +144,7 @@ export async function openRtsp(
   const secure = protocol === 'rtsps:'
   const waiting = new Map()
   let sequence = 0
-  let session, authorize
+  let session, authorize, lastNotice
   let loggedIn = false
 
   const socket = (secure ? tls : net).connect({
@@ -160,8 +158,9 @@ export async function openRtsp(
       onMessage(message) {
         // A few cameras leave the number out of their answers.
         const [oldest] = waiting.keys()
-        if (message.status)
-          waiting.get(Number(message.headers.cseq ?? oldest))?.(message)
+        const waiter = waiting.get(Number(message.headers.cseq ?? oldest))
+        if (waiter && message.status) waiter(message)
+        else if (message.status === 401 && lastNotice) logInAgain(message)
       },
       onDrained() {
         if (waiting.size || !canWait?.()) return
@@ -233,12 +232,21 @@ export async function openRtsp(
     return answer
   }
 
+  /** Left alone, an expired nonce would make every keep-alive a failed login. */
+  function logInAgain({ challenges }) {
+    authorize = answerChallenge(challenges, { username, password })
+    loggedIn = false
+    request(...lastNotice).catch((error) => socket.destroy(error))
+    lastNotice = null
+  }
+
   await inTime(once(socket, secure ? 'secureConnect' : 'connect'))
   return {
     socket,
     request,
     /** Sends a request whose answer does not matter. */
-    notify: (method, url) => void (socket.writable && send(method, url)),
+    notify: (method, url) =>
+      void (socket.writable && send(...(lastNotice = [method, url]))),
     close,
     closed
   }

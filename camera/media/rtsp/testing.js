@@ -71,7 +71,8 @@ export async function serveCamera(t, streams, { password } = {}) {
     password,
     sockets: new Set(),
     requests: [],
-    refusals: 0
+    refusals: 0,
+    nonce: 'a'
   }
 
   function isLoggedIn(method, request) {
@@ -79,23 +80,23 @@ export async function serveCamera(t, streams, { password } = {}) {
       /uri="(.*?)", response="(.*?)"/.exec(request) ?? []
     const right =
       response ===
-      md5(md5('admin', 'cam', camera.password), 'n', md5(method, uri))
+      md5(md5('admin', 'cam', camera.password), camera.nonce, md5(method, uri))
     if (response && !right) camera.refusals++
     return right
   }
 
   function answer(socket, request) {
-    const [, method, name] = /^(\w+) rtsp:\/\/[^/]+\/(\w+)/.exec(request)
+    const [, method, name] = /^(\w+) rtsp:\/\/[^/]+\/(\w+)/.exec(request) ?? []
     const stream = streams[name]
     camera.requests.push(`${method} ${name}`)
     if (camera.password && !isLoggedIn(method, request))
       return [
         '401 Unauthorized',
-        'WWW-Authenticate: Digest realm="cam", nonce="n"'
+        `WWW-Authenticate: Digest realm="cam", nonce="${camera.nonce}"`
       ]
     if (!stream || stream.status) return [stream?.status ?? '404 Not Found']
     if (method === 'PLAY') play(socket, stream)
-    if (method !== 'DESCRIBE') return ['200 OK', 'Session: 1;timeout=60']
+    if (method !== 'DESCRIBE') return ['200 OK', 'Session: 1;timeout=3']
     const codec = (stream.codec ?? 'h264').toUpperCase()
     const body = `v=0\r\nm=video 0 RTP/AVP 96\r\na=rtpmap:96 ${codec}/90000\r\na=control:video\r\n`
     return ['200 OK', `Content-Length: ${body.length}`, body]

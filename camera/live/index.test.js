@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events'
 import { test } from 'node:test'
 import { compand, pack, PACKET, unpack } from '#protocol'
 import { Track } from '../media/track.js'
-import { serveUpload } from './upload.js'
+import { serveUpload } from './index.js'
 
 const FORMAT = { width: 640, height: 360, config: Buffer.of(1) }
 const KINDS = Object.keys(PACKET)

@@ -1,5 +1,0 @@
-export * from './flow.js'
-export * from './messages.js'
-export * from './packets.js'
-export * from './series.js'
-export * from './rtp.js'
