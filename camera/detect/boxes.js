@@ -25,14 +25,18 @@ const MARGIN = 2
 // Closer than this, a frame has no more detail to give.
 const MIN_SHARE = 0.3
 
-/** A square view around a box, or the whole frame if that shows it as well. */
-export function closeUp(box, { width, height }) {
+/**
+ * The cheapest view that shows a box well: a square around a small one, and for a large one
+ * the whole frame, at no more pixels than it needs.
+ */
+export function viewOf(box, { width, height }) {
   const longest = Math.max(width, height)
   const pixels = Math.max(
     MARGIN * Math.max(box.w * width, box.h * height),
     MIN_SHARE * longest
   )
-  if (CLOSE_UP_SIDE / pixels <= WHOLE_FRAME.side / longest) return WHOLE_FRAME
+  const side = Math.max(CLOSE_UP_SIDE, (CLOSE_UP_SIDE * longest) / pixels)
+  if (side <= WHOLE_FRAME.side) return { ...WHOLE_FRAME, side: 32 * Math.round(side / 32) }
   const [w, h] = [Math.min(1, pixels / width), Math.min(1, pixels / height)]
   const around = (centre, length) =>
     Math.max(0, Math.min(1 - length, centre - length / 2))

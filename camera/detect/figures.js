@@ -1,4 +1,4 @@
-import { WHOLE_FRAME, closeUp } from './boxes.js'
+import { WHOLE_FRAME, viewOf } from './boxes.js'
 import { createSightings } from './sightings.js'
 
 // A patch draws the model's attention for this long.
@@ -67,18 +67,18 @@ export function createFigureDetector({ model, sensitivity, human }) {
     return isFollowing ? PAUSE_MS.following : PAUSE_MS.stirring
   }
 
-  /** Stays with a view that has just shown something new. Otherwise the whole frame and close-ups take turns. */
+  /** Stays with a view that has just shown something new. Otherwise a view of the movement and the whole frame take turns. */
   function nextView() {
-    if (!last.view || !patches.length) return WHOLE_FRAME
-    const stays =
-      hasPerson(last.seen) || last.seen.length > last.confirmed.length
+    if (!patches.length) return WHOLE_FRAME
+    const stays = hasPerson(last.seen) || last.seen.length > last.confirmed.length
     const wasWhole = last.view === WHOLE_FRAME
-    if (stays === wasWhole) return WHOLE_FRAME
-    if (last.candidate?.kind === 'human') return closeUp(last.candidate, frame)
+    if (last.view && stays === wasWhole) return WHOLE_FRAME
+    if (last.candidate?.kind === 'human') return viewOf(last.candidate, frame)
     const latest = patches.filter(({ at }) => at === patches.at(-1).at)
     const moving = latest.filter((patch) => patch.moving)
     const choices = moving.length ? moving : latest
-    return closeUp(choices[stays ? 0 : (runs >> 1) % choices.length], frame)
+    const turn = stays || !last.view ? 0 : runs >> 1
+    return viewOf(choices[turn % choices.length], frame)
   }
 
   /** Runs when this camera's turn has come, on the newest frame. */

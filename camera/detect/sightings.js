@@ -1,5 +1,5 @@
 import { outranks } from '#protocol'
-import { WHOLE_FRAME, fit, overlap } from './boxes.js'
+import { fit, overlap } from './boxes.js'
 import { SENSITIVITY } from './sensitivity.js'
 
 // A figure counts only where something moved, which keeps posters, coats on hooks
@@ -27,7 +27,7 @@ export function createSightings({ sensitivity }) {
   function neededScore(figure, view) {
     if (figure.kind !== 'human') return scores[figure.kind]
     const doubts = [
-      view !== WHOLE_FRAME,
+      view.w * view.h < 1,
       animals.some((animal) => isSameThing(animal, figure))
     ]
     return scores.human + DOUBT * doubts.filter(Boolean).length

@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { test } from 'node:test'
 import { tempFolder } from '../../../tests/support/processes.js'
 import { film, room, withBox, withPerson } from '../testing.js'
-import { WHOLE_FRAME, closeUp } from '../boxes.js'
+import { WHOLE_FRAME, viewOf } from '../boxes.js'
 import { createModel, sharedModel } from './index.js'
 
 const shoot = (picture, size = { width: 640, height: 360 }) =>
@@ -41,7 +41,7 @@ test('a close-up gives the place in the whole frame', async () => {
   const near = withPerson(0.5)
   const frame = shoot((x, y) => near(0.5 + (x - 0.8) * 5, (y - 0.6) * 5))
   const place = { x: 0.784, y: 0.626, w: 0.032, h: 0.154 }
-  const view = closeUp(place, frame)
+  const view = viewOf(place, frame)
   assert.ok(view.w < 0.5)
   assertNear(await bestPerson(frame, view), place, 0.015)
 })

@@ -19,6 +19,8 @@ const FLICKER_RADIUS = 12
 // A body's change is this many times the flicker, beyond the faint noise of any picture.
 const OVER_FLICKER = 3
 const FAINT_NOISE = 0.3
+// Noise stays under this many times its median: three and a half sigmas.
+const NOISE_PEAK = 5.2
 
 /** The change that counts in this picture. A dim one needs less than `levels`. */
 export function thresholdFor(cells, levels) {
@@ -83,6 +85,7 @@ function clearFlicker(mask, change, size) {
  *   lighting, flicker nor (if `mayHaveShaken`) a shaken camera;
  * - `change`: each cell's change, less that of the exposure;
  * - `stirred`: the cells that have changed by more than the light, flicker included;
+ * - `noise`: a change that the picture's noise seldom reaches;
  * - `isNewScene`: whether the whole picture has changed its exposure.
  */
 export function findChanges(
@@ -121,5 +124,6 @@ export function findChanges(
     threshold: threshold * AFTER_LIGHTING
   })
   const isNewScene = margin > threshold / 2
-  return { mask, change, stirred, isNewScene }
+  const noise = NOISE_PEAK * medianDifference(lit, cells)
+  return { mask, change, stirred, noise, isNewScene }
 }

@@ -13,6 +13,8 @@ const FOLLOWED_SHARE = 0.3
 const MAX_PATCHES = 10
 // A shaken camera changes at least this share of the cells.
 const SHAKE_SHARE = 0.01
+// A measure of the picture's noise holds for this long.
+const NOISE_MS = 10_000
 
 /** The cells inside the zones, less the rim, whose neighbours are unknown. */
 function watchedCells({ columns, rows }, zones) {
@@ -54,16 +56,22 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
   const previous = new Float32Array(length)
   const changed = new Uint8Array(length)
   let threshold = null
+  let noise = { level: 0, at: -Infinity }
 
-  /** Fills `changed`, and counts its cells. */
-  function markChanged() {
+  /** Fills `changed`, and counts its cells. One with no changed neighbour is noise. */
+  function markChanged(at) {
+    const floor = at - noise.at < NOISE_MS ? noise.level : 0
+    const { columns } = size
     let inPicture = 0
     let inZones = 0
-    for (let i = 0; i < length; i++) {
-      const needed = threshold * shareAt(previous[i])
-      changed[i] = Math.abs(cells[i] - previous[i]) > needed ? 1 : 0
-      inPicture += changed[i]
-      inZones += changed[i] & watched[i]
+    changed.fill(0)
+    for (let i = columns; i < length; i++) {
+      const change = Math.abs(cells[i] - previous[i])
+      if (change <= floor || change <= threshold * shareAt(previous[i])) continue
+      changed[i] = 1
+      if (!changed[i - 1] && !changed[i - columns]) continue
+      inPicture++
+      inZones += watched[i]
     }
     return { inPicture, inZones }
   }
@@ -77,6 +85,7 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
       threshold,
       mayHaveShaken
     })
+    noise = { level: Math.min(changes.noise, 2 * threshold), at }
     if (changes.isNewScene) background.reset(cells, at)
     const patches = findPatches(changes.mask, watched, size)
       .filter((patch) => patch.watchedArea >= followedArea)
@@ -106,9 +115,9 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
       background.reset(cells, frame.at)
       threshold = thresholdFor(cells, levels)
     }
-    const { inPicture, inZones } = markChanged()
+    const { inPicture, inZones } = markChanged(frame.at)
     const patches =
-      inZones >= followedArea
+      inZones >= followedArea / 2
         ? followPatches(frame.at, inPicture > length * SHAKE_SHARE)
         : []
     background.add(cells, frame.at)

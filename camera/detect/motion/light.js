@@ -1,5 +1,7 @@
 import { localMean, quantile } from './grid.js'
 
+// Histograms of the whole picture need only one cell in this many.
+const SAMPLE_STEP = 3
 const BAND = 16
 const BANDS = 256 / BAND
 // A band of brightness that fills less of the picture may be a single object.
@@ -12,22 +14,21 @@ const MAX_GAIN = 1.7
 
 /** Points [before, after] on the curve that most of the picture followed. */
 function toneCurve(before, after) {
-  const bands = Array.from({ length: BANDS }, () => ({
-    count: 0,
-    sum: 0,
-    changes: new Uint32Array(512)
-  }))
-  for (let i = 0; i < before.length; i++) {
-    const band = bands[Math.floor(before[i] / BAND)]
-    band.count++
-    band.sum += before[i]
-    band.changes[Math.round(after[i] - before[i]) + 255]++
+  const counts = new Uint32Array(BANDS)
+  const sums = new Float64Array(BANDS)
+  // For each band, a histogram of the changes from -255 to 255.
+  const changes = new Uint32Array(BANDS * 512)
+  for (let i = 0; i < before.length; i += SAMPLE_STEP) {
+    const band = (before[i] / BAND) | 0
+    counts[band]++
+    sums[band] += before[i]
+    changes[band * 512 + ((after[i] - before[i] + 255.5) | 0)]++
   }
-  return bands
-    .filter(({ count }) => count >= before.length * MIN_BAND_SHARE)
-    .map(({ count, sum, changes }) => ({
-      level: sum / count,
-      change: quantile(changes, 0.5) - 255.5
+  return [...counts.keys()]
+    .filter((band) => counts[band] * SAMPLE_STEP >= before.length * MIN_BAND_SHARE)
+    .map((band) => ({
+      level: sums[band] / counts[band],
+      change: quantile(changes.subarray(band * 512, (band + 1) * 512), 0.5) - 255.5
     }))
 }
 
@@ -43,12 +44,11 @@ function changeAt(curve, level) {
 /** `before` as it would look with the exposure of `after`. */
 export function matchExposure(before, after) {
   const curve = toneCurve(before, after)
-  const changes = Float32Array.from({ length: 256 }, (_, level) =>
-    changeAt(curve, level)
-  )
+  const changes = new Float32Array(256)
+  for (let level = 0; level < 256; level++) changes[level] = changeAt(curve, level)
   const matched = new Float32Array(before.length)
   for (let i = 0; i < before.length; i++) {
-    matched[i] = before[i] + changes[Math.round(before[i])]
+    matched[i] = before[i] + changes[(before[i] + 0.5) | 0]
   }
   return matched
 }
@@ -69,14 +69,14 @@ export function matchLighting(before, after, size) {
 /** The span from a picture's dark to its bright parts, in levels. */
 export function contrastOf(cells) {
   const histogram = new Uint32Array(256)
-  for (let i = 0; i < cells.length; i++) histogram[Math.round(cells[i])]++
+  for (let i = 0; i < cells.length; i += SAMPLE_STEP) histogram[(cells[i] + 0.5) | 0]++
   return quantile(histogram, 0.98) - quantile(histogram, 0.02)
 }
 
 export function medianDifference(before, after) {
   const histogram = new Uint32Array(256)
-  for (let i = 0; i < before.length; i++) {
-    histogram[Math.min(255, Math.floor(Math.abs(after[i] - before[i]) * 4))]++
+  for (let i = 0; i < before.length; i += SAMPLE_STEP) {
+    histogram[Math.min(255, (Math.abs(after[i] - before[i]) * 4) | 0)]++
   }
   return quantile(histogram, 0.5) / 4
 }

@@ -41,7 +41,7 @@ const WAYS_TO_MOVE = [
     straightness: 0.6
   },
   // It keeps moving on one spot, and little else stirs there.
-  { steps: 4, ms: 1200, size: 0.7, prominence: 0.58, distance: 1 },
+  { steps: 4, ms: 1200, size: 0.7, prominence: 0.55, distance: 1 },
   // It travels past leaves, or through rain.
   {
     steps: 4,
