@@ -16,6 +16,12 @@ export function fit(a, b) {
   return shared / (a.w * a.h + b.w * b.h - shared)
 }
 
+const EDGE = 0.015
+
+/** How many of a box's sides lie at the edge of the frame. */
+export const sidesCutOff = ({ x, y, w, h }) =>
+  [x, y, 1 - x - w, 1 - y - h].filter((gap) => gap < EDGE).length
+
 /** A view is the box that the model is shown, and the `side` in pixels that it is scaled to. */
 export const WHOLE_FRAME = { x: 0, y: 0, w: 1, h: 1, side: 416 }
 
@@ -36,7 +42,8 @@ export function viewOf(box, { width, height }) {
     MIN_SHARE * longest
   )
   const side = Math.max(CLOSE_UP_SIDE, (CLOSE_UP_SIDE * longest) / pixels)
-  if (side <= WHOLE_FRAME.side) return { ...WHOLE_FRAME, side: 32 * Math.round(side / 32) }
+  if (side <= WHOLE_FRAME.side)
+    return { ...WHOLE_FRAME, side: 32 * Math.round(side / 32) }
   const [w, h] = [Math.min(1, pixels / width), Math.min(1, pixels / height)]
   const around = (centre, length) =>
     Math.max(0, Math.min(1 - length, centre - length / 2))

@@ -114,6 +114,24 @@ test('one sighting is no person, and two in three inferences are', async () => {
   assert.deepEqual(await seenAt(1, 3), ['human'])
 })
 
+test('a person of whom the model is certain needs no second sighting', async () => {
+  const sees = (n) => (n === 2 ? [figure('human', 0.9)] : [])
+  assert.deepEqual(await start({ motion: false }, { sees }).show(pacing(0.2)), [
+    'human'
+  ])
+})
+
+test('someone who enters while other things keep moving gets the model at once', async () => {
+  const camera = start({})
+  const fan = (time) =>
+    withBox({ x: 0.7 + 0.1 * Math.sin(3 * time), y: 0.05, h: 0.15 })
+  const entering = (time) =>
+    withBox({ x: 0.15 * (time - 10), y: 0.5 }, fan(time))
+  await camera.show(fan, { seconds: 10 })
+  await camera.show(entering, { from: 10, seconds: 1.2 })
+  assert.ok(camera.inferences.filter(({ at }) => at >= 10_000).length >= 3)
+})
+
 test('the score that a person needs follows the sensitivity, and rises beside an animal', async () => {
   const raises = async (sensitivity, ...figures) =>
     (

@@ -10,11 +10,16 @@ const MAX_PATCHES = 4
 const PAUSE_MS = { urgent: 200, following: 700, stirring: 2000 }
 // How many are urgent after a calm spell, and after a new thing sets off in a busy scene.
 const URGENT_RUNS = { afterCalm: 8, newTrack: 3 }
+// Each urgent one uses up an allowance that grows back, since on a busy road all is new.
+const ALLOWANCE = { max: 12, perSecond: 0.7 }
 // Someone close to the camera may be too large to be followed as one patch.
 const LARGE_PATCH = 0.02
 const CALM_MS = 3000
 // One inference on the still scene loads the model, so that the first visitor does not wait for that.
 const WARM_UP_AFTER_MS = 15_000
+
+const NOTHING_SEEN = { view: null, seen: [], confirmed: [] }
+const hasPerson = (figures) => figures.some(({ kind }) => kind === 'human')
 
 /** Decides when the model is shown one camera's frames, and which part of them. */
 export function createFigureDetector({ model, sensitivity, human }) {
@@ -22,11 +27,13 @@ export function createFigureDetector({ model, sensitivity, human }) {
   const knownTracks = new WeakSet()
   let frame
   let patches = []
-  let last = { at: -Infinity, view: null, seen: [], confirmed: [] }
+  let last = { ...NOTHING_SEEN, at: -Infinity }
   let runs = 0
   let urgentRuns = 0
   let movedAt = -Infinity
-  let urgedAt = -Infinity
+  let newestTrack = null
+  let shownTrack = null
+  let allowance = ALLOWANCE.max
   let warmUpAt = human ? null : Infinity
   let waiting = false
 
@@ -37,7 +44,7 @@ export function createFigureDetector({ model, sensitivity, human }) {
     ]
     if (!patches.length) {
       sightings.forget()
-      last = { at: last.at, view: null, seen: [], confirmed: [] }
+      last = { ...NOTHING_SEEN, at: last.at }
     }
     if (!fresh.length) return
     if (at - movedAt > CALM_MS) urgentRuns = URGENT_RUNS.afterCalm
@@ -45,18 +52,18 @@ export function createFigureDetector({ model, sensitivity, human }) {
     const setOff = fresh.find(
       ({ moving, track }) => moving && !knownTracks.has(track)
     )
-    if (setOff && at - urgedAt > CALM_MS) {
-      knownTracks.add(setOff.track)
+    if (setOff) {
+      knownTracks.add((newestTrack = setOff.track))
       urgentRuns = Math.max(urgentRuns, URGENT_RUNS.newTrack)
-      urgedAt = at
     }
   }
 
-  const hasPerson = (figures) => figures.some(({ kind }) => kind === 'human')
+  const awaitsSecondSighting = () => last.seen.length > last.confirmed.length
 
   function isUrgent() {
-    if (hasPerson(last.confirmed)) return false
-    return urgentRuns > 0 || last.seen.length > last.confirmed.length
+    if (!patches.length || hasPerson(last.confirmed)) return false
+    if (hasPerson(last.seen)) return true
+    return allowance >= 1 && (urgentRuns > 0 || awaitsSecondSighting())
   }
 
   function pause() {
@@ -70,24 +77,30 @@ export function createFigureDetector({ model, sensitivity, human }) {
   /** Stays with a view that has just shown something new. Otherwise a view of the movement and the whole frame take turns. */
   function nextView() {
     if (!patches.length) return WHOLE_FRAME
-    const stays = hasPerson(last.seen) || last.seen.length > last.confirmed.length
+    const stays = hasPerson(last.seen) || awaitsSecondSighting()
+    const isNew = newestTrack !== shownTrack && !stays
     const wasWhole = last.view === WHOLE_FRAME
-    if (last.view && stays === wasWhole) return WHOLE_FRAME
+    if (last.view && !isNew && stays === wasWhole) return WHOLE_FRAME
     if (last.candidate?.kind === 'human') return viewOf(last.candidate, frame)
     const latest = patches.filter(({ at }) => at === patches.at(-1).at)
-    const moving = latest.filter((patch) => patch.moving)
-    const choices = moving.length ? moving : latest
-    const turn = stays || !last.view ? 0 : runs >> 1
-    return viewOf(choices[turn % choices.length], frame)
+    const newest = latest.find(({ track }) => track === newestTrack)
+    if (newest && (stays || urgentRuns > 0)) return viewOf(newest, frame)
+    return viewOf(
+      latest[stays || !last.view ? 0 : (runs >> 1) % latest.length],
+      frame
+    )
   }
 
   /** Runs when this camera's turn has come, on the newest frame. */
   async function infer() {
+    if (isUrgent()) allowance = Math.max(0, allowance - 1)
     // The next frame overwrites this one's pixels.
     const kept = { ...frame, yuv: new Uint8Array(frame.yuv) }
     const shown = { at: frame.at, view: nextView(), patches }
+    shownTrack = newestTrack
     const figures = await model.findFigures(kept, shown.view)
-    last = { at: shown.at, view: shown.view, ...sightings.add(figures, shown) }
+    const { at, view } = shown
+    last = { at, view, ...sightings.add(figures, shown) }
     runs++
     urgentRuns = hasPerson(last.confirmed) ? 0 : Math.max(0, urgentRuns - 1)
     return last.confirmed.map(({ kind, score, ...box }) => ({
@@ -100,17 +113,20 @@ export function createFigureDetector({ model, sensitivity, human }) {
 
   /** Takes a frame and its patches. Resolves to the figures `{kind, score, box, frame}` that it led to. */
   async function push(newest, fresh) {
+    const { at } = newest
+    const seconds = (at - (frame?.at ?? at)) / 1000
+    allowance = Math.min(
+      ALLOWANCE.max,
+      allowance + seconds * ALLOWANCE.perSecond
+    )
     frame = newest
-    const { at } = frame
     notePatches(fresh, at)
     warmUpAt ??= at + WARM_UP_AFTER_MS
     const due = patches.length > 0 && at - last.at >= pause()
     if (waiting || !(due || at >= warmUpAt)) return []
     warmUpAt = Infinity
     waiting = true
-    return model
-      .enqueue(infer, { urgent: due && isUrgent() })
-      .finally(() => (waiting = false))
+    return model.enqueue(infer, isUrgent).finally(() => (waiting = false))
   }
 
   return { push }

@@ -1,5 +1,5 @@
 import { outranks } from '#protocol'
-import { fit, overlap } from './boxes.js'
+import { fit, overlap, sidesCutOff } from './boxes.js'
 import { SENSITIVITY } from './sensitivity.js'
 
 // A figure counts only where something moved, which keeps posters, coats on hooks
@@ -9,14 +9,24 @@ const MIN_OVERLAP = 0.4
 const VEHICLE = { fit: 0.35, withinMs: 500 }
 // Boxes that fit this well are two opinions about one thing.
 const SAME_THING = 0.4
-// A person needs this much more score in a close-up, which lacks the surroundings, and
-// as much again where the model lately saw an animal.
+// A person or an animal needs this much more score in a close-up, which lacks the
+// surroundings. A person needs as much again where the model lately saw an animal.
 const DOUBT = 0.1
 const ANIMAL_MS = 10_000
+// An animal that is partly out of the picture must fill this share of it.
+const MIN_CUT_OFF_ANIMAL = 0.15
 // A sighting is confirmed by one in this many inferences before it.
 const REMEMBERED = 2
+// A person with this much more score than is needed is confirmed at first sight.
+const CERTAINTY = 0.25
 
 const isSameThing = (a, b) => fit(a, b) >= SAME_THING
+
+/** The top of a head that enters at the picture's edge looks like fur. */
+const isDoubtfulAnimal = (figure) =>
+  figure.kind === 'animal' &&
+  sidesCutOff(figure) > 0 &&
+  figure.w * figure.h < MIN_CUT_OFF_ANIMAL
 
 /** Weighs what the model finds in one camera's frames, and says which kinds are really there. */
 export function createSightings({ sensitivity }) {
@@ -25,12 +35,13 @@ export function createSightings({ sensitivity }) {
   let animals = []
 
   function neededScore(figure, view) {
-    if (figure.kind !== 'human') return scores[figure.kind]
+    if (figure.kind === 'vehicle') return scores.vehicle
     const doubts = [
       view.w * view.h < 1,
-      animals.some((animal) => isSameThing(animal, figure))
+      figure.kind === 'human' &&
+        animals.some((animal) => isSameThing(animal, figure))
     ]
-    return scores.human + DOUBT * doubts.filter(Boolean).length
+    return scores[figure.kind] + DOUBT * doubts.filter(Boolean).length
   }
 
   /** The patches that are this vehicle's own movement, and not that of a figure in front of it. */
@@ -70,7 +81,9 @@ export function createSightings({ sensitivity }) {
       figure.kind === 'vehicle'
         ? patchesOfVehicle(figure, figures, patches, at)
         : patches.filter((patch) => overlap(figure, patch) >= MIN_OVERLAP)
-    const moved = figures.filter((figure) => patchesOf(figure).length > 0)
+    const moved = figures.filter(
+      (figure) => patchesOf(figure).length > 0 && !isDoubtfulAnimal(figure)
+    )
     animals = [
       ...animals.filter((animal) => at - animal.at < ANIMAL_MS),
       ...moved
@@ -89,8 +102,13 @@ export function createSightings({ sensitivity }) {
       if (!isSettled && figure.score >= neededScore(figure, view))
         seen.push(figure)
     }
-    const confirmed = seen.filter((figure) =>
-      isConfirmed(figure, history.flat(), patchesOf(figure))
+    const isCertain = (figure) =>
+      figure.kind === 'human' &&
+      figure.score >= neededScore(figure, view) + CERTAINTY
+    const confirmed = seen.filter(
+      (figure) =>
+        isCertain(figure) ||
+        isConfirmed(figure, history.flat(), patchesOf(figure))
     )
     history = [...history, seen].slice(-REMEMBERED)
     return {

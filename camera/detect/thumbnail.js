@@ -1,21 +1,21 @@
 import { rankOf } from '#protocol'
+import { sidesCutOff } from './boxes.js'
 
 // A new picture must be this much better, so an event sends only a few.
 const MIN_GAIN = 1.2
 // A subject that is at least this large, in shares of the frame, shows well.
 const FULL_SIZE = 0.4
-const EDGE = 0.015
 const CUT_OFF_PENALTY = 0.6
 const CROP_MARGIN = 1.6
 // A closer crop would be blurred, and would not show where the subject is.
 const MIN_CROP = 0.5
 
 /** How well a frame shows its subject: large, whole and plain to the model. */
-function qualityOf({ box: { x, y, w, h }, score = 1 }) {
-  const gaps = [x, y, 1 - x - w, 1 - y - h]
-  const sidesCutOff = gaps.filter((gap) => gap < EDGE).length
-  const size = Math.min(1, Math.sqrt(w * h) / FULL_SIZE)
-  return score * Math.sqrt(size) * CUT_OFF_PENALTY ** Math.min(2, sidesCutOff)
+function qualityOf({ box, score = 1 }) {
+  const size = Math.min(1, Math.sqrt(box.w * box.h) / FULL_SIZE)
+  return (
+    score * Math.sqrt(size) * CUT_OFF_PENALTY ** Math.min(2, sidesCutOff(box))
+  )
 }
 
 /** The part of an I420 frame around `box`, in the frame's own proportions. */

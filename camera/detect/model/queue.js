@@ -4,9 +4,12 @@ const HEAD_START_MS = 4000
 // times the length of the last job. Many busy cameras then cost no more than a few.
 const REST = 2
 
+const dueAt = ({ since, isUrgent }) => since + (isUrgent() ? 0 : HEAD_START_MS)
+
 /**
- * Gives `enqueue(job, {urgent})`, which runs async jobs one at a time, and gives each one's
- * result. Jobs of equal urgency run in the order in which they came.
+ * Gives `enqueue(job, isUrgent)`, which runs async jobs one at a time, and gives each one's
+ * result. Jobs of equal urgency run in the order in which they came. A job may become
+ * urgent while it waits.
  */
 export function createQueue() {
   const waiting = []
@@ -18,12 +21,14 @@ export function createQueue() {
     clearTimeout(timer)
     if (running || !waiting.length) return
     const startedAt = performance.now()
-    const mayRest = waiting.length > 1 && !waiting.some(({ urgent }) => urgent)
+    const mayRest =
+      waiting.length > 1 && !waiting.some(({ isUrgent }) => isUrgent())
     if (mayRest && startedAt < restUntil) {
       timer = setTimeout(runNext, restUntil - startedAt)
       return
     }
     running = true
+    waiting.sort((a, b) => dueAt(a) - dueAt(b))
     const { job, resolve, reject } = waiting.shift()
     await job().then(resolve, reject)
     const endedAt = performance.now()
@@ -32,11 +37,9 @@ export function createQueue() {
     runNext()
   }
 
-  return (job, { urgent }) =>
+  return (job, isUrgent) =>
     new Promise((resolve, reject) => {
-      const dueAt = performance.now() + (urgent ? 0 : HEAD_START_MS)
-      waiting.push({ job, urgent, dueAt, resolve, reject })
-      waiting.sort((a, b) => a.dueAt - b.dueAt)
+      waiting.push({ job, isUrgent, since: performance.now(), resolve, reject })
       runNext()
     })
 }

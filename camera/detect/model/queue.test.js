@@ -14,7 +14,7 @@ function start(t) {
         started.push(name)
         return new Promise((resolve) => setTimeout(resolve, 100))
       },
-      { urgent }
+      () => urgent
     )
   async function keepAsking(name, urgent) {
     for (;;) await run(name, urgent)
@@ -39,6 +39,20 @@ test('cameras take turns, and an urgent one goes next', async (t) => {
   assert.equal(started.join('').slice(0, 8), 'a!bcabca')
 })
 
+test('a job that becomes urgent while it waits goes next', async (t) => {
+  const { enqueue, started, run, pass } = start(t)
+  for (const name of 'abc') run(name, false)
+  let urgent = false
+  enqueue(
+    async () => started.push('!'),
+    () => urgent
+  )
+  await pass(50)
+  urgent = true
+  await pass(1000)
+  assert.equal(started.join(''), 'a!bc')
+})
+
 test('eight cameras with routine movement leave the processor free most of the time', async (t) => {
   const { started, keepAsking, pass } = start(t)
   for (const name of 'abcdefgh') keepAsking(name, false)
@@ -57,8 +71,14 @@ test('cameras that are always urgent starve no other', async (t) => {
 
 test('a job that fails holds up no other', async (t) => {
   const { enqueue } = start(t)
-  const failing = enqueue(() => Promise.reject(new Error('no')), {})
-  const next = enqueue(async () => 'done', {})
+  const failing = enqueue(
+    () => Promise.reject(new Error('no')),
+    () => false
+  )
+  const next = enqueue(
+    async () => 'done',
+    () => false
+  )
   await assert.rejects(failing, /no/)
   assert.equal(await next, 'done')
 })

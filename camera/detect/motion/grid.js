@@ -89,7 +89,8 @@ export function localMean(cells, { columns, rows }, radius) {
 /** The value below which `share` of a histogram's samples lie, in bins. */
 export function quantile(histogram, share) {
   let left = 0
-  for (let bin = 0; bin < histogram.length; bin++) left += share * histogram[bin]
+  for (let bin = 0; bin < histogram.length; bin++)
+    left += share * histogram[bin]
   for (let bin = 0; bin < histogram.length; bin++) {
     if (histogram[bin] > left) return bin + left / histogram[bin]
     left -= histogram[bin]

@@ -67,7 +67,8 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
     changed.fill(0)
     for (let i = columns; i < length; i++) {
       const change = Math.abs(cells[i] - previous[i])
-      if (change <= floor || change <= threshold * shareAt(previous[i])) continue
+      if (change <= floor || change <= threshold * shareAt(previous[i]))
+        continue
       changed[i] = 1
       if (!changed[i - 1] && !changed[i - columns]) continue
       inPicture++

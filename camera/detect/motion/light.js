@@ -25,10 +25,13 @@ function toneCurve(before, after) {
     changes[band * 512 + ((after[i] - before[i] + 255.5) | 0)]++
   }
   return [...counts.keys()]
-    .filter((band) => counts[band] * SAMPLE_STEP >= before.length * MIN_BAND_SHARE)
+    .filter(
+      (band) => counts[band] * SAMPLE_STEP >= before.length * MIN_BAND_SHARE
+    )
     .map((band) => ({
       level: sums[band] / counts[band],
-      change: quantile(changes.subarray(band * 512, (band + 1) * 512), 0.5) - 255.5
+      change:
+        quantile(changes.subarray(band * 512, (band + 1) * 512), 0.5) - 255.5
     }))
 }
 
@@ -45,7 +48,8 @@ function changeAt(curve, level) {
 export function matchExposure(before, after) {
   const curve = toneCurve(before, after)
   const changes = new Float32Array(256)
-  for (let level = 0; level < 256; level++) changes[level] = changeAt(curve, level)
+  for (let level = 0; level < 256; level++)
+    changes[level] = changeAt(curve, level)
   const matched = new Float32Array(before.length)
   for (let i = 0; i < before.length; i++) {
     matched[i] = before[i] + changes[(before[i] + 0.5) | 0]
@@ -69,7 +73,8 @@ export function matchLighting(before, after, size) {
 /** The span from a picture's dark to its bright parts, in levels. */
 export function contrastOf(cells) {
   const histogram = new Uint32Array(256)
-  for (let i = 0; i < cells.length; i += SAMPLE_STEP) histogram[(cells[i] + 0.5) | 0]++
+  for (let i = 0; i < cells.length; i += SAMPLE_STEP)
+    histogram[(cells[i] + 0.5) | 0]++
   return quantile(histogram, 0.98) - quantile(histogram, 0.02)
 }
 
