@@ -1,4 +1,4 @@
-import { WHOLE_FRAME, viewOf } from './boxes.js'
+import { WHOLE_FRAME, fit, viewOf } from './boxes.js'
 import { createSightings } from './sightings.js'
 
 // A patch draws the model's attention for this long.
@@ -14,6 +14,7 @@ const URGENT_RUNS = { afterCalm: 8, newTrack: 3 }
 const ALLOWANCE = { max: 12, perSecond: 0.7 }
 // Someone close to the camera may be too large to be followed as one patch.
 const LARGE_PATCH = 0.02
+const KNOWN_FIT = 0.2
 const CALM_MS = 3000
 // One inference on the still scene loads the model, so that the first visitor does not wait for that.
 const WARM_UP_AFTER_MS = 15_000
@@ -49,11 +50,18 @@ export function createFigureDetector({ model, sensitivity, human }) {
     if (!fresh.length) return
     if (at - movedAt > CALM_MS) urgentRuns = URGENT_RUNS.afterCalm
     movedAt = at
-    const setOff = fresh.find(
-      ({ moving, track }) => moving && !knownTracks.has(track)
-    )
-    if (setOff) {
-      knownTracks.add((newestTrack = setOff.track))
+    for (const patch of fresh) {
+      if (!patch.moving || knownTracks.has(patch.track)) continue
+      knownTracks.add(patch.track)
+      // A thing that turns or pauses gets a new track, but is not new.
+      const isNew = !patches.some(
+        (other) =>
+          other.moving &&
+          other.track !== patch.track &&
+          fit(other, patch) > KNOWN_FIT
+      )
+      if (!isNew) continue
+      newestTrack = patch.track
       urgentRuns = Math.max(urgentRuns, URGENT_RUNS.newTrack)
     }
   }
