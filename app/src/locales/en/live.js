@@ -41,8 +41,8 @@ export default {
       remedy: 'Its owner can enter the right one in Camera Settings.'
     },
     noAnswer: {
-      state: 'The camera does not answer',
-      remedy: 'Check its power and network. It resumes by itself.'
+      remedy:
+        'The camera does not answer. Check its power and network. It resumes by itself.'
     },
     otherDevice: {
       state: 'Another device has its address',
