@@ -48,6 +48,16 @@ test('off this machine TLS is verified, unless the URL says otherwise', () => {
 })
 
 describe('on PostgreSQL', { skip, concurrency: true, timeout: 120_000 }, () => {
+  test('a database elsewhere that offers no TLS is refused, with the remedy', async () => {
+    const url = new URL((await testStores()).database)
+    // This spelling of loopback counts as another machine.
+    url.hostname = '127.1'
+    await assert.rejects(
+      openDatabase({ database: url.href, log }).then((db) => db.destroy()),
+      /verified TLS.*sslmode=disable/
+    )
+  })
+
   test('a link that is cut in a transaction holds up no later one', async (t) => {
     const cable = await startCable(t, (await testStores()).database)
     const db = await openDatabase({ database: cable.database, log })
