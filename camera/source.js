@@ -10,24 +10,30 @@ import { openStateFile } from './stateFile.js'
  */
 export async function openMedia({ secret, folder, ...options }) {
   const { source, log } = options
+  const unknown = { proven: null, sound: false }
+  const file = openStateFile(join(folder, 'source.json'), unknown, log)
   // The server has tried the address of an IP camera before it starts one.
-  if (typeof source === 'function' || source.address)
-    return createMedia({ ...options, patient: true })
-
-  const file = openStateFile(join(folder, 'source.json'), { proven: null }, log)
+  const tried = typeof source === 'function' || Boolean(source.address)
   // A keyed hash, because the address may hold a password.
   const mark = createHmac('sha256', secret)
-    .update(JSON.stringify(source))
+    .update(tried ? '' : JSON.stringify(source))
     .digest('hex')
-  const patient = file.value.proven === mark
-  if (!patient) file.update({ proven: null })
-  const media = await createMedia({ ...options, patient })
-  if (patient) return media
-  return media.once('frame', () => {
+  const proven = file.value.proven === mark
+  if (!proven && file.value.proven) file.update(unknown)
+  const media = await createMedia({ ...options, patient: tried || proven })
+  // Until the source has opened, it is taken to have sound if it had last time.
+  if (proven && file.value.sound) media.capabilities.microphone = true
+
+  function remember() {
+    const sound = media.capabilities.microphone
+    if (!media.healthy) return
+    if (file.value.proven === mark && file.value.sound === sound) return
     try {
-      file.update({ proven: mark })
+      file.update({ proven: mark, sound })
     } catch (error) {
       log.warn(`Could not note that the source works: ${error.message}`)
     }
-  })
+  }
+  remember()
+  return media.on('health', remember)
 }

@@ -5,6 +5,7 @@ import { Guard } from './modes.js'
 import { tolerant } from './tolerant.js'
 
 export const MAX_CAMERAS = 500
+export const PRACTICE_MODEL = 'Practice camera'
 
 export const CameraName = visibleName(30)
 export const Serial = z
@@ -51,6 +52,8 @@ export const Camera = z.object({
   /** Why its own detection settings find nothing now, or null. */
   notDetecting: z.enum(['no-kinds', 'schedule']).nullable(),
   rotation: z.int().default(0),
+  /** Its speaker's volume is zero, so Talk is not heard. */
+  speakerSilent: z.boolean().default(false),
   lastSeen: Time,
   status: z.enum(['pairing', 'online', 'offline', 'updating', 'unbound']),
   latestEvent: z

@@ -4,8 +4,13 @@ import { PCM_OUTPUT, readSound } from './pcm.js'
 import { probeMicrophone } from './probe.js'
 import { liveInput } from './source.js'
 
-/** A separate microphone has its own ffmpeg, so that unplugging it costs no video. */
+/**
+ * A separate microphone has its own ffmpeg, so that unplugging it costs no video. `mic` names one, or is
+ * `{listen(onSound)}`, which gives `{stop()}`.
+ */
 export function startMicrophone(mic, { probed, onSound, log }) {
+  if (mic.listen) return mic.listen(onSound)
+
   async function run(signal) {
     const source = probed ?? (await probeMicrophone(mic, signal))
     probed = null

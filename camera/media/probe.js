@@ -125,4 +125,6 @@ export async function probeSource(given, signal) {
 }
 
 export const probeMicrophone = (given, signal) =>
-  inspect(describeSource(given), { needs: 'audio', signal })
+  given.listen
+    ? null
+    : inspect(describeSource(given), { needs: 'audio', signal })

@@ -1,7 +1,9 @@
 import { copyFileSync, renameSync } from 'node:fs'
 import { join } from 'node:path'
+import { PRACTICE_MODEL } from '#protocol'
 import { startCamera } from '../index.js'
 import { filmsFolder, makeFilms } from './film.js'
+import { createRoom } from './room.js'
 import { sceneOf } from './scenes.js'
 import { readPicture, readSound } from './senses.js'
 
@@ -28,8 +30,9 @@ export async function startPracticeCamera(options) {
   play(films.calm)
   const camera = await startCamera({
     ...options,
+    ...createRoom(),
     source,
-    model: 'Practice camera',
+    model: PRACTICE_MODEL,
     wifi: 'none',
     bluetooth: false,
     onState: ({ binding }) => play(binding ? films.story : films.calm)

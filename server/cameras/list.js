@@ -35,6 +35,7 @@ export function createCameraList({ db, vault, grants, links }) {
   function present(row) {
     const live = links.reportOf(row.serial)
     const report = live ?? readReport(row)
+    const { rotation, volume } = readSettings(row)
     const presence = live ? 'online' : 'offline'
     return {
       id: row.id,
@@ -53,7 +54,8 @@ export function createCameraList({ db, vault, grants, links }) {
       revoked: Boolean(row.revoked),
       video: Boolean(live?.video),
       ...statusOf(row, report, Boolean(live)),
-      rotation: readSettings(row).rotation,
+      rotation,
+      speakerSilent: volume === 0,
       lastSeen: isoTime(live ? Date.now() : row.lastSeen),
       status: row.updating ? 'updating' : presence
     }
