@@ -1,4 +1,5 @@
 import { SOUND_RATE } from '../protocol/live/packets.js'
+import { setSoundUse } from './audioSession.js'
 
 /** Runs on the audio thread, from its own source text: averages down to `rate` and posts blocks of 20 ms. */
 function defineTap(rate) {
@@ -39,15 +40,28 @@ function defineTap(rate) {
   )
 }
 
+// A turn of talk may open the microphone before the last one has let go of it.
+let holders = 0
+const countHolder = (change) =>
+  setSoundUse({ recording: (holders += change) > 0 })
+
 /** Rejects as getUserMedia does, or with a SecurityError on a page that is not served over HTTPS. */
 export async function openMicrophone({ constraints = true } = {}) {
   if (!navigator.mediaDevices)
     throw new DOMException('The microphone needs HTTPS', 'SecurityError')
-  return navigator.mediaDevices.getUserMedia({ audio: constraints })
+  countHolder(1)
+  try {
+    return await navigator.mediaDevices.getUserMedia({ audio: constraints })
+  } catch (error) {
+    countHolder(-1)
+    throw error
+  }
 }
 
-export const closeMicrophone = (stream) =>
+export function closeMicrophone(stream) {
   stream.getTracks().forEach((track) => track.stop())
+  countHolder(-1)
+}
 
 /** Calls `onBlock` with 16 kHz samples of a stream. Resolves with the function that ends that. */
 export async function tapMicrophone(stream, onBlock) {

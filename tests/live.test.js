@@ -11,18 +11,7 @@ import {
   until,
   waitForPicture
 } from './support/index.js'
-import { makeSource, streamUrl } from './support/player.js'
-
-/** Counts the blocks of sound that a page plays. */
-function countSound() {
-  const { start } = AudioBufferSourceNode.prototype
-  window.heard = 0
-  AudioBufferSourceNode.prototype.start = function (when) {
-    if (this.buffer.getChannelData(0).some((sample) => sample > 0.05))
-      window.heard++
-    return start.call(this, when)
-  }
-}
+import { countSound, makeSource, streamUrl } from './support/player.js'
 
 test('Live View', async (t) => {
   const home = await startHome(t)
@@ -123,9 +112,9 @@ test('Live View', async (t) => {
     'says "Camera offline" with Retry, and resumes when the camera returns',
     async () => {
       await camera.agent.program.stop('SIGKILL')
-      await page.getByText('Camera offline').waitFor()
+      await page.getByTestId('stage').getByText('Camera offline').waitFor()
       await button(page, 'Retry').click()
-      await page.getByText('Camera offline').waitFor()
+      await page.getByTestId('stage').getByText('Camera offline').waitFor()
       assert.ok(await button(page, 'Snapshot').isDisabled())
       await assertAccessible(page)
       camera.agent.start()

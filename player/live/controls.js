@@ -4,6 +4,7 @@ const TEXTS = {
   playing: 'Live',
   stalled: 'Waiting for video…',
   paused: 'Paused',
+  needsTap: 'Tap to play',
   offline: 'Camera offline',
   noVideo: 'The camera has stopped sending video',
   keyframe: 'Waiting for the camera’s next keyframe…',

@@ -34,4 +34,5 @@ const player = createPlayer({
 onMessage(({ type, ...fields }) =>
   type === 'talk' ? player.talk(fields.on) : player.set(fields)
 )
+addEventListener('click', () => player.set({}))
 send({ type: 'ready' })

@@ -10,8 +10,9 @@ const MAX_DECODE_FAILURES = 3
 const FORGIVE_AFTER_S = 5
 
 /**
- * Plays one camera in `video`. `onState` gets `{ state, quality, slow, reason }`, where `state` is connecting, playing,
- * stalled, paused, offline, noVideo, unsupported, expired or tooMany. `reason` says why a camera has no video.
+ * Plays one camera in `video`. `onState` gets `{ state, quality, slow, reason, aspect, soundNeedsTap }`, where `state` is
+ * connecting, playing, stalled, paused, needsTap, offline, noVideo, unsupported, expired or tooMany. `reason` says why a
+ * camera has no video, and `aspect` is the picture's width over its height.
  */
 export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   const wanted = { quality, muted: true, active: true }
@@ -33,18 +34,22 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   let streaming = quality
   let decodeFailures = 0
   let position = 0
+  let needsTap = false
   let reported
 
   const awake = () => wanted.active && !document.hidden
 
   function report() {
     const now = performance.now()
-    const state = awake() ? (trouble ?? stalls.state(now)) : 'paused'
+    const obstacle = awake() ? (trouble ?? (needsTap && 'needsTap')) : 'paused'
+    const state = obstacle || stalls.state(now)
     const next = {
       state,
       quality: streaming,
-      slow: awake() && !trouble && stalls.slow(now),
-      reason: state === 'noVideo' ? reason : undefined
+      slow: !obstacle && stalls.slow(now),
+      reason: state === 'noVideo' ? reason : undefined,
+      aspect: video.videoWidth / video.videoHeight || undefined,
+      soundNeedsTap: listening.needsTap()
     }
     if (JSON.stringify(next) === JSON.stringify(reported)) return
     reported = next
@@ -111,14 +116,30 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     else if (!connection) reconnect()
   }
 
+  /** A phone pauses video for calls and in the background. In Low Power Mode it plays only after a tap. */
+  function play() {
+    if (!video.paused || !connection) return
+    video.play().catch(({ name }) => {
+      if (name === 'NotAllowedError') needsTap = true
+      report()
+    })
+  }
+
+  function onPlay() {
+    if (!needsTap) return
+    needsTap = false
+    stalls = watchStalls(performance.now())
+    // What came in while it waited is the past.
+    const { buffered } = video
+    if (buffered.length) video.currentTime = buffered.end(buffered.length - 1)
+  }
+
   function check() {
     const advanced = video.currentTime > position && !video.seeking
     if (advanced && !screen?.isLate()) stalls.moved(performance.now())
     position = video.currentTime
     if (position > FORGIVE_AFTER_S) decodeFailures = 0
-    // A phone pauses video for calls and in the background. A refusal to play shows as a stall.
-    if (video.paused && connection && video.readyState)
-      video.play().catch(report)
+    play()
     report()
   }
 
@@ -132,6 +153,7 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     stalls.moved(performance.now())
     report()
   })
+  video.addEventListener('play', onPlay)
   video.addEventListener('timeupdate', check)
   setInterval(check, CHECK_MS)
   document.addEventListener('visibilitychange', followVisibility)
@@ -141,14 +163,16 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
 
   return {
     talk: talk.set,
-    /** Takes any of `quality`, `muted` and `active`. */
+    /** Takes any of `quality`, `muted` and `active`. Called within a tap, it also starts whatever waits for one. */
     set(changes) {
       if (changes.quality && changes.quality !== wanted.quality)
         stalls.forgive(performance.now())
       Object.assign(wanted, changes)
-      if (wanted.muted) listening.stop()
       followVisibility()
       connection?.watch()
+      play()
+      if (wanted.muted) listening.stop()
+      else if (video.readyState && connection) listening.start()
     }
   }
 }

@@ -12,6 +12,8 @@ export const hasMediaSource = Boolean(Source)
 // Main profile at level 5.1, which covers 4K.
 export const showsH265 =
   hasMediaSource &&
+  'changeType' in
+    (window.SourceBuffer ?? window.ManagedSourceBuffer).prototype &&
   Source.isTypeSupported('video/mp4; codecs="hvc1.1.6.L153.B0"')
 export const canShow = (format) =>
   hasMediaSource && Source.isTypeSupported(mimeType(format))
@@ -44,7 +46,8 @@ export function openScreen(video) {
       buffer = source.addSourceBuffer(wanted)
       buffer.addEventListener('updateend', flush)
     } else if (wanted !== type) {
-      buffer.changeType(wanted)
+      // WebKit on Linux may lack it. Within H.264, the new header is enough.
+      buffer.changeType?.(wanted)
     }
     type = wanted
   }

@@ -1,5 +1,6 @@
 // Plays one event from just before its trigger, or from `?t=` seconds. It tells the app
-// `playing`, `time {sec}`, `ended` and `failed`, and takes `changed` when the event has grown.
+// `playing`, `paused`, `time {sec}`, `ended` and `failed`. It takes `changed` when the event has
+// grown, `tap` to pause or play, and `controls {shown}`.
 import { retry } from '../../protocol/retry.js'
 import { embedded, onMessage, send } from '../bridge.js'
 import { canStream, playStream } from './stream.js'
@@ -115,6 +116,7 @@ async function follow() {
 video.onplaying = () => send({ type: 'playing' })
 video.ontimeupdate = () =>
   video.readyState && send({ type: 'time', sec: video.currentTime })
+video.onpause = () => send({ type: 'paused' })
 video.onerror = () => recover()
 video.onended = follow
 // A stream holds nothing from before the moment at which it began.
@@ -127,7 +129,11 @@ video.onseeking = () => {
   )
     open(currentTime)
 }
-onMessage(({ type }) => type === 'changed' && follow())
+onMessage(({ type, shown }) => {
+  if (type === 'changed') follow()
+  if (type === 'controls') video.controls = shown
+  if (type === 'tap') video.paused ? start() : video.pause()
+})
 
 const given = new URLSearchParams(location.search).get('t')
 open(given ? Number(given) : undefined)

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { addCameras, seesTiles, tile, tilesPlay } from '../groups/screens.js'
 import {
   assertAccessible,
+  becomes,
   button,
   openApp,
   startHome
@@ -35,10 +36,14 @@ test('5. With four online cameras, Multi-View plays four tiles at once', async (
       .first()
     assert.equal(await video.evaluate(({ muted }) => muted), true)
   }
-  const boxes = await Promise.all(
-    names.map((name) => tile(page, name).boundingBox())
-  )
-  assert.equal(new Set(boxes.map(({ x }) => x)).size, 2)
-  assert.equal(new Set(boxes.map(({ y }) => y)).size, 2)
+  const columnsAndRows = async () => {
+    const boxes = await Promise.all(
+      names.map((name) => tile(page, name).boundingBox())
+    )
+    return ['x', 'y'].map((side) => new Set(boxes.map((box) => box[side])).size)
+  }
+  await becomes(columnsAndRows, [1, 4])
+  await button(page, 'Two by two').click()
+  await becomes(columnsAndRows, [2, 2])
   await assertAccessible(page)
 })

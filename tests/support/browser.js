@@ -4,8 +4,9 @@ import { after } from 'node:test'
 import { findChromium } from '../../scripts/programs.js'
 import { defer } from './processes.js'
 
-const SIZES = {
+export const SIZES = {
   phone: { width: 390, height: 844 },
+  sideways: { width: 844, height: 390 },
   desktop: { width: 1280, height: 800 }
 }
 

@@ -83,3 +83,14 @@ export async function makeSource(
   )
   return path
 }
+
+/** Counts the blocks of sound that a page plays, as `window.heard`. */
+export function countSound() {
+  const { start } = AudioBufferSourceNode.prototype
+  window.heard = 0
+  AudioBufferSourceNode.prototype.start = function (when) {
+    if (this.buffer.getChannelData(0).some((sample) => sample > 0.05))
+      window.heard++
+    return start.call(this, when)
+  }
+}

@@ -11,6 +11,7 @@ import { pagedQuery } from 'src/api/paging'
 import { deviceTimeZone } from 'src/dates'
 
 const PAGE_SIZE = 50
+const RECENT_EVENTS = 5
 
 /** A kind is found by its label, so a bark after movement counts as sound. Plain motion has none. */
 function paramsOf({ kind, ...filter }) {
@@ -34,6 +35,14 @@ const eventsApi = api.injectEndpoints({
         providesTags: ['events']
       })
     ),
+    recentEvents: build.query({
+      query: (cameraId) => ({
+        url: '/events',
+        params: { cameraId, limit: RECENT_EVENTS }
+      }),
+      responseSchema: Event.array(),
+      providesTags: ['events']
+    }),
     eventMarkers: build.query({
       query: (filter) => ({
         url: '/events/markers',
@@ -79,6 +88,7 @@ const eventsApi = api.injectEndpoints({
 
 export const {
   useEventsInfiniteQuery,
+  useRecentEventsQuery,
   useEventMarkersQuery,
   useEventQuery,
   useWatchUrlQuery,

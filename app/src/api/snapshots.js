@@ -25,9 +25,12 @@ async function loadSnapshot({ id }, { getState, signal }) {
   }
 }
 
-export const { useCardSnapshotQuery } = api.injectEndpoints({
+const snapshotsApi = api.injectEndpoints({
   endpoints: (build) => ({
     // Takes {id, rotation}, so that a turned picture is a new query.
     cardSnapshot: build.query({ queryFn: loadSnapshot, keepUnusedDataFor: 120 })
   })
 })
+
+export const { useCardSnapshotQuery } = snapshotsApi
+export const { cardSnapshot } = snapshotsApi.endpoints

@@ -27,19 +27,21 @@ function Title({ title, description, action }) {
   )
 }
 
-/** A new `scrollKey` scrolls back to the top. */
+/** A new `scrollKey` scrolls back to the top. A `bare` screen gives its children all of its room, as for full screen. */
 export default function Screen({
   title,
   description,
   action,
   narrow,
+  bare,
   scroll = true,
   padded = true,
   scrollKey,
   children
 }) {
   const navigation = useNavigation()
-  const { bottom } = useSafeAreaInsets()
+  const insets = useSafeAreaInsets()
+  const paddingBottom = bare ? 0 : insets.bottom + (scroll ? 16 : 0)
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   const scroller = useRef()
@@ -50,7 +52,7 @@ export default function Screen({
   const column = [styles.column, narrow && styles.narrow]
   const content = (
     <>
-      {Boolean(title) && (
+      {Boolean(title) && !bare && (
         <Title title={title} description={description} action={action} />
       )}
       <View
@@ -65,19 +67,14 @@ export default function Screen({
       {scroll ? (
         <ScrollView
           ref={scroller}
+          scrollEnabled={!bare}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.grow,
-            column,
-            { paddingBottom: bottom + 16 }
-          ]}
+          contentContainerStyle={[styles.grow, column, { paddingBottom }]}
         >
           {content}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, column, { paddingBottom: bottom }]}>
-          {content}
-        </View>
+        <View style={[styles.fill, column, { paddingBottom }]}>{content}</View>
       )}
     </Box>
   )

@@ -9,19 +9,19 @@ import { IconButton } from 'src/components'
 import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
 import ConnectionBanner from 'src/layouts/ConnectionBanner'
 import Sidebar from 'src/layouts/Sidebar'
+import { HideFrame } from 'src/layouts/useFullScreen'
 import { cameFromMenu, openFromMenu } from 'src/navigation'
 import Layer from 'src/platform/Layer'
 import AlertIntroduction from 'src/push/AlertIntroduction'
-import { useWide } from 'src/theme'
+import { useSideways, useWide } from 'src/theme'
 
 function Header({ role = 'banner', leading, trailing }) {
   const { t } = useTranslation()
   return (
     <HStack
       role={role}
-      h="$16"
-      px="$1.5"
-      $md-px={18}
+      h={useSideways() ? '$12' : '$16'}
+      px={useWide() ? 18 : '$1.5'}
       space="xs"
       alignItems="center"
       borderBottomWidth={1}
@@ -36,13 +36,17 @@ function Header({ role = 'banner', leading, trailing }) {
   )
 }
 
-function Frame({ children }) {
+function Frame({ bare, children }) {
   const { top, left, right } = useSafeAreaInsets()
   return (
     <Box
       flex={1}
       bg="$header"
-      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+      style={
+        bare
+          ? undefined
+          : { paddingTop: top, paddingLeft: left, paddingRight: right }
+      }
     >
       {children}
     </Box>
@@ -72,6 +76,7 @@ export default function SignedIn({ state, entries, children }) {
   const wide = useWide()
   const [collapsed, setCollapsed] = useState(false)
   const [menuOpen, setMenuOpen] = useState(false)
+  const [bare, setBare] = useState(false)
 
   const inMenu = ({ name }) => entries.some((entry) => entry.name === name)
   const shown = state.routes[state.index]
@@ -93,15 +98,16 @@ export default function SignedIn({ state, entries, children }) {
     />
   )
 
+  const header =
+    inner && !wide
+      ? { leading: <BackButton />, trailing: menuButton }
+      : { leading: menuButton }
+
   return (
-    <Frame>
-      {inner && !wide ? (
-        <Header leading={<BackButton />} trailing={menuButton} />
-      ) : (
-        <Header leading={menuButton} />
-      )}
+    <Frame bare={bare}>
+      {!bare && <Header {...header} />}
       <HStack flex={1}>
-        {wide && (
+        {wide && !bare && (
           <Sidebar
             collapsed={collapsed}
             style={{ width: collapsed ? 80 : 260 }}
@@ -112,11 +118,13 @@ export default function SignedIn({ state, entries, children }) {
           role="main"
           flex={1}
           bg="$page"
-          $md-borderLeftWidth={1}
+          borderLeftWidth={wide && !bare ? 1 : 0}
           borderColor="$border"
         >
-          <ConnectionBanner />
-          <IsInnerScreen value={inner}>{children}</IsInnerScreen>
+          {!bare && <ConnectionBanner />}
+          <HideFrame value={setBare}>
+            <IsInnerScreen value={inner}>{children}</IsInnerScreen>
+          </HideFrame>
         </Box>
       </HStack>
       <AlertIntroduction />

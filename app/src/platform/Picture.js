@@ -2,12 +2,12 @@ import { Image } from 'expo-image'
 import { StyleSheet } from 'react-native'
 
 /** Fills its parent. Pictures of the home stay off the phone's disk. */
-export default function Picture({ uri, onError, onSize }) {
+export default function Picture({ uri, fit = 'cover', onError, onSize }) {
   return (
     <Image
       source={{ uri }}
       cachePolicy="memory"
-      contentFit="cover"
+      contentFit={fit}
       onError={onError}
       onLoad={({ source }) => onSize?.(source)}
       style={StyleSheet.absoluteFill}

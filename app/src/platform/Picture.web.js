@@ -1,11 +1,10 @@
 const FILL = {
   position: 'absolute',
   width: '100%',
-  height: '100%',
-  objectFit: 'cover'
+  height: '100%'
 }
 
-export default function Picture({ uri, onError, onSize }) {
+export default function Picture({ uri, fit = 'cover', onError, onSize }) {
   return (
     <img
       src={uri}
@@ -16,7 +15,7 @@ export default function Picture({ uri, onError, onSize }) {
       onLoad={({ target }) =>
         onSize?.({ width: target.naturalWidth, height: target.naturalHeight })
       }
-      style={FILL}
+      style={{ ...FILL, objectFit: fit }}
     />
   )
 }

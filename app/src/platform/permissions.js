@@ -44,7 +44,11 @@ async function statusOf(name, forNotifications, forOthers) {
   if (name === 'notifications')
     return worstOf([(await forNotifications()).status])
   const permissions = systemPermissions(name)
-  return permissions.length ? worstOf(await forOthers(permissions)) : 'granted'
+  if (!permissions.length) return 'granted'
+  const status = worstOf(await forOthers(permissions))
+  // An iPhone also says `unavailable` while Bluetooth is merely off. The scan tells which, and notices when it comes on.
+  const scanDecides = Platform.OS === 'ios' && name === 'bluetooth'
+  return scanDecides && status === 'unavailable' ? 'granted' : status
 }
 
 export const checkPermission = (name) =>

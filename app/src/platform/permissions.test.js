@@ -72,3 +72,10 @@ test('notifications have their own call', async () => {
   expect(await requestPermission('notifications')).toBe('blocked')
   expect(requestNotifications).toHaveBeenCalledWith(['alert', 'sound'])
 })
+
+test('on an iPhone, Bluetooth that may merely be off is left to the scan', async () => {
+  requestMultiple.mockResolvedValueOnce({ a: 'unavailable' })
+  expect(await requestPermission('bluetooth')).toBe(
+    Platform.OS === 'ios' ? 'granted' : 'unavailable'
+  )
+})

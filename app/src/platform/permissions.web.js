@@ -8,18 +8,28 @@ const STATUSES = {
 const microphone = {
   async check() {
     if (!navigator.mediaDevices) return 'unavailable'
-    const { state } = await navigator.permissions.query({ name: 'microphone' })
-    return STATUSES[state]
+    // Some browsers cannot say, and are simply asked.
+    const answer = await navigator.permissions
+      ?.query({ name: 'microphone' })
+      .catch(() => null)
+    return STATUSES[answer?.state ?? 'prompt']
   },
   async request() {
     const status = await microphone.check()
     if (status === 'granted' || status === 'unavailable') return status
+    // While a camera's sound plays, Safari would refuse without a prompt; see player/audioSession.js.
+    const session = navigator.audioSession ?? {}
+    const { type } = session
+    session.type = 'play-and-record'
     try {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true })
       stream.getTracks().forEach((track) => track.stop())
       return 'granted'
     } catch (error) {
       return error.name === 'NotAllowedError' ? 'blocked' : 'unavailable'
+    } finally {
+      // A player may have set it meanwhile.
+      if (session.type === 'play-and-record') session.type = type
     }
   }
 }

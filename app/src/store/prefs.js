@@ -14,6 +14,7 @@ const PhonePrefs = z.looseObject({
   quality: Quality.catch('HD'),
   compact: z.boolean().catch(false),
   muted: z.boolean().catch(false),
+  alwaysGrid: z.boolean().catch(false),
   backgroundAlerts: z.boolean().catch(true),
   askedToNotify: z.boolean().catch(false),
   pendingCode: object
@@ -22,6 +23,7 @@ const PhonePrefs = z.looseObject({
 // Forgotten at sign-out.
 const UserPrefs = z.object({
   lastTab: text,
+  aspects: z.record(z.string(), z.number().positive()).catch({}),
   multiView: z
     .object({ source: z.string(), cameraIds: z.array(z.string()).catch([]) })
     .nullable()

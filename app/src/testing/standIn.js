@@ -116,6 +116,7 @@ function cameraRoutes(server) {
   server.get('/events/:id/watch-url', (_, { params }) => ({
     url: `/watch/${params.id}`
   }))
+  server.get('/health', () => ({}))
   server.get('/events', ({ db }, { queryParams: { cameraId, type, label } }) =>
     db.events
       .where({ ...(cameraId && { cameraId }), ...(type && { type }) })

@@ -40,6 +40,8 @@ const COLORS = {
   // For video and what lies over it, in either scheme.
   black: ['#000000', '#000000'],
   white: ['#ffffff', '#ffffff'],
+  slate: ['#334155', '#334155'],
+  veil: ['#00000059', '#00000059'],
   scrim: ['#000000b3', '#000000b3']
 }
 

@@ -9,7 +9,11 @@ export default function StateNote({ camera }) {
   if (camera.revoked)
     return <Note tone="warning">{t('setup.revoke.note')}</Note>
   if (camera.status === 'updating')
-    return <Note>{t('cameraSettings.updating')}</Note>
+    return camera.online ? (
+      <Note>{t('cameraSettings.updating')}</Note>
+    ) : (
+      <Note tone="warning">{t('cameraSettings.offlineUpdating')}</Note>
+    )
   if (online && !camera.online)
     return <Note tone="warning">{t('cameraSettings.offline')}</Note>
   if (['record', 'live', 'off'].includes(camera.guard))

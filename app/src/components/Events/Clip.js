@@ -8,7 +8,8 @@ import { messageOf } from 'src/api/errors'
 import { useWatchUrlQuery } from 'src/api/events'
 import { Button, Thumbnail } from 'src/components'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
-import { WebPage } from 'src/platform/WebPage'
+import ZoomableClip from 'src/components/Events/ZoomableClip'
+import KeepAwake from 'src/components/KeepAwake'
 import { useColors } from 'src/theme'
 
 // A watch URL lasts 15 minutes.
@@ -71,6 +72,7 @@ function WatchPage({ event, onEnded }) {
     event.id
   )
   const [{ state, fromSec }, setPlayer] = useState({ state: 'loading' })
+  const [running, setRunning] = useState(false)
   const page = useRef()
   const position = useRef()
 
@@ -93,6 +95,7 @@ function WatchPage({ event, onEnded }) {
 
   function onMessage({ type, sec }) {
     if (type === 'playing') setPlayer({ state: 'playing', fromSec })
+    if (type === 'playing' || type === 'paused') setRunning(type === 'playing')
     if (type === 'time') position.current = sec
     if (type === 'ended') onEnded?.()
     if (type === 'failed') onError()
@@ -109,16 +112,15 @@ function WatchPage({ event, onEnded }) {
   return (
     <>
       {data && state !== 'renewing' && (
-        <WebPage
-          interactive
+        <ZoomableClip
           ref={page}
           url={resolve(data.url) + (fromSec ? `?t=${fromSec}` : '')}
           title={t('events.player.clip')}
           onMessage={onMessage}
           onError={onError}
-          style={StyleSheet.absoluteFill}
         />
       )}
+      {running && <KeepAwake />}
       {state !== 'playing' && <Waiting event={event} />}
     </>
   )

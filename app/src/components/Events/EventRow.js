@@ -8,11 +8,11 @@ import { Badge, Thumbnail, Touchable } from 'src/components'
 import { describeLength, KIND_STYLES } from 'src/components/Events/kinds'
 import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { nextToPlay } from 'src/components/Events/visits'
-import { formatTime } from 'src/dates'
+import { formatMoment, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
 /** One entry of the list: the events of a `visit`, which are mostly just one. */
-function EventRow({ visit, selected, onSelect }) {
+function EventRow({ visit, dated, selected, onSelect }) {
   const { t } = useTranslation()
   const colors = useColors()
   const event = visit.reduce((best, each) =>
@@ -52,7 +52,9 @@ function EventRow({ visit, selected, onSelect }) {
       />
       <VStack flex={1} space="xs">
         <Text bold color="$heading" numberOfLines={visit.length > 1 ? 2 : 1}>
-          {visit.map(({ cameraName }) => cameraName).join(t('events.then'))}
+          {dated
+            ? formatMoment(visit[0].startedAt)
+            : visit.map(({ cameraName }) => cameraName).join(t('events.then'))}
         </Text>
         <HStack alignItems="center" space="sm" flexWrap="wrap">
           {[...kinds].map((each) => (
@@ -70,9 +72,11 @@ function EventRow({ visit, selected, onSelect }) {
         </HStack>
       </VStack>
       <VStack alignItems="flex-end" space="xs">
-        <Text size="sm" color="$heading">
-          {formatTime(visit[0].startedAt)}
-        </Text>
+        {!dated && (
+          <Text size="sm" color="$heading">
+            {formatTime(visit[0].startedAt)}
+          </Text>
+        )}
         <Text size="xs" color="$muted">
           {describe()}
         </Text>

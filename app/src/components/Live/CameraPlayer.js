@@ -1,13 +1,26 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import Animated from 'react-native-reanimated'
 import { useCamera } from 'src/api/cameras'
+import KeepAwake from 'src/components/KeepAwake'
+import { useAspects } from 'src/components/Live/aspects'
 import PlayerPage from 'src/components/Live/PlayerPage'
 import PlayerStatus from 'src/components/Live/PlayerStatus'
+import Still from 'src/components/Live/Still'
 import { useStream } from 'src/components/Live/useStream'
 import { useAppState } from 'src/platform/appState'
 import { useOnline } from 'src/store/connection'
 import { useColors } from 'src/theme'
+
+// An answer that comes at once would otherwise look as if Retry had done nothing.
+const SHOW_RETRY_MS = 1000
 
 function stateOf({ online, camera, stream, report }) {
   if (!online) return 'phoneOffline'
@@ -21,19 +34,23 @@ function stateOf({ online, camera, stream, report }) {
 }
 
 /**
- * A camera's live picture, with its own status over it. `onState(state, {slow})` follows that status, which is
- * `playing` only while the picture is live. `detailed` adds remedies and Retry, so it must not be inside a button.
+ * Fills its parent with a camera's live picture, and its status over it. Unless it `streams`, it shows a still picture.
+ * `onStatus({state, slow, soundNeedsTap})` follows that status, which is `playing` only while the picture is live.
+ * `detailed` adds remedies and buttons, so it must not be inside a button.
  */
 export default function CameraPlayer({
   cameraId,
   quality = 'SD',
   muted = true,
   active = true,
+  streams = true,
   talking = false,
   detailed,
-  onState,
-  onTalk,
-  style
+  refreshStill,
+  zoomStyle,
+  pageRef,
+  onStatus,
+  onTalk
 }) {
   const { t } = useTranslation()
   const colors = useColors()
@@ -41,54 +58,76 @@ export default function CameraPlayer({
   // An iPhone is `inactive` behind a permission prompt, which should not stop the video.
   const foreground = useAppState() !== 'background'
   const { data: camera, refetch } = useCamera(cameraId)
+  const { remember } = useAspects()
   const stream = useStream({
     cameraId,
     quality,
-    enabled: online && camera?.online !== false && camera?.guard !== 'off'
+    enabled:
+      streams && online && camera?.online !== false && camera?.guard !== 'off'
   })
+  const page = useRef()
+  const passTap = () => page.current?.passTap()
+  useImperativeHandle(pageRef, () => ({ passTap }))
+
+  const [retrying, setRetrying] = useState(false)
   const [lastReport, setReport] = useState(null)
   const report =
     stream.url && lastReport?.url === stream.url ? lastReport : null
   const state = stateOf({ online, camera, stream, report })
-  const slow = Boolean(report?.slow)
+  const { slow, soundNeedsTap, aspect, reason } = report ?? {}
 
-  const reportState = useEffectEvent(() => onState?.(state, { slow }))
-  useEffect(() => void reportState(), [state, slow])
+  const reportStatus = useEffectEvent(() =>
+    onStatus?.({ state, slow, soundNeedsTap })
+  )
+  useEffect(() => void reportStatus(), [state, slow, soundNeedsTap])
 
   function onPageState(next) {
     setReport({ ...next, url: stream.url })
+    if (next.aspect) remember(cameraId, next.aspect)
     if (next.state === 'expired') stream.renew()
   }
 
-  function retry() {
-    refetch()
+  async function retry() {
+    setRetrying(true)
     stream.renew()
+    const noticed = new Promise((resolve) => setTimeout(resolve, SHOW_RETRY_MS))
+    await Promise.all([refetch(), noticed])
+    setRetrying(false)
   }
 
+  const hasVideo = Boolean(aspect) && state !== 'connecting'
   return (
-    <View style={[styles.frame, { backgroundColor: colors.black }, style]}>
-      {Boolean(stream.url) && (
-        <PlayerPage
-          key={stream.url}
-          url={stream.url}
-          title={t('live.picture', { name: camera?.name ?? '' })}
-          quality={quality}
-          muted={muted}
-          active={active && foreground}
-          talking={talking}
-          onState={onPageState}
-          onTalk={onTalk}
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+        {Boolean(stream.url) && (
+          <PlayerPage
+            key={stream.url}
+            ref={page}
+            url={stream.url}
+            title={t('live.picture', { name: camera?.name ?? '' })}
+            quality={quality}
+            muted={muted}
+            active={active && foreground}
+            talking={talking}
+            onState={onPageState}
+            onTalk={onTalk}
+          />
+        )}
+        {camera && !hasVideo && (
+          <Still camera={camera} refresh={refreshStill} />
+        )}
+      </Animated.View>
+      {(streams || state !== 'connecting') && (
+        <PlayerStatus
+          state={state}
+          reason={state === 'noVideo' && reason}
+          detailed={detailed}
+          retrying={retrying}
+          onRetry={retry}
+          onPlay={passTap}
         />
       )}
-      <PlayerStatus
-        state={state}
-        reason={state === 'noVideo' && report.reason}
-        onRetry={detailed ? retry : undefined}
-      />
+      {(state === 'playing' || state === 'stalled') && <KeepAwake />}
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden' }
-})

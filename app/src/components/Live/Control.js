@@ -8,12 +8,33 @@ const TONES = {
   main: ['primary', 'onPrimary'],
   on: ['error', 'onPrimary']
 }
+const LARGE = 60
 
-/** A round button with its label below. */
-export default function Control({ icon, label, tone = 'quiet', ...props }) {
+/** A round button with its label below, or beside it when it lies `overPicture`. */
+export default function Control({
+  icon,
+  label,
+  tone = 'quiet',
+  overPicture,
+  ...props
+}) {
   const colors = useColors()
   const [background, foreground] = TONES[tone]
-  const size = tone === 'quiet' ? 52 : 72
+  if (overPicture) {
+    const [fill, ink] = tone === 'on' ? TONES.on : ['scrim', 'white']
+    return (
+      <Touchable
+        style={[styles.pill, { backgroundColor: colors[fill] }]}
+        {...props}
+      >
+        <Icon as={icon} color={ink} />
+        <Text size="sm" color={`$${ink}`}>
+          {label}
+        </Text>
+      </Touchable>
+    )
+  }
+  const size = tone === 'quiet' ? 48 : LARGE
   return (
     <Touchable style={styles.control} {...props}>
       <View style={styles.slot}>
@@ -23,7 +44,7 @@ export default function Control({ icon, label, tone = 'quiet', ...props }) {
             { width: size, height: size, backgroundColor: colors[background] }
           ]}
         >
-          <Icon as={icon} size={size * 0.4} color={foreground} />
+          <Icon as={icon} size={size * 0.42} color={foreground} />
         </View>
       </View>
       <Text size="sm" textAlign="center">
@@ -39,10 +60,18 @@ const styles = StyleSheet.create({
     maxWidth: 112,
     alignItems: 'center',
     gap: 4,
-    paddingVertical: 4,
     borderRadius: 8,
     userSelect: 'none'
   },
-  slot: { height: 72, justifyContent: 'center' },
-  disc: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' }
+  slot: { height: LARGE, justifyContent: 'center' },
+  disc: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
+  pill: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: 999,
+    userSelect: 'none'
+  }
 })

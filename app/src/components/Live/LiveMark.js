@@ -18,9 +18,6 @@ export default function LiveMark() {
 
 const styles = StyleSheet.create({
   mark: {
-    position: 'absolute',
-    top: 8,
-    right: 8,
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: 8,

@@ -1,98 +1,122 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { membersOf } from 'protocol'
+import { useCallback, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Button, Note, Row, Section } from 'src/components'
+import { useCamerasQuery } from 'src/api/cameras'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
+import LinkRow from 'src/components/Live/LinkRow'
 import LiveControls from 'src/components/Live/LiveControls'
-import LiveMark from 'src/components/Live/LiveMark'
-import { useCameraLinks } from 'src/components/Live/useCameraLinks'
-import { useTalk } from 'src/components/Live/useTalk'
-import { usePref } from 'src/store/prefs'
-import { useWide } from 'src/theme'
+import { Hint, Warnings } from 'src/components/Live/LiveNotes'
+import PictureOverlay from 'src/components/Live/PictureOverlay'
+import RecentEvents from 'src/components/Live/RecentEvents'
+import Stage from 'src/components/Live/Stage'
+import { useFading } from 'src/components/Live/useFading'
+import { useLive } from 'src/components/Live/useLive'
+import { useOnline } from 'src/store/connection'
+import { useColors, useWide } from 'src/theme'
 
-const WITH_PICTURE = ['playing', 'stalled']
-const REACHABLE = [...WITH_PICTURE, 'noVideo']
 // The header, the title and the controls stay in view with the picture.
-const AROUND_PICTURE = 300
-const MIN_PICTURE_HEIGHT = 240
+const AROUND_PICTURE = 240
+const MIN_PICTURE_HEIGHT = 200
 const SIDE_BY_SIDE = 1200
 
-export default function LivePanel({ camera }) {
-  const { t } = useTranslation()
-  const wide = useWide()
-  const focused = useIsFocused()
-  const { width, height } = useWindowDimensions()
-  const beside = width >= SIDE_BY_SIDE
-  const [quality, setQuality] = usePref('quality')
-  const [muted, setMuted] = usePref('muted')
-  const [{ state, slow }, setStatus] = useState({ state: 'connecting' })
-  const reachable = REACHABLE.includes(state)
-  const talk = useTalk(camera.id, reachable)
-  const links = useCameraLinks(camera)
-  const maxWidth =
-    (Math.max(MIN_PICTURE_HEIGHT, height - AROUND_PICTURE) * 16) / 9
+/** The cameras of `camera`'s group, in the user's order. Those in no group count as one. */
+function useGroupOf({ groupId }) {
+  const { data: cameras } = useCamerasQuery()
+  return useMemo(() => membersOf({ cameras }, groupId), [cameras, groupId])
+}
 
+export default function LivePanel({ camera, aspect, fullScreen }) {
+  const navigation = useNavigation()
+  const focused = useIsFocused()
+  const online = useOnline()
+  const { black } = useColors()
+  const wide = useWide()
+  const { width, height } = useWindowDimensions()
+  const live = useLive(camera)
+  const cameras = useGroupOf(camera)
+  const index = cameras.findIndex(({ id }) => id === camera.id)
+  const goTo = useCallback(
+    (next) => navigation.setParams({ cameraId: cameras[next].id }),
+    [navigation, cameras]
+  )
+  const { state } = live.status
+  const full = fullScreen.on
+  const fading = useFading({
+    needed: state !== 'playing' || (full && live.talk.state !== 'idle'),
+    subject: `${camera.id} ${full}`
+  })
+
+  const beside = width >= SIDE_BY_SIDE
+  const maxHeight = Math.max(
+    MIN_PICTURE_HEIGHT,
+    height - AROUND_PICTURE + (beside ? 80 : 0)
+  )
+  const framed = [
+    styles.frame,
+    { aspectRatio: aspect, maxWidth: maxHeight * aspect },
+    wide && styles.rounded
+  ]
+
+  // One tree serves every layout, so that turning the phone does not restart the video.
   return (
     <View
-      style={[
-        beside ? styles.row : [styles.column, { maxWidth }],
-        wide && styles.padded
-      ]}
+      style={
+        full
+          ? styles.fill
+          : [beside ? styles.row : styles.column, wide && styles.padded]
+      }
     >
-      <View style={[wide && styles.rounded, beside && styles.main]}>
-        <CameraPlayer
-          detailed
-          cameraId={camera.id}
-          quality={quality}
-          muted={muted || !camera.capabilities.microphone}
-          active={focused}
-          talking={talk.on}
-          onState={(next, details) => setStatus({ state: next, ...details })}
-          onTalk={talk.onChange}
-        />
-        {state === 'playing' && <LiveMark />}
-      </View>
-      <View
-        style={[beside ? styles.side : styles.column, !wide && styles.padded]}
-      >
-        {slow && quality === 'HD' && (
-          <Note
-            tone="warning"
-            title={t('live.slow.title')}
-            action={
-              <Button
-                label={t('live.slow.action')}
-                onPress={() => setQuality('SD')}
+      <View style={(full || beside) && styles.fill}>
+        <View
+          style={[full ? styles.fill : framed, { backgroundColor: black }]}
+          onPointerMove={({ nativeEvent }) =>
+            nativeEvent.pointerType === 'mouse' && fading.show()
+          }
+        >
+          <Stage
+            {...{ cameras, index, aspect }}
+            inScrollView={!full}
+            onChange={goTo}
+            onTap={fading.toggle}
+            renderPicture={({ id }, pane) => (
+              <CameraPlayer
+                {...live.playerProps(id)}
+                {...pane}
+                active={focused}
+                // The neighbours' pictures are fetched once they cannot delay this camera's.
+                refreshStill={id !== camera.id && state !== 'connecting'}
               />
-            }
-          >
-            {t('live.slow.text')}
-          </Note>
-        )}
-        <LiveControls
-          camera={camera}
-          reachable={reachable}
-          hasPicture={WITH_PICTURE.includes(state)}
-          muted={muted}
-          onMute={setMuted}
-          talk={talk}
-        />
-        <Section>
-          {links.map(({ label, ...link }) => (
-            <Row key={label} title={label} {...link} />
-          ))}
-        </Section>
+            )}
+          />
+          <PictureOverlay
+            {...{ live, cameras, index, fullScreen, fading }}
+            onChange={goTo}
+          />
+        </View>
       </View>
+      {!full && (
+        <View
+          style={[beside ? styles.side : styles.below, !wide && styles.padded]}
+        >
+          <LiveControls live={live} />
+          <Warnings live={live} />
+          <Hint live={live} />
+          <LinkRow camera={camera} />
+          {online && <RecentEvents key={camera.id} cameraId={camera.id} />}
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', alignSelf: 'center', gap: 16 },
+  fill: { flex: 1 },
+  column: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 16 },
-  main: { flex: 1 },
-  side: { width: 280, gap: 16 },
+  frame: { width: '100%', alignSelf: 'center' },
+  side: { width: 320, gap: 12 },
+  below: { width: '100%', maxWidth: 720, alignSelf: 'center', gap: 12 },
   padded: { paddingHorizontal: 16 },
   rounded: { borderRadius: 8, overflow: 'hidden' }
 })

@@ -1,10 +1,17 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState
+} from 'react'
 import { StyleSheet } from 'react-native'
 import { TIMEOUT_MS } from 'src/api/client'
 import { WebPage } from 'src/platform/WebPage'
 
-/** The player page. It is sent the props whenever they change. */
+/** The player page. It is sent the props whenever they change. `ref.passTap()` starts what Safari holds back until a tap. */
 export default function PlayerPage({
+  ref,
   url,
   title,
   quality,
@@ -19,6 +26,11 @@ export default function PlayerPage({
   const [loads, setLoads] = useState(0)
   const fail = () => onState({ state: 'failed' })
   const giveUp = useEffectEvent(fail)
+  useImperativeHandle(
+    ref,
+    () => ({ passTap: () => page.current.post({ type: 'set' }) }),
+    []
+  )
 
   useEffect(() => {
     if (loads) return

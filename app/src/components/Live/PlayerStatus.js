@@ -1,21 +1,41 @@
 import { Text } from '@gluestack-ui/themed'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import Play from 'lucide-react-native/icons/play'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { Button, Icon } from 'src/components'
+import { Button, Icon, Touchable } from 'src/components'
 import { useColors } from 'src/theme'
 
 const ICONS = { phoneOffline: WifiOff, off: EyeOff }
 const WAITING = ['connecting', 'stalled']
 const RETRYABLE = ['offline', 'unsupported', 'tooMany', 'failed']
 
-/** Lies over the picture whenever that is not live. Without `onRetry` it is a tile's short form. */
-export default function PlayerStatus({ state, reason, onRetry }) {
+/** Lies over the picture whenever that is not live. Unless `detailed`, it is a tile's short form. */
+export default function PlayerStatus({
+  state,
+  reason,
+  detailed,
+  retrying,
+  onRetry,
+  onPlay
+}) {
   const { t } = useTranslation()
   const colors = useColors()
   if (state === 'playing' || state === 'paused') return null
+  if (state === 'needsTap')
+    return (
+      <Touchable
+        style={[styles.cover, { backgroundColor: colors.scrim }]}
+        onPress={onPlay}
+      >
+        <Icon as={Play} size={32} color="white" />
+        <Text bold color="$white">
+          {t('live.tapToPlay')}
+        </Text>
+      </Touchable>
+    )
   const waiting = WAITING.includes(state)
   // A camera's own reason for having no video is more exact, where the app knows it.
   const textOf = (part) =>
@@ -24,7 +44,10 @@ export default function PlayerStatus({ state, reason, onRetry }) {
     <View
       role="status"
       aria-live="polite"
-      style={[styles.cover, { backgroundColor: colors.scrim }]}
+      style={[
+        styles.cover,
+        { backgroundColor: colors[state === 'connecting' ? 'veil' : 'scrim'] }
+      ]}
     >
       {waiting ? (
         <ActivityIndicator aria-hidden color={colors.white} />
@@ -32,21 +55,22 @@ export default function PlayerStatus({ state, reason, onRetry }) {
         <Icon as={ICONS[state] ?? VideoOff} color="white" />
       )}
       <Text
-        size={onRetry ? 'md' : 'xs'}
+        size={detailed ? 'md' : 'xs'}
         bold={!waiting}
         color="$white"
         textAlign="center"
       >
         {textOf('state')}
       </Text>
-      {onRetry && !waiting && (
+      {detailed && !waiting && (
         <Text size="sm" color="$white" textAlign="center">
           {textOf('remedy')}
         </Text>
       )}
-      {onRetry && RETRYABLE.includes(state) && (
+      {detailed && RETRYABLE.includes(state) && (
         <Button
-          label={t('common.retry')}
+          label={t(retrying ? 'live.retrying' : 'common.retry')}
+          loading={retrying}
           onPress={onRetry}
           style={styles.retry}
         />

@@ -6,7 +6,7 @@ import Control from 'src/components/Live/Control'
 import { saveWithToast } from 'src/components/saveWithToast'
 import { clockOf, dayOf } from 'src/dates'
 
-export default function SnapshotButton({ camera, disabled }) {
+export default function SnapshotButton({ camera, disabled, ...props }) {
   const { t } = useTranslation()
   const { resolve, headers } = useServer()
   const [saving, setSaving] = useState(false)
@@ -25,6 +25,7 @@ export default function SnapshotButton({ camera, disabled }) {
 
   return (
     <Control
+      {...props}
       icon={Camera}
       label={t('live.snapshot')}
       disabled={disabled}

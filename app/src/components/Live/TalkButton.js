@@ -7,7 +7,7 @@ const HOLD_MS = 500
 const TAP_CONFIRM_MS = 200
 
 /** Talks while held; a tap keeps the microphone on until the next one. */
-export default function TalkButton({ talk, disabled }) {
+export default function TalkButton({ talk, unheard, disabled, ...props }) {
   const { t } = useTranslation()
   const press = useRef(null)
   const timer = useRef()
@@ -39,7 +39,10 @@ export default function TalkButton({ talk, disabled }) {
   return (
     <Control
       icon={Mic}
-      label={t(`live.talk.${talk.state}`)}
+      {...props}
+      label={t(
+        `live.talk.${unheard && talk.state === 'talking' ? 'unheard' : talk.state}`
+      )}
       tone={on ? 'on' : 'main'}
       aria-pressed={on}
       accessibilityState={{ selected: on }}

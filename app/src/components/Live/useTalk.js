@@ -45,6 +45,14 @@ export function useTalk(cameraId, possible) {
     if (!possible) stop()
   }, [possible])
 
+  // The microphone never follows a swipe to another camera.
+  const [talkingTo, setTalkingTo] = useState(cameraId)
+  if (talkingTo !== cameraId) {
+    setTalkingTo(cameraId)
+    setTalk(IDLE)
+  }
+  useEffect(() => void turn.current++, [cameraId])
+
   useSocketEvent('talk', (message) => {
     if (message.cameraId === cameraId && !message.talking)
       setTalk((now) => (now.problem === 'busy' ? IDLE : now))

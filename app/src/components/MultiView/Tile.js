@@ -1,62 +1,64 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { OnlineDot, Touchable } from 'src/components'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
 import { useColors } from 'src/theme'
 
-export const CAPTION_HEIGHT = 36
-
-export default function Tile({ camera }) {
+export default function Tile({ camera, style }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const colors = useColors()
+  const [state, setState] = useState()
   const { id: cameraId, name } = camera
   return (
-    <View
-      testID="tile"
-      style={[
-        styles.tile,
-        { backgroundColor: colors.card, borderColor: colors.border }
-      ]}
-    >
+    <View testID="tile" style={[styles.tile, style]}>
       <CameraPlayer
         cameraId={cameraId}
         quality="SD"
         muted
         active={useIsFocused()}
+        onStatus={(status) => setState(status.state)}
       />
-      <View style={styles.caption}>
+      <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
         <OnlineDot camera={camera} />
         <Text
           testID="tile-name"
           numberOfLines={1}
-          style={[styles.name, { color: colors.heading }]}
+          style={[styles.name, { color: colors.white }]}
         >
           {name}
         </Text>
       </View>
-      {/* It lies over the player, whose page would otherwise take the tap. */}
-      <Touchable
-        aria-label={t('multiView.open', { name })}
-        style={({ pressed }) => [
-          StyleSheet.absoluteFill,
-          pressed && { backgroundColor: colors.backdrop }
-        ]}
-        onPress={() => navigation.navigate('Live', { cameraId })}
-      />
+      {/* It covers the whole tile, unless the player itself waits for a tap. */}
+      {state !== 'needsTap' && (
+        <Touchable
+          aria-label={t('multiView.open', { name })}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            pressed && { backgroundColor: colors.backdrop }
+          ]}
+          onPress={() => navigation.navigate('Live', { cameraId })}
+        />
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: 6, borderWidth: 1, overflow: 'hidden' },
+  tile: { borderRadius: 4, overflow: 'hidden' },
   caption: {
-    minHeight: CAPTION_HEIGHT,
+    position: 'absolute',
+    left: 4,
+    bottom: 4,
+    maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 10
+    gap: 6,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 8
   },
-  name: { flexShrink: 1, fontSize: 14, fontWeight: 'bold' }
+  name: { flexShrink: 1, fontSize: 13, fontWeight: 'bold' }
 })

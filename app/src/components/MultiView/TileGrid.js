@@ -1,65 +1,127 @@
-import { HStack, Text } from '@gluestack-ui/themed'
+import { Text } from '@gluestack-ui/themed'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from 'src/components'
+import { useAspects } from 'src/components/Live/aspects'
+import FullScreenButton from 'src/components/Live/FullScreenButton'
 import { TILES } from 'src/components/MultiView/choice'
-import Tile, { CAPTION_HEIGHT } from 'src/components/MultiView/Tile'
+import { GAP, layOut } from 'src/components/MultiView/layout'
+import Tile from 'src/components/MultiView/Tile'
+import { useSize } from 'src/components/useSize'
+import BackButton from 'src/layouts/BackButton'
+import { usePref } from 'src/store/prefs'
+import { useColors, useSideways } from 'src/theme'
 
-const PADDING = 4
-// The app's header, the title, the picker and the pager.
-const HEIGHT_AROUND = 64 + 76 + 52
-const MIN_WIDTH = 560
-
-/** The widest grid whose two rows fit in the window. A phone on its side scrolls instead. */
-function useGridWidth() {
-  const { height } = useWindowDimensions()
-  const picture = (height - HEIGHT_AROUND) / 2 - CAPTION_HEIGHT - 4 * PADDING
-  return Math.max(MIN_WIDTH, 2 * ((picture * 16) / 9 + 2 * PADDING))
+function Pager({ page, pages, color, upright, onChange }) {
+  const { t } = useTranslation()
+  return (
+    <View style={[styles.buttons, !upright && styles.across]}>
+      <IconButton
+        icon={ChevronLeft}
+        color={color}
+        label={t('multiView.previous')}
+        onPress={() => onChange((page + pages - 1) % pages)}
+      />
+      <Text size="sm" color={`$${color}`} role="status">
+        {t(upright ? 'multiView.shortPage' : 'multiView.page', {
+          page: page + 1,
+          pages
+        })}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        color={color}
+        label={t('multiView.next')}
+        onPress={() => onChange((page + 1) % pages)}
+      />
+    </View>
+  )
 }
 
-/** Two by two, in pages. Only the page on screen has players, so no other streams. */
-export default function TileGrid({ cameras }) {
+/** Four to a page, as large as the screen allows. Only the page on screen has players, so no other streams. */
+export default function TileGrid({ cameras, fullScreen }) {
   const { t } = useTranslation()
-  const maxWidth = useGridWidth()
+  const { black } = useColors()
+  const { top, bottom, left, right } = useSafeAreaInsets()
+  // The buttons stand beside the tiles where height is scarce.
+  const sideways = useSideways()
+  const [room, onLayout] = useSize()
+  const { aspectOf } = useAspects()
+  const [alwaysGrid, setAlwaysGrid] = usePref('alwaysGrid')
   const [wanted, setPage] = useState(0)
   const pages = Math.ceil(cameras.length / TILES)
   const page = Math.min(wanted, pages - 1)
+  const shown = cameras.slice(page * TILES, (page + 1) * TILES)
+  const aspects = shown.map(({ id }) => aspectOf(id))
+  const { cellWidth, tiles } = layOut(room, aspects, { alwaysGrid })
+  const stacks = shown.length > 1 && layOut(room, aspects).columns === 1
+  const color = fullScreen.on ? 'white' : 'headerText'
+  const bare = {
+    backgroundColor: black,
+    paddingTop: top,
+    paddingBottom: sideways ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right
+  }
+
   return (
-    <View style={[styles.frame, { maxWidth }]}>
-      {/* Above the tiles, it stays put when the last page is short. */}
-      {pages > 1 && (
-        <HStack alignItems="center" justifyContent="center" space="md">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('multiView.previous')}
-            onPress={() => setPage((page + pages - 1) % pages)}
+    <View
+      style={[styles.fill, sideways && styles.across, fullScreen.on && bare]}
+    >
+      <View style={styles.fill} onLayout={onLayout}>
+        <View style={[styles.grid, fullScreen.on && styles.centred]}>
+          {shown.map((camera, index) => (
+            <View key={camera.id} style={[styles.cell, { width: cellWidth }]}>
+              <Tile camera={camera} style={tiles[index]} />
+            </View>
+          ))}
+        </View>
+      </View>
+      <View style={[styles.buttons, styles.bar, !sideways && styles.across]}>
+        <View style={styles.slot}>
+          {fullScreen.on && !stacks && <BackButton color={color} />}
+          {stacks && (
+            <IconButton
+              icon={LayoutGrid}
+              color={alwaysGrid ? 'headerText' : color}
+              label={t('multiView.grid')}
+              selected={alwaysGrid}
+              onPress={() => setAlwaysGrid(!alwaysGrid)}
+            />
+          )}
+        </View>
+        {pages > 1 && (
+          <Pager
+            {...{ page, pages, color }}
+            upright={sideways}
+            onChange={setPage}
           />
-          <Text size="sm" role="status">
-            {t('multiView.page', { page: page + 1, pages })}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label={t('multiView.next')}
-            onPress={() => setPage((page + 1) % pages)}
-          />
-        </HStack>
-      )}
-      <View style={styles.grid}>
-        {cameras.slice(page * TILES, (page + 1) * TILES).map((camera) => (
-          <View key={camera.id} style={styles.cell}>
-            <Tile camera={camera} />
-          </View>
-        ))}
+        )}
+        <FullScreenButton fullScreen={fullScreen} color={color} />
       </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', alignSelf: 'center' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: PADDING },
-  cell: { width: '50%', padding: PADDING }
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  grid: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: GAP
+  },
+  centred: { alignContent: 'center' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  buttons: { alignItems: 'center', gap: 4 },
+  bar: { justifyContent: 'space-between', padding: 4 },
+  slot: { width: 44, height: 44 }
 })

@@ -1,5 +1,7 @@
 export default {
   title: 'Camera Settings',
+  offlineUpdating:
+    'The camera is offline. It restarts once during an update; if it stays away, check its power. Settings are read-only until the update ends.',
   updating: 'The camera is updating. Settings are read-only until it is done.',
   offline: 'The camera is offline. It takes your changes when it returns.',
 

@@ -9,6 +9,8 @@ export default {
   emptyHelp: 'Pick a group that has cameras, or choose some by hand.',
   open: 'Open {{name}}',
   page: 'Page {{page}} of {{pages}}',
+  shortPage: '{{page}}/{{pages}}',
+  grid: 'Two by two',
   previous: 'Previous page',
   next: 'Next page'
 }

@@ -29,7 +29,11 @@ function Sections({ camera }) {
         <Row title={t('serial')} value={camera.serial} />
         {!camera.capabilities.onServer && <FirmwareRow camera={camera} />}
       </Section>
-      <Maintenance {...common} />
+      {/* A camera that has died during its update can still be removed. */}
+      <Maintenance
+        camera={camera}
+        disabled={(updating && camera.online) || !online}
+      />
       <Revoke camera={camera} />
     </>
   )

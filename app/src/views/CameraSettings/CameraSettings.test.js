@@ -90,6 +90,12 @@ test('is read-only during an update', async () => {
   expect(screen.getByText(/Settings are read-only/)).toBeOnTheScreen()
 })
 
+test('a camera that dies during an update is called offline, and can be unbound', async () => {
+  await openSettings({ changes: { status: 'updating', online: false } })
+  await screen.findByText(/^The camera is offline/)
+  expect(screen.getByRole('button', { name: 'Unbind' })).toBeEnabled()
+})
+
 test('a family member sees no controls', async () => {
   await openSettings({ cameraId: 'cottage' })
   await screen.findByText('Only the owner can change this')

@@ -54,7 +54,7 @@ test('switches quality and mutes inside the one page, and renews a link that has
   await play()
   await pageSays({ type: 'state', state: 'stalled', slow: true })
   expect(screen.queryByText('Live')).toBeNull()
-  fireEvent.press(button('Switch to SD'))
+  fireEvent.press(await screen.findByRole('button', { name: 'Switch to SD' }))
   fireEvent.press(button('Mute'))
   expect(posted('set')).toEqual({
     type: 'set',
@@ -65,6 +65,55 @@ test('switches quality and mutes inside the one page, and renews a link that has
   expect(pageUrl()).toBe(`${ORIGIN}/live/1?quality=HD`)
   await pageSays({ type: 'state', state: 'expired' })
   await waitFor(() => expect(pageUrl()).toBe(`${ORIGIN}/live/2?quality=SD`))
+})
+
+test('a stall is not blamed on HD unless the server answers', async () => {
+  const { server } = await play()
+  const asked = jest.fn(() => new Response(504))
+  server.get('/health', asked)
+  await pageSays({ type: 'state', state: 'stalled', slow: true })
+  await waitFor(() => expect(asked).toHaveBeenCalled())
+  await screen.findByText('Waiting for video…')
+  expect(screen.queryByText('Switch to SD')).toBeNull()
+})
+
+test('a camera that has no video yet is not said to lack a microphone', async () => {
+  const { server, socket } = await play()
+  const change = async (video, name) => {
+    server.db.cameras.update('porch', {
+      name,
+      video,
+      capabilities: { speaker: true }
+    })
+    await socket.receive('changed', { topics: ['cameras'] })
+    await screen.findByText(name)
+  }
+  await change(false, 'Returning')
+  expect(screen.queryByText(/no microphone/)).toBeNull()
+  await change(true, 'Back')
+  expect(screen.getByText(/no microphone/)).toBeOnTheScreen()
+})
+
+test('the microphone does not follow to the next camera', async () => {
+  const { server, socket, currentRoute } = await play()
+  server.db.cameras.update({ groupId: null, online: true })
+  await socket.receive('changed', { topics: ['cameras'] })
+  fireEvent.press(button('Talk'))
+  await waitFor(() => expect(posted('talk').on).toBe(true))
+  fireEvent.press(await screen.findByRole('button', { name: /^Next camera/ }))
+  await waitFor(() => expect(currentRoute().params.cameraId).not.toBe('porch'))
+  await screen.findByTestId('webview')
+  await pageSays({ type: 'ready' })
+  expect(posted('talk').on).toBe(false)
+})
+
+test('a recent event opens in Playback', async () => {
+  const { currentRoute } = await play()
+  fireEvent.press((await screen.findAllByTestId('event-row'))[0])
+  expect(currentRoute()).toMatchObject({
+    name: 'Events',
+    params: { cameraId: 'porch', eventId: expect.any(String) }
+  })
 })
 
 test('a page that reloads is told again to stay muted', async () => {
@@ -148,6 +197,9 @@ test('a family member has Playback, and no Settings or Sharing', async () => {
 test('an offline camera offers Retry, which finds it again', async () => {
   const { server } = await open('garage')
   await screen.findByText('Camera offline')
+  fireEvent.press(button('Retry'))
+  expect(button('Trying…')).toBeBusy()
+  await screen.findByRole('button', { name: 'Retry' })
   server.db.cameras.update('garage', { online: true, status: 'online' })
   await userEvent.press(button('Retry'))
   await screen.findByTestId('webview')
