@@ -1120,6 +1120,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -1197,6 +1200,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -1305,6 +1309,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -1382,6 +1389,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -1517,6 +1525,9 @@ paths:
                       type: integer
                       minimum: -9007199254740991
                       maximum: 9007199254740991
+                    speakerSilent:
+                      default: false
+                      type: boolean
                     lastSeen:
                       type: string
                       format: date-time
@@ -1594,6 +1605,7 @@ paths:
                     - guardPending
                     - notDetecting
                     - rotation
+                    - speakerSilent
                     - lastSeen
                     - status
                     - latestEvent
@@ -1717,6 +1729,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -1794,6 +1809,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -1937,6 +1953,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -2014,6 +2033,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -2952,6 +2972,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -3029,6 +3052,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -3137,6 +3161,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -3214,6 +3241,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
@@ -3357,6 +3385,9 @@ paths:
                     type: integer
                     minimum: -9007199254740991
                     maximum: 9007199254740991
+                  speakerSilent:
+                    default: false
+                    type: boolean
                   lastSeen:
                     type: string
                     format: date-time
@@ -3434,6 +3465,7 @@ paths:
                   - guardPending
                   - notDetecting
                   - rotation
+                  - speakerSilent
                   - lastSeen
                   - status
                   - latestEvent
