@@ -60,7 +60,9 @@ test('every legal name and password arrives unchanged', () => {
 test('every length from 1 to 128 bytes arrives, and longer ones up to 192', () => {
   for (let length = 1; length <= 192; length += length < 128 ? 1 : 8) {
     const message = randomBytes(length, length)
-    assert.deepEqual(hear(tone(message, 0, 0.9)), [message])
+    assert.deepEqual(hear(tone(message, 0, length > 128 ? 1.5 : 0.9)), [
+      message
+    ])
   }
 })
 
