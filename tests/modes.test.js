@@ -83,7 +83,13 @@ test('a household turns its indoor camera off at home, and a partner arms the ho
   await home.start()
 
   await button(theirs, 'Back').click()
+  // The reply is lost, and both phones still show what the server did.
+  await theirs.route('**/mode', (route) =>
+    route.fetch().then(() => route.abort())
+  )
   await mode(theirs, 'Away').click()
+  await shown(theirs, /Set by you/)
+  await mode(theirs, 'Away', true).waitFor()
   await mode(phone, 'Away', true).waitFor()
   await shown(phone, /Set by sam.*Hall has not changed yet/)
   await shown(phone, 'Changes to Alert when it is back')

@@ -53,11 +53,11 @@ export function createCameraList({ db, vault, grants, links }) {
       online: Boolean(live),
       revoked: Boolean(row.revoked),
       video: Boolean(live?.video),
-      ...statusOf(row, report, Boolean(live)),
       rotation,
       speakerSilent: volume === 0,
       lastSeen: isoTime(live ? Date.now() : row.lastSeen),
-      status: row.updating ? 'updating' : presence
+      status: row.updating ? 'updating' : presence,
+      ...statusOf(row, report, Boolean(live))
     }
   }
 
@@ -77,15 +77,20 @@ export function createCameraList({ db, vault, grants, links }) {
     )
     const unseen = await countUnseen(db, session.userId, rows)
     const ownerNames = {}
-    return rows.map((row) => ({
-      ...present(row),
-      ownerName: (ownerNames[row.ownerId] ??= vault.open(row.displayName)),
-      latestEvent:
-        latest.get(row.id)?.startedAt >= row.since
-          ? presentLatest(latest.get(row.id), { session, origin, camera: row })
-          : null,
-      unseenAlerts: unseen.get(row.id) ?? 0
-    }))
+    return rows.map((row) =>
+      Object.assign(present(row), {
+        ownerName: (ownerNames[row.ownerId] ??= vault.open(row.displayName)),
+        latestEvent:
+          latest.get(row.id)?.startedAt >= row.since
+            ? presentLatest(latest.get(row.id), {
+                session,
+                origin,
+                camera: row
+              })
+            : null,
+        unseenAlerts: unseen.get(row.id) ?? 0
+      })
+    )
   }
 
   return {
