@@ -97,6 +97,7 @@ test("the push switch is each person's own, and a refused change changes nothing
   assert.deepEqual(await member.ok.get(detection), {
     cameraId: camera.id,
     ...DEFAULT_DETECTION,
+    alertLabels: null,
     pushEnabled: true
   })
   assert.equal(
