@@ -20,12 +20,14 @@ export function createPace(leastCushionMs = 0) {
   let quickest = Infinity
   let jitter = 0
   let lateness = 0
+  let arrivedAt = 0
 
   function measure(time, now) {
     const sinceEdge = elapsed(time, edge)
     const transit = now - Math.max(0, sinceEdge)
     quickest = Math.min(quickest + DRIFT_PER_FRAME_MS, transit)
     lateness = transit - quickest
+    arrivedAt = now
     // The first frames queue behind the replay, which says nothing about the link.
     if (sinceEdge > SETTLING_MS) {
       jitter = Math.max(
@@ -42,10 +44,11 @@ export function createPace(leastCushionMs = 0) {
       last = null
       quickest = now
       lateness = 0
+      arrivedAt = now
     },
 
-    /** Whether frames trickle in so slowly that they show the past. */
-    isLate: () => lateness > LATE_MS,
+    /** Whether the picture shows the past: its frames came late, have stopped coming, or wait to be shown. */
+    isLate: (aheadMs, now) => lateness + now - arrivedAt + aheadMs > LATE_MS,
 
     /** `aheadMs` is how much video waits to be shown. */
     durationOf(time, aheadMs, now) {

@@ -41,7 +41,7 @@ test('frames that keep coming, but ever later, count as late until one is on tim
   const pace = createPace()
   pace.restart(0, 0)
   const lateAfter = ([time, now]) =>
-    pace.durationOf(time, 0, now) && pace.isLate()
+    pace.durationOf(time, 0, now) && pace.isLate(0, now)
   assert.deepEqual(
     [
       [-900, 1000],
@@ -71,4 +71,14 @@ test('a link that keeps hiccuping gets a cushion, which shortens its freezes', (
   const frames = play(600, (frame) => (frame % 20 === 19 ? 400 : 0))
   assert.ok(most(frames.slice(0, 25), 'frozen') >= 400)
   assert.ok(most(frames.slice(-100), 'frozen') < 200)
+})
+
+test('lateness, a silence and waiting video add up', () => {
+  const pace = createPace()
+  pace.restart(0, 0)
+  pace.durationOf(50, 0, 850)
+  assert.deepEqual(
+    [pace.isLate(300, 1200), pace.isLate(300, 1300), pace.isLate(400, 1200)],
+    [false, true, true]
+  )
 })

@@ -42,7 +42,11 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   function report() {
     const now = performance.now()
     const obstacle = awake() ? (trouble ?? (needsTap && 'needsTap')) : 'paused'
-    const state = obstacle || stalls.state(now)
+    const motion = stalls.state(now)
+    // A picture that moves, but shows the past, is not live.
+    const state =
+      obstacle ||
+      (motion === 'playing' && screen?.isLate() ? 'stalled' : motion)
     const next = {
       state,
       quality: streaming,

@@ -77,7 +77,7 @@ export function openScreen(video) {
   video.src = URL.createObjectURL(source)
 
   return {
-    isLate: pace.isLate,
+    isLate: () => pace.isLate(end - position(), performance.now()),
 
     /** Frames before `edge` are run through at once. */
     restart(next, edge) {
