@@ -201,13 +201,19 @@ test("holding a card selects it, and Android's Back key ends the selection", asy
 })
 
 test('a camera that joins a shared group is offered, and can be kept private', async () => {
-  const { server } = await open({
+  const { server, held } = await open({
     ...onFarm,
     holds: { shares: [aShare({ groupId: 'farm' })] }
   })
+  server.patch('/cameras/barn', (_, { requestBody }) =>
+    Object.assign(held.cameras[1], JSON.parse(requestBody))
+  )
   await screen.findByText(/Barn is in a shared group/)
   await press('Keep private')
-  expect(screen.queryByText(/Barn is in a shared group/)).toBeNull()
+  await waitFor(() =>
+    expect(screen.queryByText(/Barn is in a shared group/)).toBeNull()
+  )
+  expect(held.cameras[1].keepPrivate).toBe(true)
   expect(server.calls('POST', '/groups/farm/shares')).toEqual([])
 })
 
