@@ -47,6 +47,8 @@ export async function scriptNmcli(t, networks, more) {
   return {
     env: { PATH: folder + delimiter + process.env.PATH },
     world,
+    /** As after a broken handshake: NetworkManager has stopped trying. */
+    drop: () => writeFile(path, JSON.stringify({ ...world(), active: null })),
     active,
     ssid: () => active()?.['wifi.ssid'],
     ssids: () =>

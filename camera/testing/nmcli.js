@@ -69,15 +69,19 @@ function up() {
   world.active = uuid
 }
 
+/** `world.waking` is the number of calls for which a radio that was just switched on stays unavailable. */
+const wifiState = () =>
+  world.waking > 0 ? 'unavailable' : world.active ? 'connected' : 'disconnected'
+
 const COMMANDS = {
   'radio wifi': () => [],
   'device status': () => [
     'eth0:ethernet:unavailable',
     'p2p-dev-wlan0:wifi-p2p:disconnected',
-    ...(world.wired ? [] : ['wlan0:wifi:connected'])
+    ...(world.wired ? [] : [`wlan0:wifi:${wifiState()}`])
   ],
   'device wifi': () =>
-    words[2] === 'list'
+    words[2] === 'list' && wifiState() !== 'unavailable'
       ? world.networks.map(
           ({ ssid, security, hidden }) =>
             `${hidden ? '' : Buffer.from(ssid).toString('hex').toUpperCase()}:${security}`
@@ -96,6 +100,7 @@ const COMMANDS = {
 }
 
 world.calls.push(args)
+if (world.waking) world.waking--
 if (world.refusal && words[1] === 'add') fail(4, world.refusal)
 const lines = (
   COMMANDS[words.slice(0, 2).join(' ')] ??

@@ -4,6 +4,8 @@ import { findProgram } from '../runProgram.js'
 import { createNmcliWifi, findWifiDevice } from './nmcli.js'
 import { createProgramWifi } from './program.js'
 
+const REJOIN_MS = 60_000
+
 const nothing = async () => {}
 // A wired camera is added like any other; it just has no use for the details.
 const NO_WIFI = {
@@ -43,9 +45,17 @@ async function chooseDriver(how, options) {
  * - `forget()` drops the network that was kept, and leaves a trial alone.
  * - `finishForgetting()` tries again after `forget` failed. It spares a network kept since.
  */
-export async function createWifi(how, { folder, log }) {
+export async function createWifi(how, { folder, log, rejoinMs = REJOIN_MS }) {
   const driver = await chooseDriver(how, { folder, log })
   const inTurn = pLimit(1)
+  if (driver.rejoin)
+    setInterval(
+      () =>
+        inTurn(driver.rejoin).catch((error) =>
+          log.warn(`Could not rejoin the Wi-Fi: ${error.message}`)
+        ),
+      rejoinMs
+    ).unref()
   return {
     available: driver.available,
     join: (details, signal) => inTurn(() => driver.join(details, signal)),

@@ -1,22 +1,24 @@
 import { randomUUID } from 'node:crypto'
 import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { findProgram, runProgram } from '../runProgram.js'
 import { openStateFile } from '../stateFile.js'
 import { chooseSecurity } from './security.js'
 
 const EXIT = { timeout: 3, activation: 4, unknownProfile: 10 }
 const WAIT_SECONDS = 45
+const RADIO_WAIT_MS = 10_000
 const FAILURES = [
   [/secrets|supplicant (disconnected|took too long)/i, 'wrong-password'],
   [/network could not be found/i, 'not-found']
 ]
 
 /** Runs nmcli, and throws its complaint unless it exits with 0 or a code in `allow`. */
-async function nmcli(args, { allow = [], signal } = {}) {
+async function nmcli(args, { allow = [], signal, wait = WAIT_SECONDS } = {}) {
   const { code, stdout, stderr } = await runProgram(
     'nmcli',
-    ['--terse', '--wait', String(WAIT_SECONDS), ...args],
+    ['--terse', '--wait', String(wait), ...args],
     { signal, timeout: (WAIT_SECONDS + 15) * 1000 }
   )
   const complaint =
@@ -29,23 +31,30 @@ async function nmcli(args, { allow = [], signal } = {}) {
   }
 }
 
+/** Each Wi-Fi device, as `{device, state}`. */
+async function wifiDevices() {
+  const { lines } = await nmcli([
+    '--fields',
+    'DEVICE,TYPE,STATE',
+    'device',
+    'status'
+  ])
+  return lines
+    .map((line) => line.split(':'))
+    .filter(([, type]) => type === 'wifi')
+    .map(([device, , state]) => ({ device, state }))
+}
+
 /** Gives `{device}`, the first Wi-Fi device that NetworkManager controls, or `{problem}`. */
 export async function findWifiDevice() {
   if (!(await findProgram('nmcli')))
     return { problem: 'NetworkManager is not installed' }
   try {
-    const { lines } = await nmcli([
-      '--fields',
-      'DEVICE,TYPE,STATE',
-      'device',
-      'status'
-    ])
-    const device = lines
-      .find((line) => /:wifi:(?!unmanaged)/.test(line))
-      ?.split(':')[0]
-    return device
-      ? { device }
-      : { problem: 'NetworkManager has no Wi-Fi device' }
+    return (
+      (await wifiDevices()).find(({ state }) => state !== 'unmanaged') ?? {
+        problem: 'NetworkManager has no Wi-Fi device'
+      }
+    )
   } catch (error) {
     return { problem: error.message }
   }
@@ -71,6 +80,22 @@ export function createNmcliWifi({ device, folder, log }) {
       uuid,
       ...Object.entries(properties).flat()
     ])
+
+  const deviceState = async () =>
+    (await wifiDevices()).find((each) => each.device === device)?.state
+
+  /** A radio that was off lists no networks until NetworkManager has it ready. */
+  async function switchOn(signal) {
+    await nmcli(['radio', 'wifi', 'on'], { allow: [1] })
+    const deadline = performance.now() + RADIO_WAIT_MS
+    while ((await deviceState()) === 'unavailable') {
+      if (performance.now() > deadline)
+        throw new Error(
+          `${device} stays switched off. On a Raspberry Pi, set the Wi-Fi country`
+        )
+      await sleep(250, null, { signal })
+    }
+  }
 
   async function scan(ssid, signal) {
     // Asks a hidden network to show itself. NetworkManager may refuse (1) while it is scanning.
@@ -158,7 +183,7 @@ export function createNmcliWifi({ device, folder, log }) {
     finishForgetting: deleteUnused,
 
     async join(details, signal) {
-      await nmcli(['radio', 'wifi', 'on'], { allow: [1] })
+      await switchOn(signal)
       const { keyManagement, refusal } = chooseSecurity(
         await scan(details.ssid, signal),
         details
@@ -196,6 +221,16 @@ export function createNmcliWifi({ device, folder, log }) {
       if (former)
         await nmcli(['connection', 'up', 'uuid', former], {
           allow: Object.values(EXIT)
+        })
+    },
+
+    /** After a broken handshake NetworkManager waits for a new password, and tries no more by itself. */
+    async rejoin() {
+      const { kept, trial } = file.value
+      if (kept && !trial && (await deviceState()) === 'disconnected')
+        await nmcli(['connection', 'up', 'uuid', kept], {
+          allow: Object.values(EXIT),
+          wait: 0
         })
     },
 

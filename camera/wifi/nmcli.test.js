@@ -11,6 +11,7 @@ import {
   tempFolder
 } from '../testing/index.js'
 import { createWifi } from './index.js'
+import { createNmcliWifi } from './nmcli.js'
 
 async function machine(t, networks, more) {
   const nmcli = await scriptNmcli(t, networks, more)
@@ -120,6 +121,23 @@ test('a reset that is heard during a trial forgets only the former network', asy
   await wifi.forget()
   await wifi.keep()
   assert.deepEqual([ssid(), ssids()], ['Shed-IoT', [OLD.ssid, 'Shed-IoT']])
+})
+
+test('a radio that was off is waited for', async (t) => {
+  const { wifi } = await machine(t, [HOME], { waking: 5 })
+  assert.equal(await wifi.join(HOME), 'joined')
+})
+
+test('the kept network is brought up again once NetworkManager has given up', async (t) => {
+  const { wifi, drop, ssid, world, folder, log } = await machine(t, [HOME])
+  await wifi.join(HOME)
+  await wifi.keep()
+  const driver = createNmcliWifi({ device: 'wlan0', folder, log })
+  await driver.rejoin()
+  assert.equal(world().calls.at(-1).at(-1), 'status')
+  await drop()
+  await driver.rejoin()
+  assert.equal(ssid(), HOME.ssid)
 })
 
 test("NetworkManager's refusal is passed on", async (t) => {

@@ -174,7 +174,7 @@ export default {
     unreachable: {
       title: 'The camera cannot reach your server',
       advice:
-        'Use a network from which the server can be reached. A guest network usually blocks it.',
+        'Use a network from which the server can be reached. A guest network usually blocks it. A Raspberry Pi joins none until its Wi-Fi country is set.',
       local:
         'The server can only be reached from its own computer. Start it with --host 0.0.0.0, then try again.'
     },
