@@ -65,7 +65,7 @@ function Waiting({ event }) {
 }
 
 /** The server's page (player/watch), under the thumbnail until it plays. A new URL carries on in place. */
-function WatchPage({ event, onEnded }) {
+function WatchPage({ event, onPlaying, onEnded }) {
   const { t } = useTranslation()
   const { resolve } = useServer()
   const { data, error, fulfilledTimeStamp, refetch } = useWatchUrlQuery(
@@ -97,6 +97,7 @@ function WatchPage({ event, onEnded }) {
     if (type === 'playing') setPlayer({ state: 'playing', fromSec })
     if (type === 'playing' || type === 'paused') setRunning(type === 'playing')
     if (type === 'time') position.current = sec
+    if (type === 'playing') onPlaying?.()
     if (type === 'ended') onEnded?.()
     if (type === 'failed') onError()
   }
@@ -127,14 +128,14 @@ function WatchPage({ event, onEnded }) {
 }
 
 /** Fills its parent. It plays only while `active`, and calls `onEnded` at the end of a finished clip. */
-export default function Clip({ event, active, onEnded }) {
+export default function Clip({ event, active, onPlaying, onEnded }) {
   const { t } = useTranslation()
   if (event.clipStatus === 'failed') {
     const reason = event.clipDamaged ? 'damaged' : 'failed'
     return <Poster event={event} message={t(`events.player.${reason}`)} />
   }
   if (!active) return <Poster event={event} />
-  return <WatchPage event={event} onEnded={onEnded} />
+  return <WatchPage event={event} onPlaying={onPlaying} onEnded={onEnded} />
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-function Player({ event, maxHeight, onClose, onEnded }) {
+function Player({ event, maxHeight, onClose, onPlaying, onEnded }) {
   const { t } = useTranslation()
   const colors = useColors()
   const focused = useIsFocused()
@@ -28,7 +28,12 @@ function Player({ event, maxHeight, onClose, onEnded }) {
     <>
       <View style={[styles.stage, { backgroundColor: colors.black }]}>
         <View style={[styles.picture, { maxWidth: (maxHeight * 16) / 9 }]}>
-          <Clip event={event} active={focused} onEnded={onEnded} />
+          <Clip
+            event={event}
+            active={focused}
+            onPlaying={onPlaying}
+            onEnded={onEnded}
+          />
         </View>
       </View>
       <HStack pl="$4" pr="$1" pt="$1" alignItems="center">
@@ -63,6 +68,7 @@ export default function Playback({
   query,
   heightFraction,
   onClose,
+  onPlaying,
   onEnded
 }) {
   const { t } = useTranslation()
@@ -89,6 +95,7 @@ export default function Playback({
         event={event}
         maxHeight={height * heightFraction}
         onClose={onClose}
+        onPlaying={onPlaying}
         onEnded={onEnded}
       />
     )

@@ -27,7 +27,7 @@ const NO_FILTER = {
   kind: undefined,
   day: undefined
 }
-const VIDEO_FIRST_MS = 500
+const VIDEO_FIRST_MS = 1500
 const CARD = { rounded: '$lg', borderWidth: 1, overflow: 'hidden' }
 const BAND = { mb: '$2', borderBottomWidth: 1 }
 
@@ -51,14 +51,14 @@ function useMarkSeen({ cameraId, groupId, kind, day, wait }) {
   }, [foreground, whole, unseen, cameraId, groupId, markSeen])
 }
 
-/** True for a moment when the screen opens on an event, so that drawing the list does not hold up its video. */
+/** When the screen opens on an event, drawing the list would hold up its video. So it waits, briefly, for that to play. */
 function useVideoFirst(eventId) {
   const [first, setFirst] = useState(Boolean(eventId))
   useEffect(() => {
     const timer = setTimeout(() => setFirst(false), VIDEO_FIRST_MS)
     return () => clearTimeout(timer)
   }, [])
-  return first
+  return [first && Boolean(eventId), () => setFirst(false)]
 }
 
 export default function Events({ route, navigation }) {
@@ -67,7 +67,7 @@ export default function Events({ route, navigation }) {
   const { cameraId, groupId, eventId } = route.params ?? {}
   const [{ kind, day }, setLocalFilter] = useState({})
   const filter = { cameraId, groupId, kind, day }
-  const videoFirst = useVideoFirst(eventId)
+  const [videoFirst, onPlaying] = useVideoFirst(eventId)
   const list = useEventsInfiniteQuery(
     videoFirst ? skipToken : filter,
     RENEW_URLS
@@ -130,6 +130,7 @@ export default function Events({ route, navigation }) {
       query={chosen}
       heightFraction={sideBySide ? 0.5 : 0.3}
       onClose={() => select(undefined)}
+      onPlaying={onPlaying}
       onEnded={() => next && select(next.id)}
     />
   )
