@@ -148,6 +148,19 @@ describe('faults', { concurrency: true }, () => {
     )
   })
 
+  test('a server that holds video back until a keyframe is waited for too', async (t) => {
+    const main = { pictures: small, holdsBack: true }
+    const camera = await serveCamera(t, { main })
+    const media = await startMedia(t, {
+      source: camera.url('main'),
+      patient: true
+    })
+    await until(() => media.trouble === 'keyframe')
+    main.holdsBack = false
+    await until(() => media.healthy)
+    assert.deepEqual([camera.sockets.size, media.lines], [1, []])
+  })
+
   test('long after a rare keyframe, viewers and clips begin with a fresh one', async (t) => {
     const pictures = await encodeScene(scene('320x180'), {
       seconds: 60,
@@ -296,10 +309,11 @@ describe('faults', { concurrency: true }, () => {
     const pictures = await encodeScene(scene('336x190'))
     const camera = await serveCamera(t, { main: { pictures } })
     const media = await startMedia(t, { source: camera.url('main') })
+    const decoders = () => childrenWith('scale=336:190')
     for (const signal of ['SIGSTOP', 'SIGSEGV']) {
-      const [decoder] = childrenWith('scale=336:190')
+      const [decoder] = decoders()
       process.kill(decoder, signal)
-      await until(() => !childrenWith('scale=336:190').includes(decoder))
+      await until(() => decoders().some((pid) => pid !== decoder))
       await once(media, 'frame')
     }
     assert.match(media.lines.at(-1), /ended by SIGSEGV/)

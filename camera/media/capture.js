@@ -43,7 +43,10 @@ function encodeOptions({ video }) {
 const versionOf = ({ kind, path }) =>
   kind === 'file' && statSync(path, { throwIfNoEntry: false })?.ctimeMs
 
-/** Reads an inspected source until it fails or `signal` aborts, and then rejects. It resolves when a file needs opening anew. */
+/**
+ * Reads an inspected source until it fails or `signal` aborts, and then rejects. It resolves when a file needs opening
+ * anew.
+ */
 export async function readWithFfmpeg(
   source,
   { sound, signal, allocate, onFrame, onSound }

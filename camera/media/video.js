@@ -16,8 +16,8 @@ const HURRY = { ms: 500, fps: 10 }
  * A source's video, between `start()` and `stop()`. The main stream is only kept. Pictures are decoded from the
  * sub-stream where there is one, and else from the main one.
  *
- * Emits `picture` {at, width, height, yuv, rotation}, whose `yuv` the next one overwrites; `open` {video, audio}, `end` (an error), and `change` when
- * `healthy`, `trouble` or `hdState` may have changed.
+ * Emits `picture` {at, width, height, yuv, rotation}, whose `yuv` the next one overwrites; `open` {video, audio};
+ * `end` (an error); and `change` when `healthy`, `trouble` or `hdState` may have changed.
  */
 export class Video extends EventEmitter {
   main = new Track(KEPT_MS)

@@ -10,7 +10,9 @@ import { openPorts } from './udp.js'
 import { assemblePictures } from './video.js'
 
 const VIDEO_CODECS = { H264: 'h264', H265: 'h265', HEVC: 'h265' }
-const FIRST_PACKET_MS = 6000
+const FIRST_PACKET_S = 6
+// Some servers hold video back until its next keyframe, and meanwhile send only sound or reports.
+const FIRST_PICTURE_S = 130
 const MAX_KEEP_ALIVE_MS = 25_000
 const MAX_REDIRECTS = 3
 
@@ -71,10 +73,12 @@ async function play(camera, transport, handlers) {
   const { sound, signal, onOpen, onFrame, onLoss, onSound } = handlers
   const channels = new Map()
   let playing = false
+  let heard = false
   const { connection, url, tracks, keepAlive } = await describe(camera, {
     signal,
     canWait: handlers.canWait,
     onPacket(channel, bytes) {
+      heard = true
       const packet = channels.has(channel) && readRtp(bytes)
       if (packet) channels.get(channel).push(packet)
     },
@@ -86,7 +90,10 @@ async function play(camera, transport, handlers) {
 
   async function setUp(track, { push, lose }) {
     const receiver = {
-      push: (packet) => packet.type === track.type && push(packet),
+      push(packet) {
+        heard = true
+        if (packet.type === track.type) push(packet)
+      },
       lose
     }
     const ports =
@@ -119,21 +126,32 @@ async function play(camera, transport, handlers) {
     const reader = createLiveReader(codec, handlers.allocate)
     reader.read(parameterSetsOf(chosen.video))
     let audio = false
+    let waitedS = 0
+
+    function open() {
+      if (opened) return
+      opened = true
+      const { width = null, height = null } = reader.format() ?? {}
+      onOpen({ video: { codec, width, height }, audio })
+    }
 
     const pictures = assemblePictures(codec, {
       rate: chosen.video.rate || 90_000,
       onLoss,
       onPicture(bytes, time) {
         const frame = reader.read(bytes, time)
-        if (!opened) {
-          opened = true
-          const { width = null, height = null } = reader.format() ?? {}
-          onOpen({ video: { codec, width, height }, audio })
-        }
+        waitedS = Infinity
+        open()
         onFrame(frame)
       }
     })
-    const { refusal, timeoutS } = await setUp(chosen.video, pictures)
+    const { refusal, timeoutS } = await setUp(chosen.video, pictures).catch(
+      (error) => {
+        // Some cameras hang up on a transport that they lack.
+        if (error.reason === 'login' || signal.aborted) throw error
+        return { refusal: error }
+      }
+    )
     if (refusal)
       throw refusal.reason === 'busy' ? refusal : ofTransport(refusal)
 
@@ -153,11 +171,14 @@ async function play(camera, transport, handlers) {
       () => connection.notify(keepAlive, url),
       Math.min(MAX_KEEP_ALIVE_MS, (Number(timeoutS) || Infinity) * 400)
     )
-    const patience = setTimeout(
-      () => opened || connection.close(),
-      FIRST_PACKET_MS
-    )
-    cleanups.push(() => [pulse, patience].forEach(clearTimeout))
+    const patience = setInterval(() => {
+      if (++waitedS < FIRST_PACKET_S) return
+      if (waitedS > FIRST_PICTURE_S) return clearInterval(patience)
+      if (!heard) return connection.close()
+      open()
+      onFrame(null)
+    }, 1000)
+    cleanups.push(() => [pulse, patience].forEach(clearInterval))
     const error = await connection.closed
     if (opened) throw error
     throw ofTransport(

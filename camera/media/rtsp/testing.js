@@ -38,13 +38,16 @@ export function payloadsOf(unit, codec = 'h264') {
   return payloads
 }
 
-function play(
-  socket,
-  { pictures, codec, fps = 20, from = 0, stampOf = (ms) => ms }
-) {
+function play(socket, stream) {
+  const { pictures, codec, fps = 20, from = 0, stampOf = (ms) => ms } = stream
   let count = 0
   function sendPicture() {
     if (socket.frozen) return
+    // Only a report, on the second channel.
+    if (stream.holdsBack)
+      return socket.write(
+        Buffer.of(0x24, 1, 0, 8, 0x80, 201, ...Array(6).fill(0))
+      )
     const { bytes } = pictures[(from + count) % pictures.length]
     const stamp = Math.round(90 * stampOf((count * 1000) / fps, count++))
     const payloads = unitsOf(bytes).flatMap((unit) => payloadsOf(unit, codec))
@@ -63,7 +66,8 @@ function play(
 
 /**
  * Serves `streams` by name. Each loops its `pictures` of `codec` at `fps`, beginning with number `from`, and stamped
- * `stampOf(milliseconds, index)`; or it answers with a `status`. With a `password`, the user is "admin".
+ * `stampOf(milliseconds, index)`; or it `holdsBack` its video, or answers with a `status`.
+ * With a `password`, the user is "admin".
  */
 export async function serveCamera(t, streams, { password } = {}) {
   const camera = {
