@@ -1,4 +1,4 @@
-import { localMean } from './grid.js'
+import { localMean, scratch } from './grid.js'
 import {
   contrastOf,
   matchExposure,
@@ -69,10 +69,10 @@ function clearExplained(
  * area's change is small beside the flicker around it, so it needs no time to learn a scene.
  */
 function clearFlicker(mask, change, size) {
-  const broad = localMean(change, size, BODY_RADIUS)
-  const fine = new Float32Array(change.length)
+  const broad = localMean('broad', change, size, BODY_RADIUS)
+  const fine = scratch('fine', change.length)
   for (let i = 0; i < fine.length; i++) fine[i] = Math.abs(change[i] - broad[i])
-  const flicker = localMean(fine, size, FLICKER_RADIUS)
+  const flicker = localMean('flicker', fine, size, FLICKER_RADIUS)
   for (let i = 0; i < mask.length; i++) {
     if (Math.abs(broad[i]) < OVER_FLICKER * (flicker[i] - FAINT_NOISE))
       mask[i] = 0
@@ -80,7 +80,7 @@ function clearFlicker(mask, change, size) {
 }
 
 /**
- * Compares a grid with the background. It gives:
+ * Compares a grid with the background. It gives these, which hold until its next call:
  * - `mask`: the cells of `inner` whose change is explained by neither exposure,
  *   lighting, flicker nor (if `mayHaveShaken`) a shaken camera;
  * - `change`: each cell's change, less that of the exposure;
@@ -99,15 +99,16 @@ export function findChanges(
     : background
   const exposed = matchExposure(aligned, cells)
   const lit = matchLighting(exposed, cells, size)
-  const change = new Float32Array(cells.length)
-  const stirred = new Uint8Array(cells.length)
+  const change = scratch('change', cells.length)
+  const stirred = scratch('stirred', cells.length, Uint8Array)
   for (let i = 0; i < cells.length; i++) {
     change[i] = cells[i] - exposed[i]
     const least = Math.min(Math.abs(change[i]), Math.abs(cells[i] - lit[i]))
     stirred[i] = least > threshold ? 1 : 0
   }
 
-  const mask = inner.slice()
+  const mask = scratch('mask', cells.length, Uint8Array)
+  mask.set(inner)
   // Undoing a change of exposure is rough, the more so the larger it was.
   const margin = medianDifference(aligned, exposed)
   const drift = shake ? DRIFT.shaken : DRIFT.steady

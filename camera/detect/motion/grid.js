@@ -2,6 +2,19 @@
 // most sensor noise, and makes every rule independent of the camera's size.
 const CELLS = 160 * 90
 
+const scratchArrays = new Map()
+
+/**
+ * An array for one step of the work on a frame, holding whatever its last use left. All
+ * cameras share it, since a new one for each frame keeps the garbage collector busy.
+ */
+export function scratch(name, length, Type = Float32Array) {
+  if (!(scratchArrays.get(name)?.length >= length)) {
+    scratchArrays.set(name, new Type(length))
+  }
+  return scratchArrays.get(name).subarray(0, length)
+}
+
 export function gridSize({ width, height }) {
   const scale = Math.min(1, Math.sqrt(CELLS / (width * height)))
   return {
@@ -57,17 +70,17 @@ export function createGridReader({ width, height }, { columns, rows }) {
   }
 }
 
-/** The mean of the square around each cell, from a table of running totals. */
-export function localMean(cells, { columns, rows }, radius) {
+/** The mean of the square around each cell, from a table of running totals, in the scratch array `name`. */
+export function localMean(name, cells, { columns, rows }, radius) {
   const stride = columns + 1
-  const totals = new Float64Array(stride * (rows + 1))
+  const totals = scratch('totals', stride * (rows + 1), Float64Array).fill(0)
   for (let y = 0, i = 0; y < rows; y++) {
     for (let x = 1, sum = 0; x <= columns; x++) {
       sum += cells[i++]
       totals[(y + 1) * stride + x] = totals[y * stride + x] + sum
     }
   }
-  const means = new Float32Array(cells.length)
+  const means = scratch(name, cells.length)
   for (let y = 0, i = 0; y < rows; y++) {
     const top = Math.max(0, y - radius)
     const bottom = Math.min(rows, y + radius + 1)

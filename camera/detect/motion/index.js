@@ -100,7 +100,8 @@ export function createMotionDetector({ width, height, sensitivity, zones }) {
     const tracks = tracker.follow(measured, at)
     return measured.flatMap((patch, i) => {
       const track = tracks[i]
-      const moving = track.moving && patch.watchedArea >= minArea / 2
+      const isInZones = patch.watchedArea >= Math.min(patch.area, minArea / 2)
+      const moving = track.moving && isInZones
       return patch.moved ? { ...boxOf(patch, size), track, moving } : []
     })
   }

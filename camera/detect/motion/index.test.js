@@ -58,6 +58,14 @@ const MOVING = {
       ),
     { seconds: 5, fps: 5 }
   ],
+  'a far walker of whom only the shirt shows': [
+    (time) =>
+      withBox(
+        { x: 0.1 + 0.07 * time, w: 0.018, h: 0.045, level: 200 },
+        () => 128
+      ),
+    { seconds: 3, fps: 5 }
+  ],
   'a walker beside an ignored zone': [
     walker(0.55),
     { zones: [{ ...LEFT, ignore: true }] }
@@ -142,11 +150,12 @@ for (const [name, [scene, options]] of Object.entries(STILL)) {
     assert.equal(firstMotion(scene, options), null))
 }
 
-test('the higher the sensitivity, the smaller the thing that counts', () => {
+test('the higher the sensitivity, the smaller the thing that counts at once', () => {
   const heeded = (side) =>
     ['low', 'medium', 'high'].filter((sensitivity) =>
       firstMotion(walker(0.1, { w: side, h: (side * 16) / 9, level: 250 }), {
-        sensitivity
+        sensitivity,
+        seconds: 1.3
       })
     )
   assert.deepEqual(heeded(0.1), ['low', 'medium', 'high'])

@@ -1,4 +1,4 @@
-import { localMean, quantile } from './grid.js'
+import { localMean, quantile, scratch } from './grid.js'
 
 // Histograms of the whole picture need only one cell in this many.
 const SAMPLE_STEP = 3
@@ -17,7 +17,7 @@ function toneCurve(before, after) {
   const counts = new Uint32Array(BANDS)
   const sums = new Float64Array(BANDS)
   // For each band, a histogram of the changes from -255 to 255.
-  const changes = new Uint32Array(BANDS * 512)
+  const changes = scratch('tones', BANDS * 512, Uint32Array).fill(0)
   for (let i = 0; i < before.length; i += SAMPLE_STEP) {
     const band = (before[i] / BAND) | 0
     counts[band]++
@@ -50,7 +50,7 @@ export function matchExposure(before, after) {
   const changes = new Float32Array(256)
   for (let level = 0; level < 256; level++)
     changes[level] = changeAt(curve, level)
-  const matched = new Float32Array(before.length)
+  const matched = scratch('exposed', before.length)
   for (let i = 0; i < before.length; i++) {
     matched[i] = before[i] + changes[(before[i] + 0.5) | 0]
   }
@@ -59,9 +59,9 @@ export function matchExposure(before, after) {
 
 /** `before` under the light of `after`: lamps and clouds scale whole areas. */
 export function matchLighting(before, after, size) {
-  const was = localMean(before, size, LIGHT_RADIUS)
-  const is = localMean(after, size, LIGHT_RADIUS)
-  const matched = new Float32Array(before.length)
+  const was = localMean('light before', before, size, LIGHT_RADIUS)
+  const is = localMean('light after', after, size, LIGHT_RADIUS)
+  const matched = scratch('lit', before.length)
   for (let i = 0; i < before.length; i++) {
     const ratio = (is[i] + BLACK_OFFSET) / (was[i] + BLACK_OFFSET)
     const gain = Math.max(1 / MAX_GAIN, Math.min(MAX_GAIN, ratio))

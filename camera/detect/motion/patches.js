@@ -1,6 +1,8 @@
+import { scratch } from './grid.js'
+
 /** Clears every cell that is not part of a full 2×2 square: specks and lines. */
 function keepSolid(mask, { columns, rows }) {
-  const solid = new Uint8Array(mask.length)
+  const solid = scratch('solid', mask.length, Uint8Array).fill(0)
   for (let y = 0; y < rows - 1; y++) {
     for (let x = 0, i = y * columns; x < columns - 1; x++, i++) {
       const below = i + columns

@@ -1,12 +1,12 @@
-import { localMean } from './grid.js'
+import { localMean, scratch } from './grid.js'
 
 const MAX_SHIFT = 8
 const TILES = 4
 // A tile votes when its best shift fits clearly better than its average one.
 const CLEAR_FIT = 0.6
 
-function detail(cells, size) {
-  const means = localMean(cells, size, 2)
+function detail(name, cells, size) {
+  const means = localMean(name, cells, size, 2)
   for (let i = 0; i < cells.length; i++) means[i] = cells[i] - means[i]
   return means
 }
@@ -59,7 +59,10 @@ const spansPicture = (tiles) =>
 /** How many cells the whole picture moved, or null if it stood still. */
 export function findShake(before, after, size) {
   const { columns, rows } = size
-  const [was, is] = [detail(before, size), detail(after, size)]
+  const [was, is] = [
+    detail('detail before', before, size),
+    detail('detail after', after, size)
+  ]
   const votes = []
   for (let row = 0; row < TILES; row++) {
     for (let column = 0; column < TILES; column++) {
@@ -81,7 +84,8 @@ export function findShake(before, after, size) {
 
 /** `before` moved by the shake; the edge that it uncovers comes from `after`. */
 export function followShake(before, after, { columns, rows }, { dx, dy }) {
-  const moved = after.slice()
+  const moved = scratch('aligned', after.length)
+  moved.set(after)
   const left = Math.max(0, dx)
   const right = Math.min(columns, columns + dx)
   for (let y = Math.max(0, dy); y < Math.min(rows, rows + dy); y++) {

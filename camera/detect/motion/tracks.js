@@ -3,6 +3,7 @@ import { lengthOf, touches } from './patches.js'
 
 // Patches further apart in time than this belong to different things.
 const MAX_GAP_MS = 1300
+const HIDDEN_MS = 350
 const HISTORY_MS = 3000
 // From one frame to the next, a thing goes at most about its own length, and its patch at
 // most quadruples. Raindrops and insects jump further, so they make no track.
@@ -42,6 +43,16 @@ const WAYS_TO_MOVE = [
   },
   // It keeps moving on one spot, and little else stirs there.
   { steps: 4, ms: 1200, size: 0.7, prominence: 0.55, distance: 1 },
+  // It is so far off that only a part of it shows, but it goes a long way.
+  {
+    steps: 5,
+    ms: 1400,
+    size: 0.4,
+    prominence: 0.35,
+    distance: 10,
+    straightness: 0.8,
+    notFalling: 1
+  },
   // It travels past leaves, or through rain.
   {
     steps: 4,
@@ -159,8 +170,12 @@ export function createTracker({ minArea, minSteps }) {
         step(track, { ...patch, prominence }, at)
       return Object.assign(track, { seenAt: at, missed: false })
     })
-    // A track survives one frame without a patch.
-    const waiting = [...free].filter(({ missed }) => !missed)
+    // A track survives one frame without a patch, and in a calm picture a moment longer.
+    const hiddenMs =
+      patches.length + flashes.length <= MAX_FLASHES ? HIDDEN_MS : 0
+    const waiting = [...free].filter(
+      ({ missed, seenAt }) => !missed || at - seenAt < hiddenMs
+    )
     for (const track of waiting) track.missed = true
     tracks = [...followed, ...waiting]
     return followed
