@@ -9,9 +9,11 @@ const HISTORY_MS = 3000
 // most quadruples. Raindrops and insects jump further, so they make no track.
 const MAX_JUMP = 1.1
 const MAX_GROWTH = 4
-// A flash is a patch that was gone in the next frame. With more than this many, it is
-// raining, and a patch continues only a track that it touches.
+// A flash is a patch that was gone in the next frame. With more than this many at once,
+// a patch continues only a track that it touches.
 const MAX_FLASHES = 2
+// This many flashes within `ms` are rain.
+const RAIN = { flashes: 8, ms: 2500, timesLarger: 1.5 }
 // A long path is measured between steps this far apart, so that the frame rate does not matter.
 const PATH_MS = 180
 // Steps that point this steeply down the picture may be snow, or drops on the lens.
@@ -126,17 +128,35 @@ function mismatch({ steps }, patch, mayJump) {
   return jump + growth / 3
 }
 
+function bestTrack(tracks, patch, mayJump) {
+  let best = { track: null, cost: Infinity }
+  for (const track of tracks) {
+    const cost = mismatch(track, patch, mayJump)
+    if (cost < best.cost) best = { track, cost }
+  }
+  return best.track
+}
+
 export function createTracker({ minArea, minSteps }) {
   let tracks = []
+  let recentFlashes = []
 
-  function step(track, patch, at) {
+  /** In rain, a thing must be larger than the drops. */
+  function areaThatCounts() {
+    if (recentFlashes.length < RAIN.flashes) return minArea
+    const areas = recentFlashes.map(({ area }) => area).sort((a, b) => a - b)
+    return Math.max(minArea, RAIN.timesLarger * areas[areas.length >> 1])
+  }
+
+  function step(track, patch) {
     track.steps = [
-      ...track.steps.filter((each) => at - each.at <= HISTORY_MS),
-      { ...patch, at }
+      ...track.steps.filter(({ at }) => patch.at - at <= HISTORY_MS),
+      patch
     ]
+    const area = areaThatCounts()
     track.moving ||=
       track.steps.length >= minSteps &&
-      WAYS_TO_MOVE.some((way) => movesInWay(track.steps, way, minArea))
+      WAYS_TO_MOVE.some((way) => movesInWay(track.steps, way, area))
   }
 
   /** Takes a frame's patches, largest first, and gives the track of each. */
@@ -145,31 +165,30 @@ export function createTracker({ minArea, minSteps }) {
       tracks.filter(({ seenAt }) => at - seenAt <= MAX_GAP_MS)
     )
     const flashes = [...free]
-      .filter(
-        ({ steps, moving, missed }) =>
-          !moving &&
-          !missed &&
-          !patches.some((patch) => touches(steps.at(-1), patch))
-      )
-      .map((track) => ({ track, area: track.steps.at(-1).area }))
+      .filter(({ moving, missed }) => !moving && !missed)
+      .map((track) => ({ ...track.steps.at(-1), track }))
+      .filter((last) => !patches.some((patch) => touches(last, patch)))
+    const mayJump = flashes.length <= MAX_FLASHES
+
     const followed = patches.map((patch) => {
-      let track = { steps: [], moving: false }
-      let best = Infinity
-      for (const each of free) {
-        const cost = mismatch(each, patch, flashes.length <= MAX_FLASHES)
-        if (cost < best) [track, best] = [each, cost]
+      const track = bestTrack(free, patch, mayJump) ?? {
+        steps: [],
+        moving: false
       }
       free.delete(track)
-      const flashedArea = flashes.reduce(
-        (sum, flash) => sum + (flash.track === track ? 0 : flash.area),
-        0
-      )
-      const prominence =
-        patch.area / (patch.area + patch.stirredAround + flashedArea)
+      const others = flashes
+        .filter((flash) => flash.track !== track)
+        .reduce((sum, { area }) => sum + area, patch.stirredAround)
+      const prominence = patch.area / (patch.area + others)
       if (patch.moved || !track.steps.length)
-        step(track, { ...patch, prominence }, at)
+        step(track, { ...patch, prominence, at })
       return Object.assign(track, { seenAt: at, missed: false })
     })
+
+    recentFlashes = [
+      ...recentFlashes.filter((flash) => at - flash.at < RAIN.ms),
+      ...flashes.filter(({ track }) => free.has(track))
+    ]
     // A track survives one frame without a patch, and in a calm picture a moment longer.
     const hiddenMs =
       patches.length + flashes.length <= MAX_FLASHES ? HIDDEN_MS : 0
