@@ -2,6 +2,7 @@ import LoaderCircle from 'lucide-react-native/icons/loader-circle'
 import { IpCameraFields, isWebcamAddress } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useCamera } from 'src/api/cameras'
 import { addIpCamera } from 'src/api/ipCameras'
 import { useCall } from 'src/api/useCall'
@@ -53,12 +54,13 @@ function FirstPicture({ camera, onContinue }) {
       ) : (
         <Note icon={LoaderCircle} title={t('waiting')} />
       )}
-      <CameraPlayer
-        detailed
-        cameraId={camera.id}
-        style={{ borderRadius: 8, maxWidth: 560, alignSelf: 'center' }}
-        onState={(state) => setPlaying(state === 'playing')}
-      />
+      <View style={styles.picture}>
+        <CameraPlayer
+          detailed
+          cameraId={camera.id}
+          onStatus={({ state }) => setPlaying(state === 'playing')}
+        />
+      </View>
       <Button label={t('next')} onPress={onContinue} />
     </>
   )
@@ -95,3 +97,14 @@ export default function AddIpCamera({ route, navigation }) {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  picture: {
+    width: '100%',
+    maxWidth: 560,
+    aspectRatio: 16 / 9,
+    alignSelf: 'center',
+    borderRadius: 8,
+    overflow: 'hidden'
+  }
+})
