@@ -10,12 +10,13 @@ const MAX_PATCHES = 4
 const PAUSE_MS = { urgent: 200, following: 700, stirring: 2000 }
 // How many are urgent after a calm spell, and after a new thing sets off in a busy scene.
 const URGENT_RUNS = { afterCalm: 8, newTrack: 3 }
+const CALM_MS = 3000
 // Each urgent one uses up an allowance that grows back, since on a busy road all is new.
 const ALLOWANCE = { max: 12, perSecond: 0.7 }
 // Someone close to the camera may be too large to be followed as one patch.
 const LARGE_PATCH = 0.02
+// A thing that turns or pauses gets a new track. It is not new if it fits an old patch this well.
 const KNOWN_FIT = 0.2
-const CALM_MS = 3000
 // One inference on the still scene loads the model, so that the first visitor does not wait for that.
 const WARM_UP_AFTER_MS = 15_000
 
@@ -53,7 +54,6 @@ export function createFigureDetector({ model, sensitivity, human }) {
     for (const patch of fresh) {
       if (!patch.moving || knownTracks.has(patch.track)) continue
       knownTracks.add(patch.track)
-      // A thing that turns or pauses gets a new track, but is not new.
       const isNew = !patches.some(
         (other) =>
           other.moving &&
@@ -89,7 +89,7 @@ export function createFigureDetector({ model, sensitivity, human }) {
     const isNew = newestTrack !== shownTrack && !stays
     const wasWhole = last.view === WHOLE_FRAME
     if (last.view && !isNew && stays === wasWhole) return WHOLE_FRAME
-    if (last.candidate?.kind === 'human') return viewOf(last.candidate, frame)
+    if (last.candidate) return viewOf(last.candidate, frame)
     const latest = patches.filter(({ at }) => at === patches.at(-1).at)
     const newest = latest.find(({ track }) => track === newestTrack)
     if (newest && (stays || urgentRuns > 0)) return viewOf(newest, frame)

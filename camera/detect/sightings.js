@@ -74,7 +74,7 @@ export function createSightings({ sensitivity }) {
 
   /**
    * Takes the figures of one inference, and the recent patches. It gives the best figure of
-   * each kind that is `confirmed`, whether any is `seen`, and the likeliest `candidate` person.
+   * each kind that is `confirmed`, of each that is `seen` at all, and the likeliest `candidate` person.
    */
   function add(figures, { at, view, patches }) {
     const patchesOf = (figure) =>
@@ -114,7 +114,7 @@ export function createSightings({ sensitivity }) {
     return {
       confirmed,
       seen,
-      candidate: moved.find(({ kind }) => kind === 'human') ?? moved[0]
+      candidate: moved.find(({ kind }) => kind === 'human')
     }
   }
 
