@@ -189,6 +189,20 @@ test('a parked car is no event in the rain, and no label on whoever passes it', 
   ])
 })
 
+test('a hydrant that looks like a person is none when a lorry passes it', async () => {
+  const hydrant = {
+    kind: 'human',
+    score: 0.65,
+    x: 0.4,
+    y: 0.5,
+    w: 0.02,
+    h: 0.08
+  }
+  const lorry = (time) => withBox({ x: 0.2 * time - 0.3, w: 0.3 })
+  const camera = start({}, { sees: () => [hydrant] })
+  assert.deepEqual(await camera.show(lorry, { seconds: 4 }), ['motion'])
+})
+
 test('moths that each look like a bird are no animal', async () => {
   const moth = (time) => ({
     x: (0.1 + 3.7 * time) % 0.9,

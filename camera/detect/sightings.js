@@ -5,6 +5,8 @@ import { SENSITIVITY } from './sensitivity.js'
 // A figure counts only where something moved, which keeps posters, coats on hooks
 // and people outside the zones from alerting.
 const MIN_OVERLAP = 0.4
+// A patch this many times the figure's size is something else, such as a lorry passing a hydrant.
+const MAX_PATCH_SIZE = 8
 // Much can move in front of a parked car. So a vehicle must have the shape of a recent patch.
 const VEHICLE = { fit: 0.35, withinMs: 500 }
 // Boxes that fit this well are two opinions about one thing.
@@ -21,6 +23,10 @@ const REMEMBERED = 2
 const CERTAINTY = 0.25
 
 const isSameThing = (a, b) => fit(a, b) >= SAME_THING
+
+const couldBeOf = (patch, figure) =>
+  overlap(figure, patch) >= MIN_OVERLAP &&
+  patch.w * patch.h <= MAX_PATCH_SIZE * figure.w * figure.h
 
 /** The top of a head that enters at the picture's edge looks like fur. */
 const isDoubtfulAnimal = (figure) =>
@@ -80,7 +86,7 @@ export function createSightings({ sensitivity }) {
     const patchesOf = (figure) =>
       figure.kind === 'vehicle'
         ? patchesOfVehicle(figure, figures, patches, at)
-        : patches.filter((patch) => overlap(figure, patch) >= MIN_OVERLAP)
+        : patches.filter((patch) => couldBeOf(patch, figure))
     const moved = figures.filter(
       (figure) => patchesOf(figure).length > 0 && !isDoubtfulAnimal(figure)
     )
