@@ -60,8 +60,13 @@ function up() {
     )
   if (!network) refuse('The Wi-Fi network could not be found')
   if (file) settings.psk = readSecret(file)
-  if (network.password && settings.psk !== network.password)
+  if (network.password && settings.psk !== network.password) {
+    if (network.security === 'WPA3')
+      refuse('The Wi-Fi network could not be found')
+    // Given a file, it offers the same password again until its time is up.
+    if (file) fail(3, 'Timeout expired (12 seconds)')
     refuse('Secrets were required, but not provided')
+  }
   if (network.noAddress)
     refuse(
       'IP configuration could not be reserved (no available address, timeout, etc.)'
@@ -81,7 +86,9 @@ const COMMANDS = {
     ...(world.wired ? [] : [`wlan0:wifi:${wifiState()}`])
   ],
   'device wifi': () =>
-    words[2] === 'list' && wifiState() !== 'unavailable'
+    words[2] === 'list' &&
+    wifiState() !== 'unavailable' &&
+    !(world.missedScans-- > 0)
       ? world.networks.map(
           ({ ssid, security, hidden }) =>
             `${hidden ? '' : Buffer.from(ssid).toString('hex').toUpperCase()}:${security}`

@@ -4,11 +4,13 @@ import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { findProgram, runProgram } from '../runProgram.js'
 import { openStateFile } from '../stateFile.js'
-import { chooseSecurity } from './security.js'
+import { chooseSecurity, isListed } from './security.js'
 
 const EXIT = { timeout: 3, activation: 4, unknownProfile: 10 }
 const WAIT_SECONDS = 45
+const FIRST_TRY_SECONDS = 12
 const RADIO_WAIT_MS = 10_000
+const MAX_SCANS = 4
 const FAILURES = [
   [/secrets|supplicant (disconnected|took too long)/i, 'wrong-password'],
   [/network could not be found/i, 'not-found']
@@ -108,6 +110,16 @@ export function createNmcliWifi({ device, folder, log }) {
       .lines
   }
 
+  /** One scan often misses a hidden network, and any network just after the radio has woken. */
+  async function findNetwork(details, signal) {
+    for (let scans = 1; ; scans++) {
+      const lines = await scan(details.ssid, signal)
+      const choice = chooseSecurity(lines, details)
+      if (choice.refusal !== 'not-found' || scans === MAX_SCANS)
+        return { ...choice, listed: isListed(lines, details.ssid) }
+    }
+  }
+
   async function activeProfile() {
     const { lines } = await nmcli([
       '--fields',
@@ -146,19 +158,20 @@ export function createNmcliWifi({ device, folder, log }) {
     const secret =
       password && `802-11-wireless-security.psk:${escapeSecret(password)}\n`
     await writeFile(secretPath, secret, { mode: 0o600 })
-    const { code, complaint } = await nmcli(
-      [
-        'connection',
-        'up',
-        'uuid',
-        uuid,
-        'ifname',
-        device,
-        'passwd-file',
-        secretPath
-      ],
-      { allow: [EXIT.timeout, EXIT.activation], signal }
+    const up = (more, wait) =>
+      nmcli(['connection', 'up', 'uuid', uuid, 'ifname', device, ...more], {
+        allow: [EXIT.timeout, EXIT.activation],
+        signal,
+        wait
+      })
+    const first = await up(
+      ['passwd-file', secretPath],
+      FIRST_TRY_SECONDS
     ).finally(() => rm(secretPath))
+    // With the file, nmcli offers a refused password again for ever. By now NetworkManager
+    // has stored it, so a try without the file says whether it is wrong.
+    const { code, complaint } =
+      first.code === EXIT.timeout ? await up([]) : first
     if (code === 0) return 'joined'
     log.warn(`NetworkManager: ${complaint}`)
     return (
@@ -184,9 +197,9 @@ export function createNmcliWifi({ device, folder, log }) {
 
     async join(details, signal) {
       await switchOn(signal)
-      const { keyManagement, refusal } = chooseSecurity(
-        await scan(details.ssid, signal),
-        details
+      const { keyManagement, refusal, listed } = await findNetwork(
+        details,
+        signal
       )
       if (refusal) return refusal
       const uuid = randomUUID()
@@ -194,6 +207,9 @@ export function createNmcliWifi({ device, folder, log }) {
       file.update({ made: [...file.value.made, uuid], trial })
       await addProfile(uuid, details.ssid, keyManagement)
       const outcome = await activate(uuid, details.password, signal)
+      // WPA3 checks the password before it associates, which NetworkManager reports as a missing network.
+      if (outcome === 'not-found' && keyManagement === 'sae' && listed)
+        return 'wrong-password'
       // From here on the server may approve, so the network must come back after a power cut.
       if (outcome === 'joined')
         await modify(uuid, {

@@ -81,11 +81,13 @@ test('each failure is told apart, and the former network returns', async (t) => 
   const { wifi, ssid, ssids } = await machine(t, [
     HOME,
     stingy,
+    NETWORKS['WPA3 only'],
     { ...HOME, ssid: 'Secret', hidden: true }
   ])
   for (const [details, outcome] of [
     [{ ...HOME, password: 'not-the-password' }, 'wrong-password'],
     [{ ...HOME, ssid: 'Maple house' }, 'not-found'],
+    [{ ...NETWORKS['WPA3 only'], password: 'other' }, 'wrong-password'],
     [stingy, 'unreachable']
   ]) {
     assert.equal(await wifi.join(details), outcome)
@@ -123,8 +125,8 @@ test('a reset that is heard during a trial forgets only the former network', asy
   assert.deepEqual([ssid(), ssids()], ['Shed-IoT', [OLD.ssid, 'Shed-IoT']])
 })
 
-test('a radio that was off is waited for', async (t) => {
-  const { wifi } = await machine(t, [HOME], { waking: 5 })
+test('a radio that was off is waited for, and its first scans may miss', async (t) => {
+  const { wifi } = await machine(t, [HOME], { waking: 5, missedScans: 2 })
   assert.equal(await wifi.join(HOME), 'joined')
 })
 

@@ -1,3 +1,9 @@
+const hexOf = (ssid) => Buffer.from(ssid).toString('hex').toUpperCase()
+
+/** Whether the scan shows this network under its name. */
+export const isListed = (scan, ssid) =>
+  scan.some((line) => line.startsWith(`${hexOf(ssid)}:`))
+
 /**
  * How to join a network, from the lines of `nmcli -t -f SSID-HEX,SECURITY device
  * wifi list`. Gives `{keyManagement}` (null for an open network), or
@@ -6,8 +12,7 @@
  */
 export function chooseSecurity(scan, { ssid, password }) {
   const points = scan.map((line) => line.split(':'))
-  const wanted = Buffer.from(ssid).toString('hex').toUpperCase()
-  const named = points.filter(([name]) => name === wanted)
+  const named = points.filter(([name]) => name === hexOf(ssid))
   // A hidden network that missed the probe for its name is listed without one.
   const candidates =
     named.length > 0 ? named : points.filter(([name]) => /^(00)*$/.test(name))
