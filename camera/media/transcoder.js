@@ -17,6 +17,8 @@ import { limitRate, MAX_FPS } from './sizes.js'
 
 // A machine that cannot keep up loses frames instead of falling ever further behind. A recording can wait longer.
 const MAX_LAG_MS = { live: 1500, recording: 60_000 }
+// If that does not help either, a new ffmpeg skips the backlog. Starting one adds to the load, so it is not done sooner.
+const RESTART_AFTER_MS = 5000
 const HUNG = { ms: 10_000, frames: 20 }
 
 const pixelsOf = ({ width, height }) => width * height
@@ -49,12 +51,10 @@ function feed({ track, from, fps, job, onResult, name, log }) {
     const isDue = limitRate(fps)
     const unsentTimes = []
     let held = []
-    let answered = false
     let unanswered = null
     let finished = false
 
     read(ffmpeg.stdout, (result) => {
-      answered = true
       unanswered = null
       if (!signal.aborted) onResult(result)
     })
@@ -64,9 +64,7 @@ function feed({ track, from, fps, job, onResult, name, log }) {
       const { key, at, format } = frame
       const lagMs = performance.now() - unsentTimes[0]
       const lagging = lagMs > maxLagMs
-      // Starting anew skips the backlog. That is no help while ffmpeg is still starting, or if frames can just be left out.
-      const stuck =
-        lagging && ((answered && !standsAlone(format)) || lagMs > HUNG.ms)
+      const stuck = lagMs > maxLagMs + RESTART_AFTER_MS
       if (key && (stuck || inputOf(format) !== inputOf(first.format))) {
         // The next ffmpeg begins with this frame.
         finished = true
