@@ -14,6 +14,7 @@ import {
   waitForPicture
 } from '../tests/support/index.js'
 
+const WEEK_MS = 7 * 86_400_000
 const IMAGES = join(ROOT, 'docs/images')
 
 await benchmark(async (t) => {
@@ -28,8 +29,12 @@ await benchmark(async (t) => {
   })
   const api = apiClient(url, `Bearer ${user.token}`).ok
   const ids = (await api.get('/cameras')).map(({ id }) => id)
-  await api.post('/groups', { name: 'Outside', cameraIds: ids.slice(0, 2) })
-  await api.post('/groups', { name: 'Indoors', cameraIds: ids.slice(2) })
+  await api.put('/mode', { mode: 'away' })
+  await api.post(`/cameras/${ids[0]}/shares`, {
+    inviteeContact: 'sitter@example.com',
+    role: 'guest',
+    until: new Date(Date.now() + WEEK_MS).toISOString()
+  })
   await api.patch(`/cameras/${ids[0]}/detection`, {
     zones: [{ x: 0.3, y: 0.2, w: 0.4, h: 0.7 }]
   })
@@ -71,13 +76,13 @@ await benchmark(async (t) => {
   await strip('overview', [
     [''],
     [`cameras/${ids[0]}`, { dark: true }, playing],
-    [`events?eventId=${event.id}`, {}, waitForPicture],
+    [`events?eventId=${event.id}`, {}, playing],
     ['add', { dark: true }]
   ])
   await strip('groups', [
-    ['groups'],
+    ['modes'],
     ['multi', { dark: true }, playing],
-    [`cameras/${ids[0]}/sharing`]
+    ['people']
   ])
   await strip('settings', [
     [`cameras/${ids[0]}/detection`],
