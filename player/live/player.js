@@ -8,11 +8,13 @@ import { createTalk } from './talk.js'
 const CHECK_MS = 250
 const MAX_DECODE_FAILURES = 3
 const FORGIVE_AFTER_S = 5
+const STUCK_MS = 600
+const PRESENT_S = 0.2
 
 /**
  * Plays one camera in `video`. `onState` gets `{ state, quality, slow, reason, aspect, soundNeedsTap }`, where `state` is
  * connecting, playing, stalled, paused, needsTap, offline, noVideo, unsupported, expired or tooMany. `reason` says why a
- * camera has no video, and `aspect` is the picture's width over its height.
+ * camera has no video, and `aspect`, the picture's width over its height, comes once a picture has been painted.
  */
 export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   const wanted = { quality, muted: true, active: true }
@@ -34,6 +36,8 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   let streaming = quality
   let decodeFailures = 0
   let position = 0
+  let painted = false
+  let flowedAt = 0
   let needsTap = false
   let reported
 
@@ -52,7 +56,7 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
       quality: streaming,
       slow: !obstacle && stalls.slow(now),
       reason: state === 'noVideo' ? reason : undefined,
-      aspect: video.videoWidth / video.videoHeight || undefined,
+      aspect: (painted && video.videoWidth / video.videoHeight) || undefined,
       soundNeedsTap: listening.needsTap()
     }
     if (JSON.stringify(next) === JSON.stringify(reported)) return
@@ -134,13 +138,29 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
     needsTap = false
     stalls = watchStalls(performance.now())
     // What came in while it waited is the past.
-    const { buffered } = video
-    if (buffered.length) video.currentTime = buffered.end(buffered.length - 1)
+    skipToPresent()
+  }
+
+  function skipToPresent() {
+    const { buffered, currentTime } = video
+    const present =
+      buffered.length && buffered.end(buffered.length - 1) - PRESENT_S
+    if (present > currentTime) video.currentTime = present
+  }
+
+  /** WebKit on Linux can stand still, with video in hand, after a change of size. A seek sets it going. */
+  function unstick(advanced) {
+    const waiting =
+      video.paused || video.seeking || video.readyState < video.HAVE_FUTURE_DATA
+    if (advanced || waiting) flowedAt = performance.now()
+    else if (performance.now() - flowedAt > STUCK_MS) skipToPresent()
   }
 
   function check() {
     const advanced = video.currentTime > position && !video.seeking
     if (advanced && !screen?.isLate()) stalls.moved(performance.now())
+    painted ||= advanced
+    unstick(advanced)
     position = video.currentTime
     if (position > FORGIVE_AFTER_S) decodeFailures = 0
     play()
@@ -155,6 +175,10 @@ export function createPlayer({ video, url, far, quality, onState, onTalk }) {
   })
   video.addEventListener('loadeddata', () => {
     stalls.moved(performance.now())
+    report()
+  })
+  video.requestVideoFrameCallback?.(() => {
+    painted = true
     report()
   })
   video.addEventListener('play', onPlay)
