@@ -22,14 +22,18 @@ const PHONE = { hasTouch: true, isMobile: true }
 test('Live View on a phone', async (t) => {
   const home = await startHome(t)
   const owner = await home.user()
+  // Still scenes, since an alert's toast would take room from the picture.
   const porch = await home.camera(owner, {
     name: 'Porch',
-    source: await makeSource(t, { audio: 'sine' }),
+    source: await makeSource(t, {
+      graph: 'smptebars=s=320x180:r=10',
+      audio: 'sine'
+    }),
     speaker: join(home.folder, 'speaker.wav')
   })
   await home.camera(owner, {
     name: 'Doorbell',
-    source: await makeSource(t, { size: '180x320' })
+    source: await makeSource(t, { graph: 'smptebars=s=180x320:r=10' })
   })
   const page = await openApp(t, home, { user: owner, ...PHONE })
   const fingers = await fingersOn(page)

@@ -4,8 +4,10 @@ import { test } from 'node:test'
 import { addEvent } from '../server/events/testing.js'
 import { startTestServer } from '../server/testing.js'
 import { eventRows, rowLines } from './detection/screens.js'
+import { fingersOn } from './live/fingers.js'
 import {
   assertAccessible,
+  becomes,
   makeVideo,
   openApp,
   until,
@@ -70,6 +72,36 @@ test('the day the clocks go back has 25 hours, and each 01:30 opens its own clip
   await timeline.press('ArrowLeft')
   assert.equal(await playingSeconds('AM EDT'), 2)
   await assertAccessible(page)
+})
+
+test('a clip zooms, a tap pauses it, and its own controls return with the whole picture', async (t) => {
+  const server = await startTestServer(t, WEB_ROOT)
+  const owner = await server.user()
+  const eventId = await addEvent(await server.camera(owner), {
+    clip: await readFile(await makeVideo(t))
+  })
+  const page = await openApp(t, server, {
+    user: owner,
+    path: `events?eventId=${eventId}`,
+    hasTouch: true
+  })
+  const frame = page.locator('iframe')
+  const video = frame.contentFrame().locator('video')
+  await video.evaluate((element) => void (element.loop = true))
+  await waitForPicture(frame.contentFrame())
+  const { x, y, width } = await frame.boundingBox()
+  const view = async () => ({
+    scale: Math.round((10 * (await frame.boundingBox()).width) / width) / 10,
+    ...(await video.evaluate(({ controls, paused }) => ({ controls, paused })))
+  })
+  const fingers = await fingersOn(page)
+  const spot = [x + width / 2, y + 60]
+  await fingers.doubleTap(...spot)
+  await becomes(view, { scale: 2.5, controls: false, paused: false })
+  await page.touchscreen.tap(...spot)
+  await becomes(view, { scale: 2.5, controls: false, paused: true })
+  await fingers.doubleTap(...spot)
+  await becomes(view, { scale: 1, controls: true, paused: true })
 })
 
 test('a long list loads as it is scrolled, and a link opens an event beyond its first page', async (t) => {

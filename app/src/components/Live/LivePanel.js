@@ -1,6 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { membersOf } from 'protocol'
-import { useCallback, useMemo } from 'react'
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState
+} from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
@@ -19,11 +25,22 @@ import { useColors, useWide } from 'src/theme'
 const AROUND_PICTURE = 240
 const MIN_PICTURE_HEIGHT = 200
 const SIDE_BY_SIDE = 1200
+const HEAD_START_MS = 400
 
 /** The cameras of `camera`'s group, in the user's order. Those in no group count as one. */
 function useGroupOf({ groupId }) {
   const { data: cameras } = useCamerasQuery()
   return useMemo(() => membersOf({ cameras }, groupId), [cameras, groupId])
+}
+
+/** False for a moment after each change of camera, so that its video has the processor and the network to itself. */
+function useSettled(cameraId) {
+  const [settledId, setSettledId] = useState()
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(cameraId), HEAD_START_MS)
+    return () => clearTimeout(timer)
+  }, [cameraId])
+  return settledId === cameraId
 }
 
 export default function LivePanel({ camera, aspect, fullScreen }) {
@@ -41,6 +58,9 @@ export default function LivePanel({ camera, aspect, fullScreen }) {
     [navigation, cameras]
   )
   const { state } = live.status
+  const settled = useSettled(camera.id)
+  // The player is drawn first, and the rest while it waits for the server.
+  const drawRest = useDeferredValue(true, false)
   const full = fullScreen.on
   const fading = useFading({
     needed: state !== 'playing' || (full && live.talk.state !== 'idle'),
@@ -79,23 +99,28 @@ export default function LivePanel({ camera, aspect, fullScreen }) {
             inScrollView={!full}
             onChange={goTo}
             onTap={fading.toggle}
-            renderPicture={({ id }, pane) => (
-              <CameraPlayer
-                {...live.playerProps(id)}
-                {...pane}
-                active={focused}
-                // The neighbours' pictures are fetched once they cannot delay this camera's.
-                refreshStill={id !== camera.id && state !== 'connecting'}
-              />
-            )}
+            renderPicture={({ id }, pane) =>
+              (drawRest || pane.streams) && (
+                <CameraPlayer
+                  {...live.playerProps(id)}
+                  {...pane}
+                  active={focused}
+                  refreshStill={
+                    id !== camera.id && settled && state !== 'connecting'
+                  }
+                />
+              )
+            }
           />
-          <PictureOverlay
-            {...{ live, cameras, index, fullScreen, fading }}
-            onChange={goTo}
-          />
+          {drawRest && (
+            <PictureOverlay
+              {...{ live, cameras, index, fullScreen, fading }}
+              onChange={goTo}
+            />
+          )}
         </View>
       </View>
-      {!full && (
+      {drawRest && !full && (
         <View
           style={[beside ? styles.side : styles.below, !wide && styles.padded]}
         >
@@ -103,7 +128,7 @@ export default function LivePanel({ camera, aspect, fullScreen }) {
           <Warnings live={live} />
           <Hint live={live} />
           <LinkRow camera={camera} />
-          {online && <RecentEvents key={camera.id} cameraId={camera.id} />}
+          {online && settled && <RecentEvents cameraId={camera.id} />}
         </View>
       )}
     </View>

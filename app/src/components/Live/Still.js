@@ -5,7 +5,7 @@ import { useColors } from 'src/theme'
 
 const MAX_AGE_S = 60
 
-/** Stands in for video that has yet to start: a recent snapshot, or plain slate. It asks for one only to `refresh`. */
+/** Stands in for video that has yet to start: a snapshot, or plain slate. It asks for one only to `refresh`. */
 export default function Still({ camera, refresh }) {
   const { id, rotation, video, guard } = camera
   const { slate } = useColors()
