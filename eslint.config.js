@@ -52,7 +52,7 @@ export default [
   },
   // These hand functions to the browser to run.
   {
-    files: ['tests/**', 'bench/**'],
+    files: ['tests/**', '.ci/tests/**', 'bench/**'],
     languageOptions: { globals: globals.browser }
   },
   {
