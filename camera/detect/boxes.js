@@ -16,6 +16,14 @@ export function fit(a, b) {
   return shared / (a.w * a.h + b.w * b.h - shared)
 }
 
+export function enclosing(boxes) {
+  const x = Math.min(...boxes.map((box) => box.x))
+  const y = Math.min(...boxes.map((box) => box.y))
+  const right = Math.max(...boxes.map((box) => box.x + box.w))
+  const bottom = Math.max(...boxes.map((box) => box.y + box.h))
+  return { x, y, w: right - x, h: bottom - y }
+}
+
 const EDGE = 0.015
 
 /** How many of a box's sides lie at the edge of the frame. */

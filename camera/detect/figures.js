@@ -1,4 +1,4 @@
-import { WHOLE_FRAME, fit, viewOf } from './boxes.js'
+import { WHOLE_FRAME, enclosing, fit, overlap, viewOf } from './boxes.js'
 import { createSightings } from './sightings.js'
 
 // A patch draws the model's attention for this long.
@@ -51,7 +51,8 @@ export function createFigureDetector({ model, sensitivity, human }) {
     if (!fresh.length) return
     if (at - movedAt > CALM_MS) urgentRuns = URGENT_RUNS.afterCalm
     movedAt = at
-    for (const patch of fresh) {
+    // Of several that set off together, the largest comes last and is kept.
+    for (const patch of fresh.toReversed()) {
       if (!patch.moving || knownTracks.has(patch.track)) continue
       knownTracks.add(patch.track)
       const isNew = !patches.some(
@@ -92,7 +93,12 @@ export function createFigureDetector({ model, sensitivity, human }) {
     if (last.candidate) return viewOf(last.candidate, frame)
     const latest = patches.filter(({ at }) => at === patches.at(-1).at)
     const newest = latest.find(({ track }) => track === newestTrack)
-    if (newest && (stays || urgentRuns > 0)) return viewOf(newest, frame)
+    if (newest && (stays || urgentRuns > 0)) {
+      // Someone close by shows as several patches, such as head and legs.
+      const view = viewOf(newest, frame)
+      const parts = latest.filter((patch) => overlap(patch, view) > 0)
+      return viewOf(enclosing(parts), frame)
+    }
     return viewOf(
       latest[stays || !last.view ? 0 : (runs >> 1) % latest.length],
       frame
