@@ -10,7 +10,7 @@ import { openStateFile } from './stateFile.js'
  */
 export async function openMedia({ secret, folder, ...options }) {
   const { source, log } = options
-  const unknown = { proven: null, sound: false }
+  const unknown = { proven: null, sound: false, pins: {} }
   const file = openStateFile(join(folder, 'source.json'), unknown, log)
   // The server has tried the address of an IP camera before it starts one.
   const tried = typeof source === 'function' || Boolean(source.address)
@@ -20,7 +20,13 @@ export async function openMedia({ secret, folder, ...options }) {
     .digest('hex')
   const proven = file.value.proven === mark
   if (!proven && file.value.proven) file.update(unknown)
-  const media = await createMedia({ ...options, patient: tried || proven })
+  const pins = { ...file.value.pins }
+  const isSecure = !tried && /^\s*(rtsps|https|rtmps):\/\//i.test(source)
+  const media = await createMedia({
+    ...options,
+    source: isSecure ? { address: source, pins } : source,
+    patient: tried || proven
+  })
   // Until the source has opened, it is taken to have sound if it had last time.
   if (proven && file.value.sound) media.capabilities.microphone = true
 
@@ -29,7 +35,7 @@ export async function openMedia({ secret, folder, ...options }) {
     if (!media.healthy) return
     if (file.value.proven === mark && file.value.sound === sound) return
     try {
-      file.update({ proven: mark, sound })
+      file.update({ proven: mark, sound, pins })
     } catch (error) {
       log.warn(`Could not note that the source works: ${error.message}`)
     }

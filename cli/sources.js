@@ -49,7 +49,14 @@ async function connectionOf(source, described, { isKnown, discovery }) {
   }
   if (!place) return { source: described.path ?? source }
   const { url: address, username, password } = place
-  return { typed: { address }, address, username, password, model: 'IP camera' }
+  return {
+    typed: { address },
+    address,
+    username,
+    password,
+    pins: {},
+    model: 'IP camera'
+  }
 }
 
 /** Saves a camera for each `--camera`, and starts all that the server keeps. Returns a line about each. */

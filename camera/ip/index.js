@@ -87,8 +87,14 @@ export async function startIpCamera({ ipCamera, discovery, ...given }) {
   const { log } = options
   const { find, latest } = createFinder(ipCamera, { discovery, log })
   async function source() {
-    const { address, subAddress, username, password } = await find()
-    return { address, subAddress: subAddress ?? undefined, username, password }
+    const { address, subAddress, username, password, pins } = await find()
+    return {
+      address,
+      subAddress: subAddress ?? undefined,
+      username,
+      password,
+      pins
+    }
   }
   const habits = BRANDS.find(({ name }) => name === ipCamera.brand)?.talk
   const { stop } = await startCamera({

@@ -13,7 +13,7 @@ const FIRST_ANSWER_MS = 3000
 // The app waits 15 seconds for a reply.
 const DEADLINE_MS = 12_000
 
-const isFinal = ({ reason }) => reason === 'login' || reason === 'busy'
+const isFinal = ({ reason }) => ['login', 'busy', 'otherKey'].includes(reason)
 
 /** The ONVIF service among `urls`. A bare demand for a login counts only if none answers in SOAP. */
 async function findOnvif(urls, signal) {
@@ -137,6 +137,7 @@ class Inspection {
         this.login,
         this.signal
       ).catch(async (error) => {
+        if (error.reason === 'otherKey') throw error
         if (error.reason !== 'login') return null
         this.brand =
           brandOf(error.signs, (await this.device)?.signs) ??
@@ -225,7 +226,9 @@ export async function inspectCamera(fields, options) {
   const typedSub = fields.subAddress && readCameraAddress(fields.subAddress)
   const login = {
     username: fields.username || place.username,
-    password: fields.password || place.password
+    password: fields.password || place.password,
+    // A saved password goes only to the keys that it was given for.
+    pins: { ...options?.former?.pins }
   }
   if (typedSub && typedSub.hostname !== place.hostname)
     throw problem('otherHost')
@@ -255,6 +258,7 @@ export async function inspectCamera(fields, options) {
   } catch (error) {
     const hasLogin = login.username || login.password
     let reason = inspection.signal.aborted ? 'noAnswer' : error.reason
+    if (reason === 'otherKey') reason = 'otherDevice'
     if (reason === 'login' && !hasLogin) reason = 'noLogin'
     const explained = isKnownProblem(reason)
       ? problem(reason, { hostname: place.hostname, brand: inspection.brand })

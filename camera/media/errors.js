@@ -11,6 +11,8 @@ const CAUSES = {
   unknownHost:
     'its host name is unknown. Check the spelling, or use its IP address',
   noAnswer: 'it did not answer. Check that it is on, and on this network',
+  otherKey:
+    'its certificate has changed, so it may be another device. If you reset or replaced the camera, enter its password again',
   hungUp: 'it closed the connection',
   noPicture: 'it has no picture. Give a camera, a video or an image'
 }

@@ -7,6 +7,7 @@ import {
   lastComplaint,
   runFfmpeg
 } from './ffmpeg.js'
+import { checkPinAt } from './pinning.js'
 import { readRtsp } from './rtsp/index.js'
 import { describeSource } from './source.js'
 import { openWebcam } from './webcam.js'
@@ -63,6 +64,8 @@ export async function inspect(described, { needs, signal } = {}) {
   try {
     checkFfmpeg()
     if (source.path) await requirePath(source.path)
+    if (source.pins && /^(https|rtmps):/.test(source.address))
+      await checkPinAt(new URL(source.address), source.pins, signal)
     if (source.kind === 'webcam')
       source = { ...source, ...(await openWebcam(source.path)) }
     if (!source.video)

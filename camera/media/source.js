@@ -45,7 +45,7 @@ function scriptFor(address, { isRtsp, transport }) {
   return ['ffconcat version 1.0', `file '${quoted}'`, ...lines, ''].join('\n')
 }
 
-function networkSource({ address: typed, transport, ...given }) {
+function networkSource({ address: typed, transport, pins, ...given }) {
   const { url, ...inAddress } = splitLogin(typed.trim())
   if (!url?.host)
     throw new UserError(
@@ -54,7 +54,7 @@ function networkSource({ address: typed, transport, ...given }) {
   const login = given.username || given.password ? given : inAddress
   const { username = '', password = '', loginHasEscape } = login
   const isRtsp = /^rtsps?:/.test(url.protocol)
-  const rtsp = isRtsp && { address: url.href, username, password }
+  const rtsp = isRtsp && { address: url.href, username, password, pins }
   url.username = encodeURIComponent(username)
   url.password = encodeURIComponent(password)
   return {
@@ -65,6 +65,7 @@ function networkSource({ address: typed, transport, ...given }) {
     hasLogin: !!(username || password),
     loginHasEscape,
     rtsp,
+    pins,
     transport,
     input: args`-protocol_whitelist ${PROTOCOLS} -fpsprobesize 0 -f concat -safe 0 -auto_convert 0 -i pipe:0`,
     script: () => scriptFor(url.href, { isRtsp, transport })
@@ -73,7 +74,7 @@ function networkSource({ address: typed, transport, ...given }) {
 
 /**
  * Turns a source into its `kind`, ffmpeg's `input` options and a `label` that is safe to show. A source is what a
- * person typed, or a network stream `{address, username, password, transport}`, which is never taken for a file.
+ * person typed, or a network stream `{address, username, password, transport, pins}`, which is never taken for a file.
  */
 export function describeSource(source) {
   if (source.lavfi)

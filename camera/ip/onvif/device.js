@@ -9,10 +9,10 @@ const IR_CUT_FILTER = { auto: 'AUTO', on: 'OFF', off: 'ON' }
 
 const tag = (name, text) => `<${name}>${escapeXml(text)}</${name}>`
 
-/** For a call that a camera need not support. A refused login still ends everything. */
+/** For a call that a camera need not support. A refused login or a changed key still ends everything. */
 const orNothing = (call) =>
   call.catch((error) => {
-    if (error.reason === 'login') throw error
+    if (['login', 'otherKey'].includes(error.reason)) throw error
     return null
   })
 

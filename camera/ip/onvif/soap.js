@@ -5,6 +5,7 @@ import { once } from 'node:events'
 import http from 'node:http'
 import https from 'node:https'
 import pLimit from 'p-limit'
+import { checkPin } from '../../media/pinning.js'
 import { answerChallenge } from '../../media/rtsp/connection.js'
 import { problem } from '../problems.js'
 import { envelope, escapeXml, readBody, textOf } from './xml.js'
@@ -24,17 +25,19 @@ export const SERVICES = {
 /** Sends one request. Gives `{status, challenges, body}`, where `body` is null unless the answer is SOAP. */
 export async function send(url, call, options) {
   const { service, action, content = '', answerMs = ANSWER_MS } = call
-  const { header = '', authorization, signal } = options
+  const { header = '', authorization, pins, signal } = options
   const namespace = SERVICES[service]
   const xml = envelope(
     header,
     `<${action} xmlns="${namespace}">${content}</${action}>`
   )
-  const request = (url.startsWith('https:') ? https : http).request(url, {
+  const secure = url.startsWith('https:')
+  const request = (secure ? https : http).request(url, {
     method: 'POST',
     agent: false,
-    // Cameras sign their own certificates, and many write sloppy headers.
+    // checkPin decides instead.
     rejectUnauthorized: false,
+    // Many cameras write sloppy headers.
     insecureHTTPParser: true,
     signal,
     headers: {
@@ -47,9 +50,14 @@ export async function send(url, call, options) {
     answerMs
   )
   try {
-    const [response] = await once(request.end(xml), 'response')
-    // From here on, a failure shows as one of the response.
+    // Each wait below hears of a failure by itself.
     request.on('error', () => {})
+    if (secure) {
+      const [socket] = await once(request, 'socket')
+      await once(socket, 'secureConnect')
+      checkPin(socket, pins)
+    }
+    const [response] = await once(request.end(xml), 'response')
     let text = ''
     for await (const chunk of response.setEncoding('utf8'))
       if ((text += chunk).length > MAX_BYTES)
@@ -110,6 +118,7 @@ export function createSession(deviceUrl, login, signal) {
     return send(url, request, {
       header: usernameToken(login, offsetMs),
       authorization: authorize?.('POST', pathname + search),
+      pins: login.pins,
       signal
     })
   }

@@ -28,14 +28,14 @@ function answer(camera, head) {
   // Nobody waits for a TEARDOWN, so it would count towards a test's next step.
   if (header('Authorization') && method !== 'TEARDOWN')
     camera.logins.push(isRight)
-  camera.requests.push(`${method} ${url.replace(/^rtsp:\/\/[^/]*/, '')}`)
+  camera.requests.push(`${method} ${url.replace(/^rtsps?:\/\/[^/]*/, '')}`)
   if (!isRight) return [401, `WWW-Authenticate: ${challenge(camera)}`]
   if (camera.busy) return [453]
   if (method === 'SETUP')
     return [200, 'Session: 7\r\nTransport: RTP/AVP/TCP;interleaved=4-5']
   if (method !== 'DESCRIBE') return [200]
 
-  const origin = /^rtsp:\/\/[^/]*/.exec(url)[0]
+  const origin = /^rtsps?:\/\/[^/]*/.exec(url)[0]
   if (!camera.streams.some(({ path }) => url === origin + path)) return [404]
   if (header('Require') && !camera.backchannel) return [551]
   const talk = header('Require') ? backchannel(camera.backchannel) : []

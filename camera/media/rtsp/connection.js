@@ -4,6 +4,7 @@ import { once } from 'node:events'
 import net from 'node:net'
 import tls from 'node:tls'
 import { SourceError } from '../errors.js'
+import { checkPin } from '../pinning.js'
 
 const ANSWER_MS = 8000
 // Room for the largest packet, with a read's worth behind it.
@@ -136,7 +137,7 @@ function splitIncoming({ onPacket, onMessage, onGarbage, onDrained }) {
  * is refused. `closed` resolves with the error that ended the connection.
  */
 export async function openRtsp(
-  { address, username = '', password = '' },
+  { address, username = '', password = '', pins },
   { signal, headers: always, onPacket = () => {}, beforeClosing, canWait } = {}
 ) {
   signal?.throwIfAborted()
@@ -151,7 +152,7 @@ export async function openRtsp(
     host: hostname.replace(/^\[|\]$/g, ''),
     port: port || (secure ? 322 : 554),
     noDelay: true,
-    // Cameras sign their own certificates, so there is nobody to check one with.
+    // checkPin decides instead.
     rejectUnauthorized: false,
     onread: splitIncoming({
       onPacket,
@@ -241,6 +242,7 @@ export async function openRtsp(
   }
 
   await inTime(once(socket, secure ? 'secureConnect' : 'connect'))
+  if (secure) checkPin(socket, pins)
   return {
     socket,
     request,
