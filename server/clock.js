@@ -41,6 +41,7 @@ export async function openClock({ config, db, signals, chores, log }) {
   const now = () => Math.round(origin + performance.now())
   let lastStamp = start
   let savedAt = -Infinity
+  const openedAt = performance.now()
 
   // How long the wall clock has run since it last jumped by a day or more.
   const heldBefore =
@@ -96,7 +97,10 @@ export async function openClock({ config, db, signals, chores, log }) {
     await moveEvents(jumpMs)
     lastBootTime = next
     log.warn(`The clock jumped to ${new Date().toISOString()}`)
-    await signals.clockJumped.send()
+    await signals.clockJumped.send({
+      jumpMs,
+      runMs: performance.now() - openedAt
+    })
   }
 
   let warned = false
@@ -138,6 +142,10 @@ export async function openClock({ config, db, signals, chores, log }) {
     /** The steady time, but never the same twice. */
     stamp: () => (lastStamp = Math.max(now(), lastStamp + 1)),
     lastStamp: () => lastStamp,
+    /** Whether the wall clock has jumped ahead by days, and is not believed yet. */
+    isAhead: () => Date.now() - now() >= DAY_MS,
+    /** A stored wall time beyond this was written by a clock that was ahead. */
+    horizon: () => Math.max(now(), Date.now()) + 2 * SAVE_MS,
     /** A recent wall time as steady time. */
     toSteady: (wallTime) => wallTime + now() - Date.now(),
     /** The moment to count an age up to, when that age deletes something. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { addEvent } from './events/testing.js'
+import { addEvent, reportEvent } from './events/testing.js'
 import { startTestServer, until } from './testing.js'
 
 const HOUR = 3_600_000
@@ -91,4 +91,96 @@ test('a clock that was a year ahead for a moment leaves events, order and catch-
     [third, second, first]
   )
   assert.equal(events[2].startedAt, startedAt)
+})
+
+test('after a start in the past, events are judged by the present guard', async (t) => {
+  const { server, owner, camera, wall } = await start(t, -2 * HOUR)
+  await owner.ok.post('/groups', {
+    name: 'Indoors',
+    cameraIds: [camera.id],
+    modes: { home: 'off' }
+  })
+  async function restartAt(errorMs) {
+    await server.close()
+    wall.errorMs = errorMs
+    await server.restart()
+  }
+  await restartAt(-DAY)
+  assert.equal((await reportEvent(camera)).status, 410)
+  await restartAt(0)
+  await owner.ok.put('/mode', { mode: 'away' })
+  await restartAt(-HOUR)
+  assert.equal((await reportEvent(camera)).status, 200)
+})
+
+/** Night comes in an hour by the true time, and again every day. */
+const nightly = () => ({
+  timeZone: 'UTC',
+  switches: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+    weekday,
+    time: new Date(trueNow() + HOUR).toISOString().slice(11, 16),
+    mode: 'night'
+  }))
+})
+
+test('a wrong clock neither overrules a switch by hand nor stops the schedule', async (t) => {
+  const { server, owner, wall } = await start(t, -2 * DAY)
+  async function modeAt(errorMs, { restart } = {}) {
+    if (restart) await server.close()
+    wall.errorMs = errorMs
+    if (restart) await server.restart()
+    await server.parts.modes.followSchedules()
+    return (await owner.ok.get('/mode')).mode
+  }
+  await owner.ok.patch('/mode/settings', { schedule: nightly() })
+  await owner.ok.put('/mode', { mode: 'away' })
+  assert.equal(await modeAt(0), 'away')
+  await server.close()
+  await server.restart({ clockTrustMs: 0 })
+  await modeAt(YEAR, { restart: true })
+  assert.equal(await modeAt(0), 'away')
+  assert.equal(await modeAt(2 * HOUR, { restart: true }), 'night')
+})
+
+test('an invitation made in the past still opens, and shows a guest no older event', async (t) => {
+  const { server, owner, camera, wall } = await start(t)
+  await addEvent(camera)
+  await server.close()
+  wall.errorMs = -45 * DAY
+  await server.restart()
+  const { invitation } = await owner.ok.post(`/cameras/${camera.id}/shares`, {
+    inviteeContact: 'guest@example.com',
+    role: 'guest'
+  })
+  wall.errorMs = 0
+  await server.parts.clock.check()
+  const guest = await server.user('guest@example.com')
+  await server.ok.post('/invitation/offer', { invitation })
+  const [{ id }] = await owner.ok.get('/shares')
+  await guest.ok.post(`/shares/${id}/accept`)
+  assert.deepEqual(await guest.ok.get('/events'), [])
+})
+
+test('a share that has ended stays ended after a start in the past', async (t) => {
+  const { server, owner, camera, wall, setClock } = await start(t)
+  const guest = await server.user()
+  const { id } = await owner.ok.post(`/cameras/${camera.id}/shares`, {
+    inviteeContact: guest.contact,
+    until: new Date(trueNow() + HOUR).toISOString()
+  })
+  await guest.ok.post(`/shares/${id}/accept`)
+  await setClock(3 * HOUR)
+  await until(
+    () =>
+      server.parts.db
+        .selectFrom('shares')
+        .select('id')
+        .where('status', '=', 'revoked')
+        .executeTakeFirst(),
+    { timeout: 20_000 }
+  )
+  await server.close()
+  wall.errorMs = 0
+  await server.restart()
+  assert.deepEqual(await guest.ok.get('/cameras'), [])
 })

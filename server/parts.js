@@ -161,10 +161,18 @@ export async function createParts({ config, log, db, vault }, onClose) {
 
   // Modes
   const guards = createGuards({ db, access, links, phones, signals })
-  const modes = createModes({ db, vault, guards, chores })
+  const modes = createModes({ db, vault, clock, guards, signals, chores })
 
   // People
-  const shareChanges = createShareChanges({ db, vault, access, phones, chores })
+  const shareChanges = createShareChanges({
+    db,
+    vault,
+    clock,
+    access,
+    phones,
+    signals,
+    chores
+  })
   const inviting = createInviting({ db, vault, access, shareChanges })
 
   // Accounts

@@ -134,14 +134,14 @@ export async function addRoutes({
   })
   add(addPracticeRoutes, { practice })
 
-  add(addGroupRoutes, { db, vault, links, phones, guards })
+  add(addGroupRoutes, { db, vault, links, phones, guards, cameraConfig })
   add(addModeRoutes, { modes })
   add(addShareRoutes, { db, vault, addresses, phones, inviting, shareChanges })
 
   add(addUploadRoutes, { db, takeReport, clips, recordings })
   add(addEventRoutes, { db, vault, grants, phones, storage, recordings })
   add(addListRoutes, { db, vault, access, grants })
-  add(addKeptRoutes, { db, vault, access, phones, storage, chores })
+  add(addKeptRoutes, { db, vault, clock, access, phones, storage, chores })
   add(addMediaRoutes, { db, vault, clips, log })
   add(addWatchRoutes, { db, recordings })
 

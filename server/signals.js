@@ -14,6 +14,7 @@ function createSignal() {
  * part of the change, or that gives an answer, is a direct call instead.
  */
 export const createSignals = () => ({
+  /** `{jumpMs, runMs}`: by how much, and after how long a run */
   clockJumped: createSignal(),
   /** `{user}` */
   accountCreated: createSignal(),

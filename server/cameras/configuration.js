@@ -1,4 +1,4 @@
-import { turnZone } from '#protocol'
+import { EventType, turnZone } from '#protocol'
 import { recipientOf, saveAlertChoices } from '../alerts/recipients.js'
 import { HttpError } from '../http/errors.js'
 import { readDetection, readSettings } from './stored.js'
@@ -78,6 +78,11 @@ export function createCameraConfig({ db, access, links, phones }) {
           { cameraId, userId },
           { pushEnabled, alertLabels }
         )
+        if (EventType.options.some((kind) => kind in rules))
+          await trx
+            .deleteFrom('pausedDetection')
+            .where('cameraId', '=', cameraId)
+            .execute()
         return (
           Object.keys(rules).length > 0 && {
             detection: JSON.stringify({
@@ -91,5 +96,16 @@ export function createCameraConfig({ db, access, links, phones }) {
     return detectionOf(db, userId, camera)
   }
 
-  return { changeSettings, changeDetection }
+  /** Gives a camera that 0.1.0 had paused its former kinds of detection back. */
+  async function resume(userId, cameraId) {
+    const paused = await db
+      .selectFrom('pausedDetection')
+      .select('modes')
+      .where('cameraId', '=', cameraId)
+      .executeTakeFirst()
+    if (paused)
+      await changeDetection(userId, cameraId, JSON.parse(paused.modes))
+  }
+
+  return { changeSettings, changeDetection, resume }
 }

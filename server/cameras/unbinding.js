@@ -9,6 +9,7 @@ const BINDING_TABLES = [
   'pushMutes',
   'alertChoices',
   'guardChanges',
+  'pausedDetection',
   'firmwareJobs'
 ]
 

@@ -9,7 +9,7 @@ const LATE_DELIVERY_MS = 30 * 86_400_000
 /** The events that an owner chose to keep when unbinding a camera. */
 export function addKeptRoutes(
   app,
-  { db, vault, access, phones, storage, chores }
+  { db, vault, clock, access, phones, storage, chores }
 ) {
   app.get(
     '/events/kept',
@@ -55,26 +55,30 @@ export function addKeptRoutes(
   )
 
   // An unbound camera is kept only to name its events, and those that it has yet to deliver.
-  chores.add({ what: 'forget unbound cameras', everyMs: 3_600_000 }, () =>
-    db.transaction().execute(async (trx) => {
-      const anyEvent = trx
-        .selectFrom('events')
-        .select('events.id')
-        .whereRef('cameraId', '=', 'cameras.id')
-      const emptied = await trx
-        .selectFrom('cameras')
-        .select('id')
-        .where('boundSerial', 'is', null)
-        .where((eb) =>
-          eb('unboundAt', 'is', null).or(
-            'unboundAt',
-            '<',
-            Date.now() - LATE_DELIVERY_MS
+  chores.add(
+    { what: 'forget unbound cameras', everyMs: 3_600_000 },
+    async () => {
+      const now = await clock.expiryTime()
+      await db.transaction().execute(async (trx) => {
+        const anyEvent = trx
+          .selectFrom('events')
+          .select('events.id')
+          .whereRef('cameraId', '=', 'cameras.id')
+        const emptied = await trx
+          .selectFrom('cameras')
+          .select('id')
+          .where('boundSerial', 'is', null)
+          .where((eb) =>
+            eb('unboundAt', 'is', null).or(
+              'unboundAt',
+              '<',
+              now - LATE_DELIVERY_MS
+            )
           )
-        )
-        .where((eb) => eb.not(eb.exists(anyEvent)))
-        .execute()
-      for (const { id } of emptied) await deleteCamera(trx, id)
-    })
+          .where((eb) => eb.not(eb.exists(anyEvent)))
+          .execute()
+        for (const { id } of emptied) await deleteCamera(trx, id)
+      })
+    }
   )
 }

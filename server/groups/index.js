@@ -26,7 +26,10 @@ import { findGroup, snoozeOf } from './queries.js'
 const presentAll = (arrangement) =>
   arrangement.groups.map((group) => presentGroup(arrangement, group))
 
-export function addGroupRoutes(app, { db, vault, links, phones, guards }) {
+export function addGroupRoutes(
+  app,
+  { db, vault, links, phones, guards, cameraConfig }
+) {
   /** Saves a change, tells the user's phones, and gives their groups as they now are. `change` may be a function of the transaction. */
   async function commit({ userId }, change) {
     const arrangement = await guards.transaction(userId, async (trx) => {
@@ -132,6 +135,8 @@ export function addGroupRoutes(app, { db, vault, links, phones, guards }) {
         .select('serial')
         .where('placements.groupId', '=', id)
         .execute()
+      for (const member of body.enabled ? members : [])
+        if (!member.shareId) await cameraConfig.resume(userId, member.id)
       return members.map(({ id: cameraId, serial, shareId }) => {
         const result = links.reportOf(serial) ? 'applied' : 'waiting'
         return { cameraId, result: shareId ? 'not-owner' : result }

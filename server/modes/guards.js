@@ -1,6 +1,7 @@
 import { guardInForce, householdOf } from './queries.js'
 
-const HISTORY_MS = 90 * 24 * 3_600_000
+// A count and not an age, which a wrong clock would misjudge.
+const KEPT_CHANGES = 1000
 
 const guardsOf = (trx, ownerId) =>
   trx
@@ -12,16 +13,21 @@ const guardsOf = (trx, ownerId) =>
 
 async function logChanges(trx, cameras) {
   const at = Date.now()
-  // Later entries exist only if the server's clock has been set back.
-  await trx
-    .deleteFrom('guardChanges')
-    .where(
-      'cameraId',
-      'in',
-      cameras.map(({ id }) => id)
-    )
-    .where((eb) => eb('at', '<', at - HISTORY_MS).or('at', '>=', at))
-    .execute()
+  for (const { id } of cameras) {
+    const oldestKept = trx
+      .selectFrom('guardChanges')
+      .select('at')
+      .where('cameraId', '=', id)
+      .orderBy('at', 'desc')
+      .limit(1)
+      .offset(KEPT_CHANGES)
+    // Later entries exist only if the server's clock has been set back.
+    await trx
+      .deleteFrom('guardChanges')
+      .where('cameraId', '=', id)
+      .where((eb) => eb('at', '<', oldestKept).or('at', '>=', at))
+      .execute()
+  }
   await trx
     .insertInto('guardChanges')
     .values(cameras.map(({ id, guard }) => ({ cameraId: id, at, guard })))

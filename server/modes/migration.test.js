@@ -80,7 +80,7 @@ test('what format 1 had paused becomes Live only in every mode, and nothing star
   const data = await tempFolder(t)
   cpSync(join(ROOT, 'tests/fixtures/format-1/data'), data, { recursive: true })
   addFormat1Cameras(sqlitePath(data))
-  const { parts } = await startTestServer(t, {
+  const { parts, signIn } = await startTestServer(t, {
     data,
     database: undefined,
     s3: undefined
@@ -101,4 +101,27 @@ test('what format 1 had paused becomes Live only in every mode, and nothing star
       assert.deepEqual([guard, { motion, human, sound }], expected, id)
       assert.equal(await guardAt(parts.db, id, Date.now()), guard, id)
     }
+
+  const owner = await signIn(
+    await parts.db
+      .selectFrom('groups')
+      .select('ownerId as id')
+      .where('groups.id', '=', 'mixed')
+      .executeTakeFirst()
+  )
+  await owner.ok.post('/cameras/move', {
+    cameraIds: ['movedOut'],
+    groupId: 'mixed'
+  })
+  await owner.ok.put('/groups/mixed/detection', { enabled: true })
+  for (const [id, kinds] of Object.entries({
+    movedIn: FORMER,
+    movedOut: FORMER,
+    resumed: ON
+  })) {
+    const { motion, human, sound } = await owner.ok.get(
+      `/cameras/${id}/detection`
+    )
+    assert.deepEqual({ motion, human, sound }, kinds, id)
+  }
 })

@@ -17,16 +17,20 @@ export const guardInForce = sql`coalesce((
   where p."userId" = cameras."ownerId" and p."cameraId" = cameras.id
 ), 'alert')`.as('guard')
 
-/** The guard that was in force at a time. */
+/**
+ * The guard that was in force at a time. If the last change seems yet to come, the clock
+ * was or is wrong and the times do not compare, so the present guard decides.
+ */
 export async function guardAt(db, cameraId, time) {
-  const change = await db
+  const newest = db
     .selectFrom('guardChanges')
-    .select('guard')
+    .select(['at', 'guard'])
     .where('cameraId', '=', cameraId)
-    .where('at', '<=', time)
     .orderBy('at', 'desc')
     .limit(1)
-    .executeTakeFirst()
+  let change = await newest.executeTakeFirst()
+  if (change?.at > time && change.at <= Date.now())
+    change = await newest.where('at', '<=', time).executeTakeFirst()
   return change?.guard ?? 'alert'
 }
 

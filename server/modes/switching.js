@@ -4,6 +4,8 @@ import { familyShares } from './queries.js'
 import { switchesAround } from './schedule.js'
 
 const SCHEDULE_CHECK_MS = 2000
+// A weekly schedule's next switch is never further off.
+const MAX_WAIT_MS = 8 * 86_400_000
 
 const saveMode = (trx, ownerId, columns) =>
   trx
@@ -59,7 +61,7 @@ async function saveSwitchers(trx, ownerId, switcherIds) {
 }
 
 /** Each owner's mode: who switches it, by hand or by the weekly schedule. */
-export function createModes({ db, vault, guards, chores }) {
+export function createModes({ db, vault, clock, guards, signals, chores }) {
   const readSchedule = (row) =>
     row?.schedule ? JSON.parse(vault.open(row.schedule)) : null
   const scheduleOf = async (trx, ownerId) =>
@@ -70,8 +72,8 @@ export function createModes({ db, vault, guards, chores }) {
         .where('ownerId', '=', ownerId)
         .executeTakeFirst()
     )
-  const nextTime = (schedule) =>
-    switchesAround(schedule, Date.now()).next?.at ?? null
+  const nextTime = (schedule, after = Date.now()) =>
+    switchesAround(schedule, after).next?.at ?? null
 
   const change = (ownerId, work) => guards.transaction(ownerId, work, ['modes'])
 
@@ -129,35 +131,80 @@ export function createModes({ db, vault, guards, chores }) {
         setAt: Date.now(),
         setById: userId,
         setBySchedule: 0,
+        beforeJump: null,
         nextAt: nextTime(await scheduleOf(trx, ownerId))
       })
     })
 
-  const due = (trx) =>
-    trx
-      .selectFrom('modes')
-      .select(['ownerId', 'schedule'])
-      .where('nextAt', '<=', Date.now())
+  /** Saves `columnsFor(row)` in each row of `modes` that `select(db)` finds. */
+  async function changeEach(select, columnsFor) {
+    for (const { ownerId } of await select(db).execute())
+      await change(ownerId, async (trx) => {
+        const row = await select(trx)
+          .where('ownerId', '=', ownerId)
+          .executeTakeFirst()
+        if (row) await saveMode(trx, ownerId, columnsFor(row))
+      })
+  }
+  const rows = (trx) => trx.selectFrom('modes').selectAll()
+
+  // A switch by hand moves with the clock, so that a correction does not overrule it.
+  signals.clockJumped.listen(({ jumpMs, runMs }) => {
+    const before = Date.now() - jumpMs
+    return changeEach(
+      (trx) =>
+        rows(trx)
+          .where('setBySchedule', '=', 0)
+          .where('setAt', '>=', Math.round(before - runMs))
+          .where('setAt', '<=', before + SCHEDULE_CHECK_MS),
+      (row) => ({
+        setAt: row.setAt + jumpMs,
+        nextAt: nextTime(readSchedule(row), row.setAt + jumpMs)
+      })
+    )
+  })
+
+  /** Takes back what was done under a clock that was days ahead. */
+  async function undoFuture() {
+    await changeEach(
+      (trx) =>
+        rows(trx)
+          .where('beforeJump', 'is not', null)
+          .where('setAt', '>', clock.horizon()),
+      (row) => ({ ...JSON.parse(row.beforeJump), beforeJump: null })
+    )
+    await changeEach(
+      (trx) => rows(trx).where('nextAt', '>', clock.horizon() + MAX_WAIT_MS),
+      (row) => ({ nextAt: nextTime(readSchedule(row)) })
+    )
+  }
+
+  function scheduledSwitch(row) {
+    const { mode, setAt, setBySchedule, nextAt } = row
+    const { last, next } = switchesAround(readSchedule(row), Date.now())
+    return {
+      mode: last.mode,
+      setAt: last.at,
+      setById: null,
+      setBySchedule: 1,
+      nextAt: next.at,
+      beforeJump: clock.isAhead()
+        ? (row.beforeJump ??
+          JSON.stringify({ mode, setAt, setBySchedule, nextAt }))
+        : null
+    }
+  }
 
   /** Makes the switches that are due. Of those missed while the server was down, the last counts. */
   const followSchedules = chores.add(
     { what: 'follow the mode schedules', everyMs: SCHEDULE_CHECK_MS },
     async () => {
-      for (const { ownerId } of await due(db).execute())
-        await change(ownerId, async (trx) => {
-          const row = await due(trx)
-            .where('ownerId', '=', ownerId)
-            .executeTakeFirst()
-          if (!row) return
-          const { last, next } = switchesAround(readSchedule(row), Date.now())
-          await saveMode(trx, ownerId, {
-            mode: last.mode,
-            setAt: last.at,
-            setById: null,
-            setBySchedule: 1,
-            nextAt: next.at
-          })
-        })
+      await clock.check()
+      await undoFuture()
+      await changeEach(
+        (trx) => rows(trx).where('nextAt', '<=', Date.now()),
+        scheduledSwitch
+      )
     }
   )
 
@@ -188,7 +235,8 @@ export function createModes({ db, vault, guards, chores }) {
       if (schedule !== undefined)
         await saveMode(trx, ownerId, {
           schedule: schedule && vault.seal(JSON.stringify(schedule)),
-          nextAt: nextTime(schedule)
+          nextAt: nextTime(schedule),
+          beforeJump: null
         })
     })
 

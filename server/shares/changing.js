@@ -1,4 +1,4 @@
-import { sharesByPerson } from '#protocol'
+import { LINK_LIFE_MS, sharesByPerson } from '#protocol'
 import { HttpError, notFound } from '../http/errors.js'
 import {
   forgetCameras,
@@ -16,7 +16,15 @@ import {
 const END_CHECK_MS = 1000
 
 /** Ends shares and changes their terms: by a call, or when their time is up. */
-export function createShareChanges({ db, vault, access, phones, chores }) {
+export function createShareChanges({
+  db,
+  vault,
+  clock,
+  access,
+  phones,
+  signals,
+  chores
+}) {
   /** Call after committing a change to shares. What they no longer allow stops at once. */
   async function enforce(shares) {
     const invitees = await inviteeIds(db, shares)
@@ -79,6 +87,43 @@ export function createShareChanges({ db, vault, access, phones, chores }) {
     const fresh = over.filter(({ id }) => !known.has(id))
     if (fresh.length) await enforce(fresh)
     known = new Set(over.map(({ id }) => id))
+    // Once the end is certain it is written, or a start in the past would reopen the share.
+    const ended = over.filter(
+      ({ status, until }) =>
+        ['pending', 'accepted'].includes(status) && until <= clock.now()
+    )
+    if (ended.length)
+      await db
+        .updateTable('shares')
+        .set({ status: 'revoked' })
+        .where(
+          'id',
+          'in',
+          ended.map(({ id }) => id)
+        )
+        .where('until', '<=', Math.min(clock.now(), Date.now()))
+        .execute()
+  })
+
+  // A guest sees nothing from before a share's time, so that must not stay in the future.
+  const redate = chores.add({ what: 'redate shares', everyMs: 3_600_000 }, () =>
+    db
+      .updateTable('shares')
+      .set({ createdAt: Date.now() })
+      .where('createdAt', '>', clock.horizon())
+      .execute()
+  )
+
+  // A link that was open before a jump keeps the time that it had left.
+  signals.clockJumped.listen(async ({ jumpMs }) => {
+    const before = Date.now() - jumpMs
+    await db
+      .updateTable('shares')
+      .set((eb) => ({ linkUntil: eb('linkUntil', '+', jumpMs) }))
+      .where('linkUntil', '>', before)
+      .where('linkUntil', '<=', before + LINK_LIFE_MS + END_CHECK_MS)
+      .execute()
+    await redate()
   })
 
   return { enforce, end, changeTerms }

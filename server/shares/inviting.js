@@ -76,6 +76,12 @@ async function makeShares(
     trx,
     theirs.filter((share) => !kept.includes(share))
   )
+  // A guest sees events from this time on, so it follows them all even if the clock is behind.
+  const { newest } = await trx
+    .selectFrom('events')
+    .select((eb) => eb.fn.max('startedAt').as('newest'))
+    .executeTakeFirst()
+  const createdAt = Math.max(Date.now(), newest + 1)
   const fresh = cameraIds
     .filter((id) => !kept.some(({ cameraId }) => cameraId === id))
     .map((cameraId) => ({
@@ -84,7 +90,7 @@ async function makeShares(
       inviteeHash,
       inviteeContact: vault.seal(inviteeContact),
       status: 'pending',
-      createdAt: Date.now()
+      createdAt
     }))
   if (fresh.length) await trx.insertInto('shares').values(fresh).execute()
   await refuseCrowded(trx, cameraIds)

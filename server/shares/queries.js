@@ -75,7 +75,7 @@ export const termsColumns = ({ role, until }) => ({
   until: until && Date.parse(until)
 })
 
-/** A share's end is worked out, not written, so that a wrong clock ends none for good. */
+/** A share's end is worked out first and written later, so that a clock that is days ahead ends none for good. */
 export const statusOf = ({ status, until }) =>
   until !== null && until <= Date.now() && status !== 'declined'
     ? 'revoked'

@@ -8,7 +8,8 @@ const isOff = ({ motion, human, sound }) => !motion && !human && !sound
  * Format 1 paused a group by switching off each camera's kinds of detection, and kept
  * the former ones in `pausedDetection`. A group in which nothing detects becomes Live
  * only in every mode, and its cameras get their kinds back. Any other paused camera
- * keeps its kinds off, so that nothing starts to record.
+ * keeps its kinds off, so that nothing starts to record, and keeps its row, so that
+ * turning its group's detection on still brings them back.
  */
 async function convertPaused(db) {
   const rows = await db
@@ -55,6 +56,16 @@ async function convertPaused(db) {
       .where('id', '=', id)
       .execute()
   }
+  const all = await db
+    .selectFrom('cameras')
+    .select(['id', 'detection'])
+    .execute()
+  for (const { id, detection } of all)
+    if (!isOff(JSON.parse(detection)))
+      await db
+        .deleteFrom('pausedDetection')
+        .where('cameraId', '=', id)
+        .execute()
 }
 
 export async function up(db) {
@@ -71,6 +82,8 @@ export async function up(db) {
     // Sealed, since it says when the house is empty.
     .addColumn('schedule', 'text')
     .addColumn('nextAt', 'bigint')
+    // The mode to return to, should the clock that made the last switch prove to be ahead.
+    .addColumn('beforeJump', 'text')
     .execute()
 
   // When each camera's guard changed. An event that arrives late is judged by it.
@@ -97,5 +110,4 @@ export async function up(db) {
   await addColumn('devices', 'videoLostAt', 'bigint')
 
   await convertPaused(db)
-  await db.schema.dropTable('pausedDetection').execute()
 }
