@@ -15,7 +15,12 @@ import { route } from '../http/route.js'
 import { redeemLink, sharesOfLink } from '../shares/links.js'
 import { hashPassword } from './passwords.js'
 import { createSession, sessionsChanged } from './sessions.js'
-import { confirmContact, sharedSalt, usersNamed } from './unconfirmed.js'
+import {
+  confirmContact,
+  sharedSalt,
+  userToReset,
+  usersNamed
+} from './unconfirmed.js'
 import {
   contactHash,
   createUser,
@@ -167,7 +172,7 @@ export function addSignInRoutes(
       const passwordHash = await hashPassword(body.newPassword)
       return finishSignIn(
         await codes.redeem('reset', request, async (trx) => {
-          const [user] = await usersNamed(trx, vault, body.contact)
+          const user = await userToReset(trx, vault, body.contact)
           if (!user) return null
           await replacePassword(trx, user, passwordHash)
           if (user.unconfirmedHash) await confirmContact(trx, user)

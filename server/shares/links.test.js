@@ -209,6 +209,22 @@ test('someone who is signed in uses a link with their own account', async (t) =>
   )
 })
 
+test('a reset leads to the account that was invited under that contact', async (t) => {
+  const { server, cameraIds, invite, join, lastCode, signIn } = await start(t, [
+    'Attic',
+    'Barn'
+  ])
+  await join(await invite(cameraIds[0], 'squatter@example.com'), PARTNER)
+  await join(await invite(cameraIds[1], PARTNER), PARTNER, 'forgotten-99')
+  await server.ok.post('/auth/forgot', { contact: PARTNER })
+  await server.ok.post('/auth/reset', {
+    contact: PARTNER,
+    code: lastCode(),
+    newPassword: PASSWORD
+  })
+  assert.deepEqual(await camerasOf(await signIn(PARTNER, PASSWORD)), ['Barn'])
+})
+
 test('a code confirms the contact, from the account or by a reset', async (t) => {
   const { server, cameraIds, invite, join, lastCode, signIn } = await start(t, [
     'Attic',
