@@ -7,9 +7,9 @@ import {
   presentShare,
   reloadShares,
   selectShares,
+  setTerms,
   shareById,
   sharesOfOwner,
-  termsColumns,
   updateShares
 } from './queries.js'
 
@@ -70,8 +70,7 @@ export function createShareChanges({
       const live = (await chosen(trx, shareId, true)).filter(isLive)
       if (!live.length)
         throw new HttpError(409, 'Their access has ended. Invite them again.')
-      if (Object.keys(terms).length)
-        await updateShares(trx, live, termsColumns(terms))
+      await setTerms(trx, live, terms)
       return reloadShares(trx, live)
     })
     await enforce(shares)

@@ -194,3 +194,47 @@ test("keeping a camera private is the owner's, on all their phones", async (t) =
   )
   assert.equal((await guest.ok.get(path)).keepPrivate, false)
 })
+
+for (const [how, makeGuest] of Object.entries({
+  'a change of role': ({ owner }, { id }) =>
+    owner.ok.patch(`/shares/${id}/person`, { role: 'guest' }),
+  'a second invitation': ({ owner, relative }, { cameraId }) =>
+    owner.ok.post(`/cameras/${cameraId}/shares`, {
+      inviteeContact: relative.contact,
+      role: 'guest'
+    }),
+  async 'an invitation after a revocation'({ owner, relative }, share) {
+    await owner.ok.delete(`/shares/${share.id}`)
+    const { id } = await owner.ok.post(`/cameras/${share.cameraId}/shares`, {
+      inviteeContact: relative.contact,
+      role: 'guest'
+    })
+    await relative.ok.post(`/shares/${id}/accept`)
+  }
+}))
+  test(`family who become a guest by ${how} keep nothing from before`, async (t) => {
+    const home = await startHousehold(t, ['Porch'])
+    const { server, owner, relative, cameras } = home
+    const share = await home.share(cameras[0].id)
+    const old = await addEvent(cameras[0], { clip: Buffer.from('clip') })
+    const [{ latestEvent }] = await relative.ok.get('/cameras')
+    await makeGuest(home, share)
+
+    const [card] = await relative.ok.get('/cameras')
+    assert.deepEqual([card.latestEvent, card.unseenAlerts], [null, 0])
+    assert.deepEqual(await relative.ok.get('/events'), [])
+    assert.equal((await relative.get(`/events/${old}/clip-url`)).status, 404)
+    assert.equal((await server.get(latestEvent.thumbnailUrl)).status, 403)
+
+    // A later end moves nothing.
+    const fresh = await addEvent(cameras[0])
+    const { id } = (await owner.ok.get('/shares')).at(-1)
+    await owner.ok.patch(`/shares/${id}/person`, {
+      role: 'guest',
+      until: inAWeek()
+    })
+    assert.deepEqual(
+      (await relative.ok.get('/events')).map(({ id }) => id),
+      [fresh]
+    )
+  })

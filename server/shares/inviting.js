@@ -11,9 +11,9 @@ import {
   isRunning,
   reloadShares,
   selectShares,
+  setTerms,
   sharesOfOwner,
   statusOf,
-  termsColumns,
   updateShares
 } from './queries.js'
 
@@ -150,7 +150,7 @@ export function createInviting({ db, vault, access, shareChanges }) {
    * on whether the contact has an account, so the reply cannot tell.
    */
   async function invite(userId, body, choose) {
-    const { inviteeContact, role, until } = body
+    const { inviteeContact } = body
     const shares = await db.transaction().execute(async (trx) => {
       const { cameraIds, group } = await choose(trx)
       const inviteeHash = await inviteeHashOf(trx, vault, userId, body)
@@ -159,8 +159,7 @@ export function createInviting({ db, vault, access, shareChanges }) {
         inviteeContact,
         cameraIds
       })
-      if (role || until !== undefined)
-        await updateShares(trx, shares, termsColumns(body))
+      await setTerms(trx, shares, body)
       if (group) await joinGroup(trx, shares, group)
       await linkInvitation(trx, vault, shares)
       return reloadShares(trx, shares)

@@ -38,11 +38,11 @@ export const reloadShares = (db, shares) =>
   selectShares(db).where('shares.id', 'in', idsOf(shares)).execute()
 
 /** What an invitee keeps about a camera. */
-const INVITEE_TABLES = ['placements', 'pushMutes', 'alertChoices']
+const INVITEE_TABLES = ['placements', 'pushMutes', 'alertChoices', 'alerts']
 
-export async function forgetCameras(trx, shares) {
+export async function forgetCameras(trx, shares, tables = INVITEE_TABLES) {
   for (const { cameraId, inviteeId } of shares)
-    for (const table of inviteeId ? INVITEE_TABLES : [])
+    for (const table of inviteeId ? tables : [])
       await trx
         .deleteFrom(table)
         .where('cameraId', '=', cameraId)
@@ -69,11 +69,16 @@ export async function inviteeIds(db, shares) {
   return users.map(({ id }) => id)
 }
 
-/** The columns for ShareTerms. Those left out are undefined, which changes nothing. */
-export const termsColumns = ({ role, until }) => ({
-  role,
-  until: until && Date.parse(until)
-})
+/** Applies ShareTerms. Those left out stay as they are. */
+export async function setTerms(trx, shares, { role, until }) {
+  if (!role && until === undefined) return
+  await updateShares(trx, shares, { role, until: until && Date.parse(until) })
+  if (role !== 'guest') return
+  // A guest sees from `createdAt` on, so family who become one start anew.
+  const newGuests = shares.filter((share) => share.role !== 'guest')
+  await updateShares(trx, newGuests, { createdAt: Date.now() })
+  await forgetCameras(trx, newGuests, ['alerts'])
+}
 
 /** A share's end is worked out first and written later, so that a clock that is days ahead ends none for good. */
 export const statusOf = ({ status, until }) =>
