@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto'
+import { memoize } from '../memoize.js'
 
 export const GRANT_LIFE_MS = 15 * 60_000
 const STEADY_MS = 5 * 60_000
@@ -8,6 +9,7 @@ export function createGrants(vault) {
   const key = vault.derive('grants')
   const sign = (body) =>
     createHmac('sha256', key).update(body).digest('base64url').slice(0, 22)
+  const signSteady = memoize(sign)
 
   return {
     /**
@@ -29,7 +31,7 @@ export function createGrants(vault) {
           data
         ])
       ).toString('base64url')
-      return `${body}.${sign(body)}`
+      return `${body}.${steady ? signSteady(body) : sign(body)}`
     },
 
     /** Null when it is forged, expired or of another kind. */

@@ -25,16 +25,13 @@ const unseenOfEach = (eb, userId) =>
       currentSeenCount(eb, userId, eb.ref('cameras.id'))
     )
 
-const selectCameras = (db, cameras) =>
-  db
-    .selectFrom('cameras')
-    .select('cameras.id')
-    .where('cameras.id', 'in', ['', ...cameras.map(({ id }) => id)])
-
 /** Says whether any of these cameras had unseen alerts. */
 export const markSeen = (db, userId, cameras) =>
   db.transaction().execute(async (trx) => {
-    const unseen = await selectCameras(trx, cameras)
+    const unseen = await trx
+      .selectFrom('cameras')
+      .select('cameras.id')
+      .where('cameras.id', 'in', ['', ...cameras.map(({ id }) => id)])
       .where((eb) => eb.exists(unseenOfEach(eb, userId).select('seenCount')))
       .execute()
     if (!unseen.length) return false
@@ -50,12 +47,8 @@ export const markSeen = (db, userId, cameras) =>
     return true
   })
 
-/** The number of the user's unseen alerts, by camera id. */
-export async function countUnseen(db, userId, cameras) {
-  const rows = await selectCameras(db, cameras)
-    .select((eb) =>
-      unseenOfEach(eb, userId).select(eb.fn.countAll().as('count')).as('count')
-    )
-    .execute()
-  return new Map(rows.map((row) => [row.id, row.count]))
-}
+/** A column for a query of `cameras`: the number of the user's unseen alerts. */
+export const unseenAlerts = (userId) => (eb) =>
+  unseenOfEach(eb, userId)
+    .select(eb.fn.countAll().as('count'))
+    .as('unseenAlerts')

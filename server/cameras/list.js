@@ -1,16 +1,17 @@
 import { visibleCameras } from '../access/queries.js'
-import { countUnseen } from '../alerts/unseen.js'
+import { unseenAlerts } from '../alerts/unseen.js'
 import { thumbnailUrl } from '../events/present.js'
-import { labelsOf, latestEvents } from '../events/queries.js'
+import { labelsOf, withLatestEvent } from '../events/queries.js'
 import { inUsersOrder } from '../groups/arrangements.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
+import { memoize } from '../memoize.js'
 import { guardInForce } from '../modes/queries.js'
 import { statusOf } from './status.js'
 import { readReport, readSettings } from './stored.js'
 
 const selectCameras = (db, userId) =>
-  inUsersOrder(visibleCameras(db, userId), userId)
+  inUsersOrder(withLatestEvent(visibleCameras(db, userId)), userId)
     .innerJoin('devices', 'devices.serial', 'cameras.serial')
     .innerJoin('users', 'users.id', 'cameras.ownerId')
     .select([
@@ -27,24 +28,42 @@ const selectCameras = (db, userId) =>
       'settings',
       'detection',
       guardInForce,
-      'displayName'
+      'displayName',
+      unseenAlerts(userId),
+      'latest.id as eventId',
+      'latest.type',
+      'latest.labels',
+      'latest.startedAt',
+      'latest.thumbnailKey'
     ])
 
-/** Cameras as the API shows them to one caller, in a fixed number of queries. */
+/** Cameras as the API shows them to one caller, in one query. */
 export function createCameraList({ db, vault, grants, links }) {
-  function present(row) {
+  // Every phone asks again after each change, and names seldom change.
+  const openName = memoize(vault.open)
+
+  const presentLatest = (row, { session, origin }) => ({
+    id: row.eventId,
+    type: row.type,
+    labels: labelsOf(row),
+    startedAt: isoTime(row.startedAt),
+    thumbnailUrl: thumbnailUrl(grants, row, { session, origin, camera: row })
+  })
+
+  function present(row, request) {
     const live = links.reportOf(row.serial)
     const report = live ?? readReport(row)
     const { rotation, volume } = readSettings(row)
     const presence = live ? 'online' : 'offline'
-    return {
+    const camera = {
       id: row.id,
       serial: row.serial,
       ownerId: row.ownerId,
+      ownerName: openName(row.displayName),
       shared: row.shareId !== null,
       role: row.role,
       keepPrivate: Boolean(row.keepPrivate) && !row.shareId,
-      name: vault.open(row.name),
+      name: openName(row.name),
       groupId: row.groupId,
       timeZone: row.timeZone,
       model: report.model,
@@ -57,40 +76,18 @@ export function createCameraList({ db, vault, grants, links }) {
       speakerSilent: volume === 0,
       lastSeen: isoTime(live ? Date.now() : row.lastSeen),
       status: row.updating ? 'updating' : presence,
-      ...statusOf(row, report, Boolean(live))
+      latestEvent:
+        row.eventId && row.startedAt >= row.since
+          ? presentLatest(row, request)
+          : null,
+      unseenAlerts: row.unseenAlerts
     }
+    return Object.assign(camera, statusOf(row, report, Boolean(live)))
   }
-
-  const presentLatest = (event, viewer) => ({
-    id: event.id,
-    type: event.type,
-    labels: labelsOf(event),
-    startedAt: isoTime(event.startedAt),
-    thumbnailUrl: thumbnailUrl(grants, event, viewer)
-  })
 
   async function list({ session, origin }, query) {
     const rows = await query.execute()
-    const latest = await latestEvents(
-      db,
-      rows.map(({ id }) => id)
-    )
-    const unseen = await countUnseen(db, session.userId, rows)
-    const ownerNames = {}
-    return rows.map((row) =>
-      Object.assign(present(row), {
-        ownerName: (ownerNames[row.ownerId] ??= vault.open(row.displayName)),
-        latestEvent:
-          latest.get(row.id)?.startedAt >= row.since
-            ? presentLatest(latest.get(row.id), {
-                session,
-                origin,
-                camera: row
-              })
-            : null,
-        unseenAlerts: unseen.get(row.id) ?? 0
-      })
-    )
+    return rows.map((row) => present(row, { session, origin }))
   }
 
   return {

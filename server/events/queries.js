@@ -60,29 +60,19 @@ export function eventsMatching(
 
 export const cursorAfter = ({ startedAt, id }) => `${startedAt}.${id}`
 
-/** Each camera's newest event, by camera id. */
-export async function latestEvents(db, cameraIds) {
-  const events = await db
-    .selectFrom('events')
-    .select(['id', 'cameraId', 'type', 'labels', 'startedAt', 'thumbnailKey'])
-    .where('id', 'in', (eb) =>
+/** Joins each camera's newest event, as `latest`, to a query of `cameras`. */
+export const withLatestEvent = (cameras) =>
+  cameras.leftJoin('events as latest', (join) =>
+    join.on('latest.id', '=', (eb) =>
       eb
-        .selectFrom('cameras')
-        .where('cameras.id', 'in', ['', ...cameraIds])
-        .select((each) =>
-          each
-            .selectFrom('events as own')
-            .select('own.id')
-            .whereRef('own.cameraId', '=', 'cameras.id')
-            .orderBy('own.startedAt', 'desc')
-            .orderBy('own.id', 'desc')
-            .limit(1)
-            .as('id')
-        )
+        .selectFrom('events')
+        .select('events.id')
+        .whereRef('events.cameraId', '=', 'cameras.id')
+        .orderBy('events.startedAt', 'desc')
+        .orderBy('events.id', 'desc')
+        .limit(1)
     )
-    .execute()
-  return new Map(events.map((event) => [event.cameraId, event]))
-}
+  )
 
 /** The objects that hold an event's recording, as a query with nothing selected yet. */
 export const piecesOf = (db, eventId) =>
