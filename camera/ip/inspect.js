@@ -161,12 +161,12 @@ class Inspection {
     const { pathname, search } = new URL(url)
     const origin = /^\w+:\/\/[^/?]+/.exec(url)[0]
     const path = pathname + search
-    await this.identify()
     const server =
       scheme.startsWith('rtsp') &&
       (await findRtsp([origin], AbortSignal.timeout(FIRST_ANSWER_MS)))
     if (server.errors?.[0].unreached)
       throw problem(whyNothingServes(server.errors))
+    await this.identify()
     this.brand = brandOf(server.signs)
     if (server.origin && path.length <= 1) {
       const streams = await this.#ofServer(server)

@@ -128,6 +128,12 @@ test('a saved password never goes to another device', async (t) => {
 
   camera.stop()
   await assert.rejects(locate(former, {}), { reason: 'noAnswer' })
+  // Where nothing answers, the address is at fault and the password is not asked for.
+  for (const address of [camera.address, camera.urls[0]])
+    assert.equal(
+      (await camera.refusal({ address }, { former })).reason,
+      'refused'
+    )
 })
 
 test('the main stream is the largest of the first lens, and the sub-stream is enough for detection', () => {
