@@ -173,7 +173,16 @@ class Inspection {
       if (!streams) throw problem('notFound')
       return streams
     }
-    await this.probe(url)
+    try {
+      await this.probe(url)
+    } catch (error) {
+      if (!scheme.startsWith('http') || error.reason !== 'other') throw error
+      // What answers but does not play may be the camera's web page, copied from a browser.
+      this.place = readCameraAddress(origin)
+      return this.ofHost().catch((later) => {
+        throw isFinal(later) ? later : error
+      })
+    }
     const sub = usualSubPath(path)
     return { address: url, subAddress: sub && origin + sub }
   }
@@ -245,7 +254,10 @@ export async function inspectCamera(fields, options) {
       hasBackchannel({ address, ...login }, signal)
     ])
     return {
-      typed: { address: place.url, subAddress: typedSub?.url ?? null },
+      typed: {
+        address: inspection.place.url,
+        subAddress: typedSub?.url ?? null
+      },
       ...login,
       address,
       subAddress,

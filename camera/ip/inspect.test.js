@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { createServer, request } from 'node:http'
 import test from 'node:test'
 import { inspectCamera } from './inspect.js'
 import { locate } from './locate.js'
@@ -103,6 +105,29 @@ test("a host with its stream's port is searched for the usual paths", async (t) 
     assert.deepEqual([found.address, found.subAddress], camera.urls)
   }
   assert.ok(!camera.requests.some((line) => line.includes('secret')))
+})
+
+test("the address of a camera's web page stands for the camera", async (t) => {
+  const camera = await arrange(t, HABITS.Dahua)
+  const web = createServer((asked, reply) => {
+    const { method, url, headers } = asked
+    if (method === 'GET') return reply.end('<html><body>Log in</body></html>')
+    asked.pipe(
+      request(`http://${camera.address}${url}`, { method, headers }, (answer) =>
+        answer.pipe(reply.writeHead(answer.statusCode, answer.headers))
+      )
+    )
+  }).listen(0, '127.0.0.1')
+  t.after(() => web.close())
+  await once(web, 'listening')
+  const origin = `http://127.0.0.1:${web.address().port}`
+  const address = `${origin}/doc/page/login.asp?_1`
+
+  const error = await camera.refusal({ address, password: 'wrong' })
+  assert.deepEqual([error.reason, camera.logins], ['login', [false]])
+  const found = await camera.inspect({ address })
+  assert.deepEqual([found.address, found.subAddress], camera.urls)
+  assert.equal(found.typed.address, origin)
 })
 
 test('a saved password never goes to another device', async (t) => {
