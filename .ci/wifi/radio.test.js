@@ -108,9 +108,11 @@ for (const [kind, network] of Object.entries(NETWORKS))
   })
 
 test('joins at the first try although the radio was off', async (t) => {
-  await startRouter(t, HOME)
-  sh('rfkill block wifi && nmcli radio wifi off && rfkill unblock wifi')
+  sh('nmcli radio wifi off')
   await until(() => state().includes('unavailable'))
+  // That has blocked the routers' radios too.
+  sh('rfkill unblock 1 2')
+  await startRouter(t, HOME)
   const { wifi } = await startCamera(t)
   assert.equal(await wifi.join(HOME), 'joined')
 })
