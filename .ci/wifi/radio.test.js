@@ -111,7 +111,7 @@ test('joins at the first try although the radio was off', async (t) => {
   sh('nmcli radio wifi off')
   await until(() => state().includes('unavailable'))
   // That has blocked the routers' radios too.
-  sh('rfkill unblock 1 2')
+  sh('ip netns exec routers rfkill unblock 1 2')
   await startRouter(t, HOME)
   const { wifi } = await startCamera(t)
   assert.equal(await wifi.join(HOME), 'joined')

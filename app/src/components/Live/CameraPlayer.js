@@ -21,6 +21,22 @@ import { useColors } from 'src/theme'
 
 // An answer that comes at once would otherwise look as if Retry had done nothing.
 const SHOW_RETRY_MS = 1000
+// The page's first frame reaches the screen a moment after the page reports it.
+const STILL_STAYS_MS = 50
+
+/** Follows `value`, but turns true only `delayMs` after it. */
+function useTrueAfter(value, delayMs) {
+  const [held, setHeld] = useState(false)
+  useEffect(() => {
+    if (!value) return
+    const timer = setTimeout(setHeld, delayMs, true)
+    return () => {
+      clearTimeout(timer)
+      setHeld(false)
+    }
+  }, [value, delayMs])
+  return value && held
+}
 
 function stateOf({ online, camera, stream, report }) {
   if (!online) return 'phoneOffline'
@@ -95,7 +111,10 @@ export default function CameraPlayer({
     setRetrying(false)
   }
 
-  const hasVideo = Boolean(aspect) && state !== 'connecting'
+  const hasVideo = useTrueAfter(
+    Boolean(aspect) && state !== 'connecting',
+    STILL_STAYS_MS
+  )
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}>
       <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
