@@ -42,8 +42,8 @@ test('5. With four online cameras, Multi-View plays four tiles at once', async (
     )
     return ['x', 'y'].map((side) => new Set(boxes.map((box) => box[side])).size)
   }
-  await becomes(columnsAndRows, [1, 4])
-  await button(page, 'Two by two').click()
   await becomes(columnsAndRows, [2, 2])
+  await button(page, 'Two by two').click()
+  await becomes(columnsAndRows, [1, 4])
   await assertAccessible(page)
 })

@@ -14,7 +14,7 @@ const PhonePrefs = z.looseObject({
   quality: Quality.catch('HD'),
   compact: z.boolean().catch(false),
   muted: z.boolean().catch(false),
-  alwaysGrid: z.boolean().catch(false),
+  alwaysGrid: z.boolean().catch(true),
   backgroundAlerts: z.boolean().catch(true),
   askedToNotify: z.boolean().catch(false),
   pendingCode: object
