@@ -34,10 +34,11 @@ export function createBurstDecoder(
       const centre = frameOfSymbol(end, index)
       const last = Math.min(now, centre + SMEAR_FRAMES.after)
       for (let at = centre - SMEAR_FRAMES.before; at <= last; at++) {
-        const { levels } = listener.frameAt(at)
+        const { levels, faintLevels } = listener.frameAt(at)
         for (const bin of bins) {
           for (let near = bin - 1; near <= bin + 1; near++) {
             levels[near] = Math.min(levels[near], UNKNOWN_LEVEL)
+            faintLevels[near] = Math.min(faintLevels[near], UNKNOWN_LEVEL)
           }
         }
       }

@@ -130,6 +130,20 @@ test('silence and household noise give nothing', () => {
   assert.deepEqual(hear(silence(5), ...noises), [])
 })
 
+test('music is not taken for an arriving tone', () => {
+  const decoder = createDecoder(16000)
+  for (const chunk of chunksOf(generateNoise('music', 5, 1), 320)) {
+    decoder.push(chunk)
+    assert.equal(decoder.isHearing(), false)
+  }
+})
+
+test('a short message is read within 0.3 s, through a room', () => {
+  const { samples } = throughRoom(tone(bytes, 0, 1), { leadSeconds: 0.5 })
+  const heard = decodeAll(createDecoder(16000), samples.subarray(0, 12_800))
+  assert.deepEqual(heard, [bytes])
+})
+
 test('broken samples give nothing, and the decoder recovers', () => {
   const samples = fc.float32Array({
     minLength: 1,

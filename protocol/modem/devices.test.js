@@ -12,6 +12,15 @@ for (const [name, device] of Object.entries(DEVICES)) {
   })
 }
 
+test('a faint tone adds up across dropped buffers', () => {
+  const recording = throughHome(tone(bytes, 0, 9), {
+    seed: 3,
+    noiseDb: 1.5,
+    ...DEVICES['all, with G.711']
+  })
+  assert.deepEqual(hear(recording)[0], bytes)
+})
+
 test('the tone gets through noise ten times its power', () => {
   const recording = throughHome(tone(bytes, 0, 9), {
     seed: 3,

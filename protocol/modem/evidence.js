@@ -1,56 +1,80 @@
-// Weighs hearings `{ symbol, frame }`: which tone did each slot most likely hold?
-import { createScoreTables, scoreTable } from './levels.js'
+// Weighs hearings `{ symbol, frame, weight = 1 }`: which tone did each slot most likely hold?
+import { createGradedTables, scoreTable } from './levels.js'
 import { GROUP } from './listen.js'
 import { baseTone, NARROW_BINS } from './slots.js'
 
 const PILOT_SCORES = scoreTable(1.5, 6)
 const CLEAR_PILOT_SCORE = 1.2
 const CLEAR_SCORES = scoreTable(14, 3)
-const faintScores = createScoreTables(6, 3)
+const faintScores = createGradedTables(2.5, (snr) => scoreTable(snr, 9))
+const MAX_CALM = 1.8
+const SPARSE_CHOICES = 32 // of a symbol with 12 tones, which those scores are for
 
 const isHigh = (slot) => slot.firstBin >= NARROW_BINS
-const mean = (values) => values.reduce((a, b) => a + b, 0) / values.length
+const median = (values) => Float32Array.from(values).sort()[values.length >> 1]
 
-/** The mean score of the pilots that pass `isCounted`. */
-export function pilotScore(hearings, variant, isCounted = () => true) {
+function meanOverPilots(hearings, isCounted, scoreOf) {
   let score = 0
   let count = 0
-  for (const { symbol, frame } of hearings) {
+  for (const { symbol, frame, weight = 1 } of hearings) {
     for (const slot of symbol.pilots) {
       if (!isCounted(slot)) continue
-      const level = frame.levels[slot.firstBin + baseTone(slot, variant)]
-      score += PILOT_SCORES[level]
-      count++
+      score += weight * scoreOf(slot, frame)
+      count += weight
     }
   }
   return count && score / count
 }
 
+/** The mean score of the pilots that pass `isCounted`. */
+export const pilotScore = (hearings, variant, isCounted = () => true) =>
+  meanOverPilots(
+    hearings,
+    isCounted,
+    (slot, { levels }) =>
+      PILOT_SCORES[levels[slot.firstBin + baseTone(slot, variant)]]
+  )
+
+/** How far those pilots stand out from the other bins of their slots: 0 if they are missing. */
+const pilotLead = (hearings, variant, isCounted) =>
+  meanOverPilots(hearings, isCounted, (slot, { faintLevels }) => {
+    const scoreOf = (tone) => PILOT_SCORES[faintLevels[slot.firstBin + tone]]
+    let total = 0
+    for (let tone = 0; tone < slot.choices; tone++) total += scoreOf(tone)
+    return scoreOf(baseTone(slot, variant)) - total / slot.choices
+  })
+
 /** Returns a Map from data slots to the score of each of their tones. */
 export function gatherEvidence(hearings, variant) {
   // Telephone-grade audio has no high band, whatever rate it arrives at.
   const isWide =
-    pilotScore(hearings, variant, isHigh) >
-    pilotScore(hearings, variant, (slot) => !isHigh(slot)) / 8
+    pilotLead(hearings, variant, isHigh) >
+    pilotLead(hearings, variant, (slot) => !isHigh(slot)) / 4
   const isAudible = (slot) => isWide || !isHigh(slot)
-  const heard = hearings.flatMap(({ symbol, frame }) =>
+  const heard = hearings.flatMap(({ symbol, frame, weight = 1 }) =>
     symbol.data.filter(isAudible).map((slot) => ({
       slot,
-      levels: frame.levels,
+      frame,
+      weight,
       floor:
         frame.floors[Math.floor((slot.firstBin + slot.choices / 2) / GROUP)]
     }))
   )
   // Under a clear tone the floor is the tone's own echo, and tells nothing.
   const isClear = pilotScore(hearings, variant, isAudible) > CLEAR_PILOT_SCORE
-  const usualFloor = mean(heard.map(({ floor }) => floor))
+  const usualFloor = median(heard.map(({ floor }) => floor))
   const evidence = new Map()
-  for (const { slot, levels, floor } of heard) {
-    const table = isClear ? CLEAR_SCORES : faintScores(usualFloor - floor)
+  for (const { slot, frame, weight, floor } of heard) {
+    // The more tones a symbol has, the weaker each one is.
+    const calm =
+      Math.min(MAX_CALM, usualFloor - floor) +
+      Math.log(slot.choices / SPARSE_CHOICES)
+    const table = isClear ? CLEAR_SCORES : faintScores(calm)
+    const levels = isClear ? frame.levels : frame.faintLevels
     if (!evidence.has(slot)) evidence.set(slot, new Float32Array(slot.choices))
     const scores = evidence.get(slot)
     for (let tone = 0; tone < slot.choices; tone++) {
-      scores[tone] += table[levels[slot.firstBin + tone]]
+      scores[tone] += weight * table[levels[slot.firstBin + tone]]
     }
   }
   return evidence

@@ -22,18 +22,17 @@ export const scoreTable = (snr, smoothness) =>
 /**
  * All tones are equally loud, so they stand out more where noise is lower.
  * Returns tableFor(calm), where `calm` is how far the log of a band's noise
- * floor lies below the usual one.
+ * floor lies below the usual one, and `snr` is a tone's at the usual floor.
  */
-export function createScoreTables(snr, smoothness) {
+export function createGradedTables(snr, createTable) {
   const tables = []
   return (calm) => {
     const grade = Math.max(
       -GRADES,
       Math.min(GRADES, Math.round((0.85 * calm) / GRADE_STEP))
     )
-    return (tables[GRADES + grade] ??= scoreTable(
-      snr * Math.exp(grade * GRADE_STEP),
-      smoothness
+    return (tables[GRADES + grade] ??= createTable(
+      snr * Math.exp(grade * GRADE_STEP)
     ))
   }
 }
