@@ -9,6 +9,7 @@ import { UserError } from '#protocol'
 import { readIdentity } from '../camera/identity.js'
 import { connect } from '../camera/rpc.js'
 import { keepRunning } from '../protocol/retry.js'
+import { findRow } from '../server/database/rows.js'
 import { enroll, serverDetails } from '../server/devices/enrolment.js'
 import { writeWhole } from '../server/files.js'
 import { isOurs } from './variables.js'
@@ -24,11 +25,7 @@ export const identityPath = (parts, name) =>
 async function savedIdentity({ db }, path) {
   if (!existsSync(path)) return null
   const identity = await readIdentity(path)
-  const known = await db
-    .selectFrom('devices')
-    .select('revoked')
-    .where('serial', '=', identity.serial)
-    .executeTakeFirst()
+  const known = await findRow(db, 'devices', { serial: identity.serial })
   // It is not replaced: its camera and events may be in a database that was left out by mistake.
   if (!known)
     throw new UserError(

@@ -3,6 +3,7 @@
 // too old is decided by the steady time here.
 import { uptime } from 'node:os'
 import { readMeta, writeMeta } from './database/meta.js'
+import { updateRows } from './database/rows.js'
 import { newId } from './ids.js'
 
 const DAY_MS = 86_400_000
@@ -67,11 +68,9 @@ export async function openClock({ config, db, signals, chores, log }) {
 
   const moveEvents = (byMs) =>
     db.transaction().execute(async (trx) => {
-      await trx
-        .updateTable('events')
-        .set((eb) => ({ startedAt: eb('startedAt', '+', byMs) }))
-        .where('clockPeriod', '=', period.id)
-        .execute()
+      await updateRows(trx, 'events', { clockPeriod: period.id }, (eb) => ({
+        startedAt: eb('startedAt', '+', byMs)
+      }))
       await save(trx)
     })
 

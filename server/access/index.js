@@ -1,5 +1,6 @@
 import { findSession, sessionById } from '../accounts/sessions.js'
 import { userById } from '../accounts/users.js'
+import { findRow } from '../database/rows.js'
 import { authenticateDevice } from '../devices/queries.js'
 import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { findCamera } from './queries.js'
@@ -12,12 +13,7 @@ export function createAccess({ db, vault, clock, grants, log }) {
   async function isStillAllowed({ session, camera, device, live }) {
     if (device)
       return Boolean(
-        await db
-          .selectFrom('devices')
-          .select('serial')
-          .where('serial', '=', device.serial)
-          .where('revoked', '=', 0)
-          .executeTakeFirst()
+        await findRow(db, 'devices', { serial: device.serial, revoked: 0 })
       )
     if (!(await sessionById(db, session.id))) return false
     if (!camera) return true

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { setTimeout as delay } from 'node:timers/promises'
+import { deleteRows, findRow } from '../database/rows.js'
 import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
@@ -49,12 +50,10 @@ export function createCodes({ config, db, vault, messages, log }) {
       .orderBy('expiresAt', 'desc')
 
   const isInvited = (contact) =>
-    db
-      .selectFrom('shares')
-      .select('id')
-      .where('inviteeHash', '=', contactHash(vault, contact))
-      .where('status', '=', 'pending')
-      .executeTakeFirst()
+    findRow(db, 'shares', {
+      inviteeHash: contactHash(vault, contact),
+      status: 'pending'
+    })
 
   /** Counts one guess at `count` codes, and returns the function that takes it back. */
   async function countGuess(request, purpose, count) {
@@ -173,10 +172,7 @@ export function createCodes({ config, db, vault, messages, log }) {
         const ids = live.map(({ id }) => id)
         if (result) {
           await refund()
-          await trx
-            .deleteFrom('attempts')
-            .where('contactHash', '=', match.contactHash)
-            .execute()
+          await deleteRows(trx, 'attempts', { contactHash: match.contactHash })
         } else
           await trx
             .updateTable('attempts')

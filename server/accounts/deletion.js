@@ -1,4 +1,5 @@
 import { endBinding } from '../cameras/unbinding.js'
+import { deleteRows } from '../database/rows.js'
 import { signedOut } from '../http/errors.js'
 import { schedulePurge } from '../storage/purge.js'
 import { userById } from './users.js'
@@ -32,11 +33,8 @@ export const createAccountDeletion =
         .execute()
 
       await schedulePurge(trx, user.id)
-      await trx
-        .deleteFrom('attempts')
-        .where('contactHash', '=', user.contactHash)
-        .execute()
-      await trx.deleteFrom('users').where('id', '=', user.id).execute()
+      await deleteRows(trx, 'attempts', { contactHash: user.contactHash })
+      await deleteRows(trx, 'users', { id: user.id })
       return { ended, owners: owners.map(({ ownerId }) => ownerId) }
     })
     await access.recheck([user.id])

@@ -10,6 +10,7 @@ import {
   byAccountSwitch
 } from '#protocol'
 import { addressOf } from '../alerts/addresses.js'
+import { deleteRows } from '../database/rows.js'
 import { HttpError, notFound, signedOut } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isoTime } from '../ids.js'
@@ -42,11 +43,7 @@ export function addAccountRoutes(
   }
 
   async function endSession({ userId }, id, reply) {
-    const { numDeletedRows } = await db
-      .deleteFrom('sessions')
-      .where('id', '=', id)
-      .where('userId', '=', userId)
-      .executeTakeFirst()
+    const { numDeletedRows } = await deleteRows(db, 'sessions', { id, userId })
     if (!numDeletedRows) throw notFound('session')
     await sessionsChanged({ access, phones }, userId)
     return reply.code(204).send()

@@ -1,17 +1,13 @@
 import { UserError, byAccountSwitch, isEmail } from '#protocol'
+import { deleteRows, findRow, updateRows } from '../database/rows.js'
 import { isoTime, newId } from '../ids.js'
 
 export const contactHash = (vault, contact) => vault.hash('contact', contact)
 
 export const userByContact = (db, vault, contact) =>
-  db
-    .selectFrom('users')
-    .selectAll()
-    .where('contactHash', '=', contactHash(vault, contact))
-    .executeTakeFirst()
+  findRow(db, 'users', { contactHash: contactHash(vault, contact) })
 
-export const userById = (db, id) =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
+export const userById = (db, id) => findRow(db, 'users', { id })
 
 export const hasUsers = async (db) =>
   Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst())
@@ -47,20 +43,13 @@ export async function replacePassword(
   passwordHash,
   keepSessionId = ''
 ) {
-  await trx
-    .updateTable('users')
-    .set({ passwordHash })
-    .where('id', '=', user.id)
-    .execute()
+  await updateRows(trx, 'users', { id: user.id }, { passwordHash })
   await trx
     .deleteFrom('sessions')
     .where('userId', '=', user.id)
     .where('id', '!=', keepSessionId)
     .execute()
-  await trx
-    .deleteFrom('attempts')
-    .where('contactHash', '=', user.contactHash)
-    .execute()
+  await deleteRows(trx, 'attempts', { contactHash: user.contactHash })
 }
 
 export function presentUser(vault, user) {

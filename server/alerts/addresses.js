@@ -2,6 +2,7 @@
 import { z } from 'zod'
 import { AlertAddress, AlertAddressBody, Forwarding } from '#protocol'
 import { userByContact } from '../accounts/users.js'
+import { deleteRows, findRow } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
@@ -9,11 +10,7 @@ import { sendToAddress } from '../messages/posting.js'
 
 /** `{kind, url, token}`, or undefined. */
 export async function addressOf(db, vault, userId) {
-  const row = await db
-    .selectFrom('alertAddresses')
-    .select('address')
-    .where('userId', '=', userId)
-    .executeTakeFirst()
+  const row = await findRow(db, 'alertAddresses', { userId })
   return row && JSON.parse(vault.open(row.address))
 }
 
@@ -36,10 +33,7 @@ export function addAddressRoutes(
   /** The administrator may not see this person's cameras, so only they can switch a new address on. */
   async function replace(userId, address, session) {
     await db.transaction().execute(async (trx) => {
-      await trx
-        .deleteFrom('alertAddresses')
-        .where('userId', '=', userId)
-        .execute()
+      await deleteRows(trx, 'alertAddresses', { userId })
       if (address)
         await trx
           .insertInto('alertAddresses')

@@ -1,6 +1,7 @@
 // An alert that none of a person's devices has shown is forwarded: by mail, or to their
 // alert address. `alerts.mailAt` and `alerts.addressAt` say when each is due.
 import { presentUser, userById } from '../accounts/users.js'
+import { saveRow } from '../database/rows.js'
 import { allowance } from '../messages/budget.js'
 import { SendError } from '../messages/errors.js'
 import { sendMail } from '../messages/mail.js'
@@ -95,13 +96,7 @@ export function createForwarding({
   async function saveState(key, state, changes) {
     if (Object.entries(changes).every(([name, value]) => state[name] === value))
       return
-    await db
-      .insertInto('forwarding')
-      .values({ ...key, ...changes })
-      .onConflict((row) =>
-        row.columns(['userId', 'channel']).doUpdateSet(changes)
-      )
-      .execute()
+    await saveRow(db, 'forwarding', key, changes)
     if (changes.problem !== state.problem)
       phones.changed([key.userId], ['account'])
   }

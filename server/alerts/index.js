@@ -1,3 +1,4 @@
+import { findRow } from '../database/rows.js'
 import { newId } from '../ids.js'
 import { createDelivery } from './delivery.js'
 import { alertedSince, createRaising } from './raising.js'
@@ -59,11 +60,7 @@ export function createAlerts({
 
   /** The owner hears of it whatever they have silenced, once an hour at most. */
   async function clipFailed(cameraId) {
-    const camera = await db
-      .selectFrom('cameras')
-      .select('ownerId')
-      .where('id', '=', cameraId)
-      .executeTakeFirst()
+    const camera = await findRow(db, 'cameras', { id: cameraId })
     await notify(({ userId }) => userId === camera?.ownerId, {
       cameraId,
       kind: 'clip-failed',

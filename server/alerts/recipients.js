@@ -1,6 +1,7 @@
 import { DETECTION_KINDS, EventType, kindOfLabel } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { readDetection } from '../cameras/stored.js'
+import { deleteRows } from '../database/rows.js'
 import { snoozedUserIds } from '../groups/queries.js'
 import { guardAt } from '../modes/queries.js'
 
@@ -43,11 +44,7 @@ export const recipientOf = async (db, cameraId, userId) =>
 /** Saves a person's own choices for a camera. One that is undefined stays as it is. */
 export async function saveAlertChoices(trx, key, { pushEnabled, alertLabels }) {
   const replace = async (table, values) => {
-    await trx
-      .deleteFrom(table)
-      .where('cameraId', '=', key.cameraId)
-      .where('userId', '=', key.userId)
-      .execute()
+    await deleteRows(trx, table, key)
     if (values)
       await trx
         .insertInto(table)

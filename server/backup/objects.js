@@ -1,3 +1,4 @@
+import { deleteRows, updateRows } from '../database/rows.js'
 import { ObjectMissing, StoreFull, isDamage } from '../storage/errors.js'
 import { objectsKey, readObject, writeObject } from '../storage/objects.js'
 
@@ -15,23 +16,15 @@ const listObjects = (db) =>
     .execute()
 
 const markDamaged = (db, eventId) =>
-  db
-    .updateTable('events')
-    .set({ clipDamaged: 1 })
-    .where('id', '=', eventId)
-    .execute()
+  updateRows(db, 'events', { id: eventId }, { clipDamaged: 1 })
 
 const forget = (db, objects) =>
   db.transaction().execute(async (trx) => {
     for (const { name, eventId, thing } of objects) {
-      await trx.deleteFrom('objects').where('name', '=', name).execute()
+      await deleteRows(trx, 'objects', { name })
       if (thing === 'clip') await markDamaged(trx, eventId)
       else
-        await trx
-          .updateTable('events')
-          .set({ thumbnailKey: null })
-          .where('id', '=', eventId)
-          .execute()
+        await updateRows(trx, 'events', { id: eventId }, { thumbnailKey: null })
     }
   })
 

@@ -1,5 +1,6 @@
 import { EventType, turnZone } from '#protocol'
 import { recipientOf, saveAlertChoices } from '../alerts/recipients.js'
+import { updateRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { readDetection, readSettings } from './stored.js'
 
@@ -34,11 +35,7 @@ export function createCameraConfig({ db, access, links, phones }) {
           409,
           'Settings are read-only while the camera updates.'
         )
-      await trx
-        .updateTable('cameras')
-        .set(columns)
-        .where('id', '=', cameraId)
-        .execute()
+      await updateRows(trx, 'cameras', { id: cameraId }, columns)
       return { ...camera, ...columns }
     })
     await links.sendState(camera.serial)

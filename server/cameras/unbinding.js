@@ -1,4 +1,5 @@
 import { DEFAULT_DETECTION, DEFAULT_SETTINGS } from '#protocol'
+import { deleteRows, updateRows } from '../database/rows.js'
 import { failUploads } from '../events/queries.js'
 import { schedulePurge } from '../storage/purge.js'
 
@@ -64,7 +65,7 @@ export async function endBinding(trx, camera, { keepEvents, factoryReset }) {
 /** The camera's row stays, unbound, to name its events for the former owner. */
 async function keepOnlyEvents(trx, id) {
   for (const table of BINDING_TABLES)
-    await trx.deleteFrom(table).where('cameraId', '=', id).execute()
+    await deleteRows(trx, table, { cameraId: id })
   // These turn ready if the camera delivers them after all.
   await failUploads(trx)
     .where('cameraId', '=', id)
@@ -85,23 +86,12 @@ async function keepOnlyEvents(trx, id) {
 
 /** The one way to delete a camera. Its events are out of reach at once, and purged afterwards. */
 export async function deleteCamera(trx, id) {
-  const { numDeletedRows } = await trx
-    .deleteFrom('cameras')
-    .where('id', '=', id)
-    .executeTakeFirst()
+  const { numDeletedRows } = await deleteRows(trx, 'cameras', { id })
   if (numDeletedRows) await schedulePurge(trx, id)
 }
 
 async function orderFactoryReset(trx, serial) {
-  await trx
-    .updateTable('devices')
-    .set({ factoryReset: 1 })
-    .where('serial', '=', serial)
-    .execute()
+  await updateRows(trx, 'devices', { serial }, { factoryReset: 1 })
   // A camera that has yet to hear that it was approved must not keep that network.
-  await trx
-    .updateTable('pairingReports')
-    .set({ verdict: 'refused' })
-    .where('serial', '=', serial)
-    .execute()
+  await updateRows(trx, 'pairingReports', { serial }, { verdict: 'refused' })
 }

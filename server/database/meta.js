@@ -1,19 +1,10 @@
 // Facts about the whole home, as JSON under a name.
+import { findRow, saveRow } from './rows.js'
 
 export async function readMeta(db, name) {
-  const row = await db
-    .selectFrom('meta')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirst()
+  const row = await findRow(db, 'meta', { name })
   return row && JSON.parse(row.value)
 }
 
-export function writeMeta(db, name, data) {
-  const value = JSON.stringify(data)
-  return db
-    .insertInto('meta')
-    .values({ name, value })
-    .onConflict((row) => row.column('name').doUpdateSet({ value }))
-    .execute()
-}
+export const writeMeta = (db, name, data) =>
+  saveRow(db, 'meta', { name }, { value: JSON.stringify(data) })

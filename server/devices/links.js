@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { z } from 'zod'
 import { AgentReport, MESSAGES } from '#protocol'
+import { updateRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { admit, answer, limitEvents } from '../phones/io.js'
 import { dropStockCameraKey, noteCameraKey, revokedSerials } from './keys.js'
@@ -81,11 +82,7 @@ export function createLinks({
       return reports.publishSoon(socket.data)
     })
     answer(socket, log, 'reset-done', z.unknown(), async () => {
-      await db
-        .updateTable('devices')
-        .set({ factoryReset: 0 })
-        .where('serial', '=', serial)
-        .execute()
+      await updateRows(db, 'devices', { serial }, { factoryReset: 0 })
       await dropStockCameraKey(db, serial)
       await sendState(serial)
     })

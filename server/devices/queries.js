@@ -1,4 +1,5 @@
 import { Serial } from '#protocol'
+import { findRow } from '../database/rows.js'
 
 /** The device, with `cameraId` while it is bound; undefined when the credentials are wrong. */
 export async function authenticateDevice(db, vault, serial, secret) {
@@ -15,8 +16,4 @@ export async function authenticateDevice(db, vault, serial, secret) {
 }
 
 export const boundCamera = (db, serial) =>
-  db
-    .selectFrom('cameras')
-    .selectAll()
-    .where('boundSerial', '=', serial)
-    .executeTakeFirst()
+  findRow(db, 'cameras', { boundSerial: serial })

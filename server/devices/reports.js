@@ -1,22 +1,19 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import { lacksVideo } from '#protocol'
 import { viewersOf } from '../access/queries.js'
+import { updateRows } from '../database/rows.js'
 import { boundCamera } from './queries.js'
 
 const GATHER_MS = 25
 
 const saveReport = (trx, { device, report }) =>
-  trx
-    .updateTable('devices')
-    .set((eb) => ({
-      report: JSON.stringify(report),
-      lastSeen: Date.now(),
-      videoLostAt: lacksVideo(report)
-        ? eb.fn.coalesce('videoLostAt', eb.val(Date.now()))
-        : null
-    }))
-    .where('serial', '=', device.serial)
-    .execute()
+  updateRows(trx, 'devices', { serial: device.serial }, (eb) => ({
+    report: JSON.stringify(report),
+    lastSeen: Date.now(),
+    videoLostAt: lacksVideo(report)
+      ? eb.fn.coalesce('videoLostAt', eb.val(Date.now()))
+      : null
+  }))
 
 /** Keeps what cameras say about themselves. A link is `{device, report}`. */
 export function createReports({ db, phones, signals, logFailure }) {

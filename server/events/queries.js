@@ -1,11 +1,11 @@
 import { sql } from 'kysely'
 import { DateTime } from 'luxon'
+import { findRow } from '../database/rows.js'
 
 /** The column holds them joined by commas. */
 export const labelsOf = ({ labels }) => (labels ? labels.split(',') : [])
 
-export const eventById = (db, id) =>
-  db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst()
+export const eventById = (db, id) => findRow(db, 'events', { id })
 
 export const updateEvent = (trx, id, changes) =>
   trx

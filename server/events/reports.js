@@ -6,6 +6,7 @@ import {
   rankOf,
   records
 } from '#protocol'
+import { findRow } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { guardAt } from '../modes/queries.js'
 import { StoreFull } from '../storage/errors.js'
@@ -57,8 +58,7 @@ const merged = (event, report) => ({
 
 /** The event as it stands, if it exists. Throws when it was deleted, or is not this camera's. */
 async function ownEvent(db, cameraId, id) {
-  const has = (table, key) =>
-    db.selectFrom(table).select('id').where('id', '=', key).executeTakeFirst()
+  const has = (table, key) => findRow(db, table, { id: key })
   const event = await eventById(db, id)
   const refused = event
     ? event.cameraId !== cameraId

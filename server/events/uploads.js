@@ -9,6 +9,7 @@ import {
   MAX_THUMBNAIL_BYTES,
   PieceUpload
 } from '#protocol'
+import { findRow } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
@@ -27,12 +28,7 @@ export function addUploadRoutes(app, { db, takeReport, clips, recordings }) {
 
   /** A device delivers for its present binding, and for former ones whose events were kept. */
   async function bindingOf({ serial }, cameraId) {
-    const camera = await db
-      .selectFrom('cameras')
-      .select(['boundSerial', 'unboundAt'])
-      .where('id', '=', cameraId)
-      .where('serial', '=', serial)
-      .executeTakeFirst()
+    const camera = await findRow(db, 'cameras', { id: cameraId, serial })
     if (!camera?.boundSerial && !camera?.unboundAt) throw gone()
     return camera
   }

@@ -5,6 +5,7 @@ import {
   MESSAGES,
   UpdateProgress
 } from '#protocol'
+import { findRow } from '../database/rows.js'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { newId } from '../ids.js'
@@ -25,11 +26,7 @@ const present = ({ cameraId, release, state, progress, reason }) => ({
 })
 
 export async function findJob(db, cameraId) {
-  const row = await db
-    .selectFrom('firmwareJobs')
-    .selectAll()
-    .where('cameraId', '=', cameraId)
-    .executeTakeFirst()
+  const row = await findRow(db, 'firmwareJobs', { cameraId })
   return row && { ...row, release: JSON.parse(row.release) }
 }
 

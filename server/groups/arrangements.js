@@ -1,5 +1,6 @@
 import { applyChange, membersOf, refusalOf } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
+import { deleteRows, findRow } from '../database/rows.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 
@@ -90,17 +91,12 @@ async function save(trx, vault, userId, before, after) {
 
   const kept = new Set(after.groups.map(({ id }) => id))
   for (const { id } of before.groups)
-    if (!kept.has(id))
-      await trx.deleteFrom('groups').where('id', '=', id).execute()
+    if (!kept.has(id)) await deleteRows(trx, 'groups', { id })
 }
 
 /** A phone chooses a new group's id, so it might name a group of somebody else's. */
 async function isOthersGroup(trx, userId, id) {
-  const group = await trx
-    .selectFrom('groups')
-    .select('ownerId')
-    .where('id', '=', id)
-    .executeTakeFirst()
+  const group = await findRow(trx, 'groups', { id })
   return Boolean(group) && group.ownerId !== userId
 }
 

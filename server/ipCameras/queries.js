@@ -1,3 +1,5 @@
+import { deleteRows } from '../database/rows.js'
+
 /**
  * The cameras that the server runs itself, each with its `serial`, `name` (that of its identity
  * file), `identity` and `connection`, and with `cameraId` and `ownerId` while it is bound.
@@ -37,4 +39,4 @@ export function saveIpCamera(db, vault, { name, identity, connection, flag }) {
 }
 
 export const forgetIpCamera = (db, serial) =>
-  db.deleteFrom('ipCameras').where('serial', '=', serial).execute()
+  deleteRows(db, 'ipCameras', { serial })

@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 import { UserError } from '#protocol'
 import { RESTORE_ADVICE, sqlitePath } from '../database/index.js'
+import { findRow } from '../database/rows.js'
 import { createVault } from './vault.js'
 
 const KEY_TEXT = /^[0-9a-f]{64}$/i
@@ -73,11 +74,7 @@ export const fingerprint = (vault) => vault.hash('key', 'fingerprint')
 export const openVault = (db, config) =>
   db.transaction().execute(async (trx) => {
     const path = keyPath(config)
-    const expected = await trx
-      .selectFrom('meta')
-      .select('value')
-      .where('name', '=', 'key')
-      .executeTakeFirst()
+    const expected = await findRow(trx, 'meta', { name: 'key' })
     const found = await readVault(path)
     if (!expected) {
       refuseLostDatabase(config)

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+import { findRow } from '../database/rows.js'
 import { isRunning } from '../shares/queries.js'
 
 /**
@@ -35,11 +36,7 @@ export async function guardAt(db, cameraId, time) {
 }
 
 export async function modeOf(db, ownerId) {
-  const row = await db
-    .selectFrom('modes')
-    .select('mode')
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirst()
+  const row = await findRow(db, 'modes', { ownerId })
   return row?.mode ?? 'home'
 }
 

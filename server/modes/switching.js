@@ -1,3 +1,4 @@
+import { findRow, saveRow } from '../database/rows.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 import { familyShares } from './queries.js'
@@ -8,11 +9,7 @@ const SCHEDULE_CHECK_MS = 2000
 const MAX_WAIT_MS = 8 * 86_400_000
 
 const saveMode = (trx, ownerId, columns) =>
-  trx
-    .insertInto('modes')
-    .values({ ownerId, ...columns })
-    .onConflict((row) => row.column('ownerId').doUpdateSet(columns))
-    .execute()
+  saveRow(trx, 'modes', { ownerId }, columns)
 
 /** Maps each owner whose mode this user sees to whether the user may switch it. */
 async function rightsOf(db, userId) {
@@ -65,13 +62,7 @@ export function createModes({ db, vault, clock, guards, signals, chores }) {
   const readSchedule = (row) =>
     row?.schedule ? JSON.parse(vault.open(row.schedule)) : null
   const scheduleOf = async (trx, ownerId) =>
-    readSchedule(
-      await trx
-        .selectFrom('modes')
-        .select('schedule')
-        .where('ownerId', '=', ownerId)
-        .executeTakeFirst()
-    )
+    readSchedule(await findRow(trx, 'modes', { ownerId }))
   const nextTime = (schedule, after = Date.now()) =>
     switchesAround(schedule, after).next?.at ?? null
 

@@ -6,6 +6,7 @@ import {
   PairingToken
 } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
+import { findRow, updateRows } from '../database/rows.js'
 import { hasSetupCode } from '../devices/enrolment.js'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
@@ -34,11 +35,7 @@ export async function createBinding(
   }
   await trx.insertInto('cameras').values(camera).execute()
   // A reset that the camera never heard of must not undo this setup.
-  await trx
-    .updateTable('devices')
-    .set({ factoryReset: 0 })
-    .where('serial', '=', serial)
-    .execute()
+  await updateRows(trx, 'devices', { serial }, { factoryReset: 0 })
   return camera
 }
 
@@ -68,12 +65,7 @@ export function createBinder({ db, vault, links, phones, signals }) {
 
   async function proveSetupCode(trx, userId, { serial, token }) {
     await guesses.take(userId)
-    const device = await trx
-      .selectFrom('devices')
-      .select(['setupCodeHash', 'publicKey'])
-      .where('serial', '=', serial)
-      .where('revoked', '=', 0)
-      .executeTakeFirst()
+    const device = await findRow(trx, 'devices', { serial, revoked: 0 })
     if (!device || !hasSetupCode(vault, device, token))
       throw new HttpError(
         403,

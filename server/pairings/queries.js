@@ -1,14 +1,13 @@
+import { findRow } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 
 export const tokenHash = (vault, token) => vault.hash('pairing', token)
 
 /** A pairing, with its `scope`: `{newOnly}`, `{serials}`, `{stock}`, or empty for any camera. */
 export async function findPairing(db, vault, token) {
-  const row = await db
-    .selectFrom('pairings')
-    .selectAll()
-    .where('tokenHash', '=', tokenHash(vault, token))
-    .executeTakeFirst()
+  const row = await findRow(db, 'pairings', {
+    tokenHash: tokenHash(vault, token)
+  })
   const scope = row?.scope ? JSON.parse(vault.open(row.scope)) : {}
   return row && { ...row, scope }
 }
@@ -26,12 +25,10 @@ export async function ownPairing(db, vault, userId, token) {
 
 /** `waiting`, `approved` or `refused`; undefined if the camera has not reported this pairing. */
 export async function verdictOf(db, pairing, serial) {
-  const report = await db
-    .selectFrom('pairingReports')
-    .select('verdict')
-    .where('tokenHash', '=', pairing.tokenHash)
-    .where('serial', '=', serial)
-    .executeTakeFirst()
+  const report = await findRow(db, 'pairingReports', {
+    tokenHash: pairing.tokenHash,
+    serial
+  })
   return report?.verdict
 }
 

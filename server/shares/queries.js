@@ -1,3 +1,4 @@
+import { deleteRows } from '../database/rows.js'
 import { isoTime } from '../ids.js'
 
 /** Shares with their camera's `ownerId`, oldest first. */
@@ -43,11 +44,7 @@ const INVITEE_TABLES = ['placements', 'pushMutes', 'alertChoices', 'alerts']
 export async function forgetCameras(trx, shares, tables = INVITEE_TABLES) {
   for (const { cameraId, inviteeId } of shares)
     for (const table of inviteeId ? tables : [])
-      await trx
-        .deleteFrom(table)
-        .where('cameraId', '=', cameraId)
-        .where('userId', '=', inviteeId)
-        .execute()
+      await deleteRows(trx, table, { cameraId, userId: inviteeId })
 }
 
 /** Makes way for shares with new ids, so that the URLs of these stay dead. */

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { Readable } from 'node:stream'
 import { GRANT_LIFE_MS } from '../access/grants.js'
 import { inBatches } from '../database/batches.js'
+import { deleteRows, updateRows } from '../database/rows.js'
 import { seal, sealedRange, sealedSize, unseal } from './cipher.js'
 
 const ERASE_BATCH = 100
@@ -67,8 +68,7 @@ export function createObjects({ db, clock, vault }, store) {
         return await use(name)
       } catch (error) {
         // Cameras retry every few seconds, so a long outage would pile up names to erase.
-        if (error.untouched)
-          await db.deleteFrom('objects').where('name', '=', name).execute()
+        if (error.untouched) await deleteRows(db, 'objects', { name })
         else mayStillArrive = error.unanswered
         throw error
       } finally {
@@ -80,11 +80,7 @@ export function createObjects({ db, clock, vault }, store) {
 
     /** `columns` are `eventId`, and `start` or `videoBytes`; see migration 009. */
     async attach(trx, name, { replaces, ...columns }) {
-      await trx
-        .updateTable('objects')
-        .set(columns)
-        .where('name', '=', name)
-        .execute()
+      await updateRows(trx, 'objects', { name }, columns)
       if (replaces) await retire(trx).where('name', '=', replaces).execute()
     },
 

@@ -1,4 +1,5 @@
 import { EVENTS_A_BATCH } from '../database/batches.js'
+import { deleteRows } from '../database/rows.js'
 
 // A camera or an account can have a month of events and alerts, too many for one commit.
 // Its own row goes at once, which ends all access to them, and a row in `purges` says
@@ -37,6 +38,6 @@ export const purgeSome = (db) =>
         .executeTakeFirst()
       if (numDeletedRows) return true
     }
-    await trx.deleteFrom('purges').where('id', '=', purge.id).execute()
+    await deleteRows(trx, 'purges', { id: purge.id })
     return true
   })

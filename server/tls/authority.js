@@ -1,14 +1,11 @@
+import { findRow } from '../database/rows.js'
 import { currentNames, limitsFor, localName } from './names.js'
 
 /** The home's certificate authority, made at first need and kept encrypted in the database. */
 export const openAuthority = (store) =>
   store.db.transaction().execute(async (trx) => {
     const { vault } = store
-    const kept = await trx
-      .selectFrom('meta')
-      .select('value')
-      .where('name', '=', 'authority')
-      .executeTakeFirst()
+    const kept = await findRow(trx, 'meta', { name: 'authority' })
     if (kept) return JSON.parse(vault.open(kept.value))
     const { createAuthority } = await import('./certificates.js')
     const authority = await createAuthority(
