@@ -1,18 +1,17 @@
-import { Command } from 'commander'
 import { VERSION } from '../server/config.js'
-import administrator from './commands/administrator.js'
-import backup from './commands/backup.js'
-import camera from './commands/camera.js'
-import cameras from './commands/cameras.js'
-import demo from './commands/demo.js'
-import detect from './commands/detect.js'
-import diagnostics from './commands/diagnostics.js'
-import enroll from './commands/enroll.js'
-import publish from './commands/publish.js'
-import restore from './commands/restore.js'
-import revoke from './commands/revoke.js'
-import serve from './commands/serve.js'
-import tunnel from './commands/tunnel.js'
+import { backup, restore } from './commands/backup.js'
+import { camera, detect } from './commands/camera.js'
+import { enroll } from './commands/enroll.js'
+import { publish } from './commands/publish.js'
+import {
+  administrator,
+  cameras,
+  diagnostics,
+  revoke
+} from './commands/records.js'
+import { demo, serve } from './commands/serve.js'
+import { tunnel } from './commands/tunnel.js'
+import { SmartcamCommand } from './options.js'
 import { readSwitches, tidyVariables, unknownVariables } from './variables.js'
 
 // Each command imports its part only when it runs, so the agent never loads the server.
@@ -33,7 +32,7 @@ const COMMANDS = [
 ]
 
 export function createProgram() {
-  const program = new Command('smartcam')
+  const program = new SmartcamCommand('smartcam')
     .description('A home security camera system that you run yourself.')
     .version(VERSION)
     .hook('preAction', (_program, command) =>

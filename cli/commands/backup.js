@@ -1,17 +1,33 @@
 import { resolve } from 'node:path'
-import { printDamage } from '../damage.js'
-import { addStoreOptions, s3 } from '../options.js'
 import { withHome } from '../home.js'
 
-export default (program) =>
-  addStoreOptions(
-    program
-      .command('backup')
-      .description(
-        'copy accounts, cameras, events and clips, also while the server runs; the key is left out'
-      )
-  )
-    .addOption(s3())
+/** Lists the objects that a backup or restore had to leave out, and makes the command fail. */
+function printDamage(damaged, advice) {
+  if (!damaged.length) return
+  process.exitCode = 1
+  console.error(`${damaged.length} more could not be copied:`)
+  for (const {
+    thing,
+    missing,
+    eventId,
+    cameraName,
+    startedAt,
+    name
+  } of damaged)
+    console.error(
+      `  ${new Date(startedAt).toISOString()} ${JSON.stringify(cameraName)}: the ${thing} of event ${eventId} is ${missing ? 'missing' : 'damaged'} (${name})`
+    )
+  console.error(advice)
+}
+
+export const backup = (program) =>
+  program
+    .command('backup')
+    .description(
+      'copy accounts, cameras, events and clips, also while the server runs; the key is left out'
+    )
+    .storeOptions()
+    .s3Option()
     .argument('<folder>', 'a new folder')
     .action(async (folder, options) => {
       const [{ backUp }, { keyPath }] = await Promise.all([
@@ -30,5 +46,35 @@ export default (program) =>
       )
       console.log(
         `The backup cannot be read without the key, which is not in it. Keep a copy of ${resolve(keyPath(options))} in another safe place.`
+      )
+    })
+
+export const restore = (program) =>
+  program
+    .command('restore')
+    .description('fill an empty data folder or database from a backup')
+    .storeOptions()
+    .s3Option()
+    .option(
+      '--key <file>',
+      'your copy of server.key, which is put in its place'
+    )
+    .argument('<folder>', 'the folder that smartcam backup wrote')
+    .action(async (folder, { key, ...options }) => {
+      const [{ restore }, { createLog }] = await Promise.all([
+        import('../../server/backup/index.js'),
+        import('../log.js')
+      ])
+      const { copied, damaged } = await restore(
+        { ...options, log: createLog('warn') },
+        folder,
+        key
+      )
+      console.log(
+        `Restored to ${resolve(options.data)}, with ${copied} clips and thumbnails.`
+      )
+      printDamage(
+        damaged,
+        'Their events say that their clips are damaged. An older backup may hold them.'
       )
     })

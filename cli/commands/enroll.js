@@ -1,7 +1,6 @@
 import { open, rm } from 'node:fs/promises'
 import { UserError } from '#protocol'
 import { readAuthority } from '../authority.js'
-import { addStoreOptions, option } from '../options.js'
 import { withHome } from '../home.js'
 import { origin } from '../values.js'
 
@@ -36,28 +35,19 @@ async function enrollCamera({ server, out, authority, ...options }) {
   }
 }
 
-export default (program) =>
-  addStoreOptions(
-    program
-      .command('enroll')
-      .description('write the identity file for a new camera')
-      .addOption(
-        option(
-          '--server <url>',
-          "the server's address, as the camera reaches it",
-          { parse: origin }
-        ).makeOptionMandatory()
-      )
-      .addOption(
-        option(
-          '--out <file>',
-          'the identity file to write'
-        ).makeOptionMandatory()
-      )
-      .addOption(
-        option(
-          '--authority <file>',
-          "the root of your proxy's certificate, when it is not a public one"
-        )
-      )
-  ).action(enrollCamera)
+export const enroll = (program) =>
+  program
+    .command('enroll')
+    .description('write the identity file for a new camera')
+    .requiredOption(
+      '--server <url>',
+      "the server's address, as the camera reaches it",
+      origin
+    )
+    .requiredOption('--out <file>', 'the identity file to write')
+    .option(
+      '--authority <file>',
+      "the root of your proxy's certificate, when it is not a public one"
+    )
+    .storeOptions()
+    .action(enrollCamera)

@@ -1,8 +1,7 @@
 import { resolve } from 'node:path'
-import { addStoreOptions, option } from '../options.js'
 import { withHome } from '../home.js'
 
-async function publish(folder, { as: wanted, ...options }) {
+async function publishAgent(folder, { as: wanted, ...options }) {
   const [{ PACKAGE_ROOT, packRelease }, { publishRelease }] = await Promise.all(
     [
       import('../../camera/firmware/archive.js'),
@@ -21,22 +20,19 @@ async function publish(folder, { as: wanted, ...options }) {
   )
 }
 
-export default (program) =>
-  addStoreOptions(
-    program
-      .command('publish')
-      .description(
-        'sign a release of the camera agent and offer it to the cameras'
-      )
-  )
+export const publish = (program) =>
+  program
+    .command('publish')
+    .description(
+      'sign a release of the camera agent and offer it to the cameras'
+    )
+    .storeOptions()
     .argument(
       '[folder]',
       'a smartcam package to take the agent from (default: this one)'
     )
-    .addOption(
-      option(
-        '--as <version>',
-        "the release's version, such as 1.2.0 (default: the package's)"
-      )
+    .option(
+      '--as <version>',
+      "the release's version, such as 1.2.0 (default: the package's)"
     )
-    .action(publish)
+    .action(publishAgent)

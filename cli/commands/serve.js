@@ -1,13 +1,6 @@
 import { isLoopback } from '#protocol'
 import { DEFAULTS } from '../../server/config.js'
-import {
-  addStoreOptions,
-  listenPort,
-  logLevel,
-  option,
-  s3,
-  webRoot
-} from '../options.js'
+import { stopOnExit } from '../lifetime.js'
 import {
   host,
   many,
@@ -25,7 +18,7 @@ const GB = 1024 ** 3
 const isPrivate = ({ host, url, trustProxy }) =>
   isLoopback(host) && !url && !trustProxy
 
-async function serve(
+async function runServer(
   { camera: sources = [], discovery, retentionGb, ...options },
   command
 ) {
@@ -53,101 +46,100 @@ async function serve(
   console.log(lines.join('\n'))
 }
 
-export default (program) =>
-  addStoreOptions(
-    program.command('serve').description('run the server and the browser app')
-  )
-    .addOption(listenPort())
-    .addOption(
-      option(
-        '--host <address>',
-        'address to listen on; 0.0.0.0 serves the whole home, over TLS',
-        { parse: host, fallback: DEFAULTS.host }
-      )
+export const serve = (program) =>
+  program
+    .command('serve')
+    .description('run the server and the browser app')
+    .storeOptions()
+    .portOption()
+    .option(
+      '--host <address>',
+      'address to listen on; 0.0.0.0 serves the whole home, over TLS',
+      host,
+      DEFAULTS.host
     )
-    .addOption(
-      option(
-        '--camera <source>',
-        'add a camera on a device, RTSP URL or file, which the server then keeps; repeat for more',
-        { parse: many }
-      )
+    .option(
+      '--camera <source>',
+      'add a camera on a device, RTSP URL or file, which the server then keeps; repeat for more',
+      many
     )
-    .addOption(
-      option(
-        '--discovery <on|off>',
-        'whether to ask the network for IP cameras, to add one or to find one that has moved',
-        { parse: oneOf(['on', 'off']), fallback: 'on' }
-      )
+    .option(
+      '--discovery <on|off>',
+      'whether to ask the network for IP cameras, to add one or to find one that has moved',
+      oneOf(['on', 'off']),
+      'on'
     )
-    .addOption(option('--practice', 'run a practice camera (loopback only)'))
-    .addOption(
-      option(
-        '--url <url>',
-        'the address that people open, when a proxy or a domain name leads here',
-        { parse: origin }
-      )
+    .option('--practice', 'run a practice camera (loopback only)')
+    .option(
+      '--url <url>',
+      'the address that people open, when a proxy or a domain name leads here',
+      origin
     )
-    .addOption(
-      option(
-        '--trust-proxy <addresses>',
-        'believe forwarded headers from these proxies (comma-separated)',
-        { parse: proxies }
-      )
+    .option(
+      '--trust-proxy <addresses>',
+      'believe forwarded headers from these proxies (comma-separated)',
+      proxies
     )
-    .addOption(
-      option(
-        '--tls-cert <file>',
-        "your own certificate chain, in place of the server's"
-      )
+    .option(
+      '--tls-cert <file>',
+      "your own certificate chain, in place of the server's"
     )
-    .addOption(option('--tls-key <file>', 'its private key'))
-    .addOption(
-      option(
-        '--talk-port <n>',
-        'UDP port for talking (default: the same number as --port)',
-        { parse: port }
-      )
+    .option('--tls-key <file>', 'its private key')
+    .option(
+      '--talk-port <n>',
+      'UDP port for talking (default: the same number as --port)',
+      port
     )
-    .addOption(
-      option(
-        '--smtp <url>',
-        'send codes and alerts by mail: smtps://USER:PASSWORD@host',
-        { parse: secretUrl('--smtp', ['smtps', 'smtp']) }
-      )
+    .option(
+      '--smtp <url>',
+      'send codes and alerts by mail: smtps://USER:PASSWORD@host',
+      secretUrl('--smtp', ['smtps', 'smtp'])
     )
-    .addOption(option('--mail-from <address>', 'the sender of that mail'))
-    .addOption(
-      option(
-        '--sms-gateway <url>',
-        'send codes to phone numbers by POSTing {"to","text"} here',
-        { parse: secretUrl('--sms-gateway', ['https', 'http']) }
-      )
+    .option('--mail-from <address>', 'the sender of that mail')
+    .option(
+      '--sms-gateway <url>',
+      'send codes to phone numbers by POSTing {"to","text"} here',
+      secretUrl('--sms-gateway', ['https', 'http'])
     )
-    .addOption(
-      option(
-        '--open-registration',
-        'send codes to anyone, not just to the first account and invited people'
-      )
+    .option(
+      '--open-registration',
+      'send codes to anyone, not just to the first account and invited people'
     )
-    .addOption(s3())
-    .addOption(
-      option(
-        '--retention-days <n>',
-        'how long events are kept from now on; a new home keeps them for 30',
-        {
-          parse: positive
-        }
-      )
+    .s3Option()
+    .option(
+      '--retention-days <n>',
+      'how long events are kept from now on; a new home keeps them for 30',
+      positive
     )
-    .addOption(
-      option(
-        '--retention-gb <n>',
-        'how much room clips may take from now on; a new home has 20, or half its disk',
-        {
-          parse: positive
-        }
-      )
+    .option(
+      '--retention-gb <n>',
+      'how much room clips may take from now on; a new home has 20, or half its disk',
+      positive
     )
-    .addOption(webRoot())
-    .addOption(logLevel())
-    .action(serve)
+    .webRootOption()
+    .logLevelOption()
+    .action(runServer)
+
+export const demo = (program) =>
+  program
+    .command('demo')
+    .description(
+      'run a stand-in on loopback, with cameras and events; nothing is kept'
+    )
+    .portOption()
+    .webRootOption()
+    .action(async (options) => {
+      const [{ startDemo }, { createLog }] = await Promise.all([
+        import('../demo.js'),
+        import('../log.js')
+      ])
+      const { url, code, stop } = await startDemo({
+        ...options,
+        log: createLog('warn')
+      })
+      stopOnExit(stop)
+      console.log(`The demo is running. Open ${url}/app/`)
+      console.log(
+        `Register with any address and the code ${code}. The first account owns the cameras; later ones join as family.`
+      )
+    })

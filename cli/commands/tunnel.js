@@ -2,7 +2,6 @@ import { writeFile } from 'node:fs/promises'
 import { createInterface } from 'node:readline/promises'
 import { InvalidArgumentError } from 'commander'
 import { DisplayName, UserError } from '#protocol'
-import { option } from '../options.js'
 import { host, path, port } from '../values.js'
 
 const ENDPOINT = "your home's address on the internet, as a name or a number"
@@ -81,7 +80,7 @@ async function remove(name) {
     )
 }
 
-export default function tunnel(program) {
+export function tunnel(program) {
   const commands = program
     .command('tunnel')
     .description(
@@ -91,24 +90,16 @@ export default function tunnel(program) {
     .command('add')
     .description("set the tunnel up if need be, and show a phone's QR code")
     .argument('<name>', 'what to call the phone', phoneName)
-    .addOption(
-      option('--endpoint <host>', `${ENDPOINT}; asked for the first time`, {
-        parse: host
-      })
+    .option('--endpoint <host>', `${ENDPOINT}; asked for the first time`, host)
+    .option(
+      '--udp-port <n>',
+      'the port to forward (default: the first free one from 51820)',
+      port
     )
-    .addOption(
-      option(
-        '--udp-port <n>',
-        'the port to forward (default: the first free one from 51820)',
-        { parse: port }
-      )
-    )
-    .addOption(
-      option(
-        '--out <file>',
-        'also write the settings to a new file, for a computer',
-        { parse: path }
-      )
+    .option(
+      '--out <file>',
+      'also write the settings to a new file, for a computer',
+      path
     )
     .action(add)
   commands
