@@ -1,5 +1,6 @@
 import { CodeSent, ServerInfo, Session, User } from 'protocol'
 import { api } from 'src/api/api'
+import { del, patch, post } from 'src/api/client'
 import { useEditable } from 'src/api/optimistic'
 
 export const accountApi = api.injectEndpoints({
@@ -20,28 +21,28 @@ export const accountApi = api.injectEndpoints({
       providesTags: ['sessions']
     }),
     updateAccount: build.mutation({
-      query: (data) => ({ url: '/account', method: 'PATCH', data }),
+      query: (data) => patch('/account', data),
       responseSchema: User,
       invalidatesTags: ['account']
     }),
     changePassword: build.mutation({
-      query: (data) => ({ url: '/auth/password', method: 'POST', data }),
+      query: (data) => post('/auth/password', data),
       invalidatesTags: ['sessions']
     }),
     askToConfirm: build.mutation({
-      query: () => ({ url: '/account/code', method: 'POST' }),
+      query: () => post('/account/code'),
       responseSchema: CodeSent
     }),
     confirmContact: build.mutation({
-      query: (data) => ({ url: '/account/confirm', method: 'POST', data }),
+      query: (data) => post('/account/confirm', data),
       invalidatesTags: ['account', 'invites']
     }),
     endSession: build.mutation({
-      query: (id) => ({ url: `/sessions/${id}`, method: 'DELETE' }),
+      query: (id) => del(`/sessions/${id}`),
       invalidatesTags: ['sessions']
     }),
     reportCrash: build.mutation({
-      query: (data) => ({ url: '/diagnostics', method: 'POST', data })
+      query: (data) => post('/diagnostics', data)
     })
   })
 })

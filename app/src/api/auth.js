@@ -1,5 +1,6 @@
 import { CodeSent, ServerInfo, SignedIn } from 'protocol'
 import { api } from 'src/api/api'
+import { post } from 'src/api/client'
 import { deviceLabel } from 'src/platform/device'
 
 const asksForCode = (url) => ({
@@ -8,11 +9,7 @@ const asksForCode = (url) => ({
 })
 
 const startsSession = (url) => ({
-  query: (data) => ({
-    url,
-    method: 'POST',
-    data: { ...data, deviceLabel: deviceLabel() }
-  }),
+  query: (data) => post(url, { ...data, deviceLabel: deviceLabel() }),
   responseSchema: SignedIn
 })
 

@@ -1,7 +1,9 @@
-import { Camera, MediaUrl } from 'protocol'
+import { Camera, CameraSettings, MediaUrl } from 'protocol'
 import { useMemo } from 'react'
 import { api } from 'src/api/api'
+import { patch, post } from 'src/api/client'
 import { failure } from 'src/api/errors'
+import { useEditable } from 'src/api/optimistic'
 
 export const camerasApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,13 +13,20 @@ export const camerasApi = api.injectEndpoints({
       providesTags: ['cameras']
     }),
     updateCamera: build.mutation({
-      query: ({ id, ...data }) => ({
-        url: `/cameras/${id}`,
-        method: 'PATCH',
-        data
-      }),
+      query: ({ id, ...data }) => patch(`/cameras/${id}`, data),
       responseSchema: Camera,
       invalidatesTags: ['cameras', 'groups']
+    }),
+    settings: build.query({
+      query: (id) => ({ url: `/cameras/${id}/settings` }),
+      responseSchema: CameraSettings,
+      providesTags: ['settings']
+    }),
+    updateSettings: build.mutation({
+      query: ({ id, ...data }) => patch(`/cameras/${id}/settings`, data),
+      responseSchema: CameraSettings,
+      // Zones turn with the picture.
+      invalidatesTags: ['settings', 'detection']
     }),
     // A mutation, because each call makes a new short-lived URL that no cache should keep.
     streamUrl: build.mutation({
@@ -28,7 +37,7 @@ export const camerasApi = api.injectEndpoints({
       responseSchema: MediaUrl
     }),
     restartCamera: build.mutation({
-      query: (id) => ({ url: `/cameras/${id}/restart`, method: 'POST' })
+      query: (id) => post(`/cameras/${id}/restart`)
     }),
     unbindCamera: build.mutation({
       query: ({ id, keepEvents }) => ({
@@ -50,6 +59,9 @@ export const camerasApi = api.injectEndpoints({
 })
 
 export const { useCamerasQuery, useUpdateCameraMutation } = camerasApi
+
+const { settings, updateSettings } = camerasApi.endpoints
+export const useSettings = (id) => useEditable(settings, updateSettings, id)
 
 /** A query result for one camera. It is `gone`, and fails with 404, once a fresh list lacks the camera. */
 export function useCamera(id) {

@@ -13,6 +13,16 @@ export const client = axios.create({
   allowAbsoluteUrls: false
 })
 
+// The requests that endpoints make, besides a plain GET.
+const request = (method) => (url, data) => ({ method, url, data })
+export const post = request('POST')
+export const put = request('PUT')
+export const patch = request('PATCH')
+export const del = request('DELETE')
+
+/** Query options for replies with pictures: their URLs last fifteen minutes, and a screen may stay open for days. */
+export const RENEW_URLS = { pollingInterval: 5 * 60_000 }
+
 export const selectOrigin = (state) => fixedOrigin ?? state.prefs.serverAddress
 export const authHeaders = (token) =>
   token ? { Authorization: `Bearer ${token}` } : {}

@@ -1,5 +1,6 @@
 import { DetectionConfig, MediaUrl } from 'protocol'
 import { api } from 'src/api/api'
+import { patch, post } from 'src/api/client'
 import { useEditable } from 'src/api/optimistic'
 
 const detectionApi = api.injectEndpoints({
@@ -10,11 +11,7 @@ const detectionApi = api.injectEndpoints({
       providesTags: ['detection']
     }),
     updateDetection: build.mutation({
-      query: ({ id, ...data }) => ({
-        url: `/cameras/${id}/detection`,
-        method: 'PATCH',
-        data
-      }),
+      query: ({ id, ...data }) => patch(`/cameras/${id}/detection`, data),
       responseSchema: DetectionConfig
     }),
     // A change of settings may turn the picture, and the zones with it.
@@ -25,7 +22,7 @@ const detectionApi = api.injectEndpoints({
       providesTags: ['settings']
     }),
     sendTestAlert: build.mutation({
-      query: (id) => ({ url: `/cameras/${id}/test-alert`, method: 'POST' })
+      query: (id) => post(`/cameras/${id}/test-alert`)
     })
   })
 })

@@ -7,7 +7,7 @@ import {
   MediaUrl
 } from 'protocol'
 import { api } from 'src/api/api'
-import { pagedQuery } from 'src/api/paging'
+import { del, post } from 'src/api/client'
 import { deviceTimeZone } from 'src/dates'
 
 const PAGE_SIZE = 50
@@ -23,18 +23,30 @@ function paramsOf({ kind, ...filter }) {
   }
 }
 
+/** The path and query of the `rel="next"` link, or null. */
+export function nextPage(linkHeader = '') {
+  const link = /<([^<>]*)>\s*;\s*rel="?next"?/.exec(linkHeader)
+  return link && link[1].replace(/^https?:\/\/[^/]+/, '')
+}
+
 const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    events: build.infiniteQuery(
-      pagedQuery({
-        query: (filter) => ({
-          url: '/events',
-          params: { ...paramsOf(filter), limit: PAGE_SIZE }
-        }),
-        schema: Event.array(),
-        providesTags: ['events']
-      })
-    ),
+    events: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: (page) => page.next
+      },
+      query: ({ queryArg: filter, pageParam }) =>
+        pageParam
+          ? { url: pageParam }
+          : {
+              url: '/events',
+              params: { ...paramsOf(filter), limit: PAGE_SIZE }
+            },
+      rawResponseSchema: Event.array(),
+      transformResponse: (items, { link }) => ({ items, next: nextPage(link) }),
+      providesTags: ['events']
+    }),
     recentEvents: build.query({
       query: (cameraId) => ({
         url: '/events',
@@ -67,7 +79,7 @@ const eventsApi = api.injectEndpoints({
       responseSchema: ClipUrl
     }),
     deleteEvent: build.mutation({
-      query: (id) => ({ url: `/events/${id}`, method: 'DELETE' }),
+      query: (id) => del(`/events/${id}`),
       invalidatesTags: (result, error) => (error ? [] : ['events', 'cameras'])
     }),
     keptEvents: build.query({
@@ -76,11 +88,11 @@ const eventsApi = api.injectEndpoints({
       providesTags: ['events']
     }),
     deleteKeptEvents: build.mutation({
-      query: (id) => ({ url: `/cameras/${id}/events`, method: 'DELETE' }),
+      query: (id) => del(`/cameras/${id}/events`),
       invalidatesTags: ['events']
     }),
     markEventsSeen: build.mutation({
-      query: (data) => ({ url: '/events/seen', method: 'POST', data }),
+      query: (data) => post('/events/seen', data),
       invalidatesTags: (result, error) => (error ? [] : ['cameras'])
     })
   })

@@ -1,6 +1,7 @@
 import { FirmwareJob, FirmwareStatus, tolerant } from 'protocol'
 import { useDispatch } from 'react-redux'
 import { api } from 'src/api/api'
+import { post } from 'src/api/client'
 import { useSocketEvent } from 'src/api/socket'
 
 const firmwareApi = api.injectEndpoints({
@@ -11,10 +12,7 @@ const firmwareApi = api.injectEndpoints({
       providesTags: ['firmware']
     }),
     startUpdate: build.mutation({
-      query: (cameraId) => ({
-        url: `/cameras/${cameraId}/firmware`,
-        method: 'POST'
-      }),
+      query: (cameraId) => post(`/cameras/${cameraId}/firmware`),
       responseSchema: FirmwareJob,
       invalidatesTags: ['firmware', 'cameras']
     })

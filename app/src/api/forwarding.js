@@ -1,5 +1,6 @@
 import { AlertAddress, Forwarding, MailServer } from 'protocol'
 import { api } from 'src/api/api'
+import { del, post, put } from 'src/api/client'
 
 const load = (url, responseSchema) => ({
   query: () => ({ url }),
@@ -12,21 +13,15 @@ export const forwardingApi = api.injectEndpoints({
   endpoints: (build) => ({
     forwarding: build.query(load('/account/forwarding', Forwarding)),
     mailServer: build.query(load('/mail-server', MailServer)),
-    saveMailServer: build.mutation(
-      change((data) => ({ url: '/mail-server', method: 'PUT', data }))
-    ),
-    testMailServer: build.mutation(
-      change(() => ({ url: '/mail-server/test', method: 'POST' }))
-    ),
-    removeMailServer: build.mutation(
-      change(() => ({ url: '/mail-server', method: 'DELETE' }))
-    ),
+    saveMailServer: build.mutation(change((data) => put('/mail-server', data))),
+    testMailServer: build.mutation(change(() => post('/mail-server/test'))),
+    removeMailServer: build.mutation(change(() => del('/mail-server'))),
     alertAddresses: build.query(load('/alert-addresses', AlertAddress.array())),
     addAlertAddress: build.mutation(
-      change((data) => ({ url: '/alert-addresses', method: 'POST', data }))
+      change((data) => post('/alert-addresses', data))
     ),
     removeAlertAddress: build.mutation(
-      change((id) => ({ url: `/alert-addresses/${id}`, method: 'DELETE' }))
+      change((id) => del(`/alert-addresses/${id}`))
     )
   })
 })

@@ -1,18 +1,15 @@
 import { Group, GroupDetectionResult, Snooze } from 'protocol'
 import { api } from 'src/api/api'
+import { del, patch, post, put } from 'src/api/client'
 import { useEditable } from 'src/api/optimistic'
 
 const ROUTES = {
-  createGroup: (data) => ({ method: 'POST', url: '/groups', data }),
-  editGroup: ({ id, ...data }) => ({
-    method: 'PATCH',
-    url: `/groups/${id}`,
-    data
-  }),
-  deleteGroup: ({ id }) => ({ method: 'DELETE', url: `/groups/${id}` }),
-  orderGroups: (data) => ({ method: 'PUT', url: '/groups/order', data }),
-  moveCameras: (data) => ({ method: 'POST', url: '/cameras/move', data }),
-  orderCameras: (data) => ({ method: 'PUT', url: '/cameras/order', data })
+  createGroup: (data) => post('/groups', data),
+  editGroup: ({ id, ...data }) => patch(`/groups/${id}`, data),
+  deleteGroup: ({ id }) => del(`/groups/${id}`),
+  orderGroups: (data) => put('/groups/order', data),
+  moveCameras: (data) => post('/cameras/move', data),
+  orderCameras: (data) => put('/cameras/order', data)
 }
 
 export const groupsApi = api.injectEndpoints({
@@ -26,11 +23,7 @@ export const groupsApi = api.injectEndpoints({
       query: ({ type, ...change }) => ROUTES[type](change)
     }),
     switchGroupDetection: build.mutation({
-      query: ({ id, enabled }) => ({
-        method: 'PUT',
-        url: `/groups/${id}/detection`,
-        data: { enabled }
-      }),
+      query: ({ id, enabled }) => put(`/groups/${id}/detection`, { enabled }),
       responseSchema: GroupDetectionResult.array(),
       invalidatesTags: ['groups', 'cameras']
     }),
@@ -40,7 +33,7 @@ export const groupsApi = api.injectEndpoints({
       providesTags: ['snooze']
     }),
     updateSnooze: build.mutation({
-      query: (data) => ({ url: '/snooze', method: 'PATCH', data })
+      query: (data) => patch('/snooze', data)
     })
   })
 })

@@ -1,5 +1,6 @@
 import { Camera, DiscoveredCamera, IpCameraLogin } from 'protocol'
 import { api } from 'src/api/api'
+import { patch, post } from 'src/api/client'
 import { deviceTimeZone } from 'src/dates'
 
 const ipCamerasApi = api.injectEndpoints({
@@ -15,20 +16,13 @@ const ipCamerasApi = api.injectEndpoints({
       providesTags: ['cameras']
     }),
     addIpCamera: build.mutation({
-      query: (fields) => ({
-        url: '/ip-cameras',
-        method: 'POST',
-        data: { ...fields, timeZone: deviceTimeZone() }
-      }),
+      query: (fields) =>
+        post('/ip-cameras', { ...fields, timeZone: deviceTimeZone() }),
       responseSchema: Camera,
       invalidatesTags: ['cameras']
     }),
     changeIpCamera: build.mutation({
-      query: ({ cameraId, ...data }) => ({
-        url: `/ip-cameras/${cameraId}`,
-        method: 'PATCH',
-        data
-      }),
+      query: ({ cameraId, ...data }) => patch(`/ip-cameras/${cameraId}`, data),
       responseSchema: Camera,
       invalidatesTags: ['cameras']
     })

@@ -1,6 +1,7 @@
 import { ModeSettings, ModeStatus } from 'protocol'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 import { api } from 'src/api/api'
+import { patch, put } from 'src/api/client'
 import { changesFor, saveOptimistically, useEditable } from 'src/api/optimistic'
 import { showError } from 'src/toasts'
 
@@ -14,7 +15,7 @@ const { modes, switchMode, modeSettings, updateModeSettings } =
         providesTags: ['modes', 'groups']
       }),
       switchMode: build.mutation({
-        query: (data) => ({ url: '/mode', method: 'PUT', data })
+        query: (data) => put('/mode', data)
       }),
       modeSettings: build.query({
         query: () => ({ url: '/mode/settings' }),
@@ -22,7 +23,7 @@ const { modes, switchMode, modeSettings, updateModeSettings } =
         providesTags: ['modes', 'shares']
       }),
       updateModeSettings: build.mutation({
-        query: (data) => ({ url: '/mode/settings', method: 'PATCH', data }),
+        query: (data) => patch('/mode/settings', data),
         invalidatesTags: ['modes']
       })
     })

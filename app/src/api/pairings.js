@@ -1,4 +1,5 @@
 import { Camera, NearbyCamera, Pairing, PairingStatus } from 'protocol'
+import { del, post } from 'src/api/client'
 import { z } from 'zod'
 import { api } from 'src/api/api'
 import { deviceTimeZone } from 'src/dates'
@@ -6,11 +7,8 @@ import { deviceTimeZone } from 'src/dates'
 const pairingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     startPairing: build.mutation({
-      query: (body) => ({
-        url: '/pairings',
-        method: 'POST',
-        data: { ...body, timeZone: deviceTimeZone() }
-      }),
+      query: (body) =>
+        post('/pairings', { ...body, timeZone: deviceTimeZone() }),
       responseSchema: Pairing
     }),
     /** The cameras that have reported any of these tokens, and whether all the tokens have `expired`. */
@@ -29,7 +27,7 @@ const pairingsApi = api.injectEndpoints({
       keepUnusedDataFor: 0
     }),
     endPairing: build.mutation({
-      query: (token) => ({ url: `/pairings/${token}`, method: 'DELETE' })
+      query: (token) => del(`/pairings/${token}`)
     }),
     nearbyCameras: build.query({
       query: () => ({ url: '/cameras/nearby' }),
@@ -37,20 +35,13 @@ const pairingsApi = api.injectEndpoints({
       providesTags: ['cameras']
     }),
     bindCamera: build.mutation({
-      query: ({ serial, token }) => ({
-        url: '/cameras/bind',
-        method: 'POST',
-        data: {
-          serial,
-          token,
-          timeZone: deviceTimeZone()
-        }
-      }),
+      query: ({ serial, token }) =>
+        post('/cameras/bind', { serial, token, timeZone: deviceTimeZone() }),
       responseSchema: Camera,
       invalidatesTags: ['cameras']
     }),
     revokeCamera: build.mutation({
-      query: (id) => ({ url: `/cameras/${id}/revoke`, method: 'POST' }),
+      query: (id) => post(`/cameras/${id}/revoke`),
       invalidatesTags: ['cameras']
     }),
     practiceCamera: build.query({

@@ -1,5 +1,6 @@
 import { Invite, LinkOffer, OwnShare } from 'protocol'
 import { api } from 'src/api/api'
+import { del, patch, post } from 'src/api/client'
 import { useCall } from 'src/api/useCall'
 
 const ACCESS = ['cameras', 'groups', 'events']
@@ -17,64 +18,41 @@ export const sharesApi = api.injectEndpoints({
       providesTags: ['invites']
     }),
     shareCamera: build.mutation({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/cameras/${id}/shares`,
-        data
-      }),
+      query: ({ id, ...data }) => post(`/cameras/${id}/shares`, data),
       responseSchema: OwnShare,
       invalidatesTags: ['shares']
     }),
     shareGroup: build.mutation({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/groups/${id}/shares`,
-        data
-      }),
+      query: ({ id, ...data }) => post(`/groups/${id}/shares`, data),
       responseSchema: OwnShare.array(),
       invalidatesTags: ['shares']
     }),
     revokeShare: build.mutation({
-      query: (id) => ({ method: 'DELETE', url: `/shares/${id}` }),
+      query: (id) => del(`/shares/${id}`),
       invalidatesTags: ['shares']
     }),
     changePerson: build.mutation({
-      query: ({ id, ...data }) => ({
-        method: 'PATCH',
-        url: `/shares/${id}/person`,
-        data
-      }),
+      query: ({ id, ...data }) => patch(`/shares/${id}/person`, data),
       invalidatesTags: ['shares']
     }),
     removePerson: build.mutation({
-      query: (id) => ({ method: 'DELETE', url: `/shares/${id}/person` }),
+      query: (id) => del(`/shares/${id}/person`),
       invalidatesTags: ['shares']
     }),
     linkOffer: build.query({
-      query: (invitation) => ({
-        method: 'POST',
-        url: '/invitation/offer',
-        data: { invitation }
-      }),
+      query: (invitation) => post('/invitation/offer', { invitation }),
       responseSchema: LinkOffer
     }),
     joinByLink: build.mutation({
-      query: (invitation) => ({
-        method: 'POST',
-        url: '/invitation/join',
-        data: { invitation }
-      }),
+      query: (invitation) => post('/invitation/join', { invitation }),
       invalidatesTags: ['invites', ...ACCESS]
     }),
     answerInvite: build.mutation({
-      query: ({ id, answer }) => ({
-        method: 'POST',
-        url: `/shares/${id}/${answer}`
-      }),
+      query: ({ id, answer }) => post(`/shares/${id}/${answer}`),
       invalidatesTags: ['invites', ...ACCESS]
     }),
     leaveCamera: build.mutation({
-      query: (id) => ({ method: 'POST', url: `/cameras/${id}/leave` }),
+      query: (id) => post(`/cameras/${id}/leave`),
       invalidatesTags: ACCESS
     })
   })

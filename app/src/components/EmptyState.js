@@ -1,4 +1,5 @@
-import { Box, Center, Text, VStack } from '@gluestack-ui/themed'
+import { Box, Center, VStack } from '@gluestack-ui/themed'
+import Caption from 'src/components/Caption'
 import Heading from 'src/components/Heading'
 import Icon from 'src/components/Icon'
 
@@ -11,11 +12,9 @@ export default function EmptyState({ icon, title, description, action }) {
         </Center>
       )}
       <Heading textAlign="center">{title}</Heading>
-      {Boolean(description) && (
-        <Text size="sm" color="$muted" textAlign="center" maxWidth={360}>
-          {description}
-        </Text>
-      )}
+      <Caption textAlign="center" maxWidth={360}>
+        {description}
+      </Caption>
       {action && <Box mt="$3">{action}</Box>}
     </VStack>
   )

@@ -1,6 +1,7 @@
 import { Text, VStack } from '@gluestack-ui/themed'
 import { useId, useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
+import Caption from 'src/components/Caption'
 import Icon from 'src/components/Icon'
 import { TOUCH_SIZE, useColors } from 'src/theme'
 
@@ -32,11 +33,7 @@ export function FieldFrame({
           {error}
         </Text>
       ) : (
-        Boolean(helper) && (
-          <Text id={hintId} size="sm" color="$muted">
-            {helper}
-          </Text>
-        )
+        <Caption id={hintId}>{helper}</Caption>
       )}
     </VStack>
   )

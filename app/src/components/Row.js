@@ -1,6 +1,7 @@
 import { Text } from '@gluestack-ui/themed'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
+import Caption from 'src/components/Caption'
 import Icon from 'src/components/Icon'
 import Touchable, { DIMMED } from 'src/components/Touchable'
 import { useColors } from 'src/theme'
@@ -40,11 +41,7 @@ export default function Row({
         <Text color={dim ? '$muted' : danger ? '$error' : '$heading'}>
           {title}
         </Text>
-        {Boolean(description) && (
-          <Text size="sm" color="$muted">
-            {description}
-          </Text>
-        )}
+        <Caption>{description}</Caption>
       </View>
       {value != null && (
         <Text size="sm" color="$muted" style={styles.value}>

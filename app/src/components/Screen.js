@@ -1,8 +1,9 @@
-import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
+import { Box, HStack, VStack } from '@gluestack-ui/themed'
 import { useNavigation } from '@react-navigation/native'
 import { useContext, useLayoutEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Caption from 'src/components/Caption'
 import Heading from 'src/components/Heading'
 import BackButton, { IsInnerScreen } from 'src/layouts/BackButton'
 import { useWide } from 'src/theme'
@@ -16,11 +17,7 @@ function Title({ title, description, action }) {
       {wide && inner && <BackButton style={{ marginLeft: -12 }} />}
       <VStack flex={1}>
         <Heading level={1}>{title}</Heading>
-        {Boolean(description) && (
-          <Text size="sm" color="$muted">
-            {description}
-          </Text>
-        )}
+        <Caption>{description}</Caption>
       </VStack>
       {action}
     </HStack>

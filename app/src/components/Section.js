@@ -1,4 +1,5 @@
-import { Box, Text, VStack } from '@gluestack-ui/themed'
+import { Box, VStack } from '@gluestack-ui/themed'
+import Caption from 'src/components/Caption'
 import Heading from 'src/components/Heading'
 
 export default function Section({ title, description, children }) {
@@ -7,11 +8,7 @@ export default function Section({ title, description, children }) {
       {Boolean(title) && (
         <VStack>
           <Heading>{title}</Heading>
-          {Boolean(description) && (
-            <Text size="sm" color="$muted">
-              {description}
-            </Text>
-          )}
+          <Caption>{description}</Caption>
         </VStack>
       )}
       <Box

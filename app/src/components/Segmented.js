@@ -2,7 +2,12 @@ import { Text } from '@gluestack-ui/themed'
 import { StyleSheet, View } from 'react-native'
 import Icon from 'src/components/Icon'
 import Touchable from 'src/components/Touchable'
+import i18n from 'src/i18n'
 import { TOUCH_SIZE, useColors } from 'src/theme'
+
+/** Options whose labels are the texts `prefix.value`. */
+export const optionsOf = (values, prefix) =>
+  values.map((value) => ({ value, label: i18n.t(`${prefix}.${value}`) }))
 
 export default function Segmented({
   label,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Circle, Path, Rect } from 'react-native-svg'
-import { Heading } from 'src/components'
+import { Caption, Heading } from 'src/components'
 import { palette } from 'src/theme/palette'
 
 const { accent, onAccent, tab } = palette.light
@@ -52,11 +52,7 @@ export default function SignedOut({ title, description, children }) {
           >
             {title}
           </Heading>
-          {Boolean(description) && (
-            <Text size="sm" color="$muted" textAlign="center">
-              {description}
-            </Text>
-          )}
+          <Caption textAlign="center">{description}</Caption>
         </VStack>
         {children}
       </ScrollView>

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
-import { Icon, Section } from 'src/components'
+import { Caption, Icon, Section } from 'src/components'
 import { useCountdown } from 'src/components/AddCamera/useSetup'
 import { useColors } from 'src/theme'
 
@@ -77,9 +77,9 @@ export default function Stages({
   const stateAt = (index) =>
     index < done ? 'done' : index === done ? 'current' : 'later'
   const clock = (
-    <Text role="timer" aria-live="off" size="sm" color="$muted">
+    <Caption role="timer" aria-live="off">
       {t('setup.stages.left', { time: asClock(secondsLeft) })}
-    </Text>
+    </Caption>
   )
   return (
     <Section>

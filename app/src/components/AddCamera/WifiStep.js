@@ -8,6 +8,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import {
+  Caption,
   Icon,
   Note,
   PasswordField,
@@ -211,9 +212,7 @@ export default function WifiStep({ setup, moving, microphone, onRetry }) {
         <OtherMethod method="qr" onPress={() => onRetry('qr')} />
       )}
       {method !== 'bluetooth' && !practice && microphone !== 'denied' && (
-        <Text size="sm" color="$muted">
-          {t('setup.wifi.microphone')}
-        </Text>
+        <Caption>{t('setup.wifi.microphone')}</Caption>
       )}
     </>
   )

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SHAPES } from 'protocol'
-import { Row, Section, Segmented, SwitchRow } from 'src/components'
+import { optionsOf, Row, Section, Segmented, SwitchRow } from 'src/components'
 import Slider from 'src/platform/Slider'
 
 const ROTATIONS = [0, 180].map((value) => ({ value, label: `${value}°` }))
@@ -35,10 +35,7 @@ export default function Controls({ camera, settings, disabled, onChange }) {
     disabled,
     onChange: (value) => onChange(name, value)
   })
-  const nightModes = NIGHT_MODES.map((value) => ({
-    value,
-    label: t(`night.${value}`)
-  }))
+  const nightModes = optionsOf(NIGHT_MODES, 'cameraSettings.night')
   const shapes = SHAPES.map((value) => ({
     value,
     label: value === 'auto' ? t('shapeAsSent') : value

@@ -1,9 +1,8 @@
-import { Text } from '@gluestack-ui/themed'
 import { isUpdating } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import { useFirmware, useStartUpdateMutation } from 'src/api/firmware'
-import { Button, Note, ProgressBar, Row } from 'src/components'
+import { Button, Caption, Note, ProgressBar, Row } from 'src/components'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
 
@@ -39,9 +38,7 @@ export default function FirmwareRow({ camera }) {
       </Note>
     ),
     canStart && !camera.online && (
-      <Text key="offline" size="sm" color="$muted">
-        {t('firmware.needsOnline')}
-      </Text>
+      <Caption key="offline">{t('firmware.needsOnline')}</Caption>
     )
   ].filter(Boolean)
 

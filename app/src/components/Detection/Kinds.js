@@ -1,7 +1,14 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import { EventType, Sensitivity } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { Note, Section, Segmented, SwitchRow } from 'src/components'
+import {
+  Caption,
+  Note,
+  optionsOf,
+  Section,
+  Segmented,
+  SwitchRow
+} from 'src/components'
 import { KIND_STYLES } from 'src/components/Events/kinds'
 
 export default function Kinds({ camera, config, disabled, onChange }) {
@@ -38,17 +45,14 @@ export default function Kinds({ camera, config, disabled, onChange }) {
           <Segmented
             fill
             label={t('detection.sensitivity.title')}
-            options={Sensitivity.options.map((value) => ({
-              value,
-              label: t(`detection.sensitivity.${value}`)
-            }))}
+            options={optionsOf(Sensitivity.options, 'detection.sensitivity')}
             value={config.sensitivity}
             disabled={disabled}
             onChange={(value) => onChange('sensitivity', value)}
           />
-          <Text size="sm" color="$muted">
+          <Caption>
             {t(`detection.sensitivity.${config.sensitivity}Hint`)}
-          </Text>
+          </Caption>
         </VStack>
       </Section>
     </>

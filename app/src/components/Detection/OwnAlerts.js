@@ -7,6 +7,7 @@ import { useSendTestAlertMutation } from 'src/api/detection'
 import {
   ChoiceRow,
   Note,
+  optionsOf,
   Row,
   Section,
   Segmented,
@@ -53,10 +54,7 @@ function AlertChoice({ config, disabled, onChange }) {
         <Segmented
           fill
           label={t('detection.alerts.choice')}
-          options={['any', 'some'].map((value) => ({
-            value,
-            label: t(`detection.alerts.${value}`)
-          }))}
+          options={optionsOf(['any', 'some'], 'detection.alerts')}
           value={chosen ? 'some' : 'any'}
           disabled={disabled}
           onChange={(value) =>

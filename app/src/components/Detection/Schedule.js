@@ -1,4 +1,4 @@
-import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
+import { Box, HStack, VStack } from '@gluestack-ui/themed'
 import Globe from 'lucide-react-native/icons/globe'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
@@ -6,7 +6,15 @@ import { Schedule as ScheduleSchema } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpdateCameraMutation } from 'src/api/cameras'
-import { IconButton, Note, Row, Section, Segmented } from 'src/components'
+import {
+  Caption,
+  IconButton,
+  Note,
+  optionsOf,
+  Row,
+  Section,
+  Segmented
+} from 'src/components'
 import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
 import {
   describeDays,
@@ -64,9 +72,7 @@ function RangeDialog(props) {
               )
             )}
           </HStack>
-          <Text size="sm" color="$muted" aria-live="polite">
-            {describeTimes(values, t)}
-          </Text>
+          <Caption aria-live="polite">{describeTimes(values, t)}</Caption>
         </>
       )}
     </WeeklyDialog>
@@ -125,10 +131,7 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
         <Segmented
           fill
           label={t('detection.schedule.title')}
-          options={['always', 'custom'].map((value) => ({
-            value,
-            label: t(`detection.schedule.${value}`)
-          }))}
+          options={optionsOf(['always', 'custom'], 'detection.schedule')}
           value={mode}
           disabled={disabled}
           onChange={chooseMode}

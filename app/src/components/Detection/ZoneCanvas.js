@@ -17,6 +17,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from 'src/components'
 import ZoneBox, { useZoneStyle } from 'src/components/Detection/ZoneBox'
 import { zoneBetween, zoneLayout } from 'src/components/Detection/zoneGeometry'
+import { useSize } from 'src/components/useSize'
 import Picture from 'src/platform/Picture'
 import { useColors } from 'src/theme'
 
@@ -90,16 +91,14 @@ export default function ZoneCanvas({
   const aspectRatio = loaded ? loaded.width / loaded.height : 16 / 9
   const windowHeight = useWindowDimensions().height
   const maxHeight = Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_SHARE)
-  const [size, setSize] = useState()
+  const [size, onLayout] = useSize()
   return (
     <Box p="$4">
       <View
         accessible
         role="img"
         aria-label={t('detection.zones.picture')}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setSize({ width: layout.width, height: layout.height })
-        }
+        onLayout={onLayout}
         style={[
           styles.picture,
           { aspectRatio, maxWidth: maxHeight * aspectRatio }
@@ -107,7 +106,7 @@ export default function ZoneCanvas({
       >
         {!(url && loaded) && <NoPicture failed={failed} />}
         {url && <Picture uri={url} onError={onBroken} onSize={setLoaded} />}
-        {size?.width > 0 && (
+        {size.width > 0 && (
           <>
             <DrawingSurface
               size={size}

@@ -15,33 +15,30 @@ export const describeDays = (weekdays, t) =>
     ? t('detection.schedule.everyDay')
     : weekdays.map((weekday) => weekdayName(weekday, 'short')).join(', ')
 
-const sameTimes = (a, b) => a.start === b.start && a.end === b.end
+/** Joins the entries that have the same `keyOf` into one, with `weekdays` in place of `weekday`. */
+export const joinWeekdays = (entries, keyOf) =>
+  [...new Set(entries.map(keyOf))].map((key) => {
+    const same = entries.filter((entry) => keyOf(entry) === key)
+    const { weekday, ...fields } = same[0]
+    const weekdays = WEEK.filter((day) =>
+      same.some((entry) => entry.weekday === day)
+    )
+    return { ...fields, weekdays }
+  })
+
+const timesOf = ({ start, end }) => `${start} ${end}`
 
 /** `{start, end, weekdays}` for each pair of times, earliest first. */
-export function toSlots(ranges) {
-  return ranges
-    .filter(
-      (range, index) =>
-        ranges.findIndex((other) => sameTimes(range, other)) === index
-    )
-    .map(({ start, end }) => ({
-      start,
-      end,
-      weekdays: WEEK.filter((weekday) =>
-        ranges.some(
-          (range) =>
-            range.weekday === weekday && sameTimes(range, { start, end })
-        )
-      )
-    }))
-    .sort((a, b) => a.start.localeCompare(b.start))
-}
+export const toSlots = (ranges) =>
+  joinWeekdays(ranges, timesOf).sort((a, b) => a.start.localeCompare(b.start))
 
 /** `ranges` without the slot `removed` and with the slot `added`; either may be null. */
 export function replaceSlot(ranges, removed, added) {
   const expand = ({ start, end, weekdays }) =>
     weekdays.map((weekday) => ({ weekday, start, end }))
-  const kept = ranges.filter((range) => !removed || !sameTimes(range, removed))
+  const kept = ranges.filter(
+    (range) => !removed || timesOf(range) !== timesOf(removed)
+  )
   return toSlots([...kept, ...(added ? expand(added) : [])]).flatMap(expand)
 }
 

@@ -1,11 +1,11 @@
-import { Box, HStack, Text, VStack } from '@gluestack-ui/themed'
+import { Box, HStack, VStack } from '@gluestack-ui/themed'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
 import { useEventMarkersQuery } from 'src/api/events'
-import { Button, IconButton, Section } from 'src/components'
+import { Button, Caption, IconButton, Section } from 'src/components'
 import Timeline from 'src/components/Events/Timeline'
 import { RowIcons } from 'src/components/Events/TimelineDrawing'
 import { inSpan, spanOfDay } from 'src/components/Events/timelineScale'
@@ -85,9 +85,7 @@ export default function DayCard({
         </HStack>
       </VStack>
       <HStack px="$3" minHeight={44} alignItems="center" space="sm">
-        <Text flex={1} size="sm" color="$muted">
-          {summary.filter(Boolean).join('. ')}
-        </Text>
+        <Caption flex={1}>{summary.filter(Boolean).join('. ')}</Caption>
         {hour && (
           <Button
             variant="link"

@@ -18,7 +18,7 @@ import { useWaitsForCamera } from 'src/components/Events/useWaitsForCamera'
 import { dayOf, formatDay, formatTime } from 'src/dates'
 import { useColors } from 'src/theme'
 
-function Player({ event, maxHeight, onClose, onPlaying, onEnded }) {
+function Player({ event, maxHeight, onClose, ...clip }) {
   const { t } = useTranslation()
   const colors = useColors()
   const focused = useIsFocused()
@@ -28,12 +28,7 @@ function Player({ event, maxHeight, onClose, onPlaying, onEnded }) {
     <>
       <View style={[styles.stage, { backgroundColor: colors.black }]}>
         <View style={[styles.picture, { maxWidth: (maxHeight * 16) / 9 }]}>
-          <Clip
-            event={event}
-            active={focused}
-            onPlaying={onPlaying}
-            onEnded={onEnded}
-          />
+          <Clip event={event} active={focused} {...clip} />
         </View>
       </View>
       <HStack pl="$4" pr="$1" pt="$1" alignItems="center">
@@ -63,14 +58,7 @@ function Player({ event, maxHeight, onClose, onPlaying, onEnded }) {
 }
 
 /** The chosen event. `heightFraction` is how much of the window's height its picture may take. */
-export default function Playback({
-  event,
-  query,
-  heightFraction,
-  onClose,
-  onPlaying,
-  onEnded
-}) {
+export default function Playback({ event, query, heightFraction, ...player }) {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
   if ([400, 403, 404].includes(query.error?.status)) {
@@ -82,24 +70,17 @@ export default function Playback({
           <Button
             variant="outline"
             label={t('common.close')}
-            onPress={onClose}
+            onPress={player.onClose}
           />
         }
       />
     )
   }
-  if (event)
-    return (
-      <Player
-        key={event.id}
-        event={event}
-        maxHeight={height * heightFraction}
-        onClose={onClose}
-        onPlaying={onPlaying}
-        onEnded={onEnded}
-      />
-    )
-  return <Awaiting query={query} />
+  if (!event) return <Awaiting query={query} />
+  const maxHeight = height * heightFraction
+  return (
+    <Player key={event.id} event={event} maxHeight={maxHeight} {...player} />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, ChoiceRow } from 'src/components'
+import { Button, Caption, ChoiceRow } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { useStableCallback } from 'src/components/Groups/useStableCallback'
 
@@ -23,9 +23,9 @@ export default function CameraChecklist({ hint, isChecked, onToggle, onDone }) {
     groups.find(({ id }) => id === groupId)?.name ?? t('groups.noGroup')
   return (
     <>
-      <Text size="sm" color="$muted" px="$4" pb="$2">
+      <Caption px="$4" pb="$2">
         {hint}
-      </Text>
+      </Caption>
       {cameras.slice(0, shown).map((camera) => (
         <CameraChoice
           key={camera.id}

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSwitchGroupDetectionMutation } from 'src/api/groups'
 import { useModes } from 'src/api/modes'
-import { Button, Dialog, Note } from 'src/components'
+import { Button, Caption, Dialog, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { GUARD_ICONS } from 'src/components/Modes/icons'
 import { useSave } from 'src/components/useSave'
@@ -20,13 +20,13 @@ function Results({ results, enabled }) {
         return (
           <VStack role="listitem" key={cameraId}>
             <Text bold>{camera?.name}</Text>
-            <Text size="sm" color="$muted">
+            <Caption>
               {ownReason
                 ? t(`home.status.notRecording.${ownReason}`)
                 : t(`groups.detection.${result}`, {
                     context: enabled ? 'on' : 'off'
                   })}
-            </Text>
+            </Caption>
           </VStack>
         )
       })}

@@ -8,7 +8,14 @@ import { membersOf } from 'protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Button, Icon, IconButton, OnlineDot, Touchable } from 'src/components'
+import {
+  Button,
+  Caption,
+  Icon,
+  IconButton,
+  OnlineDot,
+  Touchable
+} from 'src/components'
 import { groupIcon } from 'src/components/Groups/icons'
 import { useSnoozed } from 'src/components/Groups/snooze'
 import { useArrangement } from 'src/components/Groups/useArrangement'
@@ -105,9 +112,7 @@ function GroupRow({
             <Text bold color="$heading">
               {group.name}
             </Text>
-            <Text size="sm" color="$muted">
-              {summary.filter(Boolean).join(' · ')}
-            </Text>
+            <Caption>{summary.filter(Boolean).join(' · ')}</Caption>
           </VStack>
           <Icon as={expanded ? ChevronUp : ChevronDown} color="muted" />
         </Touchable>

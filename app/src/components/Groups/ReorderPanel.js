@@ -1,9 +1,9 @@
-import { HStack, Text, VStack } from '@gluestack-ui/themed'
+import { HStack, VStack } from '@gluestack-ui/themed'
 import { createContext, useContext, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, FlatList, useWindowDimensions } from 'react-native'
 import Animated from 'react-native-reanimated'
-import { Button, Heading } from 'src/components'
+import { Button, Caption, Heading } from 'src/components'
 import SortableRow from 'src/components/Groups/SortableRow'
 import { useDrag, useDragStyle } from 'src/components/Groups/useDrag'
 import { useStableCallback } from 'src/components/Groups/useStableCallback'
@@ -53,9 +53,9 @@ export default function ReorderPanel({ title, items, onReorder, onDone }) {
       <HStack p="$4" space="md" alignItems="center">
         <VStack flex={1}>
           <Heading level={2}>{title}</Heading>
-          <Text size="sm" color="$muted" role="status" numberOfLines={1}>
+          <Caption role="status" numberOfLines={1}>
             {lastMove ?? t('groups.order.help')}
-          </Text>
+          </Caption>
         </VStack>
         <Button label={t('common.done')} onPress={onDone} />
       </HStack>

@@ -1,10 +1,10 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import Clock from 'lucide-react-native/icons/clock'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Sunrise from 'lucide-react-native/icons/sunrise'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Dialog, Note, Row, Sheet } from 'src/components'
+import { Button, Caption, Dialog, Note, Row, Sheet } from 'src/components'
 import { inAnHour, momentOf, nextMorning } from 'src/components/Groups/snooze'
 import { useSnooze } from 'src/components/Groups/useSnooze'
 import { clockOf, dayOf, formatMoment } from 'src/dates'
@@ -71,9 +71,9 @@ export default function SnoozeSheet({ group, onClose }) {
     )
   return (
     <Sheet open title={title} onClose={onClose}>
-      <Text size="sm" color="$muted" px="$4" pb="$2">
+      <Caption px="$4" pb="$2">
         {t('groups.snooze.meanwhile')}
-      </Text>
+      </Caption>
       {preset('hour', Hourglass, inAnHour)}
       {preset('morning', Sunrise, nextMorning)}
       <Row

@@ -1,14 +1,10 @@
 import { useFormikContext } from 'formik'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, PasswordField, TextField } from 'src/components'
+import { Button, PasswordField, TextField, VERBATIM } from 'src/components'
 
 // This login is the camera's, so the phone must not fill in or save the account's.
-const AS_TYPED = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false
-}
+const AS_TYPED = { ...VERBATIM, autoComplete: 'off' }
 
 /** A camera's address and login. `focus` names the field to start in. */
 export default function LoginFields({ focus, hasPassword }) {

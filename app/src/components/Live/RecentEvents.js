@@ -1,11 +1,11 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { RENEW_URLS } from 'src/api/client'
 import { useRecentEventsQuery } from 'src/api/events'
-import { Heading, QueryState } from 'src/components'
+import { Caption, Heading, QueryState } from 'src/components'
 import EventRow from 'src/components/Events/EventRow'
-import { RENEW_URLS } from 'src/components/renewUrls'
 
 function RecentEvents({ cameraId }) {
   const { t } = useTranslation()
@@ -22,9 +22,7 @@ function RecentEvents({ cameraId }) {
               <EventRow dated key={event.id} visit={[event]} onSelect={open} />
             ))
           ) : (
-            <Text size="sm" color="$muted">
-              {t('live.noEvents')}
-            </Text>
+            <Caption>{t('live.noEvents')}</Caption>
           )
         }
       </QueryState>

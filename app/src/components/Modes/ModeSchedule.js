@@ -6,7 +6,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton, Row, Section, Segmented } from 'src/components'
 import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
-import { describeDays, WEEK } from 'src/components/Detection/weeklyRanges'
+import {
+  describeDays,
+  joinWeekdays,
+  WEEK
+} from 'src/components/Detection/weeklyRanges'
 import { MODE_ICONS } from 'src/components/Modes/icons'
 import { modeOptions } from 'src/components/Modes/ModeBars'
 import { deviceTimeZone, formatClock } from 'src/dates'
@@ -17,16 +21,8 @@ const BEDTIME = { time: '22:00', mode: 'night', weekdays: WEEK }
 
 const keyOf = ({ time, mode }) => `${time} ${mode}`
 
-function toSlots(switches) {
-  const keys = [...new Set(switches.map(keyOf))].sort()
-  return keys.map((key) => {
-    const same = switches.filter((each) => keyOf(each) === key)
-    const weekdays = WEEK.filter((day) =>
-      same.some(({ weekday }) => weekday === day)
-    )
-    return { time: same[0].time, mode: same[0].mode, weekdays }
-  })
-}
+const toSlots = (switches) =>
+  joinWeekdays(switches, keyOf).sort((a, b) => keyOf(a).localeCompare(keyOf(b)))
 
 function SlotDialog(props) {
   const { t } = useTranslation()

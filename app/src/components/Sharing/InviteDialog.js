@@ -8,13 +8,14 @@ import {
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useInvite, useSharesQuery } from 'src/api/shares'
-import { ChoiceRow, FormDialog } from 'src/components'
+import { Caption, ChoiceRow, FormDialog } from 'src/components'
 import { useFormField } from 'src/components/Form'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import InviteFields, {
   NEW_INVITATION
 } from 'src/components/Sharing/InviteFields'
 import LinkDialog from 'src/components/Sharing/LinkDialog'
+import { toggled } from 'src/components/toggled'
 import { showToast } from 'src/toasts'
 
 function CameraChoices({ cameras }) {
@@ -29,13 +30,7 @@ function CameraChoices({ cameras }) {
           title={name}
           description={keepPrivate && t('sharing.keptPrivate')}
           checked={chosen.includes(id)}
-          onPress={() =>
-            setValue(
-              chosen.includes(id)
-                ? chosen.filter((other) => other !== id)
-                : [...chosen, id]
-            )
-          }
+          onPress={() => setValue(toggled(chosen, id))}
         />
       ))}
       {Boolean(error) && (
@@ -58,7 +53,7 @@ function Holders({ cameras }) {
   return ['accepted', 'pending'].flatMap((status) =>
     sharesByPerson(live.filter((share) => share.status === status)).map(
       (theirs) => (
-        <Text key={theirs[0].id} size="sm" color="$muted">
+        <Caption key={theirs[0].id}>
           {t(`sharing.holder.${status}`, {
             contact: theirs[0].inviteeContact,
             names: cameras
@@ -68,7 +63,7 @@ function Holders({ cameras }) {
               .map(({ name }) => name)
               .join(', ')
           })}
-        </Text>
+        </Caption>
       )
     )
   )
@@ -116,10 +111,10 @@ export default function InviteDialog({ group, camera, onClose }) {
       {group && (
         <>
           <CameraChoices cameras={own} />
-          <Text size="sm" color="$muted">
+          <Caption>
             {t('sharing.groupLater')}
             {own.length < members.length && ` ${t('sharing.groupOthers')}`}
-          </Text>
+          </Caption>
         </>
       )}
       <Holders cameras={own} />

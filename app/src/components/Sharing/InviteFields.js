@@ -2,7 +2,7 @@ import { Text, VStack } from '@gluestack-ui/themed'
 import { useFormikContext } from 'formik'
 import { Role } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { Segmented, TextField } from 'src/components'
+import { Caption, optionsOf, Segmented, TextField } from 'src/components'
 import { useFormField } from 'src/components/Form'
 import { addDays, atHour, dayOf } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
@@ -28,10 +28,7 @@ export function TermsFields() {
       <Segmented
         fill
         label={t('sharing.role')}
-        options={Role.options.map((value) => ({
-          value,
-          label: t(`sharing.roles.${value}`)
-        }))}
+        options={optionsOf(Role.options, 'sharing.roles')}
         value={role}
         onChange={(role) =>
           change({
@@ -40,9 +37,7 @@ export function TermsFields() {
           })
         }
       />
-      <Text size="sm" color="$muted">
-        {t(`sharing.rights.${role}`)}
-      </Text>
+      <Caption>{t(`sharing.rights.${role}`)}</Caption>
       <Segmented
         fill
         label={t('sharing.end')}

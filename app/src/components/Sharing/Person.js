@@ -6,7 +6,7 @@ import {
   useChangePersonMutation,
   useRemovePersonMutation
 } from 'src/api/shares'
-import { Button, ConfirmDialog, FormDialog, Row } from 'src/components'
+import { Button, Caption, ConfirmDialog, FormDialog, Row } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { describeStatus, describeTerms } from 'src/components/Sharing/describe'
 import { TermsFields } from 'src/components/Sharing/InviteFields'
@@ -68,14 +68,14 @@ export default function Person({ shares }) {
             </Text>
             {names.join(', ')}
             {'\n'}
-            <Text size="sm" color="$muted">
+            <Caption>
               {[
                 isLiveShare(first) && describeTerms(first),
                 first.status !== 'accepted' && describeStatus(first)
               ]
                 .filter(Boolean)
                 .join(' · ')}
-            </Text>
+            </Caption>
           </Text>
           {first.status === 'pending' && <LinkButton share={first} />}
         </HStack>

@@ -22,6 +22,7 @@ export default function ShareList({ camera, shares }) {
   )
   const action = (share) =>
     t(isLiveShare(share) ? 'sharing.revoke' : 'sharing.remove')
+  const standing = revoking && isLiveShare(revoking) ? revoking.status : 'ended'
   return (
     <>
       {!listed.length && (
@@ -57,16 +58,11 @@ export default function ShareList({ camera, shares }) {
         <ConfirmDialog
           open
           danger
-          title={t(
-            `sharing.revokeTitle.${isLiveShare(revoking) ? revoking.status : 'ended'}`
-          )}
-          message={t(
-            `sharing.revokeMessage.${isLiveShare(revoking) ? revoking.status : 'ended'}`,
-            {
-              contact: revoking.inviteeContact,
-              name: camera.name
-            }
-          )}
+          title={t(`sharing.revokeTitle.${standing}`)}
+          message={t(`sharing.revokeMessage.${standing}`, {
+            contact: revoking.inviteeContact,
+            name: camera.name
+          })}
           confirmLabel={action(revoking)}
           onConfirm={() => revoke(revoking.id).unwrap()}
           onClose={() => setRevoking(null)}

@@ -18,8 +18,7 @@ export function describeTerms({ role, until }) {
 }
 
 /** The owner did not revoke it: its time ran out. */
-export const hasRunOut = ({ status, until }) =>
-  status === 'revoked' && Boolean(until)
+const hasRunOut = ({ status, until }) => status === 'revoked' && Boolean(until)
 
 export const describeStatus = (share) =>
   hasRunOut(share)

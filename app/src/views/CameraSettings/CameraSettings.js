@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { useCamera } from 'src/api/cameras'
-import { useSettings } from 'src/api/settings'
+import { useCamera, useSettings } from 'src/api/cameras'
 import { QueryState, Row, Screen, Section } from 'src/components'
 import Controls from 'src/components/CameraSettings/Controls'
 import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useCamerasQuery } from 'src/api/cameras'
+import { RENEW_URLS } from 'src/api/client'
 import {
   useEventQuery,
   useEventsInfiniteQuery,
@@ -17,7 +18,6 @@ import EventList from 'src/components/Events/EventList'
 import Filters from 'src/components/Events/Filters'
 import Playback from 'src/components/Events/Playback'
 import { foldVisits, nextToPlay } from 'src/components/Events/visits'
-import { RENEW_URLS } from 'src/components/renewUrls'
 import { useForeground } from 'src/components/useForeground'
 import { dayOf } from 'src/dates'
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { ServerAddress } from 'src/components/Auth/serverAddress'
+import { ServerAddress } from 'src/components/Auth/AuthForm'
 
 test.each([
   ['192.168.1.20:8080', 'https://192.168.1.20:8080'],

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { nextPage } from 'src/api/paging'
+import { nextPage } from 'src/api/events'
 
 test('finds the next link among others, and keeps it on our server', () => {
   expect(
