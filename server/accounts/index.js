@@ -42,15 +42,14 @@ export function addAccountRoutes(
     return user
   }
 
-  async function endSession({ userId }, id, reply) {
+  async function endSession({ userId }, id) {
     const { numDeletedRows } = await deleteRows(db, 'sessions', { id, userId })
     if (!numDeletedRows) throw notFound('session')
     await sessionsChanged({ access, phones }, userId)
-    return reply.code(204).send()
   }
 
-  app.post('/auth/logout', route('user', 'Sign out'), ({ session }, reply) =>
-    endSession(session, session.id, reply)
+  app.post('/auth/logout', route('user', 'Sign out'), ({ session }) =>
+    endSession(session, session.id)
   )
 
   app.post(
@@ -58,7 +57,7 @@ export function addAccountRoutes(
     route('user', 'Change the password, ending the other sessions', {
       body: ChangePasswordBody
     }),
-    async (request, reply) => {
+    async (request) => {
       const user = await retyped(request, 'currentPassword')
       const salt = user.unconfirmedHash
         ? sharedSalt(vault, vault.open(user.contact))
@@ -70,7 +69,6 @@ export function addAccountRoutes(
         await replacePassword(trx, user, passwordHash, request.session.id)
       })
       await sessionsChanged({ access, phones }, user.id)
-      return reply.code(204).send()
     }
   )
 
@@ -100,7 +98,7 @@ export function addAccountRoutes(
   app.delete(
     '/sessions/:id',
     route('user', 'Sign one session out'),
-    ({ session, params }, reply) => endSession(session, params.id, reply)
+    ({ session, params }) => endSession(session, params.id)
   )
 
   app.get(
@@ -180,7 +178,7 @@ export function addAccountRoutes(
     route('user', 'Prove the contact with that code', {
       body: ConfirmContactBody
     }),
-    async (request, reply) => {
+    async (request) => {
       const { user, contact } = await unconfirmedCaller(request)
       async function confirm(trx) {
         if (await userByContact(trx, vault, contact))
@@ -193,7 +191,6 @@ export function addAccountRoutes(
       }
       await codes.redeem('confirm', request, confirm, contact)
       phones.changed([user.id], ['account', 'invites'])
-      return reply.code(204).send()
     }
   )
 
@@ -202,9 +199,8 @@ export function addAccountRoutes(
     route('user', 'Delete the account, its cameras and its clips', {
       body: DeleteAccountBody
     }),
-    async (request, reply) => {
+    async (request) => {
       await deleteAccount(await retyped(request, 'password'))
-      return reply.code(204).send()
     }
   )
 }

@@ -106,7 +106,7 @@ export function addAddressRoutes(
         body: AlertAddressBody
       }
     ),
-    async ({ session, body: { contact, ...address } }, reply) => {
+    async ({ session, body: { contact, ...address } }) => {
       await tests.take(session.userId)
       const user = await userByContact(db, vault, contact)
       if (!user)
@@ -123,16 +123,14 @@ export function addAddressRoutes(
         link: `${addresses.url}/app/account`
       })
       await replace(user.id, address, session)
-      return reply.code(204).send()
     }
   )
 
   app.delete(
     '/alert-addresses/:id',
     route('admin', 'Forget an alert address'),
-    async ({ session, params }, reply) => {
+    async ({ session, params }) => {
       await replace(params.id, null, session)
-      return reply.code(204).send()
     }
   )
 }

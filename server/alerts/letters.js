@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { DateTime } from 'luxon'
 import { DETECTION_KINDS, rankOf } from '#protocol'
 import { findCamera } from '../access/queries.js'
+import { findRow } from '../database/rows.js'
 import { thumbnailUrl } from '../events/present.js'
 import { labelsOf } from '../events/queries.js'
 import { isoTime } from '../ids.js'
@@ -72,14 +73,8 @@ export function createLetters({ db, vault, grants, storage, addresses, log }) {
   /** A JPEG, or undefined: the alert does not wait for a store that is down. */
   function pictureOf({ event }) {
     const read = async () => {
-      const object = await db
-        .selectFrom('objects')
-        .select(['name', 'size'])
-        .where('name', '=', event.thumbnailKey)
-        .executeTakeFirstOrThrow()
-      return buffer(
-        await storage.read(object, { start: 0, end: object.size - 1 })
-      )
+      const object = await findRow(db, 'objects', { name: event.thumbnailKey })
+      return buffer(await storage.read(object))
     }
     if (!event?.thumbnailKey) return undefined
     return Promise.race([

@@ -27,7 +27,7 @@ export function addAlertRoutes(
       "Clear the caller's unseen alerts: all, or those of a camera or group",
       { body: SeenBody.nullish() }
     ),
-    async ({ session: { userId }, body }, reply) => {
+    async ({ session: { userId }, body }) => {
       const cameras = await camerasInScope(
         { db, vault, access },
         userId,
@@ -35,7 +35,6 @@ export function addAlertRoutes(
       )
       if (await markSeen(db, userId, cameras))
         phones.changed([userId], ['cameras'])
-      return reply.code(204).send()
     }
   )
 
@@ -45,7 +44,7 @@ export function addAlertRoutes(
       'viewer',
       "Send a test notice to the caller's devices, mail and alert address; 409 with the reason if this camera would not alert them"
     ),
-    async ({ session: { userId }, camera }, reply) => {
+    async ({ session: { userId }, camera }) => {
       await tests.take(userId)
       const reason = await whyNoAlerts(db, userId, camera)
       if (reason) throw new HttpError(409, reason)
@@ -54,7 +53,6 @@ export function addAlertRoutes(
         cameraId: camera.id,
         kind: 'test'
       })
-      return reply.code(204).send()
     }
   )
 }

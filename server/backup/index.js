@@ -13,6 +13,7 @@ import {
 import { join, resolve } from 'node:path'
 import { UserError } from '#protocol'
 import { openDatabase, sqlitePath } from '../database/index.js'
+import { findRow } from '../database/rows.js'
 import { fingerprint, keyPath, readVault } from '../keys/index.js'
 import { StoreDown, StoreFull } from '../storage/errors.js'
 import { purgeSome } from '../storage/purge.js'
@@ -109,11 +110,7 @@ async function checkKey(copy, path) {
     throw new UserError(
       `There is no key at ${path}, and a backup cannot be read without it. Give your copy with --key.`
     )
-  const { value } = await copy
-    .selectFrom('meta')
-    .select('value')
-    .where('name', '=', 'key')
-    .executeTakeFirstOrThrow()
+  const { value } = await findRow(copy, 'meta', { name: 'key' })
   if (fingerprint(vault) !== value)
     throw new UserError(
       `The key in ${path} is not the one that this backup was encrypted with. Give the right one with --key.`

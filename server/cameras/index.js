@@ -81,12 +81,11 @@ export function addCameraRoutes(
     }
   )
 
-  const remove = (factoryReset) => async (request, reply) => {
+  const remove = (factoryReset) => async (request) => {
     await unbinding.unbind(request.session.userId, request.camera.id, {
       keepEvents: request.query.keepEvents,
       factoryReset
     })
-    return reply.code(204).send()
   }
   app.delete(
     '/cameras/:id',
@@ -104,14 +103,13 @@ export function addCameraRoutes(
   app.post(
     '/cameras/:id/restart',
     route('owner', 'Restart a camera'),
-    async ({ camera }, reply) => {
+    async ({ camera }) => {
       if (camera.updating)
         throw new HttpError(
           409,
           'The camera is updating. It restarts by itself when it is done.'
         )
       await links.ask(camera.serial, 'restart')
-      return reply.code(204).send()
     }
   )
 

@@ -29,7 +29,7 @@ export function addDiagnosticsRoutes(app, { db, vault }) {
   app.post(
     '/diagnostics',
     route('user', 'Store a crash report', { body: DiagnosticsBody }),
-    async ({ session: { userId }, body }, reply) => {
+    async ({ session: { userId }, body }) => {
       await reports.take(userId)
       await db
         .insertInto('diagnostics')
@@ -51,7 +51,6 @@ export function addDiagnosticsRoutes(app, { db, vault }) {
         .where('userId', '=', userId)
         .where('id', 'not in', recent)
         .execute()
-      return reply.code(204).send()
     }
   )
 }

@@ -88,7 +88,7 @@ export function addEventRoutes(
       { ...viewer, access: 'owner' },
       'Delete an event and its clip, for everyone'
     ),
-    async ({ event: { id, cameraId } }, reply) => {
+    async ({ event: { id, cameraId } }) => {
       await db.transaction().execute(async (trx) => {
         const deleted = trx.deleteFrom('events').where('id', '=', id)
         if ((await deleted.executeTakeFirst()).numDeletedRows)
@@ -106,7 +106,6 @@ export function addEventRoutes(
       recordings.forget(id)
       storage.erase()
       await notifyPhones(phones, cameraId)
-      return reply.code(204).send()
     }
   )
 }

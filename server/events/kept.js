@@ -40,7 +40,7 @@ export function addKeptRoutes(
       { access: 'owner', unbound: true },
       'Delete the kept events of an unbound camera'
     ),
-    async ({ session, camera }, reply) => {
+    async ({ session, camera }) => {
       if (camera.boundSerial)
         throw new HttpError(
           409,
@@ -50,7 +50,6 @@ export function addKeptRoutes(
       await access.recheck([session.userId])
       storage.purge()
       phones.changed([session.userId], ['events'])
-      return reply.code(204).send()
     }
   )
 

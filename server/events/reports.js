@@ -58,12 +58,11 @@ const merged = (event, report) => ({
 
 /** The event as it stands, if it exists. Throws when it was deleted, or is not this camera's. */
 async function ownEvent(db, cameraId, id) {
-  const has = (table, key) => findRow(db, table, { id: key })
   const event = await eventById(db, id)
   const refused = event
     ? event.cameraId !== cameraId
-    : await has('deletedEvents', id)
-  if (refused || !(await has('cameras', cameraId))) throw gone()
+    : await findRow(db, 'deletedEvents', { id })
+  if (refused || !(await findRow(db, 'cameras', { id: cameraId }))) throw gone()
   return event
 }
 

@@ -5,7 +5,7 @@ import {
   MESSAGES,
   UpdateProgress
 } from '#protocol'
-import { findRow } from '../database/rows.js'
+import { findRow, saveRow } from '../database/rows.js'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { newId } from '../ids.js'
@@ -42,11 +42,7 @@ export function createFirmwareJobs({
 }) {
   async function save(trx, job) {
     const row = { ...job, release: JSON.stringify(job.release) }
-    await trx
-      .insertInto('firmwareJobs')
-      .values(row)
-      .onConflict((conflict) => conflict.column('cameraId').doUpdateSet(row))
-      .execute()
+    await saveRow(trx, 'firmwareJobs', { cameraId: job.cameraId }, row)
     const camera = await trx
       .updateTable('cameras')
       .set({ updating: Number(isUpdating(job)) })
@@ -128,11 +124,7 @@ export function createFirmwareJobs({
 
   return {
     async status({ id: cameraId, serial }) {
-      const device = await db
-        .selectFrom('devices')
-        .select('report')
-        .where('serial', '=', serial)
-        .executeTakeFirstOrThrow()
+      const device = await findRow(db, 'devices', { serial })
       const report = links.reportOf(serial) ?? JSON.parse(device.report)
       const version = report.firmwareVersion
       const [job, release] = await Promise.all([

@@ -79,9 +79,8 @@ export function addGroupRoutes(
   app.delete(
     '/groups/:id',
     route('user', 'Delete a group; its cameras move to no group'),
-    async ({ session, params: { id } }, response) => {
+    async ({ session, params: { id } }) => {
       await commit(session, { type: 'deleteGroup', id })
-      return response.code(204).send()
     }
   )
 

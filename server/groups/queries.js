@@ -1,3 +1,4 @@
+import { userById } from '../accounts/users.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 import { loadArrangement, presentGroup } from './arrangements.js'
@@ -11,11 +12,7 @@ export async function findGroup(db, vault, userId, groupId) {
 }
 
 export async function snoozeOf(db, userId) {
-  const { allSnoozedUntil: until } = await db
-    .selectFrom('users')
-    .select('allSnoozedUntil')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow()
+  const { allSnoozedUntil: until } = await userById(db, userId)
   return { snoozedUntil: until > Date.now() ? isoTime(until) : null }
 }
 

@@ -93,6 +93,11 @@ export async function createHttp({ config, tls, access, log }) {
     reply.header('cache-control', 'no-store')
     done()
   })
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    // A handler that has nothing to return answers 204.
+    if (payload === undefined && reply.statusCode === 200) reply.code(204)
+    done()
+  })
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
     // It would lock a browser out of the page that hands out the server's own certificate.

@@ -12,10 +12,8 @@ import { serveViewers } from './viewer.js'
 const MAX_FRAME_BYTES = 8 * 2 ** 20
 const OPENING_MS = 1500
 const querystring = z.object({ quality: Quality.default('HD') })
-const granted = (summary, schema) => ({
-  config: { access: 'grant', grant: 'stream', live: true },
-  schema: { summary, ...schema }
-})
+const granted = (summary, schema) =>
+  route({ access: 'grant', grant: 'stream', live: true }, summary, schema)
 
 /** Someone who opens an old stream URL in a browser reads a sentence, not JSON. */
 function refuseInWords(error, { headers }, reply) {

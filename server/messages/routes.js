@@ -64,14 +64,13 @@ export function addMailServerRoutes(
     throw new HttpError(400, 'Enter the password.', { field: 'password' })
   }
 
-  async function finish(reply) {
+  async function finish() {
     await forwarding.retryNow({ channel: 'mail' })
     const users = await db.selectFrom('users').select('id').execute()
     phones.changed(
       users.map(({ id }) => id),
       ['account']
     )
-    return reply.code(204).send()
   }
 
   app.get(
@@ -94,33 +93,33 @@ export function addMailServerRoutes(
         body: MailServerBody
       }
     ),
-    async ({ session, body }, reply) => {
+    async ({ session, body }) => {
       refuseIfOption()
       const settings = { ...body, password: passwordFor(body) }
       await test(session, settings)
       await mailServer.save(settings)
-      return finish(reply)
+      return finish()
     }
   )
 
   app.post(
     '/mail-server/test',
     route('admin', 'Send the caller a test mail'),
-    async ({ session }, reply) => {
+    async ({ session }) => {
       const settings = mailServer.settings()
       if (!settings) throw new HttpError(409, 'Enter a mail server first.')
       await test(session, settings)
-      return finish(reply)
+      return finish()
     }
   )
 
   app.delete(
     '/mail-server',
     route('admin', 'Forget the mail server'),
-    async (_request, reply) => {
+    async () => {
       refuseIfOption()
       await mailServer.save(null)
-      return finish(reply)
+      return finish()
     }
   )
 }

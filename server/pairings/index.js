@@ -76,7 +76,7 @@ export function addPairingRoutes(
       'user',
       'End a pairing; cameras that were not bound return to their former network'
     ),
-    async ({ session, params: { token } }, reply) => {
+    async ({ session, params: { token } }) => {
       const waiting = await db.transaction().execute(async (trx) => {
         const pairing = await ownPairing(trx, vault, session.userId, token)
         await trx
@@ -88,7 +88,6 @@ export function addPairingRoutes(
       })
       for (const serial of waiting)
         links.emit(serial, 'verdict', { token, verdict: 'refused' })
-      return reply.code(204).send()
     }
   )
 
@@ -135,10 +134,9 @@ export function addPairingRoutes(
   app.post(
     '/cameras/:id/revoke',
     route('owner', 'Shut a stolen camera out for good; its events stay'),
-    async ({ camera }, reply) => {
+    async ({ camera }) => {
       await revoke({ db }, camera.serial)
       await links.applyRevocations()
-      return reply.code(204).send()
     }
   )
 }

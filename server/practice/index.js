@@ -62,7 +62,7 @@ export function addPracticeRoutes(app, { practice }) {
         ...route('user', summary, { consumes: [type] }),
         bodyLimit: MAX_BYTES
       },
-      async ({ session, body }, reply) => {
+      async ({ session, body }) => {
         if (!Buffer.isBuffer(body))
           throw new HttpError(415, `Send the ${sense} as ${type}.`)
         await attempts.take(session.userId)
@@ -70,7 +70,6 @@ export function addPracticeRoutes(app, { practice }) {
         const { found, error } = await practice.cameras.perceive(sense, body)
         if (error) throw new HttpError(503, error)
         if (!found) throw new HttpError(422, refusal)
-        return reply.code(204).send()
       }
     )
   }

@@ -111,9 +111,8 @@ export function addShareRoutes(
   }
   const revoke =
     (options) =>
-    async ({ params }, reply) => {
+    async ({ params }) => {
       await shareChanges.end(params.id, 'revoked', options)
-      return reply.code(204).send()
     }
   app.delete(
     '/shares/:id',
@@ -145,11 +144,10 @@ export function addShareRoutes(
   app.post(
     '/cameras/:id/leave',
     route('viewer', 'Give up a camera that is shared with the caller'),
-    async ({ camera }, reply) => {
+    async ({ camera }) => {
       if (!camera.shareId)
         throw new HttpError(409, 'This camera is yours. Unbind it instead.')
       await shareChanges.end(camera.shareId, 'declined')
-      return reply.code(204).send()
     }
   )
 
@@ -192,7 +190,7 @@ export function addShareRoutes(
     route('user', "Use an invitation's link with the caller's account", {
       body: LinkBody
     }),
-    async ({ session, body }, reply) => {
+    async ({ session, body }) => {
       const shares = await db
         .transaction()
         .execute(async (trx) =>
@@ -204,7 +202,6 @@ export function addShareRoutes(
           )
         )
       await shareChanges.enforce(shares)
-      return reply.code(204).send()
     }
   )
 }
