@@ -31,7 +31,7 @@ function AlertChoice({ config, disabled, onChange }) {
         multiple
         key={label}
         icon={KIND_STYLES[kind].icon}
-        title={t(`detection.alerts.labels.${label}`)}
+        title={t(`kinds.${kind}.plural`)}
         description={
           !config[DETECTION_KINDS[kind].type] &&
           t('detection.alerts.notDetected')

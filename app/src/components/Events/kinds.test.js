@@ -6,7 +6,9 @@ test.each([...Object.keys(DETECTION_KINDS), UNKNOWN])(
   '%s has an icon, a colour and its words',
   (kind) => {
     const hint = EventType.options.includes(kind) ? ['hint'] : []
+    const plural = DETECTION_KINDS[kind]?.label ? ['plural'] : []
+    const wanted = ['name', 'noun', ...plural, 'alert', ...hint]
     expect(Object.keys(KIND_STYLES[kind])).toEqual(['icon', 'tone'])
-    expect(Object.keys(words[kind])).toEqual(['name', 'noun', 'alert', ...hint])
+    expect(Object.keys(words[kind])).toEqual(wanted)
   }
 )

@@ -76,12 +76,6 @@ export default {
     choiceHint: 'Everything is still recorded.',
     any: 'Any movement',
     some: 'Only what I pick',
-    labels: {
-      person: 'People',
-      vehicle: 'Vehicles',
-      animal: 'Animals',
-      sound: 'Sound'
-    },
     notDetected: 'This camera is not set to detect it.',
     test: 'Send a test alert'
   }
