@@ -9,6 +9,5 @@ export const MESSAGES = {
     'This camera belongs to another account; the owner must unbind it first.',
   revoked: 'This camera was revoked, so it can no longer be used.',
   cameraOffline: 'Camera offline',
-  cameraOff: 'This camera is off in the present mode.',
-  someoneTalking: 'Someone else is talking'
+  cameraOff: 'This camera is off in the present mode.'
 }

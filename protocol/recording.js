@@ -2,7 +2,7 @@
 // a kind (1 byte), a time in ms (4), a length (4) and a payload. Any beginning of it plays.
 import { z } from 'zod'
 
-export const RECORD_HEADER_BYTES = 9
+const RECORD_HEADER_BYTES = 9
 export const MAX_PIECE_BYTES = 8 * 2 ** 20
 
 export const RECORD = {

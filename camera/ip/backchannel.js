@@ -5,7 +5,6 @@ import { createResampler } from '../../protocol/modem/resample.js'
 import { SAMPLE_RATE, fromPcm } from '../media/pcm.js'
 import { openRtsp } from '../media/rtsp/connection.js'
 import { readDescription } from '../media/rtsp/sdp.js'
-import { G711 } from './g711.js'
 
 const REQUIRE = { Require: 'www.onvif.org/ver20/backchannel' }
 // An open backchannel keeps other apps from talking, and some doorbells from ringing.
@@ -13,6 +12,24 @@ const IDLE_MS = 3000
 const KEEP_ALIVE_MS = 20_000
 const MAX_BACKLOG_MS = 2000
 const PACKET_MS = 40
+
+// ITU-T G.711: one byte for a 16-bit sample, as a sign, a 3-bit segment and a 4-bit step.
+function muLaw(sample) {
+  const size = Math.min(Math.abs(sample), 32635) + 132
+  const segment = 24 - Math.clz32(size)
+  const step = (size >> (segment + 3)) & 15
+  return ~((sample < 0 ? 128 : 0) | (segment << 4) | step) & 255
+}
+
+function aLaw(sample) {
+  const size = sample < 0 ? ~sample : sample
+  const segment = Math.max(0, 24 - Math.clz32(size))
+  const step = (size >> (Math.max(1, segment) + 3)) & 15
+  return ((sample < 0 ? 0 : 128) | (segment << 4) | step) ^ 0x55
+}
+
+/** The encoders, by their names in SDP. */
+const G711 = { PCMU: muLaw, PCMA: aLaw }
 
 async function describe(camera, signal) {
   const rtsp = await openRtsp(camera, { signal, headers: REQUIRE })

@@ -19,7 +19,7 @@ const COPIED = {
 }
 
 /** Whether video can be kept as it comes. What only its container says about turning or stretching would be lost. */
-export const isCopied = ({ kind, still, video }) =>
+const isCopied = ({ kind, still, video }) =>
   video.codec in COPIED &&
   !still &&
   !video.rotation &&

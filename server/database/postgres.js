@@ -3,7 +3,7 @@ import pg from 'pg'
 import { isLoopback } from '#protocol'
 
 // After a cut link, PostgreSQL would keep the dead connection and its locks for two hours.
-export const TIMEOUTS_MS = { idle: 10_000, lock: 20_000, query: 25_000 }
+const TIMEOUTS_MS = { idle: 10_000, lock: 20_000, query: 25_000 }
 
 /** Hangs up when a query gets no answer, so that the pool does not hand the connection out again. */
 class Client extends pg.Client {
