@@ -175,7 +175,8 @@ test('an alert and a notice of unknown kinds are still shown', async () => {
   await screen.findByText('Porch')
   const [event] = seeds().events
   const sent = { ...event, alertedAt: event.startedAt, missed: false }
-  await socket.receive('alert', { ...sent, type: 'parcel', silent: false })
+  const parcel = { type: 'parcel', labels: [], silent: false }
+  await socket.receive('alert', { ...sent, ...parcel })
   await socket.receive('notice', {
     ...sent,
     id: 'low',
