@@ -16,7 +16,7 @@ function createFinder(saved, { discovery, log }) {
   let searchedAt = -Infinity
   let lastProblem
 
-  async function look() {
+  async function locateOnce() {
     const search = discovery && performance.now() - searchedAt > SEARCH_EVERY_MS
     const found = await locate(connection, { discovery: search }).catch(
       (error) => {
@@ -32,7 +32,7 @@ function createFinder(saved, { discovery, log }) {
   }
 
   return {
-    find: () => (finding ??= look().finally(() => (finding = null))),
+    find: () => (finding ??= locateOnce().finally(() => (finding = null))),
     latest: () => connection
   }
 }

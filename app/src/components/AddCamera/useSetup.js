@@ -103,14 +103,14 @@ function useReports({ attempt, walk }, dispatch, ownedSerials) {
     let cancelled = false
     let cancel
     // A camera may have connected while the app was away, so the server is asked once more.
-    async function lookAgain() {
+    async function checkAgain() {
       const { data, error } = await refetch()
       if (cancelled) return
       if (!error) report(data)
       dispatch({ type: 'timeUp', serverSilent: Boolean(error) })
-      cancel = startTimer(lookAgain, POLL_MS)
+      cancel = startTimer(checkAgain, POLL_MS)
     }
-    cancel = startTimer(lookAgain, Math.max(0, deadline - Date.now()))
+    cancel = startTimer(checkAgain, Math.max(0, deadline - Date.now()))
     return () => {
       cancelled = true
       cancel()
