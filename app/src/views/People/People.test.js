@@ -30,7 +30,7 @@ test('each person is listed with what they have, and removed from all of it at o
   screen.getByText('Guest until Fri, Jan 9, 2099 · Invited, no answer yet')
   await press('Remove Gran')
   await press('Remove')
-  await waitFor(() => expect(screen.queryByText('Gran')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Gran')).not.toBeOnTheScreen())
   screen.getByText('vet@example.com')
 })
 
