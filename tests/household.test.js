@@ -81,4 +81,16 @@ test('a partner and a guest join by link, and the guest is shut out at the end',
   await shown(owners, /^Ended /)
   await guests.goto(link)
   await shown(guests, /already used/)
+
+  // Someone with an account signs in from a link that was made out to their phone.
+  const uncle = await home.user()
+  const { page: uncles } = await invite('+44 20 7946 0123', 'Family')
+  await button(uncles, 'I already have an account').click()
+  await uncles.waitForURL(/sign-in/)
+  await uncles.reload()
+  await uncles.getByLabel('E-mail or phone number').fill(uncle.contact)
+  await uncles.getByLabel('Password', { exact: true }).fill(PASSWORD)
+  await button(uncles, 'Sign in').click()
+  await button(uncles, 'Accept').click()
+  await card(uncles, 'Porch').waitFor()
 })

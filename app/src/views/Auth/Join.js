@@ -49,7 +49,7 @@ function AsNewcomer({ invitation, offer, navigation }) {
       <Button
         variant="link"
         label={t('sharing.join.haveAccount')}
-        onPress={() => navigation.navigate('SignIn')}
+        onPress={() => navigation.navigate('SignIn', { invitation })}
       />
     </>
   )

@@ -9,7 +9,7 @@ import { usePendingCode } from 'src/components/Auth/CodeForm'
 import SignedOut from 'src/layouts/SignedOut'
 import { signedIn } from 'src/store/session'
 
-export default function SignIn({ navigation }) {
+export default function SignIn({ navigation, route }) {
   const { t } = useTranslation()
   const call = useCall()
   const dispatch = useDispatch()
@@ -18,6 +18,8 @@ export default function SignIn({ navigation }) {
 
   async function signIn(values) {
     const { token } = await call(authApi.endpoints.login, values)
+    // In the address, an invitation outlasts a reload.
+    if (route.params?.invitation) navigation.popTo('Join', route.params)
     dispatch(signedIn(token))
   }
 
