@@ -16,9 +16,12 @@ import { useOnline } from 'src/store/connection'
 /** One line for the shares that have the same group, state and terms. */
 function linesOf(shares, { cameras, groups }) {
   const lines = new Map()
-  for (const share of shares) {
-    const camera = cameras.find(({ id }) => id === share.cameraId)
-    if (!camera) continue
+  const inHomeOrder = cameras.flatMap((camera) =>
+    shares
+      .filter(({ cameraId }) => cameraId === camera.id)
+      .map((share) => [camera, share])
+  )
+  for (const [camera, share] of inHomeOrder) {
     const { status, role, until, groupId } = share
     const group =
       camera.groupId === groupId && groups.find(({ id }) => id === groupId)
