@@ -45,10 +45,12 @@ function useDeleteGroup() {
     const members = new Set(membersOf(now(), id).map((camera) => camera.id))
     if (!(await arrange({ type: 'deleteGroup', id }))) return
     async function undo() {
-      // A camera that has been moved to another group since stays there.
-      const cameraIds = membersOf(now(), null)
-        .map((camera) => camera.id)
-        .filter((cameraId) => members.has(cameraId))
+      // A camera that has been moved to another group since stays there. After a
+      // lost reply, the group may be back already.
+      const cameraIds = [
+        ...membersOf(now(), id),
+        ...membersOf(now(), null).filter((camera) => members.has(camera.id))
+      ].map((camera) => camera.id)
       const group = {
         id,
         name,

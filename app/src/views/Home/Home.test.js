@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { BackHandler, Platform } from 'react-native'
+import { selectArrangement } from 'src/api/arrangement'
 import { camerasApi } from 'src/api/cameras'
 import {
   aShare,
@@ -243,6 +244,31 @@ test("Undo outlasts a failed request, and keeps Multi-View's choice", async () =
   await settled()
   expect(held.groups).toMatchObject([{ sourceId: 'theirs', modes: farm.modes }])
   expect(store.getState().prefs.multiView).toEqual(multiView)
+})
+
+test('Retry after an Undo whose reply was lost keeps the cameras in the group', async () => {
+  const { server, held, store, settled } = await open(onFarm)
+  const before = { ...held }
+  await fromMenu('Farm', 'Delete group')
+  await screen.findByText('Deleted Farm')
+  await settled()
+  server.post('/groups', () => {
+    Object.assign(held, before)
+    return refusal(500, 'No reply.')
+  })
+  await press('Undo')
+  await screen.findByText('No reply.')
+  await waitFor(() =>
+    expect(selectArrangement(store.getState()).cameras[0].groupId).toBe('farm')
+  )
+  serve(server, held)
+  await press('Retry')
+  await settled()
+  expect(held.cameras.map(({ groupId }) => groupId)).toEqual([
+    'farm',
+    'farm',
+    null
+  ])
 })
 
 test('a snooze lasts an hour, and one tap ends it', async () => {
