@@ -4,9 +4,9 @@ import { DETECTION_KINDS, EventLabel, kindOfLabel } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSendTestAlertMutation } from 'src/api/detection'
+import { messageOf } from 'src/api/errors'
 import {
   ChoiceRow,
-  Note,
   optionsOf,
   Row,
   Section,
@@ -14,6 +14,9 @@ import {
   SwitchRow
 } from 'src/components'
 import { KIND_STYLES } from 'src/components/Events/kinds'
+import { hideToast, showToast } from 'src/toasts'
+
+const REFUSAL = 'test-alert-refusal'
 
 /** `alertLabels` is null for any movement, or the labels that alert this person. */
 function AlertChoice({ config, disabled, onChange }) {
@@ -74,11 +77,18 @@ function AlertChoice({ config, disabled, onChange }) {
 /** The part of the screen that family members have too. */
 export default function OwnAlerts({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
-  const [sendTestAlert, { isLoading, error, reset }] =
-    useSendTestAlertMutation()
+  const [sendTestAlert, { isLoading }] = useSendTestAlertMutation()
+
+  // Its row ends the screen, so a note below it would be out of sight.
+  async function test() {
+    hideToast(REFUSAL)
+    const { error } = await sendTestAlert(camera.id)
+    if (error)
+      showToast({ id: REFUSAL, tone: 'warning', title: messageOf(error) })
+  }
 
   function change(field, value) {
-    reset()
+    hideToast(REFUSAL)
     onChange(field, value)
   }
 
@@ -105,10 +115,8 @@ export default function OwnAlerts({ camera, config, disabled, onChange }) {
         mark={null}
         aria-busy={isLoading}
         disabled={disabled}
-        onPress={() => isLoading || sendTestAlert(camera.id)}
-      >
-        {error && <Note tone="warning">{error.message}</Note>}
-      </Row>
+        onPress={() => isLoading || test()}
+      />
     </Section>
   )
 }

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from '@testing-library/react-native'
 import { DEFAULT_DETECTION, DetectionPatch } from 'protocol'
 import { Image } from 'react-native'
 import { State } from 'react-native-gesture-handler'
@@ -237,5 +243,5 @@ test('a person picks what alerts them, and a test alert says why none would come
 
   server.post('/cameras/:id/test-alert', () => refusal(409, 'It is snoozed.'))
   await press('Send a test alert')
-  await screen.findByText('It is snoozed.')
+  await within(screen.getByTestId('toasts')).findByText('It is snoozed.')
 })
