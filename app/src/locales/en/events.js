@@ -70,7 +70,7 @@ export default {
     broken: 'The clip could not be played.',
     gone: 'This event is no longer available',
     goneDescription:
-      'It has expired, or its camera was removed or is no longer shared with you.'
+      'It was deleted or has expired, or its camera was removed or is no longer shared with you.'
   },
   deletion: {
     label: 'Delete event',

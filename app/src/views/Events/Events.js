@@ -20,6 +20,7 @@ import Playback from 'src/components/Events/Playback'
 import { foldVisits, nextToPlay } from 'src/components/Events/visits'
 import { useForeground } from 'src/components/useForeground'
 import { dayOf } from 'src/dates'
+import { useSideways } from 'src/theme'
 
 const NO_FILTER = {
   cameraId: undefined,
@@ -64,6 +65,8 @@ function useVideoFirst(eventId) {
 export default function Events({ route, navigation }) {
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
+  // On a phone on its side, the picture leaves room for Live and Snooze.
+  const sideways = useSideways()
   const { cameraId, groupId, eventId } = route.params ?? {}
   const [{ kind, day }, setLocalFilter] = useState({})
   const filter = { cameraId, groupId, kind, day }
@@ -128,7 +131,7 @@ export default function Events({ route, navigation }) {
     <Playback
       event={event}
       query={chosen}
-      heightFraction={sideBySide ? 0.5 : 0.3}
+      heightFraction={sideBySide ? (sideways ? 0.4 : 0.5) : 0.3}
       onClose={() => select(undefined)}
       onPlaying={onPlaying}
       onEnded={() => next && select(next.id)}
