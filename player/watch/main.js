@@ -19,21 +19,27 @@ video.setAttribute('controlslist', 'nodownload')
 video.dataset.state = 'playing'
 document.body.append(video)
 
+/** The first source comes with the page, if any video had arrived by then. */
+let firstSource = JSON.parse(document.getElementById('data').textContent)
 let current
 let attempt
 let failures = 0
 
 class NotYet extends Error {}
 
+async function askForSource(signal) {
+  const response = await fetch(`${location.pathname}/source`, { signal })
+  if (response.status === 409) throw new NotYet()
+  if (!response.ok) throw new Error(`The server answered ${response.status}`)
+  return response.json()
+}
+
 /** Waits until there is something to play. */
 const fetchSource = (signal) =>
   retry(
     async () => {
-      const response = await fetch(`${location.pathname}/source`, { signal })
-      if (response.status === 409) throw new NotYet()
-      if (!response.ok)
-        throw new Error(`The server answered ${response.status}`)
-      const source = await response.json()
+      const source = firstSource ?? (await askForSource(signal))
+      firstSource = null
       // Without Media Source Extensions, the finished clip must be awaited.
       if (source.streamType && !canStream) throw new NotYet()
       return source

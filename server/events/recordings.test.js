@@ -105,6 +105,7 @@ test('the watch page follows an event from two seconds before its trigger until 
   const { server, owner, camera, id, event, film } = await start(t)
   const { url } = await owner.ok.get(`/events/${id}/watch-url`)
   assert.equal((await server.get(`${url}/source`)).status, 409)
+  assert.equal((await server.get(url)).status, 200)
   await film()
   await film({ durationSec: 1 })
 
@@ -112,6 +113,7 @@ test('the watch page follows an event from two seconds before its trigger until 
   assert.equal((await event()).clipStatus, 'uploading')
   const source = await server.ok.get(`${url}/source`)
   assert.equal(source.startSec, 3)
+  assert.ok(String(await server.ok.get(url)).includes(JSON.stringify(source)))
   const streamed = server.ok.get(`${source.url}?fromSec=3`)
   for (let count = 0; count < 3; count++) await film()
   await film({ durationSec: 5 })

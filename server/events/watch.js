@@ -86,10 +86,34 @@ async function* follow(recordings, id, fromMs, signal) {
 export function addWatchRoutes(app, { db, recordings }) {
   const granted = { access: 'grant', grant: 'watch', unbound: true }
 
+  async function sourceOf({ grant: id, params }) {
+    const event = await eventById(db, id)
+    if (!event || event.clipDamaged || event.clipStatus === 'failed')
+      throw notFound('clip')
+    const base = `/watch/${params.grant}`
+    const startSec = Math.max(0, event.triggerMs - BEFORE_TRIGGER_MS) / 1000
+    if (event.clipStatus === 'ready')
+      return {
+        url: `${base}/clips/${event.clipKey}`,
+        streamType: null,
+        startSec
+      }
+    const index = event.videoBytes && (await recordings.inspect(id)).index
+    if (!index?.lastFrame) throw new HttpError(409, 'No video has arrived yet.')
+    const [format] = index.formats
+    return {
+      url: `${base}/stream`,
+      streamType: streamType(format, format.sound),
+      startSec
+    }
+  }
+
   app.get(
     '/watch/:grant',
     route(granted, "An event's player", { produces: ['text/html'] }),
-    (_request, reply) => sendPage(reply, 'watch')
+    // The source in the page saves a round trip. Without it the page asks, and is told why.
+    async (request, reply) =>
+      sendPage(reply, 'watch', await sourceOf(request).catch(() => null))
   )
 
   app.get(
@@ -97,28 +121,7 @@ export function addWatchRoutes(app, { db, recordings }) {
     route(granted, 'What that player plays; 409 until some video has arrived', {
       reply: WatchSource
     }),
-    async ({ grant: id, params }) => {
-      const event = await eventById(db, id)
-      if (!event || event.clipDamaged || event.clipStatus === 'failed')
-        throw notFound('clip')
-      const base = `/watch/${params.grant}`
-      const startSec = Math.max(0, event.triggerMs - BEFORE_TRIGGER_MS) / 1000
-      if (event.clipStatus === 'ready')
-        return {
-          url: `${base}/clips/${event.clipKey}`,
-          streamType: null,
-          startSec
-        }
-      const index = event.videoBytes && (await recordings.inspect(id)).index
-      if (!index?.lastFrame)
-        throw new HttpError(409, 'No video has arrived yet.')
-      const [format] = index.formats
-      return {
-        url: `${base}/stream`,
-        streamType: streamType(format, format.sound),
-        startSec
-      }
-    }
+    sourceOf
   )
 
   const querystring = z.object({ fromSec: z.coerce.number().min(0) })

@@ -21,20 +21,26 @@ async function readPage(name) {
   const script = await read(`dist/${name}.js`).catch(() => {
     throw new HttpError(503, 'The player is not built. Run "npm run setup".')
   })
-  const html =
-    Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
+  const head = `<!doctype html><html lang="en"><meta charset="utf-8"><title>${TITLES[name]}</title>
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-<style>${style}</style><body><script>${script}</script>`)
-  return {
-    html,
+<style>${style}</style><body>`
+  function render(data) {
+    const json = JSON.stringify(data).replaceAll('<', '\\u003c')
+    const html = `${head}<script id="data" type="application/json">${json}</script><script>${script}</script>`
     // Small enough for the first flight of a new TCP connection, which saves a round trip.
-    gzipped: gzipSync(html),
+    return { html, gzipped: gzipSync(html) }
+  }
+  return {
+    render,
+    plain: render(null),
     policy: `default-src 'none'; script-src ${hashOf(script)} blob:; style-src ${hashOf(style)}; img-src data:; media-src 'self' blob:; connect-src 'self'; base-uri 'none'; frame-ancestors 'self'`
   }
 }
 
-export async function sendPage(reply, name) {
-  const { html, gzipped, policy } = (pages[name] ??= await readPage(name))
+/** The page finds `data` as JSON in its element `#data`. */
+export async function sendPage(reply, name, data) {
+  const { render, plain, policy } = (pages[name] ??= await readPage(name))
+  const { html, gzipped } = data ? render(data) : plain
   // These pages open no window, and the header would cost them a new browser process.
   reply.raw.removeHeader('cross-origin-opener-policy')
   reply

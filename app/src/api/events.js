@@ -29,7 +29,7 @@ export function nextPage(linkHeader = '') {
   return link && link[1].replace(/^https?:\/\/[^/]+/, '')
 }
 
-const eventsApi = api.injectEndpoints({
+export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
     events: build.infiniteQuery({
       infiniteQueryOptions: {

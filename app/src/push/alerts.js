@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 import { camerasApi } from 'src/api/cameras'
 import { resolveUrl, selectOrigin } from 'src/api/client'
+import { eventsApi } from 'src/api/events'
 import i18n from 'src/i18n'
 import { openWhenReady } from 'src/navigation'
 import {
@@ -18,6 +19,8 @@ import {
   showError,
   showToast
 } from 'src/toasts'
+
+const PRELOAD_MS = 30_000
 
 /** Takes down the toasts and notifications of cameras that the user can no longer see. */
 function dropAlertsOfLostCameras({ getState, subscribe }) {
@@ -38,10 +41,23 @@ function dropAlertsOfLostCameras({ getState, subscribe }) {
   })
 }
 
+/** Holds what playing an event needs, so that a tap on its alert waits for no request. Gives the way to let go. */
+function preloadEvent({ dispatch }, id) {
+  const { event, watchUrl } = eventsApi.endpoints
+  const queries = [event, watchUrl].map((each) => dispatch(each.initiate(id)))
+  const timer = setTimeout(release, PRELOAD_MS)
+  function release() {
+    clearTimeout(timer)
+    queries.forEach((query) => query.unsubscribe())
+  }
+  return release
+}
+
 /** Shows what a PushChannel delivers during one session, and confirms what was shown. */
 export function showAlerts(store, channel) {
   const session = new AbortController()
   const queues = new Map()
+  let releasePreload
 
   function showInApp({ screen, onlyIfShown, ...content }) {
     if (session.signal.aborted || (onlyIfShown && !isToastShown(content.id)))
@@ -76,6 +92,11 @@ export function showAlerts(store, channel) {
   // An alert may wait for its picture, and must not then replace its own update.
   async function showInOrder(message) {
     const content = describeMessage(message)
+    if (message.alert && AppState.currentState === 'active') {
+      const releaseFormer = releasePreload
+      releasePreload = preloadEvent(store, content.screen.params.eventId)
+      releaseFormer?.()
+    }
     const queue = queues.get(content.id) ?? pLimit(1)
     queues.set(content.id, queue)
     await queue(async () => {
@@ -91,6 +112,7 @@ export function showAlerts(store, channel) {
   ]
   return () => {
     stops.forEach((stop) => stop())
+    releasePreload?.()
     // They hold names and pictures from the home of the one who signed out.
     session.abort()
     clearToasts()

@@ -16,6 +16,10 @@ import { anAlert, createLocalPushChannel } from 'src/testing/localPushChannel'
 import { renderApp } from 'src/testing/render'
 import { showToast } from 'src/toasts'
 
+jest.mock('react-native-webview', () =>
+  require('src/testing/fakeWebView').fakeWebView(() => {})
+)
+
 const EARLIER = '2026-03-14T08:00:00.000Z'
 const LATER = '2026-03-14T10:00:00.000Z'
 const WALK = { name: 'Events', params: { eventId: 'walk' } }
@@ -54,6 +58,21 @@ test('an alert becomes a notification, and a tap opens its event', async () => {
     })
   )
   await expectEventOpen(currentRoute)
+})
+
+test("an alert's event is loaded before the tap, which then waits for no request", async () => {
+  const { server, socket, currentRoute } = await renderApp()
+  const calls = () =>
+    ['', '/watch-url'].map(
+      (path) => server.calls('GET', `/events/walk${path}`).length
+    )
+  AppState.currentState = 'active'
+  await socket.receive('alert', anAlert())
+  await waitFor(() => expect(calls()).toEqual([1, 1]))
+  await act(async () => openWhenReady(WALK))
+  await screen.findByTestId('webview')
+  expect(currentRoute()).toMatchObject(WALK)
+  expect(calls()).toEqual([1, 1])
 })
 
 test('a tap that starts the app opens its event once the screens exist', async () => {

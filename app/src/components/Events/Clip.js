@@ -97,7 +97,8 @@ function WatchPage({ event, onPlaying, onEnded }) {
     if (type === 'playing') setPlayer({ state: 'playing', fromSec })
     if (type === 'playing' || type === 'paused') setRunning(type === 'playing')
     if (type === 'time') position.current = sec
-    if (type === 'playing') onPlaying?.()
+    // Not at `playing`: what the screen draws next would hold the thumbnail over the video.
+    if (type === 'time' && running) onPlaying?.()
     if (type === 'ended') onEnded?.()
     if (type === 'failed') onError()
   }
