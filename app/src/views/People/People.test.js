@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { aShare, renderHousehold } from 'src/components/Groups/testing'
 import { aCamera } from 'src/testing/fixtures'
 import { fillIn, press } from 'src/testing/actions'
@@ -29,7 +29,9 @@ test('each person is listed with what they have, and removed from all of it at o
   await screen.findByText(/Farm: Attic, Barn/)
   screen.getByText('Guest until Fri, Jan 9, 2099 · Invited, no answer yet')
   await press('Remove Gran')
-  await press('Remove')
+  // Gran's dialog stands between her button and the vet's.
+  const [, confirm] = screen.getAllByRole('button', { name: 'Remove' })
+  fireEvent.press(confirm)
   await waitFor(() => expect(screen.queryByText('Gran')).not.toBeOnTheScreen())
   screen.getByText('vet@example.com')
 })
