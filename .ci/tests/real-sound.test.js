@@ -1,6 +1,5 @@
 // Setup by sound with nothing simulated in between: the agent's ALSA devices and Chromium's own
 // microphone and loudspeaker meet in a PulseAudio of the test's own.
-/* global MediaDevices, window */
 import assert from 'node:assert/strict'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
