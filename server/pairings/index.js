@@ -12,7 +12,13 @@ import { revoke } from '../devices/enrolment.js'
 import { route } from '../http/route.js'
 import { hostOf } from '../tls/names.js'
 import { createCableCameras } from './cable.js'
-import { giveVerdict, ownPairing } from './queries.js'
+import {
+  checkAlive,
+  findOwnPairing,
+  giveVerdict,
+  isAlive,
+  ownPairing
+} from './queries.js'
 import { createPairingStarter } from './starting.js'
 import { addStockRoutes } from './stock.js'
 
@@ -50,16 +56,24 @@ export function addPairingRoutes(
       reply: PairingStatus
     }),
     async ({ session, params }) => {
-      const pairing = await ownPairing(db, vault, session.userId, params.token)
+      const pairing = await findOwnPairing(
+        db,
+        vault,
+        session.userId,
+        params.token
+      )
+      // A phone may be locked for longer than the token lives, and must still learn who was added.
+      const verdicts = isAlive(pairing) ? ['waiting', 'approved'] : ['approved']
       const rows = await db
         .selectFrom('pairingReports')
         .innerJoin('devices', 'devices.serial', 'pairingReports.serial')
         .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
         .select(['devices.serial', 'report', 'verdict', 'cameras.id'])
         .where('tokenHash', '=', pairing.tokenHash)
-        .where('verdict', '!=', 'refused')
+        .where('verdict', 'in', verdicts)
         .orderBy('devices.serial')
         .execute()
+      if (!rows.length) checkAlive(pairing)
       return {
         cameras: rows.map(({ serial, report, verdict, id }) => ({
           serial,

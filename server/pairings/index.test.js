@@ -181,6 +181,26 @@ test('a pairing for named cameras approves those and no others, and only their o
   assert.deepEqual(other.device.socket.received('begin-pairing'), [])
 })
 
+test('a phone that was away for longer than the token lives still learns who was approved', async (t) => {
+  const { server, a, b, device } = await scene(t)
+  const owned = await server.camera(a)
+  const start = async (body) => (await a.ok.post('/pairings', body)).token
+  const moved = await start({ cameraIds: [owned.id] })
+  const unbound = await start({ newOnly: true })
+  await owned.device.socket.emitWithAck('pair', { token: moved })
+  await device.socket.emitWithAck('pair', { token: unbound })
+
+  const later = Date.now() + 181_000
+  t.mock.method(Date, 'now', () => later)
+  const { cameras } = await a.ok.get(`/pairings/${moved}`)
+  assert.deepEqual(
+    cameras.map(({ cameraId }) => cameraId),
+    [owned.id]
+  )
+  assert.equal((await b.get(`/pairings/${moved}`)).status, 404)
+  assert.equal((await a.get(`/pairings/${unbound}`)).status, 410)
+})
+
 test('smartcam revoke changes the home key, for all but the revoked camera', async (t) => {
   const { server, a, device } = await scene(t)
   const stolen = await server.camera(a)

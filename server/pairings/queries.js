@@ -14,14 +14,21 @@ export async function findPairing(db, vault, token) {
 
 export const isAlive = (pairing) => pairing?.expiresAt > Date.now()
 
-export async function ownPairing(db, vault, userId, token) {
-  const pairing = await findPairing(db, vault, token)
-  if (pairing?.userId !== userId)
-    throw new HttpError(404, 'There is no such pairing.')
+export function checkAlive(pairing) {
   if (!isAlive(pairing))
     throw new HttpError(410, 'This setup has expired. Start again.')
   return pairing
 }
+
+export async function findOwnPairing(db, vault, userId, token) {
+  const pairing = await findPairing(db, vault, token)
+  if (pairing?.userId !== userId)
+    throw new HttpError(404, 'There is no such pairing.')
+  return pairing
+}
+
+export const ownPairing = async (db, vault, userId, token) =>
+  checkAlive(await findOwnPairing(db, vault, userId, token))
 
 /** `waiting`, `approved` or `refused`; undefined if the camera has not reported this pairing. */
 export async function verdictOf(db, pairing, serial) {
