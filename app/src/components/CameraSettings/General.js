@@ -31,7 +31,7 @@ export default function General({ camera, disabled }) {
         onPress={open('Sharing')}
       />
       <ConnectionRow camera={camera} disabled={disabled} />
-      {camera.capabilities.wifi && (
+      {camera.capabilities.wifi && !camera.revoked && (
         <Row
           title={t('wifi')}
           description={t('wifiWhy')}

@@ -151,4 +151,5 @@ test('a revoked camera says so, and not that it is offline', async () => {
   await press(/^Revoke$/)
   await screen.findByText(/^Revoked\. This camera/)
   expect(screen.queryByText(/The camera is offline/)).toBeNull()
+  expect(screen.queryByText('Change Wi-Fi')).toBeNull()
 })
