@@ -6,7 +6,11 @@ import { Form, Screen } from 'src/components'
 import BluetoothStep from 'src/components/AddCamera/BluetoothStep'
 import Listener from 'src/components/AddCamera/Listener'
 import MethodStep from 'src/components/AddCamera/MethodStep'
-import { recipientOf, withStatus } from 'src/components/AddCamera/setupState'
+import {
+  isSameRecipient,
+  recipientOf,
+  withStatus
+} from 'src/components/AddCamera/setupState'
 import { PRACTICE_MS } from 'src/components/AddCamera/Stages'
 import { useSetup } from 'src/components/AddCamera/useSetup'
 import WaitStep from 'src/components/AddCamera/WaitStep'
@@ -119,7 +123,9 @@ export default function SetupSteps({
     function retry(method) {
       const next = { method, practice: way.practice }
       const isReady = Details.safeParse(values).success
-      if (!isReady || (!moving && !recipientOf(state))) return choose(next)
+      // A camera that greeted during the wait may be a neighbour's, so the form names it first.
+      const isUnsure = !moving && !way.practice && !isSameRecipient(state)
+      if (!isReady || isUnsure) return choose(next)
       start(values, { way: next }).catch(() => null) // The form asks for the setup code again.
     }
 

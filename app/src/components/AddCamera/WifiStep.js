@@ -128,7 +128,10 @@ export default function WifiStep({ setup, moving, microphone, onRetry }) {
   const bySound = method === 'sound' && !practice
   const picksCamera = !moving && !practice && method !== 'bluetooth'
   const recipient = picksCamera && recipientOf(state)
-  const label = state.greetings.includes(recipient)
+  const isGreeter = state.greetings.includes(recipient)
+  // A camera that nobody chose is named on the button, even after a failure.
+  const isRetry = failure && (state.chosen || !isGreeter)
+  const label = isGreeter
     ? t(`setup.${method}.startFor`, { name: nameOfKey(recipient) })
     : t(`setup.${method}.start`)
 
@@ -204,7 +207,7 @@ export default function WifiStep({ setup, moving, microphone, onRetry }) {
         </Section>
       )}
       <SubmitButton
-        label={failure ? t('common.retry') : label}
+        label={isRetry ? t('common.retry') : label}
         loading={state.step === 'starting'}
         disabled={picksCamera && state.greetingsAreNew}
       />

@@ -66,6 +66,10 @@ export function recipientOf({ chosen, greetings }) {
   return greetings[0] ?? ENROLLED
 }
 
+/** Whether another message can go out unasked: no greeting has changed whom it would be for. */
+export const isSameRecipient = ({ chosen, greetings, attempt }) =>
+  Boolean(chosen) || greetings.length === (attempt?.serial ? 1 : 0)
+
 export const nameOfKey = (publicKey) => replyTag(serialOf(publicKey))
 
 /** Whether the person picks among the cameras that answer. */

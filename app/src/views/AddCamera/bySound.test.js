@@ -111,6 +111,16 @@ test('after 30 seconds unheard there is advice, and a QR code needs no retyping'
   expect(view.server.calls('POST', '/pairings')).toHaveLength(2)
 })
 
+test('Retry seals nothing for a camera that greeted during the wait, until its name is tapped', async () => {
+  const view = await playSound()
+  const publicKey = '11'.repeat(32)
+  await (await listeningPage()).says({ type: 'greeting', publicKey })
+  await act(() => jest.advanceTimersByTimeAsync(SETUP_TONE_MS + 2500))
+  await press('Retry')
+  await screen.findByRole('button', { name: /^Play sound for/ })
+  expect(view.server.calls('POST', '/pairings')).toHaveLength(1)
+})
+
 test('a double tap on Retry plays one tone', async () => {
   await playSound()
   await act(() => jest.advanceTimersByTimeAsync(SETUP_TONE_MS + 2500))
