@@ -37,7 +37,8 @@ export async function buildPlayer() {
       bundle: true,
       minify: true,
       write: false,
-      target: ['safari16', 'chrome90']
+      // Before Chrome 91, each `?.` is spelled out, and the live page outgrows one round trip.
+      target: ['safari16', 'chrome91']
     })
     // Written aside, so that a running server never reads half a bundle.
     const draft = `${bundleOf(entry)}.${process.pid}`
