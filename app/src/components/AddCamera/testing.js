@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { BindBody, pairingKey } from 'protocol'
 import { AppState } from 'react-native'
+import { postMessage } from 'react-native-webview'
 import { fillIn } from 'src/testing/actions'
 import { aCamera } from 'src/testing/fixtures'
 import { renderScreen } from 'src/testing/render'
@@ -30,7 +31,7 @@ export async function listeningPage() {
   const [webView] = frame.findAll(
     (node) => node.props.source?.uri && node.instance
   )
-  webView.instance.postMessage = jest.fn()
+  postMessage.mockClear()
   const says = (message) =>
     act(async () =>
       webView.props.onMessage({
@@ -40,8 +41,7 @@ export async function listeningPage() {
   await says({ type: 'ready' })
   return {
     says,
-    orders: () =>
-      webView.instance.postMessage.mock.calls.map(([text]) => JSON.parse(text))
+    orders: () => postMessage.mock.calls.map(([text]) => JSON.parse(text))
   }
 }
 
