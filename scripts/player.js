@@ -23,7 +23,9 @@ export async function buildPlayer() {
       )
     )
     .filter((path) => path.endsWith('.js') && !path.startsWith(DIST))
-  const newest = Math.max(...sources.map(changedAt))
+  const newest = Math.max(
+    ...[...sources, join(ROOT, 'scripts/player.js')].map(changedAt)
+  )
   const stale = sources.filter(
     (path) => basename(path) === 'main.js' && changedAt(bundleOf(path)) < newest
   )

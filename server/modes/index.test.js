@@ -243,6 +243,8 @@ test('a switch by hand holds until the next scheduled one, across a restart', as
   )
   assert.equal((await hallNow()).guard, 'off')
 
+  // Well past the switch: the frozen date reads as a clock that is set back by seconds.
+  await at('07T21:30')
   await switchTo('away')
   assert.equal((await at('08T05:59')).mode, 'away')
   await server.restart()
