@@ -26,128 +26,46 @@ import { addPracticeRoutes } from './practice/index.js'
 import { addShareRoutes } from './shares/index.js'
 import { addWelcomePage } from './tls/welcome.js'
 
-/** Adds every resource's routes, each with the parts that it needs (see parts.js). */
-export async function addRoutes({
-  access,
-  addresses,
-  alerts,
-  app,
-  bind,
-  cameraConfig,
-  cameraList,
-  channels,
-  checkPassword,
-  chores,
-  clock,
-  codes,
-  config,
-  db,
-  deleteAccount,
-  firmwareJobs,
-  forwarding,
-  grants,
-  guards,
-  ipCameras,
-  inviting,
-  links,
-  log,
-  mailServer,
-  messages,
-  modes,
-  phones,
-  practice,
-  shareChanges,
-  signals,
-  storage,
-  clips,
-  recordings,
-  takeReport,
-  tls,
-  unbinding,
-  vault
-}) {
-  // Each gets a Fastify scope of its own, so its hooks and body parsers stay with it.
-  const add = (routes, parts) =>
-    app.register(async (scope) => routes(scope, parts))
+/** Each takes `(app, parts)`, and names the parts that it needs in its signature. */
+const ROUTES = [
+  addAboutRoutes,
+  addBrowserApp,
+  addWelcomePage,
 
-  guardRoutes(app, { config, access })
+  addSignInRoutes,
+  addAccountRoutes,
+  addDiagnosticsRoutes,
+
+  addPairingRoutes,
+  addCameraRoutes,
+  addSnapshotRoutes,
+  addFirmwareRoutes,
+  addIpCameraRoutes,
+  addPracticeRoutes,
+
+  addGroupRoutes,
+  addModeRoutes,
+  addShareRoutes,
+
+  addUploadRoutes,
+  addEventRoutes,
+  addListRoutes,
+  addKeptRoutes,
+  addMediaRoutes,
+  addWatchRoutes,
+
+  addAlertRoutes,
+  addAddressRoutes,
+  addMailServerRoutes,
+
+  addLiveRoutes
+]
+
+/** Adds every resource's routes. `parts` comes from parts.js, and nothing adds to it. */
+export async function addRoutes(parts) {
+  const { app } = parts
+  guardRoutes(app, parts)
   await describeApi(app)
-  add(addAboutRoutes, { config, db, storage, mailServer })
-  add(addBrowserApp, { config })
-  add(addWelcomePage, { tls })
-
-  add(addSignInRoutes, {
-    db,
-    vault,
-    access,
-    phones,
-    codes,
-    checkPassword,
-    shareChanges,
-    signals
-  })
-  add(addAccountRoutes, {
-    db,
-    vault,
-    access,
-    phones,
-    messages,
-    codes,
-    checkPassword,
-    deleteAccount
-  })
-  add(addDiagnosticsRoutes, { db, vault })
-
-  add(addPairingRoutes, {
-    db,
-    vault,
-    tls,
-    addresses,
-    links,
-    phones,
-    signals,
-    bind,
-    cameraList
-  })
-  add(addCameraRoutes, {
-    db,
-    vault,
-    access,
-    links,
-    phones,
-    cameraList,
-    cameraConfig,
-    guards,
-    unbinding
-  })
-  add(addSnapshotRoutes, { links, grants })
-  add(addFirmwareRoutes, { config, db, firmwareJobs })
-  add(addIpCameraRoutes, {
-    db,
-    vault,
-    addresses,
-    cameraList,
-    ipCameras,
-    links,
-    phones,
-    signals
-  })
-  add(addPracticeRoutes, { practice })
-
-  add(addGroupRoutes, { db, vault, links, phones, guards, cameraConfig })
-  add(addModeRoutes, { modes })
-  add(addShareRoutes, { db, vault, addresses, phones, inviting, shareChanges })
-
-  add(addUploadRoutes, { db, takeReport, clips, recordings })
-  add(addEventRoutes, { db, vault, grants, phones, storage, recordings })
-  add(addListRoutes, { db, vault, access, grants })
-  add(addKeptRoutes, { db, vault, clock, access, phones, storage, chores })
-  add(addMediaRoutes, { db, vault, clips, log })
-  add(addWatchRoutes, { db, recordings })
-
-  add(addAlertRoutes, { db, clock, vault, access, phones, alerts, forwarding })
-  add(addAddressRoutes, { db, vault, addresses, phones, forwarding })
-  add(addMailServerRoutes, { db, vault, phones, mailServer, forwarding })
-
-  add(addLiveRoutes, { config, db, grants, links, phones, channels, log })
+  // Each gets a Fastify scope of its own, so its hooks and body parsers stay with it.
+  for (const add of ROUTES) app.register(async (scope) => add(scope, parts))
 }
