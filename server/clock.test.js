@@ -161,6 +161,24 @@ test('an invitation made in the past still opens, and shows a guest no older eve
   assert.deepEqual(await guest.ok.get('/events'), [])
 })
 
+test('family who become a guest in the past see no older event', async (t) => {
+  const { server, owner, camera, wall } = await start(t)
+  const guest = await server.user()
+  const { id } = await owner.ok.post(`/cameras/${camera.id}/shares`, {
+    inviteeContact: guest.contact
+  })
+  await guest.ok.post(`/shares/${id}/accept`)
+  await addEvent(camera)
+  await server.close()
+  wall.errorMs = -45 * DAY
+  await server.restart()
+  await owner.ok.patch(`/shares/${id}/person`, { role: 'guest' })
+  wall.errorMs = 0
+  await server.parts.clock.check()
+  assert.equal((await owner.ok.get('/events')).length, 1)
+  assert.deepEqual(await guest.ok.get('/events'), [])
+})
+
 test('a share that has ended stays ended after a start in the past', async (t) => {
   const { server, owner, camera, wall, setClock } = await start(t)
   const guest = await server.user()

@@ -13,6 +13,7 @@ import {
   selectShares,
   setTerms,
   sharesOfOwner,
+  startOfAccess,
   statusOf,
   updateShares
 } from './queries.js'
@@ -76,12 +77,7 @@ async function makeShares(
     trx,
     theirs.filter((share) => !kept.includes(share))
   )
-  // A guest sees events from this time on, so it follows them all even if the clock is behind.
-  const { newest } = await trx
-    .selectFrom('events')
-    .select((eb) => eb.fn.max('startedAt').as('newest'))
-    .executeTakeFirst()
-  const createdAt = Math.max(Date.now(), newest + 1)
+  const createdAt = await startOfAccess(trx)
   const fresh = cameraIds
     .filter((id) => !kept.some(({ cameraId }) => cameraId === id))
     .map((cameraId) => ({

@@ -66,6 +66,15 @@ export async function inviteeIds(db, shares) {
   return users.map(({ id }) => id)
 }
 
+/** A share's `createdAt`. A guest sees events from then on, so it follows them all even if the clock is behind. */
+export async function startOfAccess(db) {
+  const { newest } = await db
+    .selectFrom('events')
+    .select((eb) => eb.fn.max('startedAt').as('newest'))
+    .executeTakeFirst()
+  return Math.max(Date.now(), newest + 1)
+}
+
 /** Applies ShareTerms. Those left out stay as they are. */
 export async function setTerms(trx, shares, { role, until }) {
   if (!role && until === undefined) return
@@ -73,7 +82,7 @@ export async function setTerms(trx, shares, { role, until }) {
   if (role !== 'guest') return
   // A guest sees from `createdAt` on, so family who become one start anew.
   const newGuests = shares.filter((share) => share.role !== 'guest')
-  await updateShares(trx, newGuests, { createdAt: Date.now() })
+  await updateShares(trx, newGuests, { createdAt: await startOfAccess(trx) })
   await forgetCameras(trx, newGuests, ['alerts'])
 }
 
