@@ -1,53 +1,20 @@
 import { CodeSent, ServerInfo, Session, User } from 'protocol'
-import { api } from 'src/api/api'
-import { del, patch, post } from 'src/api/client'
+import { addEndpoints, api } from 'src/api/api'
 import { useEditable } from 'src/api/optimistic'
 
-export const accountApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    info: build.query({
-      query: () => ({ url: '/info' }),
-      responseSchema: ServerInfo,
-      providesTags: ['account']
-    }),
-    account: build.query({
-      query: () => ({ url: '/account' }),
-      responseSchema: User,
-      providesTags: ['account']
-    }),
-    sessions: build.query({
-      query: () => ({ url: '/sessions' }),
-      responseSchema: Session.array(),
-      providesTags: ['sessions']
-    }),
-    updateAccount: build.mutation({
-      query: (data) => patch('/account', data),
-      responseSchema: User,
-      invalidatesTags: ['account']
-    }),
-    changePassword: build.mutation({
-      query: (data) => post('/auth/password', data),
-      invalidatesTags: ['sessions']
-    }),
-    askToConfirm: build.mutation({
-      query: () => post('/account/code'),
-      responseSchema: CodeSent
-    }),
-    confirmContact: build.mutation({
-      query: (data) => post('/account/confirm', data),
-      invalidatesTags: ['account', 'invites']
-    }),
-    endSession: build.mutation({
-      query: (id) => del(`/sessions/${id}`),
-      invalidatesTags: ['sessions']
-    }),
-    reportCrash: build.mutation({
-      query: (data) => post('/diagnostics', data)
-    })
-  })
-})
+export const accountApi = addEndpoints(({ get, post, patch, del }) => ({
+  info: get('/info', ['account'], ServerInfo),
+  account: get('/account', ['account'], User),
+  sessions: get('/sessions', ['sessions'], Session.array()),
+  updateAccount: patch('/account', ['account'], User),
+  changePassword: post('/auth/password', ['sessions']),
+  askToConfirm: post('/account/code', [], CodeSent),
+  confirmContact: post('/account/confirm', ['account', 'invites']),
+  endSession: del('/sessions/:id', ['sessions']),
+  reportCrash: post('/diagnostics')
+}))
 
-export const { useInfoQuery, useAccountQuery, useSessionsQuery } = accountApi
+export const { useInfoQuery, useAccountQuery, useSessionsQuery } = api
 
-const { account, updateAccount } = accountApi.endpoints
+const { account, updateAccount } = accountApi
 export const useEditableAccount = () => useEditable(account, updateAccount)

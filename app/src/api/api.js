@@ -4,8 +4,8 @@ import {
   reactHooksModule
 } from '@reduxjs/toolkit/query/react'
 import { tolerant } from 'protocol'
-import { authHeaders, client, selectOrigin } from 'src/api/client'
-import { failure, fromAxios } from 'src/api/errors'
+import { send } from 'src/api/client'
+import { failure } from 'src/api/errors'
 import { serverAnswered, serverSilent } from 'src/store/connection'
 import { selectToken, signedOut } from 'src/store/session'
 
@@ -29,16 +29,10 @@ export const TOPICS = [
 async function baseQuery(request, { dispatch, getState, signal, endpoint }) {
   const token = selectToken(getState())
   try {
-    const { data, headers } = await client({
-      baseURL: selectOrigin(getState()),
-      signal,
-      ...request,
-      headers: { ...authHeaders(token), ...request.headers }
-    })
+    const { data, headers } = await send(getState(), { signal, ...request })
     dispatch(serverAnswered())
     return { data, meta: { link: headers.link } }
-  } catch (thrown) {
-    const error = fromAxios(thrown)
+  } catch (error) {
     if (signal.aborted) return { error }
     dispatch(
       typeof error.status === 'number' ? serverAnswered() : serverSilent()
@@ -80,3 +74,45 @@ export const api = createApi({
   catchSchemaFailure: () => failure('invalid'),
   endpoints: () => ({})
 })
+
+/**
+ * Makes a request from an endpoint's argument, which is the body. For a path
+ * with `:id`, the argument is that id, or `{id, ...body}`.
+ */
+export const route = (method, path) => (argument) => {
+  const hasBody = method !== 'GET' && method !== 'DELETE'
+  const request = (url, data) => ({ method, url, ...(hasBody && { data }) })
+  if (!path.includes(':id')) return request(path, argument)
+  const urlOf = (id) => path.replace(':id', encodeURIComponent(id))
+  if (typeof argument !== 'object') return request(urlOf(argument))
+  const { id, ...body } = argument
+  return request(urlOf(id), body)
+}
+
+/**
+ * Adds the endpoints that `define` lists, and returns them. It gets RTK Query's `build`, and a
+ * shorthand for each method: `get(path, tags, responseSchema, options)`. A `get` is a query,
+ * reloaded when one of its tags is invalidated. The others are mutations that invalidate theirs.
+ */
+export function addEndpoints(define) {
+  function endpoints(build) {
+    const get = (path, providesTags, responseSchema, options) =>
+      build.query({
+        query: route('GET', path),
+        providesTags,
+        responseSchema,
+        ...options
+      })
+    const mutation = (method) => (path, invalidatesTags, responseSchema) =>
+      build.mutation({
+        query: route(method, path),
+        invalidatesTags,
+        responseSchema
+      })
+    const [post, put, patch, del] = ['POST', 'PUT', 'PATCH', 'DELETE'].map(
+      mutation
+    )
+    return define({ build, get, post, put, patch, del })
+  }
+  return api.injectEndpoints({ endpoints }).endpoints
+}

@@ -4,8 +4,8 @@ import { camerasApi } from 'src/api/cameras'
 import { groupsApi } from 'src/api/groups'
 import { changesFor, saveOptimistically } from 'src/api/optimistic'
 
-const { cameras } = camerasApi.endpoints
-const { groups, saveChange } = groupsApi.endpoints
+const { cameras } = camerasApi
+const { groups, saveChange } = groupsApi
 const selectCameras = cameras.select()
 const selectGroups = groups.select()
 

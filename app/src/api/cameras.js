@@ -1,66 +1,43 @@
 import { Camera, CameraSettings, MediaUrl } from 'protocol'
 import { useMemo } from 'react'
-import { api } from 'src/api/api'
-import { patch, post } from 'src/api/client'
+import { addEndpoints, api, route } from 'src/api/api'
 import { failure } from 'src/api/errors'
 import { useEditable } from 'src/api/optimistic'
 
-export const camerasApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    cameras: build.query({
-      query: () => ({ url: '/cameras' }),
-      responseSchema: Camera.array(),
-      providesTags: ['cameras']
-    }),
-    updateCamera: build.mutation({
-      query: ({ id, ...data }) => patch(`/cameras/${id}`, data),
-      responseSchema: Camera,
-      invalidatesTags: ['cameras', 'groups']
-    }),
-    settings: build.query({
-      query: (id) => ({ url: `/cameras/${id}/settings` }),
-      responseSchema: CameraSettings,
-      providesTags: ['settings']
-    }),
-    updateSettings: build.mutation({
-      query: ({ id, ...data }) => patch(`/cameras/${id}/settings`, data),
-      responseSchema: CameraSettings,
-      // Zones turn with the picture.
-      invalidatesTags: ['settings', 'detection']
-    }),
-    // A mutation, because each call makes a new short-lived URL that no cache should keep.
-    streamUrl: build.mutation({
-      query: ({ cameraId, quality }) => ({
-        url: `/cameras/${cameraId}/stream`,
-        params: { quality }
-      }),
-      responseSchema: MediaUrl
-    }),
-    restartCamera: build.mutation({
-      query: (id) => post(`/cameras/${id}/restart`)
-    }),
-    unbindCamera: build.mutation({
-      query: ({ id, keepEvents }) => ({
-        url: `/cameras/${id}`,
-        method: 'DELETE',
-        params: { keepEvents }
-      }),
-      invalidatesTags: ['cameras', 'groups', 'events']
-    }),
-    resetCamera: build.mutation({
-      query: ({ id, keepEvents }) => ({
-        url: `/cameras/${id}/factory-reset`,
-        method: 'POST',
-        params: { keepEvents }
-      }),
-      invalidatesTags: ['cameras', 'groups', 'events']
-    })
-  })
+const removesCamera = (method, path) => ({
+  query: ({ id, ...params }) => ({ ...route(method, path)(id), params }),
+  invalidatesTags: ['cameras', 'groups', 'events']
 })
 
-export const { useCamerasQuery, useUpdateCameraMutation } = camerasApi
+export const camerasApi = addEndpoints(({ build, get, post, patch }) => ({
+  cameras: get('/cameras', ['cameras'], Camera.array()),
+  updateCamera: patch('/cameras/:id', ['cameras', 'groups'], Camera),
+  settings: get('/cameras/:id/settings', ['settings'], CameraSettings),
+  // Zones turn with the picture.
+  updateSettings: patch(
+    '/cameras/:id/settings',
+    ['settings', 'detection'],
+    CameraSettings
+  ),
+  // A mutation, because each call makes a new short-lived URL that no cache should keep.
+  streamUrl: build.mutation({
+    query: ({ cameraId, quality }) => ({
+      url: `/cameras/${cameraId}/stream`,
+      params: { quality }
+    }),
+    responseSchema: MediaUrl
+  }),
+  restartCamera: post('/cameras/:id/restart'),
+  revokeCamera: post('/cameras/:id/revoke', ['cameras']),
+  unbindCamera: build.mutation(removesCamera('DELETE', '/cameras/:id')),
+  resetCamera: build.mutation(
+    removesCamera('POST', '/cameras/:id/factory-reset')
+  )
+}))
 
-const { settings, updateSettings } = camerasApi.endpoints
+export const { useCamerasQuery } = api
+
+const { settings, updateSettings } = camerasApi
 export const useSettings = (id) => useEditable(settings, updateSettings, id)
 
 /** A query result for one camera. It is `gone`, and fails with 404, once a fresh list lacks the camera. */

@@ -1,6 +1,7 @@
 import axios from 'axios'
 import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
+import { fromAxios } from 'src/api/errors'
 import { fixedOrigin } from 'src/platform/origin'
 import { selectToken } from 'src/store/session'
 
@@ -13,20 +14,21 @@ export const client = axios.create({
   allowAbsoluteUrls: false
 })
 
-// The requests that endpoints make, besides a plain GET.
-const request = (method) => (url, data) => ({ method, url, data })
-export const post = request('POST')
-export const put = request('PUT')
-export const patch = request('PATCH')
-export const del = request('DELETE')
-
 /** Query options for replies with pictures: their URLs last fifteen minutes, and a screen may stay open for days. */
 export const RENEW_URLS = { pollingInterval: 5 * 60_000 }
 
 export const selectOrigin = (state) => fixedOrigin ?? state.prefs.serverAddress
-export const authHeaders = (token) =>
+const authHeaders = (token) =>
   token ? { Authorization: `Bearer ${token}` } : {}
 export const resolveUrl = (url, origin) => new URL(url, origin).href
+
+/** Sends an axios request to the server, as the session in `state`. Rejects with `{status, message, field}`. */
+export const send = (state, request) =>
+  client({
+    baseURL: selectOrigin(state),
+    ...request,
+    headers: { ...authHeaders(selectToken(state)), ...request.headers }
+  }).catch((thrown) => Promise.reject(fromAxios(thrown)))
 
 /** For URLs that are loaded outside RTK Query: pictures, clips and the player. */
 export function useServer() {

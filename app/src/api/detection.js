@@ -1,33 +1,20 @@
 import { DetectionConfig, MediaUrl } from 'protocol'
-import { api } from 'src/api/api'
-import { patch, post } from 'src/api/client'
+import { addEndpoints } from 'src/api/api'
 import { useEditable } from 'src/api/optimistic'
 
-const detectionApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    detection: build.query({
-      query: (id) => ({ url: `/cameras/${id}/detection` }),
-      responseSchema: DetectionConfig,
-      providesTags: ['detection']
-    }),
-    updateDetection: build.mutation({
-      query: ({ id, ...data }) => patch(`/cameras/${id}/detection`, data),
-      responseSchema: DetectionConfig
-    }),
-    // A change of settings may turn the picture, and the zones with it.
-    zoneBackdrop: build.query({
-      query: ({ id }) => ({ url: `/cameras/${id}/snapshot-url` }),
-      responseSchema: MediaUrl,
-      keepUnusedDataFor: 0,
-      providesTags: ['settings']
-    }),
-    sendTestAlert: build.mutation({
-      query: (id) => post(`/cameras/${id}/test-alert`)
-    })
-  })
-})
+export const detectionApi = addEndpoints(({ get, post, patch }) => ({
+  detection: get('/cameras/:id/detection', ['detection'], DetectionConfig),
+  updateDetection: patch('/cameras/:id/detection', [], DetectionConfig),
+  // A change of settings may turn the picture, and the zones with it.
+  snapshotUrl: get('/cameras/:id/snapshot-url', ['settings'], MediaUrl, {
+    keepUnusedDataFor: 0
+  }),
+  sendTestAlert: post('/cameras/:id/test-alert')
+}))
 
-export const { useZoneBackdropQuery, useSendTestAlertMutation } = detectionApi
+/** A query for the URL of what the camera sees now. It asks again when the camera's video starts. */
+export const useSnapshotUrl = ({ id, online, video }) =>
+  detectionApi.snapshotUrl.useQuery({ id, live: online && video })
 
-const { detection, updateDetection } = detectionApi.endpoints
+const { detection, updateDetection } = detectionApi
 export const useDetection = (id) => useEditable(detection, updateDetection, id)

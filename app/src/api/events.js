@@ -6,8 +6,7 @@ import {
   KeptEvents,
   MediaUrl
 } from 'protocol'
-import { api } from 'src/api/api'
-import { del, post } from 'src/api/client'
+import { addEndpoints, api, route } from 'src/api/api'
 import { deviceTimeZone } from 'src/dates'
 
 const PAGE_SIZE = 50
@@ -29,74 +28,55 @@ export function nextPage(linkHeader = '') {
   return link && link[1].replace(/^https?:\/\/[^/]+/, '')
 }
 
-export const eventsApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    events: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: (page) => page.next
-      },
-      query: ({ queryArg: filter, pageParam }) =>
-        pageParam
-          ? { url: pageParam }
-          : {
-              url: '/events',
-              params: { ...paramsOf(filter), limit: PAGE_SIZE }
-            },
-      rawResponseSchema: Event.array(),
-      transformResponse: (items, { link }) => ({ items, next: nextPage(link) }),
-      providesTags: ['events']
+const unlessFailed = (tags) => (result, error) => (error ? [] : tags)
+
+export const eventsApi = addEndpoints(({ build, get, post, del }) => ({
+  events: build.infiniteQuery({
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam: (page) => page.next
+    },
+    query: ({ queryArg: filter, pageParam }) =>
+      pageParam
+        ? { url: pageParam }
+        : {
+            url: '/events',
+            params: { ...paramsOf(filter), limit: PAGE_SIZE }
+          },
+    rawResponseSchema: Event.array(),
+    transformResponse: (items, { link }) => ({ items, next: nextPage(link) }),
+    providesTags: ['events']
+  }),
+  recentEvents: build.query({
+    query: (cameraId) => ({
+      url: '/events',
+      params: { cameraId, limit: RECENT_EVENTS }
     }),
-    recentEvents: build.query({
-      query: (cameraId) => ({
-        url: '/events',
-        params: { cameraId, limit: RECENT_EVENTS }
-      }),
-      responseSchema: Event.array(),
-      providesTags: ['events']
+    responseSchema: Event.array(),
+    providesTags: ['events']
+  }),
+  eventMarkers: build.query({
+    query: (filter) => ({
+      url: '/events/markers',
+      params: paramsOf(filter)
     }),
-    eventMarkers: build.query({
-      query: (filter) => ({
-        url: '/events/markers',
-        params: paramsOf(filter)
-      }),
-      responseSchema: EventMarker.array(),
-      providesTags: ['events']
-    }),
-    event: build.query({
-      query: (id) => ({ url: `/events/${encodeURIComponent(id)}` }),
-      responseSchema: Event,
-      providesTags: ['events']
-    }),
-    // It has no tag, since a new URL would restart the player.
-    watchUrl: build.query({
-      query: (id) => ({ url: `/events/${id}/watch-url` }),
-      responseSchema: MediaUrl,
-      keepUnusedDataFor: 0
-    }),
-    freshClipUrl: build.mutation({
-      query: ({ id }) => ({ url: `/events/${id}/clip-url` }),
-      responseSchema: ClipUrl
-    }),
-    deleteEvent: build.mutation({
-      query: (id) => del(`/events/${id}`),
-      invalidatesTags: (result, error) => (error ? [] : ['events', 'cameras'])
-    }),
-    keptEvents: build.query({
-      query: () => ({ url: '/events/kept' }),
-      responseSchema: KeptEvents.array(),
-      providesTags: ['events']
-    }),
-    deleteKeptEvents: build.mutation({
-      query: (id) => del(`/cameras/${id}/events`),
-      invalidatesTags: ['events']
-    }),
-    markEventsSeen: build.mutation({
-      query: (data) => post('/events/seen', data),
-      invalidatesTags: (result, error) => (error ? [] : ['cameras'])
-    })
-  })
-})
+    responseSchema: EventMarker.array(),
+    providesTags: ['events']
+  }),
+  event: get('/events/:id', ['events'], Event),
+  // It has no tag, since a new URL would restart the player.
+  watchUrl: get('/events/:id/watch-url', [], MediaUrl, {
+    keepUnusedDataFor: 0
+  }),
+  freshClipUrl: build.mutation({
+    query: route('GET', '/events/:id/clip-url'),
+    responseSchema: ClipUrl
+  }),
+  deleteEvent: del('/events/:id', unlessFailed(['events', 'cameras'])),
+  keptEvents: get('/events/kept', ['events'], KeptEvents.array()),
+  deleteKeptEvents: del('/cameras/:id/events', ['events']),
+  markEventsSeen: post('/events/seen', unlessFailed(['cameras']))
+}))
 
 export const {
   useEventsInfiniteQuery,
@@ -109,4 +89,4 @@ export const {
   useKeptEventsQuery,
   useDeleteKeptEventsMutation,
   useMarkEventsSeenMutation
-} = eventsApi
+} = api

@@ -1,25 +1,16 @@
 import { FirmwareJob, FirmwareStatus, tolerant } from 'protocol'
 import { useDispatch } from 'react-redux'
-import { api } from 'src/api/api'
-import { post } from 'src/api/client'
+import { addEndpoints, api } from 'src/api/api'
 import { useSocketEvent } from 'src/api/socket'
 
-const firmwareApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    firmware: build.query({
-      query: (cameraId) => ({ url: `/cameras/${cameraId}/firmware` }),
-      responseSchema: FirmwareStatus,
-      providesTags: ['firmware']
-    }),
-    startUpdate: build.mutation({
-      query: (cameraId) => post(`/cameras/${cameraId}/firmware`),
-      responseSchema: FirmwareJob,
-      invalidatesTags: ['firmware', 'cameras']
-    })
-  })
-})
-
-export const { useStartUpdateMutation } = firmwareApi
+export const firmwareApi = addEndpoints(({ get, post }) => ({
+  firmware: get('/cameras/:id/firmware', ['firmware'], FirmwareStatus),
+  startUpdate: post(
+    '/cameras/:id/firmware',
+    ['firmware', 'cameras'],
+    FirmwareJob
+  )
+}))
 
 const JobMessage = tolerant(FirmwareJob)
 
@@ -30,14 +21,12 @@ export function useFirmware(cameraId) {
     const job = JobMessage.safeParse(message).data
     if (job?.cameraId !== cameraId) return
     dispatch(
-      firmwareApi.util.updateQueryData('firmware', cameraId, (status) => ({
+      api.util.updateQueryData('firmware', cameraId, (status) => ({
         ...status,
         job
       }))
     )
   })
   // The socket does not report a new release, so each visit asks.
-  return firmwareApi.useFirmwareQuery(cameraId, {
-    refetchOnMountOrArgChange: true
-  })
+  return api.useFirmwareQuery(cameraId, { refetchOnMountOrArgChange: true })
 }

@@ -1,33 +1,19 @@
 import { AlertAddress, Forwarding, MailServer } from 'protocol'
-import { api } from 'src/api/api'
-import { del, post, put } from 'src/api/client'
+import { addEndpoints, api } from 'src/api/api'
 
-const load = (url, responseSchema) => ({
-  query: () => ({ url }),
-  responseSchema,
-  providesTags: ['account']
-})
-const change = (query) => ({ query, invalidatesTags: ['account'] })
-
-export const forwardingApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    forwarding: build.query(load('/account/forwarding', Forwarding)),
-    mailServer: build.query(load('/mail-server', MailServer)),
-    saveMailServer: build.mutation(change((data) => put('/mail-server', data))),
-    testMailServer: build.mutation(change(() => post('/mail-server/test'))),
-    removeMailServer: build.mutation(change(() => del('/mail-server'))),
-    alertAddresses: build.query(load('/alert-addresses', AlertAddress.array())),
-    addAlertAddress: build.mutation(
-      change((data) => post('/alert-addresses', data))
-    ),
-    removeAlertAddress: build.mutation(
-      change((id) => del(`/alert-addresses/${id}`))
-    )
-  })
-})
+export const forwardingApi = addEndpoints(({ get, post, put, del }) => ({
+  forwarding: get('/account/forwarding', ['account'], Forwarding),
+  mailServer: get('/mail-server', ['account'], MailServer),
+  saveMailServer: put('/mail-server', ['account']),
+  testMailServer: post('/mail-server/test', ['account']),
+  removeMailServer: del('/mail-server', ['account']),
+  alertAddresses: get('/alert-addresses', ['account'], AlertAddress.array()),
+  addAlertAddress: post('/alert-addresses', ['account']),
+  removeAlertAddress: del('/alert-addresses/:id', ['account'])
+}))
 
 export const {
   useForwardingQuery,
   useMailServerQuery,
   useAlertAddressesQuery
-} = forwardingApi
+} = api

@@ -1,45 +1,32 @@
 import { Group, GroupDetectionResult, Snooze } from 'protocol'
-import { api } from 'src/api/api'
-import { del, patch, post, put } from 'src/api/client'
+import { addEndpoints, api, route } from 'src/api/api'
 import { useEditable } from 'src/api/optimistic'
 
 const ROUTES = {
-  createGroup: (data) => post('/groups', data),
-  editGroup: ({ id, ...data }) => patch(`/groups/${id}`, data),
-  deleteGroup: ({ id }) => del(`/groups/${id}`),
-  orderGroups: (data) => put('/groups/order', data),
-  moveCameras: (data) => post('/cameras/move', data),
-  orderCameras: (data) => put('/cameras/order', data)
+  createGroup: route('POST', '/groups'),
+  editGroup: route('PATCH', '/groups/:id'),
+  deleteGroup: route('DELETE', '/groups/:id'),
+  orderGroups: route('PUT', '/groups/order'),
+  moveCameras: route('POST', '/cameras/move'),
+  orderCameras: route('PUT', '/cameras/order')
 }
 
-export const groupsApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    groups: build.query({
-      query: () => ({ url: '/groups' }),
-      responseSchema: Group.array(),
-      providesTags: ['groups']
-    }),
-    saveChange: build.mutation({
-      query: ({ type, ...change }) => ROUTES[type](change)
-    }),
-    switchGroupDetection: build.mutation({
-      query: ({ id, enabled }) => put(`/groups/${id}/detection`, { enabled }),
-      responseSchema: GroupDetectionResult.array(),
-      invalidatesTags: ['groups', 'cameras']
-    }),
-    snooze: build.query({
-      query: () => ({ url: '/snooze' }),
-      responseSchema: Snooze,
-      providesTags: ['snooze']
-    }),
-    updateSnooze: build.mutation({
-      query: (data) => patch('/snooze', data)
-    })
-  })
-})
+export const groupsApi = addEndpoints(({ build, get, put, patch }) => ({
+  groups: get('/groups', ['groups'], Group.array()),
+  saveChange: build.mutation({
+    query: ({ type, ...change }) => ROUTES[type](change)
+  }),
+  switchGroupDetection: put(
+    '/groups/:id/detection',
+    ['groups', 'cameras'],
+    GroupDetectionResult.array()
+  ),
+  snooze: get('/snooze', ['snooze'], Snooze),
+  updateSnooze: patch('/snooze')
+}))
 
-export const { useGroupsQuery, useSwitchGroupDetectionMutation } = groupsApi
+export const { useGroupsQuery } = api
 
-const { snooze, updateSnooze } = groupsApi.endpoints
+const { snooze, updateSnooze } = groupsApi
 /** The snooze of all the user's cameras. */
 export const useAllSnooze = () => useEditable(snooze, updateSnooze)

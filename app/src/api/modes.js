@@ -1,33 +1,17 @@
 import { ModeSettings, ModeStatus } from 'protocol'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
-import { api } from 'src/api/api'
-import { patch, put } from 'src/api/client'
+import { addEndpoints, api } from 'src/api/api'
 import { changesFor, saveOptimistically, useEditable } from 'src/api/optimistic'
 import { showError } from 'src/toasts'
 
-const { modes, switchMode, modeSettings, updateModeSettings } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      modes: build.query({
-        query: () => ({ url: '/modes' }),
-        responseSchema: ModeStatus.array(),
-        // Gaining or losing a share changes whose modes are listed.
-        providesTags: ['modes', 'groups']
-      }),
-      switchMode: build.mutation({
-        query: (data) => put('/mode', data)
-      }),
-      modeSettings: build.query({
-        query: () => ({ url: '/mode/settings' }),
-        responseSchema: ModeSettings,
-        providesTags: ['modes', 'shares']
-      }),
-      updateModeSettings: build.mutation({
-        query: (data) => patch('/mode/settings', data),
-        invalidatesTags: ['modes']
-      })
-    })
-  }).endpoints
+const modesApi = addEndpoints(({ get, put, patch }) => ({
+  // Gaining or losing a share changes whose modes are listed.
+  modes: get('/modes', ['modes', 'groups'], ModeStatus.array()),
+  switchMode: put('/mode'),
+  modeSettings: get('/mode/settings', ['modes', 'shares'], ModeSettings),
+  updateModeSettings: patch('/mode/settings', ['modes'])
+}))
+const { modes, switchMode, modeSettings, updateModeSettings } = modesApi
 
 /**
  * The user's own mode and then those of their families, and `switchTo(ownerId, mode)`.

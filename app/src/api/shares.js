@@ -1,79 +1,36 @@
 import { Invite, LinkOffer, OwnShare } from 'protocol'
-import { api } from 'src/api/api'
-import { del, patch, post } from 'src/api/client'
+import { addEndpoints, api, route } from 'src/api/api'
 import { useCall } from 'src/api/useCall'
 
 const ACCESS = ['cameras', 'groups', 'events']
 
-export const sharesApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    shares: build.query({
-      query: () => ({ url: '/shares' }),
-      responseSchema: OwnShare.array(),
-      providesTags: ['shares']
-    }),
-    invites: build.query({
-      query: () => ({ url: '/invites' }),
-      responseSchema: Invite.array(),
-      providesTags: ['invites']
-    }),
-    shareCamera: build.mutation({
-      query: ({ id, ...data }) => post(`/cameras/${id}/shares`, data),
-      responseSchema: OwnShare,
-      invalidatesTags: ['shares']
-    }),
-    shareGroup: build.mutation({
-      query: ({ id, ...data }) => post(`/groups/${id}/shares`, data),
-      responseSchema: OwnShare.array(),
-      invalidatesTags: ['shares']
-    }),
-    revokeShare: build.mutation({
-      query: (id) => del(`/shares/${id}`),
-      invalidatesTags: ['shares']
-    }),
-    changePerson: build.mutation({
-      query: ({ id, ...data }) => patch(`/shares/${id}/person`, data),
-      invalidatesTags: ['shares']
-    }),
-    removePerson: build.mutation({
-      query: (id) => del(`/shares/${id}/person`),
-      invalidatesTags: ['shares']
-    }),
-    linkOffer: build.query({
-      query: (invitation) => post('/invitation/offer', { invitation }),
-      responseSchema: LinkOffer
-    }),
-    joinByLink: build.mutation({
-      query: (invitation) => post('/invitation/join', { invitation }),
-      invalidatesTags: ['invites', ...ACCESS]
-    }),
-    answerInvite: build.mutation({
-      query: ({ id, answer }) => post(`/shares/${id}/${answer}`),
-      invalidatesTags: ['invites', ...ACCESS]
-    }),
-    leaveCamera: build.mutation({
-      query: (id) => post(`/cameras/${id}/leave`),
-      invalidatesTags: ACCESS
-    })
-  })
-})
+export const sharesApi = addEndpoints(({ build, get, post, patch, del }) => ({
+  shares: get('/shares', ['shares'], OwnShare.array()),
+  invites: get('/invites', ['invites'], Invite.array()),
+  shareCamera: post('/cameras/:id/shares', ['shares'], OwnShare),
+  shareGroup: post('/groups/:id/shares', ['shares'], OwnShare.array()),
+  revokeShare: del('/shares/:id', ['shares']),
+  changePerson: patch('/shares/:id/person', ['shares']),
+  removePerson: del('/shares/:id/person', ['shares']),
+  linkOffer: build.query({
+    query: route('POST', '/invitation/offer'),
+    responseSchema: LinkOffer
+  }),
+  joinByLink: post('/invitation/join', ['invites', ...ACCESS]),
+  answerInvite: build.mutation({
+    query: ({ id, answer }) => route('POST', `/shares/:id/${answer}`)(id),
+    invalidatesTags: ['invites', ...ACCESS]
+  }),
+  leaveCamera: post('/cameras/:id/leave', ACCESS)
+}))
 
-export const {
-  useSharesQuery,
-  useInvitesQuery,
-  useChangePersonMutation,
-  useRemovePersonMutation,
-  useLinkOfferQuery,
-  useRevokeShareMutation,
-  useAnswerInviteMutation,
-  useLeaveCameraMutation
-} = sharesApi
+export const { useSharesQuery, useInvitesQuery, useLinkOfferQuery } = api
 
 /** Gives `invite({groupId, cameraIds, ...ShareBody})`, which resolves to the shares. With no group, it takes one camera. */
 export function useInvite() {
   const call = useCall()
   const { data: shares = [] } = useSharesQuery()
-  const { shareCamera, shareGroup } = sharesApi.endpoints
+  const { shareCamera, shareGroup } = sharesApi
   return async ({ groupId, cameraIds, ...body }) => {
     // Someone who joined by a link gets no invitation that is merely made out to their contact.
     const inviteeId = shares.find(

@@ -130,9 +130,7 @@ test('in the background nothing is polled, until the server refuses the socket',
   AppState.currentState = 'background'
   try {
     await poll()
-    expect(
-      camerasApi.endpoints.cameras.select()(store.getState()).isSuccess
-    ).toBe(true)
+    expect(camerasApi.cameras.select()(store.getState()).isSuccess).toBe(true)
 
     io.mock.results.at(-1).value.active = false
     await poll()

@@ -34,7 +34,7 @@ const sendWaitingReport = () => async (dispatch, getState) => {
   if (!diagnostics || !crashReport) return
   const report = { ...crashReport, deviceId, platform: platformName() }
   const { error } = await dispatch(
-    accountApi.endpoints.reportCrash.initiate(report, { track: false })
+    accountApi.reportCrash.initiate(report, { track: false })
   )
   if (!error) dispatch(prefsChanged({ crashReport: null }))
 }

@@ -24,7 +24,7 @@ const PRELOAD_MS = 30_000
 
 /** Takes down the toasts and notifications of cameras that the user can no longer see. */
 function dropAlertsOfLostCameras({ getState, subscribe }) {
-  const selectCameras = camerasApi.endpoints.cameras.select()
+  const selectCameras = camerasApi.cameras.select()
   let known
   return subscribe(() => {
     const { data: cameras } = selectCameras(getState())
@@ -43,7 +43,7 @@ function dropAlertsOfLostCameras({ getState, subscribe }) {
 
 /** Holds what playing an event needs, so that a tap on its alert waits for no request. Gives the way to let go. */
 function preloadEvent({ dispatch }, id) {
-  const { event, watchUrl } = eventsApi.endpoints
+  const { event, watchUrl } = eventsApi
   const queries = [event, watchUrl].map((each) => dispatch(each.initiate(id)))
   const timer = setTimeout(release, PRELOAD_MS)
   function release() {

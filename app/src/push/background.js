@@ -9,7 +9,7 @@ function needsService(state) {
   const { session, prefs } = state
   if (!session.restored) return undefined
   if (!session.token || !prefs.backgroundAlerts) return false
-  const { data: cameras } = camerasApi.endpoints.cameras.select()(state)
+  const { data: cameras } = camerasApi.cameras.select()(state)
   return cameras && cameras.length > 0
 }
 

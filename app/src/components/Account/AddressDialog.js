@@ -17,7 +17,7 @@ export default function AddressDialog({ user, onClose }) {
   const call = useCall()
 
   async function save({ token, ...values }) {
-    await call(forwardingApi.endpoints.addAlertAddress, {
+    await call(forwardingApi.addAlertAddress, {
       ...values,
       token: values.kind === 'webhook' ? '' : token
     })

@@ -26,8 +26,7 @@ import MailServerDialog, {
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
 
-const { testMailServer, removeMailServer, removeAlertAddress } =
-  forwardingApi.endpoints
+const { testMailServer, removeMailServer, removeAlertAddress } = forwardingApi
 
 const problemNote = (problem) =>
   problem ? <Note tone="warning">{problem}</Note> : null

@@ -21,9 +21,7 @@ export default function ConfirmContact({ user }) {
         variant="outline"
         label={t('account.confirm', { contact })}
         disabled={!online}
-        onPress={() =>
-          call(accountApi.endpoints.askToConfirm).then(setSent, showError)
-        }
+        onPress={() => call(accountApi.askToConfirm).then(setSent, showError)}
       />
       {sent && (
         <FormDialog
@@ -33,7 +31,7 @@ export default function ConfirmContact({ user }) {
           schema={ConfirmContactBody}
           initialValues={{ code: '' }}
           onSubmit={(values) =>
-            call(accountApi.endpoints.confirmContact, {
+            call(accountApi.confirmContact, {
               ...values,
               attempt: sent.attempt
             })

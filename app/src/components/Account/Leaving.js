@@ -5,8 +5,7 @@ import { DeleteAccountBody } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { authHeaders, client, selectOrigin } from 'src/api/client'
-import { fromAxios } from 'src/api/errors'
+import { send } from 'src/api/client'
 import {
   ConfirmDialog,
   FormDialog,
@@ -19,28 +18,20 @@ import { useOnline } from 'src/store/connection'
 import { selectToken, signedOut } from 'src/store/session'
 import { showToast } from 'src/toasts'
 
-// Not through RTK Query, which cancels its calls when the session ends.
-const lastCall = (state, request) =>
-  client({
-    baseURL: selectOrigin(state),
-    headers: authHeaders(selectToken(state)),
-    ...request
-  }).catch((thrown) => Promise.reject(fromAxios(thrown)))
+// These two bypass RTK Query, which cancels its calls when the session ends.
 
 /** Signs this device out at once, whether or not the server can be told. */
 const signOut = () => (dispatch, getState) => {
   const state = getState()
   dispatch(signedOut())
-  lastCall(state, { url: '/auth/logout', method: 'POST' }).catch(
-    ({ status }) => {
-      if (status !== 401)
-        showToast({
-          tone: 'warning',
-          title: i18n.t('account.untold'),
-          body: i18n.t('account.untoldBody')
-        })
-    }
-  )
+  send(state, { url: '/auth/logout', method: 'POST' }).catch(({ status }) => {
+    if (status !== 401)
+      showToast({
+        tone: 'warning',
+        title: i18n.t('account.untold'),
+        body: i18n.t('account.untoldBody')
+      })
+  })
 }
 
 const deleteAccount = (data) => async (dispatch, getState) => {
@@ -49,7 +40,7 @@ const deleteAccount = (data) => async (dispatch, getState) => {
   const endSession = (how) =>
     [token, null].includes(selectToken(getState())) && dispatch(signedOut(how))
   try {
-    await lastCall(getState(), { url: '/account', method: 'DELETE', data })
+    await send(getState(), { url: '/account', method: 'DELETE', data })
   } catch (error) {
     if (error.status !== 401 && token === selectToken(getState())) throw error
     return endSession({ expired: true })

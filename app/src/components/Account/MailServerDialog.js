@@ -45,9 +45,7 @@ export default function MailServerDialog({ onClose }) {
         from,
         dailyLimit: String(dailyLimit)
       }}
-      onSubmit={(values) =>
-        call(forwardingApi.endpoints.saveMailServer, values)
-      }
+      onSubmit={(values) => call(forwardingApi.saveMailServer, values)}
       onDone={() => showMailWorks(user)}
       onClose={onClose}
     >

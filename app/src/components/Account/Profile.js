@@ -22,7 +22,7 @@ export default function Profile({ user }) {
   const close = () => setDialog(null)
 
   async function changePassword(values) {
-    await call(accountApi.endpoints.changePassword, values)
+    await call(accountApi.changePassword, values)
     showToast({
       tone: 'success',
       title: t('account.passwordChanged'),
@@ -55,7 +55,7 @@ export default function Profile({ user }) {
         title={t('account.changeName')}
         schema={AccountPatch}
         initialValues={{ displayName: user.displayName }}
-        onSubmit={(values) => call(accountApi.endpoints.updateAccount, values)}
+        onSubmit={(values) => call(accountApi.updateAccount, values)}
         onClose={close}
       >
         <TextField

@@ -36,9 +36,7 @@ function SessionRow({
           label={t('account.signOut')}
           aria-label={t('account.signOutDevice', { device })}
           disabled={!online}
-          onPress={() =>
-            call(accountApi.endpoints.endSession, id).catch(showError)
-          }
+          onPress={() => call(accountApi.endSession, id).catch(showError)}
         />
       }
     />

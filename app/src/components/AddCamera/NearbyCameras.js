@@ -3,9 +3,10 @@ import { BindBody } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCamerasQuery } from 'src/api/cameras'
-import { bindCamera, useNearbyCamerasQuery } from 'src/api/pairings'
+import { pairingsApi, useNearbyCamerasQuery } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
 import { FormDialog, QueryState, Row, Section, TextField } from 'src/components'
+import { deviceTimeZone } from 'src/dates'
 
 const POLL_MS = 3000
 
@@ -22,15 +23,18 @@ export default function NearbyCameras({ practice, onAdded }) {
   const call = useCall()
   const { refetch } = useCamerasQuery()
 
-  async function add(proof) {
-    const camera = await call(bindCamera, proof).catch(async (error) => {
+  async function add({ token }) {
+    try {
+      const body = { serial, token, timeZone: deviceTimeZone() }
+      const { id } = await call(pairingsApi.bindCamera, body)
+      onAdded([id])
+    } catch (error) {
       // Only the reply may have been lost.
       const { data = [] } = await refetch()
       const added = data.find((it) => it.serial === serial && !it.shared)
       if (!added) throw error
-      return added
-    })
-    onAdded([camera.id])
+      onAdded([added.id])
+    }
   }
 
   const list = (cameras) =>

@@ -5,7 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useInfoQuery } from 'src/api/account'
-import { handToPractice, usePracticeCameraQuery } from 'src/api/pairings'
+import { pairingsApi, usePracticeCameraQuery } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
 import { Button, Note } from 'src/components'
 import { showError } from 'src/toasts'
@@ -55,7 +55,7 @@ export function PracticeHandOver({ kind, getBytes, chosen, atOnce }) {
   async function handOver() {
     setHanded(true)
     try {
-      await call(handToPractice, { kind, bytes: await getBytes() })
+      await call(pairingsApi.handToPractice, { kind, bytes: await getBytes() })
     } catch (error) {
       showError(error)
       setHanded(false)

@@ -1,12 +1,7 @@
 import { PAIRING_LIFE_MS, sealSetup, serialOf } from 'protocol'
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react'
 import { useCamerasQuery } from 'src/api/cameras'
-import {
-  bindCamera,
-  endPairing,
-  startPairing,
-  usePairingsQuery
-} from 'src/api/pairings'
+import { pairingsApi, usePairingsQuery } from 'src/api/pairings'
 import { useCall } from 'src/api/useCall'
 import {
   playTone,
@@ -24,10 +19,13 @@ import {
   withStatus
 } from 'src/components/AddCamera/setupState'
 import { useForeground } from 'src/components/useForeground'
+import { deviceTimeZone } from 'src/dates'
 import { startTimer } from 'src/platform/backgroundTimer'
 import { connectToCamera } from 'src/platform/bluetooth'
 import { playsWhileListening } from 'src/platform/sound'
 import { usePref } from 'src/store/prefs'
+
+const { startPairing, endPairing, bindCamera } = pairingsApi
 
 const WAIT_MS = 120_000
 const POLL_MS = 2000
@@ -122,9 +120,14 @@ function useBinding({ step, attempt, answers }, dispatch) {
   const call = useCall()
   const bindChosen = useEffectEvent(async () => {
     const { token } = attempt.pairings[0]
+    const timeZone = deviceTimeZone()
     const results = {}
     for (const { serial } of withStatus(answers, 'adding')) {
-      results[serial] = await call(bindCamera, { serial, token }).then(
+      results[serial] = await call(bindCamera, {
+        serial,
+        token,
+        timeZone
+      }).then(
         ({ id }) => ({ status: 'added', cameraId: id }),
         // With no reply, or "already used", the pairing's next status says what happened.
         (error) =>
@@ -213,9 +216,12 @@ export function useSetup({ screen, moving, walk }) {
     return () => clearTimeout(timer)
   }, [state.greetingsAreNew, state.greetings])
 
+  const pair = (body) =>
+    call(startPairing, { ...body, timeZone: deviceTimeZone() })
+
   // A pairing makes connected cameras listen, which a Bluetooth scan needs before any is sent.
   const wake = useEffectEvent(() =>
-    call(startPairing, { cameraIds: moving.map(({ id }) => id) }).catch(
+    pair({ cameraIds: moving.map(({ id }) => id) }).catch(
       () => null // The tap asks again, and shows the reason.
     )
   )
@@ -263,7 +269,7 @@ export function useSetup({ screen, moving, walk }) {
     try {
       const body =
         (!moving && radio?.body) || pairingBody(way, details, cameraIds)
-      const { token, key, server, serial } = await call(startPairing, body)
+      const { token, key, server, serial } = await pair(body)
       if (signal.aborted) return
       const { ssid, password } = details
       const sealed = sealSetup({ token, key, server, ssid, password })

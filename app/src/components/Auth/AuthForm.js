@@ -66,7 +66,7 @@ export default function AuthForm({
   // this first call also raises the question about the local network.
   async function checkServer(server) {
     try {
-      await call(authApi.endpoints.probeServer, server)
+      await call(authApi.probeServer, server)
     } catch ({ status }) {
       const silent = status === 'offline' || status === 'timeout'
       throw {

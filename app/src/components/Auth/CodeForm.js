@@ -46,7 +46,7 @@ export default function CodeForm({
   async function resend(form) {
     setSent({
       ...sent,
-      ...(await call(authApi.endpoints.resendCode, { contact, attempt }))
+      ...(await call(authApi.resendCode, { contact, attempt }))
     })
     form.resetForm({ values: { ...form.values, code: '' } })
     showToast({

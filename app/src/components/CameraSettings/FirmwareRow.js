@@ -1,7 +1,7 @@
 import { isUpdating } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from 'src/api/errors'
-import { useFirmware, useStartUpdateMutation } from 'src/api/firmware'
+import { firmwareApi, useFirmware } from 'src/api/firmware'
 import { Button, Caption, Note, ProgressBar, Row } from 'src/components'
 import { useOnline } from 'src/store/connection'
 import { showError } from 'src/toasts'
@@ -10,7 +10,8 @@ export default function FirmwareRow({ camera }) {
   const { t } = useTranslation()
   const online = useOnline()
   const { data, error } = useFirmware(camera.id)
-  const [startUpdate, { isLoading: starting }] = useStartUpdateMutation()
+  const [startUpdate, { isLoading: starting }] =
+    firmwareApi.startUpdate.useMutation()
   const job = data?.job
   const failed = job?.state === 'failed'
   const canStart = failed || job?.state === 'available'

@@ -21,7 +21,7 @@ export default function Maintenance({ camera, disabled }) {
   })
 
   async function restart() {
-    await call(camerasApi.endpoints.restartCamera, camera.id)
+    await call(camerasApi.restartCamera, camera.id)
     showToast({ title: t('restart.done', { name: camera.name }) })
   }
 

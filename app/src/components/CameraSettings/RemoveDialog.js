@@ -8,8 +8,8 @@ import { openFromHome } from 'src/navigation'
 import { showToast } from 'src/toasts'
 
 const ENDPOINTS = {
-  unbind: camerasApi.endpoints.unbindCamera,
-  reset: camerasApi.endpoints.resetCamera
+  unbind: camerasApi.unbindCamera,
+  reset: camerasApi.resetCamera
 }
 
 /** Confirms an `action`, `unbind` or `reset`. Events are kept unless the owner says otherwise. */

@@ -1,7 +1,7 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { revokeCamera } from 'src/api/pairings'
+import { camerasApi } from 'src/api/cameras'
 import { useCall } from 'src/api/useCall'
 import { ConfirmDialog, Row, Section } from 'src/components'
 import { useOnline } from 'src/store/connection'
@@ -15,7 +15,7 @@ export default function Revoke({ camera }) {
   const [asking, setAsking] = useState(false)
 
   async function revoke() {
-    await call(revokeCamera, camera.id)
+    await call(camerasApi.revokeCamera, camera.id)
     showToast({ title: t('done', { name: camera.name }) })
   }
 

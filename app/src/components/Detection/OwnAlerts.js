@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import { DETECTION_KINDS, EventLabel, kindOfLabel } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSendTestAlertMutation } from 'src/api/detection'
+import { detectionApi } from 'src/api/detection'
 import { messageOf } from 'src/api/errors'
 import {
   ChoiceRow,
@@ -77,7 +77,8 @@ function AlertChoice({ config, disabled, onChange }) {
 /** The part of the screen that family members have too. */
 export default function OwnAlerts({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
-  const [sendTestAlert, { isLoading }] = useSendTestAlertMutation()
+  const [sendTestAlert, { isLoading }] =
+    detectionApi.sendTestAlert.useMutation()
 
   // Its row ends the screen, so a note below it would be out of sight.
   async function test() {

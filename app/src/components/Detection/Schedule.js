@@ -5,7 +5,8 @@ import Trash from 'lucide-react-native/icons/trash'
 import { Schedule as ScheduleSchema } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useUpdateCameraMutation } from 'src/api/cameras'
+import { camerasApi } from 'src/api/cameras'
+import { useCall } from 'src/api/useCall'
 import {
   Caption,
   IconButton,
@@ -81,7 +82,7 @@ function RangeDialog(props) {
 
 function TimeZoneRow({ camera, disabled }) {
   const { t } = useTranslation()
-  const [updateCamera] = useUpdateCameraMutation()
+  const call = useCall()
   const timeZone = deviceTimeZone()
   if (timeZone === camera.timeZone) return null
   return (
@@ -91,7 +92,9 @@ function TimeZoneRow({ camera, disabled }) {
       mark={null}
       disabled={disabled}
       onPress={() =>
-        updateCamera({ id: camera.id, timeZone }).unwrap().catch(showError)
+        call(camerasApi.updateCamera, { id: camera.id, timeZone }).catch(
+          showError
+        )
       }
     />
   )

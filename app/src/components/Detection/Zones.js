@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { canIgnoreZones, MAX_ZONES } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useZoneBackdropQuery } from 'src/api/detection'
+import { useSnapshotUrl } from 'src/api/detection'
 import { Button, Note, Row, Section } from 'src/components'
 import ZoneCanvas from 'src/components/Detection/ZoneCanvas'
 import { newZone } from 'src/components/Detection/zoneGeometry'
@@ -18,11 +18,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   const { t } = useTranslation()
   const [selected, setSelected] = useState(null)
   const [brokenUrl, setBrokenUrl] = useState(null)
-  // With `live` in the key, a camera that returns is asked again.
-  const backdrop = useZoneBackdropQuery({
-    id: camera.id,
-    live: camera.online && camera.video
-  })
+  const backdrop = useSnapshotUrl(camera)
   const url = backdrop.data?.url
   const failed = backdrop.isError || url === brokenUrl
   const full = zones.length >= MAX_ZONES

@@ -1,7 +1,7 @@
 import { HStack, Text, VStack } from '@gluestack-ui/themed'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSwitchGroupDetectionMutation } from 'src/api/groups'
+import { groupsApi } from 'src/api/groups'
 import { useModes } from 'src/api/modes'
 import { Button, Caption, Dialog, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
@@ -39,7 +39,7 @@ export default function DetectionDialog({ group, onClose }) {
   const { t } = useTranslation()
   const save = useSave()
   const [send, { data, isLoading, originalArgs }] =
-    useSwitchGroupDetectionMutation()
+    groupsApi.switchGroupDetection.useMutation()
   const [[{ mode } = {}]] = useModes()
   const [error, setError] = useState(null)
 

@@ -3,7 +3,8 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useLeaveCameraMutation } from 'src/api/shares'
+import { sharesApi } from 'src/api/shares'
+import { useCall } from 'src/api/useCall'
 import { ConfirmDialog, MenuSheet } from 'src/components'
 import RenameDialog from 'src/components/CameraSettings/RenameDialog'
 import { useCameraLinks } from 'src/components/Live/useCameraLinks'
@@ -11,7 +12,7 @@ import { useOnline } from 'src/store/connection'
 
 function LeaveDialog({ camera, onClose }) {
   const { t } = useTranslation()
-  const [leave] = useLeaveCameraMutation()
+  const call = useCall()
   return (
     <ConfirmDialog
       open
@@ -19,7 +20,7 @@ function LeaveDialog({ camera, onClose }) {
       title={t('sharing.leaveTitle', { name: camera.name })}
       message={t('sharing.leaveMessage', { owner: camera.ownerName })}
       confirmLabel={t('sharing.leave')}
-      onConfirm={() => leave(camera.id).unwrap()}
+      onConfirm={() => call(sharesApi.leaveCamera, camera.id)}
       onClose={onClose}
     />
   )

@@ -2,7 +2,7 @@ import { IpCameraFields } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccountQuery } from 'src/api/account'
-import { changeIpCamera, useIpCameraLoginsQuery } from 'src/api/ipCameras'
+import { ipCamerasApi, useIpCameraLoginsQuery } from 'src/api/ipCameras'
 import { useCall } from 'src/api/useCall'
 import { FormDialog, Row } from 'src/components'
 import LoginFields from 'src/components/IpCamera/LoginFields'
@@ -25,7 +25,11 @@ export default function ConnectionRow({ camera, disabled }) {
 
   const { cameraId, hasPassword, ...saved } = login
   const save = ({ password, ...fields }) =>
-    call(changeIpCamera, { cameraId, ...fields, ...(password && { password }) })
+    call(ipCamerasApi.changeIpCamera, {
+      id: cameraId,
+      ...fields,
+      ...(password && { password })
+    })
   return (
     <>
       <Row

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { useAccountQuery, useInfoQuery } from 'src/api/account'
 import { messageOf } from 'src/api/errors'
-import { useDiscoveredCamerasQuery } from 'src/api/ipCameras'
+import { useDiscoveredQuery } from 'src/api/ipCameras'
 import { Badge, Row, Section } from 'src/components'
 import { useForeground } from 'src/components/useForeground'
 import { useColors } from 'src/theme'
@@ -23,7 +23,7 @@ const useListText = () =>
 function Discovered({ onChoose }) {
   const t = useListText()
   const colors = useColors()
-  const { data: cameras, error } = useDiscoveredCamerasQuery(undefined, {
+  const { data: cameras, error } = useDiscoveredQuery(undefined, {
     skip: !useForeground(),
     pollingInterval: SEARCH_EVERY_MS,
     refetchOnMountOrArgChange: true

@@ -14,7 +14,7 @@ export function useStream({ cameraId, quality, enabled }) {
   const [result, setResult] = useState({})
 
   const load = useEffectEvent(async () => {
-    const { url } = await call(camerasApi.endpoints.streamUrl, {
+    const { url } = await call(camerasApi.streamUrl, {
       cameraId,
       quality
     })

@@ -1,6 +1,6 @@
 import { HStack } from '@gluestack-ui/themed'
 import { useTranslation } from 'react-i18next'
-import { useAnswerInviteMutation, useInvitesQuery } from 'src/api/shares'
+import { sharesApi, useInvitesQuery } from 'src/api/shares'
 import { Button, Note } from 'src/components'
 import { describeTerms } from 'src/components/Sharing/describe'
 import { useOnline } from 'src/store/connection'
@@ -10,7 +10,7 @@ function InviteNote({ invite }) {
   const { t } = useTranslation()
   const online = useOnline()
   const [send, { isLoading, isSuccess, originalArgs }] =
-    useAnswerInviteMutation()
+    sharesApi.answerInvite.useMutation()
   const { id, ownerName, groupName, cameras } = invite
   const names = cameras.map(({ name }) => name).join(', ')
   const busy = isLoading || isSuccess

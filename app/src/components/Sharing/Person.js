@@ -1,11 +1,9 @@
 import { HStack, Text } from '@gluestack-ui/themed'
-import { ShareTerms, isLiveShare } from 'protocol'
+import { isLiveShare, ShareTerms } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  useChangePersonMutation,
-  useRemovePersonMutation
-} from 'src/api/shares'
+import { sharesApi } from 'src/api/shares'
+import { useCall } from 'src/api/useCall'
 import { Button, Caption, ConfirmDialog, FormDialog, Row } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { describeStatus, describeTerms } from 'src/components/Sharing/describe'
@@ -43,8 +41,7 @@ export default function Person({ shares }) {
   const { t } = useTranslation()
   const online = useOnline()
   const arrangement = useArrangement()
-  const [change] = useChangePersonMutation()
-  const [remove] = useRemovePersonMutation()
+  const call = useCall()
   const [dialog, setDialog] = useState(null)
   const live = shares.find(isLiveShare)
   const { id, inviteeContact } = live ?? shares[0]
@@ -93,7 +90,7 @@ export default function Person({ shares }) {
           title={name}
           initialValues={{ role: live.role, until: live.until }}
           schema={ShareTerms}
-          onSubmit={(terms) => change({ id, ...terms }).unwrap()}
+          onSubmit={(terms) => call(sharesApi.changePerson, { id, ...terms })}
           onClose={close}
         >
           <TermsFields />
@@ -105,7 +102,7 @@ export default function Person({ shares }) {
         title={t('sharing.person.removeTitle', { name })}
         message={t('sharing.person.removeMessage')}
         confirmLabel={t('sharing.person.remove')}
-        onConfirm={() => remove(id).unwrap()}
+        onConfirm={() => call(sharesApi.removePerson, id)}
         onClose={close}
       />
     </Row>

@@ -2,7 +2,8 @@ import Users from 'lucide-react-native/icons/users'
 import { isLiveShare } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRevokeShareMutation } from 'src/api/shares'
+import { sharesApi } from 'src/api/shares'
+import { useCall } from 'src/api/useCall'
 import { Button, ConfirmDialog, EmptyState, Row } from 'src/components'
 import {
   describeStatus,
@@ -15,7 +16,7 @@ import { useOnline } from 'src/store/connection'
 export default function ShareList({ camera, shares }) {
   const { t } = useTranslation()
   const online = useOnline()
-  const [revoke] = useRevokeShareMutation()
+  const call = useCall()
   const [revoking, setRevoking] = useState(null)
   const listed = shares.filter(
     (share) => share.cameraId === camera.id && isListed(share)
@@ -64,7 +65,7 @@ export default function ShareList({ camera, shares }) {
             name: camera.name
           })}
           confirmLabel={action(revoking)}
-          onConfirm={() => revoke(revoking.id).unwrap()}
+          onConfirm={() => call(sharesApi.revokeShare, revoking.id)}
           onClose={() => setRevoking(null)}
         />
       )}

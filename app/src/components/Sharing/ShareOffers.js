@@ -1,7 +1,8 @@
 import { HStack } from '@gluestack-ui/themed'
 import { membersOf } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { useUpdateCameraMutation } from 'src/api/cameras'
+import { camerasApi } from 'src/api/cameras'
+import { useCall } from 'src/api/useCall'
 import { Button, Note } from 'src/components'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import { useShareOffer } from 'src/components/Sharing/useShareOffer'
@@ -13,8 +14,9 @@ export default function ShareOffers({ group }) {
   const { t } = useTranslation()
   const online = useOnline()
   const members = membersOf(useArrangement(), group.id)
-  const [update] = useUpdateCameraMutation()
-  const keepPrivate = (id) => update({ id, keepPrivate: true }).unwrap()
+  const call = useCall()
+  const keepPrivate = (id) =>
+    call(camerasApi.updateCamera, { id, keepPrivate: true })
   const offer = useShareOffer()(group.id, members)
   if (!offer || !online) return null
   return (

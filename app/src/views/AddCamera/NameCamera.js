@@ -1,8 +1,9 @@
 import { CameraPatch } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useCamera, useUpdateCameraMutation } from 'src/api/cameras'
-import { useZoneBackdropQuery } from 'src/api/detection'
+import { camerasApi, useCamera } from 'src/api/cameras'
+import { useSnapshotUrl } from 'src/api/detection'
+import { useCall } from 'src/api/useCall'
 import {
   Form,
   Note,
@@ -19,15 +20,11 @@ import { ALL } from 'src/components/Home/tabs'
 /** `groupId` is suggested for a camera that has none. `onSaved` gets the name and the group. */
 function NameForm({ camera, groupId, submitLabel, onSaved }) {
   const { t } = useTranslation()
-  const [update] = useUpdateCameraMutation()
-  // A new camera's video starts a moment after it is bound, and it is then asked again.
-  const { data: picture } = useZoneBackdropQuery({
-    id: camera.id,
-    live: camera.online && camera.video
-  })
+  const call = useCall()
+  const { data: picture } = useSnapshotUrl(camera)
 
   async function save(changes) {
-    await update({ id: camera.id, ...changes }).unwrap()
+    await call(camerasApi.updateCamera, { id: camera.id, ...changes })
     return changes
   }
 

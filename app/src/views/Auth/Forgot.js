@@ -17,7 +17,7 @@ export default function Forgot({ navigation }) {
     setSent({
       purpose: 'reset',
       contact,
-      ...(await call(authApi.endpoints.forgotPassword, { contact }))
+      ...(await call(authApi.forgotPassword, { contact }))
     })
   }
 
@@ -29,7 +29,7 @@ export default function Forgot({ navigation }) {
       {sent ? (
         <CodeForm
           sent={sent}
-          endpoint={authApi.endpoints.resetPassword}
+          endpoint={authApi.resetPassword}
           schema={ResetBody}
           initialValues={{ newPassword: '' }}
           submitLabel={t('auth.reset.save')}

@@ -27,15 +27,12 @@ function AsNewcomer({ invitation, offer, navigation }) {
 
   // The password may be that of an account that they have, or of one made just now whose reply was lost.
   async function join(values) {
-    const known = await call(authApi.endpoints.login, values).catch(except(401))
+    const known = await call(authApi.login, values).catch(except(401))
     const { token } =
-      known ??
-      (await call(authApi.endpoints.registerByLink, { ...values, invitation }))
+      known ?? (await call(authApi.registerByLink, { ...values, invitation }))
     dispatch(signedIn(token))
     if (known)
-      await call(sharesApi.endpoints.joinByLink, invitation).catch(
-        except(LINK_GONE)
-      )
+      await call(sharesApi.joinByLink, { invitation }).catch(except(LINK_GONE))
     goHome()
   }
 
@@ -63,7 +60,7 @@ function AsSignedIn({ invitation }) {
     <Form
       initialValues={{}}
       schema={z.object({})}
-      onSubmit={() => call(sharesApi.endpoints.joinByLink, invitation)}
+      onSubmit={() => call(sharesApi.joinByLink, { invitation })}
       onDone={goHome}
     >
       {user && (
@@ -82,7 +79,7 @@ export default function Join({ route, navigation }) {
   const { t } = useTranslation()
   const invitation = route.params?.invitation ?? ''
   const isSignedIn = Boolean(useSelector(selectToken))
-  const query = useLinkOfferQuery(invitation)
+  const query = useLinkOfferQuery({ invitation })
   const { data: offer, error } = query
   const names = offer?.cameras.map(({ name }) => name).join(', ')
 

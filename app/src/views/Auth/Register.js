@@ -12,7 +12,7 @@ export default function Register({ navigation }) {
   const [, setSent] = usePendingCode()
 
   async function register(values) {
-    const sent = await call(authApi.endpoints.register, values)
+    const sent = await call(authApi.register, values)
     setSent({ ...sent, purpose: 'register', contact: values.contact })
     navigation.navigate('Verify')
   }

@@ -17,7 +17,7 @@ export default function SignIn({ navigation, route }) {
   const [pending] = usePendingCode()
 
   async function signIn(values) {
-    const { token } = await call(authApi.endpoints.login, values)
+    const { token } = await call(authApi.login, values)
     // In the address, an invitation outlasts a reload.
     if (route.params?.invitation) navigation.popTo('Join', route.params)
     dispatch(signedIn(token))

@@ -13,7 +13,7 @@ export default function Verify({ navigation }) {
       {sent?.purpose === 'register' ? (
         <CodeForm
           sent={sent}
-          endpoint={authApi.endpoints.verify}
+          endpoint={authApi.verify}
           schema={VerifyBody}
           submitLabel={t('auth.code.verify')}
         />

@@ -160,7 +160,7 @@ test("a reload during a save shows the other phone's change and keeps this one",
   held.cameras[2].groupId = 'farm'
   await act(async () =>
     store.dispatch(
-      camerasApi.endpoints.cameras.initiate(undefined, { forceRefetch: true })
+      camerasApi.cameras.initiate(undefined, { forceRefetch: true })
     )
   )
   await seesCards(['Barn', 'Cottage'])

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCamera } from 'src/api/cameras'
-import { addIpCamera } from 'src/api/ipCameras'
+import { ipCamerasApi } from 'src/api/ipCameras'
 import { useCall } from 'src/api/useCall'
 import {
   Button,
@@ -16,15 +16,19 @@ import {
 } from 'src/components'
 import LoginFields from 'src/components/IpCamera/LoginFields'
 import CameraPlayer from 'src/components/Live/CameraPlayer'
+import { deviceTimeZone } from 'src/dates'
 
 function LoginForm({ address = '', onAdded }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'ipCamera' })
   const call = useCall()
+  const timeZone = deviceTimeZone()
   return (
     <Form
       schema={IpCameraFields}
       initialValues={{ address, subAddress: '', username: '', password: '' }}
-      onSubmit={(fields) => call(addIpCamera, fields)}
+      onSubmit={(fields) =>
+        call(ipCamerasApi.addIpCamera, { ...fields, timeZone })
+      }
       onDone={onAdded}
     >
       {({ isSubmitting }) => (
