@@ -3,7 +3,7 @@
 // too old is decided by the steady time here.
 import { uptime } from 'node:os'
 import { readMeta, writeMeta } from './database/meta.js'
-import { updateRows } from './database/rows.js'
+import { highestValue, updateRows } from './database/rows.js'
 import { newId } from './ids.js'
 
 const DAY_MS = 86_400_000
@@ -13,20 +13,12 @@ const SAVE_MS = 60_000
 /** Changes only when the wall clock is set. Unlike performance.now(), uptime counts sleep. */
 const bootTime = () => Math.round(Date.now() - uptime() * 1000)
 
-async function newestTime(db, table, column) {
-  const { time } = await db
-    .selectFrom(table)
-    .select((eb) => eb.fn.max(column).as('time'))
-    .executeTakeFirst()
-  return time ?? 0
-}
-
 /** For a home that has not saved its time yet. */
 async function firstState(db) {
   const newest = Math.max(
-    await newestTime(db, 'events', 'startedAt'),
-    await newestTime(db, 'sessions', 'lastSeen'),
-    await newestTime(db, 'devices', 'lastSeen')
+    await highestValue(db, 'events', 'startedAt'),
+    await highestValue(db, 'sessions', 'lastSeen'),
+    await highestValue(db, 'devices', 'lastSeen')
   )
   const steady = newest || Date.now()
   return { steady, wall: steady, heldMs: 0, period: null }
@@ -36,7 +28,7 @@ export async function openClock({ config, db, signals, chores, log }) {
   const saved = (await readMeta(db, 'clock')) ?? (await firstState(db))
   const start = Math.max(
     saved.steady,
-    await newestTime(db, 'alerts', 'alertedAt')
+    await highestValue(db, 'alerts', 'alertedAt')
   )
   let origin = start - performance.now()
   const now = () => Math.round(origin + performance.now())

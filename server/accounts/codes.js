@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { setTimeout as delay } from 'node:timers/promises'
-import { deleteRows, findRow } from '../database/rows.js'
+import { deleteRows, findRow, updateRows } from '../database/rows.js'
 import { isDirectLoopback } from '../http/addresses.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
@@ -174,11 +174,9 @@ export function createCodes({ config, db, vault, messages, log }) {
           await refund()
           await deleteRows(trx, 'attempts', { contactHash: match.contactHash })
         } else
-          await trx
-            .updateTable('attempts')
-            .set((eb) => ({ guesses: eb('guesses', '+', 1) }))
-            .where('id', 'in', ids)
-            .execute()
+          await updateRows(trx, 'attempts', { id: ids }, (eb) => ({
+            guesses: eb('guesses', '+', 1)
+          }))
         return result
       })
       if (!outcome)

@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto'
+import { insertRows, keepLatest, updateRows } from '../database/rows.js'
 import { newId } from '../ids.js'
 
 const MAX_SESSIONS = 50
+const KEPT_AT_SIGN_IN = { by: 'lastSeen', count: MAX_SESSIONS - 1 }
 const MAX_IDLE_MS = 90 * 86_400_000
 const LAST_SEEN_STEP_MS = 60_000
 
@@ -11,12 +13,8 @@ const select = (db) =>
 export const sessionById = (db, id) =>
   select(db).where('id', '=', id).executeTakeFirst()
 
-const noteUse = (db, clock, ids) =>
-  db
-    .updateTable('sessions')
-    .set({ lastSeen: clock.now() })
-    .where('id', 'in', ['', ...ids])
-    .execute()
+const noteUse = (db, clock, id) =>
+  updateRows(db, 'sessions', { id }, { lastSeen: clock.now() })
 
 export async function findSession({ db, vault, clock, log }, token) {
   const session = await select(db)
@@ -26,7 +24,7 @@ export async function findSession({ db, vault, clock, log }, token) {
     return session
   if ((await clock.expiryTime()) - session.lastSeen > MAX_IDLE_MS)
     return undefined
-  await noteUse(db, clock, [session.id]).catch((error) =>
+  await noteUse(db, clock, session.id).catch((error) =>
     log.warn(`Could not note a session's use: ${error.message}`)
   )
   return session
@@ -48,27 +46,14 @@ export const endIdleSessions = ({ db, clock, access, phones, chores }) =>
 /** Returns the token, which is stored only as a hash. The longest unused session makes way. */
 export async function createSession(trx, vault, userId, deviceLabel) {
   const token = randomBytes(32).toString('base64url')
-  const recent = trx
-    .selectFrom('sessions')
-    .select('id')
-    .where('userId', '=', userId)
-    .orderBy('lastSeen', 'desc')
-    .limit(MAX_SESSIONS - 1)
-  await trx
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('id', 'not in', recent)
-    .execute()
-  await trx
-    .insertInto('sessions')
-    .values({
-      id: newId(),
-      userId,
-      tokenHash: vault.hash('session', token),
-      deviceLabel: vault.seal(deviceLabel || 'Unknown device'),
-      lastSeen: Date.now()
-    })
-    .execute()
+  await keepLatest(trx, 'sessions', { userId }, KEPT_AT_SIGN_IN)
+  await insertRows(trx, 'sessions', {
+    id: newId(),
+    userId,
+    tokenHash: vault.hash('session', token),
+    deviceLabel: vault.seal(deviceLabel || 'Unknown device'),
+    lastSeen: Date.now()
+  })
   return token
 }
 

@@ -2,6 +2,7 @@
 // only its sign-in name, kept as `unconfirmedHash`, and any number of accounts may have
 // the same one. Its `contactHash` is a stand-in that matches no contact, so it gets no
 // mail and nobody's invitations, and the contact's owner can still register.
+import { deleteRows, findValues, updateRows } from '../database/rows.js'
 import { isLive, sharesFor } from '../shares/queries.js'
 import { contactHash, userByContact } from './users.js'
 
@@ -40,20 +41,11 @@ export const sharedSalt = (vault, contact) => vault.hash('salt', contact)
 /** Call once a code has proved the contact, and no other account has it. */
 export async function confirmContact(trx, user) {
   const { id, contactHash: standIn, unconfirmedHash: proved } = user
-  const sharedAlready = trx
-    .selectFrom('shares as own')
-    .select('own.cameraId')
-    .where('own.inviteeHash', '=', standIn)
-  await trx
-    .deleteFrom('shares')
-    .where('inviteeHash', '=', proved)
-    .where('cameraId', 'in', sharedAlready)
-    .execute()
-  await trx
-    .updateTable('shares')
-    .set({ inviteeHash: proved })
-    .where('inviteeHash', '=', standIn)
-    .execute()
+  const own = { inviteeHash: standIn }
+  // An invitation to a camera that the account has already is dropped.
+  const cameraIds = await findValues(trx, 'shares', 'cameraId', own)
+  await deleteRows(trx, 'shares', { inviteeHash: proved, cameraId: cameraIds })
+  await updateRows(trx, 'shares', own, { inviteeHash: proved })
   await trx
     .updateTable('users')
     .set({ contactHash: proved, unconfirmedHash: null })

@@ -1,5 +1,10 @@
 import { UserError, byAccountSwitch, isEmail } from '#protocol'
-import { deleteRows, findRow, updateRows } from '../database/rows.js'
+import {
+  deleteRows,
+  findRow,
+  insertRows,
+  updateRows
+} from '../database/rows.js'
 import { isoTime, newId } from '../ids.js'
 
 export const contactHash = (vault, contact) => vault.hash('contact', contact)
@@ -32,7 +37,7 @@ export async function createUser(
     administrator: Number(!(await hasUsers(trx))),
     createdAt: Date.now()
   }
-  await trx.insertInto('users').values(user).execute()
+  await insertRows(trx, 'users', user)
   return user
 }
 
@@ -72,15 +77,6 @@ export const nameAdministrator = ({ db, vault }, contact) =>
     const user = await userByContact(trx, vault, contact)
     if (!user)
       throw new UserError(`No account has ${contact}. Register it first.`)
-    await trx
-      .updateTable('users')
-      .set((eb) => ({
-        administrator: eb
-          .case()
-          .when('id', '=', user.id)
-          .then(eb.lit(1))
-          .else(eb.lit(0))
-          .end()
-      }))
-      .execute()
+    await updateRows(trx, 'users', {}, { administrator: 0 })
+    await updateRows(trx, 'users', { id: user.id }, { administrator: 1 })
   })

@@ -2,7 +2,7 @@
 import { z } from 'zod'
 import { AlertAddress, AlertAddressBody, Forwarding } from '#protocol'
 import { userByContact } from '../accounts/users.js'
-import { deleteRows, findRow } from '../database/rows.js'
+import { deleteRows, findRow, insertRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
@@ -35,10 +35,10 @@ export function addAddressRoutes(
     await db.transaction().execute(async (trx) => {
       await deleteRows(trx, 'alertAddresses', { userId })
       if (address)
-        await trx
-          .insertInto('alertAddresses')
-          .values({ userId, address: vault.seal(JSON.stringify(address)) })
-          .execute()
+        await insertRows(trx, 'alertAddresses', {
+          userId,
+          address: vault.seal(JSON.stringify(address))
+        })
       await trx
         .updateTable('users')
         .set({

@@ -1,7 +1,13 @@
 // An alert that none of a person's devices has shown is forwarded: by mail, or to their
 // alert address. `alerts.mailAt` and `alerts.addressAt` say when each is due.
 import { presentUser, userById } from '../accounts/users.js'
-import { saveRow } from '../database/rows.js'
+import {
+  findRow,
+  findValues,
+  matching,
+  saveRow,
+  updateRows
+} from '../database/rows.js'
 import { allowance } from '../messages/budget.js'
 import { SendError } from '../messages/errors.js'
 import { sendMail } from '../messages/mail.js'
@@ -88,11 +94,6 @@ export function createForwarding({
     }
   }
 
-  const states = ({ userId, channel }, query) =>
-    query
-      .$if(Boolean(userId), (each) => each.where('userId', '=', userId))
-      .$if(Boolean(channel), (each) => each.where('channel', '=', channel))
-
   async function saveState(key, state, changes) {
     if (Object.entries(changes).every(([name, value]) => state[name] === value))
       return
@@ -108,11 +109,7 @@ export function createForwarding({
       ({ alertedAt }) => clock.now() - alertedAt < GIVE_UP_MS
     )
     const items = user ? await letters.itemsFor(user.id, fresh) : []
-    const state =
-      (await states(
-        key,
-        db.selectFrom('forwarding').selectAll()
-      ).executeTakeFirst()) ?? FRESH_STATE
+    const state = (await findRow(db, 'forwarding', key)) ?? FRESH_STATE
     const turn =
       items.length > 0 && (await channels[key.channel](user, items, state))
     if (!turn) return null
@@ -196,43 +193,30 @@ export function createForwarding({
     },
 
     /** A device has shown these alerts. A test alert is forwarded all the same. */
-    async confirm(session, ids) {
-      const own = (query) =>
-        query.where('id', 'in', ids).where('userId', '=', session.userId)
+    async confirm({ id, userId }, alertIds) {
+      const own = { id: alertIds, userId }
       const known = await db.transaction().execute(async (trx) => {
-        if (
-          !(await own(trx.selectFrom('alerts').select('id')).executeTakeFirst())
-        )
-          return false
-        if (!(await userById(trx, session.userId))?.forwardAll)
-          await own(trx.updateTable('alerts'))
+        if (!(await findRow(trx, 'alerts', own))) return false
+        if (!(await userById(trx, userId))?.forwardAll)
+          await matching(trx.updateTable('alerts'), own)
             .where('kind', '!=', 'test')
             .set({ mailAt: null, addressAt: null })
             .execute()
-        await trx
-          .updateTable('sessions')
-          .set({ lastAlertAt: Date.now() })
-          .where('id', '=', session.id)
-          .execute()
+        await updateRows(trx, 'sessions', { id }, { lastAlertAt: Date.now() })
         return true
       })
-      if (known) phones.changed([session.userId], ['sessions'])
+      if (known) phones.changed([userId], ['sessions'])
     },
 
     /** Why forwarding last failed, for a `channel` and a `userId` or anyone; or null. */
     async problem(key) {
-      const failing = await states(
-        key,
-        db.selectFrom('forwarding').select('problem')
-      )
-        .where('problem', 'is not', null)
-        .executeTakeFirst()
-      return failing?.problem ?? null
+      const problems = await findValues(db, 'forwarding', 'problem', key)
+      return problems.find(Boolean) ?? null
     },
 
     /** Ends the pause after a failure, for a `channel`, a `userId` or both. */
     async retryNow(key) {
-      const paused = await states(key, db.updateTable('forwarding'))
+      const paused = await matching(db.updateTable('forwarding'), key)
         .where('failures', '>', 0)
         .set({ problem: null, failures: 0, retryAt: 0 })
         .returning(['userId', 'channel'])

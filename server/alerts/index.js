@@ -1,4 +1,4 @@
-import { findRow } from '../database/rows.js'
+import { findRow, insertRows } from '../database/rows.js'
 import { newId } from '../ids.js'
 import { createDelivery } from './delivery.js'
 import { alertedSince, createRaising } from './raising.js'
@@ -52,7 +52,7 @@ export function createAlerts({
           seenCount: null,
           ...forwarding.dueTimes(recipient)
         }))
-      if (rows.length) await trx.insertInto('alerts').values(rows).execute()
+      await insertRows(trx, 'alerts', rows)
       return rows
     })
     await send(alerts.map((alert) => ({ alert })))

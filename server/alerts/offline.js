@@ -1,4 +1,5 @@
 import { lacksVideo } from '#protocol'
+import { findDevice, selectDevices } from '../devices/queries.js'
 
 /**
  * Tells a camera's viewers when it has been offline for two minutes, once for each outage.
@@ -15,21 +16,15 @@ export async function watchOffline({
   log
 }) {
   const timers = new Map()
-  const bound = db
-    .selectFrom('cameras')
-    .innerJoin('devices', 'devices.serial', 'cameras.boundSerial')
 
   async function report(serial, at) {
-    const camera = await bound
-      .select(['id', 'lastSeen'])
-      .where('boundSerial', '=', serial)
-      .executeTakeFirst()
-    if (!camera) return
+    const { cameraId, lastSeen } = await findDevice(db, serial)
+    if (!cameraId) return
     await alerts.notify(({ muted, snoozed }) => !muted && !snoozed, {
-      cameraId: camera.id,
+      cameraId,
       kind: 'offline',
       at,
-      unlessSince: clock.toSteady(camera.lastSeen)
+      unlessSince: clock.toSteady(lastSeen)
     })
   }
 
@@ -51,9 +46,7 @@ export async function watchOffline({
   signals.cameraReported.listen(review)
   signals.cameraOffline.listen(review)
   // Cameras get the same two minutes to find a server that has just started.
-  for (const camera of await bound
-    .select(['cameras.serial', 'lastSeen'])
-    .execute())
-    review(camera)
+  for (const device of await selectDevices(db).execute())
+    if (device.cameraId) review(device)
   return () => timers.forEach(clearTimeout)
 }

@@ -1,4 +1,5 @@
 import { EVENT_TIMING } from '#protocol'
+import { findRows, insertRows } from '../database/rows.js'
 import { labelsOf } from '../events/queries.js'
 import { newId } from '../ids.js'
 import { recipientsOf } from './recipients.js'
@@ -46,13 +47,10 @@ export function createRaising({ clock, forwarding }) {
       snoozed: Number(snoozed),
       ...(!snoozed && !isUpdate && forwarding.dueTimes(recipient))
     }
-    await trx
-      .insertInto('alerts')
-      .values({
-        ...alert,
-        seenCount: currentSeenCount(trx, userId, event.cameraId)
-      })
-      .execute()
+    await insertRows(trx, 'alerts', {
+      ...alert,
+      seenCount: currentSeenCount(trx, userId, event.cameraId)
+    })
     return { alert, silent: isUpdate || backlog.silent, missed: backlog.missed }
   }
 
@@ -100,11 +98,7 @@ export function createRaising({ clock, forwarding }) {
   return async function raise(trx, { before, event }) {
     const differs = (field) => event[field] !== before?.[field]
     const backlog = await judgeBacklog(trx, before, event)
-    const alerts = await trx
-      .selectFrom('alerts')
-      .selectAll()
-      .where('eventId', '=', event.id)
-      .execute()
+    const alerts = await findRows(trx, 'alerts', { eventId: event.id })
 
     function messageFor(recipient) {
       const alert = alerts.find(({ userId }) => userId === recipient.userId)

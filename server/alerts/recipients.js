@@ -1,7 +1,7 @@
 import { DETECTION_KINDS, EventType, kindOfLabel } from '#protocol'
 import { viewersOf } from '../access/queries.js'
 import { readDetection } from '../cameras/stored.js'
-import { deleteRows } from '../database/rows.js'
+import { deleteRows, insertRows } from '../database/rows.js'
 import { snoozedUserIds } from '../groups/queries.js'
 import { guardAt } from '../modes/queries.js'
 
@@ -45,11 +45,7 @@ export const recipientOf = async (db, cameraId, userId) =>
 export async function saveAlertChoices(trx, key, { pushEnabled, alertLabels }) {
   const replace = async (table, values) => {
     await deleteRows(trx, table, key)
-    if (values)
-      await trx
-        .insertInto(table)
-        .values({ ...key, ...values })
-        .execute()
+    if (values) await insertRows(trx, table, { ...key, ...values })
   }
   if (pushEnabled !== undefined) await replace('pushMutes', !pushEnabled && {})
   if (alertLabels !== undefined)

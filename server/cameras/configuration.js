@@ -1,6 +1,6 @@
 import { EventType, turnZone } from '#protocol'
 import { recipientOf, saveAlertChoices } from '../alerts/recipients.js'
-import { updateRows } from '../database/rows.js'
+import { deleteRows, findRow, updateRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { readDetection, readSettings } from './stored.js'
 
@@ -76,10 +76,7 @@ export function createCameraConfig({ db, access, links, phones }) {
           { pushEnabled, alertLabels }
         )
         if (EventType.options.some((kind) => kind in rules))
-          await trx
-            .deleteFrom('pausedDetection')
-            .where('cameraId', '=', cameraId)
-            .execute()
+          await deleteRows(trx, 'pausedDetection', { cameraId })
         return (
           Object.keys(rules).length > 0 && {
             detection: JSON.stringify({
@@ -95,11 +92,7 @@ export function createCameraConfig({ db, access, links, phones }) {
 
   /** Gives a camera that 0.1.0 had paused its former kinds of detection back. */
   async function resume(userId, cameraId) {
-    const paused = await db
-      .selectFrom('pausedDetection')
-      .select('modes')
-      .where('cameraId', '=', cameraId)
-      .executeTakeFirst()
+    const paused = await findRow(db, 'pausedDetection', { cameraId })
     if (paused)
       await changeDetection(userId, cameraId, JSON.parse(paused.modes))
   }

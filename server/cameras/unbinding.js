@@ -1,6 +1,7 @@
 import { DEFAULT_DETECTION, DEFAULT_SETTINGS } from '#protocol'
-import { deleteRows, updateRows } from '../database/rows.js'
+import { deleteRows, findRows, updateRows } from '../database/rows.js'
 import { failUploads } from '../events/queries.js'
+import { inviteeIds } from '../shares/queries.js'
 import { schedulePurge } from '../storage/purge.js'
 
 /** What belongs to a binding, and so goes even when the camera's events are kept. */
@@ -49,17 +50,12 @@ export function createUnbinding({
 
 /** The database's part of unbinding. Pass the result to `finishUnbinding`. */
 export async function endBinding(trx, camera, { keepEvents, factoryReset }) {
-  const invitees = await trx
-    .selectFrom('shares')
-    .innerJoin('users', 'users.contactHash', 'shares.inviteeHash')
-    .select('users.id')
-    .where('cameraId', '=', camera.id)
-    .where('status', 'in', ['pending', 'accepted'])
-    .execute()
+  const live = { cameraId: camera.id, status: ['pending', 'accepted'] }
+  const invitees = await inviteeIds(trx, await findRows(trx, 'shares', live))
   if (keepEvents) await keepOnlyEvents(trx, camera.id)
   else await deleteCamera(trx, camera.id)
   if (factoryReset) await orderFactoryReset(trx, camera.serial)
-  return { camera, userIds: [camera.ownerId, ...invitees.map(({ id }) => id)] }
+  return { camera, userIds: [camera.ownerId, ...invitees] }
 }
 
 /** The camera's row stays, unbound, to name its events for the former owner. */

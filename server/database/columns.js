@@ -7,3 +7,9 @@ export const partOf = (parent) => (column) =>
 
 export const index = (db, table, name, columns) =>
   db.schema.createIndex(`${table}_${name}`).on(table).columns(columns)
+
+export const addColumn = (db, table, ...column) =>
+  db.schema
+    .alterTable(table)
+    .addColumn(...column)
+    .execute()

@@ -1,8 +1,10 @@
 import { createPublicKey, randomBytes, randomInt } from 'node:crypto'
 import { CODE_LETTERS, UserError, homeKeyId } from '#protocol'
 import { cleanSetupCode, keysOfSetupCode } from '../../protocol/stock.js'
+import { insertRows, updateRows } from '../database/rows.js'
 import { openAuthority } from '../tls/authority.js'
 import { currentHomeKey, sealCameraKey } from './keys.js'
+import { selectDevices } from './queries.js'
 
 const randomLetters = (count) =>
   Array.from(
@@ -73,15 +75,12 @@ export async function enroll(home, { server, authority, report }) {
   const serial = `SC-${randomLetters(8)}`
   const setupCode = `${randomLetters(4)}-${randomLetters(4)}`
   const details = await serverDetails(home, server, authority)
-  await db
-    .insertInto('devices')
-    .values({
-      ...columns,
-      serial,
-      setupCodeHash: setupCodeHash(vault, setupCode),
-      cameraKey: sealCameraKey(vault, keys.secret)
-    })
-    .execute()
+  await insertRows(db, 'devices', {
+    ...columns,
+    serial,
+    setupCodeHash: setupCodeHash(vault, setupCode),
+    cameraKey: sealCameraKey(vault, keys.secret)
+  })
   return { serial, setupCode, ...keys, ...details }
 }
 
@@ -98,22 +97,16 @@ export async function enrollStock(trx, vault, { serial, publicKey, model }) {
 
 /** Refuses this camera's credentials from now on, and so changes the home key. Its events stay with its owner. */
 export async function revoke({ db }, serial) {
-  const { numUpdatedRows } = await db
-    .updateTable('devices')
-    .set({ revoked: 1 })
-    .where('serial', '=', serial)
-    .executeTakeFirst()
-  if (!numUpdatedRows)
+  const result = await updateRows(db, 'devices', { serial }, { revoked: 1 })
+  if (!result.numUpdatedRows)
     throw new UserError(
       `No camera has the serial ${serial}. Run smartcam cameras to list them.`
     )
 }
 
 export async function listDevices({ db, vault }) {
-  const rows = await db
-    .selectFrom('devices')
-    .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-    .select(['devices.serial', 'revoked', 'name'])
+  const rows = await selectDevices(db)
+    .select('name')
     .orderBy('devices.serial')
     .execute()
   return rows.map(({ serial, revoked, name }) => ({

@@ -1,14 +1,9 @@
 // The keys with which enrolled cameras open setup messages.
 import { cameraKeyOf, homeKeyId } from '#protocol'
+import { findValues } from '../database/rows.js'
 
-export async function revokedSerials(db) {
-  const rows = await db
-    .selectFrom('devices')
-    .select('serial')
-    .where('revoked', '=', 1)
-    .execute()
-  return rows.map(({ serial }) => serial).sort()
-}
+export const revokedSerials = async (db) =>
+  (await findValues(db, 'devices', 'serial', { revoked: 1 })).sort()
 
 /** The key that all of a home's cameras share. It changes with every revocation. */
 export const homeKeyWithout = (vault, revoked) =>

@@ -2,9 +2,10 @@ import { DETECTION_OFF, canIgnoreZones, records } from '#protocol'
 import { readDetection, readSettings } from '../cameras/stored.js'
 import { guardInForce } from '../modes/queries.js'
 import { homeKeyWithout, revokedSerials } from './keys.js'
+import { selectDevices } from './queries.js'
 
 const bindingOf = (row) => ({
-  cameraId: row.id,
+  cameraId: row.cameraId,
   timeZone: row.timeZone,
   settings: readSettings(row),
   guard: row.guard,
@@ -25,18 +26,8 @@ export function stateForAgent(state, { firmwareVersion }) {
 
 /** Maps serials to the stored part of their AgentState, in a fixed number of queries. */
 export async function loadStates(db, vault, serials) {
-  const rows = await db
-    .selectFrom('devices')
-    .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-    .select([
-      'devices.serial',
-      'factoryReset',
-      'id',
-      'timeZone',
-      'settings',
-      'detection',
-      guardInForce
-    ])
+  const rows = await selectDevices(db)
+    .select(['timeZone', 'settings', 'detection', guardInForce])
     .where('devices.serial', 'in', serials)
     .execute()
   const kept = await db
@@ -48,7 +39,7 @@ export async function loadStates(db, vault, serials) {
   const revoked = await revokedSerials(db)
   const homeKey = homeKeyWithout(vault, revoked)
   const stateOf = (row) => ({
-    binding: row.id && bindingOf(row),
+    binding: row.cameraId && bindingOf(row),
     factoryReset: Boolean(row.factoryReset),
     keptCameraIds: kept
       .filter(({ serial }) => serial === row.serial)

@@ -1,9 +1,10 @@
 import { DiagnosticsBody } from '#protocol'
+import { insertRows, keepLatest } from '../database/rows.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { isoTime, newId } from '../ids.js'
 
-const KEPT_PER_USER = 100
+const KEPT_PER_USER = { by: 'createdAt', count: 100 }
 
 /** Crash reports that users agreed to send, newest first. */
 export async function listDiagnostics({ db, vault }) {
@@ -31,26 +32,13 @@ export function addDiagnosticsRoutes(app, { db, vault }) {
     route('user', 'Store a crash report', { body: DiagnosticsBody }),
     async ({ session: { userId }, body }) => {
       await reports.take(userId)
-      await db
-        .insertInto('diagnostics')
-        .values({
-          id: newId(),
-          userId,
-          report: vault.seal(JSON.stringify(body)),
-          createdAt: Date.now()
-        })
-        .execute()
-      const recent = db
-        .selectFrom('diagnostics')
-        .select('id')
-        .where('userId', '=', userId)
-        .orderBy('createdAt', 'desc')
-        .limit(KEPT_PER_USER)
-      await db
-        .deleteFrom('diagnostics')
-        .where('userId', '=', userId)
-        .where('id', 'not in', recent)
-        .execute()
+      await insertRows(db, 'diagnostics', {
+        id: newId(),
+        userId,
+        report: vault.seal(JSON.stringify(body)),
+        createdAt: Date.now()
+      })
+      await keepLatest(db, 'diagnostics', { userId }, KEPT_PER_USER)
     }
   )
 }

@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 import { UserError } from '#protocol'
 import { RESTORE_ADVICE, sqlitePath } from '../database/index.js'
-import { findRow } from '../database/rows.js'
+import { findRow, insertRows } from '../database/rows.js'
 import { createVault } from './vault.js'
 
 const KEY_TEXT = /^[0-9a-f]{64}$/i
@@ -83,10 +83,7 @@ export const openVault = (db, config) =>
           "No server has used this database. Give the server's own --data and --database."
         )
       const vault = found ?? (await createKey(path))
-      await trx
-        .insertInto('meta')
-        .values({ name: 'key', value: fingerprint(vault) })
-        .execute()
+      await insertRows(trx, 'meta', { name: 'key', value: fingerprint(vault) })
       return vault
     }
     if (!found)

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import { DEFAULT_DAILY_MAILS, MailServer, MailServerBody } from '#protocol'
 import { presentUser, userById } from '../accounts/users.js'
+import { findValues } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
@@ -66,11 +67,7 @@ export function addMailServerRoutes(
 
   async function finish() {
     await forwarding.retryNow({ channel: 'mail' })
-    const users = await db.selectFrom('users').select('id').execute()
-    phones.changed(
-      users.map(({ id }) => id),
-      ['account']
-    )
+    phones.changed(await findValues(db, 'users', 'id'), ['account'])
   }
 
   app.get(

@@ -1,3 +1,4 @@
+import { insertRows } from '../database/rows.js'
 import { guardInForce, householdOf } from './queries.js'
 
 // A count and not an age, which a wrong clock would misjudge.
@@ -28,10 +29,8 @@ async function logChanges(trx, cameras) {
       .where((eb) => eb('at', '<', oldestKept).or('at', '>=', at))
       .execute()
   }
-  await trx
-    .insertInto('guardChanges')
-    .values(cameras.map(({ id, guard }) => ({ cameraId: id, at, guard })))
-    .execute()
+  const rows = cameras.map(({ id, guard }) => ({ cameraId: id, at, guard }))
+  await insertRows(trx, 'guardChanges', rows)
 }
 
 export function createGuards({ db, access, links, phones, signals }) {

@@ -1,4 +1,4 @@
-import { findRow, saveRow } from '../database/rows.js'
+import { findRow, saveRow, updateRows } from '../database/rows.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
 import { familyShares } from './queries.js'
@@ -46,14 +46,9 @@ async function saveSwitchers(trx, ownerId, switcherIds) {
   const shares = await familyOf(trx, ownerId)
   if (!switcherIds.every((id) => shares.some((share) => share.id === id)))
     throw notFound('family member')
-  for (const { id, shareId, switchesModes } of shares) {
-    const allowed = Number(switcherIds.includes(id))
-    if (allowed !== switchesModes)
-      await trx
-        .updateTable('shares')
-        .set({ switchesModes: allowed })
-        .where('id', '=', shareId)
-        .execute()
+  for (const { id, shareId } of shares) {
+    const switchesModes = Number(switcherIds.includes(id))
+    await updateRows(trx, 'shares', { id: shareId }, { switchesModes })
   }
 }
 

@@ -6,7 +6,7 @@ import {
   PairingToken
 } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
-import { findRow, updateRows } from '../database/rows.js'
+import { findRow, insertRows, updateRows } from '../database/rows.js'
 import { hasSetupCode } from '../devices/enrolment.js'
 import { boundCamera } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
@@ -33,7 +33,7 @@ export async function createBinding(
     detection: JSON.stringify(DEFAULT_DETECTION),
     boundAt: Date.now()
   }
-  await trx.insertInto('cameras').values(camera).execute()
+  await insertRows(trx, 'cameras', camera)
   // A reset that the camera never heard of must not undo this setup.
   await updateRows(trx, 'devices', { serial }, { factoryReset: 0 })
   return camera

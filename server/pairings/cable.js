@@ -2,8 +2,9 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { serialOf } from '#protocol'
 import { signOffer } from '../../protocol/stock.js'
+import { findDevice } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
-import { findDevice, keysOfTypedCode } from './starting.js'
+import { keysOfTypedCode } from './starting.js'
 
 const MAX_WAITING = 64
 const LISTED_MS = 6000

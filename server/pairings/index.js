@@ -8,7 +8,9 @@ import {
   PairingStatus,
   isLoopback
 } from '#protocol'
+import { findValues } from '../database/rows.js'
 import { revoke } from '../devices/enrolment.js'
+import { selectDevices } from '../devices/queries.js'
 import { route } from '../http/route.js'
 import { hostOf } from '../tls/names.js'
 import { createCableCameras } from './cable.js'
@@ -64,21 +66,19 @@ export function addPairingRoutes(
       )
       // A phone may be locked for longer than the token lives, and must still learn who was added.
       const verdicts = isAlive(pairing) ? ['waiting', 'approved'] : ['approved']
-      const rows = await db
-        .selectFrom('pairingReports')
-        .innerJoin('devices', 'devices.serial', 'pairingReports.serial')
-        .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-        .select(['devices.serial', 'report', 'verdict', 'cameras.id'])
+      const rows = await selectDevices(db)
+        .innerJoin('pairingReports', 'pairingReports.serial', 'devices.serial')
+        .select('verdict')
         .where('tokenHash', '=', pairing.tokenHash)
         .where('verdict', 'in', verdicts)
         .orderBy('devices.serial')
         .execute()
       if (!rows.length) checkAlive(pairing)
       return {
-        cameras: rows.map(({ serial, report, verdict, id }) => ({
+        cameras: rows.map(({ serial, report, verdict, cameraId }) => ({
           serial,
           model: JSON.parse(report).model,
-          cameraId: verdict === 'approved' ? id : null
+          cameraId: verdict === 'approved' ? cameraId : null
         }))
       }
     }
@@ -111,12 +111,7 @@ export function addPairingRoutes(
       reply: z.array(NearbyCamera)
     }),
     async () => {
-      const rows = await db
-        .selectFrom('cameras')
-        .select('boundSerial')
-        .where('boundSerial', 'is not', null)
-        .execute()
-      const bound = new Set(rows.map((row) => row.boundSerial))
+      const bound = new Set(await findValues(db, 'cameras', 'boundSerial'))
       return links
         .serials()
         .map((serial) => ({ serial, model: links.reportOf(serial).model }))

@@ -1,4 +1,4 @@
-import { findRow } from '../database/rows.js'
+import { findRow, insertRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
 
 export const tokenHash = (vault, token) => vault.hash('pairing', token)
@@ -40,10 +40,7 @@ export async function verdictOf(db, pairing, serial) {
 }
 
 export const addReport = (db, { tokenHash }, serial, verdict) =>
-  db
-    .insertInto('pairingReports')
-    .values({ tokenHash, serial, verdict })
-    .execute()
+  insertRows(db, 'pairingReports', { tokenHash, serial, verdict })
 
 /** Approves or refuses the cameras that still wait on a pairing, or one of them. Returns their serials. */
 export async function giveVerdict(db, pairing, verdict, serial) {

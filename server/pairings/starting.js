@@ -10,7 +10,9 @@ import {
 } from '#protocol'
 import { agreeWithCamera, keysOfSetupCode } from '../../protocol/stock.js'
 import { readReport } from '../cameras/stored.js'
+import { insertRows } from '../database/rows.js'
 import { currentHomeKey, holdsHomeKey } from '../devices/keys.js'
+import { findDevice, selectDevices } from '../devices/queries.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { createLimit } from '../http/limits.js'
 import { isoTime } from '../ids.js'
@@ -19,16 +21,6 @@ import { tokenHash } from './queries.js'
 
 // A camera that crashed just as it was approved can still learn so when it returns.
 const REMEMBER_MS = 30 * 24 * 3_600_000
-
-const selectDevices = (db) =>
-  db
-    .selectFrom('devices')
-    .leftJoin('cameras', 'cameras.boundSerial', 'devices.serial')
-    .selectAll('devices')
-    .select(['cameras.id as cameraId', 'ownerId'])
-
-export const findDevice = (db, serial) =>
-  selectDevices(db).where('devices.serial', '=', serial).executeTakeFirst()
 
 /** Throws unless `userId` may enrol this stock camera, which may be known from an earlier try. */
 export function checkStockDevice(device, publicKey, userId) {
@@ -154,15 +146,12 @@ export function createPairingStarter({ db, vault, links }) {
       .deleteFrom('pairings')
       .where('expiresAt', '<', Date.now() - REMEMBER_MS)
       .execute()
-    await db
-      .insertInto('pairings')
-      .values({
-        tokenHash: tokenHash(vault, pairing.token),
-        userId,
-        expiresAt,
-        scope: vault.seal(JSON.stringify(scope))
-      })
-      .execute()
+    await insertRows(db, 'pairings', {
+      tokenHash: tokenHash(vault, pairing.token),
+      userId,
+      expiresAt,
+      scope: vault.seal(JSON.stringify(scope))
+    })
     return {
       server: null,
       serial: null,

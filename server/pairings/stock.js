@@ -9,13 +9,13 @@ import {
   sealForCamera
 } from '../../protocol/stock.js'
 import { enrollStock } from '../devices/enrolment.js'
-import { boundCamera } from '../devices/queries.js'
+import { findDevice } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isPrivateAddress } from '../tls/names.js'
 import { createBinding } from './binding.js'
 import { addReport, findPairing, isAlive, verdictOf } from './queries.js'
-import { checkStockDevice, findDevice } from './starting.js'
+import { checkStockDevice } from './starting.js'
 
 const expired = () => new HttpError(410, 'This setup has expired. Start again.')
 
@@ -39,7 +39,7 @@ export function addStockRoutes(
     const serial = serialOf(publicKey)
     const device = await findDevice(trx, serial)
     checkStockDevice(device, publicKey, userId)
-    const bound = await boundCamera(trx, serial)
+    const bound = Boolean(device?.cameraId)
     const verdict = await verdictOf(trx, pairing, serial)
     // A camera that missed the reply may ask again, until it has connected.
     const mayRepeat = verdict === 'approved' && bound

@@ -1,4 +1,4 @@
-import { LINK_LIFE_MS, sharesByPerson } from '#protocol'
+import { LINK_LIFE_MS, isLiveShare, sharesByPerson } from '#protocol'
 import { HttpError, notFound } from '../http/errors.js'
 import {
   forgetCameras,
@@ -87,19 +87,11 @@ export function createShareChanges({
     if (fresh.length) await enforce(fresh)
     known = new Set(over.map(({ id }) => id))
     // Once the end is certain it is written, or a start in the past would reopen the share.
-    const ended = over.filter(
-      ({ status, until }) =>
-        ['pending', 'accepted'].includes(status) && until <= clock.now()
-    )
-    if (ended.length)
+    if (over.some(isLiveShare))
       await db
         .updateTable('shares')
         .set({ status: 'revoked' })
-        .where(
-          'id',
-          'in',
-          ended.map(({ id }) => id)
-        )
+        .where('status', 'in', ['pending', 'accepted'])
         .where('until', '<=', Math.min(clock.now(), Date.now()))
         .execute()
   })

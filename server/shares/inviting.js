@@ -1,5 +1,6 @@
 import { MAX_SHARES } from '#protocol'
 import { contactHash, userById } from '../accounts/users.js'
+import { findValues, insertRows } from '../database/rows.js'
 import { findGroup } from '../groups/queries.js'
 import { HttpError, notFound } from '../http/errors.js'
 import { newId } from '../ids.js'
@@ -88,7 +89,7 @@ async function makeShares(
       status: 'pending',
       createdAt
     }))
-  if (fresh.length) await trx.insertInto('shares').values(fresh).execute()
+  await insertRows(trx, 'shares', fresh)
   await refuseCrowded(trx, cameraIds)
   return [...kept, ...fresh]
 }
@@ -123,12 +124,8 @@ async function linkInvitation(trx, vault, shares) {
 }
 
 async function ownCamerasOf(trx, userId, group, asked) {
-  const owned = await trx
-    .selectFrom('cameras')
-    .select('id')
-    .where('ownerId', '=', userId)
-    .execute()
-  const isOwn = (id) => owned.some((camera) => camera.id === id)
+  const owned = await findValues(trx, 'cameras', 'id', { ownerId: userId })
+  const isOwn = (id) => owned.includes(id)
   if (asked?.some((id) => !group.cameraIds.includes(id)))
     throw notFound('camera in this group')
   const cameraIds = group.cameraIds.filter(

@@ -1,4 +1,10 @@
-import { deleteRows } from '../database/rows.js'
+import {
+  deleteRows,
+  findValues,
+  highestValue,
+  matching,
+  updateRows
+} from '../database/rows.js'
 import { isoTime } from '../ids.js'
 
 /** Shares with their camera's `ownerId`, oldest first. */
@@ -26,17 +32,13 @@ export const sharesFor = (db, userId) =>
     db.selectFrom('users').select('contactHash').where('id', '=', userId)
   )
 
-const idsOf = (shares) => ['', ...shares.map(({ id }) => id)]
+const idsOf = (shares) => shares.map(({ id }) => id)
 
 export const updateShares = (trx, shares, columns) =>
-  trx
-    .updateTable('shares')
-    .set(columns)
-    .where('id', 'in', idsOf(shares))
-    .execute()
+  updateRows(trx, 'shares', { id: idsOf(shares) }, columns)
 
 export const reloadShares = (db, shares) =>
-  selectShares(db).where('shares.id', 'in', idsOf(shares)).execute()
+  matching(selectShares(db), { 'shares.id': idsOf(shares) }).execute()
 
 /** What an invitee keeps about a camera. */
 const INVITEE_TABLES = ['placements', 'pushMutes', 'alertChoices', 'alerts']
@@ -50,30 +52,18 @@ export async function forgetCameras(trx, shares, tables = INVITEE_TABLES) {
 /** Makes way for shares with new ids, so that the URLs of these stay dead. */
 export async function deleteShares(trx, shares) {
   await forgetCameras(trx, shares)
-  await trx.deleteFrom('shares').where('id', 'in', idsOf(shares)).execute()
+  await deleteRows(trx, 'shares', { id: idsOf(shares) })
 }
 
 /** The ids of the accounts that these shares are made out to. */
-export async function inviteeIds(db, shares) {
-  const users = await db
-    .selectFrom('users')
-    .select('id')
-    .where('contactHash', 'in', [
-      '',
-      ...shares.map((share) => share.inviteeHash)
-    ])
-    .execute()
-  return users.map(({ id }) => id)
-}
+export const inviteeIds = (db, shares) =>
+  findValues(db, 'users', 'id', {
+    contactHash: shares.map((share) => share.inviteeHash)
+  })
 
 /** A share's `createdAt`. A guest sees events from then on, so it follows them all even if the clock is behind. */
-export async function startOfAccess(db) {
-  const { newest } = await db
-    .selectFrom('events')
-    .select((eb) => eb.fn.max('startedAt').as('newest'))
-    .executeTakeFirst()
-  return Math.max(Date.now(), newest + 1)
-}
+export const startOfAccess = async (db) =>
+  Math.max(Date.now(), (await highestValue(db, 'events', 'startedAt')) + 1)
 
 /** Applies ShareTerms. Those left out stay as they are. */
 export async function setTerms(trx, shares, { role, until }) {

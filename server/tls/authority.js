@@ -1,4 +1,4 @@
-import { findRow } from '../database/rows.js'
+import { findRow, insertRows } from '../database/rows.js'
 import { currentNames, limitsFor, localName } from './names.js'
 
 /** The home's certificate authority, made at first need and kept encrypted in the database. */
@@ -12,12 +12,9 @@ export const openAuthority = (store) =>
       localName(vault).slice(9, 17),
       limitsFor(currentNames(store))
     )
-    await trx
-      .insertInto('meta')
-      .values({
-        name: 'authority',
-        value: vault.seal(JSON.stringify(authority))
-      })
-      .execute()
+    await insertRows(trx, 'meta', {
+      name: 'authority',
+      value: vault.seal(JSON.stringify(authority))
+    })
     return authority
   })

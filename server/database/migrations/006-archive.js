@@ -1,15 +1,11 @@
-import { index, zero } from '../columns.js'
+import { addColumn, index, zero } from '../columns.js'
 
 export async function up(db) {
-  const events = db.schema.alterTable('events')
   // The stretch of the server's clock that dated the event, while that may yet be corrected.
-  await events.addColumn('clockPeriod', 'text').execute()
-  await events.addColumn('clipDamaged', 'integer', zero).execute()
+  await addColumn(db, 'events', 'clockPeriod', 'text')
+  await addColumn(db, 'events', 'clipDamaged', 'integer', zero)
   await index(db, 'events', 'period', ['clockPeriod'])
     .where('clockPeriod', 'is not', null)
     .execute()
-  await db.schema
-    .alterTable('cameras')
-    .addColumn('unboundAt', 'bigint')
-    .execute()
+  await addColumn(db, 'cameras', 'unboundAt', 'bigint')
 }

@@ -1,10 +1,7 @@
-import { zero } from '../columns.js'
+import { addColumn, zero } from '../columns.js'
 
 export async function up(db) {
-  await db.schema
-    .alterTable('users')
-    .addColumn('administrator', 'integer', zero)
-    .execute()
+  await addColumn(db, 'users', 'administrator', 'integer', zero)
   await db
     .updateTable('users')
     .set({ administrator: 1 })

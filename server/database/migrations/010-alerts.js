@@ -1,20 +1,16 @@
-import { index, partOf, required, zero } from '../columns.js'
+import { addColumn, index, partOf, required, zero } from '../columns.js'
 
 export async function up(db) {
-  const users = db.schema.alterTable('users')
   for (const name of ['mailPictures', 'addressAlerts', 'forwardAll'])
-    await users.addColumn(name, 'integer', zero).execute()
-  await db.schema
-    .alterTable('sessions')
-    .addColumn('lastAlertAt', 'bigint')
-    .execute()
+    await addColumn(db, 'users', name, 'integer', zero)
+  await addColumn(db, 'sessions', 'lastAlertAt', 'bigint')
 
   const alerts = db.schema.alterTable('alerts')
   await db.schema.alterTable('visits').renameTo('seenCounts').execute()
   await alerts.renameColumn('visit', 'seenCount').execute()
 
   // The id of the first event of the visit. One person's alerts of a visit share a notification.
-  await alerts.addColumn('visitId', 'text').execute()
+  await addColumn(db, 'alerts', 'visitId', 'text')
   await db
     .updateTable('alerts')
     .set((eb) => ({ visitId: eb.ref('eventId') }))
@@ -24,7 +20,7 @@ export async function up(db) {
     .execute()
 
   // Like `mailAt`: when it is due at the person's alert address.
-  await alerts.addColumn('addressAt', 'bigint').execute()
+  await addColumn(db, 'alerts', 'addressAt', 'bigint')
   await index(db, 'alerts', 'address', ['userId', 'addressAt'])
     .where('addressAt', 'is not', null)
     .execute()

@@ -1,4 +1,4 @@
-import { key, partOf, required, zero } from '../columns.js'
+import { addColumn, key, partOf, required, zero } from '../columns.js'
 
 const GUARD_COLUMNS = ['homeGuard', 'awayGuard', 'nightGuard']
 
@@ -95,19 +95,14 @@ export async function up(db) {
     .addPrimaryKeyConstraint('guardChanges_key', ['cameraId', 'at'])
     .execute()
 
-  const addColumn = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute()
   for (const name of GUARD_COLUMNS)
-    await addColumn('groups', name, 'text', (column) =>
+    await addColumn(db, 'groups', name, 'text', (column) =>
       column.notNull().defaultTo('alert')
     )
   // On the share, so that the right ends with it.
-  await addColumn('shares', 'switchesModes', 'integer', zero)
-  await addColumn('users', 'allSnoozedUntil', 'bigint')
-  await addColumn('devices', 'videoLostAt', 'bigint')
+  await addColumn(db, 'shares', 'switchesModes', 'integer', zero)
+  await addColumn(db, 'users', 'allSnoozedUntil', 'bigint')
+  await addColumn(db, 'devices', 'videoLostAt', 'bigint')
 
   await convertPaused(db)
 }
