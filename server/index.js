@@ -28,15 +28,9 @@ export async function startServer(options) {
     await listen(app, config)
     chores.start()
     if (tls) onClose(tls.keepFresh(app.server))
+    const { port } = app.server.address()
     if (!isLoopback(config.host))
-      onClose(
-        await answerToLocalName({
-          config,
-          vault,
-          log,
-          port: app.server.address().port
-        })
-      )
+      onClose(await answerToLocalName({ config, vault, log, port }))
     return { app, parts, url: addresses.url, close }
   } catch (error) {
     await close()

@@ -173,7 +173,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
     signals,
     chores
   })
-  const inviting = createInviting({ db, vault, access, shareChanges })
+  const inviting = createInviting({ vault, access, shareChanges })
 
   // Accounts
   const codes = createCodes({ config, db, vault, messages, log })

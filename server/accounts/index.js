@@ -33,11 +33,8 @@ export function addAccountRoutes(
   // A 403, because a 401 would sign the caller out.
   async function retyped(request, field) {
     const user = await caller(request)
-    if (
-      !(await checkPassword(request, user.contactHash, request.body[field], [
-        user
-      ]))
-    )
+    const password = request.body[field]
+    if (!(await checkPassword(request, user.contactHash, password, [user])))
       throw new HttpError(403, 'That password is not right.', { field })
     return user
   }
@@ -199,8 +196,6 @@ export function addAccountRoutes(
     route('user', 'Delete the account, its cameras and its clips', {
       body: DeleteAccountBody
     }),
-    async (request) => {
-      await deleteAccount(await retyped(request, 'password'))
-    }
+    async (request) => deleteAccount(await retyped(request, 'password'))
   )
 }

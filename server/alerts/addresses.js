@@ -129,8 +129,6 @@ export function addAddressRoutes(
   app.delete(
     '/alert-addresses/:id',
     route('admin', 'Forget an alert address'),
-    async ({ session, params }) => {
-      await replace(params.id, null, session)
-    }
+    ({ session, params }) => replace(params.id, null, session)
   )
 }

@@ -30,12 +30,7 @@ export async function catchUp(
     )
     .where('snoozed', '=', 0)
     .where('alertedAt', '>', heard)
-    .where(
-      'cameraId',
-      'in',
-      visibleCameras(db, userId).clearSelect().select('cameras.id')
-    )
-    // A guest who was once family must not be told of what happened then.
+    // Only of cameras that the user still sees, and for a guest only since the invitation.
     .where('at', '>=', (eb) =>
       eb
         .selectFrom(visibleCameras(db, userId).as('visible'))

@@ -19,12 +19,9 @@ export function createAlerts({
   chores
 }) {
   const sendTo = createDelivery({ config, db, vault, grants })
-  const send = (messages) =>
-    Promise.all(
-      messages.map((message) =>
-        sendTo(phones.socketsOf(message.alert.userId), message)
-      )
-    )
+  const sendOne = (message) =>
+    sendTo(phones.socketsOf(message.alert.userId), message)
+  const send = (messages) => Promise.all(messages.map(sendOne))
 
   /**
    * Tells those of the camera's viewers for whom `isFor(recipient)` holds, unless a notice of

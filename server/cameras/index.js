@@ -81,12 +81,10 @@ export function addCameraRoutes(
     }
   )
 
-  const remove = (factoryReset) => async (request) => {
-    await unbinding.unbind(request.session.userId, request.camera.id, {
-      keepEvents: request.query.keepEvents,
-      factoryReset
-    })
-  }
+  const remove =
+    (factoryReset) =>
+    ({ session, camera, query }) =>
+      unbinding.unbind(session.userId, camera.id, { ...query, factoryReset })
   app.delete(
     '/cameras/:id',
     route('owner', 'Unbind a camera', { querystring: KeepEventsQuery }),

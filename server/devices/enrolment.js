@@ -1,5 +1,5 @@
 import { createPublicKey, randomBytes, randomInt } from 'node:crypto'
-import { CODE_LETTERS, UserError, homeKeyId } from '#protocol'
+import { AgentReport, CODE_LETTERS, UserError, homeKeyId } from '#protocol'
 import { cleanSetupCode, keysOfSetupCode } from '../../protocol/stock.js'
 import { insertRows, updateRows } from '../database/rows.js'
 import { openAuthority } from '../tls/authority.js'
@@ -21,25 +21,12 @@ export const hasSetupCode = (vault, device, typed) =>
     ? device.publicKey === keysOfSetupCode(typed)?.publicKey
     : device.setupCodeHash === setupCodeHash(vault, typed)
 
-const FIRST_REPORT = {
-  model: 'Camera',
-  firmwareVersion: 'unknown',
-  capabilities: {
-    microphone: false,
-    speaker: false,
-    wifi: false,
-    light: false
-  },
-  pairing: false,
-  video: false
-}
-
 /** The part of an identity that says where the server is and how to know it. */
-export const serverDetails = async (store, server, authority) => ({
+export const serverDetails = async (home, server, authority) => ({
   server,
   authority:
     authority ??
-    (server.startsWith('https:') ? (await openAuthority(store)).root : null)
+    (server.startsWith('https:') ? (await openAuthority(home)).root : null)
 })
 
 /** A camera's keys, and the columns of `devices` that record them. */
@@ -53,7 +40,7 @@ async function issueKeys(db, vault, known) {
     })
   }
   const report = {
-    ...FIRST_REPORT,
+    ...AgentReport.parse({}),
     ...known,
     homeKeyId: homeKeyId(keys.homeKey)
   }

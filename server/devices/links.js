@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { AgentReport, MESSAGES } from '#protocol'
 import { updateRows } from '../database/rows.js'
 import { HttpError } from '../http/errors.js'
-import { admit, answer, limitEvents } from '../phones/io.js'
+import { serveSockets } from '../phones/io.js'
 import { dropStockCameraKey, noteCameraKey, revokedSerials } from './keys.js'
 import { boundCamera } from './queries.js'
 import { createReports } from './reports.js'
@@ -24,7 +24,6 @@ export function createLinks({
   log
 }) {
   const sockets = new Map()
-  const handlers = new Map()
   let knownRevoked = []
   let closing = false
   const logFailure = (error) =>
@@ -63,36 +62,31 @@ export function createLinks({
         "The camera's report is not valid. Update its agent."
       )
     await noteCameraKey(db, vault, serial, secret)
-    return { device, report: parsed.data, stateReads: 0 }
+    return { device, serial, report: parsed.data, stateReads: 0 }
   }
 
-  const agents = io.of('/agent').use(admit(identify, log))
+  const agents = io.of('/agent')
+  const { handle, events } = serveSockets(agents, identify, { access, log })
+
+  handle('report', AgentReport, (report, { socket }) => {
+    // An agent repeats its report as soon as it has connected.
+    if (isDeepStrictEqual(report, socket.data.report)) return
+    socket.data.report = report
+    return reports.publishSoon(socket.data)
+  })
+
+  handle('reset-done', z.unknown(), async (_payload, { serial }) => {
+    await updateRows(db, 'devices', { serial }, { factoryReset: 0 })
+    await dropStockCameraKey(db, serial)
+    await sendState(serial)
+  })
+
   agents.on('connection', (socket) => {
-    const { serial } = socket.data.device
+    const { serial } = socket.data
     const former = sockets.get(serial)
     sockets.set(serial, socket)
     former?.disconnect(true)
-    limitEvents(socket)
-    const release = access.hold(socket.data, () => socket.disconnect(true))
-
-    answer(socket, log, 'report', AgentReport, (report) => {
-      // An agent repeats its report as soon as it has connected.
-      if (isDeepStrictEqual(report, socket.data.report)) return
-      socket.data.report = report
-      return reports.publishSoon(socket.data)
-    })
-    answer(socket, log, 'reset-done', z.unknown(), async () => {
-      await updateRows(db, 'devices', { serial }, { factoryReset: 0 })
-      await dropStockCameraKey(db, serial)
-      await sendState(serial)
-    })
-    for (const [event, { schema, handle }] of handlers)
-      answer(socket, log, event, schema, (payload) =>
-        handle(payload, { serial })
-      )
-
     socket.on('disconnect', () => {
-      release()
       if (sockets.get(serial) !== socket) return
       sockets.delete(serial)
       if (!closing)
@@ -155,8 +149,8 @@ export function createLinks({
     },
 
     /** Answers an event from cameras: `handle(payload, {serial})`. */
-    handle: (event, schema, handle) => handlers.set(event, { schema, handle }),
-    events: () => ['report', 'reset-done', ...handlers.keys()],
+    handle,
+    events,
 
     close() {
       closing = true

@@ -6,8 +6,8 @@ import { boundCamera } from './queries.js'
 
 const GATHER_MS = 25
 
-const saveReport = (trx, { device, report }) =>
-  updateRows(trx, 'devices', { serial: device.serial }, (eb) => ({
+const saveReport = (trx, { serial, report }) =>
+  updateRows(trx, 'devices', { serial }, (eb) => ({
     report: JSON.stringify(report),
     lastSeen: Date.now(),
     videoLostAt: lacksVideo(report)
@@ -15,7 +15,7 @@ const saveReport = (trx, { device, report }) =>
       : null
   }))
 
-/** Keeps what cameras say about themselves. A link is `{device, report}`. */
+/** Keeps what cameras say about themselves. A link is `{serial, report}`. */
 export function createReports({ db, phones, signals, logFailure }) {
   const waiting = new Map()
   let published
@@ -30,11 +30,10 @@ export function createReports({ db, phones, signals, logFailure }) {
 
   /** Stores the links' reports, sends the signal for each, and tells their viewers. */
   async function publish(links, signal) {
-    for (const { device } of links) waiting.delete(device.serial)
+    for (const { serial } of links) waiting.delete(serial)
     await save(links)
     const userIds = new Set()
-    for (const { device, report } of links) {
-      const { serial } = device
+    for (const { serial, report } of links) {
       const camera = await boundCamera(db, serial)
       await signal.send({ serial, camera, report })
       for (const id of camera ? await viewersOf(db, camera.id) : [])
@@ -49,7 +48,7 @@ export function createReports({ db, phones, signals, logFailure }) {
       published = null
       return publish([...waiting.values()], signals.cameraReported)
     })
-    waiting.set(link.device.serial, link)
+    waiting.set(link.serial, link)
     return published
   }
 

@@ -5,8 +5,9 @@ import {
   MESSAGES,
   UpdateProgress
 } from '#protocol'
+import { readReport } from '../cameras/stored.js'
 import { findRow, saveRow } from '../database/rows.js'
-import { boundCamera } from '../devices/queries.js'
+import { boundCamera, findDevice } from '../devices/queries.js'
 import { HttpError } from '../http/errors.js'
 import { newId } from '../ids.js'
 import { latestRelease } from './releases.js'
@@ -23,6 +24,16 @@ const present = ({ cameraId, release, state, progress, reason }) => ({
   state,
   progress,
   reason
+})
+
+const newJob = (cameraId, release, state) => ({
+  id: newId(),
+  cameraId,
+  release,
+  state,
+  progress: 0,
+  reason: null,
+  advancedAt: Date.now()
 })
 
 export async function findJob(db, cameraId) {
@@ -124,8 +135,8 @@ export function createFirmwareJobs({
 
   return {
     async status({ id: cameraId, serial }) {
-      const device = await findRow(db, 'devices', { serial })
-      const report = links.reportOf(serial) ?? JSON.parse(device.report)
+      const report =
+        links.reportOf(serial) ?? readReport(await findDevice(db, serial))
       const version = report.firmwareVersion
       const [job, release] = await Promise.all([
         findJob(db, cameraId),
@@ -136,18 +147,10 @@ export function createFirmwareJobs({
         ? job?.state === 'failed' && job.release.version === release.version
         : job?.state === 'done' && job.release.version === version
       if (isUpdating(job) || isRelevant) return { version, job: present(job) }
-      return {
-        version,
-        job: behind
-          ? present({
-              cameraId,
-              release,
-              state: 'available',
-              progress: 0,
-              reason: null
-            })
-          : null
-      }
+      const offer = behind
+        ? present(newJob(cameraId, release, 'available'))
+        : null
+      return { version, job: offer }
     },
 
     /** Starting an update that is under way changes nothing. */
@@ -160,15 +163,7 @@ export function createFirmwareJobs({
         if (!report) throw new HttpError(409, MESSAGES.cameraOffline)
         if (!release || !isBehind(report, release))
           throw new HttpError(409, 'This camera is up to date.')
-        return {
-          cameraId,
-          id: newId(),
-          release,
-          state: 'downloading',
-          progress: 0,
-          reason: null,
-          advancedAt: Date.now()
-        }
+        return newJob(cameraId, release, 'downloading')
       })
       if (job) sendOrder(serial, job)
       return present(job ?? (await findJob(db, cameraId)))

@@ -1,4 +1,4 @@
-import { applyChange, membersOf, refusalOf } from '#protocol'
+import { applyChange, refusalOf } from '#protocol'
 import { visibleCameras } from '../access/queries.js'
 import { deleteRows, findRow } from '../database/rows.js'
 import { HttpError, notFound } from '../http/errors.js'
@@ -37,11 +37,6 @@ export const inUsersOrder = (cameras, userId) =>
     .orderBy('placements.position', (order) => order.asc().nullsLast())
     .orderBy('cameras.boundAt')
     .orderBy('cameras.id')
-
-export const presentGroup = (arrangement, group) => ({
-  ...group,
-  cameraIds: membersOf(arrangement, group.id).map(({ id }) => id)
-})
 
 /** `applyChange` keeps the objects that it does not touch, so only the others are written. */
 function changedItems(before, after) {

@@ -15,16 +15,8 @@ import {
 import { visibleCameras } from '../access/queries.js'
 import { route } from '../http/route.js'
 import { modeOf } from '../modes/queries.js'
-import {
-  inUsersOrder,
-  loadArrangement,
-  presentGroup,
-  rearrange
-} from './arrangements.js'
-import { findGroup, snoozeOf } from './queries.js'
-
-const presentAll = (arrangement) =>
-  arrangement.groups.map((group) => presentGroup(arrangement, group))
+import { inUsersOrder, rearrange } from './arrangements.js'
+import { findGroup, listGroups, snoozeOf } from './queries.js'
 
 export function addGroupRoutes(
   app,
@@ -32,18 +24,14 @@ export function addGroupRoutes(
 ) {
   /** Saves a change, tells the user's phones, and gives their groups as they now are. `change` may be a function of the transaction. */
   async function commit({ userId }, change) {
-    const arrangement = await guards.transaction(userId, async (trx) => {
-      await rearrange(
-        trx,
-        vault,
-        userId,
-        typeof change === 'function' ? await change(trx) : change
-      )
-      return loadArrangement(trx, vault, userId)
+    const groups = await guards.transaction(userId, async (trx) => {
+      const made = typeof change === 'function' ? await change(trx) : change
+      await rearrange(trx, vault, userId, made)
+      return listGroups(trx, vault, userId)
     })
     // A list of events may be filtered by a group.
     phones.changed([userId], ['groups', 'cameras', 'events'])
-    return presentAll(arrangement)
+    return groups
   }
   const commitToGroup = async (session, change) =>
     (await commit(session, change)).find(({ id }) => id === change.id)
@@ -52,8 +40,7 @@ export function addGroupRoutes(
   app.get(
     '/groups',
     route('user', "The caller's groups, in their order", { reply }),
-    async ({ session }) =>
-      presentAll(await loadArrangement(db, vault, session.userId))
+    ({ session }) => listGroups(db, vault, session.userId)
   )
 
   app.post(
@@ -124,11 +111,8 @@ export function addGroupRoutes(
         const { modes } = await findGroup(trx, vault, userId, id)
         // Turning detection off must not turn on a camera that is off.
         const without = modes[mode] === 'off' ? 'off' : 'live'
-        return {
-          type: 'editGroup',
-          id,
-          modes: { [mode]: body.enabled ? 'alert' : without }
-        }
+        const guard = body.enabled ? 'alert' : without
+        return { type: 'editGroup', id, modes: { [mode]: guard } }
       })
       const members = await inUsersOrder(visibleCameras(db, userId), userId)
         .select('serial')

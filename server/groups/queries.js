@@ -1,14 +1,24 @@
+import { membersOf } from '#protocol'
 import { userById } from '../accounts/users.js'
 import { notFound } from '../http/errors.js'
 import { isoTime } from '../ids.js'
-import { loadArrangement, presentGroup } from './arrangements.js'
+import { loadArrangement } from './arrangements.js'
 
-/** The user's own group, with `cameraIds`. Anyone else's is not found. */
-export async function findGroup(db, vault, userId, groupId) {
+/** A user's groups in their order, each with its `cameraIds`. */
+export async function listGroups(db, vault, userId) {
   const arrangement = await loadArrangement(db, vault, userId)
-  const group = arrangement.groups.find(({ id }) => id === groupId)
+  return arrangement.groups.map((group) => ({
+    ...group,
+    cameraIds: membersOf(arrangement, group.id).map(({ id }) => id)
+  }))
+}
+
+/** Anyone else's group is not found. */
+export async function findGroup(db, vault, userId, groupId) {
+  const groups = await listGroups(db, vault, userId)
+  const group = groups.find(({ id }) => id === groupId)
   if (!group) throw notFound('group')
-  return presentGroup(arrangement, group)
+  return group
 }
 
 export async function snoozeOf(db, userId) {

@@ -29,6 +29,9 @@ const PAGE_POLICY = {
   connectSrc: [SELF, 'data:', 'blob:']
 }
 
+const tooDeep = () =>
+  new HttpError(400, `The request nests deeper than ${JSON_DEPTH} levels.`)
+
 function parseJson(app) {
   const parse = app.getDefaultJsonParser('error', 'error')
   app.removeContentTypeParser('text/plain')
@@ -39,14 +42,7 @@ function parseJson(app) {
       // Clients often label a call with no body as JSON.
       if (!text) return done(null)
       parse(request, text, (error, body) =>
-        nestsTooDeep(body)
-          ? done(
-              new HttpError(
-                400,
-                `The request nests deeper than ${JSON_DEPTH} levels.`
-              )
-            )
-          : done(error, body)
+        done(nestsTooDeep(body) ? tooDeep() : error, body)
       )
     }
   )

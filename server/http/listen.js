@@ -1,5 +1,10 @@
 import { UserError, isLoopback } from '#protocol'
-import { isEveryAddress, localName, reachableAddresses } from '../tls/names.js'
+import {
+  hostOf,
+  isEveryAddress,
+  localName,
+  reachableAddresses
+} from '../tls/names.js'
 import { urlFor } from './addresses.js'
 
 const unknownName = ({ host }) =>
@@ -36,6 +41,10 @@ export function createAddresses({ app, config, tls, vault }) {
         reachableAddresses(config.host).map(at)[0] ??
         this.localUrl
       )
+    },
+    /** For a camera or phone beside the caller: the caller's `origin`, unless the caller is this machine. */
+    forOthers(origin) {
+      return isLoopback(hostOf(origin)) ? this.url : origin
     },
     /** Every URL that another machine may use. */
     get all() {

@@ -3,21 +3,14 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { VERSION } from '../config.js'
 import { PUBLIC_PAGE } from './route.js'
 
+const SESSION = [{ session: [] }]
+/** Each access rule's description, and the credentials that it takes. */
 const ACCESS = {
   public: ['Open to anyone.', []],
-  user: ['For anyone who is signed in.', [{ session: [] }]],
-  admin: [
-    "For the home's administrator. Anyone else gets 403.",
-    [{ session: [] }]
-  ],
-  viewer: [
-    "For the camera's owner and those with an accepted share.",
-    [{ session: [] }]
-  ],
-  owner: [
-    "For the camera's owner. A family member gets 403.",
-    [{ session: [] }]
-  ],
+  user: ['For anyone who is signed in.', SESSION],
+  admin: ["For the home's administrator. Anyone else gets 403.", SESSION],
+  viewer: ["For the camera's owner and those with an accepted share.", SESSION],
+  owner: ["For the camera's owner. A family member gets 403.", SESSION],
   grant: [
     'The URL is the credential. It lasts 15 minutes, and no longer than the access behind it.',
     []

@@ -95,11 +95,10 @@ export function createModes({ db, vault, clock, guards, signals, chores }) {
       ])
       .where('users.id', 'in', [...rights.keys()])
       .execute()
-    return [...rights].flatMap(([ownerId, canSwitch]) =>
-      rows
-        .filter(({ id }) => id === ownerId)
-        .map((row) => present(row, canSwitch))
-    )
+    const byId = new Map(rows.map((row) => [row.id, row]))
+    return [...rights]
+      .filter(([id]) => byId.has(id))
+      .map(([id, canSwitch]) => present(byId.get(id), canSwitch))
   }
 
   /** A switch by hand holds until the schedule's next one. */

@@ -5,14 +5,12 @@ import {
   NearbyCamera,
   Pairing,
   PairingBody,
-  PairingStatus,
-  isLoopback
+  PairingStatus
 } from '#protocol'
 import { findValues } from '../database/rows.js'
 import { revoke } from '../devices/enrolment.js'
 import { selectDevices } from '../devices/queries.js'
 import { route } from '../http/route.js'
-import { hostOf } from '../tls/names.js'
 import { createCableCameras } from './cable.js'
 import {
   checkAlive,
@@ -32,23 +30,16 @@ export function addPairingRoutes(
   const cableCameras = createCableCameras({ db, startPairing })
   addStockRoutes(app, { db, vault, tls, phones, signals, cableCameras })
 
-  // What works for the phone works for a camera beside it, unless the phone is this machine.
-  const addressForCameras = ({ origin }) =>
-    isLoopback(hostOf(origin)) ? addresses.url : origin
-
   app.post(
     '/pairings',
     route('user', 'Start adding a camera, or giving cameras a new network', {
       body: PairingBody.nullish(),
       response: { 201: Pairing }
     }),
-    (request, reply) => {
+    ({ session, body, origin }, reply) => {
+      const server = addresses.forOthers(origin)
       reply.code(201)
-      return startPairing(
-        request.session.userId,
-        request.body ?? {},
-        addressForCameras(request)
-      )
+      return startPairing(session.userId, body ?? {}, server)
     }
   )
 
@@ -57,13 +48,8 @@ export function addPairingRoutes(
     route('user', 'The cameras that have reported this token', {
       reply: PairingStatus
     }),
-    async ({ session, params }) => {
-      const pairing = await findOwnPairing(
-        db,
-        vault,
-        session.userId,
-        params.token
-      )
+    async ({ session: { userId }, params: { token } }) => {
+      const pairing = await findOwnPairing(db, vault, userId, token)
       // A phone may be locked for longer than the token lives, and must still learn who was added.
       const verdicts = isAlive(pairing) ? ['waiting', 'approved'] : ['approved']
       const rows = await selectDevices(db)

@@ -1,5 +1,5 @@
 import { findRow, insertRows } from '../database/rows.js'
-import { HttpError } from '../http/errors.js'
+import { HttpError, notFound } from '../http/errors.js'
 
 export const tokenHash = (vault, token) => vault.hash('pairing', token)
 
@@ -14,16 +14,17 @@ export async function findPairing(db, vault, token) {
 
 export const isAlive = (pairing) => pairing?.expiresAt > Date.now()
 
+export const expired = () =>
+  new HttpError(410, 'This setup has expired. Start again.')
+
 export function checkAlive(pairing) {
-  if (!isAlive(pairing))
-    throw new HttpError(410, 'This setup has expired. Start again.')
+  if (!isAlive(pairing)) throw expired()
   return pairing
 }
 
 export async function findOwnPairing(db, vault, userId, token) {
   const pairing = await findPairing(db, vault, token)
-  if (pairing?.userId !== userId)
-    throw new HttpError(404, 'There is no such pairing.')
+  if (pairing?.userId !== userId) throw notFound('pairing')
   return pairing
 }
 
@@ -31,13 +32,8 @@ export const ownPairing = async (db, vault, userId, token) =>
   checkAlive(await findOwnPairing(db, vault, userId, token))
 
 /** `waiting`, `approved` or `refused`; undefined if the camera has not reported this pairing. */
-export async function verdictOf(db, pairing, serial) {
-  const report = await findRow(db, 'pairingReports', {
-    tokenHash: pairing.tokenHash,
-    serial
-  })
-  return report?.verdict
-}
+export const verdictOf = async (db, { tokenHash }, serial) =>
+  (await findRow(db, 'pairingReports', { tokenHash, serial }))?.verdict
 
 export const addReport = (db, { tokenHash }, serial, verdict) =>
   insertRows(db, 'pairingReports', { tokenHash, serial, verdict })

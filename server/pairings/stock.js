@@ -14,10 +14,14 @@ import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
 import { isPrivateAddress } from '../tls/names.js'
 import { createBinding } from './binding.js'
-import { addReport, findPairing, isAlive, verdictOf } from './queries.js'
+import {
+  addReport,
+  expired,
+  findPairing,
+  isAlive,
+  verdictOf
+} from './queries.js'
 import { checkStockDevice } from './starting.js'
-
-const expired = () => new HttpError(410, 'This setup has expired. Start again.')
 
 export function addStockRoutes(
   app,

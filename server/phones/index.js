@@ -1,26 +1,13 @@
 import { viewersOf } from '../access/queries.js'
-import { admit, answer, limitEvents } from './io.js'
+import { serveSockets } from './io.js'
 
 /** The sockets of signed-in phones. Recipients are worked out at each send. */
 export function createPhones({ io, db, access, log }) {
-  const handlers = new Map()
-
-  io.use(
-    admit(async ({ token }) => ({ session: await access.session(token) }), log)
-  )
-  io.on('connection', (socket) => {
-    const { session } = socket.data
-    limitEvents(socket)
-    socket.join(session.userId)
-    socket.on(
-      'disconnect',
-      access.hold({ session }, () => socket.disconnect(true))
-    )
-    for (const [event, { schema, handle }] of handlers)
-      answer(socket, log, event, schema, (payload) =>
-        handle(payload, { session, socket })
-      )
+  const identify = async ({ token }) => ({
+    session: await access.session(token)
   })
+  const { handle, events } = serveSockets(io, identify, { access, log })
+  io.on('connection', (socket) => socket.join(socket.data.session.userId))
 
   const emit = (userIds, event, payload) => {
     // An empty list of rooms would mean everybody.
@@ -43,7 +30,7 @@ export function createPhones({ io, db, access, log }) {
       emit(await viewersOf(db, cameraId), 'changed', { topics, cameraId })
     },
     /** Answers an event from phones: `handle(payload, {session, socket})`. */
-    handle: (event, schema, handle) => handlers.set(event, { schema, handle }),
-    events: () => [...handlers.keys()]
+    handle,
+    events
   }
 }

@@ -34,7 +34,7 @@ export function createIo({ app, config }) {
 }
 
 /** Lets a socket in when `identify(auth)` succeeds. The client reads `error.data.status`. */
-export const admit = (identify, log) => (socket, next) =>
+const admit = (identify, log) => (socket, next) =>
   identify(socket.handshake.auth).then(
     (identity) => {
       Object.assign(socket.data, identity)
@@ -55,7 +55,7 @@ export const admit = (identify, log) => (socket, next) =>
 const MAX_EVENTS_A_SECOND = 200
 
 /** Disconnects a socket that floods. */
-export function limitEvents(socket) {
+function limitEvents(socket) {
   let second = 0
   let count = 0
   socket.use((_packet, next) => {
@@ -68,17 +68,35 @@ export function limitEvents(socket) {
 }
 
 /** Handles an event whose payload fits `schema`. The result, or `{error}`, is the acknowledgement. */
-export function answer(socket, log, event, schema, handle) {
+function answer(socket, log, event, { schema, handle }) {
   socket.on(event, async (...args) => {
     const ack = typeof args.at(-1) === 'function' ? args.pop() : () => {}
     const payload = schema.safeParse(args[0])
     if (!payload.success) return ack({ error: payload.error.issues[0].message })
     try {
-      ack((await handle(payload.data)) ?? {})
+      ack((await handle(payload.data, { ...socket.data, socket })) ?? {})
     } catch (error) {
       if (error instanceof HttpError) return ack({ error: error.message })
       log.error(`The socket event ${event} failed: ${error.stack}`)
       ack({ error: 'The server ran into a problem.' })
     }
   })
+}
+
+/**
+ * Keeps a namespace's sockets under the access rule. `identify(auth)` gives a socket's `data`.
+ * `handle(event, schema, handler)` answers an event with `handler(payload, {...data, socket})`.
+ */
+export function serveSockets(namespace, identify, { access, log }) {
+  const handlers = new Map()
+  namespace.use(admit(identify, log)).on('connection', (socket) => {
+    limitEvents(socket)
+    const release = access.hold(socket.data, () => socket.disconnect(true))
+    socket.on('disconnect', release)
+    for (const [event, handler] of handlers) answer(socket, log, event, handler)
+  })
+  return {
+    handle: (event, schema, handle) => handlers.set(event, { schema, handle }),
+    events: () => [...handlers.keys()]
+  }
 }

@@ -42,6 +42,13 @@ export function createShareChanges({
     )
   }
 
+  /** Commits `work(trx)`, which returns the shares that it changed, and enforces them. */
+  async function commit(work) {
+    const shares = await db.transaction().execute(work)
+    await enforce(shares)
+    return shares
+  }
+
   /** This share, or with `wholePerson` all of its owner's shares with the same person. */
   async function chosen(trx, shareId, wholePerson) {
     const share = await shareById(trx, shareId)
@@ -56,26 +63,22 @@ export function createShareChanges({
 
   /** `status` is `revoked` or `declined`. */
   async function end(shareId, status, { wholePerson } = {}) {
-    const shares = await db.transaction().execute(async (trx) => {
+    await commit(async (trx) => {
       const shares = await chosen(trx, shareId, wholePerson)
       await updateShares(trx, shares, { status, inviteeId: null, until: null })
       await forgetCameras(trx, shares)
       return shares
     })
-    await enforce(shares)
   }
 
-  async function changeTerms(shareId, terms) {
-    const shares = await db.transaction().execute(async (trx) => {
+  const changeTerms = (shareId, terms) =>
+    commit(async (trx) => {
       const live = (await chosen(trx, shareId, true)).filter(isLive)
       if (!live.length)
         throw new HttpError(409, 'Their access has ended. Invite them again.')
       await setTerms(trx, live, terms)
       return reloadShares(trx, live)
     })
-    await enforce(shares)
-    return shares
-  }
 
   // The access rule refuses by itself from the end on. This stops what is running then.
   let known = new Set()
@@ -117,5 +120,5 @@ export function createShareChanges({
     await redate()
   })
 
-  return { enforce, end, changeTerms }
+  return { commit, enforce, end, changeTerms }
 }

@@ -8,12 +8,10 @@ import {
   OwnShare,
   Share,
   ShareBody,
-  ShareTerms,
-  isLoopback
+  ShareTerms
 } from '#protocol'
 import { userById } from '../accounts/users.js'
 import { HttpError } from '../http/errors.js'
-import { createLimit } from '../http/limits.js'
 import { route } from '../http/route.js'
 import { answerInvite, listInvites, presentInvite } from './invites.js'
 import { presentLink, redeemLink, sharesOfLink } from './links.js'
@@ -28,48 +26,35 @@ const ANSWERS = { accept: 'accepted', decline: 'declined' }
 
 export function addShareRoutes(
   app,
-  { db, vault, addresses, phones, inviting, shareChanges }
+  { db, vault, addresses, inviting, shareChanges }
 ) {
-  const invitations = createLimit({
-    max: 1000,
-    seconds: 3600,
-    what: 'invitations'
-  })
   const list = z.array(OwnShare)
 
-  /** For their owner, who may sit at the server itself: another phone cannot open that address. */
-  function presentOwn({ origin }, shares) {
-    const reachable = isLoopback(new URL(origin).hostname)
-      ? addresses.url
-      : origin
-    return shares.map((share) => ({
+  /** A handler that answers with the shares from `load(request)`, as their owner sees them. */
+  const ownShares = (load) => async (request) =>
+    (await load(request)).map((share) => ({
       ...presentShare(vault, share),
-      ...presentLink(vault, share, reachable)
+      ...presentLink(vault, share, addresses.forOthers(request.origin))
     }))
-  }
 
   app.get(
     '/shares',
     route('user', "The shares of all the caller's own cameras", {
       reply: list
     }),
-    async (request) =>
-      presentOwn(
-        request,
-        await sharesOfOwner(db, request.session.userId).execute()
-      )
+    ownShares(({ session }) => sharesOfOwner(db, session.userId).execute())
   )
 
   app.get(
     '/cameras/:id/shares',
     route('owner', "A camera's shares", { reply: list }),
-    async (request) =>
-      presentOwn(
-        request,
-        await selectShares(db)
-          .where('cameraId', '=', request.camera.id)
-          .execute()
-      )
+    ownShares(({ camera }) =>
+      selectShares(db).where('cameraId', '=', camera.id).execute()
+    )
+  )
+
+  const shareCamera = ownShares(({ session, camera, body }) =>
+    inviting.shareCamera(session.userId, camera.id, body)
   )
 
   app.post(
@@ -78,13 +63,7 @@ export function addShareRoutes(
       body: ShareBody,
       reply: OwnShare
     }),
-    async (request) => {
-      const { session, camera, body } = request
-      await invitations.take(session.userId)
-      return presentOwn(request, [
-        await inviting.shareCamera(session.userId, camera.id, body)
-      ])[0]
-    }
+    async (request) => (await shareCamera(request))[0]
   )
 
   app.post(
@@ -93,14 +72,9 @@ export function addShareRoutes(
       body: GroupShareBody,
       reply: list
     }),
-    async (request) => {
-      const { session, params, body } = request
-      await invitations.take(session.userId)
-      return presentOwn(
-        request,
-        await inviting.shareGroup(session.userId, params.id, body)
-      )
-    }
+    ownShares(({ session, params, body }) =>
+      inviting.shareGroup(session.userId, params.id, body)
+    )
   )
 
   const shareOwner = {
@@ -109,15 +83,10 @@ export function addShareRoutes(
     cameraOf: async ({ params: { id } }) =>
       Id.safeParse(id).success ? (await shareById(db, id))?.cameraId : undefined
   }
-  const revoke =
-    (options) =>
-    async ({ params }) => {
-      await shareChanges.end(params.id, 'revoked', options)
-    }
   app.delete(
     '/shares/:id',
     route(shareOwner, 'Revoke a share or an invitation'),
-    revoke()
+    ({ params }) => shareChanges.end(params.id, 'revoked')
   )
   app.delete(
     '/shares/:id/person',
@@ -125,7 +94,8 @@ export function addShareRoutes(
       shareOwner,
       "Remove this share's person from all of the caller's cameras"
     ),
-    revoke({ wholePerson: true })
+    ({ params }) =>
+      shareChanges.end(params.id, 'revoked', { wholePerson: true })
   )
   app.patch(
     '/shares/:id/person',
@@ -134,11 +104,7 @@ export function addShareRoutes(
       "Change the role or end of this share's person, on all of the caller's cameras",
       { body: ShareTerms, reply: list }
     ),
-    async (request) =>
-      presentOwn(
-        request,
-        await shareChanges.changeTerms(request.params.id, request.body)
-      )
+    ownShares(({ params, body }) => shareChanges.changeTerms(params.id, body))
   )
 
   app.post(
@@ -163,16 +129,15 @@ export function addShareRoutes(
       route('user', `Answer an invitation: ${answer} all its cameras`, {
         reply: Share
       }),
-      async ({ session, params }) =>
-        presentShare(
-          vault,
-          await answerInvite(
-            { db, vault, phones },
-            session.userId,
-            params.id,
-            status
-          )
+      async ({ session: { userId }, params: { id: shareId } }) => {
+        const shares = await shareChanges.commit((trx) =>
+          answerInvite(trx, vault, { userId, shareId, status })
         )
+        return presentShare(
+          vault,
+          shares.find(({ id }) => id === shareId)
+        )
+      }
     )
 
   app.post(
@@ -191,17 +156,10 @@ export function addShareRoutes(
       body: LinkBody
     }),
     async ({ session, body }) => {
-      const shares = await db
-        .transaction()
-        .execute(async (trx) =>
-          redeemLink(
-            trx,
-            vault,
-            body.invitation,
-            await userById(trx, session.userId)
-          )
-        )
-      await shareChanges.enforce(shares)
+      await shareChanges.commit(async (trx) => {
+        const user = await userById(trx, session.userId)
+        return redeemLink(trx, vault, body.invitation, user)
+      })
     }
   )
 }

@@ -3,7 +3,13 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import { MAX_CAMERAS, MAX_GROUPS, groupNamed } from '#protocol'
 import { loadArrangement, rearrange } from '../groups/arrangements.js'
 import { HttpError, notFound } from '../http/errors.js'
-import { presentShare, sharesFor, statusOf, updateShares } from './queries.js'
+import {
+  presentShare,
+  reloadShares,
+  sharesFor,
+  statusOf,
+  updateShares
+} from './queries.js'
 
 /** The pending shares of one group make one invitation; any other share is its own. */
 export const invitationKey = ({ id, ownerId, groupId }) =>
@@ -108,28 +114,18 @@ export async function acceptShares(trx, vault, userId, shares) {
   await change({ type: 'moveCameras', cameraIds, groupId })
 }
 
-/** `status` is `accepted` or `declined`. Giving the same answer twice changes nothing. */
-export async function answerInvite(
-  { db, vault, phones },
-  userId,
-  shareId,
-  status
-) {
-  const share = await db.transaction().execute(async (trx) => {
-    const load = () =>
-      sharesFor(trx, userId).where('shares.id', '=', shareId).executeTakeFirst()
-    const asked = await load()
-    if (!asked) throw notFound('invitation')
-    if (statusOf(asked) === status) return asked
-    const shares = (await openInvitations(trx, userId)).find((invitation) =>
-      invitation.some(({ id }) => id === shareId)
-    )
-    if (!shares) throw new HttpError(409, 'This invitation is no longer open.')
-    if (status === 'accepted') await acceptShares(trx, vault, userId, shares)
-    else await updateShares(trx, shares, { status })
-    return load()
-  })
-  phones.changed([userId], ['invites', 'cameras', 'groups', 'events'])
-  phones.changed([share.ownerId], ['shares'])
-  return share
+/** `status` is `accepted` or `declined`. Giving the same answer twice changes nothing. Returns the invitation's shares. */
+export async function answerInvite(trx, vault, { userId, shareId, status }) {
+  const asked = await sharesFor(trx, userId)
+    .where('shares.id', '=', shareId)
+    .executeTakeFirst()
+  if (!asked) throw notFound('invitation')
+  if (statusOf(asked) === status) return [asked]
+  const shares = (await openInvitations(trx, userId)).find((invitation) =>
+    invitation.some(({ id }) => id === shareId)
+  )
+  if (!shares) throw new HttpError(409, 'This invitation is no longer open.')
+  if (status === 'accepted') await acceptShares(trx, vault, userId, shares)
+  else await updateShares(trx, shares, { status })
+  return reloadShares(trx, shares)
 }

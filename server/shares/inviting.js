@@ -3,6 +3,7 @@ import { contactHash, userById } from '../accounts/users.js'
 import { findValues, insertRows } from '../database/rows.js'
 import { findGroup } from '../groups/queries.js'
 import { HttpError, notFound } from '../http/errors.js'
+import { createLimit } from '../http/limits.js'
 import { newId } from '../ids.js'
 import { invitationKey } from './invites.js'
 import { giveLink } from './links.js'
@@ -137,14 +138,21 @@ async function ownCamerasOf(trx, userId, group, asked) {
     : new HttpError(409, 'This group has no cameras to share. Add some first.')
 }
 
-export function createInviting({ db, vault, access, shareChanges }) {
+export function createInviting({ vault, access, shareChanges }) {
+  const invitations = createLimit({
+    max: 1000,
+    seconds: 3600,
+    what: 'invitations'
+  })
+
   /**
    * `choose(trx)` names the cameras, and the group if there is one. Nothing here depends
    * on whether the contact has an account, so the reply cannot tell.
    */
   async function invite(userId, body, choose) {
     const { inviteeContact } = body
-    const shares = await db.transaction().execute(async (trx) => {
+    await invitations.take(userId)
+    return shareChanges.commit(async (trx) => {
       const { cameraIds, group } = await choose(trx)
       const inviteeHash = await inviteeHashOf(trx, vault, userId, body)
       const shares = await makeShares(trx, vault, {
@@ -157,17 +165,13 @@ export function createInviting({ db, vault, access, shareChanges }) {
       await linkInvitation(trx, vault, shares)
       return reloadShares(trx, shares)
     })
-    await shareChanges.enforce(shares)
-    return shares
   }
 
-  async function shareCamera(userId, cameraId, body) {
-    const [share] = await invite(userId, body, async (trx) => {
+  const shareCamera = (userId, cameraId, body) =>
+    invite(userId, body, async (trx) => {
       await access.camera(userId, cameraId, { owner: true, trx })
       return { cameraIds: [cameraId] }
     })
-    return share
-  }
 
   /** Shares the user's own cameras that are in the group now, as one invitation. */
   const shareGroup = (userId, groupId, body) =>

@@ -11,11 +11,11 @@ const RENEW_MS = 30 * 86_400_000
  * The server's certificates, or null for plain HTTP on loopback. Its own is renewed
  * monthly and whenever an address changes; the operator's is read again when it changes.
  */
-export async function openTls(store) {
-  const { config, log } = store
+export async function openTls(home) {
+  const { config, log } = home
   const hasOperatorCertificate = Boolean(config.tlsCert || config.tlsKey)
   if (!hasOperatorCertificate && isLoopback(config.host)) return null
-  const authority = await openAuthority(store)
+  const authority = await openAuthority(home)
   const { issueServerCertificate } = await import('./certificates.js')
   if (
     !hasOperatorCertificate &&
@@ -29,7 +29,7 @@ export async function openTls(store) {
 
   let own
   async function currentPair(known) {
-    const names = currentNames(store).filter((name) =>
+    const names = currentNames(home).filter((name) =>
       isWithin(authority.limits, name)
     )
     if (

@@ -71,9 +71,7 @@ export function isPrivateAddress(address) {
 
 /** What a new authority may vouch for. */
 export function limitsFor(names) {
-  const outside = names.filter(
-    (name) => isIP(name) && !isWithin({ ranges: PRIVATE }, name)
-  )
+  const outside = names.filter((name) => isIP(name) && !isPrivateAddress(name))
   return {
     domains: names.filter((name) => !isIP(name)),
     ranges: [
