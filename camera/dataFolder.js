@@ -8,7 +8,7 @@ import { readIdentity } from './identity.js'
 const STOCK_FOLDER = 'stock'
 
 /** Each serial has its own folder under `data`, so that cameras on one machine never mix state. */
-export async function cameraFolder(data, serial) {
+async function cameraFolder(data, serial) {
   const folder = join(data, serial)
   try {
     await mkdir(folder, { recursive: true, mode: 0o700 })

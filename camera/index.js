@@ -20,17 +20,7 @@ import { createWifi } from './wifi/index.js'
 
 /** Starts the modules in order. `use` registers each to be stopped, last first. */
 async function startModules(options, { use, restart }) {
-  const {
-    source,
-    mic,
-    speaker,
-    model,
-    onServer,
-    controls,
-    bluetooth = true,
-    onState,
-    log
-  } = options
+  const { source, mic, speaker, model, onServer, controls, log } = options
   const { identity, folder, stock } = await openCameraFolder(options)
   if (!identity) {
     const { startBlank } = await import('./stock/index.js')
@@ -42,17 +32,8 @@ async function startModules(options, { use, restart }) {
   const wifi = await createWifi(options.wifi, { folder, log })
   const link = use(new Link({ identity, folder, log }))
   const setup = use(startSetup({ identity, link, wifi, folder, log }))
-  const media = use(
-    await openMedia({
-      source,
-      mic,
-      speaker,
-      secret,
-      folder,
-      log,
-      suspended: isOff(link)
-    })
-  )
+  const capture = { source, mic, speaker, suspended: isOff(link) }
+  const media = use(await openMedia({ ...capture, secret, folder, log }))
   const parts = { link, wifi, hook, setup, media, serial, folder, log }
 
   use(reportToServer({ ...parts, source, model, onServer }))
@@ -61,7 +42,7 @@ async function startModules(options, { use, restart }) {
   use(answerCommands({ ...parts, controls, restart }))
   use(watchForCodes(parts))
   use(listenForTones(parts))
-  if (bluetooth) use(startBluetooth(parts))
+  if (options.bluetooth !== false) use(startBluetooth(parts))
   use(startLive(parts))
   const events = use(
     await startEvents({ ...parts, secret, folder: join(folder, 'events') })
@@ -70,7 +51,7 @@ async function startModules(options, { use, restart }) {
   use(followOwnership({ ...parts, events, onReset }))
   use(startUpdates({ ...parts, firmwareKey, handOver: options.handOver }))
 
-  if (onState) link.on('state', onState)
+  if (options.onState) link.on('state', options.onState)
   link.start()
   return { setup, guard }
 }

@@ -1,4 +1,5 @@
 // The project's one way to talk between processes and threads.
+import { fork } from 'node:child_process'
 import { createBirpc } from 'birpc'
 import { UserError } from '#protocol'
 
@@ -15,8 +16,12 @@ const unpackError = (fields) =>
     fields
   )
 
+/** Starts a file as a child process that `connect` can talk to. It gets none of this process's Node flags. */
+export const forkPeer = (file, { args = [], ...options } = {}) =>
+  fork(file, args, { execArgv: [], serialization: 'advanced', ...options })
+
 /**
- * Offers `functions` to `peer`: a child process (forked with `serialization: 'advanced'`),
+ * Offers `functions` to `peer`: a child process from `forkPeer`,
  * a worker, or from inside one, `process` or `parentPort`.
  *
  * `call(name, ...args)` gives the result of one of the peer's functions. It rejects with that

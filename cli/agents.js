@@ -1,20 +1,18 @@
-import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { isDeepStrictEqual } from 'node:util'
 import { UserError } from '#protocol'
 import { readIdentity } from '../camera/identity.js'
-import { connect } from '../camera/rpc.js'
+import { connect, forkPeer } from '../camera/rpc.js'
 import { keepRunning } from '../protocol/retry.js'
 import { findRow } from '../server/database/rows.js'
 import { enroll, serverDetails } from '../server/devices/enrolment.js'
 import { writeWhole } from '../server/files.js'
 import { isOurs } from './variables.js'
 
-const HOST = fileURLToPath(new URL('host.js', import.meta.url))
+const HOST = new URL('host.js', import.meta.url)
 const PULSE_MS = 10_000
 const ANSWER_MS = 45_000
 
@@ -63,21 +61,13 @@ export function createAgents({ folder, log }) {
   let keeper = null
 
   async function runHost(signal) {
-    const child = fork(HOST, {
-      // The server's settings hold secrets that no camera needs.
-      env: Object.fromEntries(
-        Object.entries(process.env).filter(
-          ([name]) => !isOurs(name.toUpperCase())
-        )
-      ),
-      execArgv: [],
-      serialization: 'advanced'
-    })
-    host = connect(
-      child,
-      { log: (level, text) => log[level](text) },
-      { timeoutMs: ANSWER_MS }
+    // The server's settings hold secrets that no camera needs.
+    const variables = Object.entries(process.env).filter(
+      ([name]) => !isOurs(name.toUpperCase())
     )
+    const child = forkPeer(HOST, { env: Object.fromEntries(variables) })
+    const offered = { log: (level, text) => log[level](text) }
+    host = connect(child, offered, { timeoutMs: ANSWER_MS })
     // Options go through the channel: they may hold a password, and arguments are public.
     wanted.forEach((options, serial) => host.notify('run', serial, options))
     const pulse = setInterval(

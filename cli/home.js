@@ -1,16 +1,13 @@
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { UserError } from '#protocol'
+import { createLog } from './log.js'
 
 /** Runs `work` on a server's data. Unless `create` is set, the data must be there already. */
 export async function withHome(options, work, { create = false } = {}) {
-  const [{ sqlitePath }, { keyPath }, { openHome }, { createLog }] =
-    await Promise.all([
-      import('../server/database/index.js'),
-      import('../server/keys/index.js'),
-      import('../server/home.js'),
-      import('./log.js')
-    ])
+  const { sqlitePath } = await import('../server/database/index.js')
+  const { keyPath } = await import('../server/keys/index.js')
+  const { openHome } = await import('../server/home.js')
   const { data, database } = options
   if (!database && !existsSync(sqlitePath(data))) {
     // A key without its database belongs to a server that runs on PostgreSQL.

@@ -17,10 +17,8 @@ const CONNECT_WAIT_MS = 2500
 const load = (name) => import(`../camera/ip/${name}.js`)
 
 async function findCameras(discovery) {
-  const [{ discover }, { listWebcams }] = await Promise.all([
-    load('onvif/discovery'),
-    load('webcams')
-  ])
+  const { discover } = await load('onvif/discovery')
+  const { listWebcams } = await load('webcams')
   const [devices, webcams] = await Promise.all([
     discovery ? discover() : [],
     listWebcams()
@@ -40,9 +38,9 @@ async function findCameras(discovery) {
 }
 
 async function inspectWebcam(address) {
-  const [{ listWebcams }, { probeMicrophone, probeSource }] = await Promise.all(
-    [load('webcams'), import('../camera/media/probe.js')]
-  )
+  const { listWebcams } = await load('webcams')
+  const { probeMicrophone, probeSource } =
+    await import('../camera/media/probe.js')
   const webcam = (await listWebcams()).find((each) => each.address === address)
   if (!webcam)
     throw new UserError('That webcam is no longer plugged into the server.')

@@ -55,7 +55,7 @@ export const Sensitivity = z.enum(
 )
 
 /** What the owner decides and the camera applies. */
-export const DetectionRules = z.object({
+const DetectionRules = z.object({
   ...byEventType(() => z.boolean()),
   sensitivity: Sensitivity,
   zones: z

@@ -1,7 +1,6 @@
-import { fork } from 'node:child_process'
 import { existsSync, readdirSync } from 'node:fs'
 import { tokenOf } from '#protocol'
-import { connect } from '../rpc.js'
+import { connect, forkPeer } from '../rpc.js'
 
 const ADAPTERS = '/sys/class/bluetooth'
 
@@ -39,12 +38,8 @@ export function startBluetooth(parts) {
     )
 
   function open() {
-    radio = fork(new URL('./radio.js', import.meta.url), [serial, publicKey], {
-      env,
-      execArgv: [],
-      serialization: 'advanced',
-      stdio: 'ignore'
-    })
+    const file = new URL('./radio.js', import.meta.url)
+    radio = forkPeer(file, { args: [serial, publicKey], env, stdio: 'ignore' })
     peer = connect(radio, { receive, warn })
     radio.on('error', (error) => warn(error.message))
     radio.on(

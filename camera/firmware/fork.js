@@ -1,7 +1,6 @@
-import { fork } from 'node:child_process'
 import { join } from 'node:path'
 import { UserError } from '#protocol'
-import { connect } from '../rpc.js'
+import { connect, forkPeer } from '../rpc.js'
 import { RELEASE_ENTRY } from './archive.js'
 
 // Short, since nothing is recorded until the next agent starts. An agent survives being killed.
@@ -12,10 +11,7 @@ const STOP_LIMIT_MS = 3000
  * the launcher. `started` settles as `startCamera` does; `exited` gives the reason.
  */
 export function forkRelease(folder, { log, handOver, ...options }) {
-  const child = fork(join(folder, RELEASE_ENTRY), {
-    execArgv: [],
-    serialization: 'advanced'
-  })
+  const child = forkPeer(join(folder, RELEASE_ENTRY))
   const release = connect(child, {
     log: (level, text) => log[level](text),
     handOver

@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises'
+import { withDeadline } from '../deadline.js'
 import { isLocalName, resolveLocalNames } from './localNames.js'
 
 const HEAD_START_MS = 250
@@ -26,23 +27,15 @@ export async function addressesToTry([enrolled, ...others], lost) {
  * The first address for which `probe(address, signal)` succeeds. They are
  * tried side by side, so that silent ones don't hold up the one that works.
  */
-export async function findServer(addresses, probe, signal) {
-  const race = new AbortController()
-  const end = () => race.abort()
-  const timer = setTimeout(end, PROBE_MS)
-  signal.addEventListener('abort', end)
-  const attempt = async (address, index) => {
-    if (index > 0) await delay(HEAD_START_MS, null, { signal: race.signal })
-    await probe(address, race.signal)
+export function findServer(addresses, probe, stopping) {
+  async function attempt(address, index, signal) {
+    if (index > 0) await delay(HEAD_START_MS, null, { signal })
+    await probe(address, signal)
     return address
   }
-  try {
-    return await Promise.any(addresses.map(attempt))
-  } catch ({ errors: [error] }) {
+  return withDeadline(PROBE_MS, stopping, (signal) =>
+    Promise.any(addresses.map((each, index) => attempt(each, index, signal)))
+  ).catch(({ errors: [error] }) => {
     throw error.name === 'AbortError' ? new Error('no answer') : error
-  } finally {
-    end()
-    clearTimeout(timer)
-    signal.removeEventListener('abort', end)
-  }
+  })
 }

@@ -1,5 +1,6 @@
-import { once } from 'node:events'
+import { addAbortListener, once } from 'node:events'
 import { PAIRING_LIFE_MS } from '#protocol'
+import { withDeadline } from '../deadline.js'
 import { joinNetwork } from './index.js'
 
 const LIMITS = {
@@ -12,20 +13,15 @@ const LIMITS = {
   verdictMs: PAIRING_LIFE_MS
 }
 
-/** True as soon as the link is up; false after `limitMs`, or when `signal` aborts. */
-async function whenConnected(link, limitMs, signal) {
-  if (link.connected || signal?.aborted) return link.connected
-  const waiting = new AbortController()
-  const giveUp = () => waiting.abort()
-  const timer = setTimeout(giveUp, limitMs)
-  signal?.addEventListener('abort', giveUp)
-  const connected = await once(link, 'connect', {
-    signal: waiting.signal
-  }).catch(() => null)
-  clearTimeout(timer)
-  signal?.removeEventListener('abort', giveUp)
-  return connected !== null
-}
+/** True as soon as the link is up; false after `limitMs`, or when `stopping` aborts. */
+const whenConnected = async (link, limitMs, stopping) =>
+  link.connected ||
+  withDeadline(limitMs, stopping, (signal) =>
+    once(link, 'connect', { signal }).then(
+      () => true,
+      () => false
+    )
+  )
 
 /**
  * An enrolled camera's attempts (see `Setup`). `file` remembers the token that the
@@ -37,28 +33,22 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
     ...limits
   }
 
-  /** Gives `approved` or `refused`, or null if the wait ended without a verdict. */
-  function awaitVerdict(token, signal) {
-    return new Promise((resolve) => {
-      const end = (verdict) => {
-        clearInterval(asking)
-        clearTimeout(deadline)
-        link.socket.off('verdict', onPush)
-        signal.removeEventListener('abort', giveUp)
-        resolve(verdict)
-      }
-      const giveUp = () => end(null)
+  /** Gives `approved` or `refused`, or null when `signal` ends the wait. */
+  const awaitVerdict = (token, signal) =>
+    new Promise((resolve) => {
       const consider = (answer) =>
-        answer && answer.verdict !== 'waiting' && end(answer.verdict)
+        answer && answer.verdict !== 'waiting' && resolve(answer.verdict)
       const onPush = (answer) => answer?.token === token && consider(answer)
       const ask = () => link.ask('pair', { token }).then(consider)
       const asking = setInterval(ask, askEveryMs)
-      const deadline = setTimeout(giveUp, verdictMs)
       link.socket.on('verdict', onPush)
-      signal.addEventListener('abort', giveUp)
+      addAbortListener(signal, () => {
+        clearInterval(asking)
+        link.socket.off('verdict', onPush)
+        resolve(null)
+      })
       ask()
     })
-  }
 
   // Taking the report back first means that nobody binds a camera as it leaves the network.
   async function withdraw(token) {
@@ -103,7 +93,8 @@ export function createAttempts({ link, wifi, file, log, stopping, limits }) {
     }
     onJoined()
     file.update({ reported: details.token })
-    return finish(await awaitVerdict(details.token, signal))
+    const wait = (waiting) => awaitVerdict(details.token, waiting)
+    return finish(await withDeadline(verdictMs, signal, wait))
   }
 
   return { attempt, finish }

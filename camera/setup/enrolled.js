@@ -15,11 +15,9 @@ export function startSetup({ identity, link, wifi, folder, log, limits }) {
     { tried: [], reported: null },
     log
   )
-  const stopping = new AbortController()
-  const attempts = createAttempts({
-    ...{ link, wifi, file, log, limits },
-    stopping: stopping.signal
-  })
+  const control = new AbortController()
+  const stopping = control.signal
+  const attempts = createAttempts({ link, wifi, file, log, limits, stopping })
   const cameraKey = cameraKeyOf(identity.secret)
   const homeKey = () => link.state?.homeKey ?? identity.homeKey
 
@@ -32,7 +30,7 @@ export function startSetup({ identity, link, wifi, folder, log, limits }) {
     stop() {
       link.off('state', reportHomeKey).socket.off('begin-pairing', onAsked)
       mode.stop()
-      stopping.abort()
+      control.abort()
     }
   }
   const setup = new Setup({ steps, file, log })

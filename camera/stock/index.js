@@ -24,7 +24,9 @@ export function startBlankSetup({ stock, folder, onEnrolled, ...parts }) {
   )
   const stopping = new AbortController()
   const { attempt, recover } = createEnrolment({
-    ...{ ...parts, stock, file },
+    ...parts,
+    stock,
+    file,
     onEnrolled() {
       setup.setPairing(false)
       onEnrolled()
@@ -54,11 +56,9 @@ export async function startBlank(options, { stock, folder, use, restart }) {
   const media = use(
     await openMedia({ source, mic, speaker, secret, folder, log })
   )
+  const onEnrolled = restart
   const setup = use(
-    startBlankSetup({
-      ...{ stock, wifi, folder, server, model, log },
-      onEnrolled: restart
-    })
+    startBlankSetup({ stock, wifi, folder, server, model, onEnrolled, log })
   )
   const parts = { setup, media, serial, publicKey, log }
   const { isHearing } = use(listenForTones({ ...parts, onTone: () => wake() }))

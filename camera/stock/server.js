@@ -12,7 +12,7 @@ const MAX_SERVERS = 4
 /** For calls whose replies are sealed or signed, and that hold nothing secret. */
 export const unverifiedAgent = new https.Agent({ rejectUnauthorized: false })
 
-/** A GET, or with `body` a POST. Gives the reply's JSON; a refusal throws, with its `status`. */
+/** A GET, or with `body` a POST. Gives the reply's JSON; a refusal throws. */
 export async function callServer(url, { agent, body, signal }) {
   const secure = url.startsWith('https:')
   const response = await new Promise((resolve, reject) => {
@@ -36,11 +36,8 @@ export async function callServer(url, { agent, body, signal }) {
   for await (const piece of response.setEncoding('utf8'))
     if ((text += piece).length > MAX_REPLY_BYTES)
       throw new Error('its reply is too long')
-  const status = response.statusCode
-  if (status === 200) return JSON.parse(text)
-  throw Object.assign(new Error(`it answered with status ${status}`), {
-    status
-  })
+  if (response.statusCode === 200) return JSON.parse(text)
+  throw new Error(`it answered with status ${response.statusCode}`)
 }
 
 /** Where servers may be, given `--server`: an address, `none`, or nothing, which asks the home network. */
@@ -48,9 +45,7 @@ export async function findServers(server) {
   if (server) return server === 'none' ? [] : [server]
   const question = { name: SERVER_SERVICE, type: 'SRV' }
   const answers = await askHomeNetwork([question], { waitForAll: true })
-  const found = answers
-    .filter(({ type }) => type === 'SRV')
-    .map(({ from, data }) => `https://${from}:${data.port}`)
+  const found = answers.map(({ from, data }) => `https://${from}:${data.port}`)
   return [...new Set(found)].slice(0, MAX_SERVERS)
 }
 

@@ -33,16 +33,15 @@ async function nmcli(args, { allow = [], signal, wait = WAIT_SECONDS } = {}) {
   }
 }
 
+/** The rows that a command lists, each as the values of these `fields`. */
+async function listRows(fields, command) {
+  const { lines } = await nmcli(['--fields', fields, ...command.split(' ')])
+  return lines.map((line) => line.split(':'))
+}
+
 /** Each Wi-Fi device, as `{device, state}`. */
 async function wifiDevices() {
-  const { lines } = await nmcli([
-    '--fields',
-    'DEVICE,TYPE,STATE',
-    'device',
-    'status'
-  ])
-  return lines
-    .map((line) => line.split(':'))
+  return (await listRows('DEVICE,TYPE,STATE', 'device status'))
     .filter(([, type]) => type === 'wifi')
     .map(([device, , state]) => ({ device, state }))
 }
@@ -62,6 +61,8 @@ export async function findWifiDevice() {
   }
 }
 
+const asArgs = (properties) => Object.entries(properties).flat()
+
 // nmcli strips spaces from a passwd-file's values and undoes backslashes; octal escapes survive both.
 const escapeSecret = (password) =>
   Array.from(
@@ -75,13 +76,7 @@ export function createNmcliWifi({ device, folder, log }) {
   const file = openStateFile(join(folder, 'wifi-nmcli.json'), defaults, log)
   const secretPath = join(folder, 'wifi-secret')
   const modify = (uuid, properties) =>
-    nmcli([
-      'connection',
-      'modify',
-      'uuid',
-      uuid,
-      ...Object.entries(properties).flat()
-    ])
+    nmcli(['connection', 'modify', 'uuid', uuid, ...asArgs(properties)])
 
   const deviceState = async () =>
     (await wifiDevices()).find((each) => each.device === device)?.state
@@ -121,16 +116,8 @@ export function createNmcliWifi({ device, folder, log }) {
   }
 
   async function activeProfile() {
-    const { lines } = await nmcli([
-      '--fields',
-      'UUID,DEVICE',
-      'connection',
-      'show',
-      '--active'
-    ])
-    return (
-      lines.find((line) => line.endsWith(`:${device}`))?.split(':')[0] ?? null
-    )
+    const rows = await listRows('UUID,DEVICE', 'connection show --active')
+    return rows.find(([, name]) => name === device)?.[0] ?? null
   }
 
   function addProfile(uuid, ssid, keyManagement) {
@@ -150,7 +137,7 @@ export function createNmcliWifi({ device, folder, log }) {
         'wifi-sec.wps-method': 'disabled'
       })
     }
-    return nmcli(['connection', 'add', ...Object.entries(properties).flat()])
+    return nmcli(['connection', 'add', ...asArgs(properties)])
   }
 
   // Any user can read a command line, so the password goes through a private file.

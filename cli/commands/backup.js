@@ -1,5 +1,6 @@
 import { resolve } from 'node:path'
 import { withHome } from '../home.js'
+import { createLog } from '../log.js'
 
 /** Lists the objects that a backup or restore had to leave out, and makes the command fail. */
 function printDamage(damaged, advice) {
@@ -30,10 +31,8 @@ export const backup = (program) =>
     .s3Option()
     .argument('<folder>', 'a new folder')
     .action(async (folder, options) => {
-      const [{ backUp }, { keyPath }] = await Promise.all([
-        import('../../server/backup/index.js'),
-        import('../../server/keys/index.js')
-      ])
+      const { backUp } = await import('../../server/backup/index.js')
+      const { keyPath } = await import('../../server/keys/index.js')
       const { copied, damaged } = await withHome(options, (home) =>
         backUp(home, folder)
       )
@@ -61,15 +60,9 @@ export const restore = (program) =>
     )
     .argument('<folder>', 'the folder that smartcam backup wrote')
     .action(async (folder, { key, ...options }) => {
-      const [{ restore }, { createLog }] = await Promise.all([
-        import('../../server/backup/index.js'),
-        import('../log.js')
-      ])
-      const { copied, damaged } = await restore(
-        { ...options, log: createLog('warn') },
-        folder,
-        key
-      )
+      const { restore } = await import('../../server/backup/index.js')
+      const config = { ...options, log: createLog('warn') }
+      const { copied, damaged } = await restore(config, folder, key)
       console.log(
         `Restored to ${resolve(options.data)}, with ${copied} clips and thumbnails.`
       )

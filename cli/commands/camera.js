@@ -1,16 +1,12 @@
 import { DEFAULTS } from '../../server/config.js'
 import { stopOnExit } from '../lifetime.js'
+import { createLog } from '../log.js'
 import { lowerCase, origin, path } from '../values.js'
 
 async function runCamera({ logLevel, ...options }) {
-  const [{ launchCamera }, { createLog }] = await Promise.all([
-    import('../../camera/firmware/launcher.js'),
-    import('../log.js')
-  ])
-  const camera = await launchCamera({
-    ...options,
-    log: createLog(logLevel, 'camera')
-  })
+  const { launchCamera } = await import('../../camera/firmware/launcher.js')
+  const log = createLog(logLevel, 'camera')
+  const camera = await launchCamera({ ...options, log })
   stopOnExit(camera.stop)
 }
 

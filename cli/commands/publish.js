@@ -1,19 +1,14 @@
 import { resolve } from 'node:path'
 import { withHome } from '../home.js'
 
-async function publishAgent(folder, { as: wanted, ...options }) {
-  const [{ PACKAGE_ROOT, packRelease }, { publishRelease }] = await Promise.all(
-    [
-      import('../../camera/firmware/archive.js'),
-      import('../../server/firmware/releases.js')
-    ]
-  )
+async function publishAgent(folder, { as: typed, ...options }) {
+  const { PACKAGE_ROOT, packRelease } =
+    await import('../../camera/firmware/archive.js')
+  const { publishRelease } = await import('../../server/firmware/releases.js')
   const root = folder ? resolve(folder) : PACKAGE_ROOT
+  const wanted = typed?.trim().replace(/^v/i, '')
   const { version, size } = await withHome(options, async (home) =>
-    publishRelease(
-      home,
-      await packRelease(root, wanted?.trim().replace(/^v/i, ''))
-    )
+    publishRelease(home, await packRelease(root, wanted))
   )
   console.log(
     `Published version ${version} (${(size / 1024 ** 2).toFixed(1)} MB). Owners of older cameras can press Update in Camera Settings.`

@@ -1,6 +1,7 @@
 import { isLoopback } from '#protocol'
 import { DEFAULTS } from '../../server/config.js'
 import { stopOnExit } from '../lifetime.js'
+import { createLog } from '../log.js'
 import {
   host,
   many,
@@ -129,14 +130,9 @@ export const demo = (program) =>
     .portOption()
     .webRootOption()
     .action(async (options) => {
-      const [{ startDemo }, { createLog }] = await Promise.all([
-        import('../demo.js'),
-        import('../log.js')
-      ])
-      const { url, code, stop } = await startDemo({
-        ...options,
-        log: createLog('warn')
-      })
+      const { startDemo } = await import('../demo.js')
+      const log = createLog('warn')
+      const { url, code, stop } = await startDemo({ ...options, log })
       stopOnExit(stop)
       console.log(`The demo is running. Open ${url}/app/`)
       console.log(
