@@ -1,3 +1,4 @@
+import { setupWavBase64 } from 'protocol'
 import { Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
 import Sound from 'react-native-sound'
@@ -44,3 +45,5 @@ export async function loadSound(base64) {
     }
   }
 }
+
+export const loadSetupTone = (sealed) => loadSound(setupWavBase64(sealed))

@@ -1,11 +1,10 @@
 import { toByteArray } from 'base64-js'
+import { setupWav } from 'protocol'
 
 export const playsWhileListening = true
 
-export async function loadSound(base64) {
-  const url = URL.createObjectURL(
-    new Blob([toByteArray(base64)], { type: 'audio/wav' })
-  )
+async function loadWav(bytes) {
+  const url = URL.createObjectURL(new Blob([bytes], { type: 'audio/wav' }))
   return {
     async play(fromMs = 0) {
       const player = new Audio(url)
@@ -16,3 +15,8 @@ export async function loadSound(base64) {
     unload: () => URL.revokeObjectURL(url)
   }
 }
+
+export const loadSound = (base64) => loadWav(toByteArray(base64))
+
+// The tone is large, and a browser needs no base64 to play it.
+export const loadSetupTone = (sealed) => loadWav(setupWav(sealed))

@@ -4,10 +4,9 @@ import {
   BLUETOOTH_RESULTS,
   LISTENING_GAPS,
   SETUP_TONE_MS,
-  setupWavBase64,
   toPieces
 } from 'protocol'
-import { loadSound, playsWhileListening } from 'src/platform/sound'
+import { loadSetupTone, playsWhileListening } from 'src/platform/sound'
 import { raiseVolume } from 'src/platform/volume'
 
 // The gap ends with this much for the microphone to close in. Every reply is over by then.
@@ -42,7 +41,7 @@ function stretches() {
  * when `signal` aborts. `onMicrophone(free)` says when the phone may listen.
  */
 export async function playTone(sealed, { signal, onMicrophone }) {
-  const sound = await loadSound(setupWavBase64(sealed))
+  const sound = await loadSetupTone(sealed)
   const restoreVolume = await raiseVolume?.()
   try {
     for (const { from, to } of stretches()) {

@@ -116,11 +116,10 @@ function useReports({ attempt, walk }, dispatch, ownedSerials) {
   }, [deadline, foreground, refetch, dispatch])
 }
 
-function useBinding({ step, attempt, answers }, dispatch) {
+function useBinding({ step, attempt, answers }, dispatch, timeZone) {
   const call = useCall()
   const bindChosen = useEffectEvent(async () => {
     const { token } = attempt.pairings[0]
-    const timeZone = deviceTimeZone()
     const results = {}
     for (const { serial } of withStatus(answers, 'adding')) {
       results[serial] = await call(bindCamera, {
@@ -189,6 +188,8 @@ export function useSetup({ screen, moving, walk }) {
   const [pending] = usePref('pendingSetup')
   const [, rememberName] = usePref('wifiName')
   const { data: cameras = [] } = useCamerasQuery()
+  // Read before the tap, since the first use of Intl is slow enough to delay the tone.
+  const [timeZone] = useState(deviceTimeZone)
   const [state, dispatch] = useReducer(setupReducer, null, () =>
     initialState({
       moving: moving?.map(({ serial }) => serial),
@@ -207,7 +208,7 @@ export function useSetup({ screen, moving, walk }) {
 
   const mayListen = useTone(state, dispatch)
   useReports(state, dispatch, ownedSerials)
-  useBinding(state, dispatch)
+  useBinding(state, dispatch, timeZone)
   usePending(state, screen)
 
   useEffect(() => {
@@ -216,8 +217,7 @@ export function useSetup({ screen, moving, walk }) {
     return () => clearTimeout(timer)
   }, [state.greetingsAreNew, state.greetings])
 
-  const pair = (body) =>
-    call(startPairing, { ...body, timeZone: deviceTimeZone() })
+  const pair = (body) => call(startPairing, { ...body, timeZone })
 
   // A pairing makes connected cameras listen, which a Bluetooth scan needs before any is sent.
   const wake = useEffectEvent(() =>
