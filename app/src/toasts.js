@@ -47,6 +47,9 @@ export function showToast({
   ])
 }
 
+export const showSuccess = (title, body) =>
+  showToast({ tone: 'success', title, body })
+
 export function showError(error) {
   // Signing out cancels the calls that are under way, which is no fault.
   if (error?.name === 'AbortError') return

@@ -46,7 +46,7 @@ export function DialogTitle({ title, onClose }) {
 
 /** `sticky` ignores taps beside the dialog, so that typed text is not lost by a slip. */
 export function Dialog({
-  open,
+  open = true,
   title,
   onClose,
   sticky,

@@ -3,7 +3,15 @@ import { useId, useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 import Caption from 'src/components/Caption'
 import Icon from 'src/components/Icon'
+import Touchable from 'src/components/Touchable'
 import { TOUCH_SIZE, useColors } from 'src/theme'
+
+export function FieldError(props) {
+  if (!props.children) return null
+  return (
+    <Text role="alert" aria-live="polite" size="sm" color="$error" {...props} />
+  )
+}
 
 /** The label above a field, and its error or helper below. */
 export function FieldFrame({
@@ -23,19 +31,30 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Text
-          id={hintId}
-          role="alert"
-          aria-live="polite"
-          size="sm"
-          color="$error"
-        >
-          {error}
-        </Text>
+        <FieldError id={hintId}>{error}</FieldError>
       ) : (
         <Caption id={hintId}>{helper}</Caption>
       )}
     </VStack>
+  )
+}
+
+/** A field that shows `text`, and is changed in what its `onPress` opens. */
+export function FieldButton({ label, hideLabel, text, icon, onPress }) {
+  const { inputBorder } = useColors()
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel}>
+      <Touchable
+        aria-label={`${label}: ${text}`}
+        onPress={onPress}
+        style={[styles.box, styles.button, { borderColor: inputBorder }]}
+      >
+        <Text flexGrow={1} flexShrink={1} color="$heading" numberOfLines={1}>
+          {text}
+        </Text>
+        {icon && <Icon as={icon} size={16} color="muted" />}
+      </Touchable>
+    </FieldFrame>
   )
 }
 
@@ -46,7 +65,6 @@ export default function Input({
   helper,
   icon,
   trailing,
-  onFocus,
   onBlur,
   ...props
 }) {
@@ -58,7 +76,7 @@ export default function Input({
     <FieldFrame {...{ label, hideLabel, error, helper, hintId }}>
       <View
         style={[
-          fieldBox,
+          styles.box,
           { borderColor: error ? colors.error : borderColor },
           focused && {
             boxShadow: `0 0 0 1px ${error ? colors.error : colors.focus}`
@@ -77,10 +95,7 @@ export default function Input({
           accessibilityHint={error || helper}
           placeholderTextColor={colors.muted}
           style={[styles.input, { color: colors.heading }]}
-          onFocus={(event) => {
-            setFocused(true)
-            onFocus?.(event)
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false)
             onBlur?.(event)
@@ -101,6 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center'
   },
+  button: { paddingHorizontal: 12, gap: 8 },
   icon: { paddingLeft: 12 },
   // The box around it shows the focus.
   input: {
@@ -113,5 +129,3 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid'
   }
 })
-
-export const fieldBox = styles.box

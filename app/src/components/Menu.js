@@ -23,19 +23,12 @@ export function MenuSheet({ items, ...sheet }) {
   )
 }
 
-export function Menu({ label, title, items }) {
+export function Menu({ label, ...sheet }) {
   const [open, setOpen] = useState(false)
   return (
     <>
       <IconButton icon={Ellipsis} label={label} onPress={() => setOpen(true)} />
-      {open && (
-        <MenuSheet
-          open
-          title={title}
-          items={items}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      <MenuSheet open={open} onClose={() => setOpen(false)} {...sheet} />
     </>
   )
 }

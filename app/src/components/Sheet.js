@@ -30,13 +30,13 @@ function Background({ style }) {
   return <View style={[style, appearance]} />
 }
 
-export default function Sheet({ open, title, onClose, children }) {
+export default function Sheet({ open = true, title, onClose, children }) {
   const wide = useWide()
   const { top, bottom } = useSafeAreaInsets()
   if (!open) return null
   if (wide)
     return (
-      <Dialog open padded={false} title={title} onClose={onClose}>
+      <Dialog padded={false} title={title} onClose={onClose}>
         {children}
       </Dialog>
     )

@@ -1,12 +1,12 @@
 import i18n from 'src/i18n'
 import { openSettings } from 'src/platform/permissions'
 import { saveToLibrary } from 'src/platform/photoLibrary'
-import { showError, showToast } from 'src/toasts'
+import { showError, showSuccess, showToast } from 'src/toasts'
 
 /** `saveToLibrary`, with its outcome shown. It never rejects. */
 export async function saveWithToast(file) {
   try {
-    showToast({ tone: 'success', title: await saveToLibrary(file) })
+    showSuccess(await saveToLibrary(file))
   } catch (error) {
     if (error.status !== 'denied') return showError(error)
     const action = {

@@ -1,12 +1,12 @@
-import { Box, Text } from '@gluestack-ui/themed'
+import { Box } from '@gluestack-ui/themed'
 import DateTimePicker, {
   DateTimePickerAndroid
 } from '@react-native-community/datetimepicker'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { Button, Dialog, FieldFrame, Touchable } from 'src/components'
-import { fieldBox } from 'src/components/Input'
+import { Button, Dialog } from 'src/components'
+import { FieldButton } from 'src/components/Input'
 import {
   clockOf,
   dayOf,
@@ -15,7 +15,7 @@ import {
   fromClock,
   startOfDay
 } from 'src/dates'
-import { useColors, useScheme } from 'src/theme'
+import { useScheme } from 'src/theme'
 import { showError } from 'src/toasts'
 
 const MODES = {
@@ -34,7 +34,7 @@ function IosDialog({ title, picker, onChoose, onClose }) {
   }
 
   return (
-    <Dialog open padded={false} title={title} onClose={onClose}>
+    <Dialog padded={false} title={title} onClose={onClose}>
       <DateTimePicker
         {...picker}
         value={date}
@@ -60,7 +60,6 @@ export default function DateTimeField({
   max,
   onChange
 }) {
-  const colors = useColors()
   const [choosing, setChoosing] = useState(false)
   const { toDate, toValue, format } = MODES[mode]
   const picker = { mode, value: toDate(value), maximumDate: max && toDate(max) }
@@ -76,17 +75,12 @@ export default function DateTimeField({
   }
 
   return (
-    <FieldFrame label={label} hideLabel={hideLabel}>
-      <Touchable
-        aria-label={`${label}: ${format(value)}`}
+    <>
+      <FieldButton
+        {...{ label, hideLabel }}
+        text={format(value)}
         onPress={open}
-        style={[
-          fieldBox,
-          { borderColor: colors.inputBorder, paddingHorizontal: 12 }
-        ]}
-      >
-        <Text color="$heading">{format(value)}</Text>
-      </Touchable>
+      />
       {choosing && (
         <IosDialog
           title={label}
@@ -95,6 +89,6 @@ export default function DateTimeField({
           onClose={() => setChoosing(false)}
         />
       )}
-    </FieldFrame>
+    </>
   )
 }

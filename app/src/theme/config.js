@@ -75,13 +75,7 @@ export const config = createConfig({
     radii: { none: 0, xs: 2, sm: 4, md: 6, lg: 8, xl: 12, full: 9999 },
     borderWidths: { 0: 0, 1: 1, 2: 2, 4: 4 },
     fontSizes: FONT_SIZES,
-    fontWeights: {
-      light: '300',
-      normal: '400',
-      medium: '500',
-      semibold: '600',
-      bold: '700'
-    },
+    fontWeights: { light: '300', medium: '500', bold: '700' },
     breakpoints: { base: 0, md: 768 },
     mediaQueries: {
       base: '@media screen and (min-width: 0)',

@@ -9,7 +9,7 @@ import {
   TextField,
   VERBATIM
 } from 'src/components'
-import { showToast } from 'src/toasts'
+import { showSuccess } from 'src/toasts'
 
 /** The administrator's form. The server saves it only once it has taken a test message. */
 export default function AddressDialog({ user, onClose }) {
@@ -21,16 +21,11 @@ export default function AddressDialog({ user, onClose }) {
       ...values,
       token: values.kind === 'webhook' ? '' : token
     })
-    showToast({
-      tone: 'success',
-      title: t('forwarding.address.sent'),
-      body: t('forwarding.address.check')
-    })
+    showSuccess(t('forwarding.address.sent'), t('forwarding.address.check'))
   }
 
   return (
     <FormDialog
-      open
       title={t('forwarding.address.add')}
       submitLabel={t('forwarding.testAndSave')}
       schema={AlertAddressBody}

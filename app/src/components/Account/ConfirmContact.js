@@ -25,7 +25,6 @@ export default function ConfirmContact({ user }) {
       />
       {sent && (
         <FormDialog
-          open
           title={t('account.confirm', { contact })}
           submitLabel={t('account.confirmCode')}
           schema={ConfirmContactBody}

@@ -16,7 +16,7 @@ import {
 import i18n from 'src/i18n'
 import { useOnline } from 'src/store/connection'
 import { selectToken, signedOut } from 'src/store/session'
-import { showToast } from 'src/toasts'
+import { showSuccess, showToast } from 'src/toasts'
 
 // These two bypass RTK Query, which cancels its calls when the session ends.
 
@@ -46,7 +46,7 @@ const deleteAccount = (data) => async (dispatch, getState) => {
     return endSession({ expired: true })
   }
   endSession()
-  showToast({ tone: 'success', title: i18n.t('account.deleted') })
+  showSuccess(i18n.t('account.deleted'))
 }
 
 export default function Leaving() {

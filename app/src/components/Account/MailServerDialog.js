@@ -33,7 +33,6 @@ export default function MailServerDialog({ onClose }) {
 
   return (
     <FormDialog
-      open
       title={t('forwarding.mail.title')}
       submitLabel={t('forwarding.testAndSave')}
       schema={MailServerBody}

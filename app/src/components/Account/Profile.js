@@ -12,7 +12,7 @@ import {
 } from 'src/components'
 import ConfirmContact from 'src/components/Account/ConfirmContact'
 import { useOnline } from 'src/store/connection'
-import { showToast } from 'src/toasts'
+import { showSuccess } from 'src/toasts'
 
 export default function Profile({ user }) {
   const { t } = useTranslation()
@@ -23,11 +23,7 @@ export default function Profile({ user }) {
 
   async function changePassword(values) {
     await call(accountApi.changePassword, values)
-    showToast({
-      tone: 'success',
-      title: t('account.passwordChanged'),
-      body: t('account.othersSignedOut')
-    })
+    showSuccess(t('account.passwordChanged'), t('account.othersSignedOut'))
   }
 
   return (

@@ -65,7 +65,6 @@ export default function NearbyCameras({ practice, onAdded }) {
       </Section>
       {serial && (
         <FormDialog
-          open
           title={t('setup.nearby.add', { serial })}
           submitLabel={t('setup.nearby.submit')}
           schema={BindBody}

@@ -1,9 +1,9 @@
-import { Center, Text, VStack } from '@gluestack-ui/themed'
+import { Text, VStack } from '@gluestack-ui/themed'
 import { toByteArray } from 'base64-js'
 import { useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
+import { QrCode } from 'src/components'
 import { PracticeHandOver } from 'src/components/AddCamera/Practice'
 import { useForeground } from 'src/components/useForeground'
 import { brighten } from 'src/platform/screen'
@@ -40,22 +40,13 @@ export default function QrSender({ sealed, practice, offerPractice }) {
     <>
       {practice && handOver}
       <VStack space="md">
-        <Center
-          role="img"
-          aria-label={t('setup.qr.picture')}
-          alignSelf="center"
-          rounded="$lg"
-          overflow="hidden"
-        >
-          <QRCode
-            value={segments}
-            size={size}
-            quietZone={size * MARGIN}
-            color="#000000"
-            backgroundColor="#ffffff"
-            getRef={drawing}
-          />
-        </Center>
+        <QrCode
+          label={t('setup.qr.picture')}
+          value={segments}
+          size={size}
+          quietZone={size * MARGIN}
+          getRef={drawing}
+        />
         {!practice && (
           <Text size="sm" textAlign="center">
             {t(brighten ? 'setup.qr.hold' : 'setup.qr.holdAndBrighten')}

@@ -19,7 +19,7 @@ import WifiStep from 'src/components/AddCamera/WifiStep'
 import { usePermission } from 'src/components/usePermission'
 import { checkPermission } from 'src/platform/permissions'
 import { usePref } from 'src/store/prefs'
-import { showToast } from 'src/toasts'
+import { showSuccess } from 'src/toasts'
 import { z } from 'zod'
 
 const Details = WifiDetails.extend({
@@ -88,10 +88,7 @@ export default function SetupSteps({
     const added = withStatus(state.answers, 'added')
     if (!moving) return name(added.map(({ cameraId }) => cameraId))
     const [{ id: cameraId, name: cameraName }] = moving
-    showToast({
-      tone: 'success',
-      title: t('setup.change.done', { name: cameraName })
-    })
+    showSuccess(t('setup.change.done', { name: cameraName }))
     navigation.popTo('CameraSettings', { cameraId })
   })
   const isPractice = Boolean(way?.practice)

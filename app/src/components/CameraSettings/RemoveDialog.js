@@ -5,7 +5,7 @@ import { camerasApi } from 'src/api/cameras'
 import { useCall } from 'src/api/useCall'
 import { ChoiceRow, ConfirmDialog, Section } from 'src/components'
 import { openFromHome } from 'src/navigation'
-import { showToast } from 'src/toasts'
+import { showSuccess } from 'src/toasts'
 
 const ENDPOINTS = {
   unbind: camerasApi.unbindCamera,
@@ -25,7 +25,7 @@ export default function RemoveDialog({
   async function remove() {
     await call(ENDPOINTS[action], { id, keepEvents })
     openFromHome('Home')
-    showToast({ tone: 'success', title: t(`${action}.done`, { name }) })
+    showSuccess(t(`${action}.done`, { name }))
   }
 
   const choice = (keep, key) => (
@@ -38,7 +38,6 @@ export default function RemoveDialog({
   )
   return (
     <ConfirmDialog
-      open
       danger
       title={t(`${action}.question`, { name })}
       message={t(

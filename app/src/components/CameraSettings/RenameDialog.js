@@ -9,7 +9,6 @@ export default function RenameDialog({ camera: { id, name }, onClose }) {
   const call = useCall()
   return (
     <FormDialog
-      open
       title={t('cameraSettings.rename')}
       schema={CameraPatch}
       initialValues={{ name }}

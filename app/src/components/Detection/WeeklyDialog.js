@@ -52,11 +52,7 @@ export default function WeeklyDialog({
     weekdays: z.array(z.int()).min(1, t('detection.schedule.noDay'))
   })
   return (
-    <FormDialog
-      open
-      initialValues={slot}
-      {...{ title, schema, onSubmit, onClose }}
-    >
+    <FormDialog initialValues={slot} {...{ title, schema, onSubmit, onClose }}>
       {(form) => (
         <>
           <Weekdays

@@ -62,7 +62,7 @@ export default function DetectionDialog({ group, onClose }) {
     />
   )
   return (
-    <Dialog open title={t('groups.detection.title', group)} onClose={onClose}>
+    <Dialog title={t('groups.detection.title', group)} onClose={onClose}>
       {data ? (
         <VStack space="lg" aria-live="polite">
           <Results results={data} enabled={originalArgs.enabled} />

@@ -39,7 +39,6 @@ export default function GroupDialog({ group, onSaved, onClose }) {
 
   return (
     <FormDialog
-      open
       title={t(group ? 'groups.edit' : 'groups.new')}
       submitLabel={t(group ? 'common.save' : 'groups.create')}
       initialValues={{ name, icon }}

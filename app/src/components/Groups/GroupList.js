@@ -128,7 +128,6 @@ function GroupList({ arrangement }) {
       />
       {menuGroup && (
         <MenuSheet
-          open
           title={menuGroup.name}
           items={Object.values(actionsFor(menuGroup, snoozed))}
           onClose={() => setMenuId(null)}

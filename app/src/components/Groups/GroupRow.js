@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native'
 import {
   Button,
   Caption,
+  CARD,
   Icon,
   IconButton,
   OnlineDot,
@@ -92,15 +93,7 @@ function GroupRow({
       t('groups.snooze.until', { time: formatMoment(group.snoozedUntil) })
   ]
   return (
-    <VStack
-      mx="$4"
-      mb="$2"
-      bg="$card"
-      rounded="$lg"
-      borderWidth={1}
-      borderColor="$border"
-      overflow="hidden"
-    >
+    <VStack mx="$4" mb="$2" {...CARD}>
       <HStack alignItems="center" pr="$1">
         <Touchable
           style={styles.head}

@@ -19,7 +19,7 @@ export default function MembersSheet({ group, onClose }) {
       groupId: isMember(camera) ? null : group.id
     })
   return (
-    <Sheet open title={t('groups.membersOf', group)} onClose={onClose}>
+    <Sheet title={t('groups.membersOf', group)} onClose={onClose}>
       <CameraChecklist
         hint={t(cameras.length ? 'groups.membersHelp' : 'home.empty')}
         isChecked={isMember}

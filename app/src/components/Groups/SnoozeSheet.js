@@ -65,12 +65,12 @@ export default function SnoozeSheet({ group, onClose }) {
 
   if (choosing)
     return (
-      <Dialog open title={title} onClose={onClose}>
+      <Dialog title={title} onClose={onClose}>
         <ChosenTime onChoose={snoozeUntil} />
       </Dialog>
     )
   return (
-    <Sheet open title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Caption px="$4" pb="$2">
         {t('groups.snooze.meanwhile')}
       </Caption>

@@ -1,4 +1,4 @@
-import { Box, HStack, Text } from '@gluestack-ui/themed'
+import { HStack, Text } from '@gluestack-ui/themed'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import GripVertical from 'lucide-react-native/icons/grip-vertical'
@@ -6,7 +6,7 @@ import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import { Icon, IconButton } from 'src/components'
+import { CARD, Icon, IconButton } from 'src/components'
 
 const GAP = 4
 
@@ -25,11 +25,8 @@ function SortableRow({
   const gesture = useMemo(() => gestureFor(id, index), [gestureFor, id, index])
   return (
     <HStack
-      bg="$card"
+      {...CARD}
       mx="$4"
-      rounded="$lg"
-      borderWidth={1}
-      borderColor="$border"
       alignItems="center"
       pr="$1"
       style={{ height: height - GAP, marginBottom: GAP }}
@@ -40,11 +37,9 @@ function SortableRow({
         </View>
       </GestureDetector>
       {icon && <Icon as={icon} />}
-      <Box flex={1} px="$2">
-        <Text bold color="$heading" numberOfLines={2}>
-          {name}
-        </Text>
-      </Box>
+      <Text flex={1} px="$2" bold color="$heading" numberOfLines={2}>
+        {name}
+      </Text>
       <IconButton
         icon={ArrowUp}
         label={t('groups.order.up', { name })}

@@ -15,7 +15,6 @@ function LeaveDialog({ camera, onClose }) {
   const call = useCall()
   return (
     <ConfirmDialog
-      open
       danger
       title={t('sharing.leaveTitle', { name: camera.name })}
       message={t('sharing.leaveMessage', { owner: camera.ownerName })}

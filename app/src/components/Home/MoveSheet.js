@@ -39,7 +39,6 @@ export default function MoveSheet({ open, cameras, onMoved, onClose }) {
     <>
       {open && first && (
         <PickerSheet
-          open
           title={t('home.moveTitle', words)}
           onClose={onClose}
           {...picker}

@@ -27,7 +27,6 @@ export default function TabSheet({ tabs, value, onSelect, onCreate, onClose }) {
   }
   return (
     <PickerSheet
-      open
       title={t('groups.title')}
       {...{ options, value, onClose }}
       onChange={onSelect}

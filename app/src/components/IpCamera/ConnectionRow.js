@@ -40,7 +40,6 @@ export default function ConnectionRow({ camera, disabled }) {
       />
       {editing && (
         <FormDialog
-          open
           title={t('title')}
           schema={IpCameraFields}
           initialValues={{ ...saved, password: '' }}

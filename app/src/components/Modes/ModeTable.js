@@ -139,7 +139,6 @@ export default function ModeTable({ arrangement }) {
       ))}
       {edited && (
         <PickerSheet
-          open
           title={labelOf(edited, editing.mode)}
           options={Guard.options.map((value) => ({
             value,

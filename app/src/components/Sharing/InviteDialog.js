@@ -1,4 +1,4 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import {
   GroupShareBody,
   isLiveShare,
@@ -8,7 +8,7 @@ import {
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useInvite, useSharesQuery } from 'src/api/shares'
-import { Caption, ChoiceRow, FormDialog } from 'src/components'
+import { Caption, ChoiceRow, FieldError, FormDialog } from 'src/components'
 import { useFormField } from 'src/components/Form'
 import { useArrangement } from 'src/components/Groups/useArrangement'
 import InviteFields, {
@@ -16,7 +16,7 @@ import InviteFields, {
 } from 'src/components/Sharing/InviteFields'
 import LinkDialog from 'src/components/Sharing/LinkDialog'
 import { toggled } from 'src/components/toggled'
-import { showToast } from 'src/toasts'
+import { showSuccess } from 'src/toasts'
 
 function CameraChoices({ cameras }) {
   const { t } = useTranslation()
@@ -33,11 +33,9 @@ function CameraChoices({ cameras }) {
           onPress={() => setValue(toggled(chosen, id))}
         />
       ))}
-      {Boolean(error) && (
-        <Text role="alert" size="sm" color="$error" px="$4" pt="$2">
-          {t('sharing.chooseCamera')}
-        </Text>
-      )}
+      <FieldError px="$4" pt="$2">
+        {error && t('sharing.chooseCamera')}
+      </FieldError>
     </VStack>
   )
 }
@@ -81,17 +79,13 @@ export default function InviteDialog({ group, camera, onClose }) {
   function finish(shares) {
     const pending = shares.find(({ invitation }) => invitation)
     if (pending) return setInvited(pending)
-    showToast({
-      tone: 'success',
-      title: t('sharing.hasAll', { people: shares[0].inviteeContact })
-    })
+    showSuccess(t('sharing.hasAll', { people: shares[0].inviteeContact }))
     onClose()
   }
 
   if (invited) return <LinkDialog share={invited} onClose={onClose} />
   return (
     <FormDialog
-      open
       staysOpen
       title={t('sharing.groupTitle', { name: (group ?? camera).name })}
       submitLabel={t('sharing.invite')}

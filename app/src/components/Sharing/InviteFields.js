@@ -1,8 +1,15 @@
-import { Text, VStack } from '@gluestack-ui/themed'
+import { VStack } from '@gluestack-ui/themed'
 import { useFormikContext } from 'formik'
 import { Role } from 'protocol'
 import { useTranslation } from 'react-i18next'
-import { Caption, optionsOf, Segmented, TextField } from 'src/components'
+import {
+  Caption,
+  FieldError,
+  optionsOf,
+  Segmented,
+  TextField,
+  VERBATIM
+} from 'src/components'
 import { useFormField } from 'src/components/Form'
 import { addDays, atHour, dayOf } from 'src/dates'
 import DateTimeField from 'src/platform/DateTimeField'
@@ -41,10 +48,7 @@ export function TermsFields() {
       <Segmented
         fill
         label={t('sharing.end')}
-        options={[
-          { value: 'never', label: t('sharing.noEnd') },
-          { value: 'day', label: t('sharing.untilADay') }
-        ]}
+        options={optionsOf(['never', 'day'], 'sharing.ends')}
         value={until ? 'day' : 'never'}
         onChange={(end) =>
           change({ until: end === 'day' ? (until ?? inAWeek()) : null })
@@ -59,11 +63,7 @@ export function TermsFields() {
           onChange={(day) => change({ until: endOf(day) })}
         />
       )}
-      {Boolean(error) && (
-        <Text role="alert" size="sm" color="$error">
-          {error}
-        </Text>
-      )}
+      <FieldError>{error}</FieldError>
     </VStack>
   )
 }
@@ -77,9 +77,8 @@ export default function InviteFields() {
         label={t('sharing.contact')}
         helper={t('sharing.contactHelp')}
         keyboardType="email-address"
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
+        {...VERBATIM}
       />
       <TermsFields />
     </>

@@ -1,10 +1,9 @@
-import { Center, Text } from '@gluestack-ui/themed'
+import { Text } from '@gluestack-ui/themed'
 import { isLoopback } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import QRCode from 'react-native-qrcode-svg'
 import { useSharesQuery } from 'src/api/shares'
-import { Button, Dialog, Note } from 'src/components'
+import { Button, Dialog, Note, QrCode } from 'src/components'
 import { formatEnd } from 'src/components/Sharing/describe'
 import { onlyCopies, sendLink } from 'src/platform/sendLink'
 import { showError } from 'src/toasts'
@@ -23,7 +22,6 @@ export default function LinkDialog({ share: opened, onClose }) {
   const sendLabel = onlyCopies ? (sent ? 'copied' : 'copy') : 'send'
   return (
     <Dialog
-      open
       title={t('sharing.invited', { people: inviteeContact })}
       onClose={onClose}
     >
@@ -35,21 +33,12 @@ export default function LinkDialog({ share: opened, onClose }) {
           {isLoopback(new URL(url).hostname) && (
             <Note tone="warning">{t('sharing.link.local')}</Note>
           )}
-          <Center
-            role="img"
-            aria-label={t('sharing.link.picture')}
-            alignSelf="center"
-            rounded="$lg"
-            overflow="hidden"
-          >
-            <QRCode
-              value={url}
-              size={220}
-              quietZone={24}
-              color="#000000"
-              backgroundColor="#ffffff"
-            />
-          </Center>
+          <QrCode
+            label={t('sharing.link.picture')}
+            value={url}
+            size={220}
+            quietZone={24}
+          />
           <Text selectable size="xs" color="$muted" textAlign="center">
             {url}
           </Text>

@@ -86,7 +86,6 @@ export default function Person({ shares }) {
       </HStack>
       {dialog === 'change' && live && (
         <FormDialog
-          open
           title={name}
           initialValues={{ role: live.role, until: live.until }}
           schema={ShareTerms}

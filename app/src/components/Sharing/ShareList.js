@@ -57,7 +57,6 @@ export default function ShareList({ camera, shares }) {
       ))}
       {revoking && (
         <ConfirmDialog
-          open
           danger
           title={t(`sharing.revokeTitle.${standing}`)}
           message={t(`sharing.revokeMessage.${standing}`, {

@@ -1,7 +1,7 @@
 import { isLiveShare } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { useInvite, useSharesQuery } from 'src/api/shares'
-import { showError, showToast } from 'src/toasts'
+import { showError, showSuccess } from 'src/toasts'
 
 /**
  * For each person who has the group, their terms, and the user's own `cameras` that they
@@ -49,7 +49,7 @@ export function useShareOffer() {
             ...gap.terms,
             cameraIds: gap.cameras.map(({ id }) => id)
           })
-        showToast({ tone: 'success', title: t('sharing.invited', { people }) })
+        showSuccess(t('sharing.invited', { people }))
       } catch (error) {
         showError(error)
       }

@@ -1,41 +1,19 @@
-import account from 'src/locales/en/account'
-import alerts from 'src/locales/en/alerts'
-import auth from 'src/locales/en/auth'
-import cameraSettings from 'src/locales/en/cameraSettings'
-import common from 'src/locales/en/common'
-import detection from 'src/locales/en/detection'
-import events from 'src/locales/en/events'
-import firmware from 'src/locales/en/firmware'
-import forwarding from 'src/locales/en/forwarding'
-import groups from 'src/locales/en/groups'
-import home from 'src/locales/en/home'
-import ipCamera from 'src/locales/en/ipCamera'
-import kinds from 'src/locales/en/kinds'
-import live from 'src/locales/en/live'
-import modes from 'src/locales/en/modes'
-import multiView from 'src/locales/en/multiView'
-import setup from 'src/locales/en/setup'
-import sharing from 'src/locales/en/sharing'
-import shell from 'src/locales/en/shell'
-
-export default {
-  account,
-  alerts,
-  auth,
-  cameraSettings,
-  common,
-  detection,
-  events,
-  firmware,
-  forwarding,
-  groups,
-  home,
-  ipCamera,
-  kinds,
-  live,
-  modes,
-  multiView,
-  setup,
-  sharing,
-  shell
-}
+export { default as account } from 'src/locales/en/account'
+export { default as alerts } from 'src/locales/en/alerts'
+export { default as auth } from 'src/locales/en/auth'
+export { default as cameraSettings } from 'src/locales/en/cameraSettings'
+export { default as common } from 'src/locales/en/common'
+export { default as detection } from 'src/locales/en/detection'
+export { default as events } from 'src/locales/en/events'
+export { default as firmware } from 'src/locales/en/firmware'
+export { default as forwarding } from 'src/locales/en/forwarding'
+export { default as groups } from 'src/locales/en/groups'
+export { default as home } from 'src/locales/en/home'
+export { default as ipCamera } from 'src/locales/en/ipCamera'
+export { default as kinds } from 'src/locales/en/kinds'
+export { default as live } from 'src/locales/en/live'
+export { default as modes } from 'src/locales/en/modes'
+export { default as multiView } from 'src/locales/en/multiView'
+export { default as setup } from 'src/locales/en/setup'
+export { default as sharing } from 'src/locales/en/sharing'
+export { default as shell } from 'src/locales/en/shell'

@@ -16,8 +16,7 @@ export default {
     unknown: ''
   },
   end: 'End',
-  noEnd: 'No end',
-  untilADay: 'Until a day',
+  ends: { never: 'No end', day: 'Until a day' },
   lastDay: 'Last day',
   ended: 'Ended {{end}}',
   contact: 'Phone number or e-mail address',
