@@ -1,22 +1,19 @@
 import { Box, HStack, VStack } from '@gluestack-ui/themed'
+import { useFormikContext } from 'formik'
 import Globe from 'lucide-react-native/icons/globe'
-import Plus from 'lucide-react-native/icons/plus'
-import Trash from 'lucide-react-native/icons/trash'
 import { Schedule as ScheduleSchema } from 'protocol'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { camerasApi } from 'src/api/cameras'
 import { useCall } from 'src/api/useCall'
 import {
   Caption,
-  IconButton,
   Note,
   optionsOf,
   Row,
   Section,
   Segmented
 } from 'src/components'
-import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
+import { useWeeklySlots } from 'src/components/Detection/useWeeklySlots'
 import {
   describeDays,
   describeTimes,
@@ -30,53 +27,25 @@ import { showError } from 'src/toasts'
 
 const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
 
-function RangeRow({ slot, disabled, onEdit, onRemove }) {
+function RangeFields() {
   const { t } = useTranslation()
-  const times = describeTimes(slot, t)
-  const days = describeDays(slot.weekdays, t)
+  const { values, setFieldValue } = useFormikContext()
   return (
-    <Row
-      title={days}
-      description={times}
-      disabled={disabled}
-      onPress={onEdit}
-      trailing={
-        <IconButton
-          icon={Trash}
-          label={t('detection.schedule.remove', { days, times })}
-          disabled={disabled}
-          onPress={onRemove}
-        />
-      }
-    />
-  )
-}
-
-/** Edits `slot`: `{start, end, weekdays}`. */
-function RangeDialog(props) {
-  const { t } = useTranslation()
-  return (
-    <WeeklyDialog title={t('detection.schedule.edit')} {...props}>
-      {({ values, setFieldValue }) => (
-        <>
-          <HStack space="md">
-            {Object.entries({ start: 'from', end: 'to' }).map(
-              ([field, label]) => (
-                <Box key={field} flex={1}>
-                  <DateTimeField
-                    mode="time"
-                    label={t(`detection.schedule.${label}`)}
-                    value={values[field]}
-                    onChange={(time) => setFieldValue(field, time)}
-                  />
-                </Box>
-              )
-            )}
-          </HStack>
-          <Caption aria-live="polite">{describeTimes(values, t)}</Caption>
-        </>
-      )}
-    </WeeklyDialog>
+    <>
+      <HStack space="md">
+        {['start', 'end'].map((field) => (
+          <Box key={field} flex={1}>
+            <DateTimeField
+              mode="time"
+              label={t(`detection.schedule.${field}`)}
+              value={values[field]}
+              onChange={(time) => setFieldValue(field, time)}
+            />
+          </Box>
+        ))}
+      </HStack>
+      <Caption aria-live="polite">{describeTimes(values, t)}</Caption>
+    </>
   )
 }
 
@@ -100,10 +69,9 @@ function TimeZoneRow({ camera, disabled }) {
   )
 }
 
-export default function Schedule({ camera, schedule, disabled, onChange }) {
+export default function Schedule({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
-  const [editing, setEditing] = useState(null)
-  const { mode, ranges } = schedule
+  const { mode, ranges } = config.schedule
   const weekly = mode === 'custom'
 
   function replace(removed, added) {
@@ -112,22 +80,34 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
       ranges: replaceSlot(ranges, removed, added)
     })
     if (error) throw error.issues[0]
-    onChange(data)
+    onChange('schedule', data)
   }
+
+  const { rows, dialog, add } = useWeeklySlots({
+    slots: toSlots(ranges),
+    newSlot: NIGHTS,
+    texts: 'detection.schedule',
+    disabled,
+    describe: (slot) => ({
+      title: describeDays(slot.weekdays, t),
+      description: describeTimes(slot, t)
+    }),
+    Fields: RangeFields,
+    onReplace: replace
+  })
 
   function chooseMode(next) {
     // An empty schedule would switch detection off, so the first range comes first.
-    if (next === 'custom' && !ranges.length) setEditing({ slot: null })
-    else onChange({ mode: next, ranges })
+    if (next === 'custom' && !ranges.length) add()
+    else onChange('schedule', { mode: next, ranges })
   }
 
   return (
     <Section
       title={t('detection.schedule.title')}
       description={
-        weekly
-          ? t('detection.schedule.timeZone', { timeZone: camera.timeZone })
-          : undefined
+        weekly &&
+        t('detection.schedule.timeZone', { timeZone: camera.timeZone })
       }
     >
       <VStack p="$4" space="md">
@@ -143,34 +123,9 @@ export default function Schedule({ camera, schedule, disabled, onChange }) {
           <Note tone="warning">{t('detection.schedule.empty')}</Note>
         )}
       </VStack>
-      {weekly && (
-        <>
-          {toSlots(ranges).map((slot) => (
-            <RangeRow
-              key={`${slot.start}-${slot.end}`}
-              slot={slot}
-              disabled={disabled}
-              onEdit={() => setEditing({ slot })}
-              onRemove={() => replace(slot, null)}
-            />
-          ))}
-          <Row
-            icon={Plus}
-            title={t('detection.schedule.add')}
-            mark={null}
-            disabled={disabled}
-            onPress={() => setEditing({ slot: null })}
-          />
-          <TimeZoneRow camera={camera} disabled={disabled} />
-        </>
-      )}
-      {editing && (
-        <RangeDialog
-          slot={editing.slot ?? NIGHTS}
-          onSubmit={(slot) => replace(editing.slot, slot)}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {weekly && rows}
+      {weekly && <TimeZoneRow camera={camera} disabled={disabled} />}
+      {dialog}
     </Section>
   )
 }

@@ -14,8 +14,9 @@ function summaryOf(zones) {
   return zones.some(({ ignore }) => ignore) ? 'mixed' : 'some'
 }
 
-export default function Zones({ camera, zones, disabled, onChange }) {
+export default function Zones({ camera, config, disabled, onChange }) {
   const { t } = useTranslation()
+  const { zones } = config
   const [selected, setSelected] = useState(null)
   const [brokenUrl, setBrokenUrl] = useState(null)
   const backdrop = useSnapshotUrl(camera)
@@ -24,7 +25,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   const full = zones.length >= MAX_ZONES
 
   function put(index, zone) {
-    onChange(Object.assign([...zones], { [index]: zone }))
+    onChange('zones', Object.assign([...zones], { [index]: zone }))
     // A new zone's row opens, to offer the choice between watching and ignoring.
     if (index === zones.length) setSelected(index)
   }
@@ -32,7 +33,8 @@ export default function Zones({ camera, zones, disabled, onChange }) {
   const add = () => put(zones.length, newZone(zones.length))
 
   function remove(index) {
-    onChange(zones.filter((zone, other) => other !== index))
+    const others = zones.filter((zone, other) => other !== index)
+    onChange('zones', others)
     setSelected(null)
   }
 
@@ -84,9 +86,7 @@ export default function Zones({ camera, zones, disabled, onChange }) {
       <Row
         icon={Plus}
         title={t('detection.zones.add')}
-        description={
-          full ? t('detection.zones.most', { count: MAX_ZONES }) : undefined
-        }
+        description={full && t('detection.zones.most', { count: MAX_ZONES })}
         mark={null}
         disabled={disabled || full}
         onPress={add}

@@ -1,11 +1,9 @@
+import { useFormikContext } from 'formik'
 import Globe from 'lucide-react-native/icons/globe'
-import Plus from 'lucide-react-native/icons/plus'
-import Trash from 'lucide-react-native/icons/trash'
 import { ModeSchedule as ScheduleSchema } from 'protocol'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton, Row, Section, Segmented } from 'src/components'
-import WeeklyDialog from 'src/components/Detection/WeeklyDialog'
+import { Row, Section, Segmented } from 'src/components'
+import { useWeeklySlots } from 'src/components/Detection/useWeeklySlots'
 import {
   describeDays,
   joinWeekdays,
@@ -24,38 +22,33 @@ const keyOf = ({ time, mode }) => `${time} ${mode}`
 const toSlots = (switches) =>
   joinWeekdays(switches, keyOf).sort((a, b) => keyOf(a).localeCompare(keyOf(b)))
 
-function SlotDialog(props) {
+function SwitchFields() {
   const { t } = useTranslation()
+  const { values, setFieldValue } = useFormikContext()
   return (
-    <WeeklyDialog title={t('modes.schedule.edit')} {...props}>
-      {({ values, setFieldValue }) => (
-        <>
-          <DateTimeField
-            mode="time"
-            label={t('modes.schedule.time')}
-            value={values.time}
-            onChange={(time) => setFieldValue('time', time)}
-          />
-          <Segmented
-            fill
-            label={t('modes.label')}
-            options={modeOptions(t)}
-            value={values.mode}
-            onChange={(mode) => setFieldValue('mode', mode)}
-          />
-        </>
-      )}
-    </WeeklyDialog>
+    <>
+      <DateTimeField
+        mode="time"
+        label={t('modes.schedule.time')}
+        value={values.time}
+        onChange={(time) => setFieldValue('time', time)}
+      />
+      <Segmented
+        fill
+        label={t('modes.label')}
+        options={modeOptions(t)}
+        value={values.mode}
+        onChange={(mode) => setFieldValue('mode', mode)}
+      />
+    </>
   )
 }
 
 export default function ModeSchedule({ schedule, disabled, onChange }) {
   const { t } = useTranslation()
-  const [editing, setEditing] = useState(null)
   const here = deviceTimeZone()
   const { timeZone = here, switches = [] } = schedule ?? {}
 
-  /** Takes out the slot `removed` and puts in `added`; either may be null. */
   function replace(removed, added) {
     const { weekdays = [], ...fields } = added ?? {}
     const { data, error } = ScheduleSchema.safeParse({
@@ -71,6 +64,23 @@ export default function ModeSchedule({ schedule, disabled, onChange }) {
     onChange(data.switches.length ? data : null)
   }
 
+  const { rows, dialog } = useWeeklySlots({
+    slots: toSlots(switches),
+    newSlot: BEDTIME,
+    texts: 'modes.schedule',
+    disabled,
+    describe: ({ mode, time, weekdays }) => ({
+      icon: MODE_ICONS[mode],
+      title: t('modes.schedule.switch', {
+        mode: t(`modes.mode.${mode}`),
+        time: formatClock(time)
+      }),
+      description: describeDays(weekdays, t)
+    }),
+    Fields: SwitchFields,
+    onReplace: replace
+  })
+
   const description = [
     t('modes.schedule.description'),
     timeZone !== here && t('modes.schedule.timeZone', { timeZone })
@@ -80,38 +90,7 @@ export default function ModeSchedule({ schedule, disabled, onChange }) {
       title={t('modes.schedule.title')}
       description={description.filter(Boolean).join(' ')}
     >
-      {toSlots(switches).map((slot) => {
-        const name = t('modes.schedule.switch', {
-          mode: t(`modes.mode.${slot.mode}`),
-          time: formatClock(slot.time)
-        })
-        const days = describeDays(slot.weekdays, t)
-        return (
-          <Row
-            key={keyOf(slot)}
-            icon={MODE_ICONS[slot.mode]}
-            title={name}
-            description={days}
-            disabled={disabled}
-            onPress={() => setEditing({ slot })}
-            trailing={
-              <IconButton
-                icon={Trash}
-                label={t('modes.schedule.remove', { name, days })}
-                disabled={disabled}
-                onPress={() => replace(slot, null)}
-              />
-            }
-          />
-        )
-      })}
-      <Row
-        icon={Plus}
-        title={t('modes.schedule.add')}
-        mark={null}
-        disabled={disabled}
-        onPress={() => setEditing({ slot: null })}
-      />
+      {rows}
       {timeZone !== here && (
         <Row
           icon={Globe}
@@ -121,13 +100,7 @@ export default function ModeSchedule({ schedule, disabled, onChange }) {
           onPress={() => onChange({ switches, timeZone: here })}
         />
       )}
-      {editing && (
-        <SlotDialog
-          slot={editing.slot ?? BEDTIME}
-          onSubmit={(slot) => replace(editing.slot, slot)}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {dialog}
     </Section>
   )
 }

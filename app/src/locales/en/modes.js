@@ -51,7 +51,6 @@ export default {
     add: 'Add a switch',
     edit: 'Scheduled switch',
     switch: '{{mode}} at {{time}}',
-    remove: 'Remove {{name}}, {{days}}',
     time: 'Time'
   },
   switchers: {

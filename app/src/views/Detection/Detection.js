@@ -9,41 +9,30 @@ import Schedule from 'src/components/Detection/Schedule'
 import Zones from 'src/components/Detection/Zones'
 import { useOnline } from 'src/store/connection'
 
-function Rules({ camera, config, online, change }) {
-  const updating = camera.status === 'updating'
-  const common = { camera, disabled: updating || !online }
+function Rules(props) {
   return (
     <>
-      <StateNote camera={camera} />
-      <Kinds {...common} config={config} onChange={change} />
-      <Zones
-        {...common}
-        zones={config.zones}
-        onChange={(zones) => change('zones', zones)}
-      />
-      <Schedule
-        {...common}
-        schedule={config.schedule}
-        onChange={(schedule) => change('schedule', schedule)}
-      />
+      <StateNote camera={props.camera} />
+      <Kinds {...props} />
+      <Zones {...props} />
+      <Schedule {...props} />
     </>
   )
 }
 
 function Settings({ camera }) {
   const online = useOnline()
-  const [query, change] = useDetection(camera.id)
+  const [query, onChange] = useDetection(camera.id)
+  const updating = camera.status === 'updating'
+  const common = { camera, config: query.data, onChange }
   return (
     <QueryState query={query}>
-      {(config) => (
+      {() => (
         <>
-          {!camera.shared && <Rules {...{ camera, config, online, change }} />}
-          <OwnAlerts
-            camera={camera}
-            config={config}
-            disabled={!online}
-            onChange={change}
-          />
+          {!camera.shared && (
+            <Rules {...common} disabled={updating || !online} />
+          )}
+          <OwnAlerts {...common} disabled={!online} />
         </>
       )}
     </QueryState>
