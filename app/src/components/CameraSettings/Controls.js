@@ -30,11 +30,16 @@ function VolumeRow({ title, value, disabled, onChange }) {
 
 export default function Controls({ camera, settings, disabled, onChange }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
+  const values = { ...settings, shape: settings.shape ?? 'auto' }
   const control = (name) => ({
-    value: settings[name],
+    value: values[name],
     disabled,
     onChange: (value) => onChange(name, value)
   })
+  const texts = (name) => ({ title: t(name), description: t(`${name}Why`) })
+  const choice = (name, options) => (
+    <Segmented label={t(name)} options={options} {...control(name)} />
+  )
   const nightModes = optionsOf(NIGHT_MODES, 'cameraSettings.night')
   const shapes = SHAPES.map((value) => ({
     value,
@@ -43,35 +48,11 @@ export default function Controls({ camera, settings, disabled, onChange }) {
 
   return (
     <Section title={t('controls')}>
+      <Row {...texts('rotation')} trailing={choice('rotation', ROTATIONS)} />
+      <Row {...texts('shape')}>{choice('shape', shapes)}</Row>
       <Row
-        title={t('rotation')}
-        description={t('rotationWhy')}
-        trailing={
-          <Segmented
-            label={t('rotation')}
-            options={ROTATIONS}
-            {...control('rotation')}
-          />
-        }
-      />
-      <Row title={t('shape')} description={t('shapeWhy')}>
-        <Segmented
-          label={t('shape')}
-          options={shapes}
-          {...control('shape')}
-          value={settings.shape ?? 'auto'}
-        />
-      </Row>
-      <Row
-        title={t('nightVision')}
-        description={t('nightVisionWhy')}
-        trailing={
-          <Segmented
-            label={t('nightVision')}
-            options={nightModes}
-            {...control('nightVision')}
-          />
-        }
+        {...texts('nightVision')}
+        trailing={choice('nightVision', nightModes)}
       />
       {camera.capabilities.speaker && (
         <VolumeRow title={t('volume')} {...control('volume')} />

@@ -7,7 +7,7 @@ export default function StateNote({ camera }) {
   const { t } = useTranslation()
   const online = useOnline()
   if (camera.revoked)
-    return <Note tone="warning">{t('setup.revoke.note')}</Note>
+    return <Note tone="warning">{t('cameraSettings.revoke.note')}</Note>
   if (camera.status === 'updating')
     return camera.online ? (
       <Note>{t('cameraSettings.updating')}</Note>

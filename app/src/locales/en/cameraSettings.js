@@ -50,6 +50,14 @@ export default {
     why: 'It leaves your account, with its settings and its shares, and forgets its Wi-Fi. A camera that is offline forgets it when it next connects.',
     done: '{{name}} was reset'
   },
+  revoke: {
+    title: 'Revoke',
+    description: 'For a camera that was stolen or lost.',
+    question: 'Revoke {{name}}?',
+    why: 'It can never connect again, or read Wi-Fi details that you send later. Its events stay. It knows your present Wi-Fi password, so change that too.',
+    done: '{{name}} is revoked',
+    note: 'Revoked. This camera can no longer connect. Its events stay until you unbind it.'
+  },
   events: 'Its events',
   keepEvents: 'Keep its events',
   keepEventsWhy:

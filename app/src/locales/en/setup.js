@@ -263,14 +263,6 @@ export default {
     noMicrophone: 'This camera has no microphone.',
     done: '{{name}} is on the new network'
   },
-  revoke: {
-    title: 'Revoke',
-    description: 'For a camera that was stolen or lost.',
-    question: 'Revoke {{name}}?',
-    why: 'It can never connect again, or read Wi-Fi details that you send later. Its events stay. It knows your present Wi-Fi password, so change that too.',
-    done: '{{name}} is revoked',
-    note: 'Revoked. This camera can no longer connect. Its events stay until you unbind it.'
-  },
   walk: {
     title: 'New Router',
     menu: 'Move to a new router',

@@ -1,19 +1,12 @@
 import { CameraPatch } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { camerasApi, useCamera } from 'src/api/cameras'
+import { camerasApi } from 'src/api/cameras'
 import { useSnapshotUrl } from 'src/api/detection'
 import { useCall } from 'src/api/useCall'
-import {
-  Form,
-  Note,
-  QueryState,
-  Screen,
-  SubmitButton,
-  TextField,
-  Thumbnail
-} from 'src/components'
+import { Form, Note, SubmitButton, TextField, Thumbnail } from 'src/components'
 import { nameParams } from 'src/components/AddCamera/SetupSteps'
+import CameraScreen from 'src/components/CameraScreen'
 import GroupPicker from 'src/components/Groups/GroupPicker'
 import { ALL } from 'src/components/Home/tabs'
 
@@ -79,22 +72,20 @@ export default function NameCamera({ route, navigation }) {
   }
 
   return (
-    <Screen
-      narrow
+    <CameraScreen
+      cameraId={cameraId}
       title={t('setup.name.title')}
       description={next && t('setup.name.more', { count: rest.length })}
     >
-      <QueryState query={useCamera(cameraId)}>
-        {(camera) => (
-          <NameForm
-            camera={camera}
-            groupId={groupId}
-            submitLabel={t(next ? 'setup.name.next' : 'common.save')}
-            onSaved={goOn}
-          />
-        )}
-      </QueryState>
-    </Screen>
+      {(camera) => (
+        <NameForm
+          camera={camera}
+          groupId={groupId}
+          submitLabel={t(next ? 'setup.name.next' : 'common.save')}
+          onSaved={goOn}
+        />
+      )}
+    </CameraScreen>
   )
 }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { useCamera, useSettings } from 'src/api/cameras'
-import { QueryState, Row, Screen, Section } from 'src/components'
+import { useSettings } from 'src/api/cameras'
+import { QueryState, Row, Section } from 'src/components'
+import CameraScreen from 'src/components/CameraScreen'
 import Controls from 'src/components/CameraSettings/Controls'
 import FirmwareRow from 'src/components/CameraSettings/FirmwareRow'
 import General from 'src/components/CameraSettings/General'
 import Maintenance from 'src/components/CameraSettings/Maintenance'
-import Revoke from 'src/components/CameraSettings/Revoke'
 import StateNote from 'src/components/CameraSettings/StateNote'
 import { useOnline } from 'src/store/connection'
 
@@ -13,8 +13,7 @@ function Sections({ camera }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'cameraSettings' })
   const [settings, change] = useSettings(camera.id)
   const online = useOnline()
-  const updating = camera.status === 'updating'
-  const common = { camera, disabled: updating || !online }
+  const common = { camera, disabled: camera.status === 'updating' || !online }
 
   return (
     <>
@@ -28,28 +27,17 @@ function Sections({ camera }) {
         <Row title={t('serial')} value={camera.serial} />
         {!camera.capabilities.onServer && <FirmwareRow camera={camera} />}
       </Section>
-      {/* A camera that has died during its update can still be removed. */}
-      <Maintenance
-        camera={camera}
-        disabled={(updating && camera.online) || !online}
-      />
-      <Revoke camera={camera} />
+      <Maintenance camera={camera} />
     </>
   )
 }
 
 export default function CameraSettings({ route }) {
   const { t } = useTranslation()
-  const camera = useCamera(route.params.cameraId)
+  const { cameraId } = route.params
   return (
-    <Screen
-      narrow
-      title={t('cameraSettings.title')}
-      description={camera.data?.name}
-    >
-      <QueryState query={camera}>
-        {(data) => <Sections camera={data} />}
-      </QueryState>
-    </Screen>
+    <CameraScreen cameraId={cameraId} title={t('cameraSettings.title')}>
+      {(camera) => <Sections camera={camera} />}
+    </CameraScreen>
   )
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useCamera } from 'src/api/cameras'
 import { useDetection } from 'src/api/detection'
-import { QueryState, Screen } from 'src/components'
+import { QueryState } from 'src/components'
+import CameraScreen from 'src/components/CameraScreen'
 import StateNote from 'src/components/CameraSettings/StateNote'
 import Kinds from 'src/components/Detection/Kinds'
 import OwnAlerts from 'src/components/Detection/OwnAlerts'
@@ -41,16 +42,12 @@ function Settings({ camera }) {
 
 export default function Detection({ route }) {
   const { t } = useTranslation()
-  const query = useCamera(route.params.cameraId)
+  const { cameraId } = route.params
+  const shared = useCamera(cameraId).data?.shared
+  const title = t(shared ? 'live.links.alerts' : 'detection.title')
   return (
-    <Screen
-      narrow
-      title={t(query.data?.shared ? 'live.links.alerts' : 'detection.title')}
-      description={query.data?.name}
-    >
-      <QueryState query={query}>
-        {(camera) => <Settings key={camera.id} camera={camera} />}
-      </QueryState>
-    </Screen>
+    <CameraScreen cameraId={cameraId} title={title}>
+      {(camera) => <Settings key={camera.id} camera={camera} />}
+    </CameraScreen>
   )
 }

@@ -2,9 +2,9 @@ import { Box } from '@gluestack-ui/themed'
 import { ShareBody } from 'protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useCamera } from 'src/api/cameras'
 import { useInvite, useSharesQuery } from 'src/api/shares'
-import { Form, QueryState, Screen, Section, SubmitButton } from 'src/components'
+import { Form, QueryState, Section, SubmitButton } from 'src/components'
+import CameraScreen from 'src/components/CameraScreen'
 import InviteFields, {
   NEW_INVITATION
 } from 'src/components/Sharing/InviteFields'
@@ -16,7 +16,6 @@ export default function Sharing({ route }) {
   const { t } = useTranslation()
   const { cameraId } = route.params
   const online = useOnline()
-  const cameraQuery = useCamera(cameraId)
   const sharesQuery = useSharesQuery()
   const invite = useInvite()
   const [invited, setInvited] = useState(null)
@@ -28,40 +27,31 @@ export default function Sharing({ route }) {
   }
 
   return (
-    <Screen
-      title={t('sharing.title')}
-      description={cameraQuery.data?.name}
-      narrow
-    >
-      <QueryState query={cameraQuery}>
-        {(camera) => (
-          <>
-            <Section title={t('sharing.inviteTitle')}>
-              <Box p="$4">
-                <Form
-                  initialValues={NEW_INVITATION}
-                  schema={ShareBody}
-                  onSubmit={submit}
-                >
-                  <InviteFields />
-                  <SubmitButton
-                    label={t('sharing.invite')}
-                    disabled={!online}
-                  />
-                </Form>
-              </Box>
-            </Section>
-            <Section title={t('sharing.people')}>
-              <QueryState query={sharesQuery}>
-                {(shares) => <ShareList camera={camera} shares={shares} />}
-              </QueryState>
-            </Section>
-          </>
-        )}
-      </QueryState>
-      {invited && (
-        <LinkDialog share={invited} onClose={() => setInvited(null)} />
+    <CameraScreen cameraId={cameraId} title={t('sharing.title')}>
+      {(camera) => (
+        <>
+          <Section title={t('sharing.inviteTitle')}>
+            <Box p="$4">
+              <Form
+                initialValues={NEW_INVITATION}
+                schema={ShareBody}
+                onSubmit={submit}
+              >
+                <InviteFields />
+                <SubmitButton label={t('sharing.invite')} disabled={!online} />
+              </Form>
+            </Box>
+          </Section>
+          <Section title={t('sharing.people')}>
+            <QueryState query={sharesQuery}>
+              {(shares) => <ShareList camera={camera} shares={shares} />}
+            </QueryState>
+          </Section>
+          {invited && (
+            <LinkDialog share={invited} onClose={() => setInvited(null)} />
+          )}
+        </>
       )}
-    </Screen>
+    </CameraScreen>
   )
 }
