@@ -1,4 +1,5 @@
 import { isLoopback } from '#protocol'
+import { converter } from '../camera/media/converter.js'
 import { startServer } from '../server/index.js'
 import { fingerprintOf } from '../server/tls/welcome.js'
 import { agentsFolder, createAgents } from './agents.js'
@@ -30,7 +31,11 @@ async function addressLines({ addresses: { url, all }, tls }) {
 
 /** Runs the server and its own cameras until the process ends. Returns the lines for the operator. */
 export async function startServing({ sources, logLevel, ...options }) {
-  const server = await startServer({ ...options, log: createLog(logLevel) })
+  const server = await startServer({
+    ...options,
+    converter,
+    log: createLog(logLevel)
+  })
   const { parts } = server
   const agents = createAgents({ folder: agentsFolder(parts), log: parts.log })
   const ipCameras = runIpCameras(parts, agents)

@@ -1401,8 +1401,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: &a4
-        - session: []
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -1617,8 +1616,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: &a3
-        - session: []
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -1842,7 +1840,7 @@ paths:
                 keepPrivate:
                   type: boolean
               additionalProperties: false
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2055,7 +2053,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a4
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -2076,7 +2074,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a4
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -2086,7 +2084,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2102,7 +2100,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2191,7 +2189,7 @@ paths:
                     - 4:3
                     - 9:16
               additionalProperties: false
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2246,7 +2244,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2470,7 +2468,7 @@ paths:
                           - sound
                     - type: 'null'
               additionalProperties: false
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2596,7 +2594,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2614,7 +2612,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: &a7 []
+      security: &a4 []
       parameters:
         - schema:
             type: string
@@ -2630,7 +2628,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2656,7 +2654,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2715,7 +2713,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -2764,7 +2762,7 @@ paths:
       tags:
         - agent
       description: For camera agents.
-      security: &a6
+      security: &a3
         - camera: []
       responses:
         '200':
@@ -2775,8 +2773,7 @@ paths:
       tags:
         - ip-cameras
       description: For the home's administrator. Anyone else gets 403.
-      security: &a5
-        - session: []
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -2807,7 +2804,7 @@ paths:
       tags:
         - ip-cameras
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -2867,7 +2864,7 @@ paths:
               required:
                 - address
               additionalProperties: false
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -3274,7 +3271,7 @@ paths:
                   maxLength: 128
                   pattern: ^[^\p{Cc}\p{Cs}]*$
               additionalProperties: false
-      security: *a5
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -4921,7 +4918,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5047,7 +5044,7 @@ paths:
                   pattern: ^[\w-]{1,64}$
               required:
                 - inviteeContact
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5280,7 +5277,7 @@ paths:
       tags:
         - shares
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5296,7 +5293,7 @@ paths:
       tags:
         - shares
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5331,7 +5328,7 @@ paths:
                       format: date-time
                       pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
                     - type: 'null'
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5432,7 +5429,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -5836,7 +5833,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a6
+      security: *a3
       responses:
         '200':
           description: Default Response
@@ -5887,7 +5884,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a6
+      security: *a3
       responses:
         '200':
           description: Default Response
@@ -5938,7 +5935,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a6
+      security: *a3
       responses:
         '200':
           description: Default Response
@@ -5968,7 +5965,7 @@ paths:
       tags:
         - events
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6053,7 +6050,7 @@ paths:
       tags:
         - events
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6069,13 +6066,18 @@ paths:
       tags:
         - events
       description: For the camera's owner and those with an accepted share.
-      security: *a3
       parameters:
+        - schema:
+            type: string
+          in: query
+          name: prepare
+          required: false
         - schema:
             type: string
           in: path
           name: id
           required: true
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6094,6 +6096,8 @@ paths:
                     type: string
                     format: date-time
                     pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                  preparing:
+                    type: boolean
                 required:
                   - url
                   - downloadUrl
@@ -6106,7 +6110,7 @@ paths:
       tags:
         - events
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6409,7 +6413,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner. A family member gets 403.
-      security: *a4
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6427,7 +6431,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a7
+      security: *a4
       parameters:
         - schema:
             type: string
@@ -6456,20 +6460,25 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a7
+      security: *a4
       responses:
         '200':
           description: Default Response
   /watch/{grant}/clips/{name}:
     get:
-      summary: A clip of the event's player, as MP4 with byte ranges
+      summary: "A clip of the event's player, as MP4 with byte ranges: as it was
+        recorded, unless `converted`"
       tags:
         - watch
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a7
       parameters:
+        - schema:
+            type: string
+          in: query
+          name: converted
+          required: false
         - schema:
             type: string
           in: path
@@ -6480,6 +6489,7 @@ paths:
           in: path
           name: name
           required: true
+      security: *a4
       responses:
         '200':
           description: Default Response
@@ -6491,7 +6501,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a7
+      security: *a4
       parameters:
         - schema:
             type: string
@@ -6509,7 +6519,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a7
+      security: *a4
       parameters:
         - schema:
             type: string
@@ -6530,12 +6540,41 @@ paths:
                     type:
                       - string
                       - 'null'
+                  h265:
+                    type: boolean
+                  fallbacks:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        url:
+                          type: string
+                        streamType:
+                          type:
+                            - string
+                            - 'null'
+                      required:
+                        - url
+                        - streamType
+                      additionalProperties: false
                   startSec:
                     type: number
+                  clipKey:
+                    type:
+                      - string
+                      - 'null'
+                  durationSec:
+                    type:
+                      - number
+                      - 'null'
                 required:
                   - url
                   - streamType
+                  - h265
+                  - fallbacks
                   - startSec
+                  - clipKey
+                  - durationSec
                 additionalProperties: false
   /watch/{grant}/stream:
     get:
@@ -6557,7 +6596,31 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a7
+      security: *a4
+      responses:
+        '200':
+          description: Default Response
+  /watch/{grant}/converted:
+    get:
+      summary: An event converted to H.264, as fragmented MP4; 503 while too many are
+      tags:
+        - watch
+      description:
+        The URL is the credential. It lasts 15 minutes, and no longer than
+        the access behind it.
+      parameters:
+        - schema:
+            type: number
+            minimum: 0
+          in: query
+          name: fromSec
+          required: true
+        - schema:
+            type: string
+          in: path
+          name: grant
+          required: true
+      security: *a4
       responses:
         '200':
           description: Default Response
@@ -6594,7 +6657,7 @@ paths:
       tags:
         - cameras
       description: For the camera's owner and those with an accepted share.
-      security: *a3
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6655,7 +6718,7 @@ paths:
       tags:
         - alert-addresses
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6729,7 +6792,7 @@ paths:
                 - kind
                 - url
               additionalProperties: false
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6739,7 +6802,7 @@ paths:
       tags:
         - alert-addresses
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       parameters:
         - schema:
             type: string
@@ -6755,7 +6818,7 @@ paths:
       tags:
         - mail-server
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6838,7 +6901,7 @@ paths:
                 - host
                 - port
               additionalProperties: false
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6847,7 +6910,7 @@ paths:
       tags:
         - mail-server
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6857,7 +6920,7 @@ paths:
       tags:
         - mail-server
       description: For the home's administrator. Anyone else gets 403.
-      security: *a5
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6882,7 +6945,7 @@ paths:
           in: path
           name: id
           required: true
-      security: *a3
+      security: *a2
       responses:
         '200':
           description: Default Response
@@ -6919,7 +6982,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a7
+      security: *a4
       responses:
         '200':
           description: Default Response
@@ -6951,7 +7014,7 @@ paths:
           in: path
           name: grant
           required: true
-      security: *a7
+      security: *a4
       responses:
         '200':
           description: Default Response
@@ -6963,7 +7026,7 @@ paths:
       description:
         The URL is the credential. It lasts 15 minutes, and no longer than
         the access behind it.
-      security: *a7
+      security: *a4
       parameters:
         - schema:
             type: string
@@ -6979,7 +7042,7 @@ paths:
       tags:
         - agent
       description: For camera agents.
-      security: *a6
+      security: *a3
       responses:
         '200':
           description: Default Response

@@ -87,14 +87,31 @@ export const ClipUrl = z.object({
   url: z.string(),
   downloadUrl: z.string(),
   fileName: z.string(),
-  expiresAt: Time
+  expiresAt: Time,
+  /** Only with `prepare`: the clip is still being converted, so ask again. */
+  preparing: z.boolean().optional()
 })
 
-/** What the watch page plays: a finished MP4, or with `streamType` one that grows. */
-export const WatchSource = z.object({
+export const ClipQuery = z.object({
+  /** Starts any conversion that the clip needs, and waits a few seconds for it. */
+  prepare: z.stringbool().default(false)
+})
+
+/** An MP4 with byte ranges, or with `streamType` a fragmented one that starts at `?fromSec=`. */
+const WatchVideo = z.object({
   url: z.string(),
-  streamType: z.string().nullable(),
-  startSec: z.number()
+  streamType: z.string().nullable()
+})
+
+/** What the watch page plays. One that cannot, for lack of `h265` or of streams, takes the first fallback that it can. */
+export const WatchSource = WatchVideo.extend({
+  h265: z.boolean(),
+  fallbacks: z.array(WatchVideo),
+  startSec: z.number(),
+  /** Null while the event goes on. */
+  clipKey: z.string().nullable(),
+  /** The clip's length, where the server knows it. */
+  durationSec: z.number().nullable()
 })
 
 /** `POST /events/seen` clears `unseenAlerts`, for every camera unless one of these narrows it. */

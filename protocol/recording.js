@@ -8,7 +8,7 @@ export const MAX_PIECE_BYTES = 8 * 2 ** 20
 export const RECORD = {
   /** A RecordingFormat as JSON. It comes first, and again when it changes. */
   format: 0,
-  /** H.264 frames, as length-prefixed NAL units. */
+  /** H.264 or H.265 frames, as length-prefixed NAL units. */
   key: 1,
   delta: 2,
   /** One AAC-LC frame, mono, at SOUND_RATE. */
@@ -17,17 +17,25 @@ export const RECORD = {
 export const SAMPLES_PER_AAC_FRAME = 1024
 
 const Pixels = z.int().min(1).max(16_384)
+const Configuration = z.base64().min(8).max(4096).optional()
 
-export const RecordingFormat = z.object({
-  width: Pixels,
-  height: Pixels,
-  /** The width on screen, which differs when pixels are not square. */
-  shownWidth: Pixels.optional(),
-  rotation: z.literal([0, 180]).default(0),
-  /** H.264's decoder configuration record. */
-  avcC: z.base64().min(8).max(4096),
-  sound: z.boolean()
-})
+export const RecordingFormat = z
+  .object({
+    width: Pixels,
+    height: Pixels,
+    /** The width on screen, which differs when pixels are not square. */
+    shownWidth: Pixels.optional(),
+    rotation: z.literal([0, 180]).default(0),
+    /** The agent's own night vision was on, and is yet to be applied to the picture. */
+    night: z.boolean().default(false),
+    /** False when even a browser that knows the codec cannot show it as it is, as with B-frames. */
+    playable: z.boolean().default(true),
+    /** The decoder configuration record: H.264's or H.265's. */
+    avcC: Configuration,
+    hvcC: Configuration,
+    sound: z.boolean()
+  })
+  .refine(({ avcC, hvcC }) => !avcC !== !hvcC)
 
 export function packRecord({ kind, time, data }) {
   const bytes = new Uint8Array(RECORD_HEADER_BYTES + data.length)

@@ -16,6 +16,9 @@ import { createChores } from './chores.js'
 import { openClock } from './clock.js'
 import { createLinks } from './devices/links.js'
 import { createClips } from './events/clips.js'
+import { createConversion } from './events/conversion.js'
+import { createCopies } from './events/copies.js'
+import { createFiles } from './events/files.js'
 import { createRecordings } from './events/recordings.js'
 import { acceptReports } from './events/reports.js'
 import { createFirmwareJobs } from './firmware/jobs.js'
@@ -118,6 +121,10 @@ export async function createParts({ config, log, db, vault }, onClose) {
     phones,
     chores
   })
+  const conversion = createConversion({ config, log })
+  const copies = createCopies({ db, storage, recordings, conversion, log })
+  onClose(copies.close)
+  const files = createFiles({ clips, copies, conversion, log })
   const takeReport = acceptReports({
     config,
     db,
@@ -211,6 +218,8 @@ export async function createParts({ config, log, db, vault }, onClose) {
     takeReport,
     clips,
     recordings,
+    conversion,
+    files,
     bind,
     unbinding,
     cameraList,

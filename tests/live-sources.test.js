@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict'
-import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import { args } from '../camera/media/ffmpeg.js'
 import { startMedia } from '../camera/media/testing.js'
-import { writeClip } from '../camera/events/testing.js'
+import { recordingOf } from '../camera/events/testing.js'
+import { clipOf } from '../server/events/testing.js'
+import { addRecording } from './events/recordings.js'
 import { launchBrowser, startHome, until } from './support/index.js'
 import { makeSource, openPlayer, streamUrl } from './support/player.js'
 
@@ -46,14 +47,13 @@ async function assertMovesInOrder(page) {
   )
 }
 
-async function clipOf(t, source) {
+async function recordSource(t, source) {
   const media = await startMedia(t, { source })
   const records = []
   const recording = media.record((record) => records.push(record))
   await until(() => records.length > 20)
   recording.close()
-  await writeClip(records, `${source}.mp4`)
-  return `data:video/mp4;base64,${await readFile(`${source}.mp4`, 'base64')}`
+  return recordingOf(records)
 }
 
 test('video that browsers cannot decode still plays, in order, in HD, in SD and as a clip', async (t) => {
@@ -81,9 +81,11 @@ test('video that browsers cannot decode still plays, in order, in HD, in SD and 
       await camera.agent.program.stop()
       await page.close()
 
+      const id = await addRecording(camera, await recordSource(t, source))
+      const base64 = (await clipOf(owner, id)).toString('base64')
       const clip = await context.newPage()
       await clip.setContent(
-        `<video muted autoplay loop src="${await clipOf(t, source)}"></video>`
+        `<video muted autoplay loop src="data:video/mp4;base64,${base64}"></video>`
       )
       await assertMovesInOrder(clip)
       await clip.close()

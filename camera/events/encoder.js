@@ -91,18 +91,13 @@ export function startEncoder(write, { sound, log }) {
       log
     )
 
-  function setFormat(time, { config, width, height, shownWidth, rotation }) {
-    const avcC = Buffer.from(config)
-    const format = {
-      width,
-      height,
-      shownWidth,
-      rotation,
-      sound,
-      avcC: avcC.toString('base64')
-    }
+  function setFormat(time, { codec, config, ...picture }) {
+    const record = Buffer.from(config)
+    const name = codec === 'h265' ? 'hvcC' : 'avcC'
+    const format = { ...picture, sound, [name]: record.toString('base64') }
     add(RECORD.format, time, Buffer.from(JSON.stringify(format)))
-    sets = parameterSets(avcC)
+    // Only keyframes of release 0.1.0, which are H.264, can lack them.
+    sets = codec === 'h265' ? Buffer.alloc(0) : parameterSets(record)
     for (const frame of early.splice(0)) add(RECORD.sound, ...frame)
   }
 

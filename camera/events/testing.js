@@ -22,13 +22,20 @@ export const SECRET = 'ab'.repeat(32)
 // It holds no parameter sets, so frames stay as they are given.
 const FORMAT = { width: 2, height: 2, config: [1, 100, 0, 31, 255, 224, 0] }
 
-/** Writes the clip that camera and server would make of the packets of `media.record`. */
-export async function writeClip(packets, path, { sound = false } = {}) {
+/** The recording that a camera would make of the packets of `media.record`. */
+export async function recordingOf(packets, { sound = false } = {}) {
   const records = []
   const encoder = startEncoder((record) => records.push(record), { sound, log })
   packets.forEach(encoder.push)
   await encoder.finish()
-  const recording = Buffer.concat(records)
+  // All the sound comes last here, where a camera's comes among the frames.
+  const timeOf = (record) => readRecords(record).records[0].time
+  return Buffer.concat(records.sort((a, b) => timeOf(a) - timeOf(b)))
+}
+
+/** Writes the clip that a server would make of that. */
+export async function writeClip(packets, path, options) {
+  const recording = await recordingOf(packets, options)
   const index = new RecordingIndex()
   index.check(recording)()
   await writeFile(path, Buffer.concat([clipHeader(index), recording]))

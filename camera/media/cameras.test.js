@@ -130,6 +130,24 @@ test('a squeezed picture takes the shape that its owner sets, and a turned one i
   )
 })
 
+test('H.265 and night vision are recorded as the camera sends them, with no encoder', async (t) => {
+  const camera = await serveCamera(t, {
+    main: { pictures: h265, codec: 'h265' }
+  })
+  const media = await startMedia(t, { source: camera.url('main') })
+  const { formats } = startRecording(t, media)
+  media.configure({ nightVision: 'on', rotation: 180 })
+  await until(() => formats.length > 1)
+  assert.deepEqual(
+    formats.map(({ codec, night, rotation }) => [codec, night, rotation]),
+    [
+      ['h265', false, 0],
+      ['h265', true, 180]
+    ]
+  )
+  assert.equal(countEncoders(), 0)
+})
+
 describe('faults', { concurrency: true }, () => {
   test('rare keyframes are waited for on one connection, and then the picture stays', async (t) => {
     const codec = args`${H264} -g 1000`
@@ -219,7 +237,7 @@ describe('faults', { concurrency: true }, () => {
     await assertSpacing(t, media, 200, 15)
   })
 
-  test('after a change of size, a recording keeps the old size and snapshots have the new one', async (t) => {
+  test('after a change of size, a recording and snapshots have the new one', async (t) => {
     const pictures = [...small]
     const camera = await serveCamera(t, { main: { pictures } })
     const media = await startMedia(t, { source: camera.url('main') })
@@ -227,7 +245,7 @@ describe('faults', { concurrency: true }, () => {
     const frames = await watch(t, media, 'HD')
     for (const [i, picture] of large.entries()) pictures[i] = picture
     await until(() => formats.length > 1 && frames.at(-1).format.width === 1280)
-    assert.deepEqual(formats.map(sizeOf), ['320x180', '320x180'])
+    assert.deepEqual(formats.map(sizeOf), ['320x180', '1280x720'])
     assert.deepEqual(
       times,
       times.toSorted((a, b) => a - b)

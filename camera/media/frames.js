@@ -138,7 +138,8 @@ export function createLiveReader(codec, allocate) {
       if (!frame) return null
       // Frames that are shown out of order have their stamps out of order too.
       frame.at = place(frame.format.reorders ? NaN : time)
-      if (frame.at - keyAt > MAX_KEY_INTERVAL_MS) frame.format.playable = false
+      if (frame.at - keyAt > MAX_KEY_INTERVAL_MS)
+        Object.assign(frame.format, { playable: false, rareKeyframes: true })
       if (frame.key) keyAt = frame.at
       return frame
     }

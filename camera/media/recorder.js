@@ -4,21 +4,20 @@ import { filtersFor } from './filters.js'
 import { shownSize, sizeFor } from './sizes.js'
 import { startEncoder } from './transcoder.js'
 
+/** Motion JPEG is too large to store, and with rare keyframes a clip would begin up to a minute early. */
+const isCopyable = ({ codec, rareKeyframes }) =>
+  codec !== 'mjpeg' && !rareKeyframes
+
 /**
  * Calls `write` with the frames of `track` and the blocks of `sounds`, from `preRollMs` ago or the keyframe before.
- * Sound stays 16-bit PCM. The video is H.264 of one size: the camera's own for as long as that will do, and encoded
- * from then on.
+ * Sound stays 16-bit PCM. The video is the camera's own for as long as that can be kept, and encoded from then on.
  *
- * `settings()` gives the present `shape`, `rotation` and `night`. The first two are noted in the format as they are at
- * the start, for the player to apply. Only night vision and a later turn need encoding.
+ * `settings()` gives the present `shape`, `rotation` and `night`. The camera's own video is only marked with them, at
+ * its keyframes. They are applied when it is played.
  */
 export function record(write, options) {
   const { track, sounds, settings = () => ({}), preRollMs = 0, log } = options
-  const { shape, rotation } = settings()
-  const filtersNow = () =>
-    filtersFor({ ...settings(), rotation: settings().rotation !== rotation })
-  const isCopyable = ({ codec, playable }) =>
-    codec === 'h264' && playable && !filtersNow().length
+  const { shape } = settings()
 
   const from = performance.now() - preRollMs
   const kept = track.since(from)
@@ -28,18 +27,22 @@ export function record(write, options) {
     backlog = backlog.slice(backlog.findIndex(({ at }) => at >= from))
   const startedAt = backlog[0]?.at ?? performance.now()
   const save = (packet) => write(Buffer.from(packet.buffer))
-  let size, format, encoder
+  const timeOf = ({ at }) => Math.max(0, at - startedAt)
+  let size, savedFormat, encoder
 
-  function saveFrame(frame) {
-    const time = Math.max(0, frame.at - startedAt)
-    if (format !== frame.format)
-      save(packFormat('HD', time, { ...frame.format, ...size, rotation }))
-    format = frame.format
-    save(packFrame('HD', time, frame))
+  function saveFrame(frame, marks) {
+    if (frame.key) {
+      const format = { ...frame.format, ...marks }
+      const description = packFormat('HD', 0, format).join()
+      if (description !== savedFormat)
+        save(packFormat('HD', timeOf(frame), format))
+      savedFormat = description
+    }
+    if (savedFormat) save(packFrame('HD', timeOf(frame), frame))
   }
 
   function encodeFrom(frame) {
-    const filters = filtersNow()
+    const filters = filtersFor(settings())
     if (encoder?.filters === filters.join()) return
     encoder?.stop()
     size ??= sizeFor('HD', shownSize(frame.format, shape))
@@ -49,12 +52,10 @@ export function record(write, options) {
   }
 
   function onFrame(frame) {
-    const { width, height } = frame.format
-    const fits = !size || (width === size.width && height === size.height)
-    if (encoder || !fits || !isCopyable(frame.format)) return encodeFrom(frame)
-    if (!size && !frame.key) return
-    size ??= { width, height, shownWidth: shownSize(frame.format, shape).width }
-    saveFrame(frame)
+    if (encoder || !isCopyable(frame.format)) return encodeFrom(frame)
+    const { rotation, night } = settings()
+    const shownWidth = shownSize(frame.format, shape).width
+    saveFrame(frame, { rotation, night, shownWidth })
   }
 
   function onBlock({ at, pcm }) {

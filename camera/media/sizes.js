@@ -1,4 +1,4 @@
-const LONGEST_SIDE = { HD: 1920, SD: 640, detection: 640 }
+const LONGEST_SIDE = { file: 3840, HD: 1920, SD: 640, detection: 640 }
 export const MAX_FPS = { HD: 30, SD: 20, detection: 5 }
 
 const even = (length) => Math.max(2, 2 * Math.round(length / 2))
@@ -15,7 +15,7 @@ export function shownSize(format, shape = 'auto') {
   return { width: widthFor(format, across / down), height }
 }
 
-/** The size of what is made for `use`: 'HD', 'SD' or 'detection'. SD is smaller than HD even for a small source. */
+/** The size of what is made for `use`: 'file', 'HD', 'SD' or 'detection'. SD is smaller than HD even for a small source. */
 export function sizeFor(use, { width, height }) {
   const scale = Math.min(
     use === 'SD' ? 0.75 : 1,

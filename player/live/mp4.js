@@ -1,30 +1,13 @@
 // Wraps H.264 and H.265 as the fragmented MP4 that Media Source Extensions take.
 import generator from 'mux.js/lib/mp4/mp4-generator.js'
+import { codecName } from '../../protocol/live/codecName.js'
 
 const TICKS_PER_MS = 90
 const TRACK = { id: 1, type: 'video' }
 // What mux.js writes into an avcC record besides one parameter set.
 const RECORD_FIELDS_BYTES = 9
 
-const hex = (bytes) =>
-  Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0'))
-
-/** The name that ISO 14496-15 gives an H.265 stream: profile, compatible profiles, tier and level, constraints. */
-function h265Name(hvcC) {
-  let compatible = 0
-  for (let bit = 0; bit < 32; bit++)
-    compatible += ((hvcC[2 + (bit >> 3)] >> (7 - (bit & 7))) & 1) * 2 ** bit
-  const level = (hvcC[1] & 32 ? 'H' : 'L') + hvcC[12]
-  return `hvc1.${hvcC[1] & 31}.${compatible.toString(16)}.${level}.${hex([hvcC[6]])}`
-}
-
-export function mimeType({ codec, config }) {
-  const name =
-    codec === 'h265'
-      ? h265Name(config)
-      : `avc1.${hex(config.subarray(1, 4)).join('')}`
-  return `video/mp4; codecs="${name}"`
-}
+export const mimeType = (format) => `video/mp4; codecs="${codecName(format)}"`
 
 /**
  * mux.js writes only H.264 headers. One for H.265 differs in two box names and the configuration record, so a header is

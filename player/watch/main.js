@@ -24,6 +24,10 @@ let firstSource = JSON.parse(document.getElementById('data').textContent)
 let current
 let attempt
 let failures = 0
+// Main profile at level 5.1, which covers 4K.
+let showsH265 = Boolean(
+  video.canPlayType('video/mp4; codecs="hvc1.1.6.L153.B0"')
+)
 
 class NotYet extends Error {}
 
@@ -34,15 +38,25 @@ async function askForSource(signal) {
   return response.json()
 }
 
+/** The first of a source's videos that this browser can play. */
+function choose({ fallbacks, ...source }) {
+  const others = fallbacks.map((each) => ({ ...source, ...each, h265: false }))
+  const chosen = [source, ...others].find(
+    ({ h265, streamType }) =>
+      (showsH265 || !h265) && (!streamType || canStream(streamType))
+  )
+  if (chosen) return chosen
+  // Without Media Source Extensions, the finished clip must be awaited.
+  throw source.clipKey ? new Error('This browser lacks H.265') : new NotYet()
+}
+
 /** Waits until there is something to play. */
 const fetchSource = (signal) =>
   retry(
     async () => {
       const source = firstSource ?? (await askForSource(signal))
       firstSource = null
-      // Without Media Source Extensions, the finished clip must be awaited.
-      if (source.streamType && !canStream) throw new NotYet()
-      return source
+      return choose(source)
     },
     {
       signal,
@@ -63,15 +77,23 @@ function start() {
   })
 }
 
-function playClip({ url }, fromSec, carryingOn) {
+/** Where a clip of `durationSec` starts, and what happens there. One that has nothing to carry on with ends. */
+function startOf(durationSec, fromSec, carryingOn) {
+  if (fromSec <= durationSec - END_SEC) return { sec: fromSec, onReady: start }
+  if (!carryingOn) return { sec: Math.max(0, durationSec - 2), onReady: start }
+  return {
+    sec: durationSec - END_SEC / 10,
+    onReady: () => send({ type: 'ended' })
+  }
+}
+
+function playClip({ url, h265 }, fromSec, carryingOn) {
   video.onloadedmetadata = () => {
-    const atEnd = fromSec > video.duration - END_SEC
-    if (atEnd && carryingOn) {
-      video.currentTime = video.duration - END_SEC / 10
-      return send({ type: 'ended' })
-    }
-    video.currentTime = atEnd ? Math.max(0, video.duration - 2) : fromSec
-    start()
+    // A browser that cannot decode the picture may play the sound alone.
+    if (h265 && !video.videoWidth) return recover(fromSec)
+    const { sec, onReady } = startOf(video.duration, fromSec, carryingOn)
+    video.currentTime = sec
+    onReady()
   }
   video.src = url
 }
@@ -79,24 +101,24 @@ function playClip({ url }, fromSec, carryingOn) {
 async function open(fromSec, { carryingOn = false } = {}) {
   attempt?.abort()
   const { signal } = (attempt = new AbortController())
+  video.onerror = null
   try {
     current = await fetchSource(signal)
     fromSec ??= current.startSec
     video.onloadedmetadata = null
+    video.onerror = () => recover(fromSec)
     if (!current.streamType) return playClip(current, fromSec, carryingOn)
-    await playStream(video, current, fromSec, {
-      signal,
-      onReady(sec) {
-        video.currentTime = sec
-        start()
-      }
-    })
+    const length = current.durationSec ?? Infinity
+    const { sec, onReady } = startOf(length, fromSec, carryingOn)
+    await playStream(video, current, sec, { signal, onReady })
   } catch {
     if (!signal.aborted) recover(fromSec)
   }
 }
 
 function recover(fromSec) {
+  // A device may claim H.265 and still fail on this camera's.
+  if (current?.h265) showsH265 = false
   if (++failures < MAX_FAILURES) return open(video.currentTime || fromSec)
   attempt.abort()
   send({ type: 'failed' })
@@ -114,7 +136,7 @@ async function follow() {
   if (latest.startSec > Math.max(before.startSec, video.currentTime + 1))
     return open()
   if (!video.ended) return
-  if (latest.streamType || latest.url !== before.url)
+  if (!latest.clipKey || latest.clipKey !== before.clipKey)
     open(video.currentTime, { carryingOn: true })
   else send({ type: 'ended' })
 }
@@ -123,18 +145,7 @@ video.onplaying = () => send({ type: 'playing' })
 video.ontimeupdate = () =>
   video.readyState && send({ type: 'time', sec: video.currentTime })
 video.onpause = () => send({ type: 'paused' })
-video.onerror = () => recover()
 video.onended = follow
-// A stream holds nothing from before the moment at which it began.
-video.onseeking = () => {
-  const { buffered, currentTime } = video
-  if (
-    current?.streamType &&
-    buffered.length &&
-    currentTime < buffered.start(0) - END_SEC
-  )
-    open(currentTime)
-}
 onMessage(({ type, shown }) => {
   if (type === 'changed') follow()
   if (type === 'controls') video.controls = shown

@@ -1,36 +1,115 @@
 const Source = window.MediaSource ?? window.ManagedMediaSource
+// Loading rests once this much lies ahead, so that the server converts nothing for a viewer who has paused.
+const AHEAD_SEC = { most: 30, least: 15 }
+// A load that carries on begins this much early, so that neither picture nor sound has a gap.
+const OVERLAP_SEC = 0.5
+const NEAR_SEC = 0.01
 
-export const canStream = Boolean(Source)
+export const canStream = (type) => Boolean(Source?.isTypeSupported(type))
 
-const next = (target, name) =>
-  new Promise((resolve) =>
-    target.addEventListener(name, resolve, { once: true })
-  )
+/** Waits for one of these events. */
+const next = (target, ...names) =>
+  new Promise((resolve) => {
+    function done() {
+      for (const name of names) target.removeEventListener(name, done)
+      resolve()
+    }
+    for (const name of names) target.addEventListener(name, done)
+  })
 
-/** Feeds `video` a recording that is still growing. Resolves when the event has ended. */
+const rangesOf = ({ buffered }) =>
+  Array.from(buffered, (_, at) => ({
+    start: buffered.start(at),
+    end: buffered.end(at)
+  }))
+
+/**
+ * Feeds `video` a recording that is still growing or is being converted, from `fromSec` and from wherever the viewer
+ * then seeks to. Calls `onReady` once there is something to play. It goes on until `signal` aborts, or it fails.
+ */
 export async function playStream(
   video,
-  { url, streamType },
+  { url, streamType, durationSec },
   fromSec,
   { signal, onReady }
 ) {
   const source = new Source()
   video.src = URL.createObjectURL(source)
-  const [response] = await Promise.all([
-    fetch(`${url}?fromSec=${fromSec}`, { signal }),
-    next(source, 'sourceopen')
-  ])
-  URL.revokeObjectURL(video.src)
-  if (!response.ok) throw new Error(`The server answered ${response.status}`)
-  const buffer = source.addSourceBuffer(streamType)
-  const reader = response.body.getReader()
+  const opened = next(source, 'sourceopen')
+  let buffer, loading, ownSeek
+  let endSec = Infinity
   let started = false
-  for (let chunk; !(chunk = await reader.read()).done;) {
-    buffer.appendBuffer(chunk.value)
-    await next(buffer, 'updateend')
-    if (started || !buffer.buffered.length) continue
-    started = true
-    onReady(Math.max(fromSec, buffer.buffered.start(0)))
+
+  const position = () => (started ? video.currentTime : fromSec)
+  const loadedUntil = () =>
+    buffer &&
+    rangesOf(buffer).find(
+      ({ start, end }) =>
+        start - NEAR_SEC <= position() && position() <= end + NEAR_SEC
+    )?.end
+
+  async function addBuffer() {
+    await opened
+    URL.revokeObjectURL(video.src)
+    if (durationSec) source.duration = durationSec
+    return source.addSourceBuffer(streamType)
   }
-  source.endOfStream()
+
+  function startIfLoaded() {
+    const [range] = rangesOf(buffer)
+    if (started || !range) return
+    started = true
+    video.currentTime = ownSeek = Math.max(fromSec, range.start)
+    onReady()
+  }
+
+  /** Loads from `sec` until enough lies ahead, or the recording ends. */
+  async function load(sec, signal) {
+    const response = await fetch(`${url}?fromSec=${sec}`, { signal })
+    const busySec = response.headers.get('retry-after')
+    if (busySec)
+      return new Promise((resolve) => setTimeout(resolve, busySec * 1000))
+    if (!response.ok) throw new Error(`The server answered ${response.status}`)
+    buffer ??= await addBuffer()
+    // The load before may have stopped within a fragment.
+    if (started && source.readyState === 'open') buffer.abort()
+    const reader = response.body.getReader()
+    for (let chunk; !(chunk = await reader.read()).done;) {
+      buffer.appendBuffer(chunk.value)
+      await next(buffer, 'updateend')
+      startIfLoaded()
+      if (loadedUntil() - position() > AHEAD_SEC.most) return
+    }
+    if (!started) throw new Error('The recording holds no picture')
+    source.endOfStream()
+    endSec = source.duration
+    await next(video, 'seeking')
+  }
+
+  function onSeeking() {
+    if (!(Math.abs(video.currentTime - ownSeek) < NEAR_SEC)) loading?.abort()
+    ownSeek = undefined
+  }
+  video.addEventListener('seeking', onSeeking, { signal })
+  signal.addEventListener('abort', () => loading?.abort())
+
+  while (!signal.aborted) {
+    const until = loadedUntil()
+    if (until > endSec - NEAR_SEC || until - position() > AHEAD_SEC.least) {
+      await next(video, 'timeupdate', 'seeking')
+      continue
+    }
+    const sec = (until ?? position()) - (started ? OVERLAP_SEC : 0)
+    loading = new AbortController()
+    try {
+      await load(Math.max(0, sec), loading.signal)
+    } catch (error) {
+      // A full buffer has room again once more of it has been played.
+      if (error.name === 'QuotaExceededError')
+        await next(video, 'waiting', 'seeking')
+      else if (!loading.signal.aborted) throw error
+    } finally {
+      loading.abort()
+    }
+  }
 }

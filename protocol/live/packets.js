@@ -2,6 +2,7 @@
 // kind (1 byte), quality (1 byte), time in milliseconds (4 bytes, wrapping), then the payload.
 const HEADER_BYTES = 6
 const CODECS = ['h264', 'h265']
+const [TURNED, NIGHT, UNPLAYABLE] = [1, 2, 4]
 
 /** SD and HD are H.264. H265 is HD for players that can show H.265, and holds whichever codec costs the camera least. */
 export const QUALITIES = ['SD', 'HD', 'H265']
@@ -57,15 +58,17 @@ export const packFrame = (quality, time, { key, data }) =>
 
 /**
  * `config` is the codec's decoder configuration record (avcC or hvcC). The picture is to be stretched to `shownWidth`,
- * and turned by `rotation` degrees. The payload is the width and the height (2 bytes each), a zero, the codec, the half
- * turns, the shown width (2 bytes) and `config`.
+ * and turned by `rotation` degrees. Only recordings use `night` and `playable`; see recording.js. The payload is the
+ * width and the height (2 bytes each), a zero, the codec, the flags, the shown width (2 bytes) and `config`.
  */
 export function packFormat(quality, time, format) {
   const { codec = 'h264', width, height, config } = format
-  const { shownWidth = width, rotation = 0 } = format
+  const { shownWidth = width, rotation, night, playable = true } = format
+  const flags =
+    (rotation ? TURNED : 0) | (night ? NIGHT : 0) | (playable ? 0 : UNPLAYABLE)
   const data = Uint8Array.of(
     ...[width >> 8, width, height >> 8, height, 0],
-    ...[CODECS.indexOf(codec), rotation / 180, shownWidth >> 8, shownWidth],
+    ...[CODECS.indexOf(codec), flags, shownWidth >> 8, shownWidth],
     ...config
   )
   return pack({ kind: PACKET.format, quality, time, data })
@@ -82,7 +85,9 @@ export function readFormat(data) {
   return {
     codec: CODECS[data[5]],
     ...size,
-    rotation: data[6] * 180,
+    rotation: data[6] & TURNED ? 180 : 0,
+    night: Boolean(data[6] & NIGHT),
+    playable: !(data[6] & UNPLAYABLE),
     shownWidth: number(7),
     config: data.subarray(9)
   }

@@ -54,7 +54,14 @@ test('any bytes are a packet or null, and any text a message or null', () => {
 test('a format comes back as it was packed, and so does one of release 0.1.0', () => {
   const config = Uint8Array.of(1, 100, 0, 51)
   const size = { width: 960, height: 1080, config }
-  const format = { ...size, codec: 'h265', rotation: 180, shownWidth: 1920 }
+  const format = {
+    ...size,
+    codec: 'h265',
+    rotation: 180,
+    shownWidth: 1920,
+    night: true,
+    playable: false
+  }
   assert.deepEqual(readFormat(unpack(packFormat('HD', 0, format)).data), format)
   assert.deepEqual(readFormat(Uint8Array.of(3, 192, 4, 56, ...config)), {
     ...size,

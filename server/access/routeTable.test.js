@@ -128,9 +128,13 @@ test('every media URL ends with the access behind it', async (t) => {
     const watch = await get(`/events/${ids.events}/watch-url`)
     const { clipKey } = await user.ok.get(`/events/${ids.events}`)
     const given = [
-      ...['', '/source', '/stream?fromSec=0', `/clips/${clipKey}`].map(
-        (part) => watch + part
-      ),
+      ...[
+        '',
+        '/source',
+        '/stream?fromSec=0',
+        '/converted?fromSec=0',
+        `/clips/${clipKey}`
+      ].map((part) => watch + part),
       stream,
       ...['socket', 'opening'].map((part) => stream.replace('?', `/${part}?`)),
       stream.replace(/(\?.*)?$/, '/opening$1'),

@@ -54,14 +54,14 @@ export function createClips({ db, storage, alerts, phones, chores, log }) {
     })
   }
 
-  /** Makes the object `name` the event's clip. */
-  const replace = (id, name, { videoBytes = 0, version = 0, durationSec }) =>
+  /** Makes the object `name` the event's clip. `columns` go to its row of `objects`. */
+  const replace = (id, name, { version = 0, durationSec, ...columns }) =>
     db.transaction().execute(async (trx) => {
       const event = await wantedEvent(trx, id)
       if (version && version <= event.clipVersion) return event
       await storage.attach(trx, name, {
         eventId: id,
-        videoBytes,
+        ...columns,
         replaces: event.clipKey
       })
       return updateEvent(trx, id, {

@@ -1,4 +1,5 @@
-import { ClipUrl, Event, MediaUrl } from '#protocol'
+import { setTimeout as delay } from 'node:timers/promises'
+import { ClipQuery, ClipUrl, Event, MediaUrl } from '#protocol'
 import { GRANT_LIFE_MS } from '../access/grants.js'
 import { HttpError } from '../http/errors.js'
 import { route } from '../http/route.js'
@@ -6,7 +7,7 @@ import { isoTime } from '../ids.js'
 import { clipFileName } from './fileName.js'
 import { notifyPhones } from './intake.js'
 import { presentEvent } from './present.js'
-import { eventById } from './queries.js'
+import { clipOfEvent, eventById } from './queries.js'
 
 function refuseFailed({ clipDamaged, clipStatus }) {
   if (clipDamaged)
@@ -17,7 +18,7 @@ function refuseFailed({ clipDamaged, clipStatus }) {
 
 export function addEventRoutes(
   app,
-  { db, vault, grants, phones, storage, recordings }
+  { config, db, vault, grants, phones, storage, recordings, files }
 ) {
   app.decorateRequest('event', null)
   async function cameraOf(request) {
@@ -40,17 +41,26 @@ export function addEventRoutes(
       })
   )
 
+  /** Whether the clip is still being converted after a short wait. */
+  async function prepare(event) {
+    return Promise.race([
+      files.of(await clipOfEvent(db, event)).then(() => false),
+      delay(config.prepareWaitMs, true, { ref: false })
+    ])
+  }
+
   app.get(
     '/events/:id/clip-url',
     route(
       viewer,
       "A URL of the event's clip, valid for 15 minutes; 409 until it is ready",
-      { reply: ClipUrl }
+      { querystring: ClipQuery, reply: ClipUrl }
     ),
-    ({ event, session, origin, camera }) => {
+    async ({ event, session, origin, camera, query }) => {
       refuseFailed(event)
       if (event.clipStatus === 'uploading')
         throw new HttpError(409, 'The clip is still uploading.')
+      const preparing = query.prepare ? await prepare(event) : undefined
       const url = `${origin}/clips/${grants.issue('clip', { session, camera, data: event.clipKey })}/clip.mp4`
       return {
         url,
@@ -60,7 +70,8 @@ export function addEventRoutes(
           event.startedAt,
           camera.timeZone
         ),
-        expiresAt: isoTime(Date.now() + GRANT_LIFE_MS)
+        expiresAt: isoTime(Date.now() + GRANT_LIFE_MS),
+        preparing
       }
     }
   )

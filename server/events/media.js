@@ -5,7 +5,6 @@ import parseRange from 'range-parser'
 import { z } from 'zod'
 import { HttpError, notFound } from '../http/errors.js'
 import { route } from '../http/route.js'
-import { isDamage, StoreDown } from '../storage/errors.js'
 import { clipFileName } from './fileName.js'
 
 /** The one range that a request asks for, or undefined for the whole. */
@@ -25,7 +24,7 @@ function wantedRange({ range, 'if-range': ifRange }, { size, etag }) {
 }
 
 /** Thumbnails and clips. A grant names one stored object, so its URL always serves the same bytes. */
-export function addMediaRoutes(app, { db, vault, clips, log }) {
+export function addMediaRoutes(app, { config, db, vault, files }) {
   async function findObject({ camera }, name, thing) {
     const object = await db
       .selectFrom('objects')
@@ -34,8 +33,9 @@ export function addMediaRoutes(app, { db, vault, clips, log }) {
         'name',
         'size',
         'objects.videoBytes',
+        'needs',
         'eventId',
-        'clipKey',
+        'eraseAt',
         'startedAt'
       ])
       .where('name', '=', name)
@@ -43,36 +43,23 @@ export function addMediaRoutes(app, { db, vault, clips, log }) {
       .where('start', 'is', null)
       .executeTakeFirst()
     if (!object) throw notFound(thing)
-    return { ...object, thing, etag: `"${object.name}"` }
-  }
-
-  async function* read(object, range) {
-    try {
-      yield* clips.read(object, range)
-    } catch (error) {
-      log.warn(`Could not read a ${object.thing}: ${error.message}`)
-      if (error instanceof StoreDown)
-        throw new HttpError(
-          503,
-          'The clip store cannot be reached. Try again in a moment.'
-        )
-      if (!isDamage(error)) throw error
-      if (object.name === object.clipKey)
-        await clips.setDamaged(object.eventId, true)
-      throw new HttpError(404, `This ${object.thing} is damaged.`)
-    }
+    return { ...object, thing }
   }
 
   /** Reads the first bytes, so that a failure can still be an answer of its own. */
-  async function open(object, range) {
-    const stream = Readable.from(read(object, range), { objectMode: false })
+  async function open(file, range) {
+    const stream = Readable.from(file.read(range), { objectMode: false })
     await once(stream, 'readable')
     return stream
   }
 
   async function send(request, reply, object, headers) {
-    const { etag } = object
-    const size = object.size + object.videoBytes
+    // A connection that waits for a conversion has not stalled.
+    if (object.needs) reply.raw.setTimeout(0)
+    const file = await files.of(object).finally(() => {
+      if (object.needs) reply.raw.setTimeout(config.stallMs)
+    })
+    const { etag, size } = file
     if (request.headers['if-none-match'] === etag)
       return reply
         .code(304)
@@ -83,7 +70,7 @@ export function addMediaRoutes(app, { db, vault, clips, log }) {
     const body =
       request.method === 'HEAD'
         ? Readable.from([])
-        : await open(object, { start, end })
+        : await open(file, { start, end })
     if (part)
       reply.code(206).header('content-range', `bytes ${start}-${end}/${size}`)
     return reply
@@ -142,11 +129,13 @@ export function addMediaRoutes(app, { db, vault, clips, log }) {
     '/watch/:grant/clips/:name',
     route(
       granted('watch'),
-      "A clip of the event's player, as MP4 with byte ranges"
+      "A clip of the event's player, as MP4 with byte ranges: as it was recorded, unless `converted`",
+      { querystring: z.object({ converted: z.stringbool().default(false) }) }
     ),
     async (request, reply) => {
       const clip = await findObject(request, request.params.name, 'clip')
       if (clip.eventId !== request.grant) throw notFound('clip')
+      if (!request.query.converted) clip.needs = null
       return send(request, reply, clip, { 'content-type': 'video/mp4' })
     }
   )

@@ -41,16 +41,16 @@ const matrix = ({ rotation, width, height } = {}) =>
     ? u32([-ONE, 0, 0, 0, -ONE, 0, width * ONE, height * ONE, 1 << 30])
     : u32([ONE, 0, 0, 0, ONE, 0, 0, 0, 1 << 30])
 
-const videoEntry = ({ width, height, shownWidth = width, avcC }) =>
+const videoEntry = ({ width, height, shownWidth = width, avcC, hvcC }) =>
   box(
-    'avc1',
+    hvcC ? 'hvc1' : 'avc1',
     u32([0, 1, 0, 0, 0, 0]),
     u16([width, height]),
     u32([72 * ONE, 72 * ONE, 0]),
     u16([1]),
     zeros(32),
     u16([24, 0xffff]),
-    box('avcC', Buffer.from(avcC, 'base64')),
+    box(hvcC ? 'hvcC' : 'avcC', Buffer.from(hvcC ?? avcC, 'base64')),
     box('pasp', u32([shownWidth, width]))
   )
 
@@ -202,7 +202,5 @@ export function fragment(sequence, samples) {
 }
 
 /** The type of that stream, as Media Source Extensions want it. */
-export function streamType({ avcC }, hasSound) {
-  const profile = Buffer.from(avcC, 'base64').toString('hex', 1, 4)
-  return `video/mp4; codecs="avc1.${profile}${hasSound ? ', mp4a.40.2' : ''}"`
-}
+export const streamType = (codecName, hasSound) =>
+  `video/mp4; codecs="${codecName}${hasSound ? ', mp4a.40.2' : ''}"`

@@ -7,6 +7,10 @@ export const labelsOf = ({ labels }) => (labels ? labels.split(',') : [])
 
 export const eventById = (db, id) => findRow(db, 'events', { id })
 
+/** The row of `objects` that is an event's clip. */
+export const clipOfEvent = (db, { clipKey }) =>
+  findRow(db, 'objects', { name: clipKey })
+
 export const updateEvent = (trx, id, changes) =>
   trx
     .updateTable('events')

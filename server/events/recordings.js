@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events'
 import pLimit from 'p-limit'
 import { readRecords } from '#protocol'
 import { ObjectDamaged, StoreFull } from '../storage/errors.js'
+import { needsOf } from './formats.js'
 import { gone, notifyPhones, receipt, wantedEvent } from './intake.js'
 import { clipHeader } from './mp4.js'
 import { eventById, failUploads, piecesOf, updateEvent } from './queries.js'
@@ -122,11 +123,18 @@ export async function createRecordings({
     const { id, cameraId, videoBytes } = event
     if (index.lastFrame) {
       const header = clipHeader(index)
-      durationSec ??= Math.round((index.lastFrame.time - event.leadMs) / 1000)
+      const { time, duration } = index.lastFrame
+      durationSec ??= Math.round((time - event.leadMs) / 1000)
       await clips.save(
         event,
         { body: [header], size: header.length, small: true },
-        { videoBytes, durationSec }
+        {
+          videoBytes,
+          durationSec,
+          durationMs: time + duration,
+          needs: needsOf(index.formats),
+          hasSound: Number(index.formats[0].sound)
+        }
       )
     } else {
       await failUploads(db).where('id', '=', id).execute()
@@ -200,6 +208,7 @@ export async function createRecordings({
     forget,
     changes,
     read: clips.readRecording,
+    readIndex,
     /** The event as it stands, with the RecordingIndex of what has arrived. */
     inspect: (id) =>
       withRecording(id, async (event, getIndex) => ({

@@ -124,6 +124,9 @@ export async function createStorage({
     retention: () => ({ ...limits, bytes: Math.min(limits.bytes, room) }),
     attach: objects.attach,
     retire: objects.retire,
+    keepLonger: objects.keepLonger,
+    /** Erases these retired objects now. */
+    discard: (names) => objects.hasten(names).then(erase),
     read: objects.read,
     erase,
     purge,

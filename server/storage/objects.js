@@ -78,7 +78,7 @@ export function createObjects({ db, clock, vault }, store) {
       }
     },
 
-    /** `columns` are `eventId`, and `start` or `videoBytes`; see migration 009. */
+    /** `columns` are `eventId`, and those of migrations 009 and 014. */
     async attach(trx, name, { replaces, ...columns }) {
       await updateRows(trx, 'objects', { name }, columns)
       if (replaces) await retire(trx).where('name', '=', replaces).execute()
@@ -87,12 +87,22 @@ export function createObjects({ db, clock, vault }, store) {
     retire,
     read: (object, range) => readObject(store, key, object, range),
 
-    /** Makes all that has been replaced due now. */
-    hasten: () =>
+    /** Gives retired objects their time anew. False if any of them is due or gone. */
+    async keepLonger(names) {
+      const { numUpdatedRows } = await retire(db)
+        .where('name', 'in', names)
+        .where('eraseAt', '>', clock.now())
+        .executeTakeFirst()
+      return Number(numUpdatedRows) === names.length
+    },
+
+    /** Makes retired objects due now: those with these `names`, or all. */
+    hasten: (names) =>
       db
         .updateTable('objects')
         .set({ eraseAt: 0 })
         .where('eraseAt', 'is not', null)
+        .$if(Boolean(names), (all) => all.where('name', 'in', ['', ...names]))
         .execute(),
 
     eraseAbandoned: (signal) =>

@@ -69,7 +69,7 @@ export const eventsApi = addEndpoints(({ build, get, post, del }) => ({
     keepUnusedDataFor: 0
   }),
   freshClipUrl: build.mutation({
-    query: route('GET', '/events/:id/clip-url'),
+    query: route('GET', '/events/:id/clip-url?prepare=true'),
     responseSchema: ClipUrl
   }),
   deleteEvent: del('/events/:id', unlessFailed(['events', 'cameras'])),

@@ -38,9 +38,15 @@ function DownloadButton({ event }) {
   const [freshClipUrl] = useFreshClipUrlMutation()
   const [saving, setSaving] = useState(false)
 
+  /** The server may have to convert the clip first, which can take longer than a download waits. */
+  async function preparedUrl() {
+    const reply = await freshClipUrl(event)
+    return reply.data?.preparing ? preparedUrl() : reply
+  }
+
   async function download() {
     setSaving(true)
-    const { data, error } = await freshClipUrl(event)
+    const { data, error } = await preparedUrl()
     if (error) showError(error)
     else
       await saveWithToast({

@@ -305,6 +305,23 @@ test('a download goes to the photo library, and a denied one leads to the settin
   await screen.findByRole('button', { name: 'Open system settings' })
 })
 
+test('a download waits until the server has converted the clip', async () => {
+  let asked = 0
+  await open({ eventId: 'walk' }, (server) =>
+    server.get('/events/:id/clip-url', (_, { queryParams }) => ({
+      url: '/clips/walk',
+      downloadUrl: `/downloads/${++asked}`,
+      fileName: 'Porch.mp4',
+      expiresAt: '2099-01-01T00:00:00.000Z',
+      preparing: queryParams.prepare === 'true' && asked < 3
+    }))
+  )
+  saveToLibrary.mockResolvedValueOnce('Saved')
+  await press('Download clip')
+  await screen.findByText('Saved')
+  expect(saveToLibrary.mock.lastCall[0].url).toBe(`${ORIGIN}/downloads/3`)
+})
+
 test('the alerts of the cameras on show are marked as seen', async () => {
   const { server } = await open({ cameraId: 'porch' }, ({ db }) =>
     db.cameras.update('porch', { unseenAlerts: 2 })
