@@ -20,7 +20,7 @@ async function arrange(t) {
   const user = await home.user()
   const said = join(home.folder, 'said.wav')
   const page = await openApp(t, home, { user, path: 'add' })
-  const carryReply = await shareRoom(page, said)
+  const carryReply = await shareRoom(page, said, { loop: true })
   return {
     home,
     wifi,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { eventRows } from '../detection/screens.js'
 import {
   QUICK_EVENTS,
   assertAccessible,
@@ -60,7 +61,7 @@ test('9. A family member has no settings, while live view and playback work', as
     { timeout: 180_000, every: 250, what: 'a clip' }
   )
   await button(page, 'Playback').click()
-  await page.getByTestId('event-row').last().click()
+  await eventRows(page).last().click()
   await waitForPicture(
     page.getByRole('region', { name: 'Playback' }).frameLocator('iframe')
   )

@@ -1,4 +1,6 @@
-export const eventRows = (page) => page.getByTestId('event-row')
+/** Live View has such rows too, and stays in the page under the screens that it opens. */
+export const eventRows = (page) =>
+  page.getByTestId('event-row').filter({ visible: true })
 
 /** Each row of the event list as its lines: camera, type, time and length. */
 export const rowLines = async (page) =>

@@ -10,8 +10,9 @@ const HEADER = 44
  * Puts the page's listener in a room with the agent whose `--speaker` is the file `said`.
  * Chromium's own fake microphone reads its file only once, so it cannot follow a live camera.
  * It reloads the page. The result carries the camera's next sound across, as soon as it is made.
+ * A busy machine's browser drops bits of audio, so with `loop` each sound repeats until the next.
  */
-export async function shareRoom(page, said) {
+export async function shareRoom(page, said, { loop = false } = {}) {
   await page.addInitScript(() => {
     if (window === window.top)
       window.room = new AudioContext().createMediaStreamDestination()
@@ -44,15 +45,16 @@ export async function shareRoom(page, said) {
     )
     await page.waitForFunction(() => window.listening)
     await page.evaluate(
-      async (base64) => {
+      async ({ base64, loop }) => {
         const { context } = window.room
         const file = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))
         const buffer = await context.decodeAudioData(file.buffer)
-        const reply = new AudioBufferSourceNode(context, { buffer })
-        reply.connect(window.room)
-        reply.start()
+        if (window.reply?.loop) window.reply.stop()
+        window.reply = new AudioBufferSourceNode(context, { buffer, loop })
+        window.reply.connect(window.room)
+        window.reply.start()
       },
-      Buffer.from(soundWav(heard)).toString('base64')
+      { base64: Buffer.from(soundWav(heard)).toString('base64'), loop }
     )
   }
 }

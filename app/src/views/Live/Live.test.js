@@ -207,8 +207,8 @@ test('an offline camera offers Retry, which finds it again', async () => {
 
 test('an offline phone has no video, talk or settings', async () => {
   const { server, socket } = await play()
-  // A proxy's answer for a server that is down.
-  for (const path of ['/cameras', '/groups'])
+  // A proxy's answer for a server that is down. Any other answer would show that it is up.
+  for (const path of ['/cameras', '/cameras/:id/stream', '/groups', '/events'])
     server.get(path, () => new Response(502))
   await socket.receive('changed', { topics: ['cameras'] })
   await screen.findByText('No connection')
