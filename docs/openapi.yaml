@@ -6979,6 +6979,11 @@ paths:
           required: false
         - schema:
             type: string
+          in: query
+          name: active
+          required: false
+        - schema:
+            type: string
           in: path
           name: grant
           required: true

@@ -19,6 +19,17 @@ import { countSound, makeSource } from './support/player.js'
 
 const PHONE = { hasTouch: true, isMobile: true }
 
+/** Waits until a player is paused, with no video in it. */
+const standsBy = (video) =>
+  becomes(
+    () =>
+      video.evaluate(({ dataset, buffered }) => [
+        dataset.state,
+        buffered.length
+      ]),
+    ['paused', 0]
+  )
+
 test('Live View on a phone', async (t) => {
   const home = await startHome(t)
   const owner = await home.user()
@@ -93,12 +104,13 @@ test('Live View on a phone', async (t) => {
     'a swipe starts the next camera under the finger, and a tall one gets a tall frame',
     async () => {
       const y = (await stage()).y + 60
-      assert.equal(await page.locator('iframe').count(), 1)
+      const next = frameOf('Doorbell').contentFrame().locator('video')
+      await standsBy(next)
       await fingers.move([330, y, 90, y])
       await waitForPicture(frameOf('Doorbell').contentFrame())
       await fingers.lift()
       await heading(page, 'Doorbell')
-      await frameOf('Porch').waitFor({ state: 'detached' })
+      await standsBy(video)
       await until(async () => {
         const { width, height } = await stage()
         return Math.abs(width / height - 9 / 16) < 0.01

@@ -25,6 +25,7 @@ const player = createPlayer({
   url: location.origin + location.pathname,
   far: load?.responseStart - load?.requestStart > FAR_MS,
   quality,
+  active: query.get('active') !== 'false',
   onState: embedded
     ? (state) => send({ type: 'state', ...state })
     : showControls({ quality, onChange: (change) => player.set(change) }),

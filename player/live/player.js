@@ -16,8 +16,16 @@ const PRESENT_S = 0.2
  * connecting, playing, stalled, paused, needsTap, offline, noVideo, unsupported, expired or tooMany. `reason` says why a
  * camera has no video, and `aspect`, the picture's width over its height, comes once a picture has been painted.
  */
-export function createPlayer({ video, url, far, quality, onState, onTalk }) {
-  const wanted = { quality, muted: true, active: true }
+export function createPlayer({
+  video,
+  url,
+  far,
+  quality,
+  active,
+  onState,
+  onTalk
+}) {
+  const wanted = { quality, muted: true, active }
   const listening = createListening()
   const talk = createTalk({
     send: (message) => connection?.send(message),

@@ -82,11 +82,16 @@ export async function addLiveRoutes(
   app.get(
     '/live/:grant',
     {
-      ...granted('The live player', { querystring, produces: ['text/html'] }),
+      ...granted('The live player', {
+        querystring: querystring.extend({
+          active: z.stringbool().default(true)
+        }),
+        produces: ['text/html']
+      }),
       errorHandler: refuseInWords
     },
     ({ camera, query }, reply) => {
-      channels.of(camera).expectPage(query.quality)
+      if (query.active) channels.of(camera).expectPage(query.quality)
       return sendPage(reply, 'live')
     }
   )

@@ -4,6 +4,9 @@ import { pack, PACKET, readSeries, STREAM_CLOSED, unpack } from '#protocol'
 import { until } from '../testing.js'
 import { openViewer, startLiveTest } from './testing.js'
 
+// Ten TCP segments, of the size that fits through WireGuard.
+const FIRST_FLIGHT_BYTES = 10 * 1348
+
 const send = (upload, kind, time) =>
   upload.socket.send(
     pack({ kind: PACKET[kind], quality: 'HD', time, data: [1, 2, 3] })
@@ -20,7 +23,9 @@ test('the stream URL opens a page that needs no header, for viewers of an online
   const page = await server.get(url)
   assert.match(page.headers.get('content-type'), /text\/html/)
   assert.ok(
-    page.headers.get('content-length') < 12_000,
+    Number(page.headers.get('content-length')) +
+      JSON.stringify([...page.headers]).length <
+      FIRST_FLIGHT_BYTES,
     'it fits the first flight of TCP'
   )
   assert.match(
@@ -57,6 +62,16 @@ test('a camera uploads only while it is watched, once for all viewers', async (t
     viewer.socket.close()
   }
   await upload.closed
+})
+
+test('a page that loads paused starts no upload', async (t) => {
+  const live = await startLiveTest(t)
+  const page = await live.server.get(`${await live.urlFor('HD')}&active=false`)
+  assert.equal(page.status, 200)
+  await live.watch('SD')
+  const upload = await live.upload()
+  const { SD, HD } = await until(() => upload.messages[0])
+  assert.deepEqual({ SD, HD }, { SD: true, HD: false })
 })
 
 test('the opening frames come over HTTP', async (t) => {

@@ -132,11 +132,12 @@ async function actOnGroup({ tablet, owner, cameras }) {
 
 async function endShares({ tablet, family, owner, cameras }) {
   await card(family, 'Attic').getByTestId('camera-name').click()
-  await waitForPicture(family.frameLocator('iframe'))
+  const player = family.locator('iframe[title$="Attic"]')
+  await waitForPicture(player.contentFrame())
   await fromMenu(tablet, 'Attic', 'Sharing')
   await button(tablet, 'Revoke').click()
   await button(dialog(tablet), 'Revoke').click()
-  await family.locator('iframe').waitFor({ state: 'detached' })
+  await player.waitFor({ state: 'detached' })
   await button(family, 'Back').click()
   await fromMenu(family, 'Barn', 'Leave this camera')
   await button(family, 'Leave').click()

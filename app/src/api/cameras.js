@@ -1,4 +1,4 @@
-import { Camera, CameraSettings, MediaUrl } from 'protocol'
+import { Camera, CameraSettings } from 'protocol'
 import { useMemo } from 'react'
 import { addEndpoints, api, route } from 'src/api/api'
 import { failure } from 'src/api/errors'
@@ -19,14 +19,6 @@ export const camerasApi = addEndpoints(({ build, get, post, patch }) => ({
     ['settings', 'detection'],
     CameraSettings
   ),
-  // A mutation, because each call makes a new short-lived URL that no cache should keep.
-  streamUrl: build.mutation({
-    query: ({ cameraId, quality }) => ({
-      url: `/cameras/${cameraId}/stream`,
-      params: { quality }
-    }),
-    responseSchema: MediaUrl
-  }),
   restartCamera: post('/cameras/:id/restart'),
   revokeCamera: post('/cameras/:id/revoke', ['cameras']),
   unbindCamera: build.mutation(removesCamera('DELETE', '/cameras/:id')),

@@ -92,6 +92,9 @@ function cameraRoutes(server) {
   server.delete('/cameras/:id', remove('cameras'))
   server.post('/cameras/:id/factory-reset', remove('cameras'))
   server.post('/cameras/:id/restart', done)
+  server.get('/cameras/:id/stream', (_, { params, queryParams }) => ({
+    url: `/live/${params.id}?quality=${queryParams.quality}`
+  }))
   server.get(
     '/cameras/:id/settings',
     ({ db }, { params }) =>

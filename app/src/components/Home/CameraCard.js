@@ -17,6 +17,7 @@ import {
   stateOf,
   timeOf
 } from 'src/components/Home/cameraState'
+import SpareStream from 'src/components/Live/SpareStream'
 import { GUARD_ICONS } from 'src/components/Modes/icons'
 import { useTimeAgo } from 'src/components/useTimeAgo'
 import { TOUCH_SIZE, useColors } from 'src/theme'
@@ -131,6 +132,7 @@ function CameraCard({
           </View>
         )}
       </Touchable>
+      <SpareStream camera={camera} />
       {alerts && (
         <Touchable
           aria-label={t('home.newAlertsOn', { count, name })}

@@ -14,7 +14,8 @@ import { useAspects } from 'src/components/Live/aspects'
 import PlayerPage from 'src/components/Live/PlayerPage'
 import PlayerStatus from 'src/components/Live/PlayerStatus'
 import Still from 'src/components/Live/Still'
-import { useStream } from 'src/components/Live/useStream'
+import { canStream, useStream } from 'src/components/Live/useStream'
+import { useTrueAfter } from 'src/components/Live/useTrueAfter'
 import { useAppState } from 'src/platform/appState'
 import { useOnline } from 'src/store/connection'
 import { useColors } from 'src/theme'
@@ -23,20 +24,6 @@ import { useColors } from 'src/theme'
 const SHOW_RETRY_MS = 1000
 // The page's first frame reaches the screen a moment after the page reports it.
 const STILL_STAYS_MS = 50
-
-/** Follows `value`, but turns true only `delayMs` after it. */
-function useTrueAfter(value, delayMs) {
-  const [held, setHeld] = useState(false)
-  useEffect(() => {
-    if (!value) return
-    const timer = setTimeout(setHeld, delayMs, true)
-    return () => {
-      clearTimeout(timer)
-      setHeld(false)
-    }
-  }, [value, delayMs])
-  return value && held
-}
 
 function stateOf({ online, camera, stream, report }) {
   if (!online) return 'phoneOffline'
@@ -50,7 +37,8 @@ function stateOf({ online, camera, stream, report }) {
 }
 
 /**
- * Fills its parent with a camera's live picture, and its status over it. Unless it `streams`, it shows a still picture.
+ * Fills its parent with a camera's live picture, and its status over it. Unless it `streams`, it shows a still picture;
+ * one that `standsBy` has its page loaded behind that, with no video moving.
  * `onStatus({state, slow, soundNeedsTap})` follows that status, which is `playing` only while the picture is live.
  * `detailed` adds remedies and buttons, so it must not be inside a button.
  */
@@ -60,9 +48,9 @@ export default function CameraPlayer({
   muted = true,
   active = true,
   streams = true,
+  standsBy = false,
   talking = false,
   detailed,
-  refreshStill,
   zoomStyle,
   pageRef,
   onStatus,
@@ -78,8 +66,7 @@ export default function CameraPlayer({
   const stream = useStream({
     cameraId,
     quality,
-    enabled:
-      streams && online && camera?.online !== false && camera?.guard !== 'off'
+    enabled: (streams || standsBy) && online && canStream(camera)
   })
   const page = useRef()
   const passTap = () => page.current?.passTap()
@@ -97,7 +84,15 @@ export default function CameraPlayer({
   )
   useEffect(() => void reportStatus(), [state, slow, soundNeedsTap])
 
+  // A page that has played holds a decoder and an old picture, and one that failed while it stood by gets another try.
+  const [streamed, setStreamed] = useState(streams)
+  if (streamed !== streams) {
+    setStreamed(streams)
+    if (streamed || stream.error || state === 'failed') stream.renew()
+  }
+
   function onPageState(next) {
+    if (next.state === 'failed' && stream.spare) return stream.renew()
     setReport({ ...next, url: stream.url })
     if (next.aspect) remember(cameraId, next.aspect)
     if (next.state === 'expired') stream.renew()
@@ -126,15 +121,13 @@ export default function CameraPlayer({
             title={t('live.picture', { name: camera?.name ?? '' })}
             quality={quality}
             muted={muted}
-            active={active && foreground}
+            active={streams && active && foreground}
             talking={talking}
             onState={onPageState}
             onTalk={onTalk}
           />
         )}
-        {camera && !hasVideo && (
-          <Still camera={camera} refresh={refreshStill} />
-        )}
+        {camera && !hasVideo && <Still camera={camera} refresh={standsBy} />}
       </Animated.View>
       {(streams || state !== 'connecting') && (
         <PlayerStatus

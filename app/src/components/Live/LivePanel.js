@@ -105,7 +105,7 @@ export default function LivePanel({ camera, aspect, fullScreen }) {
                   {...live.playerProps(id)}
                   {...pane}
                   active={focused}
-                  refreshStill={
+                  standsBy={
                     id !== camera.id && settled && state !== 'connecting'
                   }
                 />

@@ -22,6 +22,7 @@ export default function PlayerPage({
   onTalk
 }) {
   const page = useRef()
+  const [address] = useState(active ? url : `${url}&active=false`)
   // A page that has reloaded needs the props again.
   const [loads, setLoads] = useState(0)
   const fail = () => onState({ state: 'failed' })
@@ -55,7 +56,7 @@ export default function PlayerPage({
   return (
     <WebPage
       ref={page}
-      url={url}
+      url={address}
       title={title}
       onMessage={receive}
       onError={fail}

@@ -30,14 +30,20 @@ const pageSays = (message) =>
   )
 
 function open(cameraId = 'porch') {
-  let count = 0
+  const counts = {}
   mockPosted.length = 0
   return renderScreen(<Live />, {
     params: { cameraId },
     before: (server) =>
-      server.get('/cameras/:id/stream', (_, { queryParams }) => ({
-        url: `https://public.test/live/${++count}?quality=${queryParams.quality}`
-      }))
+      server.get(
+        '/cameras/:id/stream',
+        (_, { params: { id }, queryParams }) => {
+          counts[id] = (counts[id] ?? 0) + 1
+          return {
+            url: `https://public.test/live/${counts[id]}?quality=${queryParams.quality}`
+          }
+        }
+      )
   })
 }
 
