@@ -47,6 +47,16 @@ test('every link leads somewhere, and the README lists every page', () => {
     assert.ok(read('README.md').includes(`(${page})`), page)
 })
 
+test('every row of a table has as many cells as its heading', () => {
+  const cellsIn = (row) => row.split(/(?<!\\)\|/).length
+  for (const page of pages)
+    for (const table of read(page).match(/(^\|.*\n)+/gm) ?? []) {
+      const [heading, ...rows] = table.trim().split('\n')
+      for (const row of rows)
+        assert.equal(cellsIn(row), cellsIn(heading), `${page}: ${row}`)
+    }
+})
+
 test('every command in the manual uses options that exist', () => {
   for (const page of pages)
     for (const [line, name = 'serve', rest] of read(page).matchAll(

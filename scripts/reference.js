@@ -18,7 +18,7 @@ function describeCommand(command) {
         : defaultValue === undefined
           ? ''
           : ` (default: ${defaultValue})`
-      return `| \`${flags}\` | \`${envVar}\` | ${cell(description + note)} |`
+      return `| \`${cell(flags)}\` | \`${envVar}\` | ${cell(description + note)} |`
     }
   )
   const sentence = (text) => `${text[0].toUpperCase()}${text.slice(1)}.`
