@@ -212,7 +212,7 @@ export default function Events({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  beside: { flexGrow: 1.3, flexBasis: 0 },
+  beside: { flexGrow: 1.1, flexBasis: 0 },
   above: { flexGrow: 0, maxHeight: '60%' },
   steps: { paddingHorizontal: 16, paddingBottom: 8 },
   stack: { gap: 12, paddingRight: 16, paddingBottom: 16 }
