@@ -43,7 +43,7 @@ test('5. With four online cameras, Multi-View plays four tiles at once', async (
     return ['x', 'y'].map((side) => new Set(boxes.map((box) => box[side])).size)
   }
   await becomes(columnsAndRows, [2, 2])
-  await button(page, 'Two by two').click()
+  await button(page, 'Larger').click()
   await becomes(columnsAndRows, [1, 4])
   await assertAccessible(page)
 })

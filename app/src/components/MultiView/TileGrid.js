@@ -2,11 +2,12 @@ import { Text } from '@gluestack-ui/themed'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Rows3 from 'lucide-react-native/icons/rows-3'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { IconButton } from 'src/components'
+import { Button, IconButton } from 'src/components'
 import { useAspects } from 'src/components/Live/aspects'
 import FullScreenButton from 'src/components/Live/FullScreenButton'
 import { TILES } from 'src/components/MultiView/choice'
@@ -86,11 +87,10 @@ export default function TileGrid({ cameras, fullScreen }) {
         <View style={styles.slot}>
           {fullScreen.on && !stacks && <BackButton color={color} />}
           {stacks && (
-            <IconButton
-              icon={LayoutGrid}
-              color={alwaysGrid ? 'headerText' : color}
-              label={t('multiView.grid')}
-              selected={alwaysGrid}
+            <Button
+              variant={fullScreen.on ? 'primary' : 'outline'}
+              icon={alwaysGrid ? Rows3 : LayoutGrid}
+              label={t(alwaysGrid ? 'multiView.column' : 'multiView.grid')}
               onPress={() => setAlwaysGrid(!alwaysGrid)}
             />
           )}
@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   centred: { alignContent: 'center' },
   cell: { alignItems: 'center', justifyContent: 'center' },
   buttons: { alignItems: 'center', gap: 4 },
-  bar: { justifyContent: 'space-between', padding: 4 },
-  slot: { width: 44, height: 44 }
+  bar: { flexWrap: 'wrap', justifyContent: 'space-between', padding: 4 },
+  slot: { minWidth: 44, minHeight: 44 }
 })

@@ -10,7 +10,8 @@ export default {
   open: 'Open {{name}}',
   page: 'Page {{page}} of {{pages}}',
   shortPage: '{{page}}/{{pages}}',
-  grid: 'Two by two',
+  column: 'Larger',
+  grid: 'Grid',
   previous: 'Previous page',
   next: 'Next page'
 }
