@@ -31,6 +31,12 @@ test('a partner and a guest join by link, and the guest is shut out at the end',
     await choose(owners, /^Outside/)
     await owners.getByLabel('Phone number or e-mail address').fill(contact)
     await choose(owners, role)
+    if (role === 'Guest') {
+      await owners.getByLabel('Last day').press('Backspace')
+      await button(dialog(owners), 'Invite').click()
+      await shown(owners, 'Enter a whole date')
+      await owners.getByLabel('Last day').fill('2099-01-09')
+    }
     await button(dialog(owners), 'Invite').click()
     const link = await dialog(owners)
       .getByText(/\/welcome\?invitation=/)

@@ -23,11 +23,11 @@ function errorsOf(schema, values) {
 /** The names of the fields that show their own errors. */
 const Fields = createContext(null)
 
-/** A field's value, and its error from the schema or from the server. */
-export function useFormField(name) {
+/** A field's value, and its error from the schema, from `validate` or from the server. */
+export function useFormField(name, validate) {
   const fields = useContext(Fields)
   const { status } = useFormikContext()
-  const [{ value }, { error, touched }, helpers] = useField(name)
+  const [{ value }, { error, touched }, helpers] = useField({ name, validate })
   useEffect(() => {
     fields.add(name)
     return () => void fields.delete(name)

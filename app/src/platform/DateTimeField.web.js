@@ -7,7 +7,10 @@ const FIRST_DAY = '2000-01-01'
 // Without a last day, a browser takes years of up to six digits.
 const LAST_DAY = '9998-12-31'
 
-/** `onUnfinished(true)` says that the field holds text that is not yet a day or a time. */
+/**
+ * `onUnfinished(true)` says that the field holds text that is not yet a day or a time.
+ * Without that prop, such text gives way to `value` when the field is left.
+ */
 export default function DateTimeField({
   label,
   hideLabel,
@@ -40,7 +43,7 @@ export default function DateTimeField({
         min={mode === 'date' ? FIRST_DAY : undefined}
         max={mode === 'date' ? (max ?? LAST_DAY) : undefined}
         onChange={onType}
-        onBlur={() => setUnfinished(null)}
+        onBlur={() => onUnfinished || setText(null)}
         style={{
           boxSizing: 'border-box',
           width: '100%',

@@ -21,25 +21,24 @@ import {
   toSlots,
   WEEK
 } from 'src/components/Detection/weeklyRanges'
+import WhenField from 'src/components/WhenField'
 import { deviceTimeZone } from 'src/dates'
-import DateTimeField from 'src/platform/DateTimeField'
 import { showError } from 'src/toasts'
 
 const NIGHTS = { start: '22:00', end: '06:00', weekdays: WEEK }
 
 function RangeFields() {
   const { t } = useTranslation()
-  const { values, setFieldValue } = useFormikContext()
+  const { values } = useFormikContext()
   return (
     <>
       <HStack space="md">
         {['start', 'end'].map((field) => (
           <Box key={field} flex={1}>
-            <DateTimeField
+            <WhenField
+              name={field}
               mode="time"
               label={t(`detection.schedule.${field}`)}
-              value={values[field]}
-              onChange={(time) => setFieldValue(field, time)}
             />
           </Box>
         ))}

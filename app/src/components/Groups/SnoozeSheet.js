@@ -14,9 +14,13 @@ function ChosenTime({ onChoose }) {
   const { t } = useTranslation()
   const [day, setDay] = useState(() => dayOf(inAnHour(new Date())))
   const [clock, setClock] = useState(() => clockOf(inAnHour(new Date())))
-  const [unfinished, setUnfinished] = useState(false)
+  const [dayUnfinished, setDayUnfinished] = useState(false)
+  const [clockUnfinished, setClockUnfinished] = useState(false)
   const end = momentOf(day, clock)
-  const problem = unfinished ? 'unfinished' : end <= new Date() && 'past'
+  const problem =
+    (dayUnfinished && 'common.unfinished.date') ||
+    (clockUnfinished && 'common.unfinished.time') ||
+    (end <= new Date() && 'groups.snooze.past')
   return (
     <VStack space="lg">
       <DateTimeField
@@ -24,16 +28,16 @@ function ChosenTime({ onChoose }) {
         mode="date"
         value={day}
         onChange={setDay}
-        onUnfinished={setUnfinished}
+        onUnfinished={setDayUnfinished}
       />
       <DateTimeField
         label={t('groups.snooze.time')}
         mode="time"
         value={clock}
         onChange={setClock}
-        onUnfinished={setUnfinished}
+        onUnfinished={setClockUnfinished}
       />
-      {problem && <Note tone="error">{t(`groups.snooze.${problem}`)}</Note>}
+      {problem && <Note tone="error">{t(problem)}</Note>}
       <Button
         label={t('groups.snooze.start')}
         disabled={Boolean(problem)}

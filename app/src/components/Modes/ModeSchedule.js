@@ -11,8 +11,8 @@ import {
 } from 'src/components/Detection/weeklyRanges'
 import { MODE_ICONS } from 'src/components/Modes/icons'
 import { modeOptions } from 'src/components/Modes/ModeBars'
+import WhenField from 'src/components/WhenField'
 import { deviceTimeZone, formatClock } from 'src/dates'
-import DateTimeField from 'src/platform/DateTimeField'
 
 // The API has one switch per weekday. The screen shows slots: one time and mode on several days.
 const BEDTIME = { time: '22:00', mode: 'night', weekdays: WEEK }
@@ -27,12 +27,7 @@ function SwitchFields() {
   const { values, setFieldValue } = useFormikContext()
   return (
     <>
-      <DateTimeField
-        mode="time"
-        label={t('modes.schedule.time')}
-        value={values.time}
-        onChange={(time) => setFieldValue('time', time)}
-      />
+      <WhenField name="time" mode="time" label={t('modes.schedule.time')} />
       <Segmented
         fill
         label={t('modes.label')}

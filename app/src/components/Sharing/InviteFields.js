@@ -4,15 +4,13 @@ import { Role } from 'protocol'
 import { useTranslation } from 'react-i18next'
 import {
   Caption,
-  FieldError,
   optionsOf,
   Segmented,
   TextField,
   VERBATIM
 } from 'src/components'
-import { useFormField } from 'src/components/Form'
+import WhenField from 'src/components/WhenField'
 import { addDays, atHour, dayOf } from 'src/dates'
-import DateTimeField from 'src/platform/DateTimeField'
 
 export const NEW_INVITATION = {
   inviteeContact: '',
@@ -27,7 +25,6 @@ const inAWeek = () => endOf(addDays(dayOf(Date.now()), 7))
 export function TermsFields() {
   const { t } = useTranslation()
   const { values, setValues } = useFormikContext()
-  const { error } = useFormField('until')
   const { role, until } = values
   const change = (changes) => setValues({ ...values, ...changes })
   return (
@@ -55,7 +52,8 @@ export function TermsFields() {
         }
       />
       {Boolean(until) && (
-        <DateTimeField
+        <WhenField
+          name="until"
           label={t('sharing.lastDay')}
           mode="date"
           value={dayOf(Date.parse(until) - 1)}
@@ -63,7 +61,6 @@ export function TermsFields() {
           onChange={(day) => change({ until: endOf(day) })}
         />
       )}
-      <FieldError>{error}</FieldError>
     </VStack>
   )
 }

@@ -20,6 +20,10 @@ export default {
   openSettings: 'Open system settings',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  unfinished: {
+    date: 'Enter a whole date, with a year of four digits.',
+    time: 'Enter a whole time.'
+  },
   couldNotLoad: 'This could not be loaded',
   cameraGone: 'This camera is not available',
   goHome: 'Go to Home',

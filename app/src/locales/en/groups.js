@@ -73,7 +73,6 @@ export default {
     day: 'Day',
     time: 'Time',
     past: 'That time has passed. Choose a later one.',
-    unfinished: 'Enter a whole day and time, with a year of four digits.',
     start: 'Snooze',
     until: 'Snoozed until {{time}}',
     allTitle: 'Snooze all cameras',
