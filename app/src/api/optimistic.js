@@ -69,7 +69,8 @@ export const saveOptimistically =
 
 /**
  * For a record that `query(id)` loads and `mutation({id, ...fields})` patches. Gives the
- * query's result and `change(field, value)`, which shows a toast if it is refused.
+ * query's result, `change(field, value)`, which shows a toast if it is refused, and
+ * `save(field, value)`, which rejects instead.
  */
 export function useEditable(query, mutation, id) {
   const dispatch = useDispatch()
@@ -81,7 +82,7 @@ export function useEditable(query, mutation, id) {
       ),
     shallowEqual
   )
-  const change = (field, value) =>
+  const save = (field, value) =>
     dispatch(
       saveOptimistically({
         mutation,
@@ -89,8 +90,9 @@ export function useEditable(query, mutation, id) {
         reloads: [[query, id]],
         key: [mutation.name, id, field].join()
       })
-    ).catch(showError)
+    )
+  const change = (field, value) => save(field, value).catch(showError)
   const saved = result.currentData
   const data = saved && Object.assign({}, saved, ...changes)
-  return [{ ...result, data }, change]
+  return [{ ...result, data }, change, save]
 }

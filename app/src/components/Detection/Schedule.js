@@ -68,7 +68,13 @@ function TimeZoneRow({ camera, disabled }) {
   )
 }
 
-export default function Schedule({ camera, config, disabled, onChange }) {
+export default function Schedule({
+  camera,
+  config,
+  disabled,
+  onChange,
+  onSave
+}) {
   const { t } = useTranslation()
   const { mode, ranges } = config.schedule
   const weekly = mode === 'custom'
@@ -79,7 +85,7 @@ export default function Schedule({ camera, config, disabled, onChange }) {
       ranges: replaceSlot(ranges, removed, added)
     })
     if (error) throw error.issues[0]
-    onChange('schedule', data)
+    return onSave('schedule', data)
   }
 
   const { rows, dialog, add } = useWeeklySlots({

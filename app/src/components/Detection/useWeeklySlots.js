@@ -15,6 +15,7 @@ import {
 import { WEEK, weekdayName } from 'src/components/Detection/weeklyRanges'
 import { toggled } from 'src/components/toggled'
 import { TOUCH_SIZE, useColors } from 'src/theme'
+import { showError } from 'src/toasts'
 import { z } from 'zod'
 
 function Weekdays() {
@@ -56,6 +57,7 @@ function Weekdays() {
  * Gives a weekly schedule's `rows`, the `dialog` that edits one, and `add`, which opens it.
  * A slot has `weekdays` and whatever `Fields` edits. `describe(slot)` gives its row's props, and
  * `texts` is the prefix of the other words. Either slot of `onReplace(removed, added)` may be null.
+ * The dialog stays open until that call resolves.
  */
 export function useWeeklySlots({
   slots,
@@ -86,7 +88,7 @@ export function useWeeklySlots({
             icon={Trash}
             label={removeLabel}
             disabled={disabled}
-            onPress={() => onReplace(slot, null)}
+            onPress={() => onReplace(slot, null).catch(showError)}
           />
         }
       />

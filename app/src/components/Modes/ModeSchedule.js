@@ -13,6 +13,7 @@ import { MODE_ICONS } from 'src/components/Modes/icons'
 import { modeOptions } from 'src/components/Modes/ModeBars'
 import WhenField from 'src/components/WhenField'
 import { deviceTimeZone, formatClock } from 'src/dates'
+import { showError } from 'src/toasts'
 
 // The API has one switch per weekday. The screen shows slots: one time and mode on several days.
 const BEDTIME = { time: '22:00', mode: 'night', weekdays: WEEK }
@@ -39,24 +40,26 @@ function SwitchFields() {
   )
 }
 
-export default function ModeSchedule({ schedule, disabled, onChange }) {
+export default function ModeSchedule({ schedule, disabled, onSave }) {
   const { t } = useTranslation()
   const here = deviceTimeZone()
   const { timeZone = here, switches = [] } = schedule ?? {}
 
   function replace(removed, added) {
     const { weekdays = [], ...fields } = added ?? {}
+    // The added switches are there already if only the reply to a first try was lost.
+    const isReplaced = (each) =>
+      (removed && keyOf(each) === keyOf(removed)) ||
+      (keyOf(each) === keyOf(fields) && weekdays.includes(each.weekday))
     const { data, error } = ScheduleSchema.safeParse({
       timeZone,
       switches: [
-        ...switches.filter(
-          (each) => !removed || keyOf(each) !== keyOf(removed)
-        ),
+        ...switches.filter((each) => !isReplaced(each)),
         ...weekdays.map((weekday) => ({ weekday, ...fields }))
       ]
     })
     if (error) throw error.issues[0]
-    onChange(data.switches.length ? data : null)
+    return onSave(data.switches.length ? data : null)
   }
 
   const { rows, dialog } = useWeeklySlots({
@@ -92,7 +95,7 @@ export default function ModeSchedule({ schedule, disabled, onChange }) {
           title={t('modes.schedule.useTimeZone', { timeZone: here })}
           mark={null}
           disabled={disabled}
-          onPress={() => onChange({ switches, timeZone: here })}
+          onPress={() => onSave({ switches, timeZone: here }).catch(showError)}
         />
       )}
       {dialog}

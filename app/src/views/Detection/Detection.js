@@ -23,9 +23,9 @@ function Rules(props) {
 
 function Settings({ camera }) {
   const online = useOnline()
-  const [query, onChange] = useDetection(camera.id)
+  const [query, onChange, onSave] = useDetection(camera.id)
   const updating = camera.status === 'updating'
-  const common = { camera, config: query.data, onChange }
+  const common = { camera, config: query.data, onChange, onSave }
   return (
     <QueryState query={query}>
       {() => (

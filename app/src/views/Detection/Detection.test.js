@@ -198,6 +198,16 @@ test('a weekly schedule begins with its first range, which needs a day', async (
   await screen.findByText(/time zone, UTC/)
 })
 
+test('a range that could not be saved stays in its dialog', async () => {
+  await open({ refuse: 'The camera is updating.' })
+  await press('Weekly', 'radio')
+  await press('Monday', 'checkbox')
+  await press('Save')
+  await screen.findByText('The camera is updating.')
+  expect(control('checkbox', 'Monday')).not.toBeChecked()
+  expect(control('checkbox', 'Tuesday')).toBeChecked()
+})
+
 test('ranges with the same times share a row, and losing the last one is warned of', async () => {
   const ranges = [0, 1].map((weekday) => ({
     weekday,

@@ -37,7 +37,7 @@ function Switchers({ family, switcherIds, disabled, onChange }) {
 export default function Modes() {
   const { t } = useTranslation()
   const disabled = !useOnline()
-  const [settings, change] = useModeSettings()
+  const [settings, change, save] = useModeSettings()
   return (
     <Screen
       narrow
@@ -53,7 +53,7 @@ export default function Modes() {
             <ModeSchedule
               schedule={schedule}
               disabled={disabled}
-              onChange={(next) => change('schedule', next)}
+              onSave={(next) => save('schedule', next)}
             />
             <Switchers
               {...{ family, switcherIds, disabled }}
