@@ -1,5 +1,6 @@
 import test from 'node:test'
 import { enterOwnNetwork } from '../../tests/ipCamera/network.js'
+import { playUnusualClips } from './browsers/clips.js'
 import { startFirefox } from './browsers/drivers.js'
 import { doMainJob } from './browsers/mainJob.js'
 
@@ -14,4 +15,8 @@ test('a newcomer does the main job in Firefox, and talks', async (t) => {
       await press('Talking')
     }
   })
+})
+
+test('H.265 and night vision clips play in Firefox', async (t) => {
+  await playUnusualClips(t, await startFirefox(t, { width: 640, height: 480 }))
 })
