@@ -30,6 +30,12 @@ export async function catchUp(
     )
     .where('snoozed', '=', 0)
     .where('alertedAt', '>', heard)
+    // Naming the cameras lets the database use their index instead of reading every alert.
+    .where(
+      'cameraId',
+      'in',
+      visibleCameras(db, userId).clearSelect().select('cameras.id')
+    )
     // Only of cameras that the user still sees, and for a guest only since the invitation.
     .where('at', '>=', (eb) =>
       eb
