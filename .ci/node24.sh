@@ -31,5 +31,7 @@ unset npm_execpath npm_node_execpath npm_config_local_prefix
 export PATH=$node24/bin:$PATH:$root/.cache/peers/bin
 # Unoptimised, SQLite compiles in a fraction of the time.
 export npm_config_nodedir=$node24 CFLAGS=-O0 CXXFLAGS=-O0
+# Tests start the same programs hundreds of times.
+export NODE_COMPILE_CACHE=$copy/.cache/compiled
 echo "Node $(node --version)"
 "$@"

@@ -51,7 +51,7 @@ if [ "$(id -u)" = 0 ]; then chmod 711 "$work" && chown -R postgres "$work/pg"; f
 as_postgres "$(postgres_bin)/initdb" -D "$work/pg/data" -U smartcam -E UTF8 --no-sync \
   -A scram-sha-256 --pwfile "$work/pg/password" >/dev/null
 as_postgres "$(postgres_bin)/pg_ctl" -s -w -D "$work/pg/data" -l "$work/pg/log" \
-  -o "-h 127.0.0.1 -p $pg -k $work/pg -c max_connections=300 -c fsync=off" start
+  -o "-h 127.0.0.1 -p $pg -k $work/pg -c max_connections=300 -c fsync=off -c jit=off -c autovacuum=off" start
 
 cat >"$work/weed/s3.json" <<JSON
 { "identities": [{ "name": "smartcam", "actions": ["Admin", "Read", "Write", "List"],
