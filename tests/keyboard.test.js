@@ -37,8 +37,10 @@ test('on every screen, Tab reaches every control and axe finds nothing', async (
   const owner = await home.user()
   const { id } = await home.camera(owner, { source: await makeVideo(t) })
   await owner.ok.post('/groups', { name: 'Outside', cameraIds: [id] })
+  const signedOut = await openApp(t, home)
+  const signedIn = await openApp(t, home, { user: owner })
   const screens = [
-    ...['', 'register', 'forgot'].map((path) => ({ path })),
+    ...['', 'register', 'forgot'].map((path) => ({ path, page: signedOut })),
     ...[
       '',
       'add',
@@ -49,11 +51,11 @@ test('on every screen, Tab reaches every control and axe finds nothing', async (
       ...['', '/name', '/detection', '/settings', '/sharing'].map(
         (part) => `cameras/${id}${part}`
       )
-    ].map((path) => ({ path, user: owner }))
+    ].map((path) => ({ path, page: signedIn }))
   ]
 
-  for (const screen of screens) {
-    const page = await openApp(t, home, screen)
+  for (const { path, page } of screens) {
+    if (path) await page.goto(`${home.url}/app/${path}`)
     await page.getByRole('button').first().waitFor()
     await page.evaluate(() => {
       window.visited = new Set([document.activeElement])
@@ -68,8 +70,7 @@ test('on every screen, Tab reaches every control and axe finds nothing', async (
         await assertAccessible(page)
         return true
       },
-      { what: `a whole pass of /${screen.path}` }
+      { what: `a whole pass of /${path}` }
     )
-    await page.close()
   }
 })

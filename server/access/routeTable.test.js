@@ -64,10 +64,16 @@ test('every route admits only those it should', async (t) => {
   )
   assert.ok(routes.length > 60)
 
-  for (const route of routes) {
+  // Routes that only read go first and share a household. Every other gets a new one.
+  const reads = ({ method }) => method === 'GET'
+  let home
+  for (const route of routes.sort((a, b) => reads(b) - reads(a))) {
     const name = `${route.method} ${route.url}`
-    const { callers, ids, earlierId, endAccess } = await household(server)
-    await endAccess()
+    if (!home || !reads(route)) {
+      home = await household(server)
+      await home.endAccess()
+    }
+    const { callers, ids, earlierId } = home
     const path = route.url.replace(
       /(\w+)\/:\w+/,
       (_match, kind) => `${kind}/${ids[kind]}`
