@@ -41,6 +41,7 @@ function bundle(platform) {
   const path = join(folder, 'index.js')
   mkdirSync(folder, { recursive: true })
   run(process.execPath, [
+    ...process.execArgv,
     resolve('expo/bin/cli'),
     'export:embed',
     `--platform=${platform}`,

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { readFile, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
+import { delimiter, join } from 'node:path'
 import test from 'node:test'
 import { until } from '../../server/testing.js'
-import { tempFolder } from '../../tests/support/processes.js'
+import { ROOT, tempFolder } from '../../tests/support/processes.js'
 import { runJobs } from './queue.js'
 import { DEFAULT_SUITES, jobsFor } from './suites.js'
 
@@ -60,10 +60,33 @@ test('a program that a job leaves running is ended', async (t) => {
   await until(async () => (await readFile(file, 'utf8')) === 'yes\n')
 })
 
+test('the batches of a suite hold each of its files', () => {
+  const filesOf = (name) =>
+    jobsFor([name])
+      .flatMap(({ files }) => files)
+      .sort()
+  assert.ok(filesOf('journeys').length > jobsFor(['journeys']).length)
+  assert.deepEqual(filesOf('journeys'), filesOf(join(ROOT, 'tests')))
+})
+
+test('a batch runs every file, also after one that fails', async (t) => {
+  const folder = await tempFolder(t)
+  const files = ['bad', 'good'].map((name) => join(folder, `${name}.cjs`))
+  await writeFile(files[0], "require('node:test')('bad', () => missing())")
+  await writeFile(files[1], "require('node:test')('good', () => {})")
+  t.mock.method(console, 'log', () => {})
+  const { command } = jobsFor(['server']).find((job) => job.files.length > 1)
+  const env = { TEST_FILES: files.join(delimiter) }
+  assert.deepEqual(await runJobs([{ name: 'both', command, env }]), [
+    { name: 'both > bad', outcome: 'failed' },
+    { name: 'both > good', outcome: 'passed' }
+  ])
+})
+
 test('a file runs once, however often it is named', () => {
   const self = 'scripts/test/queue.test.js'
-  const names = jobsFor([...DEFAULT_SUITES, import.meta.dirname]).map(
-    ({ name }) => name
+  const names = jobsFor([...DEFAULT_SUITES, import.meta.dirname]).flatMap(
+    ({ files }) => files
   )
   assert.deepEqual(
     names.filter((name) => name === self),

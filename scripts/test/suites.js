@@ -1,12 +1,23 @@
-// What there is to run. A job is `{name, command, cwd?, env?}`, and takes one place in the queue.
-import { existsSync, readdirSync, statSync } from 'node:fs'
-import { join, relative, resolve, sep } from 'node:path'
+// What there is to run. A job is `{name, command, files?, cwd?, env?}`, and takes one place in the queue.
+import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs'
+import { delimiter, join, relative, resolve, sep } from 'node:path'
 import { ROOT } from '../programs.js'
 
 const node = process.execPath
 const APP = join(ROOT, 'app')
 const FILE_LIMIT_MS = 20 * 60_000
-const JEST_SHARDS = 2
+const PLATFORMS = ['ios', 'android']
+
+// Node 20 spends a quarter of a short process on optimising code that is about to end.
+const OPTIMISE_LATER = process.version.startsWith('v20.')
+  ? ['--interrupt-budget=2000000']
+  : []
+// Babel and React make much short-lived garbage, which is cheaper to collect seldom.
+const FOR_BABEL = [
+  ...OPTIMISE_LATER,
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64'
+]
 
 /** The test files at or under these paths. */
 const testsIn = (...paths) =>
@@ -23,8 +34,10 @@ const testsIn = (...paths) =>
 
 const nodeTest = (file) => ({
   name: file,
+  files: [file],
   command: [
     node,
+    ...OPTIMISE_LATER,
     '--test',
     `--test-timeout=${FILE_LIMIT_MS}`,
     '--test-reporter=./scripts/test/nodeReporter.js',
@@ -34,11 +47,53 @@ const nodeTest = (file) => ({
   env: file.startsWith('.ci') ? {} : { NODE_EXTRA_CA_CERTS: undefined }
 })
 
+/** A file's size is a fair guess at how long it takes, except for these. */
+const SLOW =
+  /(upload-faults|groups|keyboard|routeTable|model|launcher|film|decode)\.test\.js$/
+const lengthOf = (file) =>
+  statSync(join(ROOT, file)).size * (SLOW.test(file) ? 100 : 1)
+
+/** Fake timers, variables, and hooks or waits outside any test would reach other files' tests. */
+const needsOwnProcess = (file) =>
+  /'setTimeout'|process\.env|^(before|after|await|const .* = await)/m.test(
+    readFileSync(join(ROOT, file), 'utf8')
+  )
+
+function together(files) {
+  if (files.length === 1) return nodeTest(files[0])
+  const { command, env } = nodeTest('scripts/test/together.js')
+  return {
+    name: `${files[0]} and ${files.length - 1} more`,
+    files,
+    command,
+    env: { ...env, TEST_FILES: files.join(delimiter) }
+  }
+}
+
+/**
+ * Loading the server or starting Chromium costs more than many a file's tests, so files
+ * share a process, up to `bytes` of them. The longest jobs come first.
+ */
+function inBatches(files, bytes) {
+  const total = (batch) => batch.reduce((sum, file) => sum + lengthOf(file), 0)
+  const alone = files.filter(needsOwnProcess)
+  const batches = []
+  for (const file of files.filter((each) => !alone.includes(each))) {
+    const withRoom = batches.find((batch) => total([...batch, file]) <= bytes)
+    if (withRoom) withRoom.push(file)
+    else batches.push([file])
+  }
+  return [...batches, ...alone.map((file) => [file])]
+    .sort((a, b) => total(b) - total(a))
+    .map(together)
+}
+
 const jest = (name, ...options) => ({
   name,
   cwd: APP,
   command: [
     node,
+    ...FOR_BABEL,
     join(ROOT, 'node_modules/jest/bin/jest.js'),
     '--maxWorkers=1',
     '--reporters=default',
@@ -68,30 +123,19 @@ const SUITES = {
   stores: () => [under('.ci/stores.sh', 'PostgreSQL and S3', 'server')],
   system: () => testsIn('.ci/tests').map(nodeTest),
   app: () =>
-    Array.from({ length: JEST_SHARDS }, (_, index) =>
-      jest(`app, part ${index + 1}`, `--shard=${index + 1}/${JEST_SHARDS}`)
+    PLATFORMS.map((platform) =>
+      jest(`app as ${platform}`, `--selectProjects=${platform}`)
     ),
   native: () =>
-    ['android', 'ios'].map((platform) => ({
+    PLATFORMS.map((platform) => ({
       name: `${platform} bundle`,
-      command: [node, 'app/scripts/check-native.mjs', platform]
+      command: [node, ...FOR_BABEL, 'app/scripts/check-native.mjs', platform]
     })),
-  journeys: () => longestFirst(testsIn('tests')).map(nodeTest),
+  journeys: () => inBatches(testsIn('tests'), 8000),
+  server: () => inBatches(testsIn('server'), 50_000),
   lint: () => [{ name: 'lint', command: ['npm', 'run', 'lint'] }],
   parts: () =>
-    longestFirst(testsIn('camera', 'protocol', 'cli', 'player', 'scripts')).map(
-      nodeTest
-    ),
-  server: () => longestFirst(testsIn('server')).map(nodeTest)
-}
-
-/** A file's size is a fair guess at how long it takes, except for these. */
-const SLOW = /(upload-faults|groups|keyboard|launcher|film|decode)\.test\.js$/
-
-function longestFirst(files) {
-  const guess = (file) =>
-    statSync(join(ROOT, file)).size * (SLOW.test(file) ? 100 : 1)
-  return files.sort((a, b) => guess(b) - guess(a))
+    inBatches(testsIn('camera', 'protocol', 'cli', 'player', 'scripts'), 25_000)
 }
 
 export const SUITE_NAMES = ['all', ...Object.keys(SUITES)]
@@ -109,9 +153,13 @@ export function jobsFor(wanted) {
       .map((path) => relative(ROOT, resolve(process.env.INIT_CWD ?? '', path)))
   )
   const inApp = files.filter((file) => file.startsWith(`app${sep}`))
-  const jobs = [
-    ...suites.flatMap((name) => SUITES[name]()),
-    ...files.filter((file) => !inApp.includes(file)).map(nodeTest),
+  const ofSuites = suites.flatMap((name) => SUITES[name]())
+  const taken = [...inApp, ...ofSuites.flatMap((job) => job.files ?? [])]
+  return [
+    ...ofSuites,
+    ...[...new Set(files)]
+      .filter((file) => !taken.includes(file))
+      .map(nodeTest),
     ...(inApp.length
       ? [
           jest(
@@ -122,5 +170,4 @@ export function jobsFor(wanted) {
         ]
       : [])
   ]
-  return [...new Map(jobs.map((job) => [job.name, job])).values()]
 }

@@ -10,7 +10,12 @@ export async function stillCamera(
   { name, detection, audio, ...options }
 ) {
   const { source, ...scene } = await stillScene(t, { audio })
-  const camera = await home.camera(owner, { name, source, ...options })
+  const camera = await home.camera(owner, {
+    name,
+    source,
+    model: true,
+    ...options
+  })
   await owner.ok.patch(`/cameras/${camera.id}/detection`, {
     human: false,
     ...detection

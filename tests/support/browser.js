@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import { after } from 'node:test'
 import { findChromium } from '../../scripts/programs.js'
-import { defer } from './processes.js'
+import { IN_TEST, defer } from './processes.js'
 
 export const SIZES = {
   phone: { width: 390, height: 844 },
@@ -23,9 +23,6 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxFullPopup',
   'SpareRendererForSitePerProcess'
 ]
-
-// Benchmarks and scripts use this file too.
-const IN_TEST = /\.test\.js$/.test(process.argv[1])
 
 /** Chromium with a fake microphone, which can reach this machine and nothing else. */
 async function startChromium(args = [], options) {
@@ -81,7 +78,7 @@ const closeShared = async () => {
 }
 if (IN_TEST) after(closeShared)
 
-/** A context that ends with the test, in the Chromium that the whole file shares. */
+/** A context that ends with the test, in the Chromium that the whole process shares. */
 async function sharedContext(t, options) {
   if (!IN_TEST && !shared) defer(t, closeShared)
   shared ??= startChromium()

@@ -11,7 +11,7 @@ import {
   testStores,
   until
 } from '../../server/testing.js'
-import { defer, startSmartcam, tempFolder } from './processes.js'
+import { IN_TEST, defer, startSmartcam, tempFolder } from './processes.js'
 
 // Two SQLite connections in one thread would wait for each other.
 const oneAtATime = pLimit(1)
@@ -33,15 +33,28 @@ export function printedCode(program, contact) {
   })
 }
 
-/** Variables that make a Node process change some of EVENT_TIMING as it starts. */
-function withTiming(timing) {
-  if (!timing) return {}
-  const script = `import { EVENT_TIMING } from '${import.meta.resolve('#protocol')}'
-    Object.assign(EVENT_TIMING, ${JSON.stringify(timing)})`
+/** `env`, and what makes a Node process run these modules as it starts. */
+function withPreludes(env, ...sources) {
+  const imports = sources
+    .filter(Boolean)
+    .map(
+      (source) => `--import=data:text/javascript,${encodeURIComponent(source)}`
+    )
+  if (!imports.length) return env
   return {
-    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(script)}`
+    ...env,
+    NODE_OPTIONS: [env?.NODE_OPTIONS, ...imports].join(' ').trim()
   }
 }
+
+const changeTiming = (timing) =>
+  timing &&
+  `import { EVENT_TIMING } from '${import.meta.resolve('#protocol')}'
+  Object.assign(EVENT_TIMING, ${JSON.stringify(timing)})`
+
+// The model is half of an agent's work, and generated scenes hold nothing for it to find.
+const SKIP_MODEL = `import { sharedModel } from '${import.meta.resolve('../../camera/detect/model/index.js')}'
+  sharedModel.findFigures = async () => []`
 
 /** For a test that only needs some event to end. */
 export const QUICK_EVENTS = { tail: 3000 }
@@ -62,7 +75,7 @@ export async function startHome(t, { args = [], env, timing } = {}) {
     home.server = startSmartcam(
       t,
       ['serve', ...storeArgs, ...flags({ port, s3 }), ...args],
-      { env: { ...withTiming(timing), ...env } }
+      { env: withPreludes(env, changeTiming(timing)) }
     )
     home.url = (await home.server.waitFor(/Open (\S+)\/app\//))[1]
     Object.assign(home, apiClient(home.url))
@@ -96,8 +109,11 @@ export async function startHome(t, { args = [], env, timing } = {}) {
     return { ...identity, path }
   }
 
-  /** A real `smartcam camera`. Options are its flags; `start` runs it again, with changes. */
-  async function agent({ identity, env, ...options }) {
+  /**
+   * A real `smartcam camera`. In a test, it runs the person model only with `model`.
+   * Other options are its flags; `start` runs it again, with changes.
+   */
+  async function agent({ identity, env, model = !IN_TEST, ...options }) {
     identity ??= await enroll()
     const { serial, setupCode } = identity
     const made = { identity, serial, setupCode, data: join(folder, serial) }
@@ -114,7 +130,7 @@ export async function startHome(t, { args = [], env, timing } = {}) {
             ...changes
           })
         ],
-        { env: { ...withTiming(timing), ...env } }
+        { env: withPreludes(env, changeTiming(timing), !model && SKIP_MODEL) }
       ))
     made.start()
     return made

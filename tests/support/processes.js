@@ -9,6 +9,9 @@ import { fileURLToPath } from 'node:url'
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 export const SMARTCAM = join(ROOT, 'cli/smartcam.js')
 
+// Benchmarks and scripts use this folder too.
+export const IN_TEST = /(\.test|together)\.js$/.test(process.argv[1])
+
 const cleanups = new WeakMap()
 
 /** Runs `cleanup` when the test ends, latest first. One that throws fails the test, after the rest have run. */
@@ -97,8 +100,18 @@ export function startProgram(t, command, args, { env, ...options } = {}) {
   return program
 }
 
+// `npm test` tunes V8 for short processes, which these are too.
+const TUNING = process.execArgv.filter((flag) =>
+  flag.startsWith('--interrupt-budget')
+)
+
 export const startSmartcam = (t, args, options) =>
-  startProgram(t, process.execPath, [SMARTCAM, ...args.map(String)], options)
+  startProgram(
+    t,
+    process.execPath,
+    [...TUNING, SMARTCAM, ...args.map(String)],
+    options
+  )
 
 /** Runs a command to its end: `{code, output, stdout}`. */
 export async function runSmartcam(t, args, options) {
