@@ -30,10 +30,10 @@ test("the browser's Back and Forward retrace the steps through the menu", async 
 
   for (const [title, path] of [
     ['Add Camera', '/add'],
-    ['No cameras yet', ''],
+    ['No cameras yet', '/'],
     ['Groups', '/groups'],
     ['Events', '/events'],
-    ['No cameras yet', '']
+    ['No cameras yet', '/']
   ]) {
     await page.goBack()
     await isAt(title, path)

@@ -91,6 +91,9 @@ test('a phone that loses its server keeps its list, and recovers by itself', asy
       await page.goto(`${home.url}/app/`)
       await shown(page, BANNER)
       await card(page, 'Gate').waitFor()
+      assert.equal(new URL(page.url()).pathname, JSON.parse(data).scope)
+      await page.reload()
+      await card(page, 'Gate').waitFor()
       await home.start()
       await recovered()
     }
