@@ -36,5 +36,4 @@ test("a recorder's squeezed stream says that it waits for a keyframe, and takes 
   await settings.getByRole('radio', { name: '16:9' }).click()
   await becomes(shape, [640, 360])
   assert.equal((await owner.ok.get(`/cameras/${id}/settings`)).shape, '16:9')
-  await settings.screenshot({ path: '/tmp/media/shape.png' })
 })

@@ -77,10 +77,18 @@ test('a batch runs every file, also after one that fails', async (t) => {
   t.mock.method(console, 'log', () => {})
   const { command } = jobsFor(['server']).find((job) => job.files.length > 1)
   const env = { TEST_FILES: files.join(delimiter) }
-  assert.deepEqual(await runJobs([{ name: 'both', command, env }]), [
-    { name: 'both > bad', outcome: 'failed' },
-    { name: 'both > good', outcome: 'passed' }
+  // A job that runs alone would print its failure.
+  const results = await runJobs([
+    { name: 'both', command, env },
+    script('other', '0')
   ])
+  assert.deepEqual(
+    results.filter(({ name }) => name !== 'other'),
+    [
+      { name: 'both > bad', outcome: 'failed' },
+      { name: 'both > good', outcome: 'passed' }
+    ]
+  )
 })
 
 test('a file runs once, however often it is named', () => {

@@ -49,7 +49,7 @@ const nodeTest = (file) => ({
 
 /** A file's size is a fair guess at how long it takes, except for these. */
 const SLOW =
-  /(upload-faults|groups|keyboard|routeTable|model|launcher|film|decode)\.test\.js$/
+  /(upload-faults|practice|groups|keyboard|routeTable|model|launcher|film|decode)\.test\.js$/
 const lengthOf = (file) =>
   statSync(join(ROOT, file)).size * (SLOW.test(file) ? 100 : 1)
 
@@ -132,10 +132,13 @@ const SUITES = {
       command: [node, ...FOR_BABEL, 'app/scripts/check-native.mjs', platform]
     })),
   journeys: () => inBatches(testsIn('tests'), 8000),
-  server: () => inBatches(testsIn('server'), 50_000),
   lint: () => [{ name: 'lint', command: ['npm', 'run', 'lint'] }],
   parts: () =>
-    inBatches(testsIn('camera', 'protocol', 'cli', 'player', 'scripts'), 25_000)
+    inBatches(
+      testsIn('camera', 'protocol', 'cli', 'player', 'scripts'),
+      25_000
+    ),
+  server: () => inBatches(testsIn('server'), 50_000)
 }
 
 export const SUITE_NAMES = ['all', ...Object.keys(SUITES)]

@@ -2,7 +2,7 @@
 import { delimiter } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
-// One module imports them all, so that no test starts while other files are still loading.
+// One module imports them all, so that all are read before the first test starts.
 const imports = process.env.TEST_FILES.split(delimiter)
   .map((file) => `import ${JSON.stringify(pathToFileURL(file))}`)
   .join('\n')

@@ -33,24 +33,17 @@ export function printedCode(program, contact) {
   })
 }
 
-/** `env`, and what makes a Node process run these modules as it starts. */
-function withPreludes(env, ...sources) {
-  const imports = sources
-    .filter(Boolean)
-    .map(
-      (source) => `--import=data:text/javascript,${encodeURIComponent(source)}`
-    )
-  if (!imports.length) return env
-  return {
-    ...env,
-    NODE_OPTIONS: [env?.NODE_OPTIONS, ...imports].join(' ').trim()
-  }
-}
+/** Node's option to run this module as it starts. */
+const runFirst = (source) =>
+  `--import=data:text/javascript,${encodeURIComponent(source)}`
 
-const changeTiming = (timing) =>
-  timing &&
-  `import { EVENT_TIMING } from '${import.meta.resolve('#protocol')}'
-  Object.assign(EVENT_TIMING, ${JSON.stringify(timing)})`
+/** Variables that make a Node process change some of EVENT_TIMING as it starts. */
+function withTiming(timing) {
+  if (!timing) return {}
+  const script = `import { EVENT_TIMING } from '${import.meta.resolve('#protocol')}'
+    Object.assign(EVENT_TIMING, ${JSON.stringify(timing)})`
+  return { NODE_OPTIONS: runFirst(script) }
+}
 
 // The model is half of an agent's work, and generated scenes hold nothing for it to find.
 const SKIP_MODEL = `import { sharedModel } from '${import.meta.resolve('../../camera/detect/model/index.js')}'
@@ -75,7 +68,7 @@ export async function startHome(t, { args = [], env, timing } = {}) {
     home.server = startSmartcam(
       t,
       ['serve', ...storeArgs, ...flags({ port, s3 }), ...args],
-      { env: withPreludes(env, changeTiming(timing)) }
+      { env: { ...withTiming(timing), ...env } }
     )
     home.url = (await home.server.waitFor(/Open (\S+)\/app\//))[1]
     Object.assign(home, apiClient(home.url))
@@ -130,7 +123,10 @@ export async function startHome(t, { args = [], env, timing } = {}) {
             ...changes
           })
         ],
-        { env: withPreludes(env, changeTiming(timing), !model && SKIP_MODEL) }
+        {
+          env: { ...withTiming(timing), ...env },
+          nodeArgs: model ? [] : [runFirst(SKIP_MODEL)]
+        }
       ))
     made.start()
     return made

@@ -105,11 +105,11 @@ const TUNING = process.execArgv.filter((flag) =>
   flag.startsWith('--interrupt-budget')
 )
 
-export const startSmartcam = (t, args, options) =>
+export const startSmartcam = (t, args, { nodeArgs = [], ...options } = {}) =>
   startProgram(
     t,
     process.execPath,
-    [...TUNING, SMARTCAM, ...args.map(String)],
+    [...TUNING, ...nodeArgs, SMARTCAM, ...args.map(String)],
     options
   )
 
