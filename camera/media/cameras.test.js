@@ -253,6 +253,20 @@ describe('faults', { concurrency: true }, () => {
     assert.equal(await snapshotSize(media), '1280x720')
   })
 
+  test('a recording that begins on the sub-stream goes on at full size once the main one has a keyframe', async (t) => {
+    const main = { pictures: h265, codec: 'h265', holdsBack: true }
+    const camera = await serveCamera(t, { main, sub: { pictures: small } })
+    const media = await startMedia(t, {
+      source: { address: camera.url('main'), subAddress: camera.url('sub') }
+    })
+    const { formats, times } = startRecording(t, media)
+    main.holdsBack = false
+    await until(() => formats.length > 1)
+    const enough = times.length + 2 * small.length
+    await until(() => times.length > enough)
+    assert.deepEqual(formats.map(sizeOf), ['320x180', '1280x720'])
+  })
+
   test('a percent sign in a password works in its own field, and is explained in an address', async (t) => {
     const password = 'Plum%2024'
     const camera = await serveCamera(

@@ -107,6 +107,7 @@ class Media extends EventEmitter {
     return record(write, {
       settings: () => ({ ...this.#settings, night: this.night }),
       track: this.#video.best,
+      main: this.#video.main,
       sounds: this.#sounds,
       preRollMs,
       log: this.#options.log

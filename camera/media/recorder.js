@@ -11,12 +11,14 @@ const isCopyable = ({ codec, rareKeyframes }) =>
 /**
  * Calls `write` with the frames of `track` and the blocks of `sounds`, from `preRollMs` ago or the keyframe before.
  * Sound stays 16-bit PCM. The video is the camera's own for as long as that can be kept, and encoded from then on.
+ * A `track` that only stands in for `main` is left at the next keyframe of that.
  *
  * `settings()` gives the present `shape`, `rotation` and `night`. The camera's own video is only marked with them, at
  * its keyframes. They are applied when it is played.
  */
 export function record(write, options) {
-  const { track, sounds, settings = () => ({}), preRollMs = 0, log } = options
+  const { main, sounds, settings = () => ({}), preRollMs = 0, log } = options
+  let { track } = options
   const { shape } = settings()
 
   const from = performance.now() - preRollMs
@@ -58,6 +60,16 @@ export function record(write, options) {
     saveFrame(frame, { rotation, night, shownWidth })
   }
 
+  function onMainFrame(frame) {
+    if (track === main || !frame.key) return
+    track.off('frame', onFrame)
+    encoder?.stop()
+    encoder = size = undefined
+    track = main
+    track.on('frame', onFrame)
+    onFrame(frame)
+  }
+
   function onBlock({ at, pcm }) {
     if (at >= startedAt)
       save(pack({ kind: PACKET.sound, time: at - startedAt, data: pcm }))
@@ -66,11 +78,13 @@ export function record(write, options) {
   backlog.forEach(onFrame)
   sounds.recent.forEach(onBlock)
   track.on('frame', onFrame)
+  main?.on('frame', onMainFrame)
   sounds.on('block', onBlock)
   return {
     startedAt,
     close() {
       track.off('frame', onFrame)
+      main?.off('frame', onMainFrame)
       sounds.off('block', onBlock)
       encoder?.stop()
     }
