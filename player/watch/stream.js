@@ -4,6 +4,9 @@ const AHEAD_SEC = { most: 30, least: 15 }
 // A load that carries on begins this much early, so that neither picture nor sound has a gap.
 const OVERLAP_SEC = 0.5
 const NEAR_SEC = 0.01
+// WebKit on Linux fails or hangs if it seeks before it has decoded a frame.
+const MUST_START_AT_ZERO =
+  navigator.vendor.startsWith('Apple') && navigator.platform.startsWith('Linux')
 
 export const canStream = (type) => Boolean(Source?.isTypeSupported(type))
 
@@ -40,7 +43,8 @@ export async function playStream(
   let endSec = Infinity
   let started = false
 
-  const position = () => (started ? video.currentTime : fromSec)
+  const firstSec = MUST_START_AT_ZERO ? 0 : fromSec
+  const position = () => (started ? video.currentTime : firstSec)
   const loadedUntil = () =>
     buffer &&
     rangesOf(buffer).find(
@@ -59,7 +63,11 @@ export async function playStream(
     const [range] = rangesOf(buffer)
     if (started || !range) return
     started = true
-    video.currentTime = ownSeek = Math.max(fromSec, range.start)
+    if (MUST_START_AT_ZERO)
+      next(video, 'timeupdate').then(() => {
+        if (!signal.aborted) video.currentTime = fromSec
+      })
+    else video.currentTime = ownSeek = Math.max(fromSec, range.start)
     onReady()
   }
 
