@@ -33,6 +33,7 @@ function stateOf({ online, camera, stream, report }) {
   if (stream.error) return 'failed'
   // A camera that is turning on has no video yet.
   if (camera?.guardPending && report?.state === 'noVideo') return 'connecting'
+  if (report?.state === 'paused' && !report.aspect) return 'connecting'
   return !report || report.state === 'expired' ? 'connecting' : report.state
 }
 
@@ -77,7 +78,7 @@ export default function CameraPlayer({
   const report =
     stream.url && lastReport?.url === stream.url ? lastReport : null
   const state = stateOf({ online, camera, stream, report })
-  const { slow, soundNeedsTap, aspect, reason } = report ?? {}
+  const { slow = false, soundNeedsTap = false, aspect, reason } = report ?? {}
 
   const reportStatus = useEffectEvent(() =>
     onStatus?.({ state, slow, soundNeedsTap })

@@ -10,7 +10,12 @@ export function useFading({ needed, subject }) {
   const show = useCallback(() => setShows((count) => count + 1), [])
   const toggle = useCallback(() => setShows((count) => (count ? 0 : 1)), [])
 
-  useEffect(() => void show(), [needed, subject, show])
+  const occasion = `${needed} ${subject}`
+  const [shownFor, setShownFor] = useState(occasion)
+  if (shownFor !== occasion) {
+    setShownFor(occasion)
+    show()
+  }
   useEffect(() => {
     if (needed || !shows) return undefined
     const timer = setTimeout(() => setShows(0), SHOWN_MS)

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react'
+import { shallowEqual } from 'react-redux'
 import { client, useServer } from 'src/api/client'
 import { useTalk } from 'src/components/Live/useTalk'
 import { usePref } from 'src/store/prefs'
 
 const WITH_PICTURE = ['playing', 'stalled']
 const REACHABLE = [...WITH_PICTURE, 'noVideo']
-const CONNECTING = { state: 'connecting' }
+const CONNECTING = { state: 'connecting', slow: false, soundNeedsTap: false }
 
 /** True once the server has answered during a `stall`. One that has hung stalls SD just as much. */
 function useLinkIsToBlame(stall) {
@@ -40,7 +41,7 @@ export function useLive(camera) {
   const playerProps = (cameraId) => ({
     cameraId,
     quality,
-    onStatus: (next) => setStatuses((all) => ({ ...all, [cameraId]: next })),
+    onStatus: (next) => setStatuses((all) => shallowEqual(all[cameraId] ?? CONNECTING, next) ? all : { ...all, [cameraId]: next }),
     ...(cameraId === camera.id && {
       detailed: true,
       pageRef: page,

@@ -19,7 +19,7 @@ export function useTalk(cameraId, possible) {
 
   function stop() {
     turn.current++
-    setTalk(({ problem }) => ({ ...IDLE, problem }))
+    setTalk((now) => now.state === 'idle' ? now : { ...IDLE, problem: now.problem })
   }
 
   async function start() {
