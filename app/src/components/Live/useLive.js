@@ -41,7 +41,12 @@ export function useLive(camera) {
   const playerProps = (cameraId) => ({
     cameraId,
     quality,
-    onStatus: (next) => setStatuses((all) => shallowEqual(all[cameraId] ?? CONNECTING, next) ? all : { ...all, [cameraId]: next }),
+    onStatus: (next) =>
+      setStatuses((all) =>
+        shallowEqual(all[cameraId] ?? CONNECTING, next)
+          ? all
+          : { ...all, [cameraId]: next }
+      ),
     ...(cameraId === camera.id && {
       detailed: true,
       pageRef: page,

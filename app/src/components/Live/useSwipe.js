@@ -17,6 +17,7 @@ const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) }
 export function useSwipe({ index, count, width, enabled, onChange }) {
   const position = useSharedValue(index)
   const direction = useSharedValue(0)
+  const touchedAt = useSharedValue(0)
   const [moving, setMoving] = useState([])
 
   const slideTo = useMemo(
@@ -40,23 +41,32 @@ export function useSwipe({ index, count, width, enabled, onChange }) {
       'worklet'
       return at >= 0 && at < count
     }
+    function headFor(step) {
+      'worklet'
+      if (!step || step === direction.get()) return
+      direction.set(step)
+      scheduleOnRN(setMoving, [index, index + step])
+    }
     return Gesture.Pan()
       .withTestId('swipe')
       .enabled(enabled && count > 1 && width > 0)
       .maxPointers(1)
       .activeOffsetX([-START_DISTANCE, START_DISTANCE])
       .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
-      .onStart(() => {
+      .onBegin(({ absoluteX }) => {
+        'worklet'
+        touchedAt.set(absoluteX)
+      })
+      .onStart(({ absoluteX }) => {
         'worklet'
         direction.set(0)
+        // The translation counts from here, so it would tell the direction only at the next move.
+        headFor(Math.sign(touchedAt.get() - absoluteX))
       })
       .onUpdate(({ translationX }) => {
         'worklet'
         const step = -Math.sign(translationX)
-        if (step && step !== direction.get()) {
-          direction.set(step)
-          scheduleOnRN(setMoving, [index, index + step])
-        }
+        headFor(step)
         const part = Math.max(-1, Math.min(1, translationX / width))
         position.set(index - part * (exists(index + step) ? 1 : BEYOND_THE_END))
       })

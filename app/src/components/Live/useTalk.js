@@ -19,7 +19,9 @@ export function useTalk(cameraId, possible) {
 
   function stop() {
     turn.current++
-    setTalk((now) => now.state === 'idle' ? now : { ...IDLE, problem: now.problem })
+    setTalk((now) =>
+      now.state === 'idle' ? now : { ...IDLE, problem: now.problem }
+    )
   }
 
   async function start() {
