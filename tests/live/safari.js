@@ -14,7 +14,8 @@ export function followSafariRules() {
   const bornAt = Date.now()
   const justTapped = () =>
     shared.tappedAt >= bornAt && Date.now() - shared.tappedAt < 5000
-  addEventListener('pointerup', () => (shared.tappedAt = Date.now()), true)
+  // It counts from the click: on a busy machine, sound could start between the lift and the click, which would then mute.
+  addEventListener('click', () => (shared.tappedAt = Date.now()), true)
 
   // DOMAudioSession::setType holds for the whole page, and MediaDevices::getUserMedia obeys it.
   navigator.audioSession = shared.session
