@@ -21,14 +21,20 @@ import { useColors, useSideways } from 'src/theme'
 function Pager({ page, pages, color, upright, onChange }) {
   const { t } = useTranslation()
   return (
-    <View style={[styles.buttons, !upright && styles.across]}>
+    <View style={[styles.buttons, styles.shrinking, !upright && styles.across]}>
       <IconButton
         icon={ChevronLeft}
         color={color}
         label={t('multiView.previous')}
         onPress={() => onChange((page + pages - 1) % pages)}
       />
-      <Text size="sm" color={`$${color}`} role="status">
+      <Text
+        size="sm"
+        color={`$${color}`}
+        role="status"
+        flexShrink={1}
+        textAlign="center"
+      >
         {t(upright ? 'multiView.shortPage' : 'multiView.page', {
           page: page + 1,
           pages
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
   centred: { alignContent: 'center' },
   cell: { alignItems: 'center', justifyContent: 'center' },
   buttons: { alignItems: 'center', gap: 4 },
-  bar: { flexWrap: 'wrap', justifyContent: 'space-between', padding: 4 },
+  shrinking: { flexShrink: 1 },
+  bar: { justifyContent: 'space-between', padding: 4 },
   slot: { minWidth: 44, minHeight: 44 }
 })
