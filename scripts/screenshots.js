@@ -6,6 +6,7 @@ import {
   PASSWORD,
   ROOT,
   apiClient,
+  button,
   ffmpeg,
   openApp,
   startSmartcam,
@@ -73,6 +74,14 @@ await benchmark(async (t) => {
 
   await mkdir(IMAGES, { recursive: true })
   const playing = (page) => waitForPicture(page.frameLocator('iframe').first())
+  const playingLarger = (page) =>
+    button(page, 'Larger')
+      .click()
+      .then(() => playing(page))
+  async function zonePicture(page) {
+    await button(page, 'Add zone').waitFor()
+    await page.getByText('Getting a picture').waitFor({ state: 'hidden' })
+  }
   await strip('overview', [
     [''],
     [`cameras/${ids[0]}`, { dark: true }, playing],
@@ -81,11 +90,11 @@ await benchmark(async (t) => {
   ])
   await strip('groups', [
     ['modes'],
-    ['multi', { dark: true }, playing],
+    ['multi', { dark: true }, playingLarger],
     ['people']
   ])
   await strip('settings', [
-    [`cameras/${ids[0]}/detection`],
+    [`cameras/${ids[0]}/detection`, {}, zonePicture],
     [`cameras/${ids[0]}/settings`, { dark: true }],
     ['account']
   ])
