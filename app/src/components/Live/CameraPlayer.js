@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useImperativeHandle,
   useRef,
   useState
@@ -83,7 +84,8 @@ export default function CameraPlayer({
   const reportStatus = useEffectEvent(() =>
     onStatus?.({ state, slow, soundNeedsTap })
   )
-  useEffect(() => void reportStatus(), [state, slow, soundNeedsTap])
+  // Before the next paint, or LIVE would stand for a moment beside a stall's notice.
+  useLayoutEffect(() => void reportStatus(), [state, slow, soundNeedsTap])
 
   // A page that has played holds a decoder and an old picture, and one that failed while it stood by gets another try.
   const [streamed, setStreamed] = useState(streams)
