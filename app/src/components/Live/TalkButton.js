@@ -6,6 +6,9 @@ import Control from 'src/components/Live/Control'
 const HOLD_MS = 500
 const TAP_CONFIRM_MS = 200
 
+/** When the finger or key moved. A busy phone handles the event later. */
+const timeOf = (event) => event.nativeEvent?.timestamp ?? event.timeStamp
+
 /** Talks while held; a tap keeps the microphone on until the next one. */
 export default function TalkButton({ talk, unheard, disabled, ...props }) {
   const { t } = useTranslation()
@@ -15,14 +18,14 @@ export default function TalkButton({ talk, unheard, disabled, ...props }) {
   const toggle = on ? talk.stop : talk.start
   useEffect(() => () => clearTimeout(timer.current), [])
 
-  function onPressIn() {
+  function onPressIn(event) {
     clearTimeout(timer.current)
-    press.current = { at: Date.now(), tapped: false }
+    press.current = { at: timeOf(event), tapped: false }
     toggle()
   }
 
-  function onPressOut() {
-    if (Date.now() - press.current?.at > HOLD_MS) talk.stop()
+  function onPressOut(event) {
+    if (timeOf(event) - press.current?.at > HOLD_MS) talk.stop()
     // A touch that turned into a scroll is no tap, and must not leave the microphone on.
     timer.current = setTimeout(() => {
       if (!press.current?.tapped) talk.stop()

@@ -149,7 +149,7 @@ test('pauses in the background, which also closes the microphone', async () => {
 })
 
 describe('the talk button', () => {
-  // The clock alone tells a tap from a hold, and React Native reports a release late.
+  // React Native reports a release late.
   beforeEach(() => jest.useFakeTimers())
   afterEach(() => jest.useRealTimers())
   const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
@@ -166,16 +166,24 @@ describe('the talk button', () => {
   })
 
   test.each([
-    ['a hold', 2000, ['pressOut', 'press']],
-    ['a touch that became a scroll', 100, ['pressOut']]
-  ])('is on only during %s', async (_, ms, ending) => {
+    ['goes off after a hold', 2000, ['pressOut', 'press'], false],
+    ['goes off after a touch that became a scroll', 100, ['pressOut'], false],
+    [
+      'stays on after a tap that is handled late',
+      100,
+      ['pressOut', 'press'],
+      true
+    ]
+  ])('%s', async (_, heldMs, ending, on) => {
+    const at = (timestamp) => ({ nativeEvent: { timestamp } })
     await play()
-    fireEvent(button('Talk'), 'pressIn')
-    await pass(ms)
+    fireEvent(button('Talk'), 'pressIn', at(0))
+    await pass(2000)
     expect(posted('talk').on).toBe(true)
-    for (const event of ending) fireEvent(button(/Talk|Starting/), event)
+    for (const event of ending)
+      fireEvent(button(/Talk|Starting/), event, at(heldMs))
     await pass(1000)
-    expect(posted('talk').on).toBe(false)
+    expect(posted('talk').on).toBe(on)
   })
 })
 
