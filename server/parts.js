@@ -124,7 +124,7 @@ export async function createParts({ config, log, db, vault }, onClose) {
   const conversion = createConversion({ config, log })
   const copies = createCopies({ db, storage, recordings, conversion, log })
   onClose(copies.close)
-  const files = createFiles({ clips, copies, conversion, log })
+  const files = createFiles({ db, clips, copies, conversion, log })
   const takeReport = acceptReports({
     config,
     db,

@@ -204,6 +204,26 @@ test('one copy is made at a time, eight wait, and the next is told to try again'
   assert.equal(conversions(), 9)
 })
 
+test('an event that is deleted while its copy is made or waits is gone, not damaged, and leaves nothing behind', async (t) => {
+  let open
+  const gate = new Promise((resolve) => (open = resolve))
+  const { server, owner, camera, urlsOf, conversions } = await start(t, {
+    gate
+  })
+  const asked = t.mock.method(server.parts.files, 'of').mock
+  const ids = [
+    await addRecording(camera, h265),
+    await addRecording(camera, h265)
+  ]
+  const replies = ids.map(async (id) => owner.get((await urlsOf(id)).url))
+  await until(() => conversions() && asked.callCount() === 2)
+  for (const id of ids) await owner.ok.delete(`/events/${id}`)
+  open()
+  for (const { status, body } of await Promise.all(replies))
+    assert.deepEqual([status, body.message], [404, 'There is no such clip.'])
+  assert.deepEqual(await storedObjects(server), [])
+})
+
 test('four viewers are converted for at once, and no encoder outlasts its viewer', async (t) => {
   const { server, camera, sourceOf } = await start(t)
   const { id, send } = await startEvent(camera, h265)

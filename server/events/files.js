@@ -1,9 +1,11 @@
 // A clip or a thumbnail as the file that its URL serves, with the answers for what can go wrong in reading it.
-import { HttpError } from '../http/errors.js'
+import { HttpError, notFound } from '../http/errors.js'
 import { isDamage, StoreDown, StoreFull } from '../storage/errors.js'
+import { eventById } from './queries.js'
 
-export function createFiles({ clips, copies, conversion, log }) {
-  function refusalFor(error, thing) {
+export function createFiles({ db, clips, copies, conversion, log }) {
+  async function refusalFor(error, thing, eventId) {
+    if (!(await eventById(db, eventId))) return notFound(thing)
     if (error instanceof HttpError) return error
     log.warn(`Could not read a ${thing}: ${error.message}`)
     if (error instanceof StoreDown)
@@ -25,7 +27,7 @@ export function createFiles({ clips, copies, conversion, log }) {
   async function refusalForStored(error, { thing = 'clip', eventId, eraseAt }) {
     if (isDamage(error) && thing === 'clip' && eraseAt === null)
       await clips.setDamaged(eventId, true)
-    return refusalFor(error, thing)
+    return refusalFor(error, thing, eventId)
   }
 
   const stored = (object) => ({
@@ -52,7 +54,7 @@ export function createFiles({ clips, copies, conversion, log }) {
           yield* copies.read(copy, range)
         } catch (error) {
           if (isDamage(error)) await copies.drop(clip.name)
-          throw refusalFor(error, 'converted clip')
+          throw await refusalFor(error, 'converted clip', clip.eventId)
         }
       }
     }
