@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
+import { packRecord, readRecords, RECORD } from '#protocol'
 import { family } from '../bench/support/usage.js'
 import { H265, makeFile, streamsOf } from '../camera/media/testing.js'
 import { allReady, eventsWhen } from './events/clips.js'
@@ -130,6 +131,33 @@ test('the player', async (t) => {
       await page.post({ type: 'tap' })
       await waitForPicture(page)
       assert.equal((await page.state()).firstPlayed, 0)
+    }
+  )
+
+  await t.test(
+    'does not play the end twice when the sound stops before the picture',
+    async () => {
+      const { records } = readRecords(
+        await recordTakes({ codec: H265, seconds: 5 })
+      )
+      const kept = records.filter(
+        ({ kind, time }) => kind !== RECORD.sound || time < 4700
+      )
+      const event = await startEvent(
+        camera,
+        Buffer.concat(kept.map(packRecord))
+      )
+      await event.send(2.5)
+      const page = await openWatch(browser, owner, event.id)
+      await page.reaches(0.5)
+      await page
+        .locator('video')
+        .evaluate((video) =>
+          video.addEventListener('play', () => (window.playedAgain = true))
+        )
+      await event.send()
+      await page.told({ type: 'ended' })
+      assert.equal(await page.evaluate(() => window.playedAgain), undefined)
     }
   )
 

@@ -18,6 +18,12 @@ const convertedStream = (base, hasSound) => ({
   streamType: streamType(CONVERTED_CODEC, hasSound)
 })
 
+/** The time of the last frame that still has sound. A player cannot begin a stream where one of the two is missing. */
+function latestStart({ samples }) {
+  const soundMs = samples.findLast(({ sound }) => sound)?.time ?? Infinity
+  return samples.findLast(({ sound, time }) => !sound && time <= soundMs).time
+}
+
 /** Ends at a frame that takes more to show than those of `formats`. The player then asks what to play next. */
 async function* whileAlike(batches, formats) {
   const needs = needsOf(formats)
@@ -110,10 +116,10 @@ export function addWatchRoutes(app, { db, recordings, conversion }) {
       async ({ grant: id, query }, reply) => {
         if (!(await eventById(db, id))?.videoBytes) throw notFound('clip')
         const { event, index } = await recordings.inspect(id)
-        const { formats, lastFrame } = index
+        const { formats } = index
         const fromMs = Math.min(
           query.fromSec * 1000,
-          event.clipStatus === 'ready' ? lastFrame.time : Infinity
+          event.clipStatus === 'ready' ? latestStart(index) : Infinity
         )
         const left = new AbortController()
         const { signal } = left
