@@ -2,14 +2,13 @@ import { PACKET, readFormat } from '../../protocol/live/packets.js'
 import { connect } from './connection.js'
 import { createListening } from './listening.js'
 import { canShow, hasMediaSource, openScreen, showsH265 } from './screen.js'
+import { createUnsticker, skipToPresent } from './skipping.js'
 import { watchStalls } from './stalls.js'
 import { createTalk } from './talk.js'
 
 const CHECK_MS = 250
 const MAX_DECODE_FAILURES = 3
 const FORGIVE_AFTER_S = 5
-const STUCK_MS = 600
-const PRESENT_S = 0.2
 
 /**
  * Plays one camera in `video`. `onState` gets `{ state, quality, slow, reason, aspect, soundNeedsTap }`, where `state` is
@@ -27,6 +26,7 @@ export function createPlayer({
 }) {
   const wanted = { quality, muted: true, active }
   const listening = createListening()
+  const unstick = createUnsticker(video)
   const talk = createTalk({
     send: (message) => connection?.send(message),
     onChange(change) {
@@ -45,7 +45,6 @@ export function createPlayer({
   let decodeFailures = 0
   let position = 0
   let painted = false
-  let flowedAt = 0
   let needsTap = false
   let reported
 
@@ -146,29 +145,14 @@ export function createPlayer({
     needsTap = false
     stalls = watchStalls(performance.now())
     // What came in while it waited is the past.
-    skipToPresent()
-  }
-
-  function skipToPresent() {
-    const { buffered, currentTime } = video
-    const present =
-      buffered.length && buffered.end(buffered.length - 1) - PRESENT_S
-    if (present > currentTime) video.currentTime = present
-  }
-
-  /** WebKit on Linux can stand still, with video in hand, after a change of size. A seek sets it going. */
-  function unstick(advanced) {
-    const waiting =
-      video.paused || video.seeking || video.readyState < video.HAVE_FUTURE_DATA
-    if (advanced || waiting) flowedAt = performance.now()
-    else if (performance.now() - flowedAt > STUCK_MS) skipToPresent()
+    skipToPresent(video)
   }
 
   function check() {
     const advanced = video.currentTime > position && !video.seeking
     if (advanced && !screen?.isLate()) stalls.moved(performance.now())
     painted ||= advanced
-    unstick(advanced)
+    unstick(advanced, performance.now())
     position = video.currentTime
     if (position > FORGIVE_AFTER_S) decodeFailures = 0
     play()
