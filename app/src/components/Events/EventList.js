@@ -1,5 +1,6 @@
 import { Box, HStack } from '@gluestack-ui/themed'
 import Inbox from 'lucide-react-native/icons/inbox'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { Awaiting, Button, EmptyState, Heading } from 'src/components'
@@ -65,6 +66,18 @@ function ListFooter({ query, visits, onClear }) {
   )
 }
 
+/** Gives the function that asks for the next page. A query that is reloading would ignore it, so the wish waits. */
+function useNextPage(query) {
+  const [wanted, setWanted] = useState(false)
+  useEffect(() => {
+    if (!wanted || query?.isFetching) return
+    setWanted(false)
+    if (query?.hasNextPage && !query.isError) query.fetchNextPage()
+  }, [wanted, query])
+  return () =>
+    setWanted(Boolean(query?.hasNextPage && !query.isFetchingNextPage))
+}
+
 /** Rows under day dividers. `onClear` is given while a filter is on. Without a `query` it only holds its place. */
 export default function EventList({
   query,
@@ -74,6 +87,8 @@ export default function EventList({
   onSelect,
   onClear
 }) {
+  const askForNextPage = useNextPage(query)
+
   function renderItem({ item, index }) {
     const day = dayOf(item[0].startedAt)
     const isFirstOfDay =
@@ -96,9 +111,8 @@ export default function EventList({
       keyExtractor={([first]) => first.id}
       renderItem={renderItem}
       windowSize={7}
-      onEndReached={() =>
-        query?.hasNextPage && !query.isError && query.fetchNextPage()
-      }
+      onEndReached={askForNextPage}
+      onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListFooterComponent={
         <ListFooter query={query} visits={visits} onClear={onClear} />

@@ -95,21 +95,37 @@ test("a group replaces the camera, and a day is asked for in the phone's time zo
   )
 })
 
+const inTwoPages = (schema, { queryParams: { cursor } }) =>
+  cursor
+    ? [anEvent({ id: 'older', type: 'sound' })]
+    : new Response(200, { link: `<${ORIGIN}/events?cursor=1.a>; rel="next"` }, [
+        anEvent({ id: 'newer' })
+      ])
+
 test('earlier events are fetched by the link that the server gave', async () => {
-  await open({}, (server) =>
-    server.get('/events', (schema, { queryParams: { cursor } }) =>
-      cursor
-        ? [anEvent({ id: 'older', type: 'sound' })]
-        : new Response(
-            200,
-            { link: `<${ORIGIN}/events?cursor=1.a>; rel="next"` },
-            [anEvent({ id: 'newer' })]
-          )
-    )
-  )
+  await open({}, (server) => server.get('/events', inTwoPages))
   await press('Show earlier events')
   await listed('Motion', 'Sound')
   expect(screen.queryByText('Show earlier events')).toBeNull()
+})
+
+test('earlier events also come when the end is reached during a reload', async () => {
+  const { server, socket } = await open({}, (server) =>
+    server.get('/events', inTwoPages)
+  )
+  await listed('Motion')
+  let answer
+  server.get(
+    '/events',
+    (...call) =>
+      new Promise((resolve) => (answer = () => resolve(inTwoPages(...call))))
+  )
+  await socket.receive('changed', { topics: ['events'] })
+  await waitFor(() => expect(answer).toBeDefined())
+  fireEvent(screen.getByTestId('event-row'), 'endReached')
+  server.get('/events', inTwoPages)
+  answer()
+  await listed('Motion', 'Sound')
 })
 
 test('an alert plays its event while it goes on, with a spinner beside it, and leads to Live', async () => {
