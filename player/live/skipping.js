@@ -17,8 +17,8 @@ export function skipToPresent(video) {
 }
 
 /**
- * After a change of size, WebKit on Linux can stand still with video in hand, or drop some
- * frames and wait at the gap. The result, called regularly, sets it going with a seek.
+ * WebKit on Linux can stand still, with video in hand, after a change of size. It also leaves a gap
+ * after a frame that lasts long, and waits there. The result, called regularly, sets it going with a seek.
  */
 export function createUnsticker(video) {
   let flowedAt = 0
